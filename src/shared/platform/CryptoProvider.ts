@@ -1,0 +1,45 @@
+export interface CryptoKeyHandle {
+  readonly type: string;
+}
+
+interface Pbkdf2Parameters {
+  name: 'PBKDF2';
+  hash: 'SHA-256';
+  salt: Uint8Array<ArrayBuffer>;
+  iterations: number;
+}
+
+interface AesGcmParameters {
+  name: 'AES-GCM';
+  iv: Uint8Array<ArrayBuffer>;
+  additionalData?: Uint8Array<ArrayBuffer>;
+}
+
+/** The subset of WebCrypto that the app uses. */
+export interface CryptoProvider {
+  getRandomValues(array: Uint8Array<ArrayBuffer>): Uint8Array<ArrayBuffer>;
+  subtle: {
+    importKey(
+      format: 'raw',
+      keyData: Uint8Array<ArrayBuffer>,
+      algorithm: { name: 'PBKDF2' | 'AES-GCM' },
+      extractable: false,
+      keyUsages: ('deriveBits' | 'encrypt' | 'decrypt')[],
+    ): Promise<CryptoKeyHandle>;
+    deriveBits(
+      algorithm: Pbkdf2Parameters,
+      baseKey: CryptoKeyHandle,
+      bitLength: number,
+    ): Promise<ArrayBuffer>;
+    encrypt(
+      algorithm: AesGcmParameters,
+      key: CryptoKeyHandle,
+      data: Uint8Array<ArrayBuffer>,
+    ): Promise<ArrayBuffer>;
+    decrypt(
+      algorithm: AesGcmParameters,
+      key: CryptoKeyHandle,
+      data: Uint8Array<ArrayBuffer>,
+    ): Promise<ArrayBuffer>;
+  };
+}

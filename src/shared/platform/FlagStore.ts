@@ -1,0 +1,8 @@
+export type FlagName = 'hasRequestedNotificationPermission' | 'isErasePending';
+
+/** Boolean flags that are stored outside the database. An unset flag is false. */
+export interface FlagStore {
+  getFlag(name: FlagName): Promise<boolean>;
+  setFlag(name: FlagName): Promise<void>;
+  clearFlag(name: FlagName): Promise<void>;
+}

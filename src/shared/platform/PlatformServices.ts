@@ -1,0 +1,58 @@
+import type { ComponentType } from 'react';
+
+import type { AppearanceSource } from './AppearanceSource';
+import type { AppStateSource } from './AppStateSource';
+import type { Biometrics } from './Biometrics';
+import type { Clock } from './Clock';
+import type { CryptoProvider } from './CryptoProvider';
+import type { DatabaseDriver } from './DatabaseDriver';
+import type { DateTimePickerProps } from './DateTimePickerProps';
+import type { DeviceLocale } from './DeviceLocale';
+import type { FileStore } from './FileStore';
+import type { FlagStore } from './FlagStore';
+import type { Keychain } from './Keychain';
+import type { PhotoPicker } from './PhotoPicker';
+import type { ReminderPermissions } from './ReminderPermissions';
+import type { ReminderScheduler } from './ReminderScheduler';
+import type { SystemSettings } from './SystemSettings';
+
+export interface Haptics {
+  playLightImpact(): void;
+}
+
+export interface LaunchScreen {
+  hide(): Promise<void>;
+}
+
+export interface Logger {
+  /** `operation` is a fixed identifier. Neither argument may hold user data. */
+  logError(operation: string, error: unknown): void;
+}
+
+export interface ScreenPrivacy {
+  /** Blanks Android's app-switcher snapshot. On iOS the app covers its own content. */
+  setAppSwitcherHidden(isHidden: boolean): void;
+}
+
+/** Everything that the app needs from the device. Each entry point hands in its implementation. */
+export interface PlatformServices {
+  appearance: AppearanceSource;
+  appState: AppStateSource;
+  biometrics: Biometrics;
+  clock: Clock;
+  crypto: CryptoProvider;
+  databaseDriver: DatabaseDriver;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  fileStore: FileStore;
+  flagStore: FlagStore;
+  haptics: Haptics;
+  keychain: Keychain;
+  launchScreen: LaunchScreen;
+  locale: DeviceLocale;
+  logger: Logger;
+  photoPicker: PhotoPicker;
+  reminderPermissions: ReminderPermissions;
+  reminderScheduler: ReminderScheduler;
+  screenPrivacy: ScreenPrivacy;
+  systemSettings: SystemSettings;
+}

@@ -1,0 +1,7 @@
+export type SystemSettingsPage =
+  'app' | 'notifications' | 'notificationChannel' | 'exactAlarms' | 'batteryOptimization';
+
+export interface SystemSettings {
+  /** iOS opens the app's own page for every value. */
+  openPage(page: SystemSettingsPage): Promise<void>;
+}

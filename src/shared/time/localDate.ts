@@ -1,0 +1,57 @@
+import { DAY_MS } from './durations';
+
+/** A calendar date without a zone, as ASCII `YYYY-MM-DD`. String order is chronological order. */
+export type LocalDate = string;
+
+/** Both bounds are inclusive. */
+export interface DateRange {
+  startDate: LocalDate;
+  endDate: LocalDate;
+}
+
+/** ISO 8601 numbering: 1 is Monday in every locale. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
+
+export type Weekday = (typeof WEEKDAYS)[number];
+
+// Calendar arithmetic runs in UTC, where every day has 24 hours. It avoids moment objects, which
+// cost 15 to 20 times as much on Hermes.
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Negative if `toDate` is before `fromDate`. */
+export function countDaysBetween(fromDate: LocalDate, toDate: LocalDate): number {
+  return (Date.parse(toDate) - Date.parse(fromDate)) / DAY_MS;
+}
+
+export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
+  const dayCount = countDaysBetween(startDate, endDate) + 1;
+  return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
+}
+
+export function getRangeEndingOn(endDate: LocalDate, dayCount: number): DateRange {
+  return { startDate: addDays(endDate, 1 - dayCount), endDate };
+}
+
+export function getWeekday(date: LocalDate): Weekday {
+  const sundayBasedIndex = new Date(date).getUTCDay();
+  return (sundayBasedIndex === 0 ? 7 : sundayBasedIndex) as Weekday;
+}
+
+export function getDayOfMonth(date: LocalDate): number {
+  return new Date(date).getUTCDate();
+}
+
+export function isLastDayOfMonth(date: LocalDate): boolean {
+  return getDayOfMonth(addDays(date, 1)) === 1;
+}
+
+export function getEarlierDate(first: LocalDate, second: LocalDate): LocalDate {
+  return first < second ? first : second;
+}
+
+export function getLaterDate(first: LocalDate, second: LocalDate): LocalDate {
+  return first > second ? first : second;
+}

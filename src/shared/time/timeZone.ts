@@ -1,0 +1,42 @@
+import moment from 'moment-timezone';
+
+import { MINUTE_MS } from './durations';
+import type { LocalDate } from './localDate';
+import type { LocalTime } from './localTime';
+
+export interface LocalDateTime {
+  localDate: LocalDate;
+  localTime: LocalTime;
+}
+
+const FIXED_OFFSET_PATTERN = /^GMT[+-]\d\d:?\d\d$/;
+
+/** For a zone that the IANA data lacks: the offset in its name, or else the device's offset. */
+function getFallbackOffsetMinutes(timeZone: string): number {
+  return FIXED_OFFSET_PATTERN.test(timeZone)
+    ? moment.utc(0).utcOffset(timeZone).utcOffset()
+    : -new Date().getTimezoneOffset();
+}
+
+/** Positive east of Greenwich. */
+export function getUtcOffsetMinutes(instantMs: number, timeZone: string): number {
+  const zone = moment.tz.zone(timeZone);
+  return zone ? -zone.utcOffset(instantMs) : getFallbackOffsetMinutes(timeZone);
+}
+
+export function toLocalDateTime(instantMs: number, timeZone: string): LocalDateTime {
+  const offsetMs = getUtcOffsetMinutes(instantMs, timeZone) * MINUTE_MS;
+  const isoText = new Date(instantMs + offsetMs).toISOString();
+  return { localDate: isoText.slice(0, 10), localTime: isoText.slice(11, 16) };
+}
+
+/**
+ * Returns epoch milliseconds. A time that a DST change skips moves forward by the gap, and a time
+ * that occurs twice resolves to its first occurrence.
+ */
+export function toInstant({ localDate, localTime }: LocalDateTime, timeZone: string): number {
+  const wallClockMs = Date.parse(`${localDate}T${localTime}:00Z`);
+  const zone = moment.tz.zone(timeZone);
+  const offsetMinutes = zone ? -zone.parse(wallClockMs) : getFallbackOffsetMinutes(timeZone);
+  return wallClockMs - offsetMinutes * MINUTE_MS;
+}
