@@ -1,0 +1,34 @@
+import type { Clock } from '../../src/shared/platform/Clock';
+import type { FakeAppState } from './AppStateSource';
+import { createListenerSet } from './createListenerSet';
+import { type DeviceState, parseInstant } from './DeviceState';
+
+export interface FakeClock extends Clock {
+  setTime: (isoInstant: string) => void;
+  setTimeZone: (timeZone: string) => void;
+}
+
+/** The time stands still between `setTime` calls. */
+export function createFakeClock(state: DeviceState, appState: FakeAppState): FakeClock {
+  const tickListeners = createListenerSet();
+
+  appState.onChange(status => {
+    if (status === 'active') {
+      tickListeners.emit();
+    }
+  });
+
+  return {
+    getNowMs: () => state.nowMs,
+    getTimeZone: () => state.timeZone,
+    onTick: tickListeners.add,
+    setTime(isoInstant) {
+      state.nowMs = parseInstant(isoInstant);
+      tickListeners.emit();
+    },
+    setTimeZone(timeZone) {
+      state.timeZone = timeZone;
+      tickListeners.emit();
+    },
+  };
+}

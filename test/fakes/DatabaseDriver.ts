@@ -1,0 +1,64 @@
+import once from 'lodash/once';
+import initSqlJs, { type Database as SqlJsConnection } from 'sql.js';
+
+import type { Database, DatabaseDriver, SqlValue } from '../../src/shared/platform/DatabaseDriver';
+
+// The extension functions of sql.js, which the SQLite build on the phone lacks.
+const UNAVAILABLE_FUNCTION_PATTERN = new RegExp(
+  '\\b(a?(?:cos|sin|tan)h?|ata?n2|ceil|charindex|coth?|degrees|difference|exp|floor|leftstr|log|' +
+    'log10|lower_quartile|median|mode|pad[clr]|pi|power|proper|radians|replicate|reverse|' +
+    'rightstr|sqrt|square|stdev|strfilter|upper_quartile|variance)\\s*\\(',
+  'i',
+);
+
+function assertAvailableFunctions(sql: string): void {
+  const functionName = UNAVAILABLE_FUNCTION_PATTERN.exec(sql)?.[1];
+  if (functionName) {
+    throw new Error(`no such function: ${functionName}`);
+  }
+}
+
+function assertBindable(parameters: readonly unknown[]): void {
+  for (const [index, value] of parameters.entries()) {
+    if (value !== null && typeof value !== 'string' && !Number.isFinite(value)) {
+      throw new TypeError(
+        `parameters[${index}] must be a string, a finite number or null, received ${typeof value}`,
+      );
+    }
+  }
+}
+
+function createDatabase(connection: SqlJsConnection): Database {
+  return {
+    execute<Row>(sql: string, parameters: readonly SqlValue[] = []): Row[] {
+      assertAvailableFunctions(sql);
+      assertBindable(parameters);
+      const statement = connection.prepare(sql);
+      try {
+        // The phone's driver silently ignores whatever follows the first statement.
+        const remainingSql = sql.slice(statement.getSQL().length).trim();
+        if (remainingSql !== '') {
+          throw new Error(`sql must hold one statement, but continues with: ${remainingSql}`);
+        }
+        statement.bind([...parameters]);
+        const rows: Row[] = [];
+        while (statement.step()) {
+          rows.push(statement.getAsObject() as Row);
+        }
+        return rows;
+      } finally {
+        statement.free();
+      }
+    },
+  };
+}
+
+async function openEmptyConnection(): Promise<SqlJsConnection> {
+  const sqlJs = await initSqlJs();
+  return new sqlJs.Database();
+}
+
+/** Real SQLite in memory. Every `open` returns the same connection, so data outlives a restart. */
+export function createFakeDatabaseDriver(openConnection = openEmptyConnection): DatabaseDriver {
+  return { open: once(async () => createDatabase(await openConnection())) };
+}

@@ -1,0 +1,90 @@
+import type { ColorScheme } from '../../src/shared/platform/AppearanceSource';
+import type { FlagName } from '../../src/shared/platform/FlagStore';
+import type { ReminderPermissionStatus } from '../../src/shared/platform/ReminderPermissions';
+import type { ReminderEvent, ReminderLabels } from '../../src/shared/platform/ReminderScheduler';
+
+export type DevicePlatform = 'ios' | 'android';
+
+export type PermissionAnswer = 'granted' | 'denied';
+
+/** `none` is a device without an enrollment; `changed` is one whose enrollment has changed. */
+export type BiometricOutcome = 'success' | 'cancel' | 'none' | 'changed';
+
+export interface DeviceOptions {
+  platform?: DevicePlatform;
+  /** ISO instant. */
+  now?: string;
+  timeZone?: string;
+  /** BCP 47 tag. */
+  locale?: string;
+  colorScheme?: ColorScheme;
+  notificationPermission?: PermissionAnswer | 'undetermined';
+}
+
+/** What the simulated device keeps when the app's process ends, apart from the database. JSON. */
+export interface DeviceState {
+  platform: DevicePlatform;
+  nowMs: number;
+  timeZone: string;
+  localeTag: string;
+  colorScheme: ColorScheme;
+  permissionStatus: ReminderPermissionStatus;
+  /** `null` once the notification prompt has been answered. */
+  promptAnswer: PermissionAnswer | null;
+  reminderLabels: ReminderLabels | null;
+  pendingEvents: ReminderEvent[];
+  deliveredEvents: ReminderEvent[];
+  droppedAlarmIds: string[];
+  biometricOutcome: BiometricOutcome;
+  hasBiometricToken: boolean;
+  passwordRecord: string | null;
+  flags: Partial<Record<FlagName, boolean>>;
+  /** Base64 JPEG data by file name. */
+  photos: Record<string, string>;
+  /** Contents by file name. */
+  temporaryFiles: Record<string, string>;
+}
+
+export function parseInstant(isoInstant: string): number {
+  const instantMs = Date.parse(isoInstant);
+  // Without an offset, Date.parse would use the zone of the process.
+  if (Number.isNaN(instantMs) || !/(Z|[+-]\d\d:\d\d)$/.test(isoInstant)) {
+    throw new RangeError(`isoInstant must be ISO 8601 with Z or an offset, received ${isoInstant}`);
+  }
+  return instantMs;
+}
+
+export function createDeviceState({
+  platform = 'ios',
+  now = '2027-02-01T07:00:00-05:00',
+  timeZone = 'America/New_York',
+  locale = 'en-US',
+  colorScheme = 'light',
+  notificationPermission = 'granted',
+}: DeviceOptions = {}): DeviceState {
+  const isAndroid = platform === 'android';
+  return {
+    platform,
+    nowMs: parseInstant(now),
+    timeZone,
+    localeTag: locale,
+    colorScheme,
+    permissionStatus: {
+      areNotificationsAllowed: notificationPermission === 'granted',
+      isChannelAllowed: isAndroid ? true : null,
+      areExactAlarmsAllowed: isAndroid ? true : null,
+      isBatteryOptimized: isAndroid ? false : null,
+    },
+    promptAnswer: notificationPermission === 'undetermined' ? 'granted' : null,
+    reminderLabels: null,
+    pendingEvents: [],
+    deliveredEvents: [],
+    droppedAlarmIds: [],
+    biometricOutcome: 'success',
+    hasBiometricToken: false,
+    passwordRecord: null,
+    flags: {},
+    photos: {},
+    temporaryFiles: {},
+  };
+}

@@ -1,0 +1,37 @@
+import pickBy from 'lodash/pickBy';
+
+import type { FileStore } from '../../src/shared/platform/FileStore';
+import type { DeviceState } from './DeviceState';
+
+export interface FakeFileStore extends FileStore {
+  listPhotos: () => string[];
+  writeTemporaryFile: (fileName: string, contents: string) => void;
+  listTemporaryFiles: () => string[];
+}
+
+export function createFakeFileStore(state: DeviceState): FakeFileStore {
+  return {
+    async writePhoto(fileName, jpegBase64) {
+      state.photos[fileName] = jpegBase64;
+    },
+    async readPhoto(fileName) {
+      const jpegBase64 = state.photos[fileName];
+      if (jpegBase64 === undefined) {
+        throw new Error(`ENOENT: no photo has the fileName ${fileName}`);
+      }
+      return jpegBase64;
+    },
+    getPhotoUri: fileName => `data:image/jpeg;base64,${state.photos[fileName] ?? ''}`,
+    async deletePhotosExcept(keptFileName) {
+      state.photos = pickBy(state.photos, (_jpegBase64, fileName) => fileName === keptFileName);
+    },
+    async deleteTemporaryFiles() {
+      state.temporaryFiles = {};
+    },
+    listPhotos: () => Object.keys(state.photos),
+    writeTemporaryFile(fileName, contents) {
+      state.temporaryFiles[fileName] = contents;
+    },
+    listTemporaryFiles: () => Object.keys(state.temporaryFiles),
+  };
+}
