@@ -1,0 +1,9 @@
+import { findBestLanguageTag, getCountry, uses24HourClock } from 'react-native-localize';
+
+import type { DeviceLocale } from '../shared/platform/DeviceLocale';
+
+export const deviceLocale: DeviceLocale = {
+  findBestLanguage: supportedCodes => findBestLanguageTag(supportedCodes)?.languageTag ?? null,
+  getRegion: getCountry,
+  uses24HourClock,
+};

@@ -1,0 +1,86 @@
+import notifee, { type Event, EventType, type Notification } from '@notifee/react-native';
+
+import type { Logger } from '../../shared/platform/PlatformServices';
+import type {
+  ReminderAction,
+  ReminderActionType,
+  ReminderScheduler,
+} from '../../shared/platform/ReminderScheduler';
+import {
+  BODY_PRESS_ACTION_ID,
+  isTriggerNotification,
+  readReminderEvent,
+} from './notificationContent';
+
+type NotificationEventSource = Pick<ReminderScheduler, 'onAction' | 'onDelivery'>;
+
+function getActionType({ type, detail }: Event): ReminderActionType | null {
+  if (type === EventType.PRESS) {
+    return 'open';
+  }
+  const actionId = detail.pressAction?.id;
+  const isButtonId = actionId === 'taken' || actionId === 'snooze';
+  return type === EventType.ACTION_PRESS && isButtonId ? actionId : null;
+}
+
+/** Call once per process: Notifee keeps a single background handler. */
+export function createNotificationEventSource(logger: Logger): NotificationEventSource {
+  const actionHandlers = new Set<(action: ReminderAction) => Promise<void>>();
+  const deliveryHandlers = new Set<() => Promise<void>>();
+
+  async function dispatchAction(
+    type: ReminderActionType,
+    notification: Notification,
+  ): Promise<void> {
+    const event = readReminderEvent(notification);
+    if (event) {
+      const action = { type, notificationId: event.id, doseEventIds: event.doseEventIds };
+      await Promise.all([...actionHandlers].map(handler => handler(action)));
+    }
+  }
+
+  async function dispatchEvent(event: Event): Promise<void> {
+    const { notification } = event.detail;
+    if (!notification) {
+      return;
+    }
+    const actionType = getActionType(event);
+    if (actionType) {
+      await dispatchAction(actionType, notification);
+    }
+    // displayNotification emits DELIVERED too. Reporting that would let a handler retrigger itself.
+    if (event.type === EventType.DELIVERED && isTriggerNotification(notification)) {
+      await Promise.all([...deliveryHandlers].map(handler => handler()));
+    }
+  }
+
+  // Android drops a foreground event that arrives before JS has loaded. The initial notification
+  // can repeat an earlier press, so it is used for navigation and never for a write.
+  async function dispatchInitialPress(): Promise<void> {
+    const initial = await notifee.getInitialNotification();
+    if (initial?.pressAction?.id === BODY_PRESS_ACTION_ID) {
+      await dispatchAction('open', initial.notification);
+    }
+  }
+
+  function logFailure(error: unknown): void {
+    logger.logError('dispatchNotificationEvent', error);
+  }
+
+  // Android keeps its headless task alive until the returned promise settles.
+  notifee.onBackgroundEvent(event => dispatchEvent(event).catch(logFailure));
+  notifee.onForegroundEvent(event => void dispatchEvent(event).catch(logFailure));
+  dispatchInitialPress().catch(logFailure);
+
+  return {
+    onAction(handler) {
+      actionHandlers.add(handler);
+      return () => actionHandlers.delete(handler);
+    },
+
+    onDelivery(handler) {
+      deliveryHandlers.add(handler);
+      return () => deliveryHandlers.delete(handler);
+    },
+  };
+}

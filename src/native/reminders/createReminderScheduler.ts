@@ -1,0 +1,110 @@
+import notifee, {
+  AlarmType,
+  type Notification,
+  type TimestampTrigger,
+  TriggerType,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
+
+import type { Logger } from '../../shared/platform/PlatformServices';
+import type {
+  ReminderEvent,
+  ReminderLabels,
+  ReminderScheduler,
+} from '../../shared/platform/ReminderScheduler';
+import { SECOND_MS } from '../../shared/time/durations';
+import { createNotificationEventSource } from './createNotificationEventSource';
+import {
+  buildAndroidChannel,
+  buildIosCategories,
+  buildNotification,
+  readReminderEvent,
+} from './notificationContent';
+import { getSchedulingPermissions } from './reminderPermissions';
+
+// iOS truncates a trigger to whole seconds, and never fires one that has passed when it is added.
+const MIN_TRIGGER_DELAY_MS = 2 * SECOND_MS;
+
+function buildTrigger(triggerAt: number, isExact: boolean): TimestampTrigger {
+  return {
+    type: TriggerType.TIMESTAMP,
+    timestamp: Math.max(triggerAt, Date.now() + MIN_TRIGGER_DELAY_MS),
+    // Without alarmManager, Notifee uses WorkManager, which Doze defers.
+    alarmManager: {
+      type: isExact ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
+    },
+  };
+}
+
+function readReminderEvents(entries: { notification: Notification }[]): ReminderEvent[] {
+  return entries.flatMap(({ notification }) => readReminderEvent(notification) ?? []);
+}
+
+async function listDelivered(): Promise<ReminderEvent[]> {
+  return readReminderEvents(await notifee.getDisplayedNotifications());
+}
+
+export function createReminderScheduler(logger: Logger): ReminderScheduler {
+  let currentLabels: ReminderLabels | null = null;
+  // On Android a cancel resolves before Notifee has deleted the trigger from its table.
+  const supersededTriggerIds = new Set<string>();
+
+  async function displayDueEvent(event: ReminderEvent, labels: ReminderLabels): Promise<void> {
+    const deliveredEvents = await listDelivered();
+    const mode = deliveredEvents.some(({ id }) => id === event.id) ? 'update' : 'immediate';
+    await notifee.displayNotification(buildNotification(event, labels, mode));
+    // iOS has replaced the pending request by its id. On Android the trigger is cancelled last, so
+    // that it stays pending for a retry if displaying fails.
+    if (Platform.OS === 'android') {
+      await notifee.cancelTriggerNotification(event.id);
+      supersededTriggerIds.add(event.id);
+    }
+  }
+
+  return {
+    ...createNotificationEventSource(logger),
+
+    async setLabels(labels) {
+      currentLabels = labels;
+      if (Platform.OS === 'android') {
+        await notifee.createChannel(buildAndroidChannel(labels));
+      } else {
+        await notifee.setNotificationCategories(buildIosCategories(labels));
+      }
+    },
+
+    async schedule(event) {
+      if (!currentLabels) {
+        throw new Error('setLabels must be called before schedule');
+      }
+      // Notifee checks no permission itself. For an exact alarm type without SCHEDULE_EXACT_ALARM it
+      // sets no alarm and reports no error.
+      const permissions = await getSchedulingPermissions();
+      if (!permissions.areNotificationsAllowed || permissions.isChannelAllowed === false) {
+        return 'denied';
+      }
+      if (event.triggerAt <= Date.now()) {
+        await displayDueEvent(event, currentLabels);
+        return 'scheduled';
+      }
+      // The same id replaces a trigger. Cancelling first would race with the creation on Android.
+      await notifee.createTriggerNotification(
+        buildNotification(event, currentLabels, 'trigger'),
+        buildTrigger(event.triggerAt, permissions.areExactAlarmsAllowed !== false),
+      );
+      supersededTriggerIds.delete(event.id);
+      return 'scheduled';
+    },
+
+    cancel: notificationId => notifee.cancelNotification(notificationId),
+
+    cancelAll: () => notifee.cancelAllNotifications(),
+
+    async listPending() {
+      const events = readReminderEvents(await notifee.getTriggerNotifications());
+      return events.filter(({ id }) => !supersededTriggerIds.has(id));
+    },
+
+    listDelivered,
+  };
+}

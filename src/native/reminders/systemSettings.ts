@@ -1,0 +1,25 @@
+import notifee from '@notifee/react-native';
+import { Linking, Platform } from 'react-native';
+
+import type { SystemSettings, SystemSettingsPage } from '../../shared/platform/SystemSettings';
+import { CHANNEL_ID } from './notificationContent';
+
+function openAndroidPage(page: SystemSettingsPage): Promise<void> {
+  switch (page) {
+    case 'app':
+      return Linking.openSettings();
+    case 'notifications':
+      return notifee.openNotificationSettings();
+    case 'notificationChannel':
+      return notifee.openNotificationSettings(CHANNEL_ID);
+    case 'exactAlarms':
+      return notifee.openAlarmPermissionSettings();
+    case 'batteryOptimization':
+      return notifee.openBatteryOptimizationSettings();
+  }
+}
+
+export const systemSettings: SystemSettings = {
+  // Notifee's settings functions do nothing on iOS.
+  openPage: page => (Platform.OS === 'android' ? openAndroidPage(page) : Linking.openSettings()),
+};
