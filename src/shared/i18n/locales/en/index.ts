@@ -1,6 +1,7 @@
 import backup from './backup.json';
 import common from './common.json';
 import doses from './doses.json';
+import errors from './errors.json';
 import history from './history.json';
 import insights from './insights.json';
 import lock from './lock.json';
@@ -20,6 +21,7 @@ export const en = {
   backup,
   common,
   doses,
+  errors,
   history,
   insights,
   lock,

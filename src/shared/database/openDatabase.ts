@@ -1,0 +1,39 @@
+import type { Database, DatabaseDriver } from '../platform/DatabaseDriver';
+import { INITIAL_SCHEMA } from './migrations/initialSchema';
+import { selectRow } from './rows';
+import { runInTransaction } from './runInTransaction';
+
+/** The migration at index N upgrades `PRAGMA user_version` from N to N + 1. */
+const MIGRATIONS = [INITIAL_SCHEMA];
+
+export class NewerSchemaError extends Error {
+  constructor(schemaVersion: number) {
+    super(`user_version must be at most ${MIGRATIONS.length}, received ${schemaVersion}`);
+    this.name = 'NewerSchemaError';
+  }
+}
+
+function migrateDatabase(database: Database): void {
+  const { user_version: schemaVersion } = selectRow<{ user_version: number }>(
+    database,
+    'PRAGMA user_version',
+  );
+  if (schemaVersion > MIGRATIONS.length) {
+    throw new NewerSchemaError(schemaVersion);
+  }
+  MIGRATIONS.slice(schemaVersion).forEach((statements, index) => {
+    runInTransaction(database, () => {
+      statements.forEach(statement => database.execute(statement));
+      database.execute(`PRAGMA user_version = ${schemaVersion + index + 1}`);
+    });
+  });
+}
+
+export async function openDatabase(driver: DatabaseDriver): Promise<Database> {
+  const database = await driver.open();
+  database.execute('PRAGMA foreign_keys = ON');
+  // Overwrites deleted rows, so that deleted health data cannot be recovered from the file.
+  database.execute('PRAGMA secure_delete = ON');
+  migrateDatabase(database);
+  return database;
+}

@@ -1,0 +1,49 @@
+import type { Database, SqlValue } from '../platform/DatabaseDriver';
+
+type Columns<Row> = { [Column in keyof Row]: SqlValue };
+
+export function createPlaceholders(valueCount: number): string {
+  return Array<string>(valueCount).fill('?').join(', ');
+}
+
+/** `table` and the keys of `row` become SQL text, so they must never come from user input. */
+export function insertRow<Row extends Columns<Row>>(
+  database: Database,
+  table: string,
+  row: Row,
+): void {
+  const columns = Object.keys(row);
+  database.execute(
+    `INSERT INTO ${table} (${columns.join(', ')}) VALUES (${createPlaceholders(columns.length)})`,
+    Object.values<SqlValue>(row),
+  );
+}
+
+/** Updates the given columns of the row with that `id`. The caution of `insertRow` applies. */
+export function updateRow<Row extends Columns<Row> & { id: SqlValue }>(
+  database: Database,
+  table: string,
+  { id, ...changes }: Row,
+): void {
+  const assignments = Object.keys(changes).map(column => `${column} = ?`);
+  database.execute(`UPDATE ${table} SET ${assignments.join(', ')} WHERE id = ?`, [
+    ...Object.values<SqlValue>(changes),
+    id,
+  ]);
+}
+
+/** For a query that always has a result, such as an aggregate or a single-row table. */
+export function selectRow<Row>(
+  database: Database,
+  sql: string,
+  parameters: readonly SqlValue[] = [],
+): Row {
+  const [row] = database.execute<Row>(sql, parameters);
+  if (row === undefined) {
+    throw new Error(`Expected one row, received none from: ${sql}`);
+  }
+  return row;
+}
+
+/** The `id` of the only row of `settings`, `lock_state` and `dose_refresh_state`. */
+export const SINGLE_ROW_ID = 1;

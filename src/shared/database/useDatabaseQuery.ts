@@ -1,0 +1,34 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { Database } from '../platform/DatabaseDriver';
+import { useServices } from '../platform/ServicesContext';
+import { type CurrentTime, readCurrentTime } from '../time/currentTime';
+import { useDatabase } from './DatabaseContext';
+import type { ScopedQueryKey } from './queryCache';
+
+/**
+ * `queryKey` must hold every value that `readData` closes over. After a change of key the previous
+ * result stays for a frame, so that the layout does not collapse.
+ */
+export function useDatabaseQuery<Data>(
+  queryKey: ScopedQueryKey,
+  readData: (database: Database, time: CurrentTime) => Data,
+): UseQueryResult<Data> {
+  const database = useDatabase();
+  const { clock } = useServices();
+  return useQuery({
+    queryKey,
+    queryFn: () => readData(database, readCurrentTime(clock)),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Reads during the first render, for a single row that a component cannot render without. */
+export function useDatabaseValue<Data>(
+  queryKey: ScopedQueryKey,
+  readData: (database: Database) => Data,
+): Data {
+  const database = useDatabase();
+  const queryFn = (): Data => readData(database);
+  return useQuery({ queryKey, queryFn, initialData: queryFn }).data as Data;
+}
