@@ -1,0 +1,67 @@
+import { insertRow, updateRow } from '../../shared/database/rows';
+import type { Database } from '../../shared/platform/DatabaseDriver';
+import type { DateRange, LocalDate } from '../../shared/time/localDate';
+import type { DoseEvent } from './doseEvent';
+import { getFirstChangeableDate } from './doseStatus';
+
+export function insertDoseEvent(database: Database, event: DoseEvent): void {
+  insertRow(database, 'dose_events', event);
+}
+
+export function updateDoseEvent(
+  database: Database,
+  changes: Pick<DoseEvent, 'id'> & Partial<DoseEvent>,
+): void {
+  updateRow(database, 'dose_events', changes);
+}
+
+/** Leaves no key behind, so the event can be generated again. */
+export function deleteDoseEventRow(database: Database, doseEventId: string): void {
+  database.execute('DELETE FROM dose_events WHERE id = ?', [doseEventId]);
+}
+
+/** Returns `null` for an event that is deleted, or hidden by a taken event for the same dose. */
+export function findDoseEvent(database: Database, doseEventId: string): DoseEvent | null {
+  const sql = 'SELECT * FROM visible_dose_events WHERE id = ?';
+  return database.execute<DoseEvent>(sql, [doseEventId])[0] ?? null;
+}
+
+/** Returns the events in chronological order. */
+export function listDoseEvents(database: Database, range: DateRange): DoseEvent[] {
+  return database.execute<DoseEvent>(
+    `SELECT * FROM visible_dose_events WHERE localDate BETWEEN ? AND ?
+     ORDER BY localDate, localTime, medicineName COLLATE NOCASE, id`,
+    [range.startDate, range.endDate],
+  );
+}
+
+/** The medicine's first unresolved, changeable event with `scheduledAt` after `afterMs`. */
+export function findNextDoseEvent(
+  database: Database,
+  medicineId: string,
+  afterMs: number,
+  today: LocalDate,
+): DoseEvent | null {
+  const [event] = database.execute<DoseEvent>(
+    `SELECT * FROM visible_dose_events
+     WHERE medicineId = ? AND resolution IS NULL AND localDate >= ? AND scheduledAt > ?
+     ORDER BY localDate, scheduledAt LIMIT 1`,
+    [medicineId, getFirstChangeableDate(today), afterMs],
+  );
+  return event ?? null;
+}
+
+export type TakenDoseEvent = DoseEvent & { actedAt: number };
+
+export function findLastTakenEvent(database: Database, medicineId: string): TakenDoseEvent | null {
+  // A dose of the day before can have been taken later than any dose of the last day.
+  const [event] = database.execute<TakenDoseEvent>(
+    `SELECT * FROM dose_events
+     WHERE medicineId = ? AND resolution = 'taken' AND localDate >= date(
+       (SELECT max(localDate) FROM dose_events WHERE medicineId = ? AND resolution = 'taken'),
+       '-1 day')
+     ORDER BY actedAt DESC LIMIT 1`,
+    [medicineId, medicineId],
+  );
+  return event ?? null;
+}

@@ -1,0 +1,19 @@
+import { insertRow } from '../../shared/database/rows';
+import type { Database } from '../../shared/platform/DatabaseDriver';
+
+export interface Profile {
+  id: string;
+  name: string;
+  photoFileName: string | null;
+  createdAt: number;
+}
+
+/** Returns `null` until the first launch is complete. */
+export function findProfile(database: Database): Profile | null {
+  return database.execute<Profile>('SELECT * FROM profile')[0] ?? null;
+}
+
+export function replaceProfile(database: Database, profile: Profile): void {
+  database.execute('DELETE FROM profile');
+  insertRow(database, 'profile', profile);
+}

@@ -1,0 +1,92 @@
+import isEqual from 'lodash/isEqual';
+import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
+
+import type { ReminderEvent } from '../../shared/platform/ReminderScheduler';
+import { createDoseContent, isDoseGroup } from './notificationContent';
+import type { PlanInput, UnresolvedDose } from './planInput';
+import {
+  createReminderEvent,
+  getEventKey,
+  getPlannedKey,
+  hasKind,
+  type PlannedNotification,
+} from './plannedNotification';
+
+export interface SchedulerState {
+  pending: ReminderEvent[];
+  delivered: ReminderEvent[];
+  /** False if a listed notification may have lost its alarm or may carry outdated labels. */
+  isPendingListReliable: boolean;
+}
+
+export interface NotificationDiff {
+  idsToCancel: string[];
+  eventsToSchedule: ReminderEvent[];
+}
+
+/** Narrows a notification to its doses that are still due. Returns none if no dose is left. */
+function narrowToDueDoses(
+  event: ReminderEvent,
+  dueDoses: UnresolvedDose[],
+  input: PlanInput,
+): ReminderEvent[] {
+  if (event.doseEventIds.length === 0) {
+    return [event];
+  }
+  const doses = dueDoses.filter(dose => event.doseEventIds.includes(dose.id));
+  const triggerAt = Math.min(event.triggerAt, input.time.nowMs);
+  return isDoseGroup(doses)
+    ? [{ id: event.id, triggerAt, ...createDoseContent(doses, input) }]
+    : [];
+}
+
+/** The system has delayed the alarm, or a zone change has made its doses due before its trigger. */
+function isOverdue(event: ReminderEvent, dueDoses: UnresolvedDose[], nowMs: number): boolean {
+  return (
+    event.triggerAt <= nowMs ||
+    (hasKind(event, 'dose') && dueDoses.some(dose => event.doseEventIds.includes(dose.id)))
+  );
+}
+
+/** Reuses the id of the pending notification with the same key, so that it is replaced in place. */
+function assignIds(plan: PlannedNotification[], upcoming: ReminderEvent[]): ReminderEvent[] {
+  const idByKey = new Map(upcoming.map(event => [getEventKey(event), event.id]));
+  return plan.map(planned => createReminderEvent(planned, idByKey.get(getPlannedKey(planned))));
+}
+
+/** Lists the scheduler calls that turn `state` into `plan`. Pure. */
+export function diffNotifications(
+  plan: PlannedNotification[],
+  state: SchedulerState,
+  input: PlanInput,
+): NotificationDiff {
+  const { nowMs } = input.time;
+  const dueDoses = input.unresolvedDoses.filter(dose => dose.scheduledAt <= nowMs);
+  const narrowEvent = (event: ReminderEvent): ReminderEvent[] =>
+    narrowToDueDoses(event, dueDoses, input);
+  const [overdue, upcoming] = partition(state.pending, event => isOverdue(event, dueDoses, nowMs));
+
+  const expectedEvents = [
+    // Overdue notifications for the same doses, such as follow-ups, are displayed only once.
+    ...uniqBy(
+      sortBy(overdue, event => event.triggerAt).flatMap(narrowEvent),
+      event => event.doseEventIds.join() || event.id,
+    ),
+    ...state.delivered.flatMap(narrowEvent),
+    ...assignIds(plan, upcoming),
+  ];
+
+  const expectedIds = new Set(expectedEvents.map(event => event.id));
+  const reliableEvents = [...state.delivered, ...(state.isPendingListReliable ? upcoming : [])];
+  const reliableEventsById = new Map(reliableEvents.map(event => [event.id, event]));
+  return {
+    idsToCancel: [...state.pending, ...state.delivered]
+      .map(event => event.id)
+      .filter(id => !expectedIds.has(id)),
+    eventsToSchedule: expectedEvents.filter(
+      event => !isEqual(event, reliableEventsById.get(event.id)),
+    ),
+  };
+}

@@ -1,0 +1,144 @@
+import groupBy from 'lodash/groupBy';
+import min from 'lodash/min';
+import sortBy from 'lodash/sortBy';
+import times from 'lodash/times';
+
+import { MINUTE_MS } from '../../shared/time/durations';
+import { addDays } from '../../shared/time/localDate';
+import { toInstant } from '../../shared/time/timeZone';
+import { findFirstDose } from '../medicines/scheduledDoses';
+import {
+  createDoseContent,
+  createFixedContent,
+  createRefillContent,
+  type DoseGroup,
+  isDoseGroup,
+} from './notificationContent';
+import type { PlanInput, UnresolvedDose } from './planInput';
+import type { PlannedNotification } from './plannedNotification';
+
+/** iOS silently drops pending notifications beyond this count. */
+const MAX_NOTIFICATION_COUNT = 64;
+const MAX_DOSE_NOTIFICATION_COUNT = 60;
+const FOLLOW_UP_DOSE_TIME_COUNT = 3;
+
+interface DoseTrigger {
+  kind: 'dose' | 'snooze' | 'followUp';
+  triggerAt: number;
+  doses: DoseGroup;
+}
+
+function groupDoses(
+  doses: UnresolvedDose[],
+  getKey: (dose: UnresolvedDose) => unknown,
+): DoseGroup[] {
+  const groups = Object.values(groupBy(doses, getKey)).filter(isDoseGroup);
+  return sortBy(groups, ([firstDose]) => firstDose.scheduledAt);
+}
+
+function sortByTrigger<Item extends { triggerAt: number }>(items: Item[]): Item[] {
+  return sortBy(items, item => item.triggerAt);
+}
+
+function listDueTriggers(doseGroups: DoseGroup[], nowMs: number): DoseTrigger[] {
+  return doseGroups
+    .map((doses): DoseTrigger => ({ kind: 'dose', triggerAt: doses[0].scheduledAt, doses }))
+    .filter(trigger => trigger.triggerAt > nowMs);
+}
+
+function listSnoozeTriggers({ unresolvedDoses, time }: PlanInput): DoseTrigger[] {
+  // A change of zone or clock can make a snoozed dose future again; its own notification suffices.
+  const dueDoses = unresolvedDoses.filter(dose => dose.scheduledAt <= time.nowMs);
+  return groupDoses(dueDoses, dose => `${dose.scheduledAt} ${dose.snoozedUntil}`)
+    .map((doses): DoseTrigger => ({ kind: 'snooze', triggerAt: doses[0].snoozedUntil ?? 0, doses }))
+    .filter(trigger => trigger.triggerAt > time.nowMs);
+}
+
+function listFollowUpsOfGroup(group: DoseGroup, { settings, time }: PlanInput): DoseTrigger[] {
+  const intervalMs = settings.followUpIntervalMinutes * MINUTE_MS;
+  return times(settings.followUpCount, index => group[0].scheduledAt + (index + 1) * intervalMs)
+    .filter(triggerAt => triggerAt > time.nowMs)
+    .flatMap((triggerAt): DoseTrigger[] => {
+      const doses = group.filter(dose => (dose.snoozedUntil ?? 0) < triggerAt);
+      return isDoseGroup(doses) ? [{ kind: 'followUp', triggerAt, doses }] : [];
+    });
+}
+
+function listFollowUpTriggers(doseGroups: DoseGroup[], input: PlanInput): DoseTrigger[] {
+  return doseGroups
+    .map(group => listFollowUpsOfGroup(group, input))
+    .filter(triggers => triggers.length > 0)
+    .slice(0, FOLLOW_UP_DOSE_TIME_COUNT)
+    .flat();
+}
+
+function planDoseNotifications(input: PlanInput): PlannedNotification[] {
+  const doseGroups = groupDoses(input.unresolvedDoses, dose => dose.scheduledAt);
+  const nearestTriggers = sortByTrigger([
+    ...listDueTriggers(doseGroups, input.time.nowMs),
+    ...listSnoozeTriggers(input),
+  ]).slice(0, MAX_DOSE_NOTIFICATION_COUNT);
+
+  return [...nearestTriggers, ...listFollowUpTriggers(doseGroups, input)].map(
+    ({ kind, triggerAt, doses }) => ({
+      kind,
+      triggerAt,
+      subject: String(doses[0].scheduledAt),
+      ...createDoseContent(doses, input),
+    }),
+  );
+}
+
+function planRefillNotifications(input: PlanInput): PlannedNotification[] {
+  return sortByTrigger(
+    input.activeMedicines.flatMap(({ id, name }): PlannedNotification[] => {
+      const triggerAt = input.supplies.find(supply => supply.id === id)?.refillAlertAt ?? 0;
+      return triggerAt > input.time.nowMs
+        ? [{ kind: 'refill', triggerAt, subject: id, ...createRefillContent(name, input) }]
+        : [];
+    }),
+  );
+}
+
+/** For each medicine, the instant of its first dose that has no event yet. */
+function listUngeneratedInstants({ activeMedicines, unresolvedDoses, time }: PlanInput): number[] {
+  const dosesByDate = groupBy(unresolvedDoses, dose => dose.localDate);
+  return activeMedicines.flatMap(medicine => {
+    const firstDose = findFirstDose(
+      medicine,
+      addDays(medicine.generatedThrough, 1),
+      ({ localDate, localTime }) =>
+        !dosesByDate[localDate]?.some(
+          dose => dose.medicineId === medicine.id && dose.localTime === localTime,
+        ),
+    );
+    return firstDose === null ? [] : [toInstant(firstDose, time.timeZone)];
+  });
+}
+
+/** Asks the user to open the app at the earliest coming dose that `planned` does not announce. */
+function planRenewal(planned: PlannedNotification[], input: PlanInput): PlannedNotification[] {
+  const announcedInstants = new Set(
+    planned.filter(({ kind }) => kind === 'dose').map(({ triggerAt }) => triggerAt),
+  );
+  const unannouncedInstants = input.unresolvedDoses
+    .map(dose => dose.scheduledAt)
+    .filter(scheduledAt => scheduledAt > input.time.nowMs && !announcedInstants.has(scheduledAt));
+  const triggerAt = min([...unannouncedInstants, ...listUngeneratedInstants(input)]);
+  if (triggerAt === undefined) {
+    return [];
+  }
+  const content = createFixedContent('renewal', input.localization);
+  return [{ kind: 'renewal', triggerAt, subject: '', ...content }];
+}
+
+/** Lists every notification that should be pending, nearest first. Pure. */
+export function planNotifications(input: PlanInput): PlannedNotification[] {
+  const refills = planRefillNotifications(input);
+  const nearestRefills = refills.slice(0, 1);
+  // The nearest refill and the renewal each have a reserved slot; the rest compete by time.
+  const freeSlotCount = MAX_NOTIFICATION_COUNT - nearestRefills.length - 1;
+  const candidates = sortByTrigger([...planDoseNotifications(input), ...refills.slice(1)]);
+  const planned = [...nearestRefills, ...candidates.slice(0, freeSlotCount)];
+  return sortByTrigger([...planned, ...planRenewal(planned, input)]);
+}
