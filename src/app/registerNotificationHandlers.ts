@@ -1,0 +1,40 @@
+import type { CommandContext } from '../commands/CommandContext';
+import { refreshDoseEvents } from '../commands/doses/refreshDoseEvents';
+import { displayNotification } from '../commands/reminders/displayNotification';
+import { handleNotificationAction } from '../commands/reminders/handleNotificationAction';
+import { getSettings } from '../features/settings/settingsRepository';
+import type { Language } from '../shared/i18n/languages';
+import { getLocalization } from '../shared/i18n/localization';
+import type { PlatformServices } from '../shared/platform/PlatformServices';
+import type { ReminderAction } from '../shared/platform/ReminderScheduler';
+
+export function registerNotificationHandlers(
+  services: PlatformServices,
+  getContext: () => Promise<CommandContext>,
+): void {
+  const { locale, logger, reminderScheduler } = services;
+
+  async function handleAction(action: ReminderAction): Promise<void> {
+    let language: Language | null = null;
+    try {
+      const context = await getContext();
+      language = getSettings(context.database).language;
+      await handleNotificationAction(context, action);
+    } catch (error) {
+      logger.logError('handleNotificationAction', error);
+      // The pressed notification is gone and there may be no UI, so another one tells the user.
+      if (action.type !== 'open') {
+        await displayNotification(services, 'actionFailure', getLocalization(locale, language));
+      }
+    }
+  }
+
+  reminderScheduler.onAction(action =>
+    handleAction(action).catch((error: unknown) => logger.logError('displayActionFailure', error)),
+  );
+  reminderScheduler.onDelivery(() =>
+    getContext()
+      .then(refreshDoseEvents)
+      .catch((error: unknown) => logger.logError('handleNotificationDelivery', error)),
+  );
+}

@@ -1,0 +1,33 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { openDatabase } from '../shared/database/openDatabase';
+import { createQueryClient } from '../shared/database/queryCache';
+import type { Database } from '../shared/platform/DatabaseDriver';
+import type { PlatformServices } from '../shared/platform/PlatformServices';
+import { type AppStore, createAppStore } from './store';
+
+interface NotificationSyncState {
+  /** Settles when every requested sync has finished. */
+  queue: Promise<void>;
+  /** The permissions, labels and zone under which this process last created every notification. */
+  appliedConfiguration: string | null;
+}
+
+/** One for each process, shared by the UI and the notification handlers. */
+export interface CommandContext {
+  services: PlatformServices;
+  database: Database;
+  queryClient: QueryClient;
+  store: AppStore;
+  notificationSync: NotificationSyncState;
+}
+
+export async function createCommandContext(services: PlatformServices): Promise<CommandContext> {
+  return {
+    services,
+    database: await openDatabase(services.databaseDriver),
+    queryClient: createQueryClient(),
+    store: createAppStore(),
+    notificationSync: { queue: Promise.resolve(), appliedConfiguration: null },
+  };
+}

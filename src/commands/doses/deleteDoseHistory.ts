@@ -1,0 +1,24 @@
+import { deleteEvent, deleteEventsBefore } from '../../features/doses/doseDeletion';
+import { findDoseEvent } from '../../features/doses/doseEventRepository';
+import type { LocalDate } from '../../shared/time/localDate';
+import type { CommandContext } from '../CommandContext';
+import { runWrite } from '../runWrite';
+
+export function deleteDoseEvent(context: CommandContext, doseEventId: string): Promise<void> {
+  return runWrite(context, ['doses'], (database, time) => {
+    const event = findDoseEvent(database, doseEventId);
+    if (event !== null) {
+      deleteEvent(database, event, time.today);
+    }
+  });
+}
+
+/** `beforeDate` is exclusive, and at most today. */
+export function deleteDoseEventsBefore(
+  context: CommandContext,
+  beforeDate: LocalDate,
+): Promise<void> {
+  return runWrite(context, ['doses'], (database, time) =>
+    deleteEventsBefore(database, beforeDate, time.today),
+  );
+}

@@ -1,0 +1,36 @@
+import { insertDoseEvent } from '../../features/doses/doseEventRepository';
+import { createUnresolvedEvent } from '../../features/doses/doseGeneration';
+import { setDoseResolution } from '../../features/doses/doseResolution';
+import { getMedicine } from '../../features/medicines/medicineRepository';
+import { toLocalDateTime } from '../../shared/time/timeZone';
+import type { CommandContext } from '../CommandContext';
+import { runWrite } from '../runWrite';
+import type { DoseChange } from './recordDoses';
+
+export interface LoggedDose {
+  medicineId: string;
+  doseAmount: number;
+  /** Defaults to now. */
+  takenAt?: number;
+}
+
+/** Records a dose outside the schedule. Returns the changes with which `recordDoses` undoes it. */
+export function logDose(
+  context: CommandContext,
+  { medicineId, doseAmount, takenAt }: LoggedDose,
+): Promise<DoseChange[]> {
+  return runWrite(context, ['doses'], (database, time) => {
+    const medicine = getMedicine(database, medicineId);
+    const actedAt = takenAt ?? time.nowMs;
+    const event = createUnresolvedEvent(medicine, {
+      ...toLocalDateTime(actedAt, time.timeZone),
+      kind: medicine.schedule.repeat.kind === 'asNeeded' ? 'asNeeded' : 'extra',
+      doseTimeId: null,
+      scheduledAt: actedAt,
+      doseAmount,
+    });
+    insertDoseEvent(database, event);
+    setDoseResolution(database, event, { resolution: 'taken', actedAt }, time);
+    return [{ doseEventId: event.id, resolution: null }];
+  });
+}

@@ -1,0 +1,46 @@
+import {
+  findSupply,
+  roundUnits,
+  type Supply,
+  updateSupply,
+} from '../../features/medicines/supplyRepository';
+import type { Database } from '../../shared/platform/DatabaseDriver';
+import type { CommandContext } from '../CommandContext';
+import { runWrite } from '../runWrite';
+
+function getSupply(database: Database, medicineId: string): Supply {
+  const supply = findSupply(database, medicineId);
+  if (supply === null) {
+    throw new Error(`medicineId ${medicineId} has no tracked supply`);
+  }
+  return supply;
+}
+
+// Resetting `refillAlertAt` lets the new count have a refill notification of its own.
+
+export function addRefill(
+  context: CommandContext,
+  medicineId: string,
+  addedUnits: number,
+): Promise<void> {
+  return runWrite(context, ['doses'], database => {
+    const remainingUnits = roundUnits(getSupply(database, medicineId).remainingUnits + addedUnits);
+    updateSupply(database, {
+      id: medicineId,
+      remainingUnits,
+      fullUnits: remainingUnits,
+      refillAlertAt: null,
+    });
+  });
+}
+
+export function correctSupplyCount(
+  context: CommandContext,
+  medicineId: string,
+  remainingUnits: number,
+): Promise<void> {
+  return runWrite(context, ['doses'], database => {
+    const fullUnits = Math.max(getSupply(database, medicineId).fullUnits, remainingUnits);
+    updateSupply(database, { id: medicineId, remainingUnits, fullUnits, refillAlertAt: null });
+  });
+}

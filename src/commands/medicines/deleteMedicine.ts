@@ -1,0 +1,29 @@
+import { reconcileDoseEvents } from '../../features/doses/doseReconciliation';
+import { recordMedicineEdit } from '../../features/medicines/medicineChanges';
+import {
+  deleteMedicineRow,
+  getMedicine,
+  updateMedicine,
+} from '../../features/medicines/medicineRepository';
+import { saveSupply } from '../../features/medicines/supplyRepository';
+import type { CommandContext } from '../CommandContext';
+import { runWrite } from '../runWrite';
+
+export function deleteMedicine(
+  context: CommandContext,
+  medicineId: string,
+  { keepsHistory }: { keepsHistory: boolean },
+): Promise<void> {
+  return runWrite(context, ['doses'], (database, time) => {
+    if (!keepsHistory) {
+      deleteMedicineRow(database, medicineId);
+      return;
+    }
+    const previous = getMedicine(database, medicineId);
+    const medicine = { ...previous, isActive: false, deletedAt: time.nowMs };
+    updateMedicine(database, medicine);
+    recordMedicineEdit(database, previous, medicine, time.today);
+    reconcileDoseEvents(database, medicine, time);
+    saveSupply(database, medicineId, null);
+  });
+}

@@ -1,0 +1,24 @@
+import { hasKind } from '../../features/reminders/plannedNotification';
+import type { ReminderScheduler } from '../../shared/platform/ReminderScheduler';
+import type { CommandContext } from '../CommandContext';
+import { refreshDoseEvents } from '../doses/refreshDoseEvents';
+
+async function clearRenewalNotifications(scheduler: ReminderScheduler): Promise<void> {
+  for (const event of await scheduler.listDelivered()) {
+    if (hasKind(event, 'renewal')) {
+      await scheduler.cancel(event.id);
+    }
+  }
+}
+
+/**
+ * Runs at a cold start and on each return to the foreground. Never rejects. A background refresh
+ * leaves a delivered renewal in place, since it is the only notification of the dose due then.
+ */
+export async function handleAppOpen(context: CommandContext): Promise<void> {
+  const { logger, reminderScheduler } = context.services;
+  await refreshDoseEvents(context);
+  await clearRenewalNotifications(reminderScheduler).catch((error: unknown) =>
+    logger.logError('clearRenewalNotifications', error),
+  );
+}

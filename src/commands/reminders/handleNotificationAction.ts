@@ -1,0 +1,34 @@
+import { findDoseEvent } from '../../features/doses/doseEventRepository';
+import { setDoseResolution } from '../../features/doses/doseResolution';
+import { isDoseChangeable } from '../../features/doses/doseStatus';
+import { highlightDoses } from '../../features/doses/highlightSlice';
+import { snoozeDose } from '../../features/reminders/snooze';
+import type { ReminderAction } from '../../shared/platform/ReminderScheduler';
+import type { CommandContext } from '../CommandContext';
+import { refreshDoseEvents } from '../doses/refreshDoseEvents';
+import { runWrite } from '../runWrite';
+
+/** Ignores doses that are resolved, deleted or too old, so a stale or repeated action is harmless. */
+export async function handleNotificationAction(
+  context: CommandContext,
+  { type, doseEventIds }: ReminderAction,
+): Promise<void> {
+  if (type === 'open') {
+    context.store.dispatch(highlightDoses(doseEventIds));
+    await refreshDoseEvents(context);
+    return;
+  }
+  await runWrite(context, ['doses'], (database, time) => {
+    for (const doseEventId of doseEventIds) {
+      const event = findDoseEvent(database, doseEventId);
+      if (event === null || event.resolution !== null || !isDoseChangeable(event, time.today)) {
+        continue;
+      }
+      if (type === 'taken') {
+        setDoseResolution(database, event, { resolution: 'taken' }, time);
+      } else {
+        snoozeDose(database, event.id, time.nowMs);
+      }
+    }
+  });
+}
