@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { ColorName } from '../../theme/colors';
+import { createStyleHook } from '../../theme/createStyleHook';
+import { useTheme } from '../../theme/ThemeProvider';
+import { GradientFill } from '../graphics/GradientFill';
+import { Icon, type IconComponent } from '../icons/Icon';
+import { Text } from '../text/Text';
+import type { Action } from './Action';
+import { BUTTON_COLORS, type ButtonVariant } from './buttonVariants';
+import { Touchable } from './Touchable';
+
+interface ButtonProps extends Action {
+  /** Defaults to `primary`. */
+  variant?: ButtonVariant;
+  /** Overrides the variant's label and icon colour. */
+  color?: ColorName;
+  icon?: IconComponent;
+  /** 48 points tall instead of 52, for buttons inside rows and cards. */
+  isCompact?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  /** For layout only. A button stretches in a column and fits its label in a row. */
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  accessibilityLabel = label,
+  variant = 'primary',
+  color = BUTTON_COLORS[variant].foreground,
+  icon,
+  isCompact = false,
+  isLoading = false,
+  isDisabled = false,
+  style,
+}: ButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { background } = BUTTON_COLORS[variant];
+
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={onPress}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        background && { backgroundColor: colors[background] },
+        isDisabled && styles.disabled,
+        style,
+      ]}
+    >
+      {variant === 'primary' && <GradientFill gradient="button" direction="horizontal" />}
+      {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {!isLoading && icon && <Icon icon={icon} color={color} size={20} strokeWidth={2} />}
+      <Text variant="bodyStrong" color={color} isCentered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(({ radius, sizes, spacing }) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.largeControl,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  disabled: { opacity: 0.45 },
+}));

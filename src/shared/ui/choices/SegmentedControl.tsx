@@ -1,0 +1,69 @@
+import { type ReactNode, useState } from 'react';
+import { type LayoutRectangle, View } from 'react-native';
+
+import { createStyleHook } from '../../theme/createStyleHook';
+import { Touchable } from '../buttons/Touchable';
+import { Text } from '../text/Text';
+import type { ChoiceProps, ChoiceValue } from './ChoiceProps';
+import { SegmentThumb } from './SegmentThumb';
+
+/** Segments are equally wide while each needs less than this percentage of an equal share. */
+const EQUAL_WIDTH_PERCENT = 80;
+
+/** Two to four short options. Segments stack when their labels do not fit on one line. */
+export function SegmentedControl<Value extends ChoiceValue>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
+  const styles = useStyles();
+  const [segmentLayouts, setSegmentLayouts] = useState<Record<number, LayoutRectangle>>({});
+  const selectedIndex = options.findIndex(option => option.value === value);
+  const selectedLayout = segmentLayouts[selectedIndex];
+
+  function storeSegmentLayout(index: number, layout: LayoutRectangle): void {
+    setSegmentLayouts(layouts => ({ ...layouts, [index]: layout }));
+  }
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {selectedLayout && <SegmentThumb layout={selectedLayout} />}
+      {options.map((option, index) => (
+        <Touchable
+          key={String(option.value)}
+          role="radio"
+          aria-checked={index === selectedIndex}
+          onPress={() => onChange(option.value)}
+          onLayout={event => storeSegmentLayout(index, event.nativeEvent.layout)}
+          style={[styles.segment, { minWidth: `${EQUAL_WIDTH_PERCENT / options.length}%` }]}
+        >
+          <Text
+            variant="labelStrong"
+            color={index === selectedIndex ? 'textPrimary' : 'textSecondary'}
+            isCentered
+          >
+            {option.label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, radius, sizes, spacing }) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.control,
+    backgroundColor: colors.track,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+}));

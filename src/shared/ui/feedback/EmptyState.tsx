@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyleHook } from '../../theme/createStyleHook';
+import type { ShapeColor } from '../../theme/shapeColors';
+import type { Action } from '../buttons/Action';
+import { Button } from '../buttons/Button';
+import { ShapeIllustration } from '../graphics/ShapeIllustration';
+import type { IconComponent } from '../icons/Icon';
+import { Text } from '../text/Text';
+
+interface EmptyStateProps {
+  /** The icon in the illustration's central shape. */
+  icon: IconComponent;
+  /** Defaults to `blue`. */
+  color?: ShapeColor;
+  /** One sentence. */
+  title: string;
+  message?: string;
+  action?: Action & { icon?: IconComponent };
+}
+
+/** Centres itself in the free space. It does not scroll: put it in a scroll view or a list. */
+export function EmptyState({
+  icon,
+  color = 'blue',
+  title,
+  message,
+  action,
+}: EmptyStateProps): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.container}>
+      <ShapeIllustration icon={icon} color={color} />
+      <View style={styles.texts}>
+        <Text role="heading" variant="heading" isCentered>
+          {title}
+        </Text>
+        {message ? (
+          <Text color="textSecondary" isCentered>
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action && <Button {...action} />}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.xxl,
+    paddingTop: spacing.xxl,
+    paddingBottom: spacing.xxxl,
+  },
+  texts: { gap: spacing.sm },
+}));

@@ -1,0 +1,82 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createStyleHook } from '../../theme/createStyleHook';
+import { useTheme } from '../../theme/ThemeProvider';
+import { type Tone, TONE_COLORS } from '../../theme/tones';
+import type { Action } from '../buttons/Action';
+import { Button } from '../buttons/Button';
+import { IconButton } from '../buttons/IconButton';
+import type { PressHandler } from '../buttons/Touchable';
+import { Icon, type IconComponent } from '../icons/Icon';
+import { WrappingRow } from '../layout/WrappingRow';
+import { Text } from '../text/Text';
+
+interface NoticeProps {
+  /** Defaults to `info`. */
+  tone?: Tone;
+  icon: IconComponent;
+  title?: string;
+  message: string;
+  /** Buttons under the message. */
+  actions?: Action[];
+  /** Adds a button labelled "Dismiss". */
+  onDismiss?: PressHandler;
+}
+
+export function Notice({
+  tone = 'info',
+  icon,
+  title,
+  message,
+  actions = [],
+  onDismiss,
+}: NoticeProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { foreground, background } = TONE_COLORS[tone];
+  const hasActions = actions.length > 0;
+
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[background] }]}>
+      <View style={styles.summary}>
+        <Icon icon={icon} color={foreground} />
+        <View style={styles.texts}>
+          {title ? <Text variant="bodyStrong">{title}</Text> : null}
+          <Text variant={hasActions && !title ? 'body' : 'detail'}>{message}</Text>
+        </View>
+        {onDismiss && (
+          <IconButton
+            icon={X}
+            color={foreground}
+            accessibilityLabel={t('dismiss')}
+            onPress={onDismiss}
+            style={styles.dismiss}
+          />
+        )}
+      </View>
+      {hasActions && (
+        <WrappingRow>
+          {actions.map(action => (
+            <Button key={action.label} {...action} variant="surface" color={foreground} isCompact />
+          ))}
+        </WrappingRow>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ radius, spacing }) => ({
+  notice: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 14,
+    borderRadius: radius.card,
+  },
+  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  texts: { flex: 1, alignSelf: 'center', gap: 2 },
+  dismiss: { margin: -spacing.md },
+}));

@@ -1,0 +1,46 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { createStyleHook } from '../../theme/createStyleHook';
+import { Icon } from '../icons/Icon';
+import { Text } from '../text/Text';
+
+interface FieldErrorProps {
+  /** Announced to screen readers when it appears or changes. Without it, nothing is rendered. */
+  message?: string;
+  /** Adds a tinted backing, since red text is unreadable on the gradient. */
+  isOnGradient?: boolean;
+}
+
+export function FieldError({ message, isOnGradient = false }: FieldErrorProps): ReactNode {
+  const styles = useStyles();
+
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
+  if (!message) {
+    return null;
+  }
+  return (
+    <View accessible role="alert" style={[styles.error, isOnGradient && styles.backing]}>
+      <Icon icon={CircleAlert} color="danger" size={16} strokeWidth={2} />
+      <Text variant="label" color="danger">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
+  error: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: spacing.sm },
+  backing: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.dangerSubtle,
+  },
+}));

@@ -1,0 +1,119 @@
+import { type ReactNode, type Ref, useContext, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { createStyleHook } from '../../theme/createStyleHook';
+import { useTheme } from '../../theme/ThemeProvider';
+import { SurfaceContext } from '../cards/SurfaceContext';
+import { Icon, type IconComponent } from '../icons/Icon';
+import { Text } from '../text/Text';
+import { Field, type FieldProps } from './Field';
+import { useFieldBoxStyles } from './useFieldBoxStyles';
+
+export interface TextFieldProps
+  extends Omit<TextInputProps, 'style' | 'children'>, Omit<FieldProps, 'children'> {
+  ref?: Ref<TextInput>;
+  /** `large` is a tall box with big centred digits. */
+  variant?: 'regular' | 'large';
+  /** Marks the field without a message, when one `FieldError` serves several fields. */
+  isInvalid?: boolean;
+  icon?: IconComponent;
+  /** A unit at the end, such as "bpm". */
+  suffix?: string;
+  /** An `IconButton` at the end. */
+  control?: ReactNode;
+}
+
+/** Takes every `TextInput` prop as well. */
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  isOnGradient,
+  style,
+  variant = 'regular',
+  isInvalid = Boolean(error),
+  icon,
+  suffix,
+  control,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const { colors, colorScheme } = useTheme();
+  const isOnSurface = useContext(SurfaceContext);
+  const boxStyles = useFieldBoxStyles();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      error={error}
+      isOnGradient={isOnGradient}
+      style={style}
+    >
+      <View
+        style={[
+          boxStyles.box,
+          isOnSurface && boxStyles.onSurface,
+          isOnGradient && styles.boxOnGradient,
+          isFocused && boxStyles.focused,
+          isInvalid && boxStyles.invalid,
+        ]}
+      >
+        {icon && <Icon icon={icon} color="textSecondary" size={20} />}
+        <TextInput
+          aria-label={inputProps.accessibilityLabel ?? label}
+          accessibilityHint={error ?? hint ?? suffix}
+          keyboardAppearance={colorScheme}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.accent}
+          {...inputProps}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, styles[variant], inputProps.multiline && styles.multiline]}
+        />
+        {suffix ? (
+          <Text variant="detail" color="textSecondary">
+            {suffix}
+          </Text>
+        ) : null}
+        {control ? <View style={styles.control}>{control}</View> : null}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, radius, sizes, spacing, typography }) => ({
+  boxOnGradient: { minHeight: 56, borderRadius: radius.card, backgroundColor: colors.surface },
+  // The fixed base width keeps typed text from resizing the columns of a WrappingRow.
+  input: {
+    flexGrow: 1,
+    width: sizes.touchTarget,
+    alignSelf: 'stretch',
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+    color: colors.textPrimary,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  // No lineHeight: iOS misplaces the text of a single-line input that has one.
+  regular: { fontFamily: typography.body.fontFamily, fontSize: typography.body.fontSize },
+  large: {
+    minHeight: 82,
+    fontFamily: typography.display.fontFamily,
+    fontSize: typography.display.fontSize,
+    textAlign: 'center',
+  },
+  multiline: { minHeight: 88, textAlignVertical: 'top' },
+  control: { marginEnd: -spacing.md },
+}));

@@ -1,0 +1,7 @@
+import { createContext } from 'react';
+
+/**
+ * True for content that the app lock covers. Native pickers, toasts, the status bar and Android's
+ * back button reach past that cover, so their components read it. The lock screen stays outside.
+ */
+export const ContentHiddenContext = createContext(false);

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createStyleHook } from '../../theme/createStyleHook';
+import { IconButton } from '../buttons/IconButton';
+import { Text } from '../text/Text';
+import { Screen, type ScreenContentProps } from './Screen';
+
+export interface StackScreenProps extends ScreenContentProps {
+  title: string;
+  /** An `IconButton` at the end of the header. */
+  action?: ReactNode;
+}
+
+export function StackScreen({ title, action, toolbar, children }: StackScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+
+  const header = (
+    <View style={styles.header}>
+      <IconButton
+        icon={ChevronLeft}
+        color="textPrimary"
+        accessibilityLabel={t('back')}
+        onPress={() => navigation.goBack()}
+      />
+      <Text role="heading" variant="heading" style={styles.title}>
+        {title}
+      </Text>
+      {action}
+    </View>
+  );
+
+  return (
+    <Screen header={header} toolbar={toolbar}>
+      {children}
+    </Screen>
+  );
+}
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  header: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
+  title: { flex: 1 },
+}));

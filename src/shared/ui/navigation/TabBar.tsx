@@ -1,0 +1,51 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyleHook } from '../../theme/createStyleHook';
+import type { IconComponent } from '../icons/Icon';
+import { TabBarItem } from './TabBarItem';
+
+interface TabBarProps extends BottomTabBarProps {
+  /** Each tab's icon, by route name. Its label is the screen's `title` option. */
+  icons: Record<string, IconComponent>;
+}
+
+export function TabBar({ state, descriptors, navigation, insets, icons }: TabBarProps): ReactNode {
+  const styles = useStyles();
+
+  function selectTab(route: (typeof state.routes)[number], isSelected: boolean): void {
+    const event = navigation.emit({
+      type: 'tabPress',
+      target: route.key,
+      canPreventDefault: true,
+      data: { behavior: { scrollToTop: isSelected, popToTop: isSelected } },
+    });
+    if (!isSelected && !event.defaultPrevented) {
+      navigation.navigate(route.name, route.params);
+    }
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => (
+        <TabBarItem
+          key={route.key}
+          label={descriptors[route.key]?.options.title ?? route.name}
+          icon={icons[route.name]}
+          isSelected={index === state.index}
+          onPress={() => selectTab(route, index === state.index)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,89 @@
+import { type ReactNode, useState } from 'react';
+import { Pressable, View } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+
+import { createStyleHook } from '../../theme/createStyleHook';
+import { useTheme } from '../../theme/ThemeProvider';
+import { motion } from '../../theme/tokens';
+import { Icon, type IconComponent } from '../icons/Icon';
+import { Text } from '../text/Text';
+
+const PRESSED_SCALE = 0.92;
+const ICON_SIZE = 26;
+
+interface TabBarItemProps {
+  label: string;
+  icon: IconComponent | undefined;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function TabBarItem({
+  label,
+  icon: Glyph,
+  isSelected,
+  onPress,
+}: TabBarItemProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const [isPressed, setIsPressed] = useState(false);
+  const scaleStyle = useAnimatedStyle(() => ({
+    transform: [
+      {
+        scale: withSpring(isPressed ? PRESSED_SCALE : 1, {
+          duration: motion.shortDurationMs,
+          dampingRatio: 0.6,
+        }),
+      },
+    ],
+  }));
+
+  return (
+    <Pressable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={onPress}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={styles.tab}
+    >
+      <Animated.View style={[styles.content, scaleStyle]}>
+        {Glyph && (
+          <View aria-hidden>
+            {/* The fill is a layer of its own, since a filled path would cover earlier strokes. */}
+            <View style={styles.iconFill}>
+              {isSelected && <Glyph size={ICON_SIZE} strokeWidth={0} fill={colors.accentSubtle} />}
+            </View>
+            <Icon icon={Glyph} size={ICON_SIZE} color={isSelected ? 'accent' : 'iconMuted'} />
+          </View>
+        )}
+        <Text
+          variant="tabLabel"
+          color={isSelected ? 'accent' : 'textSecondary'}
+          maxFontSizeMultiplier={1.2}
+          isCentered
+        >
+          {label}
+        </Text>
+      </Animated.View>
+    </Pressable>
+  );
+}
+
+const useStyles = createStyleHook(({ sizes }) => ({
+  // A long label takes width from its neighbours instead of being cut off.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '15%',
+    minHeight: sizes.tabBar,
+    paddingHorizontal: 1,
+    paddingTop: 9,
+    paddingBottom: 4,
+  },
+  content: { alignItems: 'center', gap: 3 },
+  iconFill: { position: 'absolute' },
+}));

@@ -1,0 +1,91 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormatter } from '../../i18n/FormatterContext';
+import type { DateTimePickerProps } from '../../platform/DateTimePickerProps';
+import { createStyleHook } from '../../theme/createStyleHook';
+import type { LocalDate } from '../../time/localDate';
+import { useToday } from '../../time/useClock';
+import { IconButton } from '../buttons/IconButton';
+import type { IconComponent } from '../icons/Icon';
+import { ListRow } from '../rows/ListRow';
+import { DateTimePickerModal } from './DateTimePickerModal';
+import { RowError } from './RowError';
+
+interface DateRowProps extends Pick<DateTimePickerProps, 'title' | 'minimumDate' | 'maximumDate'> {
+  value: LocalDate | null;
+  onChange: (date: LocalDate) => void;
+  /** Defaults to a calendar. */
+  icon?: IconComponent;
+  /** Shown while `value` is null, such as "No end date". */
+  placeholder?: string;
+  /** For an optional date: adds a clear button while there is a `value`. */
+  onClear?: () => void;
+  error?: string;
+}
+
+/** A `ListRow` that shows a date and opens the date picker. */
+export function DateRow({
+  title,
+  value,
+  onChange,
+  icon = Calendar,
+  placeholder,
+  onClear,
+  error,
+  minimumDate,
+  maximumDate,
+}: DateRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatRelativeDate } = useFormatter();
+  const today = useToday();
+  const styles = useStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  const isClearable = onClear !== undefined && value !== null;
+  const defaultDate = minimumDate !== undefined && minimumDate > today ? minimumDate : today;
+
+  return (
+    <View>
+      <View style={styles.line}>
+        <View style={styles.row}>
+          <ListRow
+            icon={icon}
+            title={title}
+            value={value === null ? placeholder : formatRelativeDate(value, today)}
+            hasChevron={!isClearable}
+            onPress={() => setIsOpen(true)}
+          />
+        </View>
+        {isClearable && (
+          <IconButton
+            icon={X}
+            color="textSecondary"
+            accessibilityLabel={t('clearDate', { label: title })}
+            onPress={onClear}
+            style={styles.clearButton}
+          />
+        )}
+      </View>
+      <RowError message={error} />
+      <DateTimePickerModal
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        mode="date"
+        title={title}
+        value={value ?? defaultDate}
+        minimumDate={minimumDate}
+        maximumDate={maximumDate}
+        onConfirm={onChange}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  row: { flex: 1 },
+  clearButton: { marginHorizontal: -spacing.md },
+}));

@@ -1,0 +1,45 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { useFormatter } from '../../i18n/FormatterContext';
+import type { LocalTime } from '../../time/localTime';
+import type { IconComponent } from '../icons/Icon';
+import { ListRow } from '../rows/ListRow';
+import { DateTimePickerModal } from './DateTimePickerModal';
+import { RowError } from './RowError';
+
+interface TimeRowProps {
+  title: string;
+  value: LocalTime;
+  onChange: (time: LocalTime) => void;
+  /** Defaults to a clock. */
+  icon?: IconComponent;
+  error?: string;
+}
+
+/** A `ListRow` that shows a time of day and opens the time picker. */
+export function TimeRow({ title, value, onChange, icon = Clock, error }: TimeRowProps): ReactNode {
+  const { formatTime } = useFormatter();
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <View>
+      <ListRow
+        icon={icon}
+        title={title}
+        value={formatTime(value)}
+        onPress={() => setIsOpen(true)}
+      />
+      <RowError message={error} />
+      <DateTimePickerModal
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        mode="time"
+        title={title}
+        value={value}
+        onConfirm={onChange}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,117 @@
+import { type ReactNode, useContext } from 'react';
+import { View } from 'react-native';
+
+import { createStyleHook } from '../../theme/createStyleHook';
+import { type PressHandler, Touchable } from '../buttons/Touchable';
+import { SurfaceContext } from '../cards/SurfaceContext';
+import { Text } from '../text/Text';
+import { SwipeRowContext } from './SwipeRowContext';
+
+interface ItemRowProps {
+  /** A `GradientShape` of the default size. */
+  leading: ReactNode;
+  /** A string, or nested `Text`s for mixed styles. It is never truncated. */
+  title: ReactNode;
+  subtitle?: string;
+  /** A further line of any length, such as the user's note. */
+  note?: string | null;
+  /** Not interactive: a `StatusChip` or a time. It moves under the texts when it does not fit. */
+  trailing?: ReactNode;
+  /** A control at the end, outside the row's own press area. */
+  control?: ReactNode;
+  /** Buttons or a `ProgressBar` under the texts, outside the row's own press area. */
+  footer?: ReactNode;
+  onPress?: PressHandler;
+  /** Defaults to the row's texts. */
+  accessibilityLabel?: string;
+}
+
+/** A row with a shape, for a `GroupCard` or `GroupRow`. It brings its own horizontal padding. */
+export function ItemRow({
+  leading,
+  title,
+  subtitle,
+  note,
+  trailing,
+  control,
+  footer,
+  onPress,
+  accessibilityLabel,
+}: ItemRowProps): ReactNode {
+  const swipeRow = useContext(SwipeRowContext);
+  const isInPaddedCard = useContext(SurfaceContext);
+  const styles = useStyles();
+  const mainProps = {
+    ...swipeRow?.accessibilityProps,
+    'aria-label': accessibilityLabel,
+    style: styles.main,
+  };
+
+  const content = (
+    <>
+      {leading}
+      <View style={styles.body}>
+        <View style={styles.line}>
+          <View style={styles.texts}>
+            <Text variant="bodyStrong">{title}</Text>
+            {subtitle ? (
+              <Text variant="detail" color="textSecondary">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {trailing}
+        </View>
+        {note ? (
+          <Text variant="detail" color="textSecondary">
+            {note}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+
+  return (
+    <View style={!isInPaddedCard && styles.padded}>
+      <View style={styles.line}>
+        {onPress ? (
+          <Touchable
+            {...mainProps}
+            onPress={() => (swipeRow?.hasDragged() ? undefined : onPress())}
+          >
+            {content}
+          </Touchable>
+        ) : (
+          <View {...mainProps} accessible role="group">
+            {content}
+          </View>
+        )}
+        {control ? <View style={styles.control}>{control}</View> : null}
+      </View>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ sizes, spacing }) => ({
+  padded: { paddingHorizontal: spacing.lg },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  main: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 11,
+  },
+  body: { flexGrow: 1, flexShrink: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  control: { marginStart: 'auto', maxWidth: '100%' },
+  footer: { gap: spacing.sm, marginStart: sizes.shape + spacing.md, paddingBottom: spacing.md },
+}));

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import type { ColorName } from '../../theme/colors';
+import { createStyleHook } from '../../theme/createStyleHook';
+import { useTheme } from '../../theme/ThemeProvider';
+import type { TextVariant } from '../../theme/typography';
+
+interface TextProps extends NativeTextProps {
+  /** Defaults to `body`. */
+  variant?: TextVariant;
+  /** Defaults to `textPrimary`. */
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'textPrimary',
+  isCentered = false,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  const { colors, typography } = useTheme();
+  const styles = useStyles();
+
+  return (
+    <NativeText
+      {...textProps}
+      style={[
+        styles.wrapping,
+        typography[variant],
+        { color: colors[color] },
+        isCentered && styles.centered,
+        style,
+      ]}
+    />
+  );
+}
+
+const useStyles = createStyleHook(() => ({
+  wrapping: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+}));

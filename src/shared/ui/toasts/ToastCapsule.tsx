@@ -1,0 +1,77 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { createStyleHook } from '../../theme/createStyleHook';
+import { Button } from '../buttons/Button';
+import { Icon } from '../icons/Icon';
+import { Text } from '../text/Text';
+import type { ToastOptions } from './showToast';
+
+const TONE_ICONS = { success: CircleCheck, info: Info, danger: CircleAlert };
+
+interface ToastCapsuleProps {
+  toast: ToastOptions;
+  onHide: () => void;
+}
+
+export function ToastCapsule({ toast, onHide }: ToastCapsuleProps): ReactNode {
+  const styles = useStyles();
+  const { message, tone = 'success', action } = toast;
+  const isDanger = tone === 'danger';
+  const textColor = isDanger ? 'onAccent' : 'onInverseSurface';
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+  }, [toast]);
+
+  function handleActionPress(): unknown {
+    onHide();
+    return action?.onPress();
+  }
+
+  return (
+    <View style={[styles.capsule, isDanger && styles.danger]}>
+      <View accessible role={isDanger ? 'alert' : 'status'} style={styles.message}>
+        <Icon icon={TONE_ICONS[tone]} color={textColor} size={20} />
+        <Text variant="label" color={textColor}>
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Button
+          {...action}
+          onPress={handleActionPress}
+          variant="text"
+          color={isDanger ? 'onAccent' : 'inverseAccent'}
+          isCompact
+          style={styles.action}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
+  capsule: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    maxWidth: '92%',
+    paddingEnd: spacing.xs,
+    borderRadius: radius.card,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: `0 6px 16px ${colors.shadow}`,
+  },
+  danger: { backgroundColor: colors.danger },
+  message: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
+  action: { marginStart: 'auto' },
+}));

@@ -1,0 +1,51 @@
+import { type ReactNode, useContext } from 'react';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { createStyleHook } from '../../theme/createStyleHook';
+import { motion, sizes, spacing } from '../../theme/tokens';
+import { ContentHiddenContext } from '../layout/ContentHiddenContext';
+import { TOAST_TYPE, type ToastOptions } from './showToast';
+import { ToastCapsule } from './ToastCapsule';
+
+/** Above the tab bar and the add button, which together are taller than a form's footer. */
+const BOTTOM_OFFSET = sizes.tabBar + spacing.lg + sizes.addButton + spacing.md;
+
+const TOAST_CONFIG: ToastConfig = {
+  // The library keeps a hidden toast mounted, where screen readers would still find it.
+  [TOAST_TYPE]: ({ isVisible, props, hide }: ToastConfigParams<ToastOptions>) =>
+    isVisible && <ToastCapsule toast={props} onHide={hide} />,
+};
+
+/** Renders what `showToast` is given. Mount it once, after the screens and sheets. */
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isContentHidden = useContext(ContentHiddenContext);
+  const isMotionReduced = useReducedMotion();
+  const styles = useStyles();
+
+  if (isContentHidden) {
+    return null;
+  }
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom + sizes.tabBar }} style={styles.overlay}>
+      <Toast
+        config={TOAST_CONFIG}
+        type={TOAST_TYPE}
+        position="bottom"
+        bottomOffset={insets.bottom + BOTTOM_OFFSET}
+        avoidKeyboard={false}
+        animationConfig={{
+          type: 'timing',
+          duration: isMotionReduced ? 0 : motion.mediumDurationMs,
+        }}
+      />
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createStyleHook(() => ({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+}));

@@ -1,0 +1,26 @@
+import Toast from 'react-native-toast-message';
+
+import type { Action } from '../buttons/Action';
+
+const SHORT_VISIBILITY_MS = 4000;
+const LONG_VISIBILITY_MS = 8000;
+
+export const TOAST_TYPE = 'capsule';
+
+export interface ToastOptions {
+  message: string;
+  /** Defaults to `success`. */
+  tone?: 'success' | 'info' | 'danger';
+  /** A button such as Undo. Pressing it hides the toast. */
+  action?: Action;
+}
+
+/** Replaces the current toast. One with an action or an error stays longer. */
+export function showToast(options: ToastOptions): void {
+  const needsAttention = options.action !== undefined || options.tone === 'danger';
+  Toast.show({
+    type: TOAST_TYPE,
+    props: options,
+    visibilityTime: needsAttention ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
+  });
+}
