@@ -1,5 +1,6 @@
 import { type ReactNode, useContext } from 'react';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -24,13 +25,16 @@ export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const isContentHidden = useContext(ContentHiddenContext);
   const isMotionReduced = useReducedMotion();
+  const keyboardHeight = useKeyboardState(state => state.height);
   const styles = useStyles();
+  // The keyboard covers the home bar and the tab bar, which the offset already allows for.
+  const keyboardOverlap = Math.max(0, keyboardHeight - insets.bottom - sizes.tabBar);
 
   if (isContentHidden) {
     return null;
   }
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom + sizes.tabBar }} style={styles.overlay}>
+    <View style={[styles.overlay, { marginBottom: keyboardOverlap }]}>
       <Toast
         config={TOAST_CONFIG}
         type={TOAST_TYPE}
@@ -42,7 +46,7 @@ export function ToastHost(): ReactNode {
           duration: isMotionReduced ? 0 : motion.mediumDurationMs,
         }}
       />
-    </KeyboardStickyView>
+    </View>
   );
 }
 
