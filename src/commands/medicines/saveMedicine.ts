@@ -1,77 +1,11 @@
-import { v4 as createUuid } from 'uuid';
-
-import { generateEvents, getHorizonDate } from '../../features/doses/doseGeneration';
-import { listReusableDoseTimes } from '../../features/doses/doseKeys';
-import { reconcileDoseEvents } from '../../features/doses/doseReconciliation';
-import { assignDoseTimeIds } from '../../features/medicines/doseTimeIds';
-import type { Medicine, MedicineDraft } from '../../features/medicines/medicine';
-import {
-  recordMedicineCreation,
-  recordMedicineEdit,
-} from '../../features/medicines/medicineChanges';
-import {
-  getMedicine,
-  insertMedicine,
-  updateMedicine,
-} from '../../features/medicines/medicineRepository';
-import { parseMedicineDraft } from '../../features/medicines/medicineSchema';
-import { saveSupply } from '../../features/medicines/supplyRepository';
-import type { Database } from '../../shared/platform/DatabaseDriver';
-import type { CurrentTime } from '../../shared/time/currentTime';
-import { getLaterDate } from '../../shared/time/localDate';
+import { applyMedicineDraft } from '../../features/doses/applyMedicineDraft';
+import type { MedicineDraft } from '../../features/medicines/medicine';
 import type { CommandContext } from '../CommandContext';
 import { runWrite } from '../runWrite';
 
-type MedicineFields = Omit<MedicineDraft, 'id' | 'supply'>;
-
-function createMedicine(database: Database, fields: MedicineFields, time: CurrentTime): Medicine {
-  const medicine: Medicine = {
-    ...fields,
-    id: createUuid(),
-    schedule: { ...fields.schedule, doseTimes: assignDoseTimeIds(fields.schedule.doseTimes, []) },
-    generatedThrough: getHorizonDate(time.today),
-    createdAt: time.nowMs,
-    deletedAt: null,
-  };
-  insertMedicine(database, medicine);
-  recordMedicineCreation(database, medicine);
-  if (medicine.isActive) {
-    // Includes today's earlier times, since the user may have taken those doses already.
-    const range = { startDate: time.today, endDate: medicine.generatedThrough };
-    generateEvents(database, medicine, range, time.timeZone);
-  }
-  return medicine;
-}
-
-function editMedicine(
-  database: Database,
-  previous: Medicine,
-  fields: MedicineFields,
-  time: CurrentTime,
-): Medicine {
-  const previousTimes = listReusableDoseTimes(database, previous, time.today);
-  const doseTimes = assignDoseTimeIds(fields.schedule.doseTimes, previousTimes);
-  const medicine: Medicine = {
-    ...previous,
-    ...fields,
-    schedule: { ...fields.schedule, doseTimes },
-    generatedThrough: getLaterDate(previous.generatedThrough, getHorizonDate(time.today)),
-  };
-  updateMedicine(database, medicine);
-  recordMedicineEdit(database, previous, medicine, time.today);
-  reconcileDoseEvents(database, medicine, time);
-  return medicine;
-}
-
 /** Creates, edits, pauses or resumes a medicine, and returns its id. */
 export function saveMedicine(context: CommandContext, draft: MedicineDraft): Promise<string> {
-  return runWrite(context, ['doses'], (database, time) => {
-    const { id, supply, ...fields } = parseMedicineDraft(draft);
-    const medicine =
-      id === null
-        ? createMedicine(database, fields, time)
-        : editMedicine(database, getMedicine(database, id), fields, time);
-    saveSupply(database, medicine.id, supply);
-    return medicine.id;
-  });
+  return runWrite(context, ['doses'], (database, time) =>
+    applyMedicineDraft(database, draft, time),
+  );
 }

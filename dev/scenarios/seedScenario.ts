@@ -1,0 +1,48 @@
+import { v4 as createUuid } from 'uuid';
+
+import type { CommandContext } from '../../src/commands/CommandContext';
+import { runWrite } from '../../src/commands/runWrite';
+import { replaceProfile } from '../../src/features/profile/profileRepository';
+import { QUERY_SCOPES } from '../../src/shared/database/queryCache';
+import {
+  DEMO_MEDICINES,
+  POLYPHARMACY_MEDICINES,
+  type SampleMedicine,
+  TWELVE_DOSE_MEDICINES,
+} from './regimens';
+import { seedDoseHistory } from './seedDoseHistory';
+
+export const SCENARIO_NAMES = ['empty', 'demo', 'polypharmacy', 'tenYearHistory'] as const;
+
+export type ScenarioName = (typeof SCENARIO_NAMES)[number];
+
+export interface Scenario {
+  medicines: SampleMedicine[];
+  /** The days of history before today. */
+  historyDayCount: number;
+}
+
+export const SCENARIOS = {
+  demo: { medicines: DEMO_MEDICINES, historyDayCount: 90 },
+  polypharmacy: { medicines: POLYPHARMACY_MEDICINES, historyDayCount: 30 },
+  tenYearHistory: { medicines: TWELVE_DOSE_MEDICINES, historyDayCount: 3652 },
+} satisfies Record<string, Scenario>;
+
+export function seedDatabase(context: CommandContext, scenario: Scenario): Promise<void> {
+  return runWrite(context, QUERY_SCOPES, (database, time) => {
+    replaceProfile(database, {
+      id: createUuid(),
+      name: 'Alex Rivera',
+      photoFileName: null,
+      createdAt: time.nowMs,
+    });
+    seedDoseHistory(database, scenario.medicines, scenario.historyDayCount, time);
+  });
+}
+
+/** Fills an empty database. `empty` leaves it at first launch. */
+export async function seedScenario(context: CommandContext, name: ScenarioName): Promise<void> {
+  if (name !== 'empty') {
+    await seedDatabase(context, SCENARIOS[name]);
+  }
+}
