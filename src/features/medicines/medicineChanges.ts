@@ -30,7 +30,14 @@ export interface MedicineChange extends DoseRange {
 
 type DatedChange = Pick<MedicineChange, 'kind' | 'localDate'>;
 
-const REGIMEN_FIELDS = ['doseAmount', 'doseUnit', 'schedule'] as const;
+// A new end date changes nothing today; it is recorded as a `stopped` on that date.
+const REGIMEN_FIELDS = [
+  'doseAmount',
+  'doseUnit',
+  'schedule.repeat',
+  'schedule.doseTimes',
+  'schedule.startDate',
+];
 
 function isInUse(medicine: Medicine, today: LocalDate): boolean {
   return medicine.isActive && isWithinCourse(medicine, today);

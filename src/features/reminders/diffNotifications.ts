@@ -13,6 +13,7 @@ import {
   hasKind,
   type PlannedNotification,
 } from './plannedNotification';
+import { listRefillNotifications } from './planNotifications';
 
 export interface SchedulerState {
   pending: ReminderEvent[];
@@ -26,12 +27,20 @@ export interface NotificationDiff {
   eventsToSchedule: ReminderEvent[];
 }
 
-/** Narrows a notification to its doses that are still due. Returns none if no dose is left. */
-function narrowToDueDoses(
+/** Gives a notification that is due or delivered its current content. Returns none if it is obsolete. */
+function updateDueEvent(
   event: ReminderEvent,
   dueDoses: UnresolvedDose[],
   input: PlanInput,
 ): ReminderEvent[] {
+  if (hasKind(event, 'refill')) {
+    return listRefillNotifications(input)
+      .filter(
+        refill =>
+          getPlannedKey(refill) === getEventKey(event) && refill.triggerAt <= input.time.nowMs,
+      )
+      .map(refill => createReminderEvent(refill, event.id));
+  }
   if (event.doseEventIds.length === 0) {
     return [event];
   }
@@ -64,17 +73,17 @@ export function diffNotifications(
 ): NotificationDiff {
   const { nowMs } = input.time;
   const dueDoses = input.unresolvedDoses.filter(dose => dose.scheduledAt <= nowMs);
-  const narrowEvent = (event: ReminderEvent): ReminderEvent[] =>
-    narrowToDueDoses(event, dueDoses, input);
+  const updateEvent = (event: ReminderEvent): ReminderEvent[] =>
+    updateDueEvent(event, dueDoses, input);
   const [overdue, upcoming] = partition(state.pending, event => isOverdue(event, dueDoses, nowMs));
 
   const expectedEvents = [
     // Overdue notifications for the same doses, such as follow-ups, are displayed only once.
     ...uniqBy(
-      sortBy(overdue, event => event.triggerAt).flatMap(narrowEvent),
+      sortBy(overdue, event => event.triggerAt).flatMap(updateEvent),
       event => event.doseEventIds.join() || event.id,
     ),
-    ...state.delivered.flatMap(narrowEvent),
+    ...state.delivered.flatMap(updateEvent),
     ...assignIds(plan, upcoming),
   ];
 

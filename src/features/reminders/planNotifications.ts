@@ -89,15 +89,14 @@ function planDoseNotifications(input: PlanInput): PlannedNotification[] {
   );
 }
 
-function planRefillNotifications(input: PlanInput): PlannedNotification[] {
-  return sortByTrigger(
-    input.activeMedicines.flatMap(({ id, name }): PlannedNotification[] => {
-      const triggerAt = input.supplies.find(supply => supply.id === id)?.refillAlertAt ?? 0;
-      return triggerAt > input.time.nowMs
-        ? [{ kind: 'refill', triggerAt, subject: id, ...createRefillContent(name, input) }]
-        : [];
-    }),
-  );
+/** Includes those whose trigger has passed. */
+export function listRefillNotifications(input: PlanInput): PlannedNotification[] {
+  return input.activeMedicines.flatMap(({ id, name }): PlannedNotification[] => {
+    const triggerAt = input.supplies.find(supply => supply.id === id)?.refillAlertAt ?? null;
+    return triggerAt === null
+      ? []
+      : [{ kind: 'refill', triggerAt, subject: id, ...createRefillContent(name, input) }];
+  });
 }
 
 /** For each medicine, the instant of its first dose that has no event yet. */
@@ -134,7 +133,9 @@ function planRenewal(planned: PlannedNotification[], input: PlanInput): PlannedN
 
 /** Lists every notification that should be pending, nearest first. Pure. */
 export function planNotifications(input: PlanInput): PlannedNotification[] {
-  const refills = planRefillNotifications(input);
+  const refills = sortByTrigger(listRefillNotifications(input)).filter(
+    refill => refill.triggerAt > input.time.nowMs,
+  );
   const nearestRefills = refills.slice(0, 1);
   // The nearest refill and the renewal each have a reserved slot; the rest compete by time.
   const freeSlotCount = MAX_NOTIFICATION_COUNT - nearestRefills.length - 1;

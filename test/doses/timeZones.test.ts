@@ -1,0 +1,150 @@
+import { dismissTravelNotices } from '../../src/commands/doses/dismissTravelNotices';
+import { listTravelNotices } from '../../src/features/doses/travelNotices';
+import { addMedicine, describeToday, getDose, listAllDoses, takeDose } from '../support/doses';
+import { listDelivered, listPending, listPendingTimes } from '../support/notifications';
+import { TestApp } from '../support/TestApp';
+
+let app: TestApp;
+
+beforeEach(async () => {
+  app = await TestApp.start();
+});
+
+function listScheduledInstants() {
+  return listAllDoses(app).map(dose => new Date(dose.scheduledAt).toISOString());
+}
+
+async function getNextTriggerInstant() {
+  const [event] = await listPending(app, 'dose');
+  return new Date(event.triggerAt).toISOString();
+}
+
+it.each([
+  ['2027-03-14', '02:30', '2027-03-14T07:30:00.000Z'],
+  ['2027-11-07', '01:30', '2027-11-07T05:30:00.000Z'],
+])('generates one event for %s %s, in a DST change', async (date, localTime, expectedInstant) => {
+  await addMedicine(app, { times: [localTime], startDate: date, endDate: date });
+
+  expect(listScheduledInstants()).toEqual([expectedInstant]);
+});
+
+it('keeps the wall-clock time of an interval across a DST change', async () => {
+  app.setClock('03-12 07:00');
+
+  await addMedicine(app, {
+    times: ['08:00'],
+    startDate: '2027-03-12',
+    repeat: { kind: 'interval', intervalDays: 2 },
+  });
+
+  expect(listScheduledInstants().slice(0, 2)).toEqual([
+    '2027-03-12T13:00:00.000Z',
+    '2027-03-14T12:00:00.000Z',
+  ]);
+});
+
+it('does not repeat a taken dose whose time comes again in a zone to the west', async () => {
+  app.services.clock.setTimeZone('Europe/London');
+  app.setClock('06-10 08:00');
+  await addMedicine(app, { times: ['08:00'] });
+  await takeDose(app, '06-10 08:00');
+
+  app.services.clock.setTime('2027-06-10T14:00:00Z');
+  app.services.clock.setTimeZone('America/Los_Angeles');
+  await app.open();
+
+  expect(describeToday(app)).toEqual(['08:00 taken']);
+  expect(await getNextTriggerInstant()).toBe('2027-06-11T15:00:00.000Z');
+});
+
+describe('opening in Los Angeles at 19:30 with the 20:00 dose unresolved', () => {
+  let doseEventId: string;
+
+  beforeEach(async () => {
+    await addMedicine(app, { times: ['20:00'] });
+    doseEventId = getDose(app, '02-01 20:00').id;
+    app.services.clock.setTimeZone('America/Los_Angeles');
+    await app.openAt('02-01 19:30');
+  });
+
+  it('makes the same event pending again', () => {
+    expect(getDose(app, '02-01 20:00')).toMatchObject({ id: doseEventId, status: 'pending' });
+  });
+
+  it('moves its notification to 20:00 there', async () => {
+    expect((await listPendingTimes(app, 'dose'))[0]).toBe('02-01 20:00');
+    expect(await listDelivered(app)).toEqual([]);
+  });
+});
+
+describe('opening in Tokyo after the 08:00 dose has passed there', () => {
+  beforeEach(async () => {
+    app.setClock('02-10 11:00');
+    await addMedicine(app, { times: ['08:00'] });
+    app.services.clock.setTimeZone('Asia/Tokyo');
+    await app.openAt('02-11 15:30');
+  });
+
+  it('keeps the dose as a changeable missed one', () => {
+    expect(getDose(app, '02-11 08:00')).toMatchObject({ status: 'missed', isChangeable: true });
+  });
+
+  it('schedules the next dose in the new zone', async () => {
+    expect(await getNextTriggerInstant()).toBe('2027-02-11T23:00:00.000Z');
+  });
+
+  it('displays the notification that the dose never had', async () => {
+    expect(await listDelivered(app)).toMatchObject([{ body: 'Due Thu, Feb 11 at 8:00 AM' }]);
+  });
+});
+
+it('uses the offset in the name of a zone that has no IANA data', async () => {
+  app.services.clock.setTimeZone('GMT+05:30');
+
+  await addMedicine(app, { times: ['20:00'] });
+
+  expect(await getNextTriggerInstant()).toBe('2027-02-01T14:30:00.000Z');
+});
+
+describe('the travel notice after a 21:00 dose was taken in New York', () => {
+  async function arriveIn(timeZone: string) {
+    app.services.clock.setTimeZone(timeZone);
+    await app.openAt('02-11 15:30');
+  }
+
+  beforeEach(async () => {
+    app.setClock('02-10 21:00');
+    await addMedicine(app, { times: ['21:00'] });
+    await takeDose(app, '02-10 21:00');
+  });
+
+  it('gives the time from the last dose to the next', async () => {
+    await arriveIn('Asia/Tokyo');
+
+    expect(listTravelNotices(app.database, app.time)).toMatchObject([
+      { medicineName: 'Metformin', gapMinutes: 600 },
+    ]);
+  });
+
+  it('is absent in a zone with the same offset', async () => {
+    await arriveIn('America/Toronto');
+
+    expect(listTravelNotices(app.database, app.time)).toEqual([]);
+  });
+
+  it('ends when the next dose is taken', async () => {
+    await arriveIn('Asia/Tokyo');
+
+    await takeDose(app, '02-11 21:00');
+
+    expect(listTravelNotices(app.database, app.time)).toEqual([]);
+  });
+
+  it('ends when dismissed', async () => {
+    await arriveIn('Asia/Tokyo');
+
+    await dismissTravelNotices(app.context);
+
+    expect(listTravelNotices(app.database, app.time)).toEqual([]);
+  });
+});

@@ -1,0 +1,140 @@
+import times from 'lodash/times';
+
+import { addMedicine, describeToday } from '../support/doses';
+import {
+  listDelivered,
+  listPending,
+  listPendingTimes,
+  pressLastDelivered,
+} from '../support/notifications';
+import { TestApp } from '../support/TestApp';
+
+let app: TestApp;
+
+beforeEach(async () => {
+  app = await TestApp.start({ platform: 'android' });
+});
+
+function getReminderStatus() {
+  return app.context.store.getState().reminderStatus;
+}
+
+it('displays an alarm that is still undelivered after its trigger', async () => {
+  await addMedicine(app);
+  app.setClock('02-01 08:20');
+
+  await app.open();
+
+  expect(await listDelivered(app)).toMatchObject([{ body: 'Due Mon, Feb 1 at 8:00 AM' }]);
+});
+
+it('makes no scheduler call when nothing has changed', async () => {
+  await addMedicine(app);
+  await app.advanceTo('02-01 08:05');
+  const callsBefore = structuredClone(app.services.reminderScheduler.calls);
+
+  for (let openCount = 0; openCount < 20; openCount++) {
+    await app.open();
+  }
+
+  expect(app.services.reminderScheduler.calls).toEqual(callsBefore);
+});
+
+it('creates no duplicates when syncs overlap', async () => {
+  await Promise.all([addMedicine(app), ...times(5, () => app.open())]);
+
+  expect(await listPending(app, 'dose')).toHaveLength(30);
+});
+
+it('refills the notifications on each delivery', async () => {
+  await addMedicine(app);
+
+  await app.advanceTo('02-02 08:00');
+
+  expect((await listPendingTimes(app, 'dose')).at(-1)).toBe('02-16 20:00');
+});
+
+it('clears delivered notifications whose doses can no longer be changed', async () => {
+  await addMedicine(app, { times: ['08:00'] });
+
+  await app.advanceTo('02-05 07:00');
+
+  expect(await listDelivered(app)).toMatchObject([{ body: 'Due Thu, Feb 4 at 8:00 AM' }]);
+});
+
+it('restores dropped alarms at a cold start, a snooze included', async () => {
+  await addMedicine(app);
+  await app.advanceTo('02-01 08:02');
+  await pressLastDelivered(app, 'snooze');
+  app.services.reminderScheduler.dropAlarms();
+
+  await app.restartProcess();
+  await app.openAt('02-01 08:07');
+
+  await app.advanceTo('02-01 08:12');
+  await app.advanceTo('02-01 20:00');
+  const deliveredTimes = (await listDelivered(app)).map(event => app.formatTime(event.triggerAt));
+  expect(deliveredTimes).toEqual(['02-01 08:12', '02-01 20:00']);
+});
+
+it('restores the alarms that revoking exact alarms has dropped', async () => {
+  await addMedicine(app);
+  app.services.reminderPermissions.setStatus({ areExactAlarmsAllowed: false });
+  app.services.reminderScheduler.dropAlarms();
+
+  await app.open();
+
+  await app.advanceTo('02-01 08:00');
+  expect(await listDelivered(app)).toHaveLength(1);
+});
+
+describe('with the permission refused', () => {
+  beforeEach(async () => {
+    app.services.reminderPermissions.setStatus({ areNotificationsAllowed: false });
+    await addMedicine(app);
+  });
+
+  it('still generates the events', () => {
+    expect(describeToday(app)).toEqual(['08:00 pending', '20:00 pending']);
+  });
+
+  it('reports the refusal', () => {
+    expect(getReminderStatus()).toMatchObject({
+      permissions: { areNotificationsAllowed: false },
+      scheduledUntil: null,
+    });
+  });
+
+  it('schedules on the first open after it is granted', async () => {
+    app.services.reminderPermissions.setStatus({ areNotificationsAllowed: true });
+
+    await app.open();
+
+    expect(await listPending(app, 'dose')).toHaveLength(30);
+  });
+});
+
+describe('when one schedule call throws', () => {
+  beforeEach(async () => {
+    app.services.reminderScheduler.failNextSchedule();
+    await addMedicine(app);
+  });
+
+  it('schedules the other notifications', async () => {
+    expect(await listPending(app, 'dose')).toHaveLength(29);
+  });
+
+  it('reports the failure', () => {
+    expect(getReminderStatus().hasSyncFailed).toBe(true);
+  });
+
+  it('retries on the next open', async () => {
+    await app.open();
+
+    expect(await listPending(app, 'dose')).toHaveLength(30);
+    expect(getReminderStatus()).toMatchObject({
+      hasSyncFailed: false,
+      scheduledUntil: app.parseTime('02-15 20:00'),
+    });
+  });
+});
