@@ -6,6 +6,7 @@ import { type DeviceState, parseInstant } from './DeviceState';
 export interface FakeClock extends Clock {
   setTime: (isoInstant: string) => void;
   setTimeZone: (timeZone: string) => void;
+  emitTick: () => void;
 }
 
 /** The time stands still between `setTime` calls. */
@@ -22,6 +23,7 @@ export function createFakeClock(state: DeviceState, appState: FakeAppState): Fak
     getNowMs: () => state.nowMs,
     getTimeZone: () => state.timeZone,
     onTick: tickListeners.add,
+    emitTick: tickListeners.emit,
     setTime(isoInstant) {
       state.nowMs = parseInstant(isoInstant);
       tickListeners.emit();

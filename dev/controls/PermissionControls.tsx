@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import type { Simulator } from '../device/createSimulator';
+import { PermissionSwitch } from './PermissionSwitch';
+import { SelectField } from './SelectField';
+
+interface PermissionControlsProps {
+  simulator: Simulator;
+}
+
+export function PermissionControls({
+  simulator: { state, device },
+}: PermissionControlsProps): ReactElement {
+  const { areNotificationsAllowed, areExactAlarmsAllowed } = state.permissionStatus;
+
+  return (
+    <section>
+      <h2>Permissions</h2>
+      <PermissionSwitch
+        label={state.promptAnswer ? 'Notifications, once asked' : 'Notifications'}
+        isGranted={areNotificationsAllowed || state.promptAnswer === 'granted'}
+        onChange={device.setNotificationPermission}
+      />
+      {areExactAlarmsAllowed !== null && (
+        <PermissionSwitch
+          label="Exact alarms"
+          isGranted={areExactAlarmsAllowed}
+          onChange={device.setExactAlarmPermission}
+        />
+      )}
+      <PermissionSwitch
+        label="Photos and camera"
+        isGranted={state.isPhotoAccessAllowed}
+        onChange={device.setPhotoPermission}
+      />
+      <SelectField
+        label="Biometrics"
+        value={state.biometricOutcome}
+        options={['success', 'cancel', 'none', 'changed']}
+        onChange={device.setBiometricOutcome}
+      />
+    </section>
+  );
+}

@@ -1,0 +1,36 @@
+import capitalize from 'lodash/capitalize';
+import lowerCase from 'lodash/lowerCase';
+import { type ReactElement, useState } from 'react';
+
+import type { Simulator } from '../device/createSimulator';
+import { SCENARIO_OPTIONS } from '../launchOptions';
+import { SelectField } from './SelectField';
+
+interface ScenarioControlsProps {
+  simulator: Simulator;
+}
+
+export function ScenarioControls({
+  simulator: { state, device },
+}: ScenarioControlsProps): ReactElement {
+  const [platform, setPlatform] = useState(state.platform);
+
+  return (
+    <section>
+      <h2>Replace the data with a scenario</h2>
+      <div className="button-row">
+        {SCENARIO_OPTIONS.map(scenario => (
+          <button key={scenario} onClick={() => device.resetScenario(scenario, platform)}>
+            {capitalize(lowerCase(scenario))}
+          </button>
+        ))}
+      </div>
+      <SelectField
+        label="Load it on"
+        value={platform}
+        options={['ios', 'android']}
+        onChange={value => setPlatform(value)}
+      />
+    </section>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ColorScheme } from '../../src/shared/platform/AppearanceSource';
+import type { AppStateStatus } from '../../src/shared/platform/AppStateSource';
+import type {
+  ReminderActionType,
+  ReminderEvent,
+} from '../../src/shared/platform/ReminderScheduler';
+import type { BiometricOutcome, PermissionAnswer } from '../../test/fakes/DeviceState';
+import type { LaunchOptions } from '../launchOptions';
+
+/** The functions of the control panel, which browser tests call through `window.previewDevice`. */
+export interface PreviewDevice {
+  /** Also delivers the notifications that became due. */
+  setTime: (isoInstant: string) => Promise<void>;
+  setTimeZone: (ianaName: string) => void;
+  setAppState: (status: AppStateStatus) => void;
+  setColorScheme: (colorScheme: ColorScheme) => void;
+  /** Takes full effect at the next cold start, which a phone forces after a language change. */
+  setLocale: (localeTag: string) => void;
+  setNotificationPermission: (answer: PermissionAnswer) => void;
+  setExactAlarmPermission: (answer: PermissionAnswer) => void;
+  setPhotoPermission: (answer: PermissionAnswer) => void;
+  setBiometricOutcome: (outcome: BiometricOutcome) => void;
+  listPendingNotifications: () => Promise<ReminderEvent[]>;
+  listDeliveredNotifications: () => Promise<ReminderEvent[]>;
+  /** Resolves when the app's handler has finished. */
+  pressNotificationAction: (notificationId: string, type: ReminderActionType) => Promise<void>;
+  dismissNotification: (notificationId: string) => void;
+  /** Reloads with new data, on a device that has the same time, zone, locale and display settings. */
+  resetScenario: (
+    scenario: NonNullable<LaunchOptions['scenario']>,
+    platform?: LaunchOptions['platform'],
+  ) => void;
+  /** Reloads the page, which is a cold start. */
+  restart: (options?: LaunchOptions) => void;
+}
+
+declare global {
+  interface Window {
+    /** Assigned once the scenario is seeded and stored. */
+    previewDevice: PreviewDevice;
+  }
+}

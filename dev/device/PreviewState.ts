@@ -1,0 +1,45 @@
+import { createDeviceState, type DeviceState, parseInstant } from '../../test/fakes/DeviceState';
+import { FIRST_LAUNCH, type LaunchOptions } from '../launchOptions';
+
+export interface PreviewState extends DeviceState {
+  /** The simulated time minus the real time. */
+  clockOffsetMs: number;
+  textScale: number;
+  isPhotoAccessAllowed: boolean;
+}
+
+function createInitialState({ platform, scenario = FIRST_LAUNCH }: LaunchOptions): PreviewState {
+  return {
+    ...createDeviceState({
+      platform,
+      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+      locale: Intl.DateTimeFormat().resolvedOptions().locale,
+      colorScheme: window.matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light',
+      notificationPermission: scenario === FIRST_LAUNCH ? 'undetermined' : 'granted',
+    }),
+    clockOffsetMs: 0,
+    textScale: 1,
+    isPhotoAccessAllowed: true,
+  };
+}
+
+/** Applies `options` to `storedState` or to a new device. `nowMs` runs on from the value set. */
+export function createPreviewState(
+  options: LaunchOptions,
+  storedState = createInitialState(options),
+): PreviewState {
+  return {
+    ...storedState,
+    timeZone: options.timeZone ?? storedState.timeZone,
+    localeTag: options.locale ?? storedState.localeTag,
+    colorScheme: options.colorScheme ?? storedState.colorScheme,
+    textScale: options.textScale ?? storedState.textScale,
+    clockOffsetMs: options.now ? parseInstant(options.now) - Date.now() : storedState.clockOffsetMs,
+    get nowMs() {
+      return Date.now() + this.clockOffsetMs;
+    },
+    set nowMs(nowMs) {
+      this.clockOffsetMs = nowMs - Date.now();
+    },
+  };
+}

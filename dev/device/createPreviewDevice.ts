@@ -1,0 +1,69 @@
+import type { ReminderPermissionStatus } from '../../src/shared/platform/ReminderPermissions';
+import type { FakeServices } from '../../test/fakes/createFakeServices';
+import { restartPreview } from '../launchOptions';
+import type { PreviewDevice } from './PreviewDevice';
+import type { PreviewState } from './PreviewState';
+import { validateTimeZone } from './validateTimeZone';
+
+export function createPreviewDevice(state: PreviewState, fakes: FakeServices): PreviewDevice {
+  const { appState, clock, reminderScheduler } = fakes;
+
+  // A permission changes in the system settings, so an open app leaves the foreground meanwhile.
+  function setPermissionStatus(status: Partial<ReminderPermissionStatus>): void {
+    const previousAppStatus = appState.getStatus();
+    appState.setStatus('background');
+    fakes.reminderPermissions.setStatus(status);
+    appState.setStatus(previousAppStatus);
+  }
+
+  return {
+    async setTime(isoInstant) {
+      clock.setTime(isoInstant);
+      await reminderScheduler.deliverDue();
+    },
+    setTimeZone: ianaName => clock.setTimeZone(validateTimeZone(ianaName)),
+    setAppState: appState.setStatus,
+    setColorScheme: fakes.appearance.setDeviceColorScheme,
+    setLocale: fakes.locale.setLocale,
+    setNotificationPermission(answer) {
+      setPermissionStatus({ areNotificationsAllowed: answer === 'granted' });
+    },
+    setExactAlarmPermission(answer) {
+      if (state.platform !== 'android') {
+        throw new Error(`Exact alarms require the platform android, received ${state.platform}`);
+      }
+      if (answer === 'denied' && state.permissionStatus.areExactAlarmsAllowed) {
+        reminderScheduler.dropAlarms();
+      }
+      setPermissionStatus({ areExactAlarmsAllowed: answer === 'granted' });
+    },
+    setPhotoPermission(answer) {
+      state.isPhotoAccessAllowed = answer === 'granted';
+    },
+    setBiometricOutcome: fakes.biometrics.setOutcome,
+    listPendingNotifications: () => reminderScheduler.listPending(),
+    listDeliveredNotifications: () => reminderScheduler.listDelivered(),
+    async pressNotificationAction(notificationId, type) {
+      const handlerCompletion = reminderScheduler.pressAction(notificationId, type);
+      if (type === 'open') {
+        appState.setStatus('active');
+      }
+      await handlerCompletion;
+    },
+    dismissNotification: reminderScheduler.dismiss,
+    resetScenario(scenario, platform = state.platform) {
+      const { timeZone, localeTag, colorScheme, textScale } = state;
+      const now = new Date(state.nowMs).toISOString();
+      restartPreview({
+        scenario,
+        platform,
+        now,
+        timeZone,
+        locale: localeTag,
+        colorScheme,
+        textScale,
+      });
+    },
+    restart: restartPreview,
+  };
+}

@@ -1,0 +1,43 @@
+import Joi from 'joi';
+
+import type { DeviceOptions } from '../test/fakes/DeviceState';
+import { validateTimeZone } from './device/validateTimeZone';
+import { SCENARIO_NAMES } from './scenarios/seedScenario';
+
+/** The `scenario` value that erases the device and seeds nothing. */
+export const FIRST_LAUNCH = 'firstLaunch';
+
+export const SCENARIO_OPTIONS = [FIRST_LAUNCH, ...SCENARIO_NAMES] as const;
+
+/** The preview's URL parameters. `scenario` starts a new device; the others also alter a stored one. */
+export interface LaunchOptions extends Omit<DeviceOptions, 'notificationPermission'> {
+  scenario?: (typeof SCENARIO_OPTIONS)[number];
+  textScale?: number;
+}
+
+const launchOptionsSchema = Joi.object<LaunchOptions>({
+  scenario: Joi.string().valid(...SCENARIO_OPTIONS),
+  // A query string decodes the `+` of a UTC offset as a space.
+  now: Joi.string().replace(' ', '+'),
+  timeZone: Joi.string().custom(validateTimeZone),
+  locale: Joi.string().custom((localeTag: string) => new Intl.Locale(localeTag).toString()),
+  colorScheme: Joi.string().valid('light', 'dark'),
+  platform: Joi.string().valid('ios', 'android'),
+  textScale: Joi.number().min(0.5).max(4),
+}).with('platform', 'scenario');
+
+export function parseLaunchOptions(queryString: string): LaunchOptions {
+  const parameters = Object.fromEntries(new URLSearchParams(queryString));
+  const result = launchOptionsSchema.validate(parameters, { stripUnknown: true });
+  if (result.error) {
+    throw new RangeError(`Invalid URL parameter: ${result.error.message}`);
+  }
+  return result.value;
+}
+
+/** Reloads the page, which is a cold start of the app. */
+export function restartPreview(options: LaunchOptions = {}): void {
+  const parameters = Object.entries(options).map(([name, value]) => [name, String(value)]);
+  window.history.replaceState(null, '', `?${new URLSearchParams(parameters).toString()}`);
+  window.location.reload();
+}

@@ -1,0 +1,39 @@
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../src/app/App';
+import { createAppRuntime } from '../src/app/createAppRuntime';
+import { ControlPanel } from './controls/ControlPanel';
+import { StartupError } from './controls/StartupError';
+import { SystemUi } from './controls/SystemUi';
+import { applyScreenDimensions } from './device/applyScreenDimensions';
+import { applyTextScale } from './device/applyTextScale';
+import { createSimulator } from './device/createSimulator';
+import { getElement } from './getElement';
+import { FIRST_LAUNCH, parseLaunchOptions } from './launchOptions';
+import { seedScenario } from './scenarios/seedScenario';
+
+const appRoot = createRoot(getElement('app'));
+
+async function startPreview(): Promise<void> {
+  const options = parseLaunchOptions(window.location.search);
+  const simulator = createSimulator(options);
+  const runtime = createAppRuntime(simulator.services);
+
+  if (options.scenario && options.scenario !== FIRST_LAUNCH) {
+    await seedScenario(await runtime.getContext(), options.scenario);
+  }
+  await simulator.start();
+  window.history.replaceState(null, '', window.location.pathname);
+
+  applyScreenDimensions(getElement('screen'));
+  applyTextScale(simulator.state.textScale);
+  appRoot.render(<App runtime={runtime} />);
+  createRoot(getElement('system-ui')).render(<SystemUi simulator={simulator} />);
+  createRoot(getElement('control-panel')).render(<ControlPanel simulator={simulator} />);
+  window.previewDevice = simulator.device;
+}
+
+startPreview().catch((error: unknown) => {
+  console.error(error);
+  appRoot.render(<StartupError message={String(error)} />);
+});
