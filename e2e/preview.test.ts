@@ -1,0 +1,65 @@
+import { expect, test } from './support/fixtures';
+
+async function waitForNextReminder(device) {
+  async function findReminder() {
+    const events = await device.listPendingNotifications();
+    return events.find(event => event.doseEventIds.length > 0);
+  }
+  await expect.poll(findReminder).toBeDefined();
+  return findReminder();
+}
+
+async function deliverNextReminder(device) {
+  const reminder = await waitForNextReminder(device);
+  await device.setTime(new Date(reminder.triggerAt).toISOString());
+  return reminder;
+}
+
+async function listDeliveredIds(device) {
+  const events = await device.listDeliveredNotifications();
+  return events.map(event => event.id);
+}
+
+test('removes its parameters from the address', async ({ page, preview }) => {
+  await preview.open({ scenario: 'empty' });
+
+  await expect(page).toHaveURL('/');
+});
+
+test('delivers a notification when the running clock reaches it', async ({ preview }) => {
+  await preview.open({ scenario: 'demo' });
+  const reminder = await waitForNextReminder(preview.device);
+
+  await preview.device.setTime(new Date(reminder.triggerAt - 1000).toISOString());
+
+  await expect.poll(() => listDeliveredIds(preview.device)).toContain(reminder.id);
+});
+
+test('removes a banner after its action button is pressed', async ({ page, preview }) => {
+  await preview.open({ scenario: 'demo' });
+  const reminder = await deliverNextReminder(preview.device);
+  const banner = page.getByRole('article').filter({ hasText: reminder.title });
+
+  await banner.getByRole('button', { name: 'Snooze 10 min' }).tap();
+
+  await expect(banner).toBeHidden();
+});
+
+test('keeps a delivered notification across a reload', async ({ preview }) => {
+  await preview.open({ scenario: 'demo' });
+  const reminder = await deliverNextReminder(preview.device);
+
+  await preview.restart();
+
+  expect(await listDeliveredIds(preview.device)).toContain(reminder.id);
+});
+
+test('shows the control panel only in a wide window', async ({ page, preview }) => {
+  await preview.open();
+  const restartButton = page.getByRole('button', { name: 'Restart the app' });
+  await expect(restartButton).toBeHidden();
+
+  await page.setViewportSize({ width: 1280, height: 900 });
+
+  await expect(restartButton).toBeVisible();
+});

@@ -1,0 +1,34 @@
+import type { Locator } from '@playwright/test';
+
+interface SwipeDistance {
+  deltaX?: number;
+  deltaY?: number;
+}
+
+const MOVE_EVENT_COUNT = 12;
+
+/** Drags from the element's centre with trusted touch events. Distances are in CSS pixels. */
+export async function swipeElement(
+  locator: Locator,
+  { deltaX = 0, deltaY = 0 }: SwipeDistance,
+): Promise<void> {
+  // A trial action scrolls to the element, and waits until it is stable and not covered.
+  await locator.hover({ trial: true });
+  const box = await locator.boundingBox();
+  if (!box) {
+    throw new Error('locator must match a visible element');
+  }
+  const startX = box.x + box.width / 2;
+  const startY = box.y + box.height / 2;
+  const session = await locator.page().context().newCDPSession(locator.page());
+
+  for (let eventIndex = 0; eventIndex <= MOVE_EVENT_COUNT; eventIndex += 1) {
+    const progress = eventIndex / MOVE_EVENT_COUNT;
+    await session.send('Input.dispatchTouchEvent', {
+      type: eventIndex === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: startX + deltaX * progress, y: startY + deltaY * progress }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.detach();
+}
