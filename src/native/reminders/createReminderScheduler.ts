@@ -79,8 +79,8 @@ export function createReminderScheduler(logger: Logger): ReminderScheduler {
       }
       // Notifee checks no permission itself. For an exact alarm type without SCHEDULE_EXACT_ALARM it
       // sets no alarm and reports no error.
-      const permissions = await getSchedulingPermissions();
-      if (!permissions.areNotificationsAllowed || permissions.isChannelAllowed === false) {
+      const { areNotificationsAllowed, areExactAlarmsAllowed } = await getSchedulingPermissions();
+      if (!areNotificationsAllowed) {
         return 'denied';
       }
       if (event.triggerAt <= Date.now()) {
@@ -90,7 +90,7 @@ export function createReminderScheduler(logger: Logger): ReminderScheduler {
       // The same id replaces a trigger. Cancelling first would race with the creation on Android.
       await notifee.createTriggerNotification(
         buildNotification(event, currentLabels, 'trigger'),
-        buildTrigger(event.triggerAt, permissions.areExactAlarmsAllowed !== false),
+        buildTrigger(event.triggerAt, areExactAlarmsAllowed),
       );
       supersededTriggerIds.delete(event.id);
       return 'scheduled';
