@@ -2,21 +2,16 @@ import Joi from 'joi';
 
 import type { DeviceOptions } from '../test/fakes/DeviceState';
 import { validateTimeZone } from './device/validateTimeZone';
-import { SCENARIO_NAMES } from './scenarios/seedScenario';
-
-/** The `scenario` value that erases the device and seeds nothing. */
-export const FIRST_LAUNCH = 'firstLaunch';
-
-export const SCENARIO_OPTIONS = [FIRST_LAUNCH, ...SCENARIO_NAMES] as const;
+import { SCENARIO_NAMES, type ScenarioName } from './scenarios/seedScenario';
 
 /** The preview's URL parameters. `scenario` starts a new device; the others also alter a stored one. */
 export interface LaunchOptions extends Omit<DeviceOptions, 'notificationPermission'> {
-  scenario?: (typeof SCENARIO_OPTIONS)[number];
+  scenario?: ScenarioName;
   textScale?: number;
 }
 
 const launchOptionsSchema = Joi.object<LaunchOptions>({
-  scenario: Joi.string().valid(...SCENARIO_OPTIONS),
+  scenario: Joi.string().valid(...SCENARIO_NAMES),
   // A query string decodes the `+` of a UTC offset as a space.
   now: Joi.string().replace(' ', '+'),
   timeZone: Joi.string().custom(validateTimeZone),

@@ -9,7 +9,7 @@ import { applyScreenDimensions } from './device/applyScreenDimensions';
 import { applyTextScale } from './device/applyTextScale';
 import { createSimulator } from './device/createSimulator';
 import { getElement } from './getElement';
-import { FIRST_LAUNCH, parseLaunchOptions } from './launchOptions';
+import { parseLaunchOptions } from './launchOptions';
 import { seedScenario } from './scenarios/seedScenario';
 
 const appRoot = createRoot(getElement('app'));
@@ -19,7 +19,7 @@ async function startPreview(): Promise<void> {
   const simulator = createSimulator(options);
   const runtime = createAppRuntime(simulator.services);
 
-  if (options.scenario && options.scenario !== FIRST_LAUNCH) {
+  if (options.scenario) {
     await seedScenario(await runtime.getContext(), options.scenario);
   }
   await simulator.start();

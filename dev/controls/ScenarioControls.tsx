@@ -3,7 +3,7 @@ import lowerCase from 'lodash/lowerCase';
 import { type ReactElement, useState } from 'react';
 
 import type { Simulator } from '../device/createSimulator';
-import { SCENARIO_OPTIONS } from '../launchOptions';
+import { SCENARIO_NAMES } from '../scenarios/seedScenario';
 import { SelectField } from './SelectField';
 
 interface ScenarioControlsProps {
@@ -19,7 +19,7 @@ export function ScenarioControls({
     <section>
       <h2>Replace the data with a scenario</h2>
       <div className="button-row">
-        {SCENARIO_OPTIONS.map(scenario => (
+        {SCENARIO_NAMES.map(scenario => (
           <button key={scenario} onClick={() => device.resetScenario(scenario, platform)}>
             {capitalize(lowerCase(scenario))}
           </button>

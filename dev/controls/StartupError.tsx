@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { FIRST_LAUNCH } from '../launchOptions';
-
 interface StartupErrorProps {
   message: string;
 }
@@ -11,7 +9,7 @@ export function StartupError({ message }: StartupErrorProps): ReactElement {
     <div className="startup-error" role="alert">
       <h1>The preview could not start</h1>
       <p>{message}</p>
-      <a href={`?scenario=${FIRST_LAUNCH}`}>Erase the simulated device and start again</a>
+      <a href="?scenario=empty">Erase the simulated device and start again</a>
     </div>
   );
 }

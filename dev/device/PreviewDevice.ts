@@ -4,8 +4,13 @@ import type {
   ReminderActionType,
   ReminderEvent,
 } from '../../src/shared/platform/ReminderScheduler';
-import type { BiometricOutcome, PermissionAnswer } from '../../test/fakes/DeviceState';
+import type {
+  BiometricOutcome,
+  DevicePlatform,
+  PermissionAnswer,
+} from '../../test/fakes/DeviceState';
 import type { LaunchOptions } from '../launchOptions';
+import type { ScenarioName } from '../scenarios/seedScenario';
 
 /** The functions of the control panel, which browser tests call through `window.previewDevice`. */
 export interface PreviewDevice {
@@ -26,10 +31,7 @@ export interface PreviewDevice {
   pressNotificationAction: (notificationId: string, type: ReminderActionType) => Promise<void>;
   dismissNotification: (notificationId: string) => void;
   /** Reloads with new data, on a device that has the same time, zone, locale and display settings. */
-  resetScenario: (
-    scenario: NonNullable<LaunchOptions['scenario']>,
-    platform?: LaunchOptions['platform'],
-  ) => void;
+  resetScenario: (scenario: ScenarioName, platform?: DevicePlatform) => void;
   /** Reloads the page, which is a cold start. */
   restart: (options?: LaunchOptions) => void;
 }

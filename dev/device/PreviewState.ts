@@ -1,5 +1,5 @@
 import { createDeviceState, type DeviceState, parseInstant } from '../../test/fakes/DeviceState';
-import { FIRST_LAUNCH, type LaunchOptions } from '../launchOptions';
+import type { LaunchOptions } from '../launchOptions';
 
 export interface PreviewState extends DeviceState {
   /** The simulated time minus the real time. */
@@ -8,14 +8,14 @@ export interface PreviewState extends DeviceState {
   isPhotoAccessAllowed: boolean;
 }
 
-function createInitialState({ platform, scenario = FIRST_LAUNCH }: LaunchOptions): PreviewState {
+function createInitialState({ platform, scenario = 'empty' }: LaunchOptions): PreviewState {
   return {
     ...createDeviceState({
       platform,
       timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
       locale: Intl.DateTimeFormat().resolvedOptions().locale,
       colorScheme: window.matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light',
-      notificationPermission: scenario === FIRST_LAUNCH ? 'undetermined' : 'granted',
+      notificationPermission: scenario === 'empty' ? 'undetermined' : 'granted',
     }),
     clockOffsetMs: 0,
     textScale: 1,

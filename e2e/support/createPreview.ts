@@ -13,7 +13,7 @@ export interface Preview {
 }
 
 const DEFAULT_OPTIONS: LaunchOptions = {
-  scenario: 'firstLaunch',
+  scenario: 'empty',
   now: '2027-02-01T07:00:00-05:00',
   timeZone: 'America/New_York',
   locale: 'en-US',

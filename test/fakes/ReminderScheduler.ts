@@ -43,6 +43,7 @@ export function createFakeReminderScheduler(
   const calls: FakeReminderScheduler['calls'] = { schedule: [], cancel: [] };
   const cancelledIds = new Set<string>();
   let shouldFailSchedule = false;
+  let deliveryQueue = Promise.resolve();
 
   function removePending(notificationId: string): void {
     state.pendingEvents = state.pendingEvents.filter(event => event.id !== notificationId);
@@ -111,7 +112,7 @@ export function createFakeReminderScheduler(
     return 'scheduled';
   }
 
-  async function deliverDue(): Promise<void> {
+  async function fireDueTriggers(): Promise<void> {
     // A handler can cancel or replace later events, so each one is looked up when its turn comes.
     for (let event = findDueEvent(); event; event = findDueEvent()) {
       removePending(event.id);
@@ -150,7 +151,10 @@ export function createFakeReminderScheduler(
 
     calls,
     getLabels: () => state.reminderLabels,
-    deliverDue,
+    deliverDue() {
+      deliveryQueue = deliveryQueue.then(fireDueTriggers, fireDueTriggers);
+      return deliveryQueue;
+    },
     pressAction,
     dismiss: notificationId => removeDelivered(getDelivered(notificationId).id),
     dropAlarms() {
