@@ -24,6 +24,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: [
     '<rootDir>/test/setup/mockNativeViews.ts',
+    '<rootDir>/test/setup/configureQueryCache.ts',
     '<rootDir>/test/setup/failOnConsoleOutput.ts',
   ],
   transform: { '\\.mjs$': 'babel-jest' },

@@ -1,17 +1,17 @@
 import { v4 as createUuid } from 'uuid';
 
-import { generateEvents, getHorizonDate } from './doseGeneration';
-import { listReusableDoseTimes } from './doseKeys';
-import { reconcileDoseEvents } from './doseReconciliation';
+import type { Database } from '../../shared/platform/DatabaseDriver';
+import type { CurrentTime } from '../../shared/time/currentTime';
+import { getLaterDate } from '../../shared/time/localDate';
 import { assignDoseTimeIds } from '../medicines/doseTimeIds';
 import type { Medicine, MedicineDraft } from '../medicines/medicine';
 import { recordMedicineCreation, recordMedicineEdit } from '../medicines/medicineChanges';
 import { getMedicine, insertMedicine, updateMedicine } from '../medicines/medicineRepository';
 import { parseMedicineDraft } from '../medicines/medicineSchema';
 import { saveSupply } from '../medicines/supplyRepository';
-import type { Database } from '../../shared/platform/DatabaseDriver';
-import type { CurrentTime } from '../../shared/time/currentTime';
-import { getLaterDate } from '../../shared/time/localDate';
+import { generateEvents, getHorizonDate } from './doseGeneration';
+import { listReusableDoseTimes } from './doseKeys';
+import { reconcileDoseEvents } from './doseReconciliation';
 
 type MedicineFields = Omit<MedicineDraft, 'id' | 'supply'>;
 

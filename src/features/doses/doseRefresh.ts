@@ -37,12 +37,17 @@ function applyDateChange(database: Database, previousDate: LocalDate, time: Curr
   }
 }
 
+export function isRefreshCurrent(database: Database, time: CurrentTime): boolean {
+  const { localDate, timeZone } = getRefreshState(database);
+  return localDate === time.today && timeZone === time.timeZone;
+}
+
 /** Brings the stored events up to the current date and zone. Writes nothing if neither changed. */
 export function advanceDoseEvents(database: Database, time: CurrentTime): void {
-  const { localDate, timeZone } = getRefreshState(database);
-  if (localDate === time.today && timeZone === time.timeZone) {
+  if (isRefreshCurrent(database, time)) {
     return;
   }
+  const { localDate, timeZone } = getRefreshState(database);
   if (timeZone !== null && timeZone !== time.timeZone) {
     applyZoneChange(database, timeZone, time);
   }

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { FatalErrorScreen } from '../screens/errors/FatalErrorScreen';
+import { ServicesContext } from '../shared/platform/ServicesContext';
+import { AppContent } from './AppContent';
+import type { AppRuntime } from './createAppRuntime';
+import { ErrorBoundary } from './ErrorBoundary';
+import { AppearanceProvider } from './providers/AppearanceProvider';
+import { DataProviders } from './providers/DataProviders';
+import { useStartup } from './useStartup';
+
+interface AppProps {
+  runtime: AppRuntime;
+}
+
+export function App({ runtime }: AppProps): ReactNode {
+  const { state, retryStartup } = useStartup(runtime);
+
+  return (
+    <ServicesContext value={runtime.services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            {/* Errors that occur before the settings can be read follow the device's settings. */}
+            <AppearanceProvider language={null} theme="system">
+              {state.status === 'failed' && (
+                <FatalErrorScreen kind={state.errorKind} onRetry={retryStartup} />
+              )}
+              {state.status === 'ready' && (
+                <ErrorBoundary logger={runtime.services.logger}>
+                  <DataProviders context={state.context}>
+                    <AppContent />
+                  </DataProviders>
+                </ErrorBoundary>
+              )}
+            </AppearanceProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}

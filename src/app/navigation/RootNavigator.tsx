@@ -1,0 +1,58 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { useProfile } from '../../features/profile/useProfile';
+import { BackupAndExportScreen } from '../../screens/backup/BackupAndExportScreen';
+import { CreateBackupScreen } from '../../screens/backup/CreateBackupScreen';
+import { RestoreBackupScreen } from '../../screens/backup/RestoreBackupScreen';
+import { HistoryScreen } from '../../screens/history/HistoryScreen';
+import { ChangePasswordScreen } from '../../screens/lock/ChangePasswordScreen';
+import { LockSettingsScreen } from '../../screens/lock/LockSettingsScreen';
+import { LogDoseScreen } from '../../screens/logDose/LogDoseScreen';
+import { MedicineEditorScreen } from '../../screens/medicineEditor/MedicineEditorScreen';
+import { SupplyScreen } from '../../screens/medicines/SupplyScreen';
+import { OnboardingScreen } from '../../screens/onboarding/OnboardingScreen';
+import { ProfileEditorScreen } from '../../screens/profile/ProfileEditorScreen';
+import { ReadingEditorScreen } from '../../screens/readingEditor/ReadingEditorScreen';
+import { DoctorReportScreen } from '../../screens/report/DoctorReportScreen';
+import { AboutScreen } from '../../screens/settings/AboutScreen';
+import { ReminderSettingsScreen } from '../../screens/settings/ReminderSettingsScreen';
+import type { RootStackParamList } from '../../shared/navigation/routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactNode {
+  const hasProfile = useProfile() !== null;
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {hasProfile ? (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="MedicineEditor" component={MedicineEditorScreen} />
+          <Stack.Screen name="Supply" component={SupplyScreen} />
+          <Stack.Screen name="History" component={HistoryScreen} />
+          <Stack.Screen name="LogDose" component={LogDoseScreen} />
+          <Stack.Screen name="ReadingEditor" component={ReadingEditorScreen} />
+          <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+          <Stack.Screen name="ReminderSettings" component={ReminderSettingsScreen} />
+          <Stack.Screen name="LockSettings" component={LockSettingsScreen} />
+          <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="BackupAndExport" component={BackupAndExportScreen} />
+          <Stack.Screen name="CreateBackup" component={CreateBackupScreen} />
+          <Stack.Screen name="DoctorReport" component={DoctorReportScreen} />
+        </>
+      ) : (
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      )}
+      {/* The key closes this screen when a restore at first launch creates the profile. */}
+      <Stack.Screen
+        name="RestoreBackup"
+        component={RestoreBackupScreen}
+        navigationKey={hasProfile ? 'withProfile' : 'firstLaunch'}
+      />
+    </Stack.Navigator>
+  );
+}

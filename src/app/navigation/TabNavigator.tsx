@@ -1,0 +1,57 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Pill from 'lucide-react-native/icons/pill';
+import Settings from 'lucide-react-native/icons/settings';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDoseHighlight } from '../../features/doses/highlightSlice';
+import { HealthScreen } from '../../screens/health/HealthScreen';
+import { InsightsScreen } from '../../screens/insights/InsightsScreen';
+import { MedicinesScreen } from '../../screens/medicines/MedicinesScreen';
+import { SettingsScreen } from '../../screens/settings/SettingsScreen';
+import { TodayScreen } from '../../screens/today/TodayScreen';
+import type { RootScreenProps, TabParamList } from '../../shared/navigation/routes';
+import { TabBar } from '../../shared/ui/navigation/TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_ICONS = {
+  Today: CalendarCheck,
+  Medicines: Pill,
+  Health: HeartPulse,
+  Insights: ChartPie,
+  Settings,
+};
+
+function renderTabBar(props: BottomTabBarProps): ReactNode {
+  return <TabBar {...props} icons={TAB_ICONS} />;
+}
+
+export function TabNavigator({ navigation }: RootScreenProps<'Tabs'>): ReactNode {
+  const { t } = useTranslation('navigation');
+  const highlight = useDoseHighlight();
+
+  // A tapped notification leads to Today. An editor with unsaved changes asks first.
+  useEffect(() => {
+    if (highlight !== null) {
+      navigation.popTo('Tabs', { screen: 'Today' });
+    }
+  }, [highlight, navigation]);
+
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Today" component={TodayScreen} options={{ title: t('today') }} />
+      <Tab.Screen
+        name="Medicines"
+        component={MedicinesScreen}
+        options={{ title: t('medicines') }}
+      />
+      <Tab.Screen name="Health" component={HealthScreen} options={{ title: t('health') }} />
+      <Tab.Screen name="Insights" component={InsightsScreen} options={{ title: t('insights') }} />
+      <Tab.Screen name="Settings" component={SettingsScreen} options={{ title: t('settings') }} />
+    </Tab.Navigator>
+  );
+}

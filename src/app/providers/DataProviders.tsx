@@ -1,0 +1,24 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Provider as StoreProvider } from 'react-redux';
+
+import type { CommandContext } from '../../commands/CommandContext';
+import { CommandContextProvider } from '../../commands/useCommand';
+import { DatabaseContext } from '../../shared/database/DatabaseContext';
+
+interface DataProvidersProps {
+  context: CommandContext;
+  children: ReactNode;
+}
+
+export function DataProviders({ context, children }: DataProvidersProps): ReactNode {
+  return (
+    <CommandContextProvider value={context}>
+      <DatabaseContext value={context.database}>
+        <QueryClientProvider client={context.queryClient}>
+          <StoreProvider store={context.store}>{children}</StoreProvider>
+        </QueryClientProvider>
+      </DatabaseContext>
+    </CommandContextProvider>
+  );
+}

@@ -1,0 +1,44 @@
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Today: undefined;
+  Medicines: undefined;
+  Health: undefined;
+  Insights: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** Without `medicineId` it creates a medicine. */
+  MedicineEditor: { medicineId: string } | undefined;
+  Supply: { medicineId: string };
+  History: undefined;
+  /** Without `medicineId` the user chooses the medicine. */
+  LogDose: { medicineId: string } | undefined;
+  /** Without `readingId` it creates a reading, of `category` or else of the last category used. */
+  ReadingEditor: { readingId?: string; category?: string } | undefined;
+  ProfileEditor: undefined;
+  ReminderSettings: undefined;
+  LockSettings: undefined;
+  ChangePassword: undefined;
+  About: undefined;
+  BackupAndExport: undefined;
+  CreateBackup: undefined;
+  RestoreBackup: undefined;
+  DoctorReport: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export function useRootNavigation(): NativeStackNavigationProp<RootStackParamList> {
+  return useNavigation<NativeStackNavigationProp<RootStackParamList>>();
+}

@@ -1,0 +1,20 @@
+import { act, render } from '@testing-library/react-native';
+
+import { seedDatabase } from '../../dev/scenarios/seedScenario';
+import { App } from '../../src/app/App';
+import type { DeviceOptions } from '../fakes/DeviceState';
+import { TestApp } from './TestApp';
+
+/** Starts an app whose first launch is complete, with no medicine or reading. */
+export async function startAppWithProfile(options?: DeviceOptions): Promise<TestApp> {
+  const app = await TestApp.start(options);
+  await seedDatabase(app.context, { medicines: [], historyDayCount: 0 });
+  return app;
+}
+
+/** Mounts the whole UI in the foreground, and waits for the startup refresh. */
+export async function renderApp(app: TestApp): Promise<void> {
+  app.services.appState.setStatus('active');
+  render(<App runtime={app.runtime} />);
+  await act(() => app.context.notificationSync.queue);
+}
