@@ -15,6 +15,7 @@ import type {
   ReminderEvent,
   ReminderLabels,
 } from '../../shared/platform/ReminderScheduler';
+import { lightColors } from '../../shared/theme/colors';
 
 /** `update` replaces a displayed notification, with no sound or banner. */
 type DeliveryMode = 'trigger' | 'immediate' | 'update';
@@ -77,6 +78,7 @@ function buildAndroidContent(
       channelId: CHANNEL_ID,
       category: AndroidCategory.REMINDER,
       smallIcon: 'ic_notification',
+      color: lightColors.accent,
       style: { type: AndroidStyle.BIGTEXT, text: body },
       pressAction: { id: BODY_PRESS_ACTION_ID },
       actions: buttons.map(({ id, title }) => ({ title: toHtml(title), pressAction: { id } })),
