@@ -16,6 +16,7 @@ interface IconButtonProps {
   variant?: Exclude<ButtonVariant, 'primary'>;
   /** Overrides the variant's icon colour. */
   color?: ColorName;
+  iconSize?: number;
   isDisabled?: boolean;
   /** For layout only. */
   style?: StyleProp<ViewStyle>;
@@ -27,6 +28,7 @@ export function IconButton({
   onPress,
   variant = 'text',
   color = BUTTON_COLORS[variant].foreground,
+  iconSize,
   isDisabled = false,
   style,
 }: IconButtonProps): ReactNode {
@@ -46,7 +48,7 @@ export function IconButton({
         style,
       ]}
     >
-      <Icon icon={icon} color={color} strokeWidth={2} />
+      <Icon icon={icon} color={color} size={iconSize} strokeWidth={2} />
     </Touchable>
   );
 }

@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** True inside a card or sheet, where chips need a muted fill to stand out. */
+/** True inside a `Card` or sheet: rows are already padded, and controls need a muted fill. */
 export const SurfaceContext = createContext(false);

@@ -3,12 +3,12 @@ import { type LayoutRectangle, View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
 import { Touchable } from '../buttons/Touchable';
+import { useColumnLayout } from '../layout/useColumnLayout';
 import { Text } from '../text/Text';
 import type { ChoiceProps, ChoiceValue } from './ChoiceProps';
 import { SegmentThumb } from './SegmentThumb';
 
-/** Segments are equally wide while each needs less than this percentage of an equal share. */
-const EQUAL_WIDTH_PERCENT = 80;
+const SEGMENT_PADDING = 12;
 
 /** Two to four short options. Segments stack when their labels do not fit on one line. */
 export function SegmentedControl<Value extends ChoiceValue>({
@@ -19,6 +19,7 @@ export function SegmentedControl<Value extends ChoiceValue>({
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
   const [segmentLayouts, setSegmentLayouts] = useState<Record<number, LayoutRectangle>>({});
+  const columns = useColumnLayout(options.length, SEGMENT_PADDING);
   const selectedIndex = options.findIndex(option => option.value === value);
   const selectedLayout = segmentLayouts[selectedIndex];
 
@@ -27,7 +28,7 @@ export function SegmentedControl<Value extends ChoiceValue>({
   }
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} onLayout={columns.measureRow} style={styles.track}>
       {selectedLayout && <SegmentThumb layout={selectedLayout} />}
       {options.map((option, index) => (
         <Touchable
@@ -36,12 +37,13 @@ export function SegmentedControl<Value extends ChoiceValue>({
           aria-checked={index === selectedIndex}
           onPress={() => onChange(option.value)}
           onLayout={event => storeSegmentLayout(index, event.nativeEvent.layout)}
-          style={[styles.segment, { minWidth: `${EQUAL_WIDTH_PERCENT / options.length}%` }]}
+          style={[styles.segment, { minWidth: columns.minWidth }]}
         >
           <Text
             variant="labelStrong"
             color={index === selectedIndex ? 'textPrimary' : 'textSecondary'}
             isCentered
+            onLayout={event => columns.measureLabel(index, event)}
           >
             {option.label}
           </Text>
@@ -60,10 +62,11 @@ const useStyles = createStyleHook(({ colors, radius, sizes, spacing }) => ({
   },
   segment: {
     flexGrow: 1,
+    alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: SEGMENT_PADDING,
     paddingVertical: spacing.sm,
   },
 }));

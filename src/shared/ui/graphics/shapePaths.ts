@@ -91,9 +91,9 @@ export const SHAPE_PATHS: Record<ShapeName, string> = {
   }),
   triangle: buildPolygonPath({
     cornerCount: 3,
-    cornerDistance: 37,
+    cornerDistance: 40,
     firstCornerDegrees: 30,
-    rounding: 0.44,
-    centerY: 27,
+    rounding: 0.5,
+    centerY: 26.5,
   }),
 };

@@ -24,6 +24,7 @@ export function StackScreen({ title, action, toolbar, children }: StackScreenPro
     <View style={styles.header}>
       <IconButton
         icon={ChevronLeft}
+        iconSize={26}
         color="textPrimary"
         accessibilityLabel={t('back')}
         onPress={() => navigation.goBack()}

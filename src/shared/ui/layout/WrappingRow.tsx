@@ -3,17 +3,14 @@ import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
 
-/** Columns are equally wide while each needs less than this percentage of an equal share. */
-const EQUAL_WIDTH_PERCENT = 85;
-
 interface WrappingRowProps {
   children: ReactNode;
 }
 
-/** Puts buttons, fields or tiles side by side, and stacks them when their text does not fit. */
+/** Puts buttons, fields or tiles in equal columns, and stacks them when their text does not fit. */
 export function WrappingRow({ children }: WrappingRowProps): ReactNode {
   const styles = useStyles();
-  const minWidth = `${EQUAL_WIDTH_PERCENT / Children.toArray(children).length}%` as const;
+  const minWidth = `${Math.floor(100 / Children.toArray(children).length)}%` as const;
 
   return (
     <View style={styles.row}>
@@ -26,6 +23,7 @@ export function WrappingRow({ children }: WrappingRowProps): ReactNode {
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  column: { flexGrow: 1, maxWidth: '100%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  // Padding instead of a gap lets the percentage widths add up to the row's width.
+  column: { flexGrow: 1, maxWidth: '100%', padding: spacing.xs },
 }));

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
 import type { IconComponent } from '../icons/Icon';
-import { TabBarItem } from './TabBarItem';
+import { useColumnLayout } from '../layout/useColumnLayout';
+import { TAB_PADDING, TabBarItem } from './TabBarItem';
 
 interface TabBarProps extends BottomTabBarProps {
   /** Each tab's icon, by route name. Its label is the screen's `title` option. */
@@ -13,6 +14,7 @@ interface TabBarProps extends BottomTabBarProps {
 
 export function TabBar({ state, descriptors, navigation, insets, icons }: TabBarProps): ReactNode {
   const styles = useStyles();
+  const columns = useColumnLayout(state.routes.length, TAB_PADDING);
 
   function selectTab(route: (typeof state.routes)[number], isSelected: boolean): void {
     const event = navigation.emit({
@@ -27,13 +29,19 @@ export function TabBar({ state, descriptors, navigation, insets, icons }: TabBar
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      onLayout={columns.measureRow}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map((route, index) => (
         <TabBarItem
           key={route.key}
           label={descriptors[route.key]?.options.title ?? route.name}
           icon={icons[route.name]}
           isSelected={index === state.index}
+          minWidth={columns.minWidth}
+          onLabelLayout={event => columns.measureLabel(index, event)}
           onPress={() => selectTab(route, index === state.index)}
         />
       ))}

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { type DimensionValue, type LayoutChangeEvent, Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { createStyleHook } from '../../theme/createStyleHook';
@@ -11,10 +11,14 @@ import { Text } from '../text/Text';
 const PRESSED_SCALE = 0.92;
 const ICON_SIZE = 26;
 
+export const TAB_PADDING = 1;
+
 interface TabBarItemProps {
   label: string;
   icon: IconComponent | undefined;
   isSelected: boolean;
+  minWidth: DimensionValue;
+  onLabelLayout: (event: LayoutChangeEvent) => void;
   onPress: () => void;
 }
 
@@ -22,6 +26,8 @@ export function TabBarItem({
   label,
   icon: Glyph,
   isSelected,
+  minWidth,
+  onLabelLayout,
   onPress,
 }: TabBarItemProps): ReactNode {
   const { colors } = useTheme();
@@ -48,14 +54,14 @@ export function TabBarItem({
       onPress={onPress}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
-      style={styles.tab}
+      style={[styles.tab, { minWidth }]}
     >
       <Animated.View style={[styles.content, scaleStyle]}>
         {Glyph && (
           <View aria-hidden>
             {/* The fill is a layer of its own, since a filled path would cover earlier strokes. */}
             <View style={styles.iconFill}>
-              {isSelected && <Glyph size={ICON_SIZE} strokeWidth={0} fill={colors.accentSubtle} />}
+              {isSelected && <Glyph size={ICON_SIZE} strokeWidth={0} fill={colors.accent} />}
             </View>
             <Icon icon={Glyph} size={ICON_SIZE} color={isSelected ? 'accent' : 'iconMuted'} />
           </View>
@@ -63,7 +69,9 @@ export function TabBarItem({
         <Text
           variant="tabLabel"
           color={isSelected ? 'accent' : 'textSecondary'}
-          maxFontSizeMultiplier={1.2}
+          // Five larger labels do not fit in 320 points. A long press enlarges one on iOS.
+          maxFontSizeMultiplier={1}
+          onLayout={onLabelLayout}
           isCentered
         >
           {label}
@@ -74,16 +82,14 @@ export function TabBarItem({
 }
 
 const useStyles = createStyleHook(({ sizes }) => ({
-  // A long label takes width from its neighbours instead of being cut off.
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '15%',
     minHeight: sizes.tabBar,
-    paddingHorizontal: 1,
+    paddingHorizontal: TAB_PADDING,
     paddingTop: 9,
     paddingBottom: 4,
   },
   content: { alignItems: 'center', gap: 3 },
-  iconFill: { position: 'absolute' },
+  iconFill: { position: 'absolute', opacity: 0.2 },
 }));

@@ -27,6 +27,13 @@ interface DateRowProps extends Pick<DateTimePickerProps, 'title' | 'minimumDate'
   error?: string;
 }
 
+function clampDate(date: LocalDate, minimumDate = date, maximumDate = date): LocalDate {
+  if (date < minimumDate) {
+    return minimumDate;
+  }
+  return date > maximumDate ? maximumDate : date;
+}
+
 /** A `ListRow` that shows a date and opens the date picker. */
 export function DateRow({
   title,
@@ -45,7 +52,6 @@ export function DateRow({
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const isClearable = onClear !== undefined && value !== null;
-  const defaultDate = minimumDate !== undefined && minimumDate > today ? minimumDate : today;
 
   return (
     <View>
@@ -75,7 +81,7 @@ export function DateRow({
         onClose={() => setIsOpen(false)}
         mode="date"
         title={title}
-        value={value ?? defaultDate}
+        value={value ?? clampDate(today, minimumDate, maximumDate)}
         minimumDate={minimumDate}
         maximumDate={maximumDate}
         onConfirm={onChange}

@@ -47,6 +47,12 @@ export function ItemRow({
     style: styles.main,
   };
 
+  const noteText = note ? (
+    <Text variant="detail" color="textSecondary">
+      {note}
+    </Text>
+  ) : null;
+
   const content = (
     <>
       {leading}
@@ -62,11 +68,7 @@ export function ItemRow({
           </View>
           {trailing}
         </View>
-        {note ? (
-          <Text variant="detail" color="textSecondary">
-            {note}
-          </Text>
-        ) : null}
+        {!control && noteText}
       </View>
     </>
   );
@@ -88,6 +90,8 @@ export function ItemRow({
         )}
         {control ? <View style={styles.control}>{control}</View> : null}
       </View>
+      {/* Inside the press area, a long note would push the control onto its own line. */}
+      {control && noteText ? <View style={[styles.footer, styles.note]}>{noteText}</View> : null}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
   );
@@ -113,5 +117,6 @@ const useStyles = createStyleHook(({ sizes, spacing }) => ({
   body: { flexGrow: 1, flexShrink: 1 },
   texts: { flexGrow: 1, flexShrink: 1 },
   control: { marginStart: 'auto', maxWidth: '100%' },
+  note: { marginTop: -spacing.sm },
   footer: { gap: spacing.sm, marginStart: sizes.shape + spacing.md, paddingBottom: spacing.md },
 }));

@@ -1,12 +1,11 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactNode, useContext, useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook } from '../../theme/createStyleHook';
 import { spacing } from '../../theme/tokens';
 import { SurfaceContext } from '../cards/SurfaceContext';
-import { ContentHiddenContext } from '../layout/ContentHiddenContext';
 import { Text } from '../text/Text';
 import { closeTopSheet, useTopSheetId } from './sheetStack';
 
@@ -30,10 +29,9 @@ export function SheetContent({
   children,
 }: SheetContentProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const isContentHidden = useContext(ContentHiddenContext);
   const styles = useStyles();
   // A sheet that is closing has left the stack, so a second tap cannot repeat its action.
-  const isActive = useTopSheetId() === sheetId && !isContentHidden;
+  const isActive = useTopSheetId() === sheetId;
 
   useEffect(() => {
     if (!isActive || Platform.OS !== 'android') {
@@ -67,7 +65,7 @@ export function SheetContent({
           </Text>
         )}
         {message ? (
-          <Text color="textSecondary" style={styles.text}>
+          <Text color="textSecondary" style={[styles.text, styles.message]}>
             {message}
           </Text>
         ) : null}
@@ -81,4 +79,5 @@ const useStyles = createStyleHook(() => ({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   inactive: { pointerEvents: 'none' },
   text: { paddingHorizontal: spacing.xs },
+  message: { marginTop: -spacing.xs },
 }));

@@ -1,10 +1,11 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffectEvent, useId, useLayoutEffect, useRef } from 'react';
+import { type ReactNode, useContext, useEffectEvent, useId, useLayoutEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { motion, spacing } from '../../theme/tokens';
+import { ContentHiddenContext } from '../layout/ContentHiddenContext';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetBackground } from './SheetBackground';
 import { SheetContent, type SheetContentProps } from './SheetContent';
@@ -21,21 +22,25 @@ export interface SheetModalProps extends Omit<SheetContentProps, 'sheetId'> {
 /** Slides in when it mounts. When it unmounts, its last content slides out. */
 export function SheetModal({ onClose, ...contentProps }: SheetModalProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const isContentHidden = useContext(ContentHiddenContext);
   const sheetId = useId();
   const modalRef = useRef<BottomSheetModal>(null);
   const handleClose = useEffectEvent(onClose);
 
+  useLayoutEffect(() => {
+    if (isContentHidden) {
+      return undefined;
+    }
+    return registerSheet({ id: sheetId, close: () => handleClose() });
+  }, [sheetId, isContentHidden]);
+
   // A layout effect's cleanup runs before the portal's, which only removes a dismissed sheet.
   useLayoutEffect(() => {
     const modal = modalRef.current;
-    const unregisterSheet = registerSheet({ id: sheetId, close: () => handleClose() });
     Keyboard.dismiss();
     modal?.present();
-    return () => {
-      unregisterSheet();
-      modal?.dismiss();
-    };
-  }, [sheetId]);
+    return () => modal?.dismiss();
+  }, []);
 
   return (
     <BottomSheetModal

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import type { DimensionValue, LayoutChangeEvent } from 'react-native';
+
+import { sizes } from '../../theme/tokens';
+
+interface ColumnLayout {
+  minWidth: DimensionValue;
+  measureRow: (event: LayoutChangeEvent) => void;
+  measureLabel: (index: number, event: LayoutChangeEvent) => void;
+}
+
+/**
+ * Keeps growing columns equally wide while every label fits an equal share of the row. Otherwise
+ * each column takes its label's width. `columnPadding` applies to each side of a label.
+ */
+export function useColumnLayout(columnCount: number, columnPadding: number): ColumnLayout {
+  const [rowWidth, setRowWidth] = useState(Infinity);
+  const [labelWidths, setLabelWidths] = useState<Record<number, number>>({});
+  const widestColumn = Math.max(0, ...Object.values(labelWidths)) + 2 * columnPadding;
+  const fitsEqualColumns = widestColumn * columnCount < rowWidth;
+
+  return {
+    minWidth: fitsEqualColumns ? `${Math.floor(100 / columnCount)}%` : sizes.touchTarget,
+    measureRow: event => setRowWidth(event.nativeEvent.layout.width),
+    measureLabel: (index, { nativeEvent }) =>
+      setLabelWidths(widths => ({ ...widths, [index]: nativeEvent.layout.width })),
+  };
+}
