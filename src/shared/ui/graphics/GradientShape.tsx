@@ -16,7 +16,7 @@ const ICON_SIZE_RATIO = 0.48;
 
 const STOP_OPACITIES = {
   light: { start: 0.56, end: 0.14 },
-  dark: { start: 0.66, end: 0.22 },
+  dark: { start: 0.6, end: 0.22 },
 };
 
 interface GradientShapeProps {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook } from '../../theme/createStyleHook';
+import { LargeTextProvider } from './LargeTextProvider';
 import { ScreenStatusBar } from './ScreenStatusBar';
 
 interface ScreenProps {
@@ -31,7 +32,9 @@ export function Screen({ header, toolbar, children }: ScreenProps): ReactNode {
       <ScreenStatusBar isOverGradient={false} />
       {header}
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        <LargeTextProvider>{children}</LargeTextProvider>
+      </View>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { type PressHandler, Touchable } from '../buttons/Touchable';
 import { SurfaceContext } from '../cards/SurfaceContext';
+import { useIsTextLarge } from '../layout/LargeTextProvider';
 import { Text } from '../text/Text';
 import { SwipeRowContext } from './SwipeRowContext';
 
@@ -40,11 +41,13 @@ export function ItemRow({
 }: ItemRowProps): ReactNode {
   const swipeRow = useContext(SwipeRowContext);
   const isInPaddedCard = useContext(SurfaceContext);
+  const isTextLarge = useIsTextLarge();
   const styles = useStyles();
+  const footerStyle = [styles.footer, !isTextLarge && styles.indented];
   const mainProps = {
     ...swipeRow?.accessibilityProps,
     'aria-label': accessibilityLabel,
-    style: styles.main,
+    style: [styles.main, !isTextLarge && styles.mainInline],
   };
 
   const noteText = note ? (
@@ -91,8 +94,8 @@ export function ItemRow({
         {control ? <View style={styles.control}>{control}</View> : null}
       </View>
       {/* Inside the press area, a long note would push the control onto its own line. */}
-      {control && noteText ? <View style={[styles.footer, styles.note]}>{noteText}</View> : null}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {control && noteText ? <View style={[footerStyle, styles.note]}>{noteText}</View> : null}
+      {footer ? <View style={footerStyle}>{footer}</View> : null}
     </View>
   );
 }
@@ -109,14 +112,15 @@ const useStyles = createStyleHook(({ sizes, spacing }) => ({
   main: {
     flexGrow: 1,
     flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
     paddingVertical: 11,
   },
+  mainInline: { flexDirection: 'row', alignItems: 'center' },
   body: { flexGrow: 1, flexShrink: 1 },
   texts: { flexGrow: 1, flexShrink: 1 },
   control: { marginStart: 'auto', maxWidth: '100%' },
   note: { marginTop: -spacing.sm },
-  footer: { gap: spacing.sm, marginStart: sizes.shape + spacing.md, paddingBottom: spacing.md },
+  footer: { gap: spacing.sm, paddingBottom: spacing.md },
+  indented: { marginStart: sizes.shape + spacing.md },
 }));

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
 import { Icon, type IconComponent } from '../icons/Icon';
+import { useIsTextLarge } from '../layout/LargeTextProvider';
 import { Text } from '../text/Text';
 
 export interface RowContentProps {
@@ -32,13 +33,14 @@ export function RowContent({
   trailing,
   indicator,
 }: RowContentProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const styles = useStyles();
   const iconColor = isDanger ? 'danger' : 'accent';
   const titleColor = isDanger ? 'danger' : 'textPrimary';
 
   return (
     <View style={styles.row}>
-      {icon && <Icon icon={icon} color={isDisabled ? 'iconMuted' : iconColor} />}
+      {icon && !isTextLarge && <Icon icon={icon} color={isDisabled ? 'iconMuted' : iconColor} />}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text color={isDisabled ? 'textSecondary' : titleColor}>{title}</Text>
@@ -55,7 +57,9 @@ export function RowContent({
           </Text>
         ) : null}
       </View>
-      <View style={isDisabled && styles.disabled}>{indicator}</View>
+      {indicator ? (
+        <View style={[styles.indicator, isDisabled && styles.disabled]}>{indicator}</View>
+      ) : null}
     </View>
   );
 }
@@ -77,5 +81,6 @@ const useStyles = createStyleHook(({ sizes, spacing }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  indicator: { marginStart: -spacing.xs },
   disabled: { opacity: 0.45 },
 }));

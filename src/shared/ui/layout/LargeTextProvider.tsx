@@ -1,0 +1,43 @@
+import { createContext, type ReactNode, useContext, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+import { createStyleHook } from '../../theme/createStyleHook';
+import { Text } from '../text/Text';
+
+/** The screen's width in body line heights, below which long words break beside an icon. */
+const MIN_WIDTH_IN_LINE_HEIGHTS = 10;
+
+const LargeTextContext = createContext(false);
+
+interface LargeTextProviderProps {
+  children: ReactNode;
+}
+
+/** Measures a blank line of text, which reflects both the text size and the screen's width. */
+export function LargeTextProvider({ children }: LargeTextProviderProps): ReactNode {
+  const styles = useStyles();
+  const [isTextLarge, setIsTextLarge] = useState(false);
+
+  function handleLayout(event: LayoutChangeEvent): void {
+    const { width, height } = event.nativeEvent.layout;
+    setIsTextLarge(width < MIN_WIDTH_IN_LINE_HEIGHTS * height);
+  }
+
+  return (
+    <LargeTextContext value={isTextLarge}>
+      <Text aria-hidden onLayout={handleLayout} style={styles.blankLine}>
+        {' '}
+      </Text>
+      {children}
+    </LargeTextContext>
+  );
+}
+
+/** True when the text is so large for its screen that a row should stack. */
+export function useIsTextLarge(): boolean {
+  return useContext(LargeTextContext);
+}
+
+const useStyles = createStyleHook(() => ({
+  blankLine: { position: 'absolute', start: 0, end: 0 },
+}));
