@@ -93,5 +93,5 @@ export function DateRow({
 const useStyles = createStyleHook(({ spacing }) => ({
   line: { flexDirection: 'row', alignItems: 'center' },
   row: { flex: 1 },
-  clearButton: { marginHorizontal: -spacing.md },
+  clearButton: { marginEnd: -spacing.md },
 }));
