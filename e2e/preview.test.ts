@@ -54,6 +54,21 @@ test('keeps a delivered notification across a reload', async ({ preview }) => {
   expect(await listDeliveredIds(preview.device)).toContain(reminder.id);
 });
 
+test('keeps a write to a large database across an immediate reload', async ({ preview }) => {
+  await preview.open({ scenario: 'tenYearHistory' });
+  const { id, doseEventIds } = await deliverNextReminder(preview.device);
+  // Without the permission, the snooze is stored in the database alone.
+  await preview.device.setNotificationPermission('denied');
+
+  await preview.device.pressNotificationAction(id, 'snooze');
+  await preview.restart();
+  await preview.device.setNotificationPermission('granted');
+
+  await expect
+    .poll(() => preview.device.listPendingNotifications())
+    .toContainEqual(expect.objectContaining({ doseEventIds }));
+});
+
 test('shows the control panel only in a wide window', async ({ page, preview }) => {
   await preview.open();
   const restartButton = page.getByRole('button', { name: 'Restart the app' });

@@ -29,6 +29,7 @@ export function ClockControls({ simulator: { state, device } }: ClockControlsPro
       <h2>Clock</h2>
       <form className="button-row" action={submitLocalTime}>
         <input
+          key={localNow}
           type="datetime-local"
           name="localTime"
           aria-label="Device time"
