@@ -31,6 +31,8 @@ function writeBundle(platform: Platform, bundlePath: string): void {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=true',
+    // Metro's cache survives a change of babel.config.js.
+    '--reset-cache',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
     `--assets-dest=${path.dirname(bundlePath)}`,
