@@ -1,0 +1,9 @@
+import type { SystemSettingsPage } from '../../shared/platform/SystemSettings';
+import type { CommandContext } from '../CommandContext';
+
+export function openSystemSettings(
+  context: CommandContext,
+  page: SystemSettingsPage,
+): Promise<void> {
+  return context.services.systemSettings.openPage(page);
+}
