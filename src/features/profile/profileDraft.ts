@@ -1,0 +1,38 @@
+import Joi from 'joi';
+
+import type { FileStore } from '../../shared/platform/FileStore';
+import type { Profile } from './profileRepository';
+
+export const MAX_PROFILE_NAME_LENGTH = 60;
+
+/** A picked photo stays in memory until the save, so a discarded form leaves no file. */
+export type DraftPhoto =
+  { kind: 'stored'; fileName: string } | { kind: 'picked'; jpegBase64: string };
+
+export interface ProfileDraft {
+  name: string;
+  photo: DraftPhoto | null;
+}
+
+const profileNameSchema = Joi.string().trim().max(MAX_PROFILE_NAME_LENGTH);
+
+export function createProfileDraft(profile: Profile | null): ProfileDraft {
+  return {
+    name: profile?.name ?? '',
+    photo: profile?.photoFileName ? { kind: 'stored', fileName: profile.photoFileName } : null,
+  };
+}
+
+export function findNameError(name: string): 'empty' | 'tooLong' | null {
+  const { error } = profileNameSchema.validate(name);
+  if (!error) {
+    return null;
+  }
+  return error.details[0]?.type === 'string.max' ? 'tooLong' : 'empty';
+}
+
+export function getDraftPhotoUri(fileStore: FileStore, photo: DraftPhoto): string {
+  return photo.kind === 'stored'
+    ? fileStore.getPhotoUri(photo.fileName)
+    : `data:image/jpeg;base64,${photo.jpegBase64}`;
+}
