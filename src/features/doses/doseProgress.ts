@@ -1,0 +1,15 @@
+import type { DoseEvent } from './doseEvent';
+
+export interface DoseProgress {
+  takenCount: number;
+  scheduledCount: number;
+}
+
+/** Leaves out the doses that the user logged outside the schedule. */
+export function getDoseProgress(doses: DoseEvent[]): DoseProgress {
+  const scheduledDoses = doses.filter(dose => dose.kind === 'scheduled');
+  return {
+    takenCount: scheduledDoses.filter(dose => dose.resolution === 'taken').length,
+    scheduledCount: scheduledDoses.length,
+  };
+}

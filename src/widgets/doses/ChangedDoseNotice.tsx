@@ -1,0 +1,20 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+
+import { formatDose } from '../../features/medicines/formatDose';
+import type { Dose } from '../../features/medicines/medicine';
+import { useLocalization } from '../../shared/i18n/localization';
+import { Notice } from '../../shared/ui/feedback/Notice';
+
+interface ChangedDoseNoticeProps {
+  changedDose: Dose;
+}
+
+export function ChangedDoseNotice({ changedDose }: ChangedDoseNoticeProps): ReactNode {
+  const localization = useLocalization();
+  const dose = formatDose(changedDose, localization);
+
+  return (
+    <Notice tone="warning" icon={Info} message={localization.t('doses:changedDose', { dose })} />
+  );
+}
