@@ -1,4 +1,6 @@
-export type FlagName = 'hasRequestedNotificationPermission' | 'isErasePending';
+export const FLAG_NAMES = ['hasRequestedNotificationPermission', 'isErasePending'] as const;
+
+export type FlagName = (typeof FLAG_NAMES)[number];
 
 /** Boolean flags that are stored outside the database. An unset flag is false. */
 export interface FlagStore {
