@@ -1,9 +1,16 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 
 import { highlightSlice } from '../features/doses/highlightSlice';
+import { authenticationSlice } from '../features/lock/authenticationSlice';
 import { reminderStatusSlice } from '../features/reminders/reminderStatusSlice';
+import { eraseStatusSlice } from './erase/eraseStatusSlice';
 
-const rootReducer = combineSlices(highlightSlice, reminderStatusSlice);
+const rootReducer = combineSlices(
+  eraseStatusSlice,
+  authenticationSlice,
+  highlightSlice,
+  reminderStatusSlice,
+);
 
 /** Holds the little state that is not in the database and that code outside React also writes. */
 export type AppStore = Store<ReturnType<typeof rootReducer>>;

@@ -27,7 +27,8 @@ export const INITIAL_SCHEMA: readonly string[] = [
     id INTEGER PRIMARY KEY CHECK (id = 1),
     lockMode TEXT NOT NULL DEFAULT 'off' CHECK (lockMode IN ('off', 'password', 'biometric')),
     failedAttempts INTEGER NOT NULL DEFAULT 0,
-    lockedUntil INTEGER
+    lockedUntil INTEGER,
+    passwordChangeStartedAt INTEGER
   ) STRICT`,
   'INSERT INTO lock_state DEFAULT VALUES',
 

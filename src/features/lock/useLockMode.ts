@@ -1,0 +1,6 @@
+import type { LockMode } from './lockState';
+import { useLockState } from './useLockState';
+
+export function useLockMode(): LockMode {
+  return useLockState().lockMode;
+}
