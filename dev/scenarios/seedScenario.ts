@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import type { CommandContext } from '../../src/commands/CommandContext';
 import { runWrite } from '../../src/commands/runWrite';
 import { replaceProfile } from '../../src/features/profile/profileRepository';
+import { updateSettings } from '../../src/features/settings/settingsRepository';
 import { QUERY_SCOPES } from '../../src/shared/database/queryCache';
 import {
   DEMO_MEDICINES,
@@ -28,14 +29,16 @@ export const SCENARIOS = {
   tenYearHistory: { medicines: TWELVE_DOSE_MEDICINES, historyDayCount: 3652 },
 } satisfies Record<string, Scenario>;
 
-export function seedDatabase(context: CommandContext, scenario: Scenario): Promise<void> {
-  return runWrite(context, QUERY_SCOPES, (database, time) => {
+export async function seedDatabase(context: CommandContext, scenario: Scenario): Promise<void> {
+  await context.services.flagStore.setFlag('hasRequestedNotificationPermission');
+  await runWrite(context, QUERY_SCOPES, (database, time) => {
     replaceProfile(database, {
       id: createUuid(),
       name: 'Alex Rivera',
       photoFileName: null,
       createdAt: time.nowMs,
     });
+    updateSettings(database, { hasOfferedFollowUps: scenario.historyDayCount > 0 });
     seedDoseHistory(database, scenario.medicines, scenario.historyDayCount, time);
   });
 }
