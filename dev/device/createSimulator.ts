@@ -9,6 +9,8 @@ import { createListenerSet } from '../../test/fakes/createListenerSet';
 import { createFakeDatabaseDriver } from '../../test/fakes/DatabaseDriver';
 import type { LaunchOptions } from '../launchOptions';
 import { BrowserDateTimePicker } from '../standIns/BrowserDateTimePicker';
+import { browserFileDialogs } from '../standIns/browserFileDialogs';
+import { browserPdfExporter } from '../standIns/browserPdfExporter';
 import { createBrowserPhotoPicker } from '../standIns/createBrowserPhotoPicker';
 import { createPersistentDatabase } from '../storage/createPersistentDatabase';
 import { readDeviceRecord, startAutosave } from '../storage/deviceRecord';
@@ -55,7 +57,9 @@ export function createSimulator(options: LaunchOptions): Simulator {
       ...fakes,
       databaseDriver: createFakeDatabaseDriver(async () => (await databasePromise).connection),
       DateTimePicker: BrowserDateTimePicker,
+      fileDialogs: browserFileDialogs,
       logger: { logError: (operation, error) => console.error(operation, error) },
+      pdfExporter: browserPdfExporter,
       photoPicker: createBrowserPhotoPicker(state),
     },
     device: createPreviewDevice(state, fakes),

@@ -1,5 +1,6 @@
 import BootSplash from 'react-native-bootsplash';
 import HapticFeedback from 'react-native-haptic-feedback';
+import { bufferToString } from 'react-native-quick-crypto';
 
 import type { PlatformServices } from '../shared/platform/PlatformServices';
 import { appState } from './appState';
@@ -7,6 +8,8 @@ import { clock } from './clock';
 import { createAppearance } from './createAppearance';
 import { DateTimePicker } from './DateTimePicker';
 import { deviceLocale } from './deviceLocale';
+import { fileDialogs } from './files/fileDialogs';
+import { pdfExporter } from './files/pdfExporter';
 import { logger } from './logger';
 import { photoPicker } from './photoPicker';
 import { createReminderScheduler } from './reminders/createReminderScheduler';
@@ -30,6 +33,8 @@ export function createNativeServices(): PlatformServices {
     crypto: cryptoProvider,
     databaseDriver: createDatabaseDriver(),
     DateTimePicker,
+    decodeUtf8: buffer => bufferToString(buffer, 'utf8'),
+    fileDialogs,
     fileStore,
     flagStore,
     haptics: { playLightImpact: () => HapticFeedback.trigger('impactLight') },
@@ -37,6 +42,7 @@ export function createNativeServices(): PlatformServices {
     launchScreen: { hide: () => BootSplash.hide({ fade: true }) },
     locale: deviceLocale,
     logger,
+    pdfExporter,
     photoPicker,
     reminderPermissions,
     reminderScheduler: createReminderScheduler(logger),

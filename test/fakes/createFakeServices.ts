@@ -8,9 +8,11 @@ import { createFakeDatabaseDriver } from './DatabaseDriver';
 import { FakeDateTimePicker } from './DateTimePicker';
 import { createFakeDeviceLocale, type FakeDeviceLocale } from './DeviceLocale';
 import { createDeviceState, type DeviceOptions, type DeviceState } from './DeviceState';
+import { createFakeFileDialogs, type FakeFileDialogs } from './FileDialogs';
 import { createFakeFileStore, type FakeFileStore } from './FileStore';
 import { createFakeFlagStore } from './FlagStore';
 import { createFakeKeychain, type FakeKeychain } from './Keychain';
+import { createFakePdfExporter, type FakePdfExporter } from './PdfExporter';
 import { createFakePhotoPicker, type FakePhotoPicker } from './PhotoPicker';
 import { createFakeReminderPermissions, type FakeReminderPermissions } from './ReminderPermissions';
 import { createFakeReminderScheduler, type FakeReminderScheduler } from './ReminderScheduler';
@@ -21,9 +23,11 @@ export interface FakeServices
   appState: FakeAppState;
   biometrics: FakeBiometrics;
   clock: FakeClock;
+  fileDialogs: FakeFileDialogs;
   fileStore: FakeFileStore;
   keychain: FakeKeychain;
   locale: FakeDeviceLocale;
+  pdfExporter: FakePdfExporter;
   photoPicker: FakePhotoPicker;
   reminderPermissions: FakeReminderPermissions;
   reminderScheduler: FakeReminderScheduler;
@@ -42,10 +46,13 @@ export function createFakeServicesFromState(state: DeviceState): FakeServices {
     crypto: globalThis.crypto,
     databaseDriver: createFakeDatabaseDriver(),
     DateTimePicker: FakeDateTimePicker,
+    decodeUtf8: buffer => new TextDecoder().decode(buffer),
+    fileDialogs: createFakeFileDialogs(),
     fileStore: createFakeFileStore(state),
     flagStore: createFakeFlagStore(state),
     keychain: createFakeKeychain(state),
     locale: createFakeDeviceLocale(state),
+    pdfExporter: createFakePdfExporter(),
     photoPicker: createFakePhotoPicker(),
     reminderPermissions: createFakeReminderPermissions(state),
     reminderScheduler: createFakeReminderScheduler(state, clock, appState),

@@ -8,9 +8,11 @@ import type { CryptoProvider } from './CryptoProvider';
 import type { DatabaseDriver } from './DatabaseDriver';
 import type { DateTimePickerProps } from './DateTimePickerProps';
 import type { DeviceLocale } from './DeviceLocale';
+import type { FileDialogs } from './FileDialogs';
 import type { FileStore } from './FileStore';
 import type { FlagStore } from './FlagStore';
 import type { Keychain } from './Keychain';
+import type { PdfExporter } from './PdfExporter';
 import type { PhotoPicker } from './PhotoPicker';
 import type { ReminderPermissions } from './ReminderPermissions';
 import type { ReminderScheduler } from './ReminderScheduler';
@@ -43,6 +45,9 @@ export interface PlatformServices {
   crypto: CryptoProvider;
   databaseDriver: DatabaseDriver;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Hermes has no `TextDecoder`. */
+  decodeUtf8: (buffer: ArrayBuffer) => string;
+  fileDialogs: FileDialogs;
   fileStore: FileStore;
   flagStore: FlagStore;
   haptics: Haptics;
@@ -50,6 +55,7 @@ export interface PlatformServices {
   launchScreen: LaunchScreen;
   locale: DeviceLocale;
   logger: Logger;
+  pdfExporter: PdfExporter;
   photoPicker: PhotoPicker;
   reminderPermissions: ReminderPermissions;
   reminderScheduler: ReminderScheduler;

@@ -16,12 +16,14 @@ function createNativeModules() {
   const storedValues = new Map<string, string>();
   return {
     BiometricEnrollment: {},
+    HtmlToPdf: {},
     RNAsyncStorage: {
       legacy_multiGet: async ([key]: [string]) => [[key, storedValues.get(key) ?? null]],
       legacy_multiSet: async ([[key, value]]: [[string, string]]) => storedValues.set(key, value),
       legacy_multiRemove: async ([key]: [string]) => storedValues.delete(key),
     },
     RNBootSplash: { hide: jest.fn().mockResolvedValue(true) },
+    RNDocumentPicker: {},
     RNFSManager: createFileSystemModule(),
     RNHapticFeedback: { trigger: jest.fn() },
     RNKeychainManager: {},
