@@ -1,7 +1,43 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { saveSettings } from '../../commands/settings/saveSettings';
+import { useCommand } from '../../commands/useCommand';
+import { useReminderStatus } from '../../features/reminders/reminderStatusSlice';
+import { useSettings } from '../../features/settings/useSettings';
+import { Card } from '../../shared/ui/cards/Card';
+import { ScreenScrollView } from '../../shared/ui/layout/ScreenScrollView';
 import { StackScreen } from '../../shared/ui/layout/StackScreen';
+import { SwitchRow } from '../../shared/ui/rows/SwitchRow';
+import { SyncFailureNotice } from '../../widgets/reminders/SyncFailureNotice';
+import { FollowUpCard } from './reminders/FollowUpCard';
+import { PermissionsCard } from './reminders/PermissionsCard';
+import { ReminderSummaryCard } from './reminders/ReminderSummaryCard';
 
 export function ReminderSettingsScreen(): ReactNode {
-  return <StackScreen title="ReminderSettings">{null}</StackScreen>;
+  const { t } = useTranslation('settings');
+  const { hasSyncFailed, permissions } = useReminderStatus();
+  const settings = useSettings();
+  const save = useCommand(saveSettings);
+
+  return (
+    <StackScreen title={t('reminders.title')}>
+      <ScreenScrollView>
+        <ReminderSummaryCard />
+        {hasSyncFailed && <SyncFailureNotice />}
+        {permissions && <PermissionsCard permissions={permissions} />}
+        <FollowUpCard />
+        <Card variant="list">
+          <SwitchRow
+            icon={EyeOff}
+            title={t('reminders.hideNames.title')}
+            description={t('reminders.hideNames.description')}
+            value={settings.hidesMedicineNames}
+            onChange={hidesMedicineNames => save({ hidesMedicineNames })}
+          />
+        </Card>
+      </ScreenScrollView>
+    </StackScreen>
+  );
 }

@@ -1,7 +1,31 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Card } from '../../shared/ui/cards/Card';
+import { ScreenScrollView } from '../../shared/ui/layout/ScreenScrollView';
 import { TabScreen } from '../../shared/ui/layout/TabScreen';
+import { DataCard } from './DataCard';
+import { LanguageRow } from './LanguageRow';
+import { ProfileCard } from './ProfileCard';
+import { RemindersAndLockCard } from './RemindersAndLockCard';
+import { ThemeRow } from './ThemeRow';
+import { UnitsRow } from './UnitsRow';
 
 export function SettingsScreen(): ReactNode {
-  return <TabScreen title="Settings">{null}</TabScreen>;
+  const { t } = useTranslation('navigation');
+
+  return (
+    <TabScreen title={t('settings')}>
+      <ScreenScrollView>
+        <ProfileCard />
+        <RemindersAndLockCard />
+        <Card variant="list">
+          <LanguageRow />
+          <ThemeRow />
+          <UnitsRow />
+        </Card>
+        <DataCard />
+      </ScreenScrollView>
+    </TabScreen>
+  );
 }

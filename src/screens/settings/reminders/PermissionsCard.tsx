@@ -1,0 +1,68 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BatteryMedium from 'lucide-react-native/icons/battery-medium';
+import Bell from 'lucide-react-native/icons/bell';
+import Pill from 'lucide-react-native/icons/pill';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { openSystemSettings } from '../../../commands/settings/openSystemSettings';
+import { useCommand } from '../../../commands/useCommand';
+import type { ReminderPermissionStatus } from '../../../shared/platform/ReminderPermissions';
+import { GroupCard } from '../../../shared/ui/cards/GroupCard';
+import { useEnableNotificationsAction } from '../../../widgets/reminders/useEnableNotificationsAction';
+import { PermissionRow } from './PermissionRow';
+
+interface PermissionsCardProps {
+  permissions: ReminderPermissionStatus;
+}
+
+/** One row for each permission that the platform has. */
+export function PermissionsCard({ permissions }: PermissionsCardProps): ReactNode {
+  const { t } = useTranslation('settings');
+  const enableNotificationsAction = useEnableNotificationsAction();
+  const openSettings = useCommand(openSystemSettings);
+  const { areNotificationsAllowed, isChannelAllowed, areExactAlarmsAllowed, isBatteryOptimized } =
+    permissions;
+
+  return (
+    <GroupCard title={t('permissions.title')} hasDividers>
+      <PermissionRow
+        permission="notifications"
+        icon={Bell}
+        isAllowed={areNotificationsAllowed}
+        fixAction={enableNotificationsAction}
+      />
+      {/* Android hides a channel's switch while the app's notifications are off. */}
+      {areNotificationsAllowed && isChannelAllowed !== null && (
+        <PermissionRow
+          permission="channel"
+          icon={Pill}
+          isAllowed={isChannelAllowed}
+          fixAction={{
+            label: t('openSystemSettings'),
+            onPress: () => openSettings('notificationChannel'),
+          }}
+        />
+      )}
+      {areExactAlarmsAllowed !== null && (
+        <PermissionRow
+          permission="exactAlarms"
+          icon={AlarmClock}
+          isAllowed={areExactAlarmsAllowed}
+          fixAction={{ label: t('allowExactAlarms'), onPress: () => openSettings('exactAlarms') }}
+        />
+      )}
+      {isBatteryOptimized !== null && (
+        <PermissionRow
+          permission="battery"
+          icon={BatteryMedium}
+          isAllowed={!isBatteryOptimized}
+          fixAction={{
+            label: t('openSystemSettings'),
+            onPress: () => openSettings('batteryOptimization'),
+          }}
+        />
+      )}
+    </GroupCard>
+  );
+}

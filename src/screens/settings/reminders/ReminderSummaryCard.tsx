@@ -1,0 +1,84 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { sendTestReminder } from '../../../commands/reminders/sendTestReminder';
+import { useCommand } from '../../../commands/useCommand';
+import { getReminderState, type ReminderState } from '../../../features/reminders/reminderState';
+import { useReminderStatus } from '../../../features/reminders/reminderStatusSlice';
+import { useFormatter } from '../../../shared/i18n/FormatterContext';
+import { createStyleHook } from '../../../shared/theme/createStyleHook';
+import type { ShapeColor } from '../../../shared/theme/shapeColors';
+import { toLocalDateTime } from '../../../shared/time/timeZone';
+import { useTimeZone } from '../../../shared/time/useClock';
+import { Button } from '../../../shared/ui/buttons/Button';
+import { Card } from '../../../shared/ui/cards/Card';
+import { Skeleton } from '../../../shared/ui/feedback/Skeleton';
+import { GradientShape } from '../../../shared/ui/graphics/GradientShape';
+import type { IconComponent } from '../../../shared/ui/icons/Icon';
+import { ItemRow } from '../../../shared/ui/rows/ItemRow';
+import { showToast } from '../../../shared/ui/toasts/showToast';
+
+const STATE_GRAPHICS: Record<ReminderState, { color: ShapeColor; icon: IconComponent }> = {
+  on: { color: 'green', icon: BellRing },
+  degraded: { color: 'orange', icon: TriangleAlert },
+  off: { color: 'red', icon: BellOff },
+};
+
+export function ReminderSummaryCard(): ReactNode {
+  const { t } = useTranslation('settings');
+  const { formatDate } = useFormatter();
+  const timeZone = useTimeZone();
+  const status = useReminderStatus();
+  const styles = useStyles();
+  const sendTest = useCommand(sendTestReminder);
+  const state = getReminderState(status);
+
+  function describeCoverage(): string {
+    if (state === 'off') {
+      return t('reminders.coverage.off');
+    }
+    if (status.scheduledUntil === null) {
+      return t(status.hasSyncFailed ? 'reminders.coverage.incomplete' : 'reminders.coverage.none');
+    }
+    const { localDate } = toLocalDateTime(status.scheduledUntil, timeZone);
+    return t('reminders.coverage.until', { date: formatDate(localDate, 'long') });
+  }
+
+  async function handleTestPress(): Promise<void> {
+    const result = await sendTest();
+    if (result.isSuccess) {
+      showToast(
+        result.value === 'scheduled'
+          ? { message: t('reminders.test.sent') }
+          : { tone: 'danger', message: t('banners.off') },
+      );
+    }
+  }
+
+  if (state === null) {
+    return <Skeleton />;
+  }
+  return (
+    <Card style={styles.card}>
+      <ItemRow
+        leading={<GradientShape shape="scallop" {...STATE_GRAPHICS[state]} />}
+        title={t(`reminders.summary.${state}`)}
+        subtitle={describeCoverage()}
+      />
+      <Button
+        variant="tinted"
+        label={t('reminders.test.send')}
+        isCompact
+        isDisabled={state === 'off'}
+        onPress={handleTestPress}
+      />
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  card: { gap: spacing.xs, paddingTop: spacing.xs },
+}));
