@@ -26,6 +26,8 @@ export type RootStackParamList = {
   ProfileEditor: undefined;
   ReminderSettings: undefined;
   LockSettings: undefined;
+  SetPassword: { lockMode: 'password' | 'biometric' };
+  ChangeLockMode: { lockMode: 'off' | 'password' | 'biometric' };
   ChangePassword: undefined;
   About: undefined;
   BackupAndExport: undefined;

@@ -5,6 +5,7 @@ import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SurfaceContext } from '../cards/SurfaceContext';
 import { Icon, type IconComponent } from '../icons/Icon';
+import { ContentHiddenContext } from '../layout/ContentHiddenContext';
 import { Text } from '../text/Text';
 import { Field, type FieldProps } from './Field';
 import { useFieldBoxStyles } from './useFieldBoxStyles';
@@ -42,6 +43,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   const isOnSurface = useContext(SurfaceContext);
+  const isContentHidden = useContext(ContentHiddenContext);
   const boxStyles = useFieldBoxStyles();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -72,6 +74,7 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
           {...inputProps}
+          {...(isContentHidden && { readOnly: true, tabIndex: -1 })}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);

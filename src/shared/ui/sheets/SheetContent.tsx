@@ -1,11 +1,12 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook } from '../../theme/createStyleHook';
 import { spacing } from '../../theme/tokens';
 import { SurfaceContext } from '../cards/SurfaceContext';
+import { useAndroidBackHandler } from '../navigation/useAndroidBackHandler';
 import { Text } from '../text/Text';
 import { closeTopSheet, useTopSheetId } from './sheetStack';
 
@@ -32,17 +33,7 @@ export function SheetContent({
   const styles = useStyles();
   // A sheet that is closing has left the stack, so a second tap cannot repeat its action.
   const isActive = useTopSheetId() === sheetId;
-
-  useEffect(() => {
-    if (!isActive || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeTopSheet();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isActive]);
+  useAndroidBackHandler(closeTopSheet, isActive);
 
   return (
     <BottomSheetScrollView alwaysBounceVertical={false}>
