@@ -1,6 +1,7 @@
-import { type CommandContext, createCommandContext } from '../commands/CommandContext';
+import type { CommandContext } from '../commands/CommandContext';
 import type { PlatformServices } from '../shared/platform/PlatformServices';
 import { registerNotificationHandlers } from './registerNotificationHandlers';
+import { startCommandContext } from './startCommandContext';
 
 /** The part of the app that runs with or without a React tree. */
 export interface AppRuntime {
@@ -14,7 +15,7 @@ export function createAppRuntime(services: PlatformServices): AppRuntime {
   let contextPromise: Promise<CommandContext> | null = null;
 
   function getContext(): Promise<CommandContext> {
-    contextPromise ??= createCommandContext(services).catch((error: unknown) => {
+    contextPromise ??= startCommandContext(services).catch((error: unknown) => {
       contextPromise = null;
       throw error;
     });

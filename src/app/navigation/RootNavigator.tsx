@@ -6,8 +6,10 @@ import { BackupAndExportScreen } from '../../screens/backup/BackupAndExportScree
 import { CreateBackupScreen } from '../../screens/backup/CreateBackupScreen';
 import { RestoreBackupScreen } from '../../screens/backup/RestoreBackupScreen';
 import { HistoryScreen } from '../../screens/history/HistoryScreen';
+import { ChangeLockModeScreen } from '../../screens/lock/ChangeLockModeScreen';
 import { ChangePasswordScreen } from '../../screens/lock/ChangePasswordScreen';
 import { LockSettingsScreen } from '../../screens/lock/LockSettingsScreen';
+import { SetPasswordScreen } from '../../screens/lock/SetPasswordScreen';
 import { LogDoseScreen } from '../../screens/logDose/LogDoseScreen';
 import { MedicineEditorScreen } from '../../screens/medicineEditor/MedicineEditorScreen';
 import { SupplyScreen } from '../../screens/medicines/SupplyScreen';
@@ -38,6 +40,8 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
           <Stack.Screen name="ReminderSettings" component={ReminderSettingsScreen} />
           <Stack.Screen name="LockSettings" component={LockSettingsScreen} />
+          <Stack.Screen name="SetPassword" component={SetPasswordScreen} />
+          <Stack.Screen name="ChangeLockMode" component={ChangeLockModeScreen} />
           <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="BackupAndExport" component={BackupAndExportScreen} />

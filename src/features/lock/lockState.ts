@@ -1,7 +1,5 @@
-export const LOCK_MODES = ['off', 'password', 'biometric'] as const;
-
 /** `biometric` accepts the password too. */
-export type LockMode = (typeof LOCK_MODES)[number];
+export type LockMode = 'off' | 'password' | 'biometric';
 
 export interface LockState {
   lockMode: LockMode;
@@ -12,3 +10,13 @@ export interface LockState {
   /** Set while the keychain's password record is being replaced, which can lose the record. */
   passwordChangeStartedAt: number | null;
 }
+
+export type LockFailure =
+  | 'incorrectPassword'
+  | 'blocked' // the backoff is running
+  | 'checkFailed' // the keychain or the database failed before the password was verified
+  | 'saveFailed'
+  | 'biometricsFailed'
+  | 'passwordLost'; // the keychain lost the record during a change, so the lock was turned off
+
+export type LockResult = 'success' | LockFailure;

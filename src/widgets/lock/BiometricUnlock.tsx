@@ -1,0 +1,65 @@
+import Info from 'lucide-react-native/icons/info';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { unlockWithBiometrics } from '../../commands/lock/unlockApp';
+import { useCommand } from '../../commands/useCommand';
+import { useBiometryType } from '../../features/lock/useBiometryType';
+import { useLockMode } from '../../features/lock/useLockMode';
+import type { BiometricResult } from '../../shared/platform/Biometrics';
+import { useServices } from '../../shared/platform/ServicesContext';
+import { createStyleHook } from '../../shared/theme/createStyleHook';
+import { Button } from '../../shared/ui/buttons/Button';
+import { Notice } from '../../shared/ui/feedback/Notice';
+import { BIOMETRY_ICONS } from './biometryIcons';
+
+/** In the biometric mode, prompts once by itself and then on each press of its button. */
+export function BiometricUnlock(): ReactNode {
+  const { t } = useTranslation('lock');
+  const { useAppState } = useServices().appState;
+  const isAppActive = useAppState() === 'active';
+  const isEnabled = useLockMode() === 'biometric';
+  const biometryType = useBiometryType();
+  const unlock = useCommand(unlockWithBiometrics);
+  const styles = useStyles();
+  const hasPromptedRef = useRef(false);
+  const [result, setResult] = useState<BiometricResult | null>(null);
+
+  async function showPrompt(): Promise<void> {
+    const commandResult = await unlock({
+      title: t('biometrics.unlockPrompt'),
+      cancelLabel: t('biometrics.usePassword'),
+    });
+    setResult(commandResult.isSuccess ? commandResult.value : 'unavailable');
+  }
+  const showInitialPrompt = useEffectEvent(showPrompt);
+
+  // The system refuses a prompt from an inactive app, and each prompt makes the app active again.
+  useEffect(() => {
+    if (isEnabled && isAppActive && !hasPromptedRef.current) {
+      hasPromptedRef.current = true;
+      void showInitialPrompt();
+    }
+  }, [isAppActive, isEnabled]);
+
+  return (
+    <>
+      {isEnabled && biometryType && (
+        <Button
+          variant="onGradientTranslucent"
+          icon={BIOMETRY_ICONS[biometryType]}
+          label={t(`biometrics.use.${biometryType}`)}
+          onPress={showPrompt}
+          style={styles.button}
+        />
+      )}
+      {(result === 'enrollmentChanged' || result === 'unavailable') && (
+        <Notice icon={Info} message={t(`biometrics.${result}`)} />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyleHook(() => ({
+  button: { alignSelf: 'center' },
+}));
