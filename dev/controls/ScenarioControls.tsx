@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 
 import type { Simulator } from '../device/createSimulator';
 import { SCENARIO_NAMES } from '../scenarios/seedScenario';
+import { TEST_PASSWORD } from '../scenarios/testPassword';
 import { SelectField } from './SelectField';
 
 interface ScenarioControlsProps {
@@ -25,6 +26,9 @@ export function ScenarioControls({
           </button>
         ))}
       </div>
+      <p>
+        The password of “Locked” is <code>{TEST_PASSWORD}</code>
+      </p>
       <SelectField
         label="Load it on"
         value={platform}

@@ -1,7 +1,9 @@
 import { v4 as createUuid } from 'uuid';
 
 import type { CommandContext } from '../../src/commands/CommandContext';
+import { enableLock } from '../../src/commands/lock/changeLockMode';
 import { runWrite } from '../../src/commands/runWrite';
+import { expireAuthentication } from '../../src/features/lock/authenticationSlice';
 import { replaceProfile } from '../../src/features/profile/profileRepository';
 import { updateSettings } from '../../src/features/settings/settingsRepository';
 import { QUERY_SCOPES } from '../../src/shared/database/queryCache';
@@ -12,8 +14,15 @@ import {
   TWELVE_DOSE_MEDICINES,
 } from './regimens';
 import { seedDoseHistory } from './seedDoseHistory';
+import { TEST_PASSWORD } from './testPassword';
 
-export const SCENARIO_NAMES = ['empty', 'demo', 'polypharmacy', 'tenYearHistory'] as const;
+export const SCENARIO_NAMES = [
+  'empty',
+  'demo',
+  'locked',
+  'polypharmacy',
+  'tenYearHistory',
+] as const;
 
 export type ScenarioName = (typeof SCENARIO_NAMES)[number];
 
@@ -45,7 +54,15 @@ export async function seedDatabase(context: CommandContext, scenario: Scenario):
 
 /** Fills an empty database. `empty` leaves it at first launch. */
 export async function seedScenario(context: CommandContext, name: ScenarioName): Promise<void> {
-  if (name !== 'empty') {
+  if (name === 'locked') {
+    await seedDatabase(context, SCENARIOS.demo);
+    await enableLock(context, {
+      lockMode: 'password',
+      password: TEST_PASSWORD,
+      hidesMedicineNames: true,
+    });
+    context.store.dispatch(expireAuthentication());
+  } else if (name !== 'empty') {
     await seedDatabase(context, SCENARIOS[name]);
   }
 }
