@@ -18,6 +18,8 @@ export interface PersistentDatabase {
   connection: SqlJsConnection;
   /** The number of rows written since the last `createRecord` or `compactPatch` call. */
   countChangedRows: () => number;
+  /** True during a restore. `createRecord` and `compactPatch` would drop those tables. */
+  hasTemporaryTables: () => boolean;
   /** Synchronous, so that it can run during `pagehide`. */
   createRecord: () => DatabaseRecord;
   /** Writes a new snapshot if the patch has become too large for localStorage. */
@@ -26,7 +28,7 @@ export interface PersistentDatabase {
 }
 
 const MAX_PATCH_PAGE_COUNT = 128;
-const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete'];
+const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete', 'temp_store'];
 
 function selectNumber(connection: SqlJsConnection, sql: string): number {
   return Number(connection.exec(sql)[0]?.values[0]?.[0]);
@@ -61,6 +63,8 @@ export async function createPersistentDatabase(
   return {
     connection,
     countChangedRows: () => selectNumber(connection, 'SELECT total_changes()'),
+    hasTemporaryTables: () =>
+      selectNumber(connection, 'SELECT count(*) FROM temp.sqlite_schema') > 0,
     createRecord() {
       const file = exportFile(connection);
       return { snapshotId, patch: createFilePatch(file, findChangedOffsets(snapshot, file)) };

@@ -30,7 +30,7 @@ export async function startAutosave(
   }
 
   function writeRecord(): void {
-    if (!isRecordReplaced()) {
+    if (!isRecordReplaced() && !database.hasTemporaryTables()) {
       const json = JSON.stringify({
         state,
         database: database.createRecord(),
@@ -50,7 +50,7 @@ export async function startAutosave(
   }
 
   async function pollForBulkWrite(): Promise<void> {
-    if (database.countChangedRows() >= BULK_WRITE_ROW_COUNT) {
+    if (database.countChangedRows() >= BULK_WRITE_ROW_COUNT && !database.hasTemporaryTables()) {
       await saveDevice();
     }
     setTimeout(() => void pollForBulkWrite(), BULK_WRITE_POLL_INTERVAL_MS);

@@ -34,6 +34,8 @@ export async function openDatabase(driver: DatabaseDriver): Promise<Database> {
   database.execute('PRAGMA foreign_keys = ON');
   // Overwrites deleted rows, so that deleted health data cannot be recovered from the file.
   database.execute('PRAGMA secure_delete = ON');
+  // Keeps temporary tables and statement journals, which hold health data, out of files.
+  database.execute('PRAGMA temp_store = MEMORY');
   migrateDatabase(database);
   return database;
 }
