@@ -1,9 +1,21 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import Minus from 'lucide-react-native/icons/minus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DoseStatus } from '../../features/doses/doseEvent';
+import type { Tone } from '../../shared/theme/tones';
 import { StatusChip } from '../../shared/ui/feedback/StatusChip';
-import { DOSE_STATUS_APPEARANCE } from './doseStatusAppearance';
+import type { IconComponent } from '../../shared/ui/icons/Icon';
+
+const STATUS_APPEARANCE: Record<DoseStatus, { tone: Tone; icon: IconComponent }> = {
+  pending: { tone: 'info', icon: Clock },
+  taken: { tone: 'success', icon: Check },
+  skipped: { tone: 'neutral', icon: Minus },
+  missed: { tone: 'danger', icon: CircleAlert },
+};
 
 interface DoseStatusChipProps {
   status: DoseStatus;
@@ -12,5 +24,5 @@ interface DoseStatusChipProps {
 export function DoseStatusChip({ status }: DoseStatusChipProps): ReactNode {
   const { t } = useTranslation('doses');
 
-  return <StatusChip {...DOSE_STATUS_APPEARANCE[status]} label={t(`status.${status}`)} />;
+  return <StatusChip {...STATUS_APPEARANCE[status]} label={t(`status.${status}`)} />;
 }

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { HistoryDayItem } from '../../features/doses/historyItems';
+import { useFormatter } from '../../shared/i18n/FormatterContext';
+import { countDaysBetween, getWeekday } from '../../shared/time/localDate';
+import { useToday } from '../../shared/time/useClock';
+import { GroupHeader } from '../../shared/ui/cards/GroupHeader';
+
+interface HistoryDayHeaderProps {
+  day: HistoryDayItem;
+  /** "2 of 2 taken" would misstate a day whose other doses the filter hides. */
+  isStatusFiltered: boolean;
+}
+
+export function HistoryDayHeader({
+  day: { localDate, doseCount, takenCount, scheduledCount },
+  isStatusFiltered,
+}: HistoryDayHeaderProps): ReactNode {
+  const { t } = useTranslation('doses');
+  const { formatDate, formatRelativeDate, formatWeekday } = useFormatter();
+  const today = useToday();
+  const isTitleRelative = Math.abs(countDaysBetween(localDate, today)) <= 1;
+  const dateDetail = isTitleRelative
+    ? formatDate(localDate, 'monthDay')
+    : formatWeekday(getWeekday(localDate), 'long');
+  const summary =
+    isStatusFiltered || scheduledCount === 0
+      ? t('doseCount', { count: doseCount })
+      : t('progress', { takenCount, scheduledCount });
+
+  return (
+    <GroupHeader
+      title={formatRelativeDate(localDate, today)}
+      subtitle={`${dateDetail} · ${summary}`}
+    />
+  );
+}

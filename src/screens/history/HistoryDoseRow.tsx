@@ -1,0 +1,38 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { HistoryDoseItem } from '../../features/doses/historyItems';
+import { useFormatter } from '../../shared/i18n/FormatterContext';
+import { GroupRow } from '../../shared/ui/cards/GroupRow';
+import { SwipeToDeleteRow } from '../../shared/ui/rows/SwipeToDeleteRow';
+import { DoseRow } from '../../widgets/doses/DoseRow';
+import { useDeleteDose } from '../../widgets/doses/useDeleteDose';
+
+interface HistoryDoseRowProps {
+  item: HistoryDoseItem;
+  onPress: (doseEventId: string) => void;
+}
+
+export const HistoryDoseRow = memo(function HistoryDoseRow({
+  item: { dose, isFirst, isLast },
+  onPress,
+}: HistoryDoseRowProps): ReactNode {
+  const { t } = useTranslation('history');
+  const { formatTime } = useFormatter();
+  const deleteDose = useDeleteDose();
+
+  return (
+    <GroupRow isFirst={isFirst} isLast={isLast}>
+      <SwipeToDeleteRow
+        itemKey={dose.id}
+        deleteLabel={t('deleteLabel', {
+          name: dose.medicineName,
+          time: formatTime(dose.localTime),
+        })}
+        onDelete={() => deleteDose(dose.id)}
+      >
+        <DoseRow dose={dose} onPress={onPress} />
+      </SwipeToDeleteRow>
+    </GroupRow>
+  );
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+
+import { DOSE_STATUSES, type DoseStatus } from '../../features/doses/doseEvent';
+import type { HistoryFilter } from '../../features/doses/doseHistory';
+import { useHistoryMedicines } from '../../features/doses/historyQueries';
+import { getDoseRange } from '../../features/medicines/doseRange';
+import { formatDoseRange } from '../../features/medicines/formatDose';
+import { useLocalization } from '../../shared/i18n/localization';
+import { ChipRow } from '../../shared/ui/choices/ChipRow';
+import { FilterChip } from './FilterChip';
+
+interface HistoryFiltersProps {
+  filter: HistoryFilter;
+  onChange: (filter: HistoryFilter) => void;
+}
+
+export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): ReactNode {
+  const localization = useLocalization();
+  const { t } = localization;
+  const medicineOptions = useHistoryMedicines().map(medicine => ({
+    value: medicine.id,
+    label:
+      medicine.deletedAt === null
+        ? medicine.name
+        : t('history:filter.deletedMedicine', { name: medicine.name }),
+    description: formatDoseRange(getDoseRange(medicine), localization),
+  }));
+  const statusOptions = DOSE_STATUSES.map(status => ({
+    value: status,
+    label: t(`doses:status.${status}`),
+  }));
+
+  return (
+    <ChipRow>
+      <FilterChip<string | null>
+        label={t('history:filter.medicine')}
+        options={[{ value: null, label: t('history:filter.allMedicines') }, ...medicineOptions]}
+        value={filter.medicineId}
+        onChange={medicineId => onChange({ ...filter, medicineId })}
+      />
+      <FilterChip<DoseStatus | null>
+        label={t('history:filter.status')}
+        options={[{ value: null, label: t('history:filter.anyStatus') }, ...statusOptions]}
+        value={filter.status}
+        onChange={status => onChange({ ...filter, status })}
+      />
+    </ChipRow>
+  );
+}

@@ -1,0 +1,59 @@
+import compact from 'lodash/compact';
+import { memo, type ReactNode } from 'react';
+
+import type { AsNeededUsage } from '../../features/doses/asNeededUsage';
+import { formatDose } from '../../features/medicines/formatDose';
+import { useLocalization } from '../../shared/i18n/localization';
+import { useRootNavigation } from '../../shared/navigation/routes';
+import { useToday } from '../../shared/time/useClock';
+import { Button } from '../../shared/ui/buttons/Button';
+import { ItemRow } from '../../shared/ui/rows/ItemRow';
+import { MedicineShape } from '../../widgets/medicines/MedicineShape';
+import type { DoseActions } from './useDoseActions';
+
+interface AsNeededRowProps {
+  usage: AsNeededUsage;
+  onLog: DoseActions['logAsNeededDose'];
+}
+
+/** The button logs the usual dose now. The row opens the form, for another time or amount. */
+export const AsNeededRow = memo(function AsNeededRow({
+  usage: { medicine, doseCount, maxDoseCount, lastTaken },
+  onLog,
+}: AsNeededRowProps): ReactNode {
+  const localization = useLocalization();
+  const { t, formatter } = localization;
+  const navigation = useRootNavigation();
+  const today = useToday();
+  const doseText = formatDose(medicine, localization);
+  const noteLines = compact([
+    maxDoseCount === null
+      ? t('today:asNeeded.count', { count: doseCount })
+      : t('today:asNeeded.countOfMaximum', { doseCount, maxDoseCount }),
+    lastTaken &&
+      t('today:asNeeded.lastTaken', {
+        day: formatter.formatInlineRelativeDate(lastTaken.localDate, today),
+        time: formatter.formatTime(lastTaken.localTime),
+      }),
+    medicine.notes,
+  ]);
+
+  return (
+    <ItemRow
+      leading={<MedicineShape appearance={medicine} />}
+      title={medicine.name}
+      subtitle={doseText}
+      note={noteLines.join('\n')}
+      onPress={() => navigation.navigate('LogDose', { medicineId: medicine.id })}
+      control={
+        <Button
+          variant="tinted"
+          isCompact
+          label={t('today:asNeeded.log')}
+          accessibilityLabel={t('today:asNeeded.logLabel', { name: medicine.name, dose: doseText })}
+          onPress={() => onLog(medicine)}
+        />
+      }
+    />
+  );
+});
