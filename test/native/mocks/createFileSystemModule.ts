@@ -15,6 +15,11 @@ export function createFileSystemModule(initialContents: Record<string, string | 
     }
   }
 
+  function getBytes(filePath: string): Buffer {
+    assertExists(filePath);
+    return Buffer.from(contentsByPath.get(filePath) ?? '', 'base64');
+  }
+
   return {
     contentsByPath,
     RNFSDocumentDirectoryPath: '/documents',
@@ -44,6 +49,13 @@ export function createFileSystemModule(initialContents: Record<string, string | 
       assertExists(path.dirname(filePath));
       contentsByPath.set(filePath, base64);
     },
+    async appendFile(filePath: string, base64: string) {
+      const bytes = Buffer.concat([getBytes(filePath), Buffer.from(base64, 'base64')]);
+      contentsByPath.set(filePath, bytes.toString('base64'));
+    },
+    read: async (filePath: string, length: number, position: number) =>
+      getBytes(filePath).toString('base64', position, position + length),
+    stat: async (filePath: string) => ({ size: getBytes(filePath).length }),
     async unlink(entryPath: string) {
       assertExists(entryPath);
       contentsByPath.delete(entryPath);
