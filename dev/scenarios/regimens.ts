@@ -1,3 +1,4 @@
+import type { LocalTime } from '../../src/shared/time/localTime';
 import type { MedicineOverrides } from '../../test/builders/buildMedicineDraft';
 
 export interface SampleMedicine extends MedicineOverrides {
@@ -5,7 +6,11 @@ export interface SampleMedicine extends MedicineOverrides {
   startDayOffset?: number;
   /** A later save. Each offset counts days from today. */
   edit?: { dayOffset: number; changes: MedicineOverrides };
+  /** The doses of an as-needed medicine. */
+  loggedDoses?: { dayOffset: number; localTime: LocalTime }[];
 }
+
+export const LISINOPRIL_CHANGE_DAY_OFFSET = -20;
 
 export const DEMO_MEDICINES: SampleMedicine[] = [
   {
@@ -18,7 +23,7 @@ export const DEMO_MEDICINES: SampleMedicine[] = [
     color: 'orange',
     doseAmount: 5,
     times: ['08:00'],
-    edit: { dayOffset: -20, changes: { doseAmount: 10 } },
+    edit: { dayOffset: LISINOPRIL_CHANGE_DAY_OFFSET, changes: { doseAmount: 10 } },
   },
   {
     name: 'Prednisone',
@@ -51,6 +56,13 @@ export const DEMO_MEDICINES: SampleMedicine[] = [
     shape: 'circle',
     color: 'yellow',
     repeat: { kind: 'asNeeded', minGapMinutes: 240, maxDosesPer24Hours: 4 },
+    loggedDoses: [
+      { dayOffset: -26, localTime: '15:20' },
+      { dayOffset: -13, localTime: '09:40' },
+      { dayOffset: -13, localTime: '16:05' },
+      { dayOffset: -12, localTime: '10:15' },
+      { dayOffset: -2, localTime: '21:30' },
+    ],
   },
 ];
 

@@ -1,11 +1,16 @@
 import { applyMedicineDraft } from '../../src/features/doses/applyMedicineDraft';
 import type { DoseEvent } from '../../src/features/doses/doseEvent';
-import { updateDoseEvent } from '../../src/features/doses/doseEventRepository';
-import { generateEventsThroughHorizon } from '../../src/features/doses/doseGeneration';
+import { insertDoseEvent, updateDoseEvent } from '../../src/features/doses/doseEventRepository';
+import {
+  createUnresolvedEvent,
+  generateEventsThroughHorizon,
+} from '../../src/features/doses/doseGeneration';
+import { getMedicine } from '../../src/features/medicines/medicineRepository';
 import type { Database } from '../../src/shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../src/shared/time/currentTime';
 import { MINUTE_MS } from '../../src/shared/time/durations';
 import { addDays } from '../../src/shared/time/localDate';
+import type { LocalDateTime } from '../../src/shared/time/timeZone';
 import { toInstant } from '../../src/shared/time/timeZone';
 import { buildMedicineDraft } from '../../test/builders/buildMedicineDraft';
 import { createRandom } from './createRandom';
@@ -24,6 +29,24 @@ function getStartOfDay({ today, timeZone }: CurrentTime, dayOffset: number): Cur
   };
 }
 
+function insertAsNeededDose(
+  database: Database,
+  medicineId: string,
+  dateTime: LocalDateTime,
+  timeZone: string,
+): void {
+  const medicine = getMedicine(database, medicineId);
+  const actedAt = toInstant(dateTime, timeZone);
+  const event = createUnresolvedEvent(medicine, {
+    ...dateTime,
+    kind: 'asNeeded',
+    doseTimeId: null,
+    scheduledAt: actedAt,
+    doseAmount: medicine.doseAmount,
+  });
+  insertDoseEvent(database, { ...event, resolution: 'taken', actedAt, actedTimeZone: timeZone });
+}
+
 /** Replays the user's saves at their past dates, so that the events come from the real rules. */
 function replayMedicine(
   database: Database,
@@ -31,7 +54,7 @@ function replayMedicine(
   historyDayCount: number,
   time: CurrentTime,
 ): void {
-  const { startDayOffset = -historyDayCount, edit, ...fields } = sample;
+  const { startDayOffset = -historyDayCount, edit, loggedDoses = [], ...fields } = sample;
   const startTime = getStartOfDay(time, startDayOffset);
   const overrides = { ...fields, startDate: startTime.today };
   const id = applyMedicineDraft(database, buildMedicineDraft(overrides), startTime);
@@ -45,12 +68,23 @@ function replayMedicine(
     );
   }
   generateEventsThroughHorizon(database, time);
+  for (const { dayOffset, localTime } of loggedDoses) {
+    if (dayOffset >= startDayOffset) {
+      insertAsNeededDose(
+        database,
+        id,
+        { localDate: addDays(time.today, dayOffset), localTime },
+        time.timeZone,
+      );
+    }
+  }
 }
 
 function resolvePastEvents(database: Database, { nowMs, timeZone, today }: CurrentTime): void {
   const getRandom = createRandom(20_270_108);
   const events = database.execute<Pick<DoseEvent, 'id' | 'localDate' | 'scheduledAt'>>(
-    `SELECT id, localDate, scheduledAt FROM dose_events WHERE scheduledAt < ?
+    `SELECT id, localDate, scheduledAt FROM dose_events
+     WHERE resolution IS NULL AND scheduledAt < ?
      ORDER BY scheduledAt DESC, medicineName`,
     [nowMs - MAX_DELAY_MINUTES * MINUTE_MS],
   );

@@ -13,7 +13,9 @@ import {
   type SampleMedicine,
   TWELVE_DOSE_MEDICINES,
 } from './regimens';
+import { DEMO_READINGS, FIVE_DAILY_READINGS, type SampleReading } from './sampleReadings';
 import { seedDoseHistory } from './seedDoseHistory';
+import { seedReadings } from './seedReadings';
 import { TEST_PASSWORD } from './testPassword';
 
 export const SCENARIO_NAMES = [
@@ -28,14 +30,19 @@ export type ScenarioName = (typeof SCENARIO_NAMES)[number];
 
 export interface Scenario {
   medicines: SampleMedicine[];
+  readings?: SampleReading[];
   /** The days of history before today. */
   historyDayCount: number;
 }
 
 export const SCENARIOS = {
-  demo: { medicines: DEMO_MEDICINES, historyDayCount: 90 },
-  polypharmacy: { medicines: POLYPHARMACY_MEDICINES, historyDayCount: 30 },
-  tenYearHistory: { medicines: TWELVE_DOSE_MEDICINES, historyDayCount: 3652 },
+  demo: { medicines: DEMO_MEDICINES, readings: DEMO_READINGS, historyDayCount: 90 },
+  polypharmacy: { medicines: POLYPHARMACY_MEDICINES, readings: DEMO_READINGS, historyDayCount: 30 },
+  tenYearHistory: {
+    medicines: TWELVE_DOSE_MEDICINES,
+    readings: FIVE_DAILY_READINGS,
+    historyDayCount: 3652,
+  },
 } satisfies Record<string, Scenario>;
 
 export async function seedDatabase(context: CommandContext, scenario: Scenario): Promise<void> {
@@ -49,6 +56,7 @@ export async function seedDatabase(context: CommandContext, scenario: Scenario):
     });
     updateSettings(database, { hasOfferedFollowUps: scenario.historyDayCount > 0 });
     seedDoseHistory(database, scenario.medicines, scenario.historyDayCount, time);
+    seedReadings(database, scenario.readings ?? [], scenario.historyDayCount, time);
   });
 }
 
