@@ -78,3 +78,7 @@ export function listCategoryFields(category: ReadingCategory): ReadingField[] {
 export function getCategoryUnit(category: ReadingCategory, units: UnitSettings): DisplayUnitName {
   return FIELD_DEFINITIONS[CATEGORY_DEFINITIONS[category].fields[0]].getUnit(units);
 }
+
+export function isOptionalField(category: ReadingCategory, field: ReadingField): boolean {
+  return CATEGORY_DEFINITIONS[category].optionalFields.includes(field);
+}

@@ -2,14 +2,15 @@ import Joi from 'joi';
 import mapValues from 'lodash/mapValues';
 
 import { localDateSchema, localTimeSchema } from '../../shared/time/timeSchemas';
-import { CATEGORY_DEFINITIONS, FIELD_DEFINITIONS, listCategoryFields } from './categories';
-import {
+import { FIELD_DEFINITIONS, isOptionalField, listCategoryFields } from './categories';
+import type {
   EMPTY_READING_VALUES,
   MAX_NOTE_LENGTH,
   type Reading,
   READING_CATEGORIES,
   type ReadingCategory,
   type ReadingField,
+  ReadingTime,
   type ReadingValues,
   SUGAR_CONTEXTS,
 } from './reading';
@@ -24,7 +25,7 @@ function createFieldSchema(category: ReadingCategory, field: ReadingField): Joi.
   }
   const { min, max, isInteger } = FIELD_DEFINITIONS[field];
   const schema = (isInteger ? Joi.number().integer() : Joi.number()).min(min).max(max);
-  return CATEGORY_DEFINITIONS[category].fields.includes(field) ? schema : schema.allow(null);
+  return isOptionalField(category, field) ? schema.allow(null) : schema;
 }
 
 function createCategorySchema(category: ReadingCategory): Joi.Schema {
@@ -54,3 +55,22 @@ export const readingSchema = Joi.alternatives<Reading>()
     })),
   })
   .prefs({ presence: 'required', convert: false });
+
+/** The error names the field, but not its value. */
+export function assertValidReading(reading: Reading): void {
+  const violation = readingSchema.validate(reading).error?.details[0];
+  if (violation) {
+    throw new RangeError(
+      `${['reading', ...violation.path].join('.')} is invalid (${violation.type})`,
+    );
+  }
+}
+
+/** An unchanged `measuredAt` passes, so that a clock that was set back blocks no edit. */
+export function isDatedIntoFuture(
+  { measuredAt }: ReadingTime,
+  original: Reading | null,
+  nowMs: number,
+): boolean {
+  return measuredAt > nowMs && measuredAt !== original?.measuredAt;
+}

@@ -140,6 +140,6 @@ export const INITIAL_SCHEMA: readonly string[] = [
     sleepMinutes INTEGER,
     note TEXT NOT NULL
   ) STRICT`,
-  'CREATE INDEX readings_by_date ON readings (localDate, measuredAt)',
-  'CREATE INDEX readings_by_category ON readings (category, localDate, measuredAt)',
+  'CREATE INDEX readings_by_date ON readings (localDate, measuredAt, id)',
+  'CREATE INDEX readings_by_category ON readings (category, localDate, measuredAt, id)',
 ];

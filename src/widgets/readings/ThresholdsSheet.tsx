@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { describeThresholds } from '../../features/readings/describeThresholds';
+import { formatReading } from '../../features/readings/formatReading';
+import type { Reading } from '../../features/readings/reading';
+import { getReadingFlag } from '../../features/readings/readingFlag';
+import { useReadingLocalization } from '../../features/readings/useReadingLocalization';
+import { createStyleHook } from '../../shared/theme/createStyleHook';
+import { Button } from '../../shared/ui/buttons/Button';
+import { BottomSheet } from '../../shared/ui/sheets/BottomSheet';
+import { Text } from '../../shared/ui/text/Text';
+import { FlagChip } from './FlagChip';
+import { NoAdviceNote } from './NoAdviceNote';
+
+interface ThresholdsSheetProps {
+  /** `null` closes the sheet. */
+  reading: Reading | null;
+  onClose: () => void;
+}
+
+export function ThresholdsSheet({ reading, onClose }: ThresholdsSheetProps): ReactNode {
+  const localization = useReadingLocalization();
+  const { t } = localization;
+  const styles = useStyles();
+
+  if (reading === null) {
+    return null;
+  }
+
+  const rows = (['high', 'low'] as const)
+    .map(flag => ({ flag, lines: describeThresholds(reading, flag, localization) }))
+    .filter(({ lines }) => lines.length > 0);
+
+  return (
+    <BottomSheet
+      isOpen
+      onClose={onClose}
+      title={t(`readings:thresholds.title.${getReadingFlag(reading)}`, {
+        value: formatReading(reading, localization),
+      })}
+      message={t(`readings:thresholds.explanation.${reading.category}`)}
+    >
+      {rows.map(({ flag, lines }) => (
+        <View key={flag} accessible role="group" style={styles.row}>
+          <FlagChip flag={flag} />
+          <Text>{lines.join('\n')}</Text>
+        </View>
+      ))}
+      <NoAdviceNote />
+      <Button label={t('common:done')} onPress={onClose} />
+    </BottomSheet>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
+  row: {
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radius.control,
+    backgroundColor: colors.background,
+  },
+}));
