@@ -1,0 +1,24 @@
+import type { Localization } from '../../shared/i18n/localization';
+import type { DoseStatus } from '../doses/doseEvent';
+import type { DoseCounts } from './adherence';
+import { getScheduledCount } from './adherence';
+
+/** "1 skipped · 2 missed". Omits the statuses whose count is 0. */
+export function describeDoseCounts(
+  counts: DoseCounts,
+  statuses: Exclude<DoseStatus, 'taken'>[],
+  { t }: Localization,
+): string {
+  return statuses
+    .filter(status => counts[status] > 0)
+    .map(status => t(`insights:statusCount.${status}`, { count: counts[status] }))
+    .join(' · ');
+}
+
+/** "4 of 6 taken". Unlike adherence, the total includes the pending doses. */
+export function describeDayProgress(counts: DoseCounts, t: Localization['t']): string {
+  const count = getScheduledCount(counts);
+  return count === 0
+    ? t('insights:noDosesYet')
+    : t('insights:dosesTaken', { taken: counts.taken, count });
+}

@@ -1,0 +1,42 @@
+import groupBy from 'lodash/groupBy';
+
+import type { Localization } from '../../shared/i18n/localization';
+import { formatDoseRange } from '../medicines/formatDose';
+import type { MedicineChange } from '../medicines/medicineChanges';
+import { formatCategoryValues, type ReadingLocalization } from '../readings/formatReading';
+import type { Trend } from './trend';
+
+/** The text alternative of a chart. */
+export function describeTrend(
+  { category, readings, statistics }: Trend,
+  localization: ReadingLocalization,
+): string {
+  const { t } = localization;
+  return t('insights:trend.summary', {
+    category: t(`readings:category.${category}`),
+    count: readings.length,
+    average: formatCategoryValues(category, statistics.average, localization),
+    min: formatCategoryValues(category, statistics.min, localization),
+    max: formatCategoryValues(category, statistics.max, localization),
+  });
+}
+
+/** One line for each date: "Jan 12: Lisinopril changed (10 mg)". */
+export function describeMedicineChanges(
+  changes: MedicineChange[],
+  localization: Localization,
+): string[] {
+  const { t, formatter } = localization;
+  const describeChange = (change: MedicineChange): string =>
+    t(`insights:change.${change.kind}`, {
+      name: change.medicineName,
+      dose: formatDoseRange(change, localization),
+    });
+
+  return Object.entries(groupBy(changes, 'localDate')).map(([localDate, changesOfDay]) =>
+    t('insights:change.onDate', {
+      date: formatter.formatDate(localDate, 'shortMonthDay'),
+      changes: changesOfDay.map(describeChange).join('; '),
+    }),
+  );
+}

@@ -1,0 +1,99 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { selectRow } from '../../shared/database/rows';
+import { useDatabaseQuery } from '../../shared/database/useDatabaseQuery';
+import type { Database, SqlValue } from '../../shared/platform/DatabaseDriver';
+import type { DateRange } from '../../shared/time/localDate';
+import type { LocalTime } from '../../shared/time/localTime';
+import { listCategoryFields } from '../readings/categories';
+import {
+  EMPTY_READING_VALUES,
+  type Reading,
+  type ReadingCategory,
+  type ReadingValues,
+  type SugarContext,
+} from '../readings/reading';
+
+export const PERIOD_DAY_COUNTS = [7, 30, 90];
+export const MIN_TREND_READING_COUNT = 2;
+
+/** `endTime` is exclusive. A window that ends before it starts spans midnight. */
+export interface TimeWindow {
+  startTime: LocalTime;
+  endTime: LocalTime;
+}
+
+export interface ReadingFilter {
+  category: ReadingCategory;
+  range: DateRange;
+  sugarContext?: SugarContext | null;
+  timeWindow?: TimeWindow;
+}
+
+export const STATISTIC_NAMES = ['average', 'min', 'max'] as const;
+
+/** Each field is aggregated on its own, so the two pressures of `min` can be of two readings. */
+export interface ReadingStatistics extends Record<(typeof STATISTIC_NAMES)[number], ReadingValues> {
+  count: ReadingValues;
+}
+
+export interface Trend extends ReadingFilter {
+  /** In order of local date and time. */
+  readings: Reading[];
+  statistics: ReadingStatistics;
+}
+
+function createCondition({
+  category,
+  range,
+  sugarContext,
+  timeWindow,
+}: ReadingFilter): [sql: string, parameters: SqlValue[]] {
+  const conditions = ['category = ?', 'localDate BETWEEN ? AND ?'];
+  const parameters = [category, range.startDate, range.endDate];
+  if (sugarContext) {
+    conditions.push('sugarContext = ?');
+    parameters.push(sugarContext);
+  }
+  if (timeWindow) {
+    const { startTime, endTime } = timeWindow;
+    conditions.push(`(localTime >= ? ${startTime < endTime ? 'AND' : 'OR'} localTime < ?)`);
+    parameters.push(startTime, endTime);
+  }
+  return [conditions.join(' AND '), parameters];
+}
+
+export function readStatistics(database: Database, filter: ReadingFilter): ReadingStatistics {
+  const [condition, parameters] = createCondition(filter);
+
+  function aggregateFields(sqlFunction: string): ReadingValues {
+    const columns = listCategoryFields(filter.category).map(
+      field => `${sqlFunction}(${field}) AS ${field}`,
+    );
+    const sql = `SELECT ${columns.join(', ')} FROM readings WHERE ${condition}`;
+    return {
+      ...EMPTY_READING_VALUES,
+      ...selectRow<Partial<ReadingValues>>(database, sql, parameters),
+    };
+  }
+
+  return {
+    count: aggregateFields('count'),
+    average: aggregateFields('avg'),
+    min: aggregateFields('min'),
+    max: aggregateFields('max'),
+  };
+}
+
+export function readTrend(database: Database, filter: ReadingFilter): Trend {
+  const [condition, parameters] = createCondition(filter);
+  const readings = database.execute<Reading>(
+    `SELECT * FROM readings WHERE ${condition} ORDER BY localDate, localTime, measuredAt`,
+    parameters,
+  );
+  return { ...filter, readings, statistics: readStatistics(database, filter) };
+}
+
+export function useTrend(filter: ReadingFilter): UseQueryResult<Trend> {
+  return useDatabaseQuery(['readings', 'trend', filter], database => readTrend(database, filter));
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { G, Rect } from 'react-native-svg';
+
+import { createAdherenceGeometry } from '../../features/insights/charts/adherenceGeometry';
+import type { PeriodAdherence } from '../../features/insights/periodAdherence';
+import { useFormatter } from '../../shared/i18n/FormatterContext';
+import { useTheme } from '../../shared/theme/ThemeProvider';
+import { getImageAccessibilityProps } from '../../shared/ui/graphics/getImageAccessibilityProps';
+import { ChartLabels } from './ChartLabels';
+import { useChartWidth } from './useChartWidth';
+
+const CHART_HEIGHT = 96;
+const MAX_CORNER_RADIUS = 10;
+/** Distinguishes a day without doses from one on which none was taken. */
+const NO_DOSES_HEIGHT = 4;
+
+interface AdherenceBarsProps {
+  adherence: PeriodAdherence;
+  accessibilityLabel: string;
+}
+
+export function AdherenceBars({ adherence, accessibilityLabel }: AdherenceBarsProps): ReactNode {
+  const formatter = useFormatter();
+  const { colors } = useTheme();
+  const [width, handleLayout] = useChartWidth();
+  const { bars, barWidth, barHeight, dayLabels } = createAdherenceGeometry(
+    adherence,
+    { width, height: CHART_HEIGHT },
+    formatter,
+  );
+
+  function renderBar(x: number, height: number, fill: string): ReactNode {
+    const cornerRadius = Math.min(MAX_CORNER_RADIUS, barWidth / 2, height / 2);
+    return (
+      <Rect
+        x={x}
+        y={barHeight - height}
+        width={barWidth}
+        height={height}
+        rx={cornerRadius}
+        fill={fill}
+      />
+    );
+  }
+
+  return (
+    <View {...getImageAccessibilityProps(accessibilityLabel)} onLayout={handleLayout}>
+      <Svg width={width} height={CHART_HEIGHT}>
+        {bars.map(({ x, filledHeight }) => (
+          <G key={x}>
+            {renderBar(x, filledHeight === null ? NO_DOSES_HEIGHT : barHeight, colors.track)}
+            {filledHeight ? renderBar(x, filledHeight, colors.chartSecondary) : null}
+          </G>
+        ))}
+        <ChartLabels labels={dayLabels} />
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatReading } from '../../features/readings/formatReading';
+import type { Reading } from '../../features/readings/reading';
+import { useReadingLocalization } from '../../features/readings/useReadingLocalization';
+import { createStyleHook } from '../../shared/theme/createStyleHook';
+import { Text } from '../../shared/ui/text/Text';
+
+interface ReadingTooltipProps {
+  reading: Reading;
+  /** The point's horizontal position, from 0 to 1. */
+  position: number;
+}
+
+export function ReadingTooltip({ reading, position }: ReadingTooltipProps): ReactNode {
+  const localization = useReadingLocalization();
+  const { t, formatter } = localization;
+  const styles = useStyles();
+
+  // The spacers keep the capsule over the point and inside the chart without measuring it.
+  return (
+    <View style={styles.row}>
+      <View style={{ flexGrow: position }} />
+      <View style={styles.capsule}>
+        <Text variant="captionStrong" color="onInverseSurface" isCentered>
+          {t('insights:trend.tooltip', {
+            date: formatter.formatDate(reading.localDate, 'shortMonthDay'),
+            time: formatter.formatTime(reading.localTime),
+            value: formatReading(reading, localization),
+          })}
+        </Text>
+      </View>
+      <View style={{ flexGrow: 1 - position }} />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
+  row: { flexDirection: 'row' },
+  capsule: {
+    flexShrink: 1,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.inverseSurface,
+  },
+}));
