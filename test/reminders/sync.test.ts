@@ -1,6 +1,6 @@
 import times from 'lodash/times';
 
-import { addMedicine, describeToday } from '../support/doses';
+import { addMedicine, describeToday, editMedicine, takeDose } from '../support/doses';
 import {
   listDelivered,
   listPending,
@@ -86,6 +86,34 @@ it('restores the alarms that revoking exact alarms has dropped', async () => {
 
   await app.advanceTo('02-01 08:00');
   expect(await listDelivered(app)).toHaveLength(1);
+});
+
+describe('with the permission revoked after scheduling', () => {
+  let medicineId: string;
+
+  beforeEach(async () => {
+    medicineId = await addMedicine(app);
+    await addMedicine(app, { name: 'Aspirin', times: ['08:00'] });
+    app.services.reminderPermissions.setStatus({ areNotificationsAllowed: false });
+  });
+
+  it('keeps the notifications that are still correct', async () => {
+    await app.open();
+
+    expect(await listPending(app, 'dose')).toHaveLength(30);
+  });
+
+  it('cancels a shared notification that names a taken dose', async () => {
+    await takeDose(app, '02-01 08:00', 'Aspirin');
+
+    expect((await listPendingTimes(app, 'dose'))[0]).toBe('02-01 20:00');
+  });
+
+  it('cancels the notifications that state a previous amount', async () => {
+    await editMedicine(app, medicineId, { doseAmount: 250 });
+
+    expect(await listPending(app, 'dose')).toEqual([]);
+  });
 });
 
 describe('with the permission refused', () => {

@@ -61,12 +61,9 @@ async function runSync(context: CommandContext): Promise<void> {
   }
 
   const plan = planNotifications(input);
-  const diff = diffNotifications(plan, { pending, delivered, isPendingListReliable }, input);
   const { areNotificationsAllowed } = permissions;
-  const isComplete = await applyDiff(
-    services,
-    areNotificationsAllowed ? diff : { ...diff, eventsToSchedule: [] },
-  );
+  const state = { pending, delivered, isPendingListReliable, areNotificationsAllowed };
+  const isComplete = await applyDiff(services, diffNotifications(plan, state, input));
 
   notificationSync.appliedConfiguration = isComplete ? configuration : null;
   store.dispatch(

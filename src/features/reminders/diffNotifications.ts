@@ -1,3 +1,5 @@
+import differenceBy from 'lodash/differenceBy';
+import intersectionWith from 'lodash/intersectionWith';
 import isEqual from 'lodash/isEqual';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
@@ -20,6 +22,7 @@ export interface SchedulerState {
   delivered: ReminderEvent[];
   /** False if a listed notification may have lost its alarm or may carry outdated labels. */
   isPendingListReliable: boolean;
+  areNotificationsAllowed: boolean;
 }
 
 export interface NotificationDiff {
@@ -65,6 +68,10 @@ function assignIds(plan: PlannedNotification[], upcoming: ReminderEvent[]): Remi
   return plan.map(planned => createReminderEvent(planned, idByKey.get(getPlannedKey(planned))));
 }
 
+function listIdsExcept(events: ReminderEvent[], keptEvents: ReminderEvent[]): string[] {
+  return differenceBy(events, keptEvents, event => event.id).map(event => event.id);
+}
+
 /** Lists the scheduler calls that turn `state` into `plan`. Pure. */
 export function diffNotifications(
   plan: PlannedNotification[],
@@ -87,13 +94,17 @@ export function diffNotifications(
     ...assignIds(plan, upcoming),
   ];
 
-  const expectedIds = new Set(expectedEvents.map(event => event.id));
+  const listedEvents = [...state.pending, ...state.delivered];
+  if (!state.areNotificationsAllowed) {
+    // An outdated notification cannot be replaced now, but would fire once permission is granted.
+    const currentEvents = intersectionWith(listedEvents, expectedEvents, isEqual);
+    return { idsToCancel: listIdsExcept(listedEvents, currentEvents), eventsToSchedule: [] };
+  }
+
   const reliableEvents = [...state.delivered, ...(state.isPendingListReliable ? upcoming : [])];
   const reliableEventsById = new Map(reliableEvents.map(event => [event.id, event]));
   return {
-    idsToCancel: [...state.pending, ...state.delivered]
-      .map(event => event.id)
-      .filter(id => !expectedIds.has(id)),
+    idsToCancel: listIdsExcept(listedEvents, expectedEvents),
     eventsToSchedule: expectedEvents.filter(
       event => !isEqual(event, reliableEventsById.get(event.id)),
     ),
