@@ -1,3 +1,4 @@
+import { deleteDoseEvent } from '../../src/commands/doses/deleteDoseHistory';
 import { recordDoses } from '../../src/commands/doses/recordDoses';
 import {
   addMedicine,
@@ -91,6 +92,28 @@ describe('moving the missed 08:00 dose to 14:05', () => {
 
     expect(describeToday(app)).toEqual(['08:00 skipped', '14:05 pending', '20:00 pending']);
   });
+
+  it('keeps the coming event through a second move after 08:00 is skipped', async () => {
+    await resolveDose(app, '02-01 08:00', 'skipped');
+
+    await editMedicine(app, medicineId, { times: ['15:00', '20:00'] });
+
+    expect(describeToday(app)).toEqual(['08:00 skipped', '15:00 pending', '20:00 pending']);
+  });
+
+  it('keeps the coming event through a second move after 08:00 is deleted', async () => {
+    await deleteDoseEvent(app.context, getDose(app, '02-01 08:00').id);
+
+    await editMedicine(app, medicineId, { times: ['15:00', '20:00'] });
+
+    expect(describeToday(app)).toEqual(['15:00 pending', '20:00 pending']);
+  });
+
+  it('leaves one event when the time moves back to 08:00', async () => {
+    await editMedicine(app, medicineId, { times: ['08:00', '20:00'] });
+
+    expect(describeToday(app)).toEqual(['08:00 missed', '20:00 pending']);
+  });
 });
 
 it('keeps a coming dose that an edit moves into the past', async () => {
@@ -99,6 +122,16 @@ it('keeps a coming dose that an edit moves into the past', async () => {
   await editMedicine(app, medicineId, { times: ['08:00', '18:00'] });
 
   expect(describeToday(app)).toEqual(['08:00 missed', '18:00 pending']);
+});
+
+it('keeps a coming dose at its old time when another dose of today has the new one', async () => {
+  await app.openAt('02-01 12:00');
+  await takeDose(app, '02-01 08:00');
+  await editMedicine(app, medicineId, { times: ['06:00', '20:00'] });
+
+  await editMedicine(app, medicineId, { times: ['06:00', '08:00'] });
+
+  expect(describeToday(app)).toEqual(['08:00 taken', '20:00 pending']);
 });
 
 it('generates nothing more today when a taken evening dose becomes two doses', async () => {

@@ -2,6 +2,7 @@ import { findNextDoseEvent } from '../../src/features/doses/doseEventRepository'
 import {
   addMedicine,
   describeToday,
+  editMedicine,
   formatDueTime,
   listAllDoses,
   takeDose,
@@ -85,6 +86,26 @@ it('generates the first day of a course that starts beyond the horizon', async (
   await addMedicine(app, { startDate: '2027-06-01' });
 
   expect(await listPendingTimes(app, 'dose')).toEqual(['06-01 08:00', '06-01 20:00']);
+});
+
+describe('editing a course that starts beyond the horizon', () => {
+  let medicineId: string;
+
+  beforeEach(async () => {
+    medicineId = await addMedicine(app, { startDate: '2027-06-01', times: ['20:00'] });
+  });
+
+  it('generates the new first day when the start moves earlier', async () => {
+    await editMedicine(app, medicineId, { startDate: '2027-04-01', times: ['20:00'] });
+
+    expect((await listPendingTimes(app, 'dose'))[0]).toBe('04-01 20:00');
+  });
+
+  it('generates a time that is added to the first day', async () => {
+    await editMedicine(app, medicineId, { startDate: '2027-06-01', times: ['08:00', '20:00'] });
+
+    expect(await listPendingTimes(app, 'dose')).toEqual(['06-01 08:00', '06-01 20:00']);
+  });
 });
 
 describe('taking the only generated dose of a 30-day interval', () => {

@@ -6,7 +6,8 @@ import { addDays, type DateRange, type LocalDate } from '../../shared/time/local
 import { toInstant } from '../../shared/time/timeZone';
 import type { Medicine } from '../medicines/medicine';
 import { listActiveMedicines, updateMedicine } from '../medicines/medicineRepository';
-import { findFirstDose, listDosesInRange } from '../medicines/scheduledDoses';
+import type { DoseTime } from '../medicines/schedule';
+import { findFirstDose, listDosesInRange, type ScheduledDose } from '../medicines/scheduledDoses';
 import type { DoseEvent } from './doseEvent';
 import { findNextDoseEvent, insertDoseEvent } from './doseEventRepository';
 import { loadDoseKeyIndex } from './doseKeys';
@@ -38,6 +39,19 @@ export function createUnresolvedEvent(medicine: Medicine, fields: NewEventFields
   };
 }
 
+export function createScheduledEvent(
+  medicine: Medicine,
+  { doseTime, ...dose }: ScheduledDose<DoseTime>,
+  timeZone: string,
+): DoseEvent {
+  return createUnresolvedEvent(medicine, {
+    ...dose,
+    kind: 'scheduled',
+    doseTimeId: doseTime.id,
+    scheduledAt: toInstant(dose, timeZone),
+  });
+}
+
 /** Creates, without storing them, the events that the schedule has in `range` but the table lacks. */
 export function createMissingEvents(
   database: Database,
@@ -48,14 +62,7 @@ export function createMissingEvents(
   const { needsEvent } = loadDoseKeyIndex(database, medicine.id, range.startDate);
   return listDosesInRange(medicine, range)
     .filter(needsEvent)
-    .map(({ doseTime, ...dose }) =>
-      createUnresolvedEvent(medicine, {
-        ...dose,
-        kind: 'scheduled',
-        doseTimeId: doseTime.id,
-        scheduledAt: toInstant(dose, timeZone),
-      }),
-    );
+    .map(dose => createScheduledEvent(medicine, dose, timeZone));
 }
 
 export function generateEvents(
@@ -81,16 +88,18 @@ export function generateEventsThroughHorizon(database: Database, time: CurrentTi
   }
 }
 
-/** Generates the next day with doses, however distant, for each medicine without a future event. */
+/** Generates the next day with doses, however distant, for each medicine that lacks its events. */
 export function generateEventsBeyondHorizon(database: Database, time: CurrentTime): void {
   for (const medicine of listActiveMedicines(database)) {
-    if (findNextDoseEvent(database, medicine.id, time.nowMs, time.today) !== null) {
+    const nextEvent = findNextDoseEvent(database, medicine.id, time.nowMs, time.today);
+    if (nextEvent !== null && nextEvent.localDate <= medicine.generatedThrough) {
       continue;
     }
     const fromDate = addDays(medicine.generatedThrough, 1);
     const { needsEvent } = loadDoseKeyIndex(database, medicine.id, fromDate);
     const nextDose = findFirstDose(medicine, fromDate, needsEvent);
-    if (nextDose !== null) {
+    // An edit can keep a distant event and add doses before it, or on its date.
+    if (nextDose !== null && (nextEvent === null || nextDose.localDate <= nextEvent.localDate)) {
       const range = { startDate: nextDose.localDate, endDate: nextDose.localDate };
       generateEvents(database, medicine, range, time.timeZone);
     }

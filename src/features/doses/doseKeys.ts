@@ -32,6 +32,24 @@ function listDoseKeys(database: Database, medicineId: string, fromDate: LocalDat
   );
 }
 
+/** The `doseTimeId` of the event, possibly a deleted one, that has this date and time. */
+export function findDoseTimeIdAt(
+  database: Database,
+  medicineId: string,
+  { localDate, localTime }: LocalDateTime,
+): string | null {
+  const identity = [medicineId, localDate, localTime];
+  const [key] = database.execute<Pick<DoseKey, 'doseTimeId'>>(
+    `SELECT doseTimeId FROM dose_events
+     WHERE medicineId = ? AND localDate = ? AND localTime = ? AND kind = 'scheduled'
+     UNION ALL
+     SELECT doseTimeId FROM deleted_dose_keys
+     WHERE medicineId = ? AND localDate = ? AND localTime = ?`,
+    [...identity, ...identity],
+  );
+  return key?.doseTimeId ?? null;
+}
+
 /** The index answers for doses on or after `fromDate`. */
 export function loadDoseKeyIndex(
   database: Database,

@@ -1,10 +1,15 @@
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../shared/time/currentTime';
+import type { LocalDate } from '../../shared/time/localDate';
+import { toInstant } from '../../shared/time/timeZone';
 import type { Medicine } from '../medicines/medicine';
-import { listDosesOnDate } from '../medicines/scheduledDoses';
+import { getMedicine } from '../medicines/medicineRepository';
+import type { DoseTime } from '../medicines/schedule';
+import { listDosesOnDate, type ScheduledDose } from '../medicines/scheduledDoses';
 import type { DoseEvent } from './doseEvent';
 import { deleteDoseEventRow, insertDoseEvent, updateDoseEvent } from './doseEventRepository';
-import { createMissingEvents } from './doseGeneration';
+import { createMissingEvents, createScheduledEvent } from './doseGeneration';
+import { findDoseTimeIdAt } from './doseKeys';
 
 function listUpcomingEvents(
   database: Database,
@@ -18,13 +23,16 @@ function listUpcomingEvents(
   );
 }
 
-function updateOrDeleteEvent(database: Database, medicine: Medicine, event: DoseEvent): void {
-  const doses = medicine.isActive ? listDosesOnDate(medicine, event.localDate) : [];
-  const dose = doses.find(({ localTime }) => localTime === event.localTime);
-  if (dose === undefined) {
-    deleteDoseEventRow(database, event.id);
-    return;
-  }
+function listActiveDoses(medicine: Medicine, date: LocalDate): ScheduledDose<DoseTime>[] {
+  return medicine.isActive ? listDosesOnDate(medicine, date) : [];
+}
+
+function updateSnapshot(
+  database: Database,
+  medicine: Medicine,
+  event: DoseEvent,
+  dose: ScheduledDose<DoseTime>,
+): void {
   updateDoseEvent(database, {
     id: event.id,
     doseTimeId: dose.doseTime.id,
@@ -32,6 +40,52 @@ function updateOrDeleteEvent(database: Database, medicine: Medicine, event: Dose
     doseAmount: dose.doseAmount,
     doseUnit: medicine.doseUnit,
   });
+}
+
+/** A dose that was still to come survives a change of its time, even into the past. */
+function moveOrDeleteEvent(
+  database: Database,
+  medicine: Medicine,
+  event: DoseEvent,
+  timeZone: string,
+): void {
+  const dose = listActiveDoses(medicine, event.localDate).find(
+    ({ doseTime }) => doseTime.id === event.doseTimeId,
+  );
+  if (dose === undefined) {
+    deleteDoseEventRow(database, event.id);
+    return;
+  }
+  const doseTimeIdAtNewTime = findDoseTimeIdAt(database, medicine.id, dose);
+  if (doseTimeIdAtNewTime === null) {
+    deleteDoseEventRow(database, event.id);
+    insertDoseEvent(database, createScheduledEvent(medicine, dose, timeZone));
+  } else if (doseTimeIdAtNewTime === event.doseTimeId) {
+    deleteDoseEventRow(database, event.id);
+  } else {
+    // Another dose of that date has the new time, so this one keeps its old time.
+    updateSnapshot(database, medicine, event, dose);
+  }
+}
+
+function reconcileUpcomingEvents(
+  database: Database,
+  medicine: Medicine,
+  events: DoseEvent[],
+  timeZone: string,
+): void {
+  const unmatchedEvents: DoseEvent[] = [];
+  for (const event of events) {
+    const dose = listActiveDoses(medicine, event.localDate).find(
+      ({ localTime }) => localTime === event.localTime,
+    );
+    if (dose === undefined) {
+      unmatchedEvents.push(event);
+    } else {
+      updateSnapshot(database, medicine, event, dose);
+    }
+  }
+  unmatchedEvents.forEach(event => moveOrDeleteEvent(database, medicine, event, timeZone));
 }
 
 /**
@@ -44,16 +98,29 @@ export function reconcileDoseEvents(
   time: CurrentTime,
 ): void {
   const upcomingEvents = listUpcomingEvents(database, medicine.id, time);
-  upcomingEvents.forEach(event => updateOrDeleteEvent(database, medicine, event));
+  reconcileUpcomingEvents(database, medicine, upcomingEvents, time.timeZone);
   if (!medicine.isActive) {
     return;
   }
-
-  // A dose that was still to come must survive an edit that moves it into the past.
-  const wasUpcoming = ({ doseTimeId, localDate }: DoseEvent): boolean =>
-    upcomingEvents.some(event => event.doseTimeId === doseTimeId && event.localDate === localDate);
   const range = { startDate: time.today, endDate: medicine.generatedThrough };
   createMissingEvents(database, medicine, range, time.timeZone)
-    .filter(event => event.scheduledAt > time.nowMs || wasUpcoming(event))
+    .filter(event => event.scheduledAt > time.nowMs)
     .forEach(event => insertDoseEvent(database, event));
+}
+
+/** Applies the zone changes and edits that passed over `event` while it was taken or skipped. */
+export function reconcileUndoneEvent(
+  database: Database,
+  event: DoseEvent,
+  time: CurrentTime,
+): void {
+  if (event.localDate < time.today) {
+    return;
+  }
+  const scheduledAt = toInstant(event, time.timeZone);
+  updateDoseEvent(database, { id: event.id, scheduledAt });
+  if (scheduledAt > time.nowMs) {
+    const medicine = getMedicine(database, event.medicineId);
+    reconcileUpcomingEvents(database, medicine, [event], time.timeZone);
+  }
 }

@@ -11,6 +11,7 @@ import {
 } from '../medicines/supplyRepository';
 import type { DoseEvent, DoseResolution } from './doseEvent';
 import { deleteDoseEventRow, updateDoseEvent } from './doseEventRepository';
+import { reconcileUndoneEvent } from './doseReconciliation';
 import { isDoseChangeable } from './doseStatus';
 
 export interface ResolutionChange {
@@ -65,6 +66,9 @@ export function setDoseResolution(
     supplyUnitsUsed: adjustSupply(database, event, resolution === 'taken'),
   });
   if (event.kind === 'scheduled') {
+    if (resolution === null) {
+      reconcileUndoneEvent(database, event, time);
+    }
     return;
   }
   // A logged dose has no schedule behind it: it exists only as taken, at the time it was taken.
