@@ -10,7 +10,7 @@ import { BottomSheet, type BottomSheetProps } from './BottomSheet';
 
 interface ConfirmSheetProps extends Omit<BottomSheetProps, 'children'> {
   /** Pressing one calls `onClose`, then its `onPress`. `variant` defaults to `primary`. */
-  actions: (Action & { variant?: ButtonVariant })[];
+  actions: (Action & { variant?: ButtonVariant; isDisabled?: boolean })[];
   /** Defaults to "Cancel". */
   cancelLabel?: string;
   /** Shown between the message and the buttons. */

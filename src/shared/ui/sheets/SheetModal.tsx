@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { motion, spacing } from '../../theme/tokens';
 import { ContentHiddenContext } from '../layout/ContentHiddenContext';
+import { hideToast } from '../toasts/showToast';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetBackground } from './SheetBackground';
 import { SheetContent, type SheetContentProps } from './SheetContent';
@@ -38,6 +39,8 @@ export function SheetModal({ onClose, ...contentProps }: SheetModalProps): React
   useLayoutEffect(() => {
     const modal = modalRef.current;
     Keyboard.dismiss();
+    // An earlier toast would cover the sheet's text.
+    hideToast();
     modal?.present();
     return () => modal?.dismiss();
   }, []);

@@ -24,3 +24,7 @@ export function showToast(options: ToastOptions): void {
     visibilityTime: needsAttention ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
   });
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}
