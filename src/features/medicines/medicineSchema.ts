@@ -104,6 +104,9 @@ export const scheduleSchema = Joi.object({
   }),
 }).prefs({ presence: 'required' });
 
+export const supplyCountSchema = Joi.number().min(0);
+export const refillUnitsSchema = Joi.number().positive();
+
 export const medicineDraftSchema = Joi.object<MedicineDraft>({
   id: Joi.string().allow(null),
   name: Joi.string().trim().max(MEDICINE_LIMITS.nameLength.max),
@@ -116,7 +119,7 @@ export const medicineDraftSchema = Joi.object<MedicineDraft>({
   isActive: Joi.boolean(),
   schedule: scheduleSchema,
   supply: Joi.object({
-    remainingUnits: Joi.number().min(0),
+    remainingUnits: supplyCountSchema,
     unitsPerDose: Joi.number().positive(),
     refillLeadDays: createIntegerSchema(MEDICINE_LIMITS.refillLeadDays),
   }).allow(null),
