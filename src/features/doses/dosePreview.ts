@@ -8,7 +8,7 @@ import { getMedicine } from '../medicines/medicineRepository';
 import { iterateDoses, type ScheduledDose } from '../medicines/scheduledDoses';
 import { listReusableDoseTimes, loadDoseKeyIndex } from './doseKeys';
 
-export type PreviewedDraft = Pick<MedicineDraft, 'id' | 'doseAmount' | 'schedule'>;
+type PreviewedDraft = Pick<MedicineDraft, 'id' | 'doseAmount' | 'schedule'>;
 
 export interface PreviewedDose extends LocalDateTime {
   doseAmount: number;
@@ -60,7 +60,11 @@ export function previewDoses(
 ): DosePreview {
   const doses: PreviewedDose[] = [];
   const dates = new Set<LocalDate>();
-  for (const { localDate, localTime, doseAmount } of iterateOpenDoses(database, draft, time.today)) {
+  for (const { localDate, localTime, doseAmount } of iterateOpenDoses(
+    database,
+    draft,
+    time.today,
+  )) {
     if (toInstant({ localDate, localTime }, time.timeZone) <= time.nowMs) {
       continue;
     }

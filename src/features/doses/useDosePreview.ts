@@ -1,13 +1,15 @@
-import { useDatabaseQuery } from '../../shared/database/useDatabaseQuery';
-import { type DosePreview, previewDoses, type PreviewedDraft } from './dosePreview';
+import pick from 'lodash/pick';
 
-/** `undefined` until the preview is read. */
-export function useDosePreview(
-  { id, doseAmount, schedule }: PreviewedDraft,
-  dayCount: number,
-): DosePreview | undefined {
-  const draft = { id, doseAmount, schedule };
-  return useDatabaseQuery(['doses', 'preview', draft, dayCount], (database, time) =>
-    previewDoses(database, time, draft, dayCount),
-  ).data;
+import { useDatabaseQuery } from '../../shared/database/useDatabaseQuery';
+import type { MedicineDraft } from '../medicines/medicine';
+import { type DosePreview, previewDoses } from './dosePreview';
+
+/** `null` without a draft, for a paused one, and until the preview is read. */
+export function useDosePreview(draft: MedicineDraft | null, dayCount: number): DosePreview | null {
+  const regimen = draft?.isActive ? pick(draft, 'id', 'doseAmount', 'schedule') : null;
+  const { data } = useDatabaseQuery(
+    ['doses', 'preview', regimen, dayCount],
+    (database, time) => regimen && previewDoses(database, time, regimen, dayCount),
+  );
+  return data ?? null;
 }

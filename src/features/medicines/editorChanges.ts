@@ -1,7 +1,15 @@
 import sortBy from 'lodash/sortBy';
 
+import { getLaterDate, type LocalDate } from '../../shared/time/localDate';
 import type { LocalTime } from '../../shared/time/localTime';
-import type { DoseTimeInput, EditorValues, NumberInput, RepeatKind } from './editorValues';
+import type {
+  DoseTimeInput,
+  EditorValues,
+  NumberInput,
+  RepeatKind,
+  SavedMedicine,
+} from './editorValues';
+import type { Schedule } from './schedule';
 
 export const TIME_PRESETS = {
   once: ['08:00'],
@@ -43,27 +51,55 @@ function fillBlankAmount(amount: NumberInput, values: EditorValues): NumberInput
   return amount === '' ? values.doseAmount : amount;
 }
 
-export function enableTimeAmounts(values: EditorValues): EditorChanges {
+export function setHasTimeAmounts(values: EditorValues, hasTimeAmounts: boolean): EditorChanges {
   const doseTimes = values.doseTimes.map(({ localTime, doseAmount }) => ({
     localTime,
     doseAmount: fillBlankAmount(doseAmount, values),
   }));
-  return { hasTimeAmounts: true, doseTimes };
+  return { hasTimeAmounts, doseTimes };
 }
 
 /** A kind with amounts of its own starts from the dose that was already entered. */
-export function selectRepeatKind(values: EditorValues, repeatKind: RepeatKind): EditorChanges {
+function prefillAmounts(values: EditorValues, repeatKind: RepeatKind): EditorChanges {
   if (repeatKind === 'weekdayAmounts') {
-    const weekdayAmounts = values.weekdayAmounts.map(amount => fillBlankAmount(amount, values));
-    return { repeatKind, weekdayAmounts };
+    return { weekdayAmounts: values.weekdayAmounts.map(amount => fillBlankAmount(amount, values)) };
   }
   if (repeatKind === 'taper') {
     const steps = values.steps.map((step, index) =>
       index === 0 ? { ...step, doseAmount: fillBlankAmount(step.doseAmount, values) } : step,
     );
-    return { repeatKind, steps };
+    return { steps };
   }
-  return { repeatKind };
+  return {};
+}
+
+/**
+ * A cycle or a taper that replaces another schedule begins today. Counted from the old start date,
+ * it would skip its first days or already be over.
+ */
+function getDefaultStartDate(
+  { startDate, repeat }: Schedule,
+  repeatKind: RepeatKind,
+  today: LocalDate,
+): LocalDate {
+  const countsDays = repeatKind === 'cycle' || repeatKind === 'taper';
+  return countsDays && repeatKind !== repeat.kind ? getLaterDate(startDate, today) : startDate;
+}
+
+/** Keeps a start date that the user has picked. */
+export function selectRepeatKind(
+  values: EditorValues,
+  repeatKind: RepeatKind,
+  saved: SavedMedicine | null,
+  today: LocalDate,
+): EditorChanges {
+  const changes = { repeatKind, ...prefillAmounts(values, repeatKind) };
+  const hasDefaultStartDate =
+    saved !== null &&
+    values.startDate === getDefaultStartDate(saved.schedule, values.repeatKind, today);
+  return hasDefaultStartDate
+    ? { ...changes, startDate: getDefaultStartDate(saved.schedule, repeatKind, today) }
+    : changes;
 }
 
 /** The steps of a taper usually last equally long, so the new one copies the last day count. */

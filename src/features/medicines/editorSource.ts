@@ -49,7 +49,10 @@ export function loadEditorSource(
   const otherMedicines = listMedicines(database).filter(({ id }) => id !== medicineId);
   const otherMedicineNames = otherMedicines.map(medicine => medicine.name);
   if (medicineId !== null) {
-    const saved = { ...getMedicine(database, medicineId), supply: findSupply(database, medicineId) };
+    const saved = {
+      ...getMedicine(database, medicineId),
+      supply: findSupply(database, medicineId),
+    };
     return { saved, initialValues: createSavedValues(saved, today), otherMedicineNames };
   }
   const usedShapes = otherMedicines.map(medicine => medicine.shape);

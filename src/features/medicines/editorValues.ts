@@ -135,7 +135,7 @@ function getRepeatValues(repeat: RepeatRule): Partial<EditorValues> {
 export function createSavedValues(medicine: SavedMedicine, today: LocalDate): EditorValues {
   const { doseAmount, schedule, supply } = medicine;
   const hasTimeAmounts = schedule.doseTimes.some(doseTime => doseTime.doseAmount !== null);
-  return {
+  const values = {
     ...createBlankValues(medicine, today),
     ...pick(medicine, DETAIL_FIELDS),
     ...getRepeatValues(schedule.repeat),
@@ -150,4 +150,6 @@ export function createSavedValues(medicine: SavedMedicine, today: LocalDate): Ed
     endDate: schedule.endDate,
     isSupplyTracked: supply !== null,
   };
+  // With varying amounts `doseAmount` is no prescribed dose, so a return to one dose asks for it.
+  return hasVaryingAmounts(values) ? { ...values, doseAmount: '' } : values;
 }

@@ -1,7 +1,24 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { StackScreen } from '../../shared/ui/layout/StackScreen';
+import { useEditorSource } from '../../features/medicines/useEditorSource';
+import type { RootScreenProps } from '../../shared/navigation/routes';
+import { QueryView } from '../../shared/ui/feedback/QueryView';
+import { FormScreen } from '../../shared/ui/layout/FormScreen';
+import { EditorNavigator } from './EditorNavigator';
 
-export function MedicineEditorScreen(): ReactNode {
-  return <StackScreen title="MedicineEditor">{null}</StackScreen>;
+export function MedicineEditorScreen({ route }: RootScreenProps<'MedicineEditor'>): ReactNode {
+  const { t } = useTranslation('medicineEditor');
+  const medicineId = route.params?.medicineId ?? null;
+  const query = useEditorSource(medicineId);
+
+  // Outside `QueryView`, so that a later read that fails cannot unmount the form.
+  if (query.data) {
+    return <EditorNavigator source={query.data} />;
+  }
+  return (
+    <FormScreen title={t(medicineId === null ? 'newTitle' : 'editTitle')}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </FormScreen>
+  );
 }

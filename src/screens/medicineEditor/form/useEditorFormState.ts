@@ -1,0 +1,97 @@
+import { getIn, useFormik } from 'formik';
+import pickBy from 'lodash/pickBy';
+import { useState } from 'react';
+
+import { saveMedicine } from '../../../commands/medicines/saveMedicine';
+import { useCommand } from '../../../commands/useCommand';
+import type { EditorSource } from '../../../features/medicines/editorSource';
+import type { EditorValues } from '../../../features/medicines/editorValues';
+import type { MedicineDraft } from '../../../features/medicines/medicine';
+import {
+  type EditorErrors,
+  parseEditorValues,
+} from '../../../features/medicines/parseEditorValues';
+import { useLocalization } from '../../../shared/i18n/localization';
+import { showToast } from '../../../shared/ui/toasts/showToast';
+import { type EditorSection, isFieldInSection } from './editorSections';
+
+export interface EditorForm extends Omit<EditorSource, 'initialValues'> {
+  values: EditorValues;
+  /** `null` while the dose or the schedule is invalid. Its other fields can still be invalid. */
+  draft: MedicineDraft | null;
+  /** The errors to display. */
+  errors: EditorErrors;
+  changeValues: (changes: Partial<EditorValues>) => void;
+  /** `field` is a path in `values`. */
+  changeText: (field: string, text: string) => void;
+  /** Displays the errors of `section`, and returns whether it has none. */
+  validateSection: (section: EditorSection) => boolean;
+  submit: () => Promise<void>;
+  isSubmitting: boolean;
+  hasChanges: boolean;
+  /** True once the medicine is saved or deleted. */
+  isFinished: boolean;
+  finish: () => void;
+}
+
+/** A picked value is complete at once, so its error does not wait for Save as typed text does. */
+const PICKED_FIELDS = ['doseTimes', 'endDate'];
+
+export function useEditorFormState(latestSource: EditorSource): EditorForm {
+  // The source is read again after each write, including this form's own.
+  const [{ saved, initialValues, otherMedicineNames }] = useState(latestSource);
+  const [isFinished, setIsFinished] = useState(false);
+  const localization = useLocalization();
+  const save = useCommand(saveMedicine);
+
+  async function saveValues(values: EditorValues): Promise<void> {
+    const { draft } = parseEditorValues(values, saved, localization);
+    if ((await save(draft)).isSuccess) {
+      showToast({ message: localization.t('medicineEditor:saved', { name: draft.name.trim() }) });
+      setIsFinished(true);
+    }
+  }
+
+  const formik = useFormik({
+    initialValues,
+    validate: values => parseEditorValues(values, saved, localization).errors,
+    // Each render parses the values for the preview, which also gives the current errors.
+    validateOnChange: false,
+    validateOnBlur: false,
+    onSubmit: saveValues,
+  });
+  const { draft, errors, isRegimenValid } = parseEditorValues(formik.values, saved, localization);
+
+  function isErrorVisible(field: string): boolean {
+    return PICKED_FIELDS.includes(field) || Boolean(getIn(formik.touched, field));
+  }
+
+  function validateSection(section: EditorSection): boolean {
+    const invalidFields = Object.keys(errors).filter(field => isFieldInSection(field, section));
+    invalidFields.forEach(field => void formik.setFieldTouched(field));
+    return invalidFields.length === 0;
+  }
+
+  async function submit(): Promise<void> {
+    // Save stays on screen while the editor slides out.
+    if (!isFinished) {
+      await formik.submitForm();
+    }
+  }
+
+  return {
+    saved,
+    otherMedicineNames,
+    values: formik.values,
+    draft: isRegimenValid ? draft : null,
+    errors: pickBy(errors, (_, field) => isErrorVisible(field)),
+    changeValues: changes => void formik.setValues(values => ({ ...values, ...changes })),
+    changeText: (field, text) => void formik.setFieldValue(field, text),
+    validateSection,
+    submit,
+    isSubmitting: formik.isSubmitting,
+    hasChanges: formik.dirty,
+    isFinished,
+    finish: () => setIsFinished(true),
+  };
+}

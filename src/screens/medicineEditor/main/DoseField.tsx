@@ -1,0 +1,51 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getDoseRange } from '../../../features/medicines/doseRange';
+import { hasVaryingAmounts, usesTimeAmounts } from '../../../features/medicines/editorValues';
+import { formatDoseRange } from '../../../features/medicines/formatDose';
+import { useLocalization } from '../../../shared/i18n/localization';
+import { createStyleHook } from '../../../shared/theme/createStyleHook';
+import { Touchable } from '../../../shared/ui/buttons/Touchable';
+import { Field } from '../../../shared/ui/fields/Field';
+import { useFieldBoxStyles } from '../../../shared/ui/fields/useFieldBoxStyles';
+import { Icon } from '../../../shared/ui/icons/Icon';
+import { Text } from '../../../shared/ui/text/Text';
+import { useEditorForm } from '../form/EditorFormContext';
+import { useEditorNavigation } from '../form/editorSections';
+import { NumberField } from '../form/NumberField';
+
+/** With varying amounts there is no single dose to type, so it opens the screen that has them. */
+export function DoseField(): ReactNode {
+  const { t } = useTranslation(['medicineEditor', 'common']);
+  const { values, draft } = useEditorForm();
+  const localization = useLocalization();
+  const navigation = useEditorNavigation();
+  const boxStyles = useFieldBoxStyles();
+  const styles = useStyles();
+
+  if (!hasVaryingAmounts(values)) {
+    return <NumberField field="doseAmount" label={t('dose')} />;
+  }
+  const dateSection = values.repeatKind === 'taper' ? 'taper' : 'weekdayAmounts';
+  const section = usesTimeAmounts(values) ? 'timeAmounts' : dateSection;
+  const rangeText = draft ? formatDoseRange(getDoseRange(draft), localization) : t('doseVaries');
+
+  return (
+    <Field label={t('dose')}>
+      <Touchable
+        aria-label={t('common:labelWithValue', { label: t('dose'), value: rangeText })}
+        onPress={() => navigation.navigate(section)}
+        style={[boxStyles.box, boxStyles.onSurface, styles.box]}
+      >
+        <Text>{rangeText}</Text>
+        <Icon icon={ChevronRight} color="iconMuted" size={20} />
+      </Touchable>
+    </Field>
+  );
+}
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  box: { justifyContent: 'space-between', paddingVertical: spacing.sm },
+}));

@@ -1,0 +1,36 @@
+import sortBy from 'lodash/sortBy';
+import xor from 'lodash/xor';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '../../../shared/i18n/FormatterContext';
+import { Chip } from '../../../shared/ui/choices/Chip';
+import { ChipRow } from '../../../shared/ui/choices/ChipRow';
+import { Field } from '../../../shared/ui/fields/Field';
+import { useEditorForm } from '../form/EditorFormContext';
+import { ErrorAnchor } from '../form/ErrorAnchor';
+
+export function WeekdaysField(): ReactNode {
+  const { t } = useTranslation('medicineEditor');
+  const { values, errors, changeValues } = useEditorForm();
+  const { orderedWeekdays, formatWeekday } = useFormatter();
+
+  return (
+    <ErrorAnchor error={errors.weekdays}>
+      <Field label={t('repeat.weekdaysLabel')} error={errors.weekdays}>
+        <ChipRow label={t('repeat.weekdaysLabel')}>
+          {orderedWeekdays.map(weekday => (
+            <Chip
+              key={weekday}
+              role="checkbox"
+              label={formatWeekday(weekday, 'short')}
+              accessibilityLabel={formatWeekday(weekday, 'long')}
+              isSelected={values.weekdays.includes(weekday)}
+              onPress={() => changeValues({ weekdays: sortBy(xor(values.weekdays, [weekday])) })}
+            />
+          ))}
+        </ChipRow>
+      </Field>
+    </ErrorAnchor>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { PreviewedDose } from '../../../features/doses/dosePreview';
+import { formatDose } from '../../../features/medicines/formatDose';
+import type { DoseUnit } from '../../../features/medicines/medicine';
+import { useLocalization } from '../../../shared/i18n/localization';
+import { createStyleHook } from '../../../shared/theme/createStyleHook';
+import type { LocalDate } from '../../../shared/time/localDate';
+import { Text } from '../../../shared/ui/text/Text';
+
+interface ComingDayRowProps {
+  date: LocalDate;
+  doses: PreviewedDose[];
+  doseUnit: DoseUnit;
+}
+
+export function ComingDayRow({ date, doses, doseUnit }: ComingDayRowProps): ReactNode {
+  const localization = useLocalization();
+  const { formatDate, formatTime } = localization.formatter;
+  const styles = useStyles();
+
+  return (
+    <View accessible role="group" style={styles.row}>
+      <Text>{formatDate(date, 'shortWeekdayMonthDay')}</Text>
+      <View style={styles.doses}>
+        {doses.map(({ localTime, doseAmount }) => (
+          <View key={localTime} style={styles.dose}>
+            <Text variant="detail" color="textSecondary">
+              {formatTime(localTime)}
+            </Text>
+            <Text variant="bodyStrong">{formatDose({ doseAmount, doseUnit }, localization)}</Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+  },
+  doses: { alignItems: 'flex-end', gap: spacing.xs, maxWidth: '100%' },
+  dose: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.md },
+}));

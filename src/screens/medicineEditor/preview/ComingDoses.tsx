@@ -1,0 +1,44 @@
+import groupBy from 'lodash/groupBy';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDosePreview } from '../../../features/doses/useDosePreview';
+import { Button } from '../../../shared/ui/buttons/Button';
+import { GroupCard } from '../../../shared/ui/cards/GroupCard';
+import { useEditorForm } from '../form/EditorFormContext';
+import { ComingDayRow } from './ComingDayRow';
+
+const DAY_COUNT_INCREMENT = 14;
+
+interface ComingDosesProps {
+  /** Defaults to a week. */
+  initialDayCount?: number;
+}
+
+/** Lists the doses that Save will schedule. Renders nothing while there are none. */
+export function ComingDoses({ initialDayCount = 7 }: ComingDosesProps): ReactNode {
+  const { t } = useTranslation('medicineEditor');
+  const { draft } = useEditorForm();
+  const [dayCount, setDayCount] = useState(initialDayCount);
+  const preview = useDosePreview(draft, dayCount);
+
+  if (draft === null || preview === null || preview.doses.length === 0) {
+    return null;
+  }
+  const dosesByDate = groupBy(preview.doses, dose => dose.localDate);
+  return (
+    <GroupCard title={t('preview.title')} hasDividers>
+      {Object.entries(dosesByDate).map(([date, doses]) => (
+        <ComingDayRow key={date} date={date} doses={doses} doseUnit={draft.doseUnit} />
+      ))}
+      {preview.hasMoreDoses && (
+        <Button
+          variant="text"
+          isCompact
+          label={t('preview.showMore')}
+          onPress={() => setDayCount(dayCount + DAY_COUNT_INCREMENT)}
+        />
+      )}
+    </GroupCard>
+  );
+}

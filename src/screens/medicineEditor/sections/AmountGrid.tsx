@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+
+import { AmountField } from '../form/AmountField';
+import { FieldGrid } from '../form/FieldGrid';
+
+interface AmountGridProps {
+  /** In the order in which the keyboard's Next key visits them. */
+  fields: { field: string; label: string }[];
+}
+
+export function AmountGrid({ fields }: AmountGridProps): ReactNode {
+  return (
+    <FieldGrid>
+      {fields.map(({ field, label }, index) => (
+        <AmountField key={field} field={field} nextField={fields[index + 1]?.field} label={label} />
+      ))}
+    </FieldGrid>
+  );
+}

@@ -1,0 +1,39 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '../../../shared/i18n/FormatterContext';
+import { useToday } from '../../../shared/time/useClock';
+import { Card } from '../../../shared/ui/cards/Card';
+import { Notice } from '../../../shared/ui/feedback/Notice';
+import { DateRow } from '../../../shared/ui/pickers/DateRow';
+import { useEditorForm } from '../form/EditorFormContext';
+
+/** The start date, for the kinds that count their days from it. */
+export function FirstDayCard(): ReactNode {
+  const { t } = useTranslation('medicineEditor');
+  const { saved, values, changeValues } = useEditorForm();
+  const { formatInlineRelativeDate } = useFormatter();
+  const today = useToday();
+  const isNewKind = values.repeatKind !== saved?.schedule.repeat.kind;
+
+  return (
+    <>
+      <Card variant="list">
+        <DateRow
+          title={t('firstDay.title')}
+          value={values.startDate}
+          onChange={startDate => changeValues({ startDate })}
+        />
+      </Card>
+      {isNewKind && values.startDate < today && (
+        <Notice
+          icon={CalendarClock}
+          message={t('firstDay.isPast', {
+            date: formatInlineRelativeDate(values.startDate, today),
+          })}
+        />
+      )}
+    </>
+  );
+}

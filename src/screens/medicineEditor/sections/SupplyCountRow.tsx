@@ -1,0 +1,34 @@
+import PackagePlus from 'lucide-react-native/icons/package-plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useMedicineOverviews } from '../../../features/doses/useMedicineOverviews';
+import { useFormatter } from '../../../shared/i18n/FormatterContext';
+import { useRootNavigation } from '../../../shared/navigation/routes';
+import { ListRow } from '../../../shared/ui/rows/ListRow';
+
+interface SupplyCountRowProps {
+  medicineId: string;
+}
+
+/** The count of a tracked supply changes with each dose, so it is not a field of the form. */
+export function SupplyCountRow({ medicineId }: SupplyCountRowProps): ReactNode {
+  const { t } = useTranslation(['medicineEditor', 'medicineList']);
+  const { formatNumber } = useFormatter();
+  const navigation = useRootNavigation();
+  const { data: overviews } = useMedicineOverviews();
+  const supply = overviews?.find(({ medicine }) => medicine.id === medicineId)?.supply;
+
+  return (
+    <ListRow
+      icon={PackagePlus}
+      title={t('supply.changeCount')}
+      description={
+        supply
+          ? t('medicineList:progress.unitsLeft', { amount: formatNumber(supply.remainingUnits) })
+          : undefined
+      }
+      onPress={() => navigation.navigate('Supply', { medicineId })}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { findCourseTotal } from '../../../features/medicines/course';
+import { formatDose } from '../../../features/medicines/formatDose';
+import { useLocalization } from '../../../shared/i18n/localization';
+import { useToday } from '../../../shared/time/useClock';
+import { Notice } from '../../../shared/ui/feedback/Notice';
+import { useEditorForm } from '../form/EditorFormContext';
+
+/** The figures that a user can compare with the prescription. */
+export function TaperTotal(): ReactNode {
+  const { t } = useTranslation('medicineEditor');
+  const { draft } = useEditorForm();
+  const localization = useLocalization();
+  const today = useToday();
+  const total = draft && findCourseTotal(draft);
+
+  if (total === null) {
+    return null;
+  }
+  const date = localization.formatter.formatInlineRelativeDate(total.lastDate, today);
+  const dose = formatDose(total, localization);
+  return <Notice icon={Flag} message={t('taper.total', { date, dose })} />;
+}

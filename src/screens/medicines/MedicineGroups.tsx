@@ -1,0 +1,65 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  MEDICINE_STATUSES,
+  type MedicineOverview,
+  type MedicineStatus,
+} from '../../features/doses/medicineOverviews';
+import type { Medicine } from '../../features/medicines/medicine';
+import { GroupCard } from '../../shared/ui/cards/GroupCard';
+import { SwipeToDeleteRow } from '../../shared/ui/rows/SwipeToDeleteRow';
+import { DeleteMedicineSheet } from '../../widgets/medicines/DeleteMedicineSheet';
+import { MedicineRow } from '../../widgets/medicines/MedicineRow';
+
+interface MedicineGroupsProps {
+  overviews: MedicineOverview[];
+}
+
+export function MedicineGroups({ overviews }: MedicineGroupsProps): ReactNode {
+  const { t } = useTranslation('medicineList');
+  const [medicineToDelete, setMedicineToDelete] = useState<Medicine | null>(null);
+
+  function renderRow(overview: MedicineOverview): ReactNode {
+    const { medicine } = overview;
+    return (
+      <SwipeToDeleteRow
+        key={medicine.id}
+        itemKey={medicine.id}
+        deleteLabel={t('delete.label', { name: medicine.name })}
+        onDelete={() => setMedicineToDelete(medicine)}
+      >
+        <MedicineRow overview={overview} />
+      </SwipeToDeleteRow>
+    );
+  }
+
+  function renderGroup(status: MedicineStatus): ReactNode {
+    const members = overviews.filter(overview => overview.status === status);
+    if (members.length === 0) {
+      return null;
+    }
+    return (
+      <GroupCard
+        key={status}
+        title={t(`status.${status}`)}
+        subtitle={t('medicineCount', { count: members.length })}
+        hasDividers
+      >
+        {members.map(renderRow)}
+      </GroupCard>
+    );
+  }
+
+  return (
+    <>
+      {MEDICINE_STATUSES.map(renderGroup)}
+      {medicineToDelete && (
+        <DeleteMedicineSheet
+          medicine={medicineToDelete}
+          onClose={() => setMedicineToDelete(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SupplyOverview } from '../../features/doses/medicineOverviews';
+import { formatDose } from '../../features/medicines/formatDose';
+import type { Medicine } from '../../features/medicines/medicine';
+import { useLocalization } from '../../shared/i18n/localization';
+import { useToday } from '../../shared/time/useClock';
+import { Card } from '../../shared/ui/cards/Card';
+import { ProgressBar } from '../../shared/ui/progress/ProgressBar';
+import { ItemRow } from '../../shared/ui/rows/ItemRow';
+import { ListRow } from '../../shared/ui/rows/ListRow';
+import { Text } from '../../shared/ui/text/Text';
+import { MedicineShape } from '../../widgets/medicines/MedicineShape';
+import { getSupplyBar } from '../../widgets/medicines/progressBars';
+
+interface SupplyStatusCardProps {
+  medicine: Medicine;
+  supply: SupplyOverview;
+}
+
+export function SupplyStatusCard({ medicine, supply }: SupplyStatusCardProps): ReactNode {
+  const { t } = useTranslation(['medicineList', 'medicines']);
+  const localization = useLocalization();
+  const { formatNumber, formatRelativeDate } = localization.formatter;
+  const today = useToday();
+  const isAsNeeded = medicine.schedule.repeat.kind === 'asNeeded';
+
+  function describeRunOut(): string {
+    if (!medicine.isActive) {
+      return t('supply.notWhilePaused');
+    }
+    if (supply.runOutDate !== null) {
+      return formatRelativeDate(supply.runOutDate, today);
+    }
+    return t(isAsNeeded ? 'supply.dependsOnUse' : 'supply.notInSight');
+  }
+
+  function describeRefillAlert(): string {
+    if (!medicine.isActive) {
+      return t('supply.notWhilePaused');
+    }
+    return isAsNeeded
+      ? t('supply.alertWhenLow')
+      : t('supply.leadDays', { count: supply.refillLeadDays });
+  }
+
+  return (
+    <Card variant="list">
+      <ItemRow
+        leading={<MedicineShape appearance={medicine} />}
+        title={medicine.name}
+        subtitle={t('medicines:supplyUsage', {
+          dose: formatDose(medicine, localization),
+          amount: formatNumber(supply.unitsPerDose),
+        })}
+        trailing={<Text variant="title">{formatNumber(supply.remainingUnits)}</Text>}
+        footer={<ProgressBar {...getSupplyBar(supply, today, localization)} />}
+      />
+      <ListRow icon={CalendarX} title={t('supply.runsOut')} value={describeRunOut()} />
+      <ListRow icon={Bell} title={t('supply.refillAlert')} value={describeRefillAlert()} />
+    </Card>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { MedicineOverview } from '../../features/doses/medicineOverviews';
+import { getLastDate } from '../../features/medicines/scheduledDoses';
+import { useFormatter } from '../../shared/i18n/FormatterContext';
+import { createStyleHook } from '../../shared/theme/createStyleHook';
+import { useToday } from '../../shared/time/useClock';
+import { useIsTextLarge } from '../../shared/ui/layout/LargeTextProvider';
+import { Text } from '../../shared/ui/text/Text';
+
+interface NextDoseLabelProps {
+  overview: MedicineOverview;
+}
+
+/** When the medicine is next due, or why it is not. */
+export function NextDoseLabel({
+  overview: { medicine, status, nextDose },
+}: NextDoseLabelProps): ReactNode {
+  const { t } = useTranslation('medicineList');
+  const { formatRelativeDate, formatTime } = useFormatter();
+  const today = useToday();
+  const isTextLarge = useIsTextLarge();
+  const styles = useStyles();
+
+  function getLines(): { caption: string; value?: string } {
+    const lastDate = getLastDate(medicine);
+    if (status === 'finished' && lastDate !== null) {
+      return { caption: t('ended'), value: formatRelativeDate(lastDate, today) };
+    }
+    if (nextDose !== null) {
+      const caption = formatRelativeDate(nextDose.localDate, today);
+      return { caption, value: formatTime(nextDose.localTime) };
+    }
+    return {
+      caption: t(medicine.schedule.repeat.kind === 'asNeeded' ? 'asNeeded' : 'noMoreDoses'),
+    };
+  }
+
+  if (status === 'paused') {
+    return null;
+  }
+  const { caption, value } = getLines();
+  return (
+    <View style={!isTextLarge && styles.endAligned}>
+      <Text variant="detail" color="textSecondary">
+        {caption}
+      </Text>
+      {value !== undefined && <Text variant="labelStrong">{value}</Text>}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(() => ({
+  endAligned: { alignItems: 'flex-end', marginStart: 'auto' },
+}));

@@ -1,0 +1,73 @@
+import compact from 'lodash/compact';
+import type { ComponentProps } from 'react';
+
+import type { MedicineOverview, SupplyOverview } from '../../features/doses/medicineOverviews';
+import { findCourseProgress } from '../../features/medicines/course';
+import type { Medicine } from '../../features/medicines/medicine';
+import { getCyclePosition, isWithinCourse } from '../../features/medicines/scheduledDoses';
+import type { Localization } from '../../shared/i18n/localization';
+import { countDaysBetween, type LocalDate } from '../../shared/time/localDate';
+import type { ProgressBar } from '../../shared/ui/progress/ProgressBar';
+
+type BarProps = ComponentProps<typeof ProgressBar>;
+
+function findCourseBar(medicine: Medicine, today: LocalDate, { t }: Localization): BarProps | null {
+  const course = findCourseProgress(medicine, today);
+  return (
+    course && {
+      label: t('medicineList:progress.course'),
+      value: t('medicineList:progress.daysLeft', { count: course.remainingDayCount }),
+      progress: 1 - course.remainingDayCount / course.dayCount,
+    }
+  );
+}
+
+function findCycleBar(medicine: Medicine, today: LocalDate, { t }: Localization): BarProps | null {
+  const { repeat, startDate } = medicine.schedule;
+  if (repeat.kind !== 'cycle' || !isWithinCourse(medicine, today)) {
+    return null;
+  }
+  const { phase, dayNumber, dayCount } = getCyclePosition(repeat, startDate, today);
+  return {
+    label: t(`medicineList:progress.cyclePhase.${phase}`),
+    value: t('medicineList:progress.cycleDay', { dayNumber, dayCount }),
+    progress: dayNumber / dayCount,
+  };
+}
+
+export function getSupplyBar(
+  { remainingUnits, fullUnits, runOutDate, isRefillDue }: SupplyOverview,
+  today: LocalDate,
+  { t, formatter }: Localization,
+): BarProps {
+  const amount = formatter.formatNumber(remainingUnits);
+  const value =
+    runOutDate === null || remainingUnits === 0
+      ? t('medicineList:progress.unitsLeft', { amount })
+      : t('medicineList:progress.unitsAndDaysLeft', {
+          amount,
+          count: countDaysBetween(today, runOutDate),
+        });
+  return {
+    label: t(isRefillDue ? 'medicineList:progress.refillSoon' : 'medicineList:progress.supply'),
+    value,
+    progress: fullUnits > 0 ? remainingUnits / fullUnits : 0,
+    tone: isRefillDue ? 'warning' : 'success',
+  };
+}
+
+/** Only an active medicine makes progress. */
+export function listProgressBars(
+  { medicine, status, supply }: MedicineOverview,
+  today: LocalDate,
+  localization: Localization,
+): BarProps[] {
+  if (status !== 'active') {
+    return [];
+  }
+  return compact([
+    findCourseBar(medicine, today, localization),
+    findCycleBar(medicine, today, localization),
+    supply && getSupplyBar(supply, today, localization),
+  ]);
+}
