@@ -3,14 +3,14 @@ import mapValues from 'lodash/mapValues';
 
 import { localDateSchema, localTimeSchema } from '../../shared/time/timeSchemas';
 import { FIELD_DEFINITIONS, isOptionalField, listCategoryFields } from './categories';
-import type {
+import {
   EMPTY_READING_VALUES,
   MAX_NOTE_LENGTH,
   type Reading,
   READING_CATEGORIES,
   type ReadingCategory,
   type ReadingField,
-  ReadingTime,
+  type ReadingTime,
   type ReadingValues,
   SUGAR_CONTEXTS,
 } from './reading';
