@@ -1,11 +1,13 @@
 import { format } from 'node:util';
 
-// Warnings caused by @gorhom/bottom-sheet whenever a sheet opens.
+// Warnings caused by libraries.
 const IGNORED_MESSAGES = [
-  // It passes dependency arrays, which Reanimated needs only in a browser.
+  // @gorhom/bottom-sheet passes dependency arrays, which Reanimated needs only in a browser.
   '[Reanimated] Dependencies should only be used on the web',
   // The test renderer has no native view tags.
   "Couldn't find the scrollable node handle id!",
+  // The tab navigator sets its own state in a 32 ms timer, which can fire at any `await` of a test.
+  'An update to BottomTabView inside a test was not wrapped in act',
 ];
 
 // A test that expects output replaces the method: jest.spyOn(console, 'error').mockImplementation().
