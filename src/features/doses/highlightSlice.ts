@@ -1,8 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { useContext } from 'react';
 import { useSelector } from 'react-redux';
-
-import { ContentHiddenContext } from '../../shared/ui/layout/ContentHiddenContext';
 
 /** Set when the user taps a notification. Each tap creates a new object. */
 export interface DoseHighlight {
@@ -26,9 +23,6 @@ export const highlightSlice = createSlice({
 
 export const { clearHighlight, highlightDoses } = highlightSlice.actions;
 
-/** Returns `null` while the app is locked, so that a highlight starts after unlocking. */
 export function useDoseHighlight(): DoseHighlight | null {
-  const isContentHidden = useContext(ContentHiddenContext);
-  const highlight = useSelector(highlightSlice.selectors.selectHighlight);
-  return isContentHidden ? null : highlight;
+  return useSelector(highlightSlice.selectors.selectHighlight);
 }
