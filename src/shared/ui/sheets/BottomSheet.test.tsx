@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
 
 import { renderComponent } from '../../../../test/renderComponent';
+import { mockAndroidBackButton } from '../../../../test/support/mockAndroidBackButton';
 import { ContentHiddenContext } from '../layout/ContentHiddenContext';
 import { Text } from '../text/Text';
 import { BottomSheet } from './BottomSheet';
@@ -22,16 +22,6 @@ async function renderOpenSheet() {
   renderComponent(buildScreen({ onClose }));
   await screen.findByRole('heading', { name: 'Dose' });
   return onClose;
-}
-
-function mockAndroidBackButton() {
-  const listeners = new Set<(event: never) => unknown>();
-  jest.replaceProperty(Platform, 'OS', 'android');
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  });
-  return () => act(() => listeners.forEach(listener => listener({} as never)));
 }
 
 afterEach(() => jest.restoreAllMocks());
