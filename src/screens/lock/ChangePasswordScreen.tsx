@@ -23,9 +23,12 @@ export function ChangePasswordScreen(): ReactNode {
     const result = await changePassword(context, values);
     if (result === 'success') {
       showToast({ message: t('changePassword.done') });
+    } else if (result === 'passwordLost') {
+      showToast({ tone: 'danger', message: t('failures.passwordLost') });
     }
     return result;
   });
+  const isFinished = form.result === 'success' || form.result === 'passwordLost';
 
   return (
     <FormScreen
@@ -45,7 +48,7 @@ export function ChangePasswordScreen(): ReactNode {
         <NewPasswordFields form={form} firstFieldRef={newPasswordRef} />
       </Card>
       <Notice tone="warning" icon={TriangleAlert} message={t('setPassword.noRecovery')} />
-      <DiscardChangesGuard hasChanges={form.hasChanges} isFinished={form.result === 'success'} />
+      <DiscardChangesGuard hasChanges={form.hasChanges} isFinished={isFinished} />
     </FormScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { type ReactNode, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { unlockWithPassword } from '../../commands/lock/unlockApp';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
@@ -15,8 +15,12 @@ import { EraseDataSheets } from '../../widgets/lock/EraseDataSheets';
 import { PasswordSubmitButton } from '../../widgets/lock/PasswordSubmitButton';
 import { usePasswordForm } from '../../widgets/lock/usePasswordForm';
 
+// A fixed offset, unlike centring, keeps the field in position when a message appears under it.
+const TOP_OFFSET_RATIO = 0.14;
+
 export function LockScreen(): ReactNode {
   const { t } = useTranslation('lock');
+  const { height, fontScale } = useWindowDimensions();
   const styles = useStyles();
   const [isEraseOpen, setIsEraseOpen] = useState(false);
   const form = usePasswordForm({ currentPassword: '' }, (context, { currentPassword }) =>
@@ -29,7 +33,7 @@ export function LockScreen(): ReactNode {
 
   return (
     <GradientScreen>
-      <View style={styles.content}>
+      <View style={[styles.content, { paddingTop: (height * TOP_OFFSET_RATIO) / fontScale }]}>
         <View style={styles.header}>
           <LogoMark />
           <Text role="heading" variant="title" color="onGradient" isCentered style={styles.title}>
@@ -66,7 +70,7 @@ export function LockScreen(): ReactNode {
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xxl, paddingVertical: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.xxl },
   header: { alignItems: 'center', gap: spacing.xs },
   title: { marginTop: spacing.md },
   form: { gap: spacing.md },

@@ -1,8 +1,9 @@
 import { type ReactNode, type Ref, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { type TextInput, View } from 'react-native';
 
 import { PASSWORD_LENGTH } from '../../features/lock/passwordSchema';
+import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { PasswordField } from '../../shared/ui/fields/PasswordField';
 import type { PasswordForm } from './usePasswordForm';
 
@@ -13,11 +14,12 @@ interface NewPasswordFieldsProps {
 
 export function NewPasswordFields({ form, firstFieldRef }: NewPasswordFieldsProps): ReactNode {
   const { t } = useTranslation('lock');
+  const styles = useStyles();
   const confirmationRef = useRef<TextInput>(null);
   const newPasswordProps = form.getInputProps('newPassword');
 
   return (
-    <>
+    <View style={styles.fields}>
       <PasswordField
         {...newPasswordProps}
         ref={firstFieldRef}
@@ -36,6 +38,10 @@ export function NewPasswordFields({ form, firstFieldRef }: NewPasswordFieldsProp
         returnKeyType="done"
         onSubmitEditing={() => void form.submit()}
       />
-    </>
+    </View>
   );
 }
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  fields: { gap: spacing.xl },
+}));

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MINUTE_MS, SECOND_MS } from '../../shared/time/durations';
+import { useTheme } from '../../shared/theme/ThemeProvider';
 import { Button } from '../../shared/ui/buttons/Button';
 import { FieldError } from '../../shared/ui/fields/FieldError';
+import { BlockCountdown } from './BlockCountdown';
 import type { PasswordForm } from './usePasswordForm';
 
-const SECONDS_PER_MINUTE = MINUTE_MS / SECOND_MS;
+// The button contrasts with the field above it, which has the theme's surface colour.
+const GRADIENT_VARIANTS = { light: 'onGradientDark', dark: 'onGradient' } as const;
 
 interface PasswordSubmitButtonProps {
   form: PasswordForm;
@@ -14,36 +16,29 @@ interface PasswordSubmitButtonProps {
   isOnGradient?: boolean;
 }
 
-/** Also shows the backoff's countdown, and the failures that belong to no field. */
+/** Shows the failures that belong to no field. During the backoff, the countdown replaces it. */
 export function PasswordSubmitButton({
   form: { isSubmitting, remainingBlockSeconds, result, submit },
   label,
   isOnGradient = false,
 }: PasswordSubmitButtonProps): ReactNode {
   const { t } = useTranslation(['lock', 'common']);
-  const isBlocked = remainingBlockSeconds > 0;
+  const { colorScheme } = useTheme();
   const isFieldFailure = result === 'incorrectPassword' || result === 'blocked';
   const isFormFailure = result !== null && result !== 'success' && !isFieldFailure;
 
-  function getLabel(): string {
-    if (isBlocked) {
-      const minutes = Math.floor(remainingBlockSeconds / SECONDS_PER_MINUTE);
-      const seconds = remainingBlockSeconds % SECONDS_PER_MINUTE;
-      return t(minutes > 0 ? 'countdown.minutes' : 'countdown.seconds', { minutes, seconds });
-    }
-    return result === 'checkFailed' ? t('common:retry') : label;
+  if (remainingBlockSeconds > 0) {
+    return <BlockCountdown remainingSeconds={remainingBlockSeconds} isOnGradient={isOnGradient} />;
   }
-
   return (
     <>
       {isFormFailure && (
         <FieldError message={t(`failures.${result}`)} isOnGradient={isOnGradient} />
       )}
       <Button
-        variant={isOnGradient ? 'onGradientDark' : 'primary'}
-        label={getLabel()}
+        variant={isOnGradient ? GRADIENT_VARIANTS[colorScheme] : 'primary'}
+        label={result === 'checkFailed' ? t('common:retry') : label}
         isLoading={isSubmitting}
-        isDisabled={isBlocked}
         onPress={submit}
       />
     </>
