@@ -154,6 +154,14 @@ it('does not regenerate a dose that was taken early', async () => {
   expect((await listPendingTimes(app, 'dose'))[0]).toBe('02-02 08:00');
 });
 
+it('does not ask for a skipped dose again when its time moves', async () => {
+  await resolveDose(app, '02-01 08:00', 'skipped');
+
+  await editMedicine(app, medicineId, { times: ['09:00', '20:00'] });
+
+  expect(describeToday(app)).toEqual(['08:00 skipped', '20:00 pending']);
+});
+
 it('keeps the id of an event that still matches the schedule', async () => {
   const { id } = getDose(app, '02-01 20:00');
 
