@@ -14,19 +14,22 @@ import { Text } from '../../shared/ui/text/Text';
 import { ProfileAvatar } from '../../widgets/profile/ProfileAvatar';
 
 export function ProfileCard(): ReactNode {
-  const { t } = useTranslation('profile');
+  const { t } = useTranslation(['profile', 'common']);
   const navigation = useRootNavigation();
-  const profile = useProfile();
+  const name = useProfile()?.name ?? '';
   const isTextLarge = useIsTextLarge();
   const styles = useStyles();
 
   return (
-    <Touchable onPress={() => navigation.navigate('ProfileEditor')}>
+    <Touchable
+      aria-label={t('common:labelWithValue', { label: t('title'), value: name })}
+      onPress={() => navigation.navigate('ProfileEditor')}
+    >
       <Card style={!isTextLarge && styles.row}>
         <ProfileAvatar size={56} />
         <View style={[styles.row, styles.flexible]}>
           <View style={styles.flexible}>
-            <Text variant="heading">{profile?.name}</Text>
+            <Text variant="heading">{name}</Text>
             <Text variant="detail" color="textSecondary">
               {t('title')}
             </Text>

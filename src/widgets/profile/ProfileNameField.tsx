@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { TextField, type TextFieldProps } from '../../shared/ui/fields/TextField';
 import type { ProfileForm } from './useProfileForm';
@@ -10,12 +11,22 @@ interface ProfileNameFieldProps extends Pick<TextFieldProps, 'style'> {
 
 export function ProfileNameField({ form, style }: ProfileNameFieldProps): ReactNode {
   const { t } = useTranslation('profile');
+  const inputRef = useRef<TextInput>(null);
+  const error = form.submitCount > 0 ? form.errors.name : undefined;
+
+  // Focusing after each rejected submit scrolls the error into view.
+  useEffect(() => {
+    if (error) {
+      inputRef.current?.focus();
+    }
+  }, [error, form.submitCount]);
 
   return (
     <TextField
+      ref={inputRef}
       label={t('name.label')}
       value={form.values.name}
-      error={form.submitCount > 0 ? form.errors.name : undefined}
+      error={error}
       onChangeText={name => void form.setFieldValue('name', name)}
       autoCapitalize="words"
       autoComplete="name"

@@ -49,7 +49,7 @@ export function PermissionsCard({ permissions }: PermissionsCardProps): ReactNod
           permission="exactAlarms"
           icon={AlarmClock}
           isAllowed={areExactAlarmsAllowed}
-          fixAction={{ label: t('allowExactAlarms'), onPress: () => openSettings('exactAlarms') }}
+          fixAction={{ label: t('openSystemSettings'), onPress: () => openSettings('exactAlarms') }}
         />
       )}
       {isBatteryOptimized !== null && (
