@@ -1,0 +1,63 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { startAppWithProfile } from '../../../test/support/renderApp';
+import { pressControl, renderSettings } from '../../../test/support/settings';
+
+const PICKED_PHOTO = { status: 'picked', jpegBase64: 'cGhvdG8=' };
+
+let app;
+
+async function selectPhotoSource(buttonName, pickResult) {
+  app.services.photoPicker.setNextResult(pickResult);
+  await pressControl('button', 'Add a photo');
+  await pressControl('button', buttonName);
+}
+
+beforeEach(async () => {
+  app = await startAppWithProfile();
+  await renderSettings(app);
+  await pressControl('button', 'Profile, Alex Rivera');
+});
+
+it('shows the saved name in Settings', async () => {
+  await userEvent.paste(screen.getByLabelText('Your name'), 'Sam Lee');
+
+  await pressControl('button', 'Save profile');
+
+  expect(screen.getByRole('button', { name: 'Profile, Sam Lee' })).toBeVisible();
+});
+
+it('asks before discarding a picked photo', async () => {
+  await selectPhotoSource('Take a photo', PICKED_PHOTO);
+
+  await pressControl('button', 'Back');
+
+  expect(await screen.findByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
+});
+
+it('keeps the picked photo in the form after a failed save', async () => {
+  jest.spyOn(app.services.fileStore, 'writePhoto').mockRejectedValue(new Error('disk full'));
+  await selectPhotoSource('Take a photo', PICKED_PHOTO);
+
+  await pressControl('button', 'Save profile');
+
+  expect(screen.getByRole('button', { name: 'Change photo' })).toBeVisible();
+});
+
+it.each([
+  ['Take a photo', 'denied', /Camera access is off/],
+  ['Choose from library', 'denied', /Photo access is off/],
+  ['Take a photo', 'unavailable', /The camera isn’t available/],
+])('explains that "%s" is %s', async (buttonName, status, expectedMessage) => {
+  await selectPhotoSource(buttonName, { status });
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('links to the system settings after access is denied', async () => {
+  await selectPhotoSource('Take a photo', { status: 'denied' });
+
+  await pressControl('button', 'Open settings');
+
+  expect(app.services.systemSettings.openedPages).toEqual(['app']);
+});

@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+
+import { addMedicine } from '../../../test/support/doses';
+import {
+  getLastDelivered,
+  listPending,
+  listPendingTimes,
+} from '../../../test/support/notifications';
+import { startAppWithProfile } from '../../../test/support/renderApp';
+import { pressControl, renderSettings, selectOption } from '../../../test/support/settings';
+
+async function renderReminderSettings({ platform = 'android', permissions = {} } = {}) {
+  const app = await startAppWithProfile({ platform });
+  app.services.reminderPermissions.setStatus(permissions);
+  await addMedicine(app);
+  await renderSettings(app);
+  await pressControl('button', 'Reminders');
+  return app;
+}
+
+it('shows the date through which notifications are scheduled', async () => {
+  await renderReminderSettings();
+
+  expect(screen.getByText(/Alerts are set through February 15, 2027/)).toBeVisible();
+});
+
+it('omits the Android permissions on iOS', async () => {
+  await renderReminderSettings({ platform: 'ios' });
+
+  expect(screen.queryByText(/Medicine reminders|Exact alarms|Battery use/)).toBeNull();
+});
+
+it.each([
+  [{ areNotificationsAllowed: false }, 'Open settings, Notifications', 'notifications'],
+  [{ isChannelAllowed: false }, 'Open settings, Medicine reminders', 'notificationChannel'],
+  [{ areExactAlarmsAllowed: false }, 'Open settings, Exact alarms', 'exactAlarms'],
+  [{ isBatteryOptimized: true }, 'Open settings, Battery use', 'batteryOptimization'],
+])('opens the system page that fixes %j', async (permissions, buttonName, expectedPage) => {
+  const app = await renderReminderSettings({ permissions });
+
+  await pressControl('button', buttonName);
+
+  expect(app.services.systemSettings.openedPages).toEqual([expectedPage]);
+});
+
+it('displays a test reminder', async () => {
+  const app = await renderReminderSettings();
+
+  await pressControl('button', 'Send a test reminder');
+
+  expect((await getLastDelivered(app)).title).toBe('Test reminder');
+});
+
+it('disables the test reminder while the channel is blocked', async () => {
+  await renderReminderSettings({ permissions: { isChannelAllowed: false } });
+
+  expect(screen.getByRole('button', { name: 'Send a test reminder' })).toBeDisabled();
+});
+
+it('removes medicine names from pending notifications', async () => {
+  const app = await renderReminderSettings();
+
+  await pressControl('switch', 'Hide medicine names in alerts');
+
+  expect((await listPending(app, 'dose'))[0].title).toBe('1 dose to take');
+});
+
+it('starts with follow-ups off', async () => {
+  await renderReminderSettings();
+
+  expect(screen.getByRole('switch', { name: 'Follow-up alerts' })).not.toBeChecked();
+});
+
+it('schedules follow-ups with the chosen options', async () => {
+  const app = await renderReminderSettings();
+
+  await pressControl('switch', 'Follow-up alerts');
+  await selectOption('Remind me every', '15 min');
+  await selectOption('Repeat up to', '1 time');
+
+  expect(await listPendingTimes(app, 'followUp')).toEqual([
+    '02-01 08:15',
+    '02-01 20:15',
+    '02-02 08:15',
+  ]);
+});

@@ -1,0 +1,53 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { addMedicine } from '../../../test/support/doses';
+import { listPendingTimes } from '../../../test/support/notifications';
+import { renderApp, startAppWithProfile } from '../../../test/support/renderApp';
+import { pressControl } from '../../../test/support/settings';
+import { getSettings } from '../../features/settings/settingsRepository';
+
+const OFFER_TITLE = 'Want a second reminder?';
+
+let app;
+
+beforeEach(async () => {
+  app = await startAppWithProfile();
+  await addMedicine(app);
+  await app.advanceTo('02-01 10:01');
+});
+
+it('schedules follow-ups when accepted', async () => {
+  await renderApp(app);
+
+  await pressControl('button', 'Turn on');
+
+  expect(await listPendingTimes(app, 'followUp')).toContain('02-01 20:10');
+});
+
+it.each([
+  ['Turn on', 3],
+  ['No thanks', 0],
+])('stores the answer "%s"', async (buttonName, followUpCount) => {
+  await renderApp(app);
+
+  await pressControl('button', buttonName);
+
+  expect(getSettings(app.database)).toMatchObject({ hasOfferedFollowUps: true, followUpCount });
+});
+
+it('does not return at the next missed dose once declined', async () => {
+  await renderApp(app);
+  await pressControl('button', 'No thanks');
+
+  await act(() => app.openAt('02-01 22:01'));
+
+  expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+});
+
+it('is hidden while notifications are off', async () => {
+  app.services.reminderPermissions.setStatus({ areNotificationsAllowed: false });
+
+  await renderApp(app);
+
+  expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+});

@@ -1,0 +1,44 @@
+import { screen, within } from '@testing-library/react-native';
+import { Image } from 'react-native';
+
+import { startAppWithProfile } from '../support/renderApp';
+import { pressControl, renderSettings, restartToSettings } from '../support/settings';
+
+const PROFILE_BUTTON_NAME = 'Profile, Alex Rivera';
+
+function getProfileButton() {
+  return screen.getByRole('button', { name: PROFILE_BUTTON_NAME });
+}
+
+async function savePhotoChange(actionName) {
+  await pressControl('button', PROFILE_BUTTON_NAME);
+  await pressControl('button', /Add a photo|Change photo/);
+  await pressControl('button', actionName);
+  await pressControl('button', 'Save profile');
+}
+
+let app;
+
+beforeEach(async () => {
+  app = await startAppWithProfile();
+  app.services.photoPicker.setNextResult({ status: 'picked', jpegBase64: 'cGhvdG8=' });
+  await renderSettings(app);
+  await savePhotoChange('Choose from library');
+});
+
+it('keeps the picked photo after a restart', async () => {
+  await restartToSettings(app);
+
+  // The photo is decorative, so it has no role to query.
+  expect(getProfileButton().findByType(Image).props.source).toEqual({
+    uri: 'data:image/jpeg;base64,cGhvdG8=',
+  });
+});
+
+it('shows the initials again after the photo is removed', async () => {
+  await savePhotoChange('Remove photo');
+
+  expect(
+    within(getProfileButton()).getByText('AR', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+});
