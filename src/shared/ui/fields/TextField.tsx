@@ -74,7 +74,7 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
           {...inputProps}
-          {...(isContentHidden && { readOnly: true, tabIndex: -1 })}
+          {...(isContentHidden && { editable: false, tabIndex: -1 })}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);
