@@ -37,7 +37,7 @@ export function CurrentPasswordField({
         {...fieldProps}
         {...inputProps}
         error={getErrorMessage()}
-        readOnly={isBlocked}
+        editable={!isBlocked}
       />
     </ShakeView>
   );
