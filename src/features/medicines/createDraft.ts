@@ -4,8 +4,10 @@ import { MINUTES_PER_HOUR } from '../../shared/time/durations';
 import { WEEKDAYS } from '../../shared/time/localDate';
 import { getDoseRange } from './doseRange';
 import {
+  DEFAULT_REFILL_LEAD_DAYS,
   DETAIL_FIELDS,
   type EditorValues,
+  hasDoseTimes,
   hasVaryingAmounts,
   type SavedMedicine,
   usesTimeAmounts,
@@ -14,7 +16,7 @@ import type { MedicineDraft, SupplyDraft } from './medicine';
 import type { RepeatRule } from './schedule';
 
 /** `field` is a path in `EditorValues`. Text that is not a number is read as `NaN`. */
-export interface NumberReader {
+interface NumberReader {
   readNumber: (field: string) => number;
   readOptionalNumber: (field: string) => number | null;
 }
@@ -69,7 +71,7 @@ function createSchedule(values: EditorValues, reader: NumberReader): ScheduleDra
   }));
   return {
     repeat: createRepeatRule(values, reader),
-    doseTimes: values.repeatKind === 'asNeeded' ? [] : doseTimes,
+    doseTimes: hasDoseTimes(values) ? doseTimes : [],
     startDate: values.startDate,
     endDate: values.repeatKind === 'taper' ? null : values.endDate,
   };
@@ -92,11 +94,11 @@ function getReferenceAmount(
   return isInRange || saved.supply !== null ? saved.doseAmount : maxDoseAmount;
 }
 
-function createSupply({ readNumber }: NumberReader): SupplyDraft {
+function createSupply(values: EditorValues, { readNumber }: NumberReader): SupplyDraft {
   return {
     remainingUnits: readNumber('remainingUnits'),
     unitsPerDose: readNumber('unitsPerDose'),
-    refillLeadDays: readNumber('refillLeadDays'),
+    refillLeadDays: hasDoseTimes(values) ? readNumber('refillLeadDays') : DEFAULT_REFILL_LEAD_DAYS,
   };
 }
 
@@ -114,6 +116,6 @@ export function createDraft(
       ? getReferenceAmount(values, schedule, saved)
       : reader.readNumber('doseAmount'),
     schedule,
-    supply: values.isSupplyTracked ? createSupply(reader) : null,
+    supply: values.isSupplyTracked ? createSupply(values, reader) : null,
   };
 }

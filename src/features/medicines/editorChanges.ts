@@ -2,13 +2,15 @@ import sortBy from 'lodash/sortBy';
 
 import { getLaterDate, type LocalDate } from '../../shared/time/localDate';
 import type { LocalTime } from '../../shared/time/localTime';
-import type {
-  DoseTimeInput,
-  EditorValues,
-  NumberInput,
-  RepeatKind,
-  SavedMedicine,
+import {
+  type DoseTimeInput,
+  type EditorValues,
+  hasVaryingAmounts,
+  type NumberInput,
+  type RepeatKind,
+  type SavedMedicine,
 } from './editorValues';
+import type { DoseUnit } from './medicine';
 import type { Schedule } from './schedule';
 
 export const TIME_PRESETS = {
@@ -19,6 +21,9 @@ export const TIME_PRESETS = {
 } satisfies Record<string, LocalTime[]>;
 
 export type TimePreset = keyof typeof TIME_PRESETS;
+
+/** The dose units in which a supply is usually counted too. */
+const COUNTABLE_UNITS: DoseUnit[] = ['ml', 'pill', 'drop', 'puff', 'unit'];
 
 type EditorChanges = Partial<EditorValues>;
 
@@ -106,4 +111,17 @@ export function selectRepeatKind(
 export function addTaperStep({ steps }: EditorValues): EditorChanges {
   const dayCount = steps[steps.length - 1]?.dayCount ?? '';
   return { steps: [...steps, { doseAmount: '', dayCount }] };
+}
+
+function suggestUnitsPerDose(values: EditorValues): NumberInput {
+  if (hasVaryingAmounts(values)) {
+    return '';
+  }
+  return COUNTABLE_UNITS.includes(values.doseUnit) ? values.doseAmount : 1;
+}
+
+export function setIsSupplyTracked(values: EditorValues, isSupplyTracked: boolean): EditorChanges {
+  const unitsPerDose =
+    values.unitsPerDose === '' ? suggestUnitsPerDose(values) : values.unitsPerDose;
+  return { isSupplyTracked, unitsPerDose };
 }

@@ -56,15 +56,21 @@ export interface EditorValues extends Pick<Medicine, (typeof DETAIL_FIELDS)[numb
   refillLeadDays: NumberInput;
 }
 
+export const DEFAULT_REFILL_LEAD_DAYS = 7;
+
 // Two decimals of an hour convert back to the same whole minute.
 const HOUR_FRACTION_DIGITS = 2;
 
-export function hasAmountsByDate({ repeatKind }: EditorValues): boolean {
+export function hasDoseTimes({ repeatKind }: EditorValues): boolean {
+  return repeatKind !== 'asNeeded';
+}
+
+function hasAmountsByDate({ repeatKind }: EditorValues): boolean {
   return repeatKind === 'taper' || repeatKind === 'weekdayAmounts';
 }
 
 export function allowsTimeAmounts(values: EditorValues): boolean {
-  return !hasAmountsByDate(values) && values.repeatKind !== 'asNeeded';
+  return hasDoseTimes(values) && !hasAmountsByDate(values);
 }
 
 export function usesTimeAmounts(values: EditorValues): boolean {
@@ -107,8 +113,8 @@ export function createBlankValues(
     maxDosesPer24Hours: '',
     isSupplyTracked: false,
     remainingUnits: '',
-    unitsPerDose: 1,
-    refillLeadDays: 7,
+    unitsPerDose: '',
+    refillLeadDays: DEFAULT_REFILL_LEAD_DAYS,
   };
 }
 
@@ -135,16 +141,18 @@ function getRepeatValues(repeat: RepeatRule): Partial<EditorValues> {
 export function createSavedValues(medicine: SavedMedicine, today: LocalDate): EditorValues {
   const { doseAmount, schedule, supply } = medicine;
   const hasTimeAmounts = schedule.doseTimes.some(doseTime => doseTime.doseAmount !== null);
+  const doseTimes = schedule.doseTimes.map(doseTime => ({
+    localTime: doseTime.localTime,
+    doseAmount: hasTimeAmounts ? (doseTime.doseAmount ?? doseAmount) : '',
+  }));
+  const blankValues = createBlankValues(medicine, today);
   const values = {
-    ...createBlankValues(medicine, today),
+    ...blankValues,
     ...pick(medicine, DETAIL_FIELDS),
     ...getRepeatValues(schedule.repeat),
     ...pick(supply, 'remainingUnits', 'unitsPerDose', 'refillLeadDays'),
     doseAmount,
-    doseTimes: schedule.doseTimes.map(doseTime => ({
-      localTime: doseTime.localTime,
-      doseAmount: hasTimeAmounts ? (doseTime.doseAmount ?? doseAmount) : '',
-    })),
+    doseTimes: doseTimes.length > 0 ? doseTimes : blankValues.doseTimes,
     hasTimeAmounts,
     startDate: schedule.startDate,
     endDate: schedule.endDate,

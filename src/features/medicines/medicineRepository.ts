@@ -1,6 +1,7 @@
 import { createPlaceholders, insertRow, selectRow, updateRow } from '../../shared/database/rows';
 import type { Database, SqlValue } from '../../shared/platform/DatabaseDriver';
 import type { Medicine } from './medicine';
+import { sortByName } from './medicineNames';
 import type { Schedule } from './schedule';
 
 interface MedicineRow extends Omit<Medicine, 'isActive' | 'schedule'> {
@@ -46,7 +47,7 @@ export function getMedicine(database: Database, medicineId: string): Medicine {
 }
 
 export function listMedicines(database: Database): Medicine[] {
-  return selectMedicines(database, 'deletedAt IS NULL');
+  return sortByName(selectMedicines(database, 'deletedAt IS NULL'));
 }
 
 /** Includes medicines whose course has ended or has not started. */
@@ -65,10 +66,9 @@ export function listMedicinesByIds(database: Database, medicineIds: string[]): M
 
 /** The current medicines, and the deleted ones that still have dose events. */
 export function listMedicinesWithHistory(database: Database): Medicine[] {
-  return selectMedicines(
-    database,
-    'deletedAt IS NULL OR EXISTS (SELECT 1 FROM dose_events WHERE medicineId = medicines.id)',
-  );
+  const condition =
+    'deletedAt IS NULL OR EXISTS (SELECT 1 FROM dose_events WHERE medicineId = medicines.id)';
+  return sortByName(selectMedicines(database, condition));
 }
 
 export function insertMedicine(database: Database, medicine: Medicine): void {

@@ -21,7 +21,7 @@ import { medicineDraftSchema } from './medicineSchema';
 /** Messages by path in `EditorValues`, such as `steps.0.doseAmount`. */
 export type EditorErrors = Record<string, string>;
 
-export interface ParsedEditorValues {
+interface ParsedEditorValues {
   /** Valid only if `errors` is empty. */
   draft: MedicineDraft;
   errors: EditorErrors;

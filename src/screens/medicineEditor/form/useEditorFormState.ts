@@ -54,27 +54,28 @@ export function useEditorFormState(latestSource: EditorSource): EditorForm {
 
   const formik = useFormik({
     initialValues,
-    validate: values => parseEditorValues(values, saved, localization).errors,
-    // Each render parses the values for the preview, which also gives the current errors.
     validateOnChange: false,
     validateOnBlur: false,
     onSubmit: saveValues,
   });
+  // Validates during render instead of through Formik, since the preview needs the draft as well.
   const { draft, errors, isRegimenValid } = parseEditorValues(formik.values, saved, localization);
 
   function isErrorVisible(field: string): boolean {
     return PICKED_FIELDS.includes(field) || Boolean(getIn(formik.touched, field));
   }
 
-  function validateSection(section: EditorSection): boolean {
-    const invalidFields = Object.keys(errors).filter(field => isFieldInSection(field, section));
+  // Touches only the invalid fields, so that a section which is opened later starts without errors.
+  function validateFields(isIncluded: (field: string) => boolean): boolean {
+    const invalidFields = Object.keys(errors).filter(isIncluded);
     invalidFields.forEach(field => void formik.setFieldTouched(field));
     return invalidFields.length === 0;
   }
 
   async function submit(): Promise<void> {
-    // Save stays on screen while the editor slides out.
-    if (!isFinished) {
+    const isValid = validateFields(() => true);
+    // Save can still be pressed while the finished editor slides out.
+    if (isValid && !isFinished) {
       await formik.submitForm();
     }
   }
@@ -87,7 +88,7 @@ export function useEditorFormState(latestSource: EditorSource): EditorForm {
     errors: pickBy(errors, (_, field) => isErrorVisible(field)),
     changeValues: changes => void formik.setValues(values => ({ ...values, ...changes })),
     changeText: (field, text) => void formik.setFieldValue(field, text),
-    validateSection,
+    validateSection: section => validateFields(field => isFieldInSection(field, section)),
     submit,
     isSubmitting: formik.isSubmitting,
     hasChanges: formik.dirty,

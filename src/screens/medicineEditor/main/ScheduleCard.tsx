@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { describeSchedule } from '../../../features/medicines/describeSchedule';
+import { hasDoseTimes } from '../../../features/medicines/editorValues';
 import { useLocalization } from '../../../shared/i18n/localization';
 import { createStyleHook } from '../../../shared/theme/createStyleHook';
 import { Card } from '../../../shared/ui/cards/Card';
@@ -27,7 +28,7 @@ export function ScheduleCard(): ReactNode {
 
   return (
     <Card>
-      {repeatKind !== 'asNeeded' && <DoseTimesField />}
+      {hasDoseTimes(values) && <DoseTimesField />}
       <RepeatControl />
       {repeatKind === 'weekdays' && <WeekdaysField />}
       {repeatKind === 'interval' && (

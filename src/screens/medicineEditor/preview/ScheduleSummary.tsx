@@ -58,7 +58,7 @@ export function ScheduleSummary(): ReactNode {
   // An advanced kind is already described by its summary row.
   const message = findAdvancedKind(values.repeatKind)
     ? reminders.text
-    : t('summary.scheduleWithReminder', {
+    : t('summary.reminderWithSchedule', {
         schedule: describeSchedule(draft, localization),
         reminder: reminders.text,
       });

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { setIsSupplyTracked } from '../../../features/medicines/editorChanges';
+import { hasDoseTimes } from '../../../features/medicines/editorValues';
 import { formatDose } from '../../../features/medicines/formatDose';
 import { useLocalization } from '../../../shared/i18n/localization';
 import { Card } from '../../../shared/ui/cards/Card';
@@ -15,7 +17,7 @@ export function SupplyPage(): ReactNode {
   const { t } = useTranslation('medicineEditor');
   const { saved, values, draft, changeValues } = useEditorForm();
   const localization = useLocalization();
-  const hasRunOutDate = values.repeatKind !== 'asNeeded';
+  const hasRunOutDate = hasDoseTimes(values);
   const unitsPerDoseLabel = draft
     ? t('supply.unitsPerAmount', { dose: formatDose(draft, localization) })
     : t('supply.unitsPerDose');
@@ -28,7 +30,7 @@ export function SupplyPage(): ReactNode {
           title={t('supply.switch')}
           description={t('supply.description')}
           value={values.isSupplyTracked}
-          onChange={isSupplyTracked => changeValues({ isSupplyTracked })}
+          onChange={isOn => changeValues(setIsSupplyTracked(values, isOn))}
         />
         {values.isSupplyTracked && saved?.supply && <SupplyCountRow medicineId={saved.id} />}
       </Card>

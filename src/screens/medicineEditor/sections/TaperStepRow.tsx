@@ -33,8 +33,7 @@ export function TaperStepRow({ index }: TaperStepRowProps): ReactNode {
           <AmountField
             field={`steps.${index}.doseAmount`}
             nextField={`steps.${index}.dayCount`}
-            label={t('taper.step', { number })}
-            accessibilityLabel={t('taper.stepDose', { number })}
+            label={t('taper.stepDose', { number })}
           />
           <NumberField
             field={`steps.${index}.dayCount`}
