@@ -1,14 +1,22 @@
+import attempt from 'lodash/attempt';
+import pick from 'lodash/pick';
+
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../shared/time/currentTime';
-import type { LocalDate } from '../../shared/time/localDate';
+import { addDays, type LocalDate } from '../../shared/time/localDate';
 import { type LocalDateTime, toInstant } from '../../shared/time/timeZone';
-import { assignDoseTimeIds } from '../medicines/doseTimeIds';
-import type { MedicineDraft } from '../medicines/medicine';
+import { DETAIL_FIELDS } from '../medicines/editorValues';
+import type { Medicine } from '../medicines/medicine';
 import { getMedicine } from '../medicines/medicineRepository';
-import { iterateDoses, type ScheduledDose } from '../medicines/scheduledDoses';
-import { listReusableDoseTimes, loadDoseKeyIndex } from './doseKeys';
+import type { Regimen } from '../medicines/schedule';
+import { iterateDoses } from '../medicines/scheduledDoses';
+import { applyMedicineDraft } from './applyMedicineDraft';
+import { getHorizonDate } from './doseGeneration';
 
-type PreviewedDraft = Pick<MedicineDraft, 'id' | 'doseAmount' | 'schedule'>;
+interface PreviewedRegimen extends Regimen {
+  /** The medicine that is being edited, or `null` for a new one. */
+  id: string | null;
+}
 
 export interface PreviewedDose extends LocalDateTime {
   doseAmount: number;
@@ -19,60 +27,66 @@ export interface DosePreview {
   hasMoreDoses: boolean;
 }
 
-/** Leaves out the doses that get no event because they were already taken, skipped or deleted. */
-function* iterateOpenDoses(
+/**
+ * The result of an edit depends on what was already taken, skipped or deleted. Running the real
+ * save and rolling it back gives that result without a second copy of its rules.
+ */
+function simulateEdit(
   database: Database,
-  draft: PreviewedDraft,
-  today: LocalDate,
-): Generator<ScheduledDose, void> {
-  if (draft.id === null) {
-    yield* iterateDoses(draft, today);
-    return;
-  }
-  const previousTimes = listReusableDoseTimes(database, getMedicine(database, draft.id), today);
-  const doseTimes = assignDoseTimeIds(draft.schedule.doseTimes, previousTimes);
-  const regimen = { ...draft, schedule: { ...draft.schedule, doseTimes } };
-  const { needsEvent } = loadDoseKeyIndex(database, draft.id, today);
-  const unresolvedEvents = database.execute<LocalDateTime>(
-    `SELECT localDate, localTime FROM visible_dose_events
-     WHERE medicineId = ? AND resolution IS NULL AND localDate >= ?`,
-    [draft.id, today],
-  );
-  for (const dose of iterateDoses(regimen, today)) {
-    const keepsEvent = unresolvedEvents.some(
-      event => event.localDate === dose.localDate && event.localTime === dose.localTime,
+  time: CurrentTime,
+  medicine: Medicine,
+  { doseAmount, schedule }: Regimen,
+): PreviewedDose[] {
+  const details = pick(medicine, ['id', ...DETAIL_FIELDS]);
+  const draft = { ...details, doseAmount, schedule, isActive: true, supply: null };
+  try {
+    database.execute('BEGIN');
+    applyMedicineDraft(database, draft, time);
+    return database.execute<PreviewedDose>(
+      `SELECT localDate, localTime, doseAmount FROM visible_dose_events
+       WHERE medicineId = ? AND resolution IS NULL AND localDate BETWEEN ? AND ?
+       ORDER BY localDate, localTime`,
+      [medicine.id, time.today, getHorizonDate(time.today)],
     );
-    if (keepsEvent || needsEvent(dose)) {
-      yield dose;
-    }
+  } finally {
+    attempt(() => database.execute('ROLLBACK'));
+  }
+}
+
+function* iterateUnresolvedDoses(
+  database: Database,
+  time: CurrentTime,
+  regimen: PreviewedRegimen,
+): Generator<PreviewedDose, void> {
+  if (regimen.id === null) {
+    yield* iterateDoses(regimen, time.today);
+  } else {
+    yield* simulateEdit(database, time, getMedicine(database, regimen.id), regimen);
+    yield* iterateDoses(regimen, addDays(getHorizonDate(time.today), 1));
   }
 }
 
 /**
- * Lists the future doses that saving `draft` as an active medicine would give, for the first
- * `dayCount` dates that have any. The regimen of `draft` must be valid.
+ * Lists the future doses that saving a valid `regimen` as active would give, for the first
+ * `dayCount` dates that have any. Leaves the database unchanged.
  */
 export function previewDoses(
   database: Database,
   time: CurrentTime,
-  draft: PreviewedDraft,
+  regimen: PreviewedRegimen,
   dayCount: number,
 ): DosePreview {
   const doses: PreviewedDose[] = [];
   const dates = new Set<LocalDate>();
-  for (const { localDate, localTime, doseAmount } of iterateOpenDoses(
-    database,
-    draft,
-    time.today,
-  )) {
-    if (toInstant({ localDate, localTime }, time.timeZone) <= time.nowMs) {
+  for (const dose of iterateUnresolvedDoses(database, time, regimen)) {
+    if (toInstant(dose, time.timeZone) <= time.nowMs) {
       continue;
     }
-    dates.add(localDate);
+    dates.add(dose.localDate);
     if (dates.size > dayCount) {
       return { doses, hasMoreDoses: true };
     }
-    doses.push({ localDate, localTime, doseAmount });
+    doses.push(dose);
   }
   return { doses, hasMoreDoses: false };
 }

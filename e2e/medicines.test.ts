@@ -1,0 +1,93 @@
+import { expect, test } from './support/fixtures';
+import { swipeElement } from './support/swipeElement';
+
+async function openNewMedicine(page) {
+  await page.getByRole('tab', { name: 'Medicines' }).tap();
+  await page.getByRole('button', { name: 'Add medicine' }).tap();
+  await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
+}
+
+/** Takes two taps after the editor is open, plus the keyboard's Next key. */
+async function saveTwiceDailyMedicine(page, name, dose) {
+  await page.keyboard.type(name);
+  await page.keyboard.press('Enter');
+  await page.keyboard.type(dose);
+  await page.getByRole('radio', { name: 'Twice' }).tap();
+  await page.getByRole('button', { name: 'Save medicine' }).tap();
+  await expect(page.getByText(`${name} saved`)).toBeVisible();
+}
+
+test('schedules both of today’s doses of a first medicine', async ({ page, preview }) => {
+  await preview.open();
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Alex');
+  await page.getByRole('button', { name: 'Continue' }).tap();
+  await openNewMedicine(page);
+
+  await saveTwiceDailyMedicine(page, 'Metformin', '500');
+
+  await page.getByRole('tab', { name: 'Today' }).tap();
+  await expect(page.getByRole('button', { name: 'Skip: Metformin' })).toHaveCount(2);
+  const notifications = await preview.device.listPendingNotifications();
+  expect(notifications.slice(0, 2).map(notification => notification.triggerAt)).toEqual([
+    Date.parse('2027-02-01T08:00:00-05:00'),
+    Date.parse('2027-02-01T20:00:00-05:00'),
+  ]);
+});
+
+test('adds a twice-daily medicine within five taps of a full Today', async ({ page, preview }) => {
+  await preview.open({ scenario: 'demo' });
+  let tapCount = 0;
+  await page.exposeFunction('countTap', () => (tapCount += 1));
+  await page.evaluate(() =>
+    document.addEventListener('pointerdown', () => window.countTap(), true),
+  );
+
+  await openNewMedicine(page);
+  await saveTwiceDailyMedicine(page, 'Apixaban', '5');
+
+  expect(tapCount).toBe(4);
+});
+
+test('deletes a medicine with a swipe', async ({ page, preview }) => {
+  await preview.open({ scenario: 'demo' });
+  await page.getByRole('tab', { name: 'Medicines' }).tap();
+  const row = page.getByRole('button', { name: /^Lisinopril Tablet/ });
+
+  await swipeElement(row, { deltaX: -150 });
+  await page.getByRole('button', { name: 'Delete Lisinopril' }).tap();
+  await page.getByRole('button', { name: 'Delete, keep history' }).tap();
+
+  await expect(page.getByText('4 medicines')).toBeVisible();
+  await expect(row).toBeHidden();
+});
+
+test('saves a taper', async ({ page, preview }) => {
+  await preview.open({ scenario: 'demo' });
+  await openNewMedicine(page);
+  await page.keyboard.type('Prednisolone');
+  await page.getByRole('radio', { name: 'More' }).tap();
+  await page.getByRole('radio', { name: 'Taper' }).tap();
+  await page.getByRole('button', { name: 'Add a step' }).tap();
+  await page.getByRole('button', { name: 'Add a step' }).tap();
+  for (const [index, dose] of ['40', '30', '20', '10'].entries()) {
+    await page.getByRole('textbox', { name: `Step ${index + 1} dose` }).fill(dose);
+    await page.getByRole('textbox', { name: `Step ${index + 1} duration` }).fill('3');
+  }
+  await expect(page.getByText('Last dose Feb 12. 300 mg in all.')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Done' }).tap();
+  await page.getByRole('button', { name: 'Save medicine' }).tap();
+
+  await expect(page.getByRole('button', { name: /^Prednisolone/ })).toContainText('10–40 mg');
+});
+
+test('scrolls to the first error after Save', async ({ page, preview }) => {
+  await preview.open({ scenario: 'demo' });
+  await openNewMedicine(page);
+  await page.getByRole('textbox', { name: 'Dose' }).fill('5');
+  await page.getByRole('button', { name: 'Show more' }).tap();
+
+  await page.getByRole('button', { name: 'Save medicine' }).tap();
+
+  await expect(page.getByText('Enter the medicine’s name')).toBeInViewport();
+});

@@ -1,0 +1,53 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { addMedicine, describeHistory, takeDose } from '../../../test/support/doses';
+import { fillField, openMedicines, pressControl } from '../../../test/support/medicineScreens';
+import { startAppWithProfile } from '../../../test/support/renderApp';
+
+let app;
+
+beforeEach(async () => {
+  app = await startAppWithProfile();
+  await addMedicine(app);
+  await addMedicine(app, { name: 'Lévothyroxine', isActive: false });
+  await addMedicine(app, { name: 'Amoxicillin', startDate: '2027-01-01', endDate: '2027-01-07' });
+  await takeDose(app, '02-01 08:00');
+  await openMedicines(app);
+});
+
+function listHeadings() {
+  return screen.getAllByRole('heading').map(heading => heading.props.children);
+}
+
+it('groups the medicines by status', () => {
+  expect(listHeadings()).toEqual(['Medicines', 'Active', 'Paused', 'Finished']);
+});
+
+it('shows when a medicine is next due', () => {
+  expect(screen.getByRole('button', { name: /^Metformin/ })).toHaveTextContent(/Today8:00 PM$/);
+});
+
+it('finds a name typed without its accent', async () => {
+  await fillField('Search medicines', 'LEVO');
+
+  expect(listHeadings()).toEqual(['Medicines', 'Paused']);
+});
+
+it('says when no name matches', async () => {
+  await fillField('Search medicines', 'aspirin');
+
+  expect(listHeadings()).toEqual(['Medicines', 'No medicine matches “aspirin”']);
+});
+
+it.each([
+  ['Delete, keep history', ['02-01 08:00 taken']],
+  ['Delete with history', []],
+])('after "%s" leaves the history %j', async (answer, expectedHistory) => {
+  const row = screen.getByRole('button', { name: /^Metformin/ });
+  fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+
+  await pressControl(answer);
+
+  expect(listHeadings()).not.toContain('Active');
+  expect(describeHistory(app)).toEqual(expectedHistory);
+});
