@@ -1,0 +1,30 @@
+import type { CsvKind } from '../../features/export/csv/csvAvailability';
+import { createDoseCsvSource } from '../../features/export/csv/doseCsv';
+import { createReadingCsvSource } from '../../features/export/csv/readingCsv';
+import { writeCsv } from '../../features/export/csv/writeCsv';
+import type { ProgressListener } from '../../features/export/progress';
+import { getSettings } from '../../features/settings/settingsRepository';
+import { getLocalization } from '../../shared/i18n/localization';
+import type { SaveResult } from '../../shared/platform/FileDialogs';
+import { readCurrentTime } from '../../shared/time/currentTime';
+import type { CommandContext } from '../CommandContext';
+
+export async function exportCsv(
+  { database, services }: CommandContext,
+  kind: CsvKind,
+  onProgress: ProgressListener,
+): Promise<SaveResult> {
+  const time = readCurrentTime(services.clock);
+  const settings = getSettings(database);
+  const localization = getLocalization(services.locale, settings.language);
+  const source =
+    kind === 'doses'
+      ? createDoseCsvSource(database, time, localization)
+      : createReadingCsvSource(database, settings, localization);
+
+  return services.fileDialogs.saveFile({
+    fileName: `Doselight-${kind}-${time.today}.csv`,
+    mimeType: 'text/csv',
+    bytes: await writeCsv(database, source, localization.formatter.decimalSeparator, onProgress),
+  });
+}
