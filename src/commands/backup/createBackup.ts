@@ -1,0 +1,33 @@
+import { encryptPayload } from '../../features/backup/backupFile';
+import { writePayload } from '../../features/backup/writePayload';
+import type { ProgressListener } from '../../features/export/progress';
+import { findProfile } from '../../features/profile/profileRepository';
+import { updateSettings } from '../../features/settings/settingsRepository';
+import type { SaveResult } from '../../shared/platform/FileDialogs';
+import { readCurrentTime } from '../../shared/time/currentTime';
+import type { CommandContext } from '../CommandContext';
+import { runWrite } from '../runWrite';
+
+export async function createBackup(
+  context: CommandContext,
+  passphrase: string,
+  onProgress: ProgressListener,
+): Promise<SaveResult> {
+  const { database, services } = context;
+  const { nowMs: createdAt, today } = readCurrentTime(services.clock);
+  const photoFileName = findProfile(database)?.photoFileName;
+  const photoJpegBase64 = photoFileName ? await services.fileStore.readPhoto(photoFileName) : null;
+  const payload = await writePayload(database, { createdAt, photoJpegBase64 }, onProgress);
+
+  const result = await services.fileDialogs.saveFile({
+    fileName: `Doselight-${today}.doselight`,
+    mimeType: 'application/octet-stream',
+    bytes: await encryptPayload(services.crypto, payload, passphrase),
+  });
+  if (result === 'saved') {
+    await runWrite(context, ['settings'], () =>
+      updateSettings(database, { lastBackupAt: createdAt }),
+    );
+  }
+  return result;
+}

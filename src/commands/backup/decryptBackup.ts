@@ -1,0 +1,31 @@
+import { decryptPayload } from '../../features/backup/backupFile';
+import { InvalidPayloadError } from '../../features/backup/InvalidPayloadError';
+import { type Backup, parsePayload } from '../../features/backup/parsePayload';
+import type { ProgressListener } from '../../features/export/progress';
+import type { FileContents } from '../../shared/platform/FileDialogs';
+import type { CommandContext } from '../CommandContext';
+
+type DecryptResult =
+  { status: 'decrypted'; backup: Backup } | { status: 'wrongPassphrase' | 'damaged' };
+
+/** Decrypts and validates a file from `pickBackupFile`. Changes nothing. */
+export async function decryptBackup(
+  { services }: CommandContext,
+  file: FileContents,
+  passphrase: string,
+  onProgress: ProgressListener,
+): Promise<DecryptResult> {
+  const payload = await decryptPayload(services.crypto, file.bytes, passphrase);
+  if (payload === null) {
+    return { status: 'wrongPassphrase' };
+  }
+  try {
+    return { status: 'decrypted', backup: await parsePayload(services, payload, onProgress) };
+  } catch (error) {
+    if (!(error instanceof InvalidPayloadError)) {
+      throw error;
+    }
+    services.logger.logError('parsePayload', error);
+    return { status: 'damaged' };
+  }
+}

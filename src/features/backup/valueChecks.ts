@@ -1,0 +1,66 @@
+import attempt from 'lodash/attempt';
+import memoize from 'lodash/memoize';
+
+import { localDateSchema, localTimeSchema } from '../../shared/time/timeSchemas';
+import { scheduleSchema } from '../medicines/medicineSchema';
+import type { Schedule } from '../medicines/schedule';
+
+/** A plain predicate, since a Joi schema for each of a million values is too slow on Hermes. */
+export type ValueCheck = (value: unknown) => boolean;
+
+// Looser than the editors' limits, so that a later change of those cannot invalidate a backup.
+const MAX_TEXT_LENGTH = 1000;
+const MIN_INSTANT_MS = Date.parse('0001-01-01');
+const MAX_INSTANT_MS = Date.parse('9999-12-31');
+
+export function allowNull(check: ValueCheck): ValueCheck {
+  return value => value === null || check(value);
+}
+
+export function createEnumCheck(values: readonly unknown[]): ValueCheck {
+  return value => values.includes(value);
+}
+
+/** Both bounds are inclusive. */
+export function createNumberCheck(min: number, max: number): ValueCheck {
+  return value => typeof value === 'number' && value >= min && value <= max;
+}
+
+/** Both bounds are inclusive. */
+export function createIntegerCheck(min: number, max: number): ValueCheck {
+  const isInRange = createNumberCheck(min, max);
+  return value => Number.isInteger(value) && isInRange(value);
+}
+
+export function isText(value: unknown): value is string {
+  return typeof value === 'string' && value.length <= MAX_TEXT_LENGTH;
+}
+
+export function isNonEmptyText(value: unknown): boolean {
+  return isText(value) && value !== '';
+}
+
+/** For a costly check of text that repeats from row to row. */
+function createMemoizedCheck(isValid: (text: string) => boolean): ValueCheck {
+  const isValidMemoized = memoize(isValid);
+  return value => isText(value) && isValidMemoized(value);
+}
+
+export const isFlag = createEnumCheck([0, 1]);
+export const isInstant = createIntegerCheck(MIN_INSTANT_MS, MAX_INSTANT_MS);
+export const isPositive = createNumberCheck(Number.MIN_VALUE, Number.MAX_VALUE);
+export const isNonNegative = createNumberCheck(0, Number.MAX_VALUE);
+export const isLocalDate = createMemoizedCheck(text => !localDateSchema.validate(text).error);
+export const isLocalTime = createMemoizedCheck(text => !localTimeSchema.validate(text).error);
+
+export function isScheduleJson(value: unknown): boolean {
+  if (typeof value !== 'string') {
+    return false;
+  }
+  const schedule = attempt((): unknown => JSON.parse(value));
+  return (
+    !scheduleSchema.validate(schedule, { convert: false }).error &&
+    // The schema also serves drafts, whose dose times have no id yet.
+    (schedule as Schedule).doseTimes.every(doseTime => isNonEmptyText(doseTime.id))
+  );
+}

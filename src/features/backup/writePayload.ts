@@ -1,0 +1,61 @@
+import sumBy from 'lodash/sumBy';
+
+import type { Database, SqlRow } from '../../shared/platform/DatabaseDriver';
+import { BATCH_ROW_COUNT, type ProgressListener } from '../export/progress';
+import { countRows, encodeSnapshot, type TextChunk } from '../export/snapshot';
+import { BACKUP_TABLES } from './backupTables';
+
+/** The first line of a payload. */
+export interface BackupManifest {
+  createdAt: number;
+  photoJpegBase64: string | null;
+}
+
+/** In rowid order, which a restore preserves, since it orders a day's medicine changes. */
+function* iterateRowBatches(
+  database: Database,
+  table: string,
+  columns: string[],
+): Generator<SqlRow[], void> {
+  let lastRowId = 0;
+  while (true) {
+    const rows = database.execute<SqlRow & { rowId: number }>(
+      `SELECT rowid AS rowId, ${columns.join(', ')} FROM ${table}
+       WHERE rowid > ? ORDER BY rowid LIMIT ${BATCH_ROW_COUNT}`,
+      [lastRowId],
+    );
+    const lastRow = rows.at(-1);
+    if (lastRow === undefined) {
+      return;
+    }
+    yield rows;
+    lastRowId = lastRow.rowId;
+  }
+}
+
+function* iterateLines(database: Database, manifest: BackupManifest): Generator<TextChunk, void> {
+  const totalRowCount = sumBy(BACKUP_TABLES, table => countRows(database, table.name));
+  let rowCount = 0;
+  yield { text: `${JSON.stringify(manifest)}\n`, progress: 0 };
+
+  for (const table of BACKUP_TABLES) {
+    const columns = Object.keys(table.columns);
+    for (const batch of iterateRowBatches(database, table.name, columns)) {
+      const rows = batch.map(row => columns.map(column => row[column]));
+      rowCount += rows.length;
+      yield {
+        text: `${JSON.stringify({ table: table.name, columns, rows })}\n`,
+        progress: rowCount / totalRowCount,
+      };
+    }
+  }
+}
+
+/** Returns the plaintext of a backup, as JSON Lines. */
+export function writePayload(
+  database: Database,
+  manifest: BackupManifest,
+  onProgress: ProgressListener,
+): Promise<Uint8Array<ArrayBuffer>> {
+  return encodeSnapshot(database, () => iterateLines(database, manifest), onProgress);
+}

@@ -1,0 +1,105 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+
+import { findProfile } from '../../src/features/profile/profileRepository';
+import { readFormat1File, TEST_PASSPHRASE } from '../support/backup';
+import { addMedicine, takeDose } from '../support/doses';
+import { renderApp, startAppWithProfile } from '../support/renderApp';
+import type { TestApp } from '../support/TestApp';
+
+const POLL_INTERVAL_MS = 50;
+
+async function pressButton(name: string | RegExp): Promise<void> {
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
+  // Waits inside `act`, since progress updates arrive from timers.
+  while (screen.queryByRole('progressbar')) {
+    await act(() => new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS)));
+  }
+}
+
+async function openBackupScreen(app: TestApp): Promise<void> {
+  await renderApp(app);
+  await fireEventAsync.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await pressButton(/Backup and export/);
+}
+
+async function submitNewPassphrase(confirmation: string): Promise<void> {
+  await pressButton('Create backup');
+  await fireEventAsync.changeText(await screen.findByLabelText('Passphrase'), TEST_PASSPHRASE);
+  await fireEventAsync.changeText(screen.getByLabelText('Repeat passphrase'), confirmation);
+  await pressButton('Save backup');
+}
+
+async function chooseFile(app: TestApp, file = readFormat1File()): Promise<void> {
+  app.services.fileDialogs.setNextFile(file);
+  await pressButton('Restore a backup');
+  await pressButton('Choose file');
+}
+
+async function submitPassphrase(passphrase: string): Promise<void> {
+  await fireEventAsync.changeText(await screen.findByLabelText('Passphrase'), passphrase);
+  await pressButton('Open backup');
+}
+
+describe('Backup and export', () => {
+  it('names a mismatch of the two passphrases', async () => {
+    await openBackupScreen(await startAppWithProfile());
+
+    await submitNewPassphrase('something else');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('The two passphrases don’t match');
+  });
+
+  it('keeps the passphrase after a failed save', async () => {
+    const app = await startAppWithProfile();
+    jest.spyOn(app.services.fileDialogs, 'saveFile').mockRejectedValue(new Error('ENOSPC'));
+    await openBackupScreen(app);
+
+    await submitNewPassphrase(TEST_PASSPHRASE);
+
+    await screen.findByText(/That didn’t work/);
+    expect(screen.getByLabelText('Passphrase')).toHaveDisplayValue(TEST_PASSPHRASE);
+  });
+
+  it("names another app's file as the cause", async () => {
+    const app = await startAppWithProfile();
+    await openBackupScreen(app);
+
+    await chooseFile(app, { fileName: 'photo.jpg', bytes: Uint8Array.of(0xff, 0xd8) });
+
+    expect(await screen.findByText('This isn’t a Doselight backup')).toBeOnTheScreen();
+  });
+
+  it('names a wrong passphrase as the cause', async () => {
+    const app = await startAppWithProfile();
+    await openBackupScreen(app);
+    await chooseFile(app);
+
+    await submitPassphrase('something else');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/The passphrase is wrong/);
+  });
+
+  it('keeps the data when the replacement is cancelled', async () => {
+    const app = await startAppWithProfile();
+    await openBackupScreen(app);
+    await chooseFile(app);
+    await submitPassphrase(TEST_PASSPHRASE);
+    await pressButton('Restore this backup');
+
+    await pressButton('Cancel');
+
+    expect(findProfile(app.database)?.name).toBe('Alex Rivera');
+  });
+
+  it('disables only the export that has no rows', async () => {
+    const app = await startAppWithProfile();
+    await addMedicine(app);
+    await takeDose(app, '02-01 08:00');
+
+    await openBackupScreen(app);
+
+    expect(await screen.findByRole('button', { disabled: true })).toHaveTextContent(
+      /^Readings.*Nothing to export yet/,
+    );
+  });
+});

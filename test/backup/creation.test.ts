@@ -1,0 +1,65 @@
+import noop from 'lodash/noop';
+import once from 'lodash/once';
+
+import { createBackup } from '../../src/commands/backup/createBackup';
+import { listSupplies } from '../../src/features/medicines/supplyRepository';
+import { getSettings, updateSettings } from '../../src/features/settings/settingsRepository';
+import { getLastSavedFile, restoreFile, saveBackupFile, TEST_PASSPHRASE } from '../support/backup';
+import { addMedicine, takeDose } from '../support/doses';
+import { startAppWithProfile } from '../support/renderApp';
+
+describe('createBackup', () => {
+  it('names the file after the local date', async () => {
+    const app = await startAppWithProfile({ now: '2027-02-01T23:30:00-05:00' });
+
+    const file = await saveBackupFile(app);
+
+    expect(file.fileName).toBe('Doselight-2027-02-01.doselight');
+  });
+
+  it('writes no readable user data', async () => {
+    const app = await startAppWithProfile();
+    await addMedicine(app);
+
+    const file = await saveBackupFile(app);
+
+    expect(Buffer.from(file.bytes).toString('latin1')).not.toMatch(/Metformin|Alex Rivera/);
+  });
+
+  it('records the time of a saved backup', async () => {
+    const app = await startAppWithProfile();
+
+    await saveBackupFile(app);
+
+    expect(getSettings(app.database).lastBackupAt).toBe(app.parseTime('02-01 07:00'));
+  });
+
+  it('records no time after a cancelled dialog', async () => {
+    const app = await startAppWithProfile();
+    app.services.fileDialogs.cancelNextSave();
+
+    await createBackup(app.context, TEST_PASSPHRASE, noop);
+
+    expect(getSettings(app.database).lastBackupAt).toBeNull();
+  });
+
+  it('rereads the supply when a dose is taken after that table was read', async () => {
+    const app = await startAppWithProfile();
+    await addMedicine(app, { supply: { remainingUnits: 30, unitsPerDose: 1, refillLeadDays: 7 } });
+    const takeDoseOnce = once(() => void takeDose(app, '02-01 08:00'));
+
+    await createBackup(app.context, TEST_PASSPHRASE, progress => progress > 0.5 && takeDoseOnce());
+
+    await restoreFile(app, getLastSavedFile(app));
+    expect(listSupplies(app.database)).toMatchObject([{ remainingUnits: 29 }]);
+  });
+
+  it('rejects when the database changes during every attempt', async () => {
+    const app = await startAppWithProfile();
+    const writeRow = () => updateSettings(app.database, { theme: 'dark' });
+
+    const backupPromise = createBackup(app.context, TEST_PASSPHRASE, writeRow);
+
+    await expect(backupPromise).rejects.toThrow('The database changed during each of 10');
+  });
+});

@@ -1,0 +1,170 @@
+import noop from 'lodash/noop';
+
+import { restoreBackup } from '../../src/commands/backup/restoreBackup';
+import { saveProfile } from '../../src/commands/profile/saveProfile';
+import type { Backup } from '../../src/features/backup/parsePayload';
+import { getLockState, updateLockState } from '../../src/features/lock/lockStateRepository';
+import { listMedicines } from '../../src/features/medicines/medicineRepository';
+import { decryptFile, readAllData, readFormat1File } from '../support/backup';
+import { addMedicine, describeToday } from '../support/doses';
+import { listPendingTimes } from '../support/notifications';
+import { TestApp } from '../support/TestApp';
+
+let backup: Backup;
+
+beforeAll(async () => {
+  backup = await decryptFile(await TestApp.start(), readFormat1File());
+});
+
+/** A week after the backup, so that the restore also generates events. */
+async function startAppWithOtherData(): Promise<TestApp> {
+  const app = await TestApp.start({ now: '2027-02-08T07:00:00-05:00' });
+  await saveProfile(app.context, {
+    name: 'Sam',
+    photo: { kind: 'picked', jpegBase64: '/9j/AAAA' },
+  });
+  await addMedicine(app, { name: 'Aspirin', times: ['13:00'] });
+  return app;
+}
+
+/** Makes the write statement at `failingIndex` throw. Returns the write statements as they run. */
+function interceptWrites({ database }: TestApp, failingIndex = -1): string[] {
+  jest.restoreAllMocks();
+  const execute = database.execute.bind(database);
+  const statements: string[] = [];
+  jest.spyOn(database, 'execute').mockImplementation((sql, parameters) => {
+    if (/^(BEGIN|COMMIT|CREATE|DELETE|DROP INDEX|INSERT|UPDATE)/.test(sql)) {
+      statements.push(sql);
+      if (statements.length - 1 === failingIndex) {
+        throw new Error('SQLITE_FULL');
+      }
+    }
+    return execute(sql, parameters);
+  });
+  return statements;
+}
+
+describe('restoreBackup', () => {
+  it('keeps the old data when any one write fails', async () => {
+    const referenceApp = await startAppWithOtherData();
+    const statements = interceptWrites(referenceApp);
+    await restoreBackup(referenceApp.context, backup, noop);
+    const app = await startAppWithOtherData();
+    const expectedData = await readAllData(app);
+    expect.hasAssertions();
+
+    for (const failingIndex of statements.keys()) {
+      interceptWrites(app, failingIndex);
+
+      await expect(restoreBackup(app.context, backup, noop)).rejects.toThrow('SQLITE_FULL');
+
+      expect(await readAllData(app)).toEqual(expectedData);
+    }
+  });
+
+  it('keeps the old data when the photo cannot be written', async () => {
+    const app = await startAppWithOtherData();
+    const expectedData = await readAllData(app);
+    jest.spyOn(app.services.fileStore, 'writePhoto').mockRejectedValue(new Error('ENOSPC'));
+
+    await expect(restoreBackup(app.context, backup, noop)).rejects.toThrow('ENOSPC');
+
+    expect(await readAllData(app)).toEqual(expectedData);
+  });
+
+  it('succeeds when the old photo cannot be deleted', async () => {
+    const app = await startAppWithOtherData();
+    jest.spyOn(app.services.fileStore, 'deletePhotosExcept').mockRejectedValue(new Error('EIO'));
+
+    await expect(restoreBackup(app.context, backup, noop)).resolves.toBeUndefined();
+  });
+
+  it('exposes only the old rows between batches', async () => {
+    const app = await startAppWithOtherData();
+    const observedNames = new Set<string>();
+
+    await restoreBackup(app.context, backup, () => {
+      observedNames.add(
+        listMedicines(app.database)
+          .map(({ name }) => name)
+          .join(),
+      );
+    });
+
+    expect([...observedNames]).toEqual(['Aspirin']);
+  });
+
+  it('leaves no staging table', async () => {
+    const app = await startAppWithOtherData();
+
+    await restoreBackup(app.context, backup, noop);
+
+    expect(app.database.execute('SELECT name FROM temp.sqlite_schema')).toEqual([]);
+  });
+
+  it("keeps the phone's lock", async () => {
+    const app = await startAppWithOtherData();
+    updateLockState(app.database, { lockMode: 'biometric', failedAttempts: 2 });
+
+    await restoreBackup(app.context, backup, noop);
+
+    expect(getLockState(app.database)).toMatchObject({ lockMode: 'biometric', failedAttempts: 2 });
+  });
+
+  it('replaces the old notifications with those of the backup', async () => {
+    const app = await startAppWithOtherData();
+
+    await restoreBackup(app.context, backup, noop);
+
+    const pendingTimes = await listPendingTimes(app, 'dose');
+    expect(pendingTimes.slice(0, 3)).toEqual(['02-08 08:00', '02-08 20:00', '02-09 08:00']);
+  });
+
+  it("generates today's events from a backup of months ago", async () => {
+    const app = await TestApp.start({ now: '2027-06-10T12:00:00-04:00' });
+
+    await restoreBackup(app.context, backup, noop);
+
+    expect(describeToday(app)).toEqual(['08:00 missed', '08:00 missed', '20:00 pending']);
+  });
+
+  it('moves the coming doses to the current zone', async () => {
+    const app = await TestApp.start({ now: '2027-02-03T12:00:00+09:00', timeZone: 'Asia/Tokyo' });
+
+    await restoreBackup(app.context, backup, noop);
+
+    expect((await listPendingTimes(app, 'dose'))[0]).toBe('02-03 20:00');
+  });
+
+  it('requests the notification permission at first launch', async () => {
+    const app = await TestApp.start({
+      now: '2027-02-08T07:00:00-05:00',
+      notificationPermission: 'undetermined',
+    });
+
+    await restoreBackup(app.context, backup, noop);
+
+    expect(await listPendingTimes(app, 'dose')).toContain('02-08 08:00');
+  });
+});
+
+describe('a start after a killed process', () => {
+  it('deletes temporary files', async () => {
+    const app = await TestApp.start();
+    app.services.fileStore.writeTemporaryFile('readings.csv', '120,80');
+
+    await app.restartProcess();
+
+    expect(app.services.fileStore.listTemporaryFiles()).toEqual([]);
+  });
+
+  it('deletes only the photo of the unfinished restore', async () => {
+    const app = await startAppWithOtherData();
+    const expectedPhotos = app.services.fileStore.listPhotos();
+    await app.services.fileStore.writePhoto('restored.jpg', '/9j/2Q==');
+
+    await app.restartProcess();
+
+    expect(app.services.fileStore.listPhotos()).toEqual(expectedPhotos);
+  });
+});

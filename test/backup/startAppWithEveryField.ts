@@ -1,0 +1,69 @@
+import { deleteDoseEvent } from '../../src/commands/doses/deleteDoseHistory';
+import { logDose } from '../../src/commands/doses/logDose';
+import { deleteMedicine } from '../../src/commands/medicines/deleteMedicine';
+import { saveProfile } from '../../src/commands/profile/saveProfile';
+import { saveSettings } from '../../src/commands/settings/saveSettings';
+import {
+  insertReading,
+  setLastReadingCategory,
+} from '../../src/features/readings/readingRepository';
+import { buildReading } from '../builders/buildReading';
+import { addMedicine, getDose, takeDose } from '../support/doses';
+import { pressLastDelivered } from '../support/notifications';
+import { TestApp } from '../support/TestApp';
+
+const JPEG_BASE64 = '/9j/2Q==';
+
+/** Ends in New York at 09:05, after a morning in Chicago. */
+async function addDoses(app: TestApp): Promise<void> {
+  await addMedicine(app, {
+    notes: 'With food\n"Не натощак" 💊',
+    supply: { remainingUnits: 30, unitsPerDose: 0.5, refillLeadDays: 7 },
+  });
+  await addMedicine(app, { name: 'Lisinopril', doseAmount: 2.5, times: ['08:00'] });
+  const medicineId = await addMedicine(app, {
+    name: 'Ibuprofen',
+    repeat: { kind: 'asNeeded', minGapMinutes: 240, maxDosesPer24Hours: 3 },
+  });
+  await logDose(app.context, { medicineId, doseAmount: 200 });
+  await deleteMedicine(app.context, medicineId, { keepsHistory: true });
+  await takeDose(app, '02-01 20:00');
+  await deleteDoseEvent(app.context, getDose(app, '02-01 20:00').id);
+  await app.openAt('02-01 08:05');
+  await takeDose(app, '02-01 08:00', 'Metformin');
+  await pressLastDelivered(app, 'snooze');
+  app.services.clock.setTimeZone('America/New_York');
+  await app.open();
+}
+
+function addReadings({ database }: TestApp): void {
+  insertReading(database, buildReading({ pulse: 68, note: 'After a walk' }));
+  insertReading(database, buildReading({ category: 'sugar', sugarMgDl: 230.6048 }));
+  insertReading(database, buildReading({ category: 'oxygen' }));
+  insertReading(database, buildReading({ category: 'weight', weightKg: 173 / 2.20462 }));
+  insertReading(database, buildReading({ category: 'sleep' }));
+  setLastReadingCategory(database, 'sleep');
+}
+
+/** Gives each column, apart from those of the lock, a value other than its default in some row. */
+export async function startAppWithEveryField(): Promise<TestApp> {
+  const app = await TestApp.start({ timeZone: 'America/Chicago' });
+  await saveProfile(app.context, {
+    name: 'Zoë O’Neil',
+    photo: { kind: 'picked', jpegBase64: JPEG_BASE64 },
+  });
+  await addDoses(app);
+  addReadings(app);
+  await saveSettings(app.context, {
+    language: 'en',
+    theme: 'dark',
+    glucoseUnit: 'mmol_l',
+    weightUnit: 'lb',
+    hidesMedicineNames: true,
+    followUpCount: 2,
+    followUpIntervalMinutes: 15,
+    hasOfferedFollowUps: true,
+    lastBackupAt: app.parseTime('01-15 12:00'),
+  });
+  return app;
+}
