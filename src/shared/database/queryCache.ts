@@ -19,5 +19,7 @@ export function createQueryClient(): QueryClient {
 export async function invalidateScope(queryClient: QueryClient, scope: QueryScope): Promise<void> {
   // An invalidated inactive query would give stale data to the first render of its next screen.
   queryClient.removeQueries({ queryKey: [scope], type: 'inactive' });
+  // Invalidation reuses a query's first read while it is in flight, although it predates the write.
+  await queryClient.cancelQueries({ queryKey: [scope] });
   await queryClient.invalidateQueries({ queryKey: [scope] });
 }
