@@ -7,9 +7,14 @@ import type { TakenDoseEvent } from './doseEventRepository';
 
 const MAX_DISTANCE_MS = 6 * HOUR_MS;
 
+function isNear(instantMs: number, referenceMs: number): boolean {
+  return Math.abs(instantMs - referenceMs) <= MAX_DISTANCE_MS;
+}
+
 /**
- * A time picker returns no date. Chooses the past occurrence of `localTime` that is near the due
- * time, or else near the recorded time, or else the occurrence on the dose's own date.
+ * A time picker returns no date. Chooses the occurrence of `localTime` that is near the due time,
+ * or else a past one near the recorded time, or else the one on the dose's own date. The result can
+ * be in the future, so that a mistyped time is refused instead of being moved back by a day.
  */
 export function resolveTakenAt(
   dose: Pick<TakenDoseEvent, 'localDate' | 'scheduledAt' | 'actedAt'>,
@@ -20,15 +25,10 @@ export function resolveTakenAt(
     return toInstant({ localDate: addDays(dose.localDate, dayOffset), localTime }, time.timeZone);
   }
 
-  function findPastOccurrenceNear(referenceMs: number): number | undefined {
-    return [-1, 0, 1]
-      .map(getOccurrence)
-      .find(instant => instant <= time.nowMs && Math.abs(instant - referenceMs) <= MAX_DISTANCE_MS);
-  }
-
+  const occurrences = [-1, 0, 1].map(getOccurrence);
   return (
-    findPastOccurrenceNear(dose.scheduledAt) ??
-    findPastOccurrenceNear(dose.actedAt) ??
+    occurrences.find(instantMs => isNear(instantMs, dose.scheduledAt)) ??
+    occurrences.find(instantMs => instantMs <= time.nowMs && isNear(instantMs, dose.actedAt)) ??
     getOccurrence(0)
   );
 }

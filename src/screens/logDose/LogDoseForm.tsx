@@ -78,6 +78,7 @@ export function LogDoseForm({ medicines, initialMedicine }: LogDoseFormProps): R
           <TextField
             label={t('doses:logForm.amount')}
             hint={t('doses:logForm.usualDose', { dose: formatUsualDose(medicine) })}
+            suffix={t(`medicineEditor:unitName.${medicine.doseUnit}`)}
             inputMode="decimal"
             returnKeyType="done"
             selectTextOnFocus

@@ -10,10 +10,9 @@ import type { Medicine } from '../../features/medicines/medicine';
 import { useLocalization } from '../../shared/i18n/localization';
 import { useServices } from '../../shared/platform/ServicesContext';
 import type { DoseWarningSheetProps } from '../../widgets/doses/DoseWarningSheet';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../widgets/doses/doubleTapInterval';
 import { useDoseWarnings } from '../../widgets/doses/useDoseWarnings';
 import { useUndoToast } from '../../widgets/doses/useUndoToast';
-
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /** Keeps its identity between renders, so that rows can be memoized. */
 export interface DoseActions {

@@ -13,6 +13,7 @@ import { useServices } from '../../shared/platform/ServicesContext';
 import { sizes } from '../../shared/theme/tokens';
 import { ContentHiddenContext } from '../../shared/ui/layout/ContentHiddenContext';
 import type { ScreenScrollViewRef } from '../../shared/ui/layout/ScreenScrollView';
+import { closeTopSheet } from '../../shared/ui/sheets/sheetStack';
 
 /** Lets the navigation to Today and the notices above the list settle before measuring. */
 const SCROLL_DELAY_MS = 400;
@@ -48,6 +49,8 @@ export function useNotificationHighlight(): NotificationHighlight {
     if (highlight === null || highlight === shownHighlightRef.current || !isVisible) {
       return undefined;
     }
+    shownHighlightRef.current = null;
+    closeTopSheet();
 
     function scrollToRow(): void {
       shownHighlightRef.current = highlight;
@@ -65,21 +68,24 @@ export function useNotificationHighlight(): NotificationHighlight {
     return () => clearTimeout(timerId);
   }, [highlight, isMotionReduced, isVisible]);
 
-  useEffect(
-    () => navigation.addListener('blur', () => dispatch(clearHighlight())),
-    [dispatch, navigation],
-  );
+  useEffect(() => {
+    function endHighlight(): void {
+      shownHighlightRef.current = null;
+      dispatch(clearHighlight());
+    }
 
-  useEffect(
-    () =>
-      appState.onChange(status => {
-        // The user can leave the lock screen, for a password manager, before seeing the highlight.
-        if (status === 'background' && highlight === shownHighlightRef.current) {
-          dispatch(clearHighlight());
-        }
-      }),
-    [appState, dispatch, highlight],
-  );
+    const removeBlurListener = navigation.addListener('blur', endHighlight);
+    const removeAppStateListener = appState.onChange(status => {
+      // The user can leave the lock screen, for a password manager, before seeing the highlight.
+      if (status === 'background' && shownHighlightRef.current !== null) {
+        endHighlight();
+      }
+    });
+    return () => {
+      removeBlurListener();
+      removeAppStateListener();
+    };
+  }, [appState, dispatch, navigation]);
 
   return { doseEventIds: highlight?.doseEventIds ?? [], rowRef, originRef, scrollRef };
 }

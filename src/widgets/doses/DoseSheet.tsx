@@ -40,7 +40,7 @@ export function DoseSheet({
   const today = useToday();
   const dose = useDose(doseEventId);
   const deleteDose = useDeleteDose();
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const [doseIdToDelete, setDoseIdToDelete] = useState<string | null>(null);
 
   if (dose === null) {
     return null;
@@ -95,7 +95,7 @@ export function DoseSheet({
               icon={Trash}
               title={t('doses:sheet.delete')}
               isDanger
-              onPress={() => setIsConfirmingDelete(true)}
+              onPress={() => setDoseIdToDelete(id)}
             />
           )}
         </DividedList>
@@ -109,8 +109,8 @@ export function DoseSheet({
         <Button label={t('common:done')} onPress={onClose} />
       </BottomSheet>
       <ConfirmSheet
-        isOpen={isConfirmingDelete}
-        onClose={() => setIsConfirmingDelete(false)}
+        isOpen={doseIdToDelete === id}
+        onClose={() => setDoseIdToDelete(null)}
         title={t('doses:deleteConfirmation.title')}
         message={t('doses:deleteConfirmation.message', { name: dose.medicineName })}
         actions={[{ label: t('common:delete'), variant: 'danger', onPress: handleDelete }]}

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import type { DoseWarning } from '../../features/doses/doseWarnings';
 import type { PressHandler } from '../../shared/ui/buttons/Touchable';
 import { ConfirmSheet } from '../../shared/ui/sheets/ConfirmSheet';
+import { DOUBLE_TAP_INTERVAL_MS } from './doubleTapInterval';
 
 export interface PendingWarning extends DoseWarning {
   onConfirm: PressHandler;
@@ -14,6 +15,20 @@ export interface DoseWarningSheetProps {
 }
 
 export function DoseWarningSheet({ warning, onClose }: DoseWarningSheetProps): ReactNode {
+  const [isConfirmable, setIsConfirmable] = useState(false);
+
+  // The sheet can slide in under the finger, where a double tap would confirm it unread.
+  useEffect(() => {
+    if (warning === null) {
+      return undefined;
+    }
+    const timerId = setTimeout(() => setIsConfirmable(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => {
+      clearTimeout(timerId);
+      setIsConfirmable(false);
+    };
+  }, [warning]);
+
   if (warning === null) {
     return null;
   }
@@ -23,7 +38,14 @@ export function DoseWarningSheet({ warning, onClose }: DoseWarningSheetProps): R
       onClose={onClose}
       title={warning.title}
       message={warning.message}
-      actions={[{ label: warning.confirmLabel, onPress: warning.onConfirm }]}
+      actions={[
+        {
+          label: warning.confirmLabel,
+          variant: 'tinted',
+          isDisabled: !isConfirmable,
+          onPress: warning.onConfirm,
+        },
+      ]}
     />
   );
 }
