@@ -1,0 +1,119 @@
+import { TEST_PASSWORD } from '../dev/scenarios/testPassword';
+import { expect, test } from './support/fixtures';
+import { swipeElement } from './support/swipeElement';
+
+function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+async function openHistory(page) {
+  await page.getByRole('tab', { name: 'Medicines' }).click();
+  await getButton(page, 'History').click();
+}
+
+async function tapNotificationAt(device, isoInstant) {
+  await expect.poll(() => device.listPendingNotifications()).not.toEqual([]);
+  await device.setTime(isoInstant);
+  const events = await device.listDeliveredNotifications();
+  const { id } = events.find(event => event.triggerAt === Date.parse(isoInstant));
+  await device.pressNotificationAction(id, 'open');
+}
+
+test.describe('for a new user who has added Metformin', () => {
+  test.beforeEach(async ({ page, preview }) => {
+    await preview.open({ scenario: 'empty' });
+    await page.getByRole('textbox', { name: 'Your name' }).fill('Alex Rivera');
+    await getButton(page, 'Continue').click();
+    await getButton(page, 'Add medicine').click();
+    await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Metformin');
+    await page.getByRole('textbox', { name: 'Dose', exact: true }).fill('500');
+    await page.getByRole('radio', { name: 'Twice' }).click();
+    await getButton(page, 'Save medicine').click();
+    await expect(page.getByText('Metformin saved')).toBeVisible();
+  });
+
+  test('lists a dose taken from its notification in History after a restart', async ({
+    page,
+    preview,
+  }) => {
+    await preview.device.setTime('2027-02-01T08:00:00-05:00');
+
+    await getButton(page.getByRole('article'), 'Taken').click();
+    await expect(getButton(page, 'Metformin, 500 mg, 8:00 AM, Taken')).toBeVisible();
+    await preview.restart();
+    await openHistory(page);
+
+    await expect(page.getByText('February 1 · 1 of 1 taken')).toBeVisible();
+  });
+
+  test('shows an unresolved dose as missed 2 h 1 min after its time', async ({ page, preview }) => {
+    await preview.device.setTime('2027-02-01T10:01:00-05:00');
+
+    await preview.restart();
+
+    await expect(getButton(page, 'Metformin, 500 mg, 8:00 AM, Missed')).toBeVisible();
+  });
+
+  test('keeps a dose deleted by a swipe out of History after a restart', async ({
+    page,
+    preview,
+  }) => {
+    const rows = page.getByRole('button', { name: /^Metformin, 500 mg, .*Missed$/ });
+    await preview.device.setTime('2027-02-02T12:00:00-05:00');
+    await openHistory(page);
+    await expect(rows).toHaveCount(3);
+
+    await swipeElement(rows.nth(1), { deltaX: -140 });
+    await getButton(page, 'Delete Metformin, 8:00 PM').click();
+    await expect(page.getByText('Dose deleted')).toBeVisible();
+    await preview.restart();
+    await openHistory(page);
+
+    await expect(rows).toHaveCount(2);
+  });
+});
+
+test('scrolls to the dose of a tapped notification', async ({ page, preview }) => {
+  await preview.open({ scenario: 'demo' });
+
+  await tapNotificationAt(preview.device, '2027-02-01T20:00:00-05:00');
+
+  await expect(page.getByText('From your reminder')).toBeInViewport();
+});
+
+test('scrolls to the dose of a notification tapped while locked, once unlocked', async ({
+  page,
+  preview,
+}) => {
+  await preview.open({ scenario: 'locked' });
+  await tapNotificationAt(preview.device, '2027-02-01T20:00:00-05:00');
+  await preview.device.setAppState('background');
+  await preview.device.setAppState('active');
+
+  await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByText('From your reminder')).toBeInViewport();
+});
+
+test('takes one group on a double tap of the next-dose button', async ({ page, preview }) => {
+  await preview.open({ scenario: 'demo', now: '2027-02-01T18:55:00-05:00' });
+
+  await getButton(page, 'Take: Insulin aspart').dblclick({ delay: 50 });
+
+  await expect(page.getByText('Insulin aspart taken')).toBeVisible();
+  await expect(getButton(page, 'Metformin, 500 mg, 8:00 PM, Pending')).toBeVisible();
+});
+
+test('loads older days as History is scrolled', async ({ page, preview }) => {
+  await preview.open({ scenario: 'demo' });
+  await openHistory(page);
+  await page.getByRole('heading', { name: 'Yesterday' }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(page.getByRole('heading', { name: /2026$/ }).first()).toBeAttached({
+      timeout: 100,
+    });
+  }).toPass({ intervals: [0] });
+});

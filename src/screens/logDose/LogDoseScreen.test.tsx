@@ -1,0 +1,79 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { addMedicine, describeHistory, getDose } from '../../../test/support/doses';
+import { failDoseWrites, pickValue, pressButton } from '../../../test/support/doseScreens';
+import { renderApp, startAppWithProfile } from '../../../test/support/renderApp';
+import { logDose } from '../../commands/doses/logDose';
+
+let app;
+
+async function openForm() {
+  await renderApp(app);
+  await pressButton('Log an extra or late dose');
+}
+
+async function typeAmount(text) {
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Amount'), text));
+}
+
+beforeEach(async () => {
+  app = await startAppWithProfile();
+});
+
+describe('on the Thursday after a missed Monday dose', () => {
+  beforeEach(async () => {
+    await addMedicine(app, { times: ['08:00'], repeat: { kind: 'weekdays', weekdays: [1] } });
+    app.setClock('02-04 12:00');
+    await openForm();
+  });
+
+  it('logs a late dose at the chosen time', async () => {
+    await pickValue('Date', '2027-02-03');
+    await pickValue('Time', '18:15');
+
+    await pressButton('Log dose');
+
+    expect(describeHistory(app)).toEqual(['02-03 18:15 taken', '02-01 08:00 missed']);
+  });
+
+  it('logs the typed amount', async () => {
+    await typeAmount('250');
+
+    await pressButton('Log dose');
+
+    expect(getDose(app, '02-04 12:00').doseAmount).toBe(250);
+  });
+
+  it('names a future time beside its row', async () => {
+    await pickValue('Time', '12:01');
+
+    await pressButton('Log dose');
+
+    expect(screen.getByText('That time is still to come. Choose an earlier one.')).toBeVisible();
+  });
+
+  it('keeps the input when the write fails', async () => {
+    await typeAmount('250');
+    failDoseWrites(app, 'INSERT');
+
+    await pressButton('Log dose');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('250');
+  });
+});
+
+it('warns of a dose under the minimum gap', async () => {
+  const repeat = { kind: 'asNeeded', minGapMinutes: 240, maxDosesPer24Hours: null };
+  const medicineId = await addMedicine(app, { repeat });
+  await logDose(app.context, { medicineId, doseAmount: 500 });
+  await openForm();
+  await pickValue('Time', '05:30');
+
+  await pressButton('Log dose');
+
+  expect(
+    await screen.findByText(
+      'This dose is 1 h 30 min apart from another. The minimum gap you set is 4 h.',
+    ),
+  ).toBeOnTheScreen();
+});

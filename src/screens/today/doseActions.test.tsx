@@ -1,0 +1,158 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { addMedicine, describeToday } from '../../../test/support/doses';
+import {
+  failDoseWrites,
+  listDoseRowLabels,
+  pressButton,
+  waitForDoubleTapInterval,
+} from '../../../test/support/doseScreens';
+import { renderApp, startAppWithProfile } from '../../../test/support/renderApp';
+import { logDose } from '../../commands/doses/logDose';
+
+let app;
+
+beforeEach(async () => {
+  app = await startAppWithProfile();
+});
+
+// A toast that is still to come would otherwise appear in the next test.
+afterEach(waitForDoubleTapInterval);
+
+describe('with two doses due within 2 hours', () => {
+  beforeEach(async () => {
+    await addMedicine(app, { name: 'Lisinopril', times: ['08:00'] });
+    await addMedicine(app, { times: ['08:00', '08:30'] });
+    await renderApp(app);
+  });
+
+  it.each([
+    ['Taken: Lisinopril, 8:00 AM', ['08:00 taken', '08:00 pending', '08:30 pending']],
+    ['Skip: Lisinopril, 8:00 AM', ['08:00 skipped', '08:00 pending', '08:30 pending']],
+    ['Take all due today, 8:00 AM', ['08:00 taken', '08:00 taken', '08:30 pending']],
+    ['Take all: Lisinopril, Metformin', ['08:00 taken', '08:00 taken', '08:30 pending']],
+  ])('records one tap on "%s"', async (buttonName, expectedDoses) => {
+    await pressButton(buttonName);
+
+    expect(describeToday(app)).toEqual(expectedDoses);
+  });
+
+  it('plays a haptic on Taken', async () => {
+    await pressButton('Taken: Lisinopril, 8:00 AM');
+
+    expect(app.services.haptics.count).toBe(1);
+  });
+
+  it('undoes a whole group', async () => {
+    await pressButton('Take all: Lisinopril, Metformin');
+    await waitForDoubleTapInterval();
+
+    await pressButton('Undo');
+
+    expect(describeToday(app)).toEqual(['08:00 pending', '08:00 pending', '08:30 pending']);
+  });
+
+  it('ignores a second tap that lands on the next dose', async () => {
+    await pressButton('Take all: Lisinopril, Metformin');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Take: Metformin' }));
+
+    expect(describeToday(app)).toEqual(['08:00 taken', '08:00 taken', '08:30 pending']);
+  });
+
+  describe('when the write fails', () => {
+    beforeEach(async () => {
+      failDoseWrites(app, 'UPDATE');
+      await pressButton('Take all: Lisinopril, Metformin');
+      await waitForDoubleTapInterval();
+    });
+
+    it('shows an error', () => {
+      expect(screen.getByRole('alert')).toHaveTextContent(/nothing was changed/);
+    });
+
+    it('changes no dose', () => {
+      expect(describeToday(app)).toEqual(['08:00 pending', '08:00 pending', '08:30 pending']);
+    });
+  });
+});
+
+describe('with two doses due in 13 hours', () => {
+  beforeEach(async () => {
+    await addMedicine(app, { name: 'Lisinopril', times: ['20:00'] });
+    await addMedicine(app, { times: ['20:00'] });
+    await renderApp(app);
+  });
+
+  it.each([
+    'Taken: Metformin, 8:00 PM',
+    'Take all due today, 8:00 PM',
+    'Take all: Lisinopril, Metformin',
+  ])('records nothing if the question after "%s" is cancelled', async buttonName => {
+    await pressButton(buttonName);
+
+    await pressButton('Cancel');
+
+    expect(describeToday(app)).toEqual(['20:00 pending', '20:00 pending']);
+  });
+
+  it('takes a dose once the question is confirmed', async () => {
+    await pressButton('Taken: Metformin, 8:00 PM');
+    await waitForDoubleTapInterval();
+
+    await pressButton('Mark as taken');
+
+    expect(describeToday(app)).toEqual(['20:00 pending', '20:00 taken']);
+  });
+});
+
+describe('with an as-needed medicine', () => {
+  let medicineId;
+
+  beforeEach(async () => {
+    const repeat = { kind: 'asNeeded', minGapMinutes: null, maxDosesPer24Hours: 4 };
+    medicineId = await addMedicine(app, { name: 'Paracetamol', repeat });
+  });
+
+  it('logs a dose in one tap', async () => {
+    await renderApp(app);
+
+    await pressButton('Log dose: Paracetamol, 500 mg');
+
+    expect(listDoseRowLabels()).toEqual(['Paracetamol, 500 mg, 7:00 AM, Taken, As needed']);
+  });
+
+  describe('at its maximum', () => {
+    beforeEach(async () => {
+      for (const localTime of ['10:00', '14:00', '18:00', '22:00']) {
+        app.setClock(`02-01 ${localTime}`);
+        await logDose(app.context, { medicineId, doseAmount: 500 });
+      }
+      app.setClock('02-02 02:00');
+      await renderApp(app);
+    });
+
+    it('shows the usage across midnight', () => {
+      expect(
+        screen.getByText('4 of 4 in the last 24 h Last taken yesterday, 10:00 PM'),
+      ).toBeVisible();
+    });
+
+    it('warns before a further dose', async () => {
+      await pressButton('Log dose: Paracetamol, 500 mg');
+
+      expect(
+        await screen.findByText('This makes 5 doses in 24 hours. The maximum you set is 4.'),
+      ).toBeOnTheScreen();
+    });
+
+    it('records a further dose once confirmed', async () => {
+      await pressButton('Log dose: Paracetamol, 500 mg');
+      await waitForDoubleTapInterval();
+
+      await pressButton('Log anyway');
+
+      expect(describeToday(app)).toEqual(['02:00 taken']);
+    });
+  });
+});

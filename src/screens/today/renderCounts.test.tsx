@@ -1,0 +1,53 @@
+import { act, render } from '@testing-library/react-native';
+import { Profiler } from 'react';
+
+import { addMedicine } from '../../../test/support/doses';
+import { pressButton, waitForDoubleTapInterval } from '../../../test/support/doseScreens';
+import { startAppWithProfile } from '../../../test/support/renderApp';
+import { App } from '../../app/App';
+import * as doseRowModule from '../../widgets/doses/DoseRow';
+
+const renderDoseRow = jest.spyOn(doseRowModule, 'DoseRow');
+const handleCommit = jest.fn();
+
+let app;
+
+async function stayIdleForThreeMinutes() {
+  for (const localTime of ['07:01', '07:02', '07:03']) {
+    await act(async () => app.setClock(`02-01 ${localTime}`));
+  }
+}
+
+beforeEach(async () => {
+  app = await startAppWithProfile();
+  await addMedicine(app);
+  await addMedicine(app, { name: 'Lisinopril' });
+  app.services.appState.setStatus('active');
+  render(
+    <Profiler id="app" onRender={handleCommit}>
+      <App runtime={app.runtime} />
+    </Profiler>,
+  );
+  await act(() => app.context.notificationSync.queue);
+  jest.clearAllMocks();
+});
+
+it('renders only the row of a dose that is taken', async () => {
+  await pressButton('Taken: Metformin, 8:00 AM');
+  await waitForDoubleTapInterval();
+
+  const renderedDoses = renderDoseRow.mock.calls.map(([props]) => props.dose);
+  expect(renderedDoses).toMatchObject([{ medicineName: 'Metformin', localTime: '08:00' }]);
+});
+
+it('renders once a minute while idle', async () => {
+  await stayIdleForThreeMinutes();
+
+  expect(handleCommit).toHaveBeenCalledTimes(3);
+});
+
+it('renders no row while idle', async () => {
+  await stayIdleForThreeMinutes();
+
+  expect(renderDoseRow).not.toHaveBeenCalled();
+});
