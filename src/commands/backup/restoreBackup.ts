@@ -19,6 +19,9 @@ import { deleteUnusedFiles } from '../export/deleteUnusedFiles';
 import { requestNotificationPermission } from '../reminders/requestNotificationPermission';
 import { runWrite } from '../runWrite';
 
+/** The rest is the final transaction, which cannot report progress. */
+const STAGING_PROGRESS_SHARE = 0.8;
+
 /** Returns the file name. A new one keeps the current photo intact until the rows are committed. */
 async function writeNewPhoto(fileStore: FileStore, jpegBase64: string): Promise<string> {
   const fileName = `${createUuid()}.jpg`;
@@ -35,7 +38,7 @@ async function replaceData(
   createStagingTables(database);
   for (const [index, batch] of batches.entries()) {
     stageBatch(database, batch);
-    await reportProgress(onProgress, (index + 1) / batches.length);
+    await reportProgress(onProgress, (STAGING_PROGRESS_SHARE * (index + 1)) / batches.length);
   }
   const photoFileName =
     photoJpegBase64 && (await writeNewPhoto(services.fileStore, photoJpegBase64));
