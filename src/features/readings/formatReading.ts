@@ -22,17 +22,25 @@ export function formatFieldNumber(
 }
 
 /** "126/81" or "7.5", without the unit. */
-export function formatCategoryNumbers(
-  category: ReadingCategory,
+export function formatFieldNumbers(
+  fields: ReadingField[],
   values: ReadingValues,
   localization: ReadingLocalization,
 ): string {
-  return CATEGORY_DEFINITIONS[category].fields
+  return fields
     .flatMap(field => {
       const value = values[field];
       return value === null ? [] : formatFieldNumber(field, value, localization);
     })
     .join('/');
+}
+
+export function formatCategoryNumbers(
+  category: ReadingCategory,
+  values: ReadingValues,
+  localization: ReadingLocalization,
+): string {
+  return formatFieldNumbers(CATEGORY_DEFINITIONS[category].fields, values, localization);
 }
 
 export function formatCategoryUnit(

@@ -52,7 +52,6 @@ export function ValueField({
       // The iOS number pad has no return key; React Native adds one above it, in English by default.
       inputAccessoryViewButtonLabel={nextInputRef ? t('readings:editor.next') : t('common:done')}
       submitBehavior={nextInputRef ? 'submit' : 'blurAndSubmit'}
-      selectTextOnFocus
       onChangeText={handleChangeText}
       onSubmitEditing={() => nextInputRef?.current?.focus()}
       onBlur={() => form.markTouched(field)}

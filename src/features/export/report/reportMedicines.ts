@@ -1,0 +1,76 @@
+import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
+
+import type { Database } from '../../../shared/platform/DatabaseDriver';
+import type { CurrentTime } from '../../../shared/time/currentTime';
+import type { DateRange, LocalDate } from '../../../shared/time/localDate';
+import type { DoseEventKind } from '../../doses/doseEvent';
+import {
+  countDosesByMedicine,
+  type DoseCounts,
+  getDueCount,
+  sumDoseCounts,
+} from '../../insights/adherence';
+import type { Dose, Medicine } from '../../medicines/medicine';
+import { listMedicinesWithHistory } from '../../medicines/medicineRepository';
+import { getLastDate } from '../../medicines/scheduledDoses';
+
+/** The doses of one medicine, kind and unit that were taken outside the schedule. */
+export interface LoggedDoseTotal extends Dose {
+  medicineId: string;
+  kind: Exclude<DoseEventKind, 'scheduled'>;
+  doseCount: number;
+  dayCount: number;
+}
+
+export interface ReportMedicine {
+  medicine: Medicine;
+  /** As of today, whatever the report's period. */
+  status: 'current' | 'upcoming' | 'paused' | 'stopped';
+  counts: DoseCounts;
+  loggedDoses: LoggedDoseTotal[];
+}
+
+function sumLoggedDoses(database: Database, range: DateRange): LoggedDoseTotal[] {
+  return database.execute<LoggedDoseTotal>(
+    `SELECT medicineId, kind, doseUnit, round(sum(doseAmount), 6) AS doseAmount,
+       count(*) AS doseCount, count(DISTINCT localDate) AS dayCount
+     FROM dose_events WHERE kind <> 'scheduled' AND localDate BETWEEN ? AND ?
+     GROUP BY kind, medicineId, doseUnit`,
+    [range.startDate, range.endDate],
+  );
+}
+
+function getReportStatus(medicine: Medicine, today: LocalDate): ReportMedicine['status'] {
+  if (medicine.deletedAt !== null || (getLastDate(medicine) ?? today) < today) {
+    return 'stopped';
+  }
+  if (!medicine.isActive) {
+    return 'paused';
+  }
+  return medicine.schedule.startDate > today ? 'upcoming' : 'current';
+}
+
+/** Lists the current and upcoming medicines, then any other that had a dose in `range`. */
+export function listReportMedicines(
+  database: Database,
+  time: CurrentTime,
+  range: DateRange,
+): ReportMedicine[] {
+  const countsById = groupBy(countDosesByMedicine(database, range, time.nowMs), 'medicineId');
+  const loggedDosesById = groupBy(sumLoggedDoses(database, range), 'medicineId');
+  const entries = listMedicinesWithHistory(database).map(medicine => ({
+    medicine,
+    status: getReportStatus(medicine, time.today),
+    counts: sumDoseCounts(countsById[medicine.id] ?? []),
+    loggedDoses: loggedDosesById[medicine.id] ?? [],
+  }));
+  const [active, inactive] = partition(
+    entries,
+    ({ status }) => status === 'current' || status === 'upcoming',
+  );
+  return [
+    ...active,
+    ...inactive.filter(entry => getDueCount(entry.counts) > 0 || entry.loggedDoses.length > 0),
+  ];
+}

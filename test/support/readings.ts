@@ -1,0 +1,13 @@
+import type { Reading } from '../../src/features/readings/reading';
+import { insertReading, listReadings } from '../../src/features/readings/readingRepository';
+import { buildReading, type ReadingOverrides } from '../builders/buildReading';
+import { TestApp } from './TestApp';
+
+/** Inserts rows directly, so call it before rendering. */
+export function insertReadings(app: TestApp, ...readings: ReadingOverrides[]): void {
+  readings.forEach(overrides => insertReading(app.database, buildReading(overrides)));
+}
+
+export function listAllReadings(app: TestApp): Reading[] {
+  return listReadings(app.database, { startDate: '0001-01-01', endDate: '9999-12-31' });
+}
