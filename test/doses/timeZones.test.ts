@@ -1,6 +1,13 @@
 import { dismissTravelNotices } from '../../src/commands/doses/dismissTravelNotices';
 import { listTravelNotices } from '../../src/features/doses/travelNotices';
-import { addMedicine, describeToday, getDose, listAllDoses, takeDose } from '../support/doses';
+import {
+  addMedicine,
+  describeToday,
+  editMedicine,
+  getDose,
+  listAllDoses,
+  takeDose,
+} from '../support/doses';
 import { listDelivered, listPending, listPendingTimes } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
 
@@ -96,6 +103,17 @@ describe('opening in Tokyo after the 08:00 dose has passed there', () => {
   it('displays the notification that the dose never had', async () => {
     expect(await listDelivered(app)).toMatchObject([{ body: 'Due Thu, Feb 11 at 8:00 AM' }]);
   });
+});
+
+it("applies an edit to yesterday's dose that a clock change has made future again", async () => {
+  const medicineId = await addMedicine(app, { times: ['20:00'] });
+  app.services.clock.setTimeZone('Asia/Tokyo');
+  await app.openAt('02-02 20:00');
+  await app.openAt('02-02 08:00');
+
+  await editMedicine(app, medicineId, { times: ['20:00'], doseAmount: 250 });
+
+  expect((await listPending(app, 'dose'))[0].title).toBe('Metformin 250 mg');
 });
 
 it('uses the offset in the name of a zone that has no IANA data', async () => {

@@ -38,6 +38,15 @@ describe('undoing the skip of a coming 20:00 dose', () => {
     expect((await listPendingTimes(app, 'dose'))[0]).toBe('02-01 20:00');
   });
 
+  it('makes the dose missed once its date has ended in the new zone', async () => {
+    app.services.clock.setTimeZone('Asia/Tokyo');
+    await app.openAt('02-02 08:00');
+
+    await resolveDose(app, '02-01 20:00', null);
+
+    expect(getDose(app, '02-01 20:00').status).toBe('missed');
+  });
+
   it('does not ask for a medicine that was deleted meanwhile', async () => {
     await deleteMedicine(app.context, medicineId, { keepsHistory: true });
 

@@ -10,7 +10,9 @@ import type { DoseEvent } from './doseEvent';
 import { deleteDoseEventRow, insertDoseEvent, updateDoseEvent } from './doseEventRepository';
 import { createMissingEvents, createScheduledEvent } from './doseGeneration';
 import { findDoseTimeIdAt } from './doseKeys';
+import { getFirstChangeableDate } from './doseStatus';
 
+/** After a change of zone or clock, an event of yesterday can have a future instant. */
 function listUpcomingEvents(
   database: Database,
   medicineId: string,
@@ -19,7 +21,7 @@ function listUpcomingEvents(
   return database.execute<DoseEvent>(
     `SELECT * FROM dose_events
      WHERE medicineId = ? AND resolution IS NULL AND localDate >= ? AND scheduledAt > ?`,
-    [medicineId, time.today, time.nowMs],
+    [medicineId, getFirstChangeableDate(time.today), time.nowMs],
   );
 }
 
@@ -114,7 +116,7 @@ export function reconcileUndoneEvent(
   event: DoseEvent,
   time: CurrentTime,
 ): void {
-  if (event.localDate < time.today) {
+  if (event.localDate < time.today && event.scheduledAt <= time.nowMs) {
     return;
   }
   const scheduledAt = toInstant(event, time.timeZone);

@@ -64,7 +64,7 @@ export class MedicineModel {
   /** A medicine always has the events of its next day with doses, however distant. */
   generateNextDoses(): void {
     const nextDoses = this.listFirstUngeneratedDoses();
-    const comingDoses = this.listVisibleDoses(this.clock.today).filter(dose =>
+    const comingDoses = this.listVisibleDoses(addDays(this.clock.today, -1)).filter(dose =>
       isComing(dose, this.clock),
     );
     this.doses.push(
@@ -85,7 +85,8 @@ export class MedicineModel {
     this.timeIds = assignTimeIds(draft, [...Object.entries(this.timeIds), ...removedTimeIds]);
     this.draft = draft;
 
-    this.applySchedule(this.doses.filter(dose => isComing(dose, this.clock)));
+    const comingDoses = this.doses.filter(dose => isComing(dose, this.clock));
+    this.applySchedule(comingDoses.filter(dose => isChangeable(dose, this.clock)));
     for (const date of listDates(today, this.generatedThrough)) {
       this.doses.push(...this.listMissingDoses(date).filter(dose => isComing(dose, this.clock)));
     }
@@ -100,7 +101,7 @@ export class MedicineModel {
     this.updateSupply(dose);
     if (dose.isLogged && resolution !== 'taken') {
       pull(this.doses, dose);
-    } else if (!resolution && dose.localDate >= this.clock.today) {
+    } else if (!resolution && (dose.localDate >= this.clock.today || isComing(dose, this.clock))) {
       this.applyZone(dose);
       this.applySchedule(isComing(dose, this.clock) ? [dose] : []);
     }
