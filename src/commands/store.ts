@@ -16,5 +16,13 @@ const rootReducer = combineSlices(
 export type AppStore = Store<ReturnType<typeof rootReducer>>;
 
 export function createAppStore(): AppStore {
-  return configureStore({ reducer: rootReducer });
+  return configureStore({
+    reducer: rootReducer,
+    // The state is tiny, so a slow development check only ever reports a busy machine.
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        immutableCheck: { warnAfter: Infinity },
+        serializableCheck: { warnAfter: Infinity },
+      }),
+  });
 }
