@@ -6,6 +6,7 @@ import type { MedicineDraft } from '../../../src/features/medicines/medicine';
 import { addDays, getDate, getInstant, listDates, type ModelClock } from './calendar';
 import {
   createDose,
+  isChangeable,
   isComing,
   isKeyRetained,
   isSameDose,
