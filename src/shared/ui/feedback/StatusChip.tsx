@@ -59,5 +59,5 @@ const useStyles = createStyleHook(({ radius, sizes, spacing }) => ({
     paddingVertical: 5,
     borderRadius: radius.control,
   },
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: spacing.sm },
 }));
