@@ -1,8 +1,8 @@
-import { type ReactNode, useContext, useRef } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
-import { ContentHiddenContext } from '../layout/ContentHiddenContext';
+import { useHiddenPressableProps } from './useHiddenPressableProps';
 
 /** If it returns a promise, its control ignores further presses until that promise settles. */
 export type PressHandler = () => unknown;
@@ -14,7 +14,7 @@ interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'> {
 
 /** The base of every control: a button, unless `role` says otherwise, that dims while pressed. */
 export function Touchable({ onPress, style, ...pressableProps }: TouchableProps): ReactNode {
-  const isContentHidden = useContext(ContentHiddenContext);
+  const hiddenProps = useHiddenPressableProps();
   const styles = useStyles();
   const isPendingRef = useRef(false);
 
@@ -35,7 +35,7 @@ export function Touchable({ onPress, style, ...pressableProps }: TouchableProps)
     <Pressable
       role="button"
       {...pressableProps}
-      {...(isContentHidden && { disabled: true, focusable: false })}
+      {...hiddenProps}
       onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/ThemeProvider';
 import { motion } from '../../theme/tokens';
+import { useHiddenPressableProps } from '../buttons/useHiddenPressableProps';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { Text } from '../text/Text';
 
@@ -31,6 +32,7 @@ export function TabBarItem({
   onPress,
 }: TabBarItemProps): ReactNode {
   const { colors } = useTheme();
+  const hiddenProps = useHiddenPressableProps();
   const styles = useStyles();
   const [isPressed, setIsPressed] = useState(false);
   const scaleStyle = useAnimatedStyle(() => ({
@@ -46,6 +48,7 @@ export function TabBarItem({
 
   return (
     <Pressable
+      {...hiddenProps}
       role="tab"
       aria-label={label}
       aria-selected={isSelected}

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderComponent } from '../../../../test/renderComponent';
 import { mockAndroidBackButton } from '../../../../test/support/mockAndroidBackButton';

@@ -5,16 +5,19 @@ import { Pressable } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { createStyleHook } from '../../theme/createStyleHook';
+import { useHiddenPressableProps } from '../buttons/useHiddenPressableProps';
 import { closeTopSheet } from './sheetStack';
 
 export function SheetBackdrop({ animatedIndex }: BottomSheetBackdropProps): ReactNode {
   const { t } = useTranslation();
+  const hiddenProps = useHiddenPressableProps();
   const styles = useStyles();
   // animatedIndex runs from -1 (closed) to 0 (open).
   const fadeStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
   return (
     <Pressable
+      {...hiddenProps}
       role="button"
       aria-label={t('close')}
       onPress={closeTopSheet}
