@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 
 import type { AsNeededUsage } from '../../features/doses/asNeededUsage';
@@ -45,10 +46,11 @@ export const AsNeededRow = memo(function AsNeededRow({
       subtitle={doseText}
       note={noteLines.join('\n')}
       onPress={() => navigation.navigate('LogDose', { medicineId: medicine.id })}
-      control={
+      footer={
         <Button
           variant="tinted"
           isCompact
+          icon={Plus}
           label={t('today:asNeeded.log')}
           accessibilityLabel={t('today:asNeeded.logLabel', { name: medicine.name, dose: doseText })}
           onPress={() => onLog(medicine)}

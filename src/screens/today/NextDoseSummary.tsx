@@ -100,6 +100,17 @@ export function NextDoseSummary({
           />
         )}
       </View>
+      {doses.map(
+        ({ id, medicineName, changedDose }) =>
+          changedDose && (
+            <Text key={id} variant="label" color="onGradient">
+              {t('today:nextDose.changedDose', {
+                name: medicineName,
+                dose: formatDose(changedDose, localization),
+              })}
+            </Text>
+          ),
+      )}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { addMedicine, editMedicine, takeDose } from '../../../test/support/doses
 import { listDoseRowLabels, pressButton, pressControl } from '../../../test/support/doseScreens';
 import { pressLastDelivered } from '../../../test/support/notifications';
 import { renderApp, startAppWithProfile } from '../../../test/support/renderApp';
+import * as overviewModule from '../../features/doses/todayOverview';
 
 let app;
 
@@ -15,6 +16,19 @@ it('invites the first medicine when there are no doses', async () => {
   await renderApp(app);
 
   expect(screen.getByRole('heading', { name: 'No doses today – add a medicine' })).toBeVisible();
+});
+
+it('loads the doses on a retry after a failed read', async () => {
+  await addMedicine(app, { times: ['08:00'] });
+  const readOverview = jest.spyOn(overviewModule, 'readTodayOverview').mockImplementation(() => {
+    throw new Error('disk I/O error');
+  });
+  await renderApp(app);
+  readOverview.mockRestore();
+
+  await pressButton('Try again');
+
+  expect(listDoseRowLabels()).toEqual(['Metformin, 500 mg, 8:00 AM, Pending']);
 });
 
 it('shows a dose as missed when the 2-hour limit passes on screen', async () => {
@@ -47,14 +61,17 @@ it('shows the day of a cycle', async () => {
   expect(screen.getByText('Day 5 of 21')).toBeVisible();
 });
 
-it('says that the dose of a due event has since changed', async () => {
+it.each([
+  ['row', 'The dose has since changed to 1000 mg.'],
+  ['next-dose card', 'Metformin: the dose has since changed to 1000 mg.'],
+])('says in the %s that a due dose has since changed', async (_, expectedText) => {
   const medicineId = await addMedicine(app);
   app.setClock('02-01 08:30');
   await editMedicine(app, medicineId, { doseAmount: 1000 });
 
   await renderApp(app);
 
-  expect(screen.getByText('The dose has since changed to 1000 mg.')).toBeVisible();
+  expect(screen.getByText(expectedText)).toBeVisible();
 });
 
 it('counts the days to a distant next dose', async () => {

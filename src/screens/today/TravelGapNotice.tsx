@@ -8,6 +8,9 @@ import type { TravelNotice } from '../../features/doses/travelNotices';
 import { useFormatter } from '../../shared/i18n/FormatterContext';
 import { Notice } from '../../shared/ui/feedback/Notice';
 
+// A line break in "6 h 30 min" would leave a line that reads "30 min after the last".
+const NO_BREAK_SPACE = '\u00A0';
+
 interface TravelGapNoticeProps {
   notices: TravelNotice[];
 }
@@ -21,13 +24,16 @@ export function TravelGapNotice({ notices }: TravelGapNoticeProps): ReactNode {
     return null;
   }
   const lines = notices.map(({ medicineName, gapMinutes }) =>
-    t('travel.gap', { name: medicineName, duration: formatDuration(gapMinutes) }),
+    t('travel.gap', {
+      name: medicineName,
+      duration: formatDuration(gapMinutes).replaceAll(' ', NO_BREAK_SPACE),
+    }),
   );
   return (
     <Notice
       icon={Plane}
       title={t('travel.title')}
-      message={lines.join('\n')}
+      message={lines.join('\n\n')}
       onDismiss={dismissNotices}
     />
   );

@@ -134,7 +134,7 @@ describe('with an as-needed medicine', () => {
 
     it('shows the usage across midnight', () => {
       expect(
-        screen.getByText('4 of 4 in the last 24 h Last taken yesterday, 10:00 PM'),
+        screen.getByText('4 of 4 in the last 24 hours Last taken yesterday, 10:00 PM'),
       ).toBeVisible();
     });
 
