@@ -28,13 +28,13 @@ it('shows when a medicine is next due', () => {
 });
 
 it('finds a name typed without its accent', async () => {
-  await fillField('Search medicines', 'LEVO');
+  await fillField('Search', 'LEVO');
 
   expect(listHeadings()).toEqual(['Medicines', 'Paused']);
 });
 
 it('says when no name matches', async () => {
-  await fillField('Search medicines', 'aspirin');
+  await fillField('Search', 'aspirin');
 
   expect(listHeadings()).toEqual(['Medicines', 'No medicine matches “aspirin”']);
 });

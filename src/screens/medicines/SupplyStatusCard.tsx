@@ -12,7 +12,6 @@ import { Card } from '../../shared/ui/cards/Card';
 import { ProgressBar } from '../../shared/ui/progress/ProgressBar';
 import { ItemRow } from '../../shared/ui/rows/ItemRow';
 import { ListRow } from '../../shared/ui/rows/ListRow';
-import { Text } from '../../shared/ui/text/Text';
 import { MedicineShape } from '../../widgets/medicines/MedicineShape';
 import { getSupplyBar } from '../../widgets/medicines/progressBars';
 
@@ -56,7 +55,6 @@ export function SupplyStatusCard({ medicine, supply }: SupplyStatusCardProps): R
           dose: formatDose(medicine, localization),
           amount: formatNumber(supply.unitsPerDose),
         })}
-        trailing={<Text variant="title">{formatNumber(supply.remainingUnits)}</Text>}
         footer={<ProgressBar {...getSupplyBar(supply, today, localization)} />}
       />
       <ListRow icon={CalendarX} title={t('supply.runsOut')} value={describeRunOut()} />
