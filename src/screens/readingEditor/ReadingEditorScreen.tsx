@@ -1,15 +1,10 @@
+import isEmpty from 'lodash/isEmpty';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { saveReading } from '../../commands/readings/saveReading';
-import { useCommand } from '../../commands/useCommand';
 import { readEditorData } from '../../features/readings/form/readEditorData';
-import {
-  MAX_NOTE_LENGTH,
-  READING_CATEGORIES,
-  type ReadingDraft,
-} from '../../features/readings/reading';
+import { MAX_NOTE_LENGTH, READING_CATEGORIES } from '../../features/readings/reading';
 import { useDatabase } from '../../shared/database/DatabaseContext';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { Button } from '../../shared/ui/buttons/Button';
@@ -18,8 +13,8 @@ import { Card } from '../../shared/ui/cards/Card';
 import { ChoiceChips } from '../../shared/ui/choices/ChoiceChips';
 import { TextField } from '../../shared/ui/fields/TextField';
 import { FormScreen } from '../../shared/ui/layout/FormScreen';
+import type { ScreenScrollViewRef } from '../../shared/ui/layout/ScreenScrollView';
 import { DiscardChangesGuard } from '../../shared/ui/navigation/DiscardChangesGuard';
-import { showToast } from '../../shared/ui/toasts/showToast';
 import { useCategoryOptions } from '../../widgets/readings/useCategoryOptions';
 import { useDeleteReading } from '../../widgets/readings/useDeleteReading';
 import { CategoryFields } from './CategoryFields';
@@ -33,28 +28,32 @@ export function ReadingEditorScreen({
   const { t } = useTranslation('readings');
   const database = useDatabase();
   const categoryOptions = useCategoryOptions();
-  const save = useCommand(saveReading);
+  const scrollRef = useRef<ScreenScrollViewRef>(null);
   const deleteWithUndo = useDeleteReading();
   const [isFinished, setIsFinished] = useState(false);
   // Read once, so that the screen does not change while it closes after a save or a deletion.
   const [editorData] = useState(() => readEditorData(database, params?.readingId));
   const { original, lastCategory, latestReadings } = editorData;
   const requestedCategory = READING_CATEGORIES.find(name => name === params?.category);
-  const form = useReadingForm(editorData, requestedCategory ?? lastCategory, handleSubmit);
+  const form = useReadingForm(editorData, requestedCategory ?? lastCategory, () =>
+    setIsFinished(true),
+  );
   const { category } = form.values;
   const isNew = original === null;
   const latestReading = latestReadings[category];
 
-  async function handleSubmit(draft: ReadingDraft): Promise<void> {
-    const { isSuccess } = await save(draft);
-    if (isSuccess) {
-      showToast({ message: t('editor.saved') });
-      setIsFinished(true);
+  async function handleSave(): Promise<void> {
+    const { dateTime: dateTimeError, ...valueErrors } = await form.submitForm();
+    if (!isEmpty(valueErrors)) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    } else if (dateTimeError) {
+      scrollRef.current?.scrollToEnd();
     }
   }
 
   return (
     <FormScreen
+      scrollRef={scrollRef}
       title={isNew ? t('editor.newTitle') : t(`category.${category}`)}
       action={
         !isNew && (
@@ -77,7 +76,7 @@ export function ReadingEditorScreen({
           />
         )
       }
-      footer={<Button label={t('editor.save')} isDisabled={isFinished} onPress={form.submitForm} />}
+      footer={<Button label={t('editor.save')} isDisabled={isFinished} onPress={handleSave} />}
     >
       <Card>
         <CategoryFields form={form} autoFocus={isNew} />

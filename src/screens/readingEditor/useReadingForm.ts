@@ -3,6 +3,8 @@ import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import { useState } from 'react';
 
+import { saveReading } from '../../commands/readings/saveReading';
+import { useCommand } from '../../commands/useCommand';
 import {
   parseReadingForm,
   type ReadingFormErrors,
@@ -11,6 +13,7 @@ import type { ReadingEditorData } from '../../features/readings/form/readEditorD
 import {
   createEditFormValues,
   createNewFormValues,
+  findUnsavedValues,
   listTypedFields,
   type ReadingFormValues,
   type TypedField,
@@ -19,6 +22,7 @@ import type { ReadingCategory, ReadingDraft } from '../../features/readings/read
 import { useReadingLocalization } from '../../features/readings/useReadingLocalization';
 import { useServices } from '../../shared/platform/ServicesContext';
 import { readCurrentTime } from '../../shared/time/currentTime';
+import { showToast } from '../../shared/ui/toasts/showToast';
 
 export interface ReadingForm {
   values: ReadingFormValues;
@@ -29,16 +33,18 @@ export interface ReadingForm {
   changeValues: (changes: Partial<ReadingFormValues>) => void;
   changeCategory: (category: ReadingCategory) => void;
   markTouched: (field: TypedField) => void;
-  submitForm: () => Promise<unknown>;
+  /** Resolves with the errors that prevented the save. */
+  submitForm: () => Promise<ReadingFormErrors>;
 }
 
 export function useReadingForm(
   { original, latestReadings }: ReadingEditorData,
   initialCategory: ReadingCategory,
-  onSubmit: (draft: ReadingDraft) => Promise<void>,
+  onFinish: () => void,
 ): ReadingForm {
   const { clock } = useServices();
   const localization = useReadingLocalization();
+  const save = useCommand(saveReading);
   const [initialValues] = useState(() =>
     original === null
       ? createNewFormValues(initialCategory, latestReadings, readCurrentTime(clock))
@@ -54,7 +60,20 @@ export function useReadingForm(
     validateOnChange: false,
     validateOnBlur: false,
     validate: formValues => parseValues(formValues).errors,
-    onSubmit: formValues => onSubmit(parseValues(formValues).draft),
+    async onSubmit(formValues, { resetForm }) {
+      const { isSuccess } = await save(parseValues(formValues).draft);
+      if (!isSuccess) {
+        return;
+      }
+      const unsavedValues = findUnsavedValues(formValues);
+      if (unsavedValues === null) {
+        showToast({ message: localization.t('readings:editor.saved') });
+        onFinish();
+      } else {
+        showToast({ message: localization.t('readings:editor.savedWithRemainder') });
+        resetForm({ values: unsavedValues });
+      }
+    },
   });
   const { values, touched, submitCount } = formik;
   const { draft, errors } = parseValues(values);
@@ -70,6 +89,6 @@ export function useReadingForm(
     changeValues: changes => void formik.setValues(previous => ({ ...previous, ...changes })),
     changeCategory: category => formik.resetForm({ values: { ...values, category } }),
     markTouched: field => void formik.setFieldTouched(field),
-    submitForm: formik.submitForm,
+    submitForm: () => formik.submitForm().then(() => errors),
   };
 }

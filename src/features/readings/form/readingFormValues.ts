@@ -3,7 +3,13 @@ import type { LocalTime } from '../../../shared/time/localTime';
 import { type LocalDateTime, toLocalDateTime } from '../../../shared/time/timeZone';
 import { listCategoryFields } from '../categories';
 import { formatFieldNumber, type ReadingLocalization } from '../formatReading';
-import type { Reading, ReadingCategory, ReadingField, SugarContext } from '../reading';
+import {
+  type Reading,
+  READING_CATEGORIES,
+  type ReadingCategory,
+  type ReadingField,
+  type SugarContext,
+} from '../reading';
 import { findSleepStart } from '../sleep';
 
 const DEFAULT_SLEEP_START_TIME: LocalTime = '23:00';
@@ -65,4 +71,16 @@ export function createEditFormValues(
   }
   const dateTime = { localDate, localTime };
   return { ...values, dateTime, sleepEnd: dateTime, note: reading.note };
+}
+
+/** The form for a number that was typed under another category, or `null` if there is none. */
+export function findUnsavedValues(savedValues: ReadingFormValues): ReadingFormValues | null {
+  const values = { ...savedValues, note: '' };
+  for (const field of listTypedFields(savedValues.category)) {
+    values[field] = '';
+  }
+  const category = READING_CATEGORIES.find(name =>
+    listTypedFields(name).some(field => values[field].trim() !== ''),
+  );
+  return category ? { ...values, category } : null;
 }
