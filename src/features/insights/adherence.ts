@@ -10,7 +10,7 @@ import { getMissedCutoffMs } from '../doses/doseStatus';
 export type DoseCounts = Record<DoseStatus, number>;
 
 export type DailyDoseCounts = DoseCounts & { localDate: LocalDate };
-export type MedicineDoseCounts = DoseCounts & { medicineId: string };
+type MedicineDoseCounts = DoseCounts & { medicineId: string };
 
 function selectDoseCounts<Row>(
   database: Database,

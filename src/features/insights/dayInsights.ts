@@ -19,7 +19,7 @@ import type { Reading } from '../readings/reading';
 import { listReadings } from '../readings/readingRepository';
 import { countDosesByDay, type DailyDoseCounts, type DoseCounts, sumDoseCounts } from './adherence';
 
-export interface DayDoses {
+interface DayDoses {
   date: LocalDate;
   counts: DoseCounts;
   /** Includes the doses logged outside the schedule. */

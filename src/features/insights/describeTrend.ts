@@ -4,6 +4,7 @@ import type { Localization } from '../../shared/i18n/localization';
 import { formatDoseRange } from '../medicines/formatDose';
 import type { MedicineChange } from '../medicines/medicineChanges';
 import { formatCategoryValues, type ReadingLocalization } from '../readings/formatReading';
+import { getAxisDateStyle, type TimeAxis } from './charts/timeAxis';
 import type { Trend } from './trend';
 
 /** The text alternative of a chart. */
@@ -24,6 +25,7 @@ export function describeTrend(
 /** One line for each date: "Jan 12: Lisinopril changed (10 mg)". */
 export function describeMedicineChanges(
   changes: MedicineChange[],
+  axis: TimeAxis,
   localization: Localization,
 ): string[] {
   const { t, formatter } = localization;
@@ -35,7 +37,7 @@ export function describeMedicineChanges(
 
   return Object.entries(groupBy(changes, 'localDate')).map(([localDate, changesOfDay]) =>
     t('insights:change.onDate', {
-      date: formatter.formatDate(localDate, 'shortMonthDay'),
+      date: formatter.formatDate(localDate, getAxisDateStyle(axis)),
       changes: changesOfDay.map(describeChange).join('; '),
     }),
   );

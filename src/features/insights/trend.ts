@@ -18,12 +18,12 @@ export const PERIOD_DAY_COUNTS = [7, 30, 90];
 export const MIN_TREND_READING_COUNT = 2;
 
 /** `endTime` is exclusive. A window that ends before it starts spans midnight. */
-export interface TimeWindow {
+interface TimeWindow {
   startTime: LocalTime;
   endTime: LocalTime;
 }
 
-export interface ReadingFilter {
+interface ReadingFilter {
   category: ReadingCategory;
   range: DateRange;
   sugarContext?: SugarContext | null;

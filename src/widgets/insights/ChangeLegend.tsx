@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { type ChangeMarker, MARKER_RADIUS } from '../../features/insights/charts/changeMarkers';
+import { MARKER_RADIUS } from '../../features/insights/charts/changeMarkers';
+import type { TrendGeometry } from '../../features/insights/charts/trendGeometry';
 import { describeMedicineChanges } from '../../features/insights/describeTrend';
 import { useLocalization } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { Text } from '../../shared/ui/text/Text';
 
 interface ChangeLegendProps {
-  markers: ChangeMarker[];
+  geometry: TrendGeometry;
 }
 
-export function ChangeLegend({ markers }: ChangeLegendProps): ReactNode {
+export function ChangeLegend({ geometry: { axis, markers } }: ChangeLegendProps): ReactNode {
   const localization = useLocalization();
   const styles = useStyles();
 
@@ -28,7 +29,7 @@ export function ChangeLegend({ markers }: ChangeLegendProps): ReactNode {
             </Text>
           </View>
           <Text variant="detail" color="textSecondary">
-            {describeMedicineChanges(changes, localization).join('\n')}
+            {describeMedicineChanges(changes, axis, localization).join('\n')}
           </Text>
         </View>
       ))}

@@ -72,7 +72,7 @@ export function TrendChart({ trend, changes }: TrendChartProps): ReactNode {
         <TrendLegend category={trend.category} />
       </View>
       <StatisticTiles trend={trend} />
-      {geometry.markers.length > 0 && <ChangeLegend markers={geometry.markers} />}
+      {geometry.markers.length > 0 && <ChangeLegend geometry={geometry} />}
     </>
   );
 }

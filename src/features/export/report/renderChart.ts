@@ -55,12 +55,12 @@ function renderLineLegend({ lines }: TrendGeometry, { t }: Localization): Html[]
   );
 }
 
-function renderChangeLegend({ markers }: TrendGeometry, localization: Localization): Html[] {
+function renderChangeLegend({ axis, markers }: TrendGeometry, localization: Localization): Html[] {
   return markers.map(
     ({ label, changes }) =>
       html`<span>
         <span class="badge">${label.text}</span>
-        ${describeMedicineChanges(changes, localization).join(' · ')}
+        ${describeMedicineChanges(changes, axis, localization).join(' · ')}
       </span>`,
   );
 }

@@ -1,5 +1,4 @@
 import compact from 'lodash/compact';
-import findLast from 'lodash/findLast';
 
 import type { Localization } from '../../../shared/i18n/localization';
 import type { LocalDate } from '../../../shared/time/localDate';
@@ -11,22 +10,21 @@ import type { MedicineChangeKind } from '../../medicines/medicineChanges';
 import { getLastDate } from '../../medicines/scheduledDoses';
 import { type Html, html } from './html';
 import { renderDetail, renderRow, renderTable } from './renderTable';
-import type { ReportData } from './reportData';
 import type { LoggedDoseTotal, ReportMedicine } from './reportMedicines';
 
 /** The dates that the schedule's description omits. */
 function describeCourse(
-  { medicine, status }: ReportMedicine,
-  { changes }: ReportData,
+  { medicine, status, latestChange }: ReportMedicine,
   { t, formatter }: Localization,
 ): string {
-  const latestChange = findLast(changes, change => change.medicineId === medicine.id);
+  // A course is recorded as stopped on its last day, when it is still being taken.
+  const isLastDay = status === 'current' && latestChange?.kind === 'stopped';
   const lastDate = getLastDate(medicine);
   const describeDate = (kind: MedicineChangeKind | 'starts' | 'ends', date: LocalDate): string =>
     t(`report:medicines.course.${kind}`, { date: formatter.formatDate(date, 'medium') });
 
   return compact([
-    latestChange && describeDate(latestChange.kind, latestChange.localDate),
+    latestChange && !isLastDay && describeDate(latestChange.kind, latestChange.localDate),
     status === 'upcoming' && describeDate('starts', medicine.schedule.startDate),
     status !== 'stopped' && lastDate && describeDate('ends', lastDate),
   ]).join(' · ');
@@ -56,30 +54,26 @@ function renderUse({ counts, loggedDoses }: ReportMedicine, localization: Locali
   ${loggedDoses.map(total => renderLoggedDoses(total, localization))}`;
 }
 
-function renderMedicineRow(
-  entry: ReportMedicine,
-  data: ReportData,
-  localization: Localization,
-): Html {
+function renderMedicineRow(entry: ReportMedicine, localization: Localization): Html {
   const { medicine, status } = entry;
   const statusDetail =
     status !== 'current' && renderDetail(localization.t(`report:medicines.status.${status}`));
   return renderRow([
     html`<strong>${medicine.name}</strong>${statusDetail}`,
     html`${describeSchedule(medicine, localization)}
-    ${renderDetail(describeCourse(entry, data, localization))}`,
+    ${renderDetail(describeCourse(entry, localization))}`,
     renderUse(entry, localization),
   ]);
 }
 
-export function renderMedicines(data: ReportData, localization: Localization): Html {
+export function renderMedicines(medicines: ReportMedicine[], localization: Localization): Html {
   const { t } = localization;
-  if (data.medicines.length === 0) {
+  if (medicines.length === 0) {
     return html`<p>${t('report:medicines.none')}</p>`;
   }
   return renderTable(
     'medicines',
     [t('report:medicines.name'), t('report:medicines.schedule'), t('report:medicines.use')],
-    data.medicines.map(entry => renderMedicineRow(entry, data, localization)),
+    medicines.map(entry => renderMedicineRow(entry, localization)),
   );
 }

@@ -48,7 +48,7 @@ export function renderReport(data: ReportData, localization: ReadingLocalization
       <body>
         ${renderHeader(data, localization)}
         <h2>${t('report:medicines.title')}</h2>
-        ${renderMedicines(data, localization)}
+        ${renderMedicines(data.medicines, localization)}
         <h2>${t('report:statistics.title')}</h2>
         ${renderStatistics(trends, localization)}
         <p class="detail">${t('report:footnote')} ${t('readings:noAdvice')}</p>

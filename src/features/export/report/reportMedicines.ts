@@ -1,3 +1,4 @@
+import findLast from 'lodash/findLast';
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 
@@ -12,6 +13,7 @@ import {
   sumDoseCounts,
 } from '../../insights/adherence';
 import type { Dose, Medicine } from '../../medicines/medicine';
+import { listMedicineChanges, type MedicineChange } from '../../medicines/medicineChanges';
 import { listMedicinesWithHistory } from '../../medicines/medicineRepository';
 import { getLastDate } from '../../medicines/scheduledDoses';
 
@@ -27,6 +29,8 @@ export interface ReportMedicine {
   medicine: Medicine;
   /** As of today, whatever the report's period. */
   status: 'current' | 'upcoming' | 'paused' | 'stopped';
+  /** From the start of the period through today, so that it matches the schedule shown. */
+  latestChange: MedicineChange | undefined;
   counts: DoseCounts;
   loggedDoses: LoggedDoseTotal[];
 }
@@ -59,9 +63,11 @@ export function listReportMedicines(
 ): ReportMedicine[] {
   const countsById = groupBy(countDosesByMedicine(database, range, time.nowMs), 'medicineId');
   const loggedDosesById = groupBy(sumLoggedDoses(database, range), 'medicineId');
+  const changes = listMedicineChanges(database, { ...range, endDate: time.today });
   const entries = listMedicinesWithHistory(database).map(medicine => ({
     medicine,
     status: getReportStatus(medicine, time.today),
+    latestChange: findLast(changes, change => change.medicineId === medicine.id),
     counts: sumDoseCounts(countsById[medicine.id] ?? []),
     loggedDoses: loggedDosesById[medicine.id] ?? [],
   }));

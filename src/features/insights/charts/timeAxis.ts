@@ -1,6 +1,6 @@
 import round from 'lodash/round';
 
-import type { Formatter } from '../../../shared/i18n/createFormatter';
+import type { DateStyle, Formatter } from '../../../shared/i18n/createFormatter';
 import { typography } from '../../../shared/theme/typography';
 import { DAY_MS, MINUTE_MS } from '../../../shared/time/durations';
 import {
@@ -49,11 +49,11 @@ export function getBaselineY(centerY: number): number {
   return centerY + 0.35 * AXIS_FONT.fontSize;
 }
 
-export function countAxisDays({ range }: TimeAxis): number {
+function countAxisDays({ range }: TimeAxis): number {
   return countDaysBetween(range.startDate, range.endDate) + 1;
 }
 
-export function getDayWidth(axis: TimeAxis): number {
+function getDayWidth(axis: TimeAxis): number {
   return (axis.endX - axis.startX) / countAxisDays(axis);
 }
 
@@ -63,10 +63,14 @@ export function getTimeX(axis: TimeAxis, date: LocalDate, time: LocalTime = '12:
   return round(axis.startX + dayOffset * getDayWidth(axis), 1);
 }
 
-function formatDayLabel(date: LocalDate, dayCount: number, formatter: Formatter): string {
-  return dayCount <= DAYS_PER_WEEK
+export function getAxisDateStyle(axis: TimeAxis): DateStyle {
+  return countAxisDays(axis) > DAYS_PER_YEAR ? 'medium' : 'shortMonthDay';
+}
+
+function formatDayLabel(date: LocalDate, axis: TimeAxis, formatter: Formatter): string {
+  return countAxisDays(axis) <= DAYS_PER_WEEK
     ? formatter.formatWeekday(getWeekday(date), 'short')
-    : formatter.formatDate(date, dayCount > DAYS_PER_YEAR ? 'medium' : 'shortMonthDay');
+    : formatter.formatDate(date, getAxisDateStyle(axis));
 }
 
 /** Labels every `dayStep`th day, counting back from the last day whose label is not clipped. */
@@ -74,7 +78,7 @@ function listDayLabels(axis: TimeAxis, dayStep: number, formatter: Formatter): C
   const labels: ChartLabel[] = [];
   let date = axis.range.endDate;
   while (date >= axis.range.startDate) {
-    const text = formatDayLabel(date, countAxisDays(axis), formatter);
+    const text = formatDayLabel(date, axis, formatter);
     const x = getTimeX(axis, date);
     const halfWidth = estimateLabelWidth(text) / 2;
     if (x >= halfWidth && x + halfWidth <= axis.endX) {

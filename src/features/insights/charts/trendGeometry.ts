@@ -32,8 +32,6 @@ const VALUE_LABEL_GAP = 8;
 const TOP_PADDING = 10;
 /** Room for a point at the very end of the last day. */
 const END_PADDING = 7;
-/** In the displayed unit. A narrower scale would make 0.1 kg look like a large change. */
-const MIN_VALUE_SPAN = 2;
 const MAX_SPARSE_POINT_COUNT = 16;
 const MAX_MARKED_POINT_COUNT = 45;
 
@@ -76,15 +74,16 @@ function getLineStyle(pointCount: number): Pick<TrendGeometry, 'lineWidth' | 'po
 
 function createTrendTicks({ category, statistics }: Trend, unit: DisplayUnitName): number[] {
   const { fields } = CATEGORY_DEFINITIONS[category];
+  const { minChartSpan, fractionDigits } = DISPLAY_UNITS[unit];
   const extremes = compact(fields.flatMap(field => [statistics.min[field], statistics.max[field]]));
   const min = convertToDisplayValue(Math.min(...extremes), unit);
   const max = convertToDisplayValue(Math.max(...extremes), unit);
-  const padding = Math.max(0, MIN_VALUE_SPAN - (max - min)) / 2;
+  const padding = Math.max(0, minChartSpan - (max - min)) / 2;
   const upperLimit = convertToDisplayValue(FIELD_DEFINITIONS[fields[0]].max, unit);
   return createValueTicks(
     Math.max(0, min - padding),
     Math.min(upperLimit, max + padding),
-    DISPLAY_UNITS[unit].fractionDigits === 0,
+    fractionDigits === 0,
   );
 }
 
