@@ -72,6 +72,12 @@ describe('the medicines', () => {
     );
   });
 
+  it('show a course as current on its last day', async () => {
+    await addMedicine(app, { endDate: '2027-02-01' });
+
+    expect((await listReportRows())[1]).toMatch(`Metformin | ${SCHEDULE} Ends Feb 1, 2027`);
+  });
+
   it('omit a course that ended before the period', async () => {
     await addMedicine(app, { endDate: '2027-02-02' });
     await app.openAt('02-20 12:00');

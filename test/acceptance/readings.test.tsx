@@ -1,0 +1,115 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { saveReading } from '../../src/commands/readings/saveReading';
+import { saveSettings } from '../../src/commands/settings/saveSettings';
+import { buildReading } from '../builders/buildReading';
+import { pressControl } from '../support/doseScreens';
+import { fillField } from '../support/medicineScreens';
+import { insertReadings, listAllReadings } from '../support/readings';
+import { renderApp, startAppWithProfile } from '../support/renderApp';
+
+let app;
+
+beforeEach(async () => {
+  app = await startAppWithProfile();
+});
+
+async function openHealth() {
+  await renderApp(app);
+  await pressControl('tab', 'Health');
+}
+
+async function openNewReading() {
+  await openHealth();
+  await pressControl('button', 'Log reading');
+}
+
+it('blocks saving a blood pressure of 80/90 with the reason', async () => {
+  await openNewReading();
+  await fillField('Systolic, mmHg', '80');
+  await fillField('Diastolic, mmHg', '90');
+
+  await pressControl('button', 'Save reading');
+
+  expect(screen.getByRole('alert', { name: 'Systolic must exceed diastolic' })).toBeOnTheScreen();
+  expect(listAllReadings(app)).toEqual([]);
+});
+
+it('opens the editor on the last category used', async () => {
+  await saveReading(app.context, buildReading({ id: null, category: 'weight' }));
+
+  await openNewReading();
+
+  expect(screen.getByText('Last reading: 78.4 kg, today at 6:30 AM')).toBeOnTheScreen();
+});
+
+it('saves once on a double tap', async () => {
+  await openNewReading();
+  await pressControl('radio', 'Oxygen');
+  await fillField('Oxygen, %', '97');
+  const saveButton = screen.getByRole('button', { name: 'Save reading' });
+
+  await act(async () => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
+
+  expect(await screen.findAllByRole('button', { name: 'Oxygen, 97 %, 7:00 AM' })).toHaveLength(1);
+});
+
+it('shows 108 mg/dL as 6.0 after a switch to mmol/L', async () => {
+  insertReadings(app, { category: 'sugar', sugarMgDl: 108 });
+  await openHealth();
+  await screen.findByText('108 mg/dL');
+
+  await act(() => saveSettings(app.context, { glucoseUnit: 'mmol_l' }));
+
+  expect(await screen.findByText('6.0 mmol/L')).toBeOnTheScreen();
+});
+
+it('restores a deleted reading on Undo', async () => {
+  insertReadings(app, { id: 'a' });
+  await openHealth();
+  const row = await screen.findByRole('button', { name: /^Blood pressure, 120\/80/ });
+  fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  await screen.findByText('No readings yet – log your first one');
+
+  await pressControl('button', 'Undo');
+
+  expect(listAllReadings(app)).toEqual([buildReading({ id: 'a' })]);
+});
+
+it('stays open on a number that was typed under another category', async () => {
+  await openNewReading();
+  await fillField('Systolic, mmHg', '126');
+  await pressControl('radio', 'Oxygen');
+  await fillField('Oxygen, %', '97');
+
+  await pressControl('button', 'Save reading');
+
+  expect(await screen.findByLabelText('Systolic, mmHg')).toHaveDisplayValue('126');
+});
+
+it('keeps the form after a failed save', async () => {
+  await openNewReading();
+  await pressControl('radio', 'Oxygen');
+  await fillField('Oxygen, %', '97');
+  jest.spyOn(app.services.logger, 'logError').mockImplementation();
+  app.database.execute('PRAGMA query_only = ON');
+
+  await pressControl('button', 'Save reading');
+
+  expect(await screen.findByText(/^That didn’t work/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Oxygen, %')).toHaveDisplayValue('97');
+});
+
+it('lists a reading with its edited value', async () => {
+  insertReadings(app, {});
+  await openHealth();
+  await pressControl('button', /^Blood pressure, 120\/80/);
+  await fillField('Systolic, mmHg', '135');
+
+  await pressControl('button', 'Save reading');
+
+  expect(await screen.findByText('135/80 mmHg')).toBeOnTheScreen();
+});

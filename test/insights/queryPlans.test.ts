@@ -1,0 +1,33 @@
+import { readDayDoses } from '../../src/features/insights/dayInsights';
+import { readPeriodAdherence } from '../../src/features/insights/periodAdherence';
+import { readTrend } from '../../src/features/insights/trend';
+import { listReadingPage } from '../../src/features/readings/readingPages';
+import { getRangeEndingOn, WEEKDAYS } from '../../src/shared/time/localDate';
+import { buildReading } from '../builders/buildReading';
+import { TestApp } from '../support/TestApp';
+
+const range = getRangeEndingOn('2027-02-01', 30);
+const LARGE_TABLE_PATTERN = /^(SCAN|SEARCH) (readings|dose_events|event|other)\b/;
+
+it.each([
+  ['a later page of all readings', database => listReadingPage(database, null, buildReading())],
+  ['a later page of one category', database => listReadingPage(database, 'bp', buildReading())],
+  ['a day', (database, time) => readDayDoses(database, time, time.today, WEEKDAYS)],
+  ['adherence', (database, time) => readPeriodAdherence(database, time, range)],
+  [
+    'a trend',
+    database => readTrend(database, { category: 'sugar', range, sugarContext: 'random' }),
+  ],
+])('reads %s through date ranges of an index', async (_, readData) => {
+  const { database, time } = await TestApp.start();
+  const execute = jest.fn((sql, parameters) => database.execute(sql, parameters));
+
+  readData({ execute }, time);
+
+  const steps = execute.mock.calls
+    .flatMap(([sql, parameters]) => database.execute(`EXPLAIN QUERY PLAN ${sql}`, parameters))
+    .map(step => step.detail)
+    .filter(detail => LARGE_TABLE_PATTERN.test(detail));
+  expect(steps).not.toEqual([]);
+  expect(steps.filter(detail => !/^SEARCH .*localDate/.test(detail))).toEqual([]);
+});
