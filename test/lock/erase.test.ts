@@ -104,7 +104,7 @@ it('completes at the next launch after a database failure', async () => {
 
 it('leaves no notification of a sync that was in progress', async () => {
   const suspension = suspendNextCall(app.services.reminderScheduler, 'schedule');
-  const savePromise = addMedicine(app, { name: 'Lisinopril' });
+  const savePromise = addMedicine(app, { name: 'Lisinopril', times: ['12:00'] });
   const resumeSync = await suspension;
 
   const erasePromise = eraseAllData(app.context);
