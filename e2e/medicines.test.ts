@@ -54,7 +54,7 @@ test('deletes a medicine with a swipe', async ({ page, preview }) => {
   const row = page.getByRole('button', { name: /^Lisinopril Tablet/ });
 
   await swipeElement(row, { deltaX: -150 });
-  await page.getByRole('button', { name: 'Delete Lisinopril' }).tap();
+  await page.getByRole('button', { name: 'Delete Lisinopril' }).click();
   await page.getByRole('button', { name: 'Delete, keep history' }).tap();
 
   await expect(page.getByText('4 medicines')).toBeVisible();
