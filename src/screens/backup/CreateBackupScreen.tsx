@@ -73,6 +73,7 @@ export function CreateBackupScreen(): ReactNode {
         subtitle={t('create.fileType')}
         description={t('create.contents')}
       />
+      <Notice tone="warning" icon={KeyRound} message={t('create.noRecovery')} />
       <Card>
         <PasswordField
           ref={passphraseRef}
@@ -97,7 +98,6 @@ export function CreateBackupScreen(): ReactNode {
           onSubmitEditing={() => void submitForm()}
         />
       </Card>
-      <Notice tone="warning" icon={KeyRound} message={t('create.noRecovery')} />
       <CloudDriveNotice />
       <DiscardChangesGuard hasChanges={form.dirty && isIdle} isFinished={isSaved} />
     </FormScreen>

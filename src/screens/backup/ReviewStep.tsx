@@ -30,14 +30,14 @@ export function ReviewStep({ backup }: ReviewStepProps): ReactNode {
   const runRestore = useCommand(restoreBackup);
   const { progress, runWithProgress } = useProgress();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [isRestored, setIsRestored] = useState(false);
+  const [shouldOpenToday, setShouldOpenToday] = useState(false);
 
   // In an effect, since `useProgress` blocks leaving until the next render.
   useEffect(() => {
-    if (isRestored) {
+    if (shouldOpenToday) {
       navigation.popTo('Tabs', { screen: 'Today' });
     }
-  }, [isRestored, navigation]);
+  }, [shouldOpenToday, navigation]);
 
   async function restoreData(): Promise<void> {
     const result = await runWithProgress(onProgress => runRestore(backup, onProgress));
@@ -45,7 +45,8 @@ export function ReviewStep({ backup }: ReviewStepProps): ReactNode {
       // `t` is still bound to the language from before the restore.
       const localization = getLocalization(services.locale, getSettings(database).language);
       showToast({ message: localization.t('backup:restore.done') });
-      setIsRestored(true);
+      // At first launch, the navigator itself opens Today once the profile exists.
+      setShouldOpenToday(hasDataToReplace);
     }
   }
 
