@@ -116,7 +116,8 @@ const useStyles = createStyleHook(({ sizes, spacing }) => ({
     rowGap: spacing.xs,
     paddingVertical: 11,
   },
-  mainInline: { flexDirection: 'row', alignItems: 'center' },
+  // With this basis the texts wrap before a narrow control moves onto its own line.
+  mainInline: { flexBasis: '55%', flexDirection: 'row', alignItems: 'center' },
   body: { flexGrow: 1, flexShrink: 1 },
   texts: { flexGrow: 1, flexShrink: 1 },
   control: { marginStart: 'auto', maxWidth: '100%' },
