@@ -1,9 +1,10 @@
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextInput } from 'react-native';
+import { type TextInput, View } from 'react-native';
 
+import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { FieldError } from '../../shared/ui/fields/FieldError';
-import { WrappingRow } from '../../shared/ui/layout/WrappingRow';
+import { useIsTextLarge } from '../../shared/ui/layout/LargeTextProvider';
 import type { ReadingForm } from './useReadingForm';
 import { ValueField } from './ValueField';
 
@@ -18,14 +19,18 @@ export function BloodPressureFields({ form, autoFocus }: BloodPressureFieldsProp
   const { t } = useTranslation('readings');
   const diastolicRef = useRef<TextInput>(null);
   const pulseRef = useRef<TextInput>(null);
+  const isTextLarge = useIsTextLarge();
+  const styles = useStyles();
+  const columnStyle = !isTextLarge && styles.column;
   const { errors } = form;
 
   return (
     <>
-      <WrappingRow>
+      <View style={[styles.pressures, !isTextLarge && styles.row]}>
         <ValueField
           form={form}
           field="systolic"
+          style={columnStyle}
           autoFocus={autoFocus}
           nextInputRef={diastolicRef}
           isInvalid={Boolean(errors.systolic ?? errors.pressures)}
@@ -33,12 +38,12 @@ export function BloodPressureFields({ form, autoFocus }: BloodPressureFieldsProp
         <ValueField
           form={form}
           field="diastolic"
+          style={columnStyle}
           ref={diastolicRef}
           nextInputRef={pulseRef}
           isInvalid={Boolean(errors.diastolic)}
         />
-      </WrappingRow>
-      {/* A message inside a half-width field would make the two fields stack. */}
+      </View>
       {PRESSURE_FIELDS.map(field => (
         <FieldError
           key={field}
@@ -53,3 +58,9 @@ export function BloodPressureFields({ form, autoFocus }: BloodPressureFieldsProp
     </>
   );
 }
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  pressures: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  column: { flex: 1 },
+}));

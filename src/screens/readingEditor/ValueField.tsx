@@ -10,7 +10,7 @@ import type { ReadingForm } from './useReadingForm';
 
 interface ValueFieldProps extends Pick<
   TextFieldProps,
-  'ref' | 'autoFocus' | 'error' | 'isInvalid'
+  'ref' | 'autoFocus' | 'error' | 'isInvalid' | 'style'
 > {
   form: ReadingForm;
   field: TypedField;

@@ -81,9 +81,6 @@ export const REPORT_STYLE = html`<style>
   .medicines th:last-child {
     width: 25%;
   }
-  .medicines td:nth-child(2) .detail {
-    display: inline-block;
-  }
   .statistics tr > :not(:first-child) {
     width: 13%;
     padding-inline-end: 0;
