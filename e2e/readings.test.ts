@@ -1,0 +1,54 @@
+import { expect, test } from './support/fixtures';
+import { swipeElement } from './support/swipeElement';
+
+test.beforeEach(async ({ preview }) => {
+  await preview.open({ scenario: 'demo', now: '2027-02-01T12:00:00-05:00' });
+});
+
+async function typeBloodPressureFromToday(page, digits) {
+  await page.getByRole('button', { name: 'Log reading' }).tap();
+  await expect(page.getByLabel('Systolic, mmHg')).toBeFocused();
+  await page.keyboard.type(digits);
+}
+
+test('logs a blood pressure with pulse in 2 taps from Today', async ({ page }) => {
+  await typeBloodPressureFromToday(page, '1187652');
+  await page.getByRole('button', { name: 'Save reading' }).tap();
+
+  await page.getByRole('tab', { name: 'Health' }).tap();
+  await expect(page.getByRole('button', { name: /118\/76 mmHg.*Pulse 52/ })).toBeInViewport();
+});
+
+test('blocks saving a blood pressure of 80/90 with the reason', async ({ page }) => {
+  await typeBloodPressureFromToday(page, '8090');
+
+  await page.getByRole('button', { name: 'Save reading' }).tap();
+
+  await expect(page.getByText('Systolic must exceed diastolic')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Save reading' })).toBeEnabled();
+});
+
+test('shows 108 mg/dL as 6.0 after a switch to mmol/L', async ({ page }) => {
+  await page.getByRole('button', { name: 'Log reading' }).tap();
+  await page.getByRole('radio', { name: 'Blood sugar' }).tap();
+  await page.getByLabel('Blood sugar, mg/dL').fill('108');
+  await page.getByRole('button', { name: 'Save reading' }).tap();
+
+  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await page.getByRole('button', { name: 'Units' }).tap();
+  await page.getByRole('radio', { name: 'mmol/L' }).tap();
+  await page.getByRole('button', { name: 'Done' }).tap();
+
+  await page.getByRole('tab', { name: 'Health' }).tap();
+  await expect(page.getByRole('button', { name: 'Blood sugar, 6.0 mmol/L, 12:0' })).toBeVisible();
+});
+
+test('deletes a reading with a swipe', async ({ page }) => {
+  await page.getByRole('tab', { name: 'Health' }).tap();
+  const row = page.getByRole('button', { name: 'Blood pressure, 126/81 mmHg, 7:35 AM' });
+
+  await swipeElement(row, { deltaX: -140 });
+  await page.getByRole('button', { name: 'Delete reading' }).click();
+
+  await expect(row).toBeHidden();
+});
