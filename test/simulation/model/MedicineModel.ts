@@ -56,7 +56,7 @@ export class MedicineModel {
         .filter(dose => !dose.resolution)
         .forEach(dose => this.applyZone(dose));
     }
-    while (this.generatedThrough < addDays(clock.today, HORIZON_DAY_COUNT)) {
+    while (this.draft.isActive && this.generatedThrough < this.horizonDate) {
       this.generatedThrough = addDays(this.generatedThrough, 1);
       this.doses.push(...this.listMissingDoses(this.generatedThrough));
     }
@@ -85,6 +85,9 @@ export class MedicineModel {
       .map((dose): [string, string] => [dose.localTime, dose.timeId]);
     this.timeIds = assignTimeIds(draft, [...Object.entries(this.timeIds), ...removedTimeIds]);
     this.draft = draft;
+    if (this.generatedThrough < this.horizonDate) {
+      this.generatedThrough = this.horizonDate;
+    }
 
     const comingDoses = this.doses.filter(dose => isComing(dose, this.clock));
     this.applySchedule(comingDoses.filter(dose => isChangeable(dose, this.clock)));
@@ -130,6 +133,10 @@ export class MedicineModel {
       }
     }
     return [];
+  }
+
+  private get horizonDate(): string {
+    return addDays(this.clock.today, HORIZON_DAY_COUNT);
   }
 
   private listScheduledDoses(date: string): ModelDose[] {
