@@ -1,0 +1,39 @@
+import backup from './backup.json';
+import common from './common.json';
+import doses from './doses.json';
+import errors from './errors.json';
+import history from './history.json';
+import insights from './insights.json';
+import lock from './lock.json';
+import medicineEditor from './medicineEditor.json';
+import medicineList from './medicineList.json';
+import medicines from './medicines.json';
+import navigation from './navigation.json';
+import notifications from './notifications.json';
+import profile from './profile.json';
+import readings from './readings.json';
+import report from './report.json';
+import settings from './settings.json';
+import today from './today.json';
+import units from './units.json';
+
+export const es = {
+  backup,
+  common,
+  doses,
+  errors,
+  history,
+  insights,
+  lock,
+  medicineEditor,
+  medicineList,
+  medicines,
+  navigation,
+  notifications,
+  profile,
+  readings,
+  report,
+  settings,
+  today,
+  units,
+};
