@@ -1,6 +1,6 @@
 import { applyMedicineDraft } from '../../src/features/doses/applyMedicineDraft';
 import type { DoseEvent } from '../../src/features/doses/doseEvent';
-import { insertDoseEvent, updateDoseEvent } from '../../src/features/doses/doseEventRepository';
+import { insertDoseEvents, updateDoseEvent } from '../../src/features/doses/doseEventRepository';
 import {
   createUnresolvedEvent,
   generateEventsThroughHorizon,
@@ -44,7 +44,7 @@ function insertAsNeededDose(
     scheduledAt: actedAt,
     doseAmount: medicine.doseAmount,
   });
-  insertDoseEvent(database, { ...event, resolution: 'taken', actedAt, actedTimeZone: timeZone });
+  insertDoseEvents(database, [{ ...event, resolution: 'taken', actedAt, actedTimeZone: timeZone }]);
 }
 
 /** Replays the user's saves at their past dates, so that the events come from the real rules. */

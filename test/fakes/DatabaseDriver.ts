@@ -28,6 +28,14 @@ function assertBindable(parameters: readonly unknown[]): void {
   }
 }
 
+function createRow(columns: string[], values: unknown[]): Record<string, unknown> {
+  const row: Record<string, unknown> = {};
+  columns.forEach((column, index) => {
+    row[column] = values[index];
+  });
+  return row;
+}
+
 function createDatabase(connection: SqlJsConnection): Database {
   return {
     execute<Row>(sql: string, parameters: readonly SqlValue[] = []): Row[] {
@@ -41,9 +49,11 @@ function createDatabase(connection: SqlJsConnection): Database {
           throw new Error(`sql must hold one statement, but continues with: ${remainingSql}`);
         }
         statement.bind([...parameters]);
+        // getAsObject would decode the column names again for every row.
+        const columns = statement.getColumnNames();
         const rows: Row[] = [];
         while (statement.step()) {
-          rows.push(statement.getAsObject() as Row);
+          rows.push(createRow(columns, statement.get()) as Row);
         }
         return rows;
       } finally {

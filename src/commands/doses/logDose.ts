@@ -1,4 +1,4 @@
-import { insertDoseEvent } from '../../features/doses/doseEventRepository';
+import { insertDoseEvents } from '../../features/doses/doseEventRepository';
 import { createUnresolvedEvent } from '../../features/doses/doseGeneration';
 import { setDoseResolution } from '../../features/doses/doseResolution';
 import { getMedicine } from '../../features/medicines/medicineRepository';
@@ -29,7 +29,7 @@ export function logDose(
       scheduledAt: actedAt,
       doseAmount,
     });
-    insertDoseEvent(database, event);
+    insertDoseEvents(database, [event]);
     setDoseResolution(database, event, { resolution: 'taken', actedAt }, time);
     return [{ doseEventId: event.id, resolution: null }];
   });

@@ -1,11 +1,11 @@
-import { insertRow, updateRow } from '../../shared/database/rows';
+import { insertRows, updateRow } from '../../shared/database/rows';
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { DateRange, LocalDate } from '../../shared/time/localDate';
 import type { DoseEvent } from './doseEvent';
 import { getFirstChangeableDate } from './doseStatus';
 
-export function insertDoseEvent(database: Database, event: DoseEvent): void {
-  insertRow(database, 'dose_events', event);
+export function insertDoseEvents(database: Database, events: DoseEvent[]): void {
+  insertRows(database, 'dose_events', events);
 }
 
 export function updateDoseEvent(

@@ -9,7 +9,7 @@ import { listActiveMedicines, updateMedicine } from '../medicines/medicineReposi
 import type { DoseTime } from '../medicines/schedule';
 import { findFirstDose, listDosesInRange, type ScheduledDose } from '../medicines/scheduledDoses';
 import type { DoseEvent } from './doseEvent';
-import { findNextDoseEvent, insertDoseEvent } from './doseEventRepository';
+import { findNextDoseEvent, insertDoseEvents } from './doseEventRepository';
 import { loadDoseKeyIndex } from './doseKeys';
 
 const HORIZON_DAY_COUNT = 14;
@@ -71,9 +71,7 @@ export function generateEvents(
   range: DateRange,
   timeZone: string,
 ): void {
-  for (const event of createMissingEvents(database, medicine, range, timeZone)) {
-    insertDoseEvent(database, event);
-  }
+  insertDoseEvents(database, createMissingEvents(database, medicine, range, timeZone));
 }
 
 /** Continues where generation last stopped, which fills in the days on which the app was closed. */

@@ -7,7 +7,7 @@ import { getMedicine } from '../medicines/medicineRepository';
 import type { DoseTime } from '../medicines/schedule';
 import { listDosesOnDate, type ScheduledDose } from '../medicines/scheduledDoses';
 import type { DoseEvent } from './doseEvent';
-import { deleteDoseEventRow, insertDoseEvent, updateDoseEvent } from './doseEventRepository';
+import { deleteDoseEventRow, insertDoseEvents, updateDoseEvent } from './doseEventRepository';
 import { createMissingEvents, createScheduledEvent } from './doseGeneration';
 import { findDoseTimeIdAt } from './doseKeys';
 import { getFirstChangeableDate } from './doseStatus';
@@ -61,7 +61,7 @@ function moveOrDeleteEvent(
   const doseTimeIdAtNewTime = findDoseTimeIdAt(database, medicine.id, dose);
   if (doseTimeIdAtNewTime === null) {
     deleteDoseEventRow(database, event.id);
-    insertDoseEvent(database, createScheduledEvent(medicine, dose, timeZone));
+    insertDoseEvents(database, [createScheduledEvent(medicine, dose, timeZone)]);
   } else if (doseTimeIdAtNewTime === event.doseTimeId) {
     deleteDoseEventRow(database, event.id);
   } else {
@@ -105,9 +105,10 @@ export function reconcileDoseEvents(
     return;
   }
   const range = { startDate: time.today, endDate: medicine.generatedThrough };
-  createMissingEvents(database, medicine, range, time.timeZone)
-    .filter(event => event.scheduledAt > time.nowMs)
-    .forEach(event => insertDoseEvent(database, event));
+  const newEvents = createMissingEvents(database, medicine, range, time.timeZone).filter(
+    event => event.scheduledAt > time.nowMs,
+  );
+  insertDoseEvents(database, newEvents);
 }
 
 /** Applies the zone changes and edits that passed over `event` while it was taken or skipped. */

@@ -1,5 +1,7 @@
 import type { Localization } from '../../shared/i18n/localization';
+import { memoizeText } from '../../shared/i18n/memoizeText';
 import type { ReminderLabels } from '../../shared/platform/ReminderScheduler';
+import type { LocalDateTime } from '../../shared/time/timeZone';
 import { formatDose } from '../medicines/formatDose';
 import type { PlanInput, UnresolvedDose } from './planInput';
 import type { NotificationContent } from './plannedNotification';
@@ -9,6 +11,23 @@ import { SNOOZE_MINUTES } from './snooze';
 export type DoseGroup = [UnresolvedDose, ...UnresolvedDose[]];
 
 type ContentInput = Pick<PlanInput, 'settings' | 'localization'>;
+
+const formatCachedDose = memoizeText(formatDose, dose => `${dose.doseAmount} ${dose.doseUnit}`);
+
+const formatCountTitle = memoizeText<number>(
+  (count, { t }) => t('notifications:dose.countTitle', { count }),
+  String,
+);
+
+// The date is absolute, since a notification can stay on screen past midnight.
+const formatDueLine = memoizeText<LocalDateTime>(
+  ({ localDate, localTime }, { t, formatter }) =>
+    t('notifications:dose.due', {
+      date: formatter.formatDate(localDate, 'shortWeekdayMonthDay'),
+      time: formatter.formatTime(localTime),
+    }),
+  ({ localDate, localTime }) => `${localDate} ${localTime}`,
+);
 
 export function isDoseGroup(doses: UnresolvedDose[]): doses is DoseGroup {
   return doses.length > 0;
@@ -27,23 +46,18 @@ export function createDoseContent(
   doses: DoseGroup,
   { settings, localization }: ContentInput,
 ): NotificationContent {
-  const { t, formatter } = localization;
   const [firstDose] = doses;
   const doseEventIds = doses.map(dose => dose.id);
-  // The date is absolute, since a notification can stay on screen past midnight.
-  const dueLine = t('notifications:dose.due', {
-    date: formatter.formatDate(firstDose.localDate, 'shortWeekdayMonthDay'),
-    time: formatter.formatTime(firstDose.localTime),
-  });
+  const dueLine = formatDueLine(firstDose, localization);
   const describeDose = (dose: UnresolvedDose): string =>
-    `${dose.medicineName} ${formatDose(dose, localization)}`;
+    `${dose.medicineName} ${formatCachedDose(dose, localization)}`;
 
   if (doses.length === 1 && !settings.hidesMedicineNames) {
     return { title: describeDose(firstDose), body: dueLine, doseEventIds };
   }
   const doseLines = settings.hidesMedicineNames ? [] : doses.map(describeDose);
   return {
-    title: t('notifications:dose.countTitle', { count: doses.length }),
+    title: formatCountTitle(doses.length, localization),
     body: [...doseLines, dueLine].join('\n'),
     doseEventIds,
   };

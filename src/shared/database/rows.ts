@@ -1,4 +1,9 @@
+import chunk from 'lodash/chunk';
+
 import type { Database, SqlValue } from '../platform/DatabaseDriver';
+
+/** Keeps a statement within SQLite's limit of 32,766 parameters. */
+const INSERT_BATCH_ROW_COUNT = 200;
 
 type Columns<Row> = { [Column in keyof Row]: SqlValue };
 
@@ -6,20 +11,34 @@ export function createPlaceholders(valueCount: number): string {
   return Array<string>(valueCount).fill('?').join(', ');
 }
 
-/** `table` and the keys of `row` become SQL text, so they must never come from user input. */
+/**
+ * Every row must have the keys of the first. Those and `table` become SQL text, so they must never
+ * come from user input.
+ */
+export function insertRows<Row extends Columns<Row>>(
+  database: Database,
+  table: string,
+  rows: Row[],
+): void {
+  const columns = Object.keys(rows[0] ?? {}) as (keyof Row)[];
+  const rowSql = `(${createPlaceholders(columns.length)})`;
+  for (const batch of chunk(rows, INSERT_BATCH_ROW_COUNT)) {
+    database.execute(
+      `INSERT INTO ${table} (${columns.join(', ')}) VALUES ${batch.map(() => rowSql).join(', ')}`,
+      batch.flatMap(row => columns.map((column): SqlValue => row[column])),
+    );
+  }
+}
+
 export function insertRow<Row extends Columns<Row>>(
   database: Database,
   table: string,
   row: Row,
 ): void {
-  const columns = Object.keys(row);
-  database.execute(
-    `INSERT INTO ${table} (${columns.join(', ')}) VALUES (${createPlaceholders(columns.length)})`,
-    Object.values<SqlValue>(row),
-  );
+  insertRows(database, table, [row]);
 }
 
-/** Updates the given columns of the row with that `id`. The caution of `insertRow` applies. */
+/** Updates the given columns of the row with that `id`. The caution of `insertRows` applies. */
 export function updateRow<Row extends Columns<Row> & { id: SqlValue }>(
   database: Database,
   table: string,

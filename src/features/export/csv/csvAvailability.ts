@@ -6,7 +6,7 @@ import type { CurrentTime } from '../../../shared/time/currentTime';
 
 export type CsvKind = 'doses' | 'readings';
 
-function hasCsvRows(database: Database, kind: CsvKind, { nowMs }: CurrentTime): boolean {
+export function hasCsvRows(database: Database, kind: CsvKind, { nowMs }: CurrentTime): boolean {
   const rows =
     kind === 'doses'
       ? database.execute(
