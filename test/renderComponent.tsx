@@ -10,10 +10,11 @@ import { FormatterContext } from '../src/shared/i18n/FormatterContext';
 import { ServicesContext } from '../src/shared/platform/ServicesContext';
 import { SheetUnderlay } from '../src/shared/ui/sheets/SheetUnderlay';
 import { createFakeServices } from './fakes/createFakeServices';
+import { FakeDateTimePicker } from './fakes/DateTimePicker';
 
 /** Renders a shared component in English, with no database or navigator. */
 export function renderComponent(element: ReactElement): void {
-  const services = createFakeServices();
+  const services = { ...createFakeServices(), DateTimePicker: FakeDateTimePicker };
   const i18n = createI18n('en');
   const formatter = createFormatter(i18n, { language: 'en', region: 'US', uses24HourClock: false });
 

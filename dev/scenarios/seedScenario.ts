@@ -23,6 +23,7 @@ export const SCENARIO_NAMES = [
   'demo',
   'locked',
   'polypharmacy',
+  'ninetyDayHistory',
   'tenYearHistory',
 ] as const;
 
@@ -38,6 +39,11 @@ export interface Scenario {
 export const SCENARIOS = {
   demo: { medicines: DEMO_MEDICINES, readings: DEMO_READINGS, historyDayCount: 90 },
   polypharmacy: { medicines: POLYPHARMACY_MEDICINES, readings: DEMO_READINGS, historyDayCount: 30 },
+  ninetyDayHistory: {
+    medicines: TWELVE_DOSE_MEDICINES,
+    readings: FIVE_DAILY_READINGS,
+    historyDayCount: 90,
+  },
   tenYearHistory: {
     medicines: TWELVE_DOSE_MEDICINES,
     readings: FIVE_DAILY_READINGS,

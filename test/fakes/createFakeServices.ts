@@ -5,7 +5,6 @@ import { createFakeBiometrics, type FakeBiometrics } from './Biometrics';
 import { createFakeClock, type FakeClock } from './Clock';
 import { createRecordingServices, type RecordingServices } from './createRecordingServices';
 import { createFakeDatabaseDriver } from './DatabaseDriver';
-import { FakeDateTimePicker } from './DateTimePicker';
 import { createFakeDeviceLocale, type FakeDeviceLocale } from './DeviceLocale';
 import { createDeviceState, type DeviceOptions, type DeviceState } from './DeviceState';
 import { createFakeFileDialogs, type FakeFileDialogs } from './FileDialogs';
@@ -45,7 +44,8 @@ export function createFakeServicesFromState(state: DeviceState): FakeServices {
     clock,
     crypto: globalThis.crypto,
     databaseDriver: createFakeDatabaseDriver(),
-    DateTimePicker: FakeDateTimePicker,
+    // Whatever renders the UI hands in a picker, so that this module also loads in plain Node.
+    DateTimePicker: () => null,
     decodeUtf8: buffer => new TextDecoder().decode(buffer),
     fileDialogs: createFakeFileDialogs(),
     fileStore: createFakeFileStore(state),

@@ -2,6 +2,7 @@ import { act, render } from '@testing-library/react-native';
 
 import { seedDatabase } from '../../dev/scenarios/seedScenario';
 import { App } from '../../src/app/App';
+import { FakeDateTimePicker } from '../fakes/DateTimePicker';
 import type { DeviceOptions } from '../fakes/DeviceState';
 import { TestApp } from './TestApp';
 
@@ -14,6 +15,7 @@ export async function startAppWithProfile(options?: DeviceOptions): Promise<Test
 
 /** Mounts the whole UI in the foreground, and waits for the startup refresh. */
 export async function renderApp(app: TestApp): Promise<void> {
+  app.services.DateTimePicker = FakeDateTimePicker;
   app.services.appState.setStatus('active');
   render(<App runtime={app.runtime} />);
   await act(() => app.context.notificationSync.queue);
