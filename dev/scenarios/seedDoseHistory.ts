@@ -1,17 +1,16 @@
-import { applyMedicineDraft } from '../../src/features/doses/applyMedicineDraft';
 import type { DoseEvent } from '../../src/features/doses/doseEvent';
 import { insertDoseEvents, updateDoseEvent } from '../../src/features/doses/doseEventRepository';
+import { applyMedicineDraft } from '../../src/features/doses/scheduling/applyMedicineDraft';
 import {
   createUnresolvedEvent,
   generateEventsThroughHorizon,
-} from '../../src/features/doses/doseGeneration';
+} from '../../src/features/doses/scheduling/doseGeneration';
 import { getMedicine } from '../../src/features/medicines/medicineRepository';
 import type { Database } from '../../src/shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../src/shared/time/currentTime';
 import { MINUTE_MS } from '../../src/shared/time/durations';
 import { addDays } from '../../src/shared/time/localDate';
-import type { LocalDateTime } from '../../src/shared/time/timeZone';
-import { toInstant } from '../../src/shared/time/timeZone';
+import { type LocalDateTime, toInstant } from '../../src/shared/time/timeZone';
 import { buildMedicineDraft } from '../../test/builders/buildMedicineDraft';
 import { createRandom } from './createRandom';
 import type { SampleMedicine } from './regimens';

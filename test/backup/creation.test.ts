@@ -2,7 +2,7 @@ import noop from 'lodash/noop';
 import once from 'lodash/once';
 
 import { createBackup } from '../../src/commands/backup/createBackup';
-import { listSupplies } from '../../src/features/medicines/supplyRepository';
+import { listSupplies } from '../../src/features/medicines/supply/supplyRepository';
 import { getSettings, updateSettings } from '../../src/features/settings/settingsRepository';
 import { getLastSavedFile, restoreFile, saveBackupFile, TEST_PASSPHRASE } from '../support/backup';
 import { addMedicine, takeDose } from '../support/doses';

@@ -1,9 +1,9 @@
-import { assignDoseTimeIds } from '../../src/features/medicines/doseTimeIds';
 import {
   createBlankValues,
   type EditorValues,
   type SavedMedicine,
-} from '../../src/features/medicines/editorValues';
+} from '../../src/features/medicines/editor/editorValues';
+import { assignDoseTimeIds } from '../../src/features/medicines/schedule/doseTimeIds';
 import { buildMedicineDraft, type MedicineOverrides } from './buildMedicineDraft';
 
 /** Defaults to a new medicine, Metformin 500 mg, as typed on 2027-02-01. */

@@ -3,8 +3,8 @@ import {
   deleteDoseEventsBefore,
 } from '../../src/commands/doses/deleteDoseHistory';
 import { deleteMedicine } from '../../src/commands/medicines/deleteMedicine';
-import { countEventsBefore } from '../../src/features/doses/doseDeletion';
-import { listHistoryPage } from '../../src/features/doses/doseHistory';
+import { countEventsBefore } from '../../src/features/doses/history/doseDeletion';
+import { listHistoryPage } from '../../src/features/doses/history/doseHistory';
 import { listMedicinesWithHistory } from '../../src/features/medicines/medicineRepository';
 import {
   addMedicine,

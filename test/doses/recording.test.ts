@@ -1,6 +1,6 @@
 import { recordDoses } from '../../src/commands/doses/recordDoses';
 import { isTooEarlyToTake } from '../../src/features/doses/doseStatus';
-import { listTodayDoses } from '../../src/features/doses/todayDoses';
+import { listTodayDoses } from '../../src/features/doses/today/todayDoses';
 import {
   addMedicine,
   describeHistory,

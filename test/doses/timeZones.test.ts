@@ -1,5 +1,5 @@
 import { dismissTravelNotices } from '../../src/commands/doses/dismissTravelNotices';
-import { listTravelNotices } from '../../src/features/doses/travelNotices';
+import { listTravelNotices } from '../../src/features/doses/today/travelNotices';
 import {
   addMedicine,
   describeToday,

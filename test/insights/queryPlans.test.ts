@@ -1,4 +1,4 @@
-import { readDayDoses } from '../../src/features/insights/dayInsights';
+import { readDayDoses } from '../../src/features/insights/dayDoses';
 import { readPeriodAdherence } from '../../src/features/insights/periodAdherence';
 import { readTrend } from '../../src/features/insights/trend';
 import { listReadingPage } from '../../src/features/readings/readingPages';

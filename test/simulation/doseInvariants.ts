@@ -6,7 +6,7 @@ import keyBy from 'lodash/keyBy';
 import type { DoseEvent } from '../../src/features/doses/doseEvent';
 import { listDoseEvents } from '../../src/features/doses/doseEventRepository';
 import { getDoseStatus } from '../../src/features/doses/doseStatus';
-import { findSupply } from '../../src/features/medicines/supplyRepository';
+import { findSupply } from '../../src/features/medicines/supply/supplyRepository';
 import { assertNoViolations } from './assertNoViolations';
 import { getStatus, type ModelDose } from './model/modelDose';
 import type { MedicineDose, Simulation } from './Simulation';

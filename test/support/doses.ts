@@ -2,9 +2,9 @@ import { type DoseChange, recordDoses } from '../../src/commands/doses/recordDos
 import { saveMedicine } from '../../src/commands/medicines/saveMedicine';
 import type { DoseResolution } from '../../src/features/doses/doseEvent';
 import { listDoseEvents } from '../../src/features/doses/doseEventRepository';
-import { type HistoryFilter, listHistoryPage } from '../../src/features/doses/doseHistory';
 import { createDoseListItems, type DoseListItem } from '../../src/features/doses/doseListItems';
-import { listTodayDoses } from '../../src/features/doses/todayDoses';
+import { type HistoryFilter, listHistoryPage } from '../../src/features/doses/history/doseHistory';
+import { listTodayDoses } from '../../src/features/doses/today/todayDoses';
 import { buildMedicineDraft, type MedicineOverrides } from '../builders/buildMedicineDraft';
 import type { ShortDateTime, TestApp } from './TestApp';
 

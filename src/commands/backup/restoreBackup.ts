@@ -8,7 +8,7 @@ import {
   replaceWithStagedRows,
   stageBatch,
 } from '../../features/backup/stagingTables';
-import { advanceDoseEvents } from '../../features/doses/doseRefresh';
+import { advanceDoseEvents } from '../../features/doses/scheduling/doseRefresh';
 import { type ProgressListener, reportProgress } from '../../features/export/progress';
 import { findProfile } from '../../features/profile/profileRepository';
 import { updateSettings } from '../../features/settings/settingsRepository';

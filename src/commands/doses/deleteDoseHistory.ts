@@ -1,5 +1,5 @@
-import { deleteEvent, deleteEventsBefore } from '../../features/doses/doseDeletion';
 import { findDoseEvent } from '../../features/doses/doseEventRepository';
+import { deleteEvent, deleteEventsBefore } from '../../features/doses/history/doseDeletion';
 import type { LocalDate } from '../../shared/time/localDate';
 import type { CommandContext } from '../CommandContext';
 import { runWrite } from '../runWrite';

@@ -1,4 +1,4 @@
-import { updateRefreshState } from '../../features/doses/refreshStateRepository';
+import { updateRefreshState } from '../../features/doses/scheduling/refreshStateRepository';
 import type { CommandContext } from '../CommandContext';
 import { runWrite } from '../runWrite';
 

@@ -1,4 +1,4 @@
-import { isRefreshCurrent } from '../../features/doses/doseRefresh';
+import { isRefreshCurrent } from '../../features/doses/scheduling/doseRefresh';
 import { invalidateScope } from '../../shared/database/queryCache';
 import { readCurrentTime } from '../../shared/time/currentTime';
 import type { CommandContext } from '../CommandContext';

@@ -1,6 +1,6 @@
 import { insertDoseEvents } from '../../features/doses/doseEventRepository';
-import { createUnresolvedEvent } from '../../features/doses/doseGeneration';
-import { setDoseResolution } from '../../features/doses/doseResolution';
+import { setDoseResolution } from '../../features/doses/recording/doseResolution';
+import { createUnresolvedEvent } from '../../features/doses/scheduling/doseGeneration';
 import { getMedicine } from '../../features/medicines/medicineRepository';
 import { toLocalDateTime } from '../../shared/time/timeZone';
 import type { CommandContext } from '../CommandContext';

@@ -1,5 +1,8 @@
 import { findDoseEvent } from '../../features/doses/doseEventRepository';
-import { type ResolutionChange, setDoseResolution } from '../../features/doses/doseResolution';
+import {
+  type ResolutionChange,
+  setDoseResolution,
+} from '../../features/doses/recording/doseResolution';
 import type { CommandContext } from '../CommandContext';
 import { runWrite } from '../runWrite';
 

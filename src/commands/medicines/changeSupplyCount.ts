@@ -3,7 +3,7 @@ import {
   roundUnits,
   type Supply,
   updateSupply,
-} from '../../features/medicines/supplyRepository';
+} from '../../features/medicines/supply/supplyRepository';
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { CommandContext } from '../CommandContext';
 import { runWrite } from '../runWrite';

@@ -1,11 +1,11 @@
-import { reconcileDoseEvents } from '../../features/doses/doseReconciliation';
+import { reconcileDoseEvents } from '../../features/doses/scheduling/doseReconciliation';
 import { recordMedicineEdit } from '../../features/medicines/medicineChanges';
 import {
   deleteMedicineRow,
   getMedicine,
   updateMedicine,
 } from '../../features/medicines/medicineRepository';
-import { saveSupply } from '../../features/medicines/supplyRepository';
+import { saveSupply } from '../../features/medicines/supply/supplyRepository';
 import type { CommandContext } from '../CommandContext';
 import { runWrite } from '../runWrite';
 

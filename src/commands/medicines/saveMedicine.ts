@@ -1,4 +1,4 @@
-import { applyMedicineDraft } from '../../features/doses/applyMedicineDraft';
+import { applyMedicineDraft } from '../../features/doses/scheduling/applyMedicineDraft';
 import type { MedicineDraft } from '../../features/medicines/medicine';
 import type { CommandContext } from '../CommandContext';
 import { runWrite } from '../runWrite';

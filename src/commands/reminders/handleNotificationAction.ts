@@ -1,7 +1,7 @@
 import { findDoseEvent } from '../../features/doses/doseEventRepository';
-import { setDoseResolution } from '../../features/doses/doseResolution';
 import { isDoseChangeable } from '../../features/doses/doseStatus';
 import { highlightDoses } from '../../features/doses/highlightSlice';
+import { setDoseResolution } from '../../features/doses/recording/doseResolution';
 import { snoozeDose } from '../../features/reminders/snooze';
 import type { ReminderAction } from '../../shared/platform/ReminderScheduler';
 import type { CommandContext } from '../CommandContext';

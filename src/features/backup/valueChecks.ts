@@ -3,7 +3,7 @@ import memoize from 'lodash/memoize';
 
 import { localDateSchema, localTimeSchema } from '../../shared/time/timeSchemas';
 import { scheduleSchema } from '../medicines/medicineSchema';
-import type { Schedule } from '../medicines/schedule';
+import type { Schedule } from '../medicines/schedule/schedule';
 
 /** A plain predicate, since a Joi schema for each of a million values is too slow on Hermes. */
 export type ValueCheck = (value: unknown) => boolean;

@@ -10,7 +10,7 @@ import {
   getCyclePosition,
   isWithinCourse,
   listDosesOnDate,
-} from '../medicines/scheduledDoses';
+} from '../medicines/schedule/scheduledDoses';
 import type { DoseEvent, DoseStatus } from './doseEvent';
 import { getDoseStatus, isDoseChangeable } from './doseStatus';
 

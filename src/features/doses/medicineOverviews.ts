@@ -4,11 +4,11 @@ import type { LocalDate } from '../../shared/time/localDate';
 import type { LocalDateTime } from '../../shared/time/timeZone';
 import type { Medicine } from '../medicines/medicine';
 import { listMedicines } from '../medicines/medicineRepository';
-import { getLastDate } from '../medicines/scheduledDoses';
-import { listSupplies, type Supply } from '../medicines/supplyRepository';
+import { getLastDate } from '../medicines/schedule/scheduledDoses';
+import { listSupplies, type Supply } from '../medicines/supply/supplyRepository';
 import { findNextDoseEvent } from './doseEventRepository';
 import { getMissedCutoffMs } from './doseStatus';
-import { listSupplyForecasts, needsRefill } from './supplyForecast';
+import { listSupplyForecasts, needsRefill } from './supply/supplyForecast';
 
 export const MEDICINE_STATUSES = ['active', 'paused', 'finished'] as const;
 

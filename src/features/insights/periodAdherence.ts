@@ -1,7 +1,5 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import keyBy from 'lodash/keyBy';
 
-import { useDatabaseQuery } from '../../shared/database/useDatabaseQuery';
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../shared/time/currentTime';
 import type { DateRange } from '../../shared/time/localDate';
@@ -40,10 +38,4 @@ export function readPeriodAdherence(
     return counts && percent !== null ? { medicine, counts, percent } : [];
   });
   return { range, days: countDosesByDay(database, range, nowMs), medicines };
-}
-
-export function usePeriodAdherence(range: DateRange): UseQueryResult<PeriodAdherence> {
-  return useDatabaseQuery(['doses', 'periodAdherence', range], (database, time) =>
-    readPeriodAdherence(database, time, range),
-  );
 }

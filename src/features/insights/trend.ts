@@ -1,7 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-
 import { selectRow } from '../../shared/database/rows';
-import { useDatabaseQuery } from '../../shared/database/useDatabaseQuery';
 import type { Database, SqlValue } from '../../shared/platform/DatabaseDriver';
 import type { DateRange } from '../../shared/time/localDate';
 import type { LocalTime } from '../../shared/time/localTime';
@@ -23,7 +20,7 @@ interface TimeWindow {
   endTime: LocalTime;
 }
 
-interface ReadingFilter {
+export interface ReadingFilter {
   category: ReadingCategory;
   range: DateRange;
   sugarContext?: SugarContext | null;
@@ -92,8 +89,4 @@ export function readTrend(database: Database, filter: ReadingFilter): Trend {
     parameters,
   );
   return { ...filter, readings, statistics: readStatistics(database, filter) };
-}
-
-export function useTrend(filter: ReadingFilter): UseQueryResult<Trend> {
-  return useDatabaseQuery(['readings', 'trend', filter], database => readTrend(database, filter));
 }

@@ -1,6 +1,6 @@
 import type { Localization } from '../../shared/i18n/localization';
-import type { DoseRange } from './doseRange';
 import type { Dose } from './medicine';
+import type { DoseRange } from './schedule/doseRange';
 
 /** "500 mg", "2 drops". Never rounds. */
 export function formatDose({ doseAmount, doseUnit }: Dose, { t, formatter }: Localization): string {

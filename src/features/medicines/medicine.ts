@@ -1,7 +1,7 @@
 import type { ShapeColor } from '../../shared/theme/shapeColors';
 import type { ShapeName } from '../../shared/theme/shapeNames';
 import type { LocalDate } from '../../shared/time/localDate';
-import type { DoseTimeDraft, Schedule } from './schedule';
+import type { DoseTimeDraft, Schedule } from './schedule/schedule';
 
 export const MEDICINE_FORMS = [
   'tablet',

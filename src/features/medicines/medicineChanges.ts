@@ -5,9 +5,9 @@ import { v4 as createUuid } from 'uuid';
 import { insertRow } from '../../shared/database/rows';
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { DateRange, LocalDate } from '../../shared/time/localDate';
-import { type DoseRange, getDoseRange } from './doseRange';
 import type { Medicine } from './medicine';
-import { getLastDate, isWithinCourse } from './scheduledDoses';
+import { type DoseRange, getDoseRange } from './schedule/doseRange';
+import { getLastDate, isWithinCourse } from './schedule/scheduledDoses';
 
 export const MEDICINE_CHANGE_KINDS = [
   'started',

@@ -2,7 +2,7 @@ import { createPlaceholders, insertRow, selectRow, updateRow } from '../../share
 import type { Database, SqlValue } from '../../shared/platform/DatabaseDriver';
 import type { Medicine } from './medicine';
 import { sortByName } from './medicineNames';
-import type { Schedule } from './schedule';
+import type { Schedule } from './schedule/schedule';
 
 interface MedicineRow extends Omit<Medicine, 'isActive' | 'schedule'> {
   isActive: number;

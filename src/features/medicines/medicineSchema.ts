@@ -5,7 +5,7 @@ import { SHAPE_NAMES } from '../../shared/theme/shapeNames';
 import { WEEKDAYS } from '../../shared/time/localDate';
 import { localDateSchema, localTimeSchema } from '../../shared/time/timeSchemas';
 import { DOSE_UNITS, MEDICINE_FORMS, type MedicineDraft } from './medicine';
-import type { RepeatRule, Schedule } from './schedule';
+import type { RepeatRule, Schedule } from './schedule/schedule';
 
 /** All bounds are inclusive. */
 export const MEDICINE_LIMITS = {

@@ -1,4 +1,3 @@
-import { useDatabaseQuery } from '../../shared/database/useDatabaseQuery';
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../shared/time/currentTime';
 import { getMissedCutoffMs } from '../doses/doseStatus';
@@ -13,8 +12,4 @@ export function hasMissedReminder(database: Database, time: CurrentTime): boolea
     [time.today, getMissedCutoffMs(time.nowMs)],
   );
   return rows.length > 0;
-}
-
-export function useHasMissedReminder(): boolean {
-  return useDatabaseQuery(['doses', 'hasMissedReminder'], hasMissedReminder).data ?? false;
 }

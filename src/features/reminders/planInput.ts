@@ -6,7 +6,7 @@ import type { DoseEvent } from '../doses/doseEvent';
 import { getFirstChangeableDate } from '../doses/doseStatus';
 import type { Medicine } from '../medicines/medicine';
 import { listActiveMedicines } from '../medicines/medicineRepository';
-import { listSupplies, type Supply } from '../medicines/supplyRepository';
+import { listSupplies, type Supply } from '../medicines/supply/supplyRepository';
 import type { Settings } from '../settings/settings';
 import { getSettings } from '../settings/settingsRepository';
 

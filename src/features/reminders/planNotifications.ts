@@ -6,7 +6,7 @@ import times from 'lodash/times';
 import { MINUTE_MS } from '../../shared/time/durations';
 import { addDays } from '../../shared/time/localDate';
 import { toInstant } from '../../shared/time/timeZone';
-import { findFirstDose } from '../medicines/scheduledDoses';
+import { findFirstDose } from '../medicines/schedule/scheduledDoses';
 import {
   createDoseContent,
   createFixedContent,

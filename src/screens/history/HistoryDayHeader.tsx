@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { HistoryDayItem } from '../../features/doses/historyItems';
+import type { HistoryDayItem } from '../../features/doses/history/historyItems';
 import { useFormatter } from '../../shared/i18n/FormatterContext';
 import { countDaysBetween, getWeekday } from '../../shared/time/localDate';
 import { useToday } from '../../shared/time/useClock';

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { HistoryDoseItem } from '../../features/doses/historyItems';
+import type { HistoryDoseItem } from '../../features/doses/history/historyItems';
 import { useFormatter } from '../../shared/i18n/FormatterContext';
 import { GroupRow } from '../../shared/ui/cards/GroupRow';
 import { SwipeToDeleteRow } from '../../shared/ui/rows/SwipeToDeleteRow';

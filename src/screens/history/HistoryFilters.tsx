@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { DOSE_STATUSES, type DoseStatus } from '../../features/doses/doseEvent';
-import type { HistoryFilter } from '../../features/doses/doseHistory';
-import { useHistoryMedicines } from '../../features/doses/historyQueries';
-import { getDoseRange } from '../../features/medicines/doseRange';
+import type { HistoryFilter } from '../../features/doses/history/doseHistory';
+import { useHistoryMedicines } from '../../features/doses/history/useHistoryMedicines';
 import { formatDoseRange } from '../../features/medicines/formatDose';
+import { getDoseRange } from '../../features/medicines/schedule/doseRange';
 import { useLocalization } from '../../shared/i18n/localization';
 import { ChipRow } from '../../shared/ui/choices/ChipRow';
 import { FilterChip } from './FilterChip';

@@ -1,7 +1,7 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 
-import type { HistoryItem } from '../../features/doses/historyItems';
+import type { HistoryItem } from '../../features/doses/history/historyItems';
 import { useContentPadding } from '../../shared/ui/layout/useContentPadding';
 import { HistoryDayHeader } from './HistoryDayHeader';
 import { HistoryDoseRow } from './HistoryDoseRow';

@@ -5,8 +5,8 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { HistoryFilter } from '../../features/doses/doseHistory';
-import { useHistoryItems } from '../../features/doses/historyQueries';
+import type { HistoryFilter } from '../../features/doses/history/doseHistory';
+import { useHistoryItems } from '../../features/doses/history/useHistoryItems';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { IconButton } from '../../shared/ui/buttons/IconButton';
 import { EmptyState } from '../../shared/ui/feedback/EmptyState';

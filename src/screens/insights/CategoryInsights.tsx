@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePeriodAdherence } from '../../features/insights/periodAdherence';
-import { useTrend } from '../../features/insights/trend';
+import { usePeriodAdherence } from '../../features/insights/usePeriodAdherence';
+import { useTrend } from '../../features/insights/useTrend';
 import type { ReadingCategory, SugarContext } from '../../features/readings/reading';
 import { getRangeEndingOn } from '../../shared/time/localDate';
 import { useToday } from '../../shared/time/useClock';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { useDayDoses, useDayReadings } from '../../features/insights/dayInsights';
+import { useDayDoses } from '../../features/insights/useDayDoses';
+import { useDayReadings } from '../../features/insights/useDayReadings';
 import type { LocalDate } from '../../shared/time/localDate';
 import { QueryView } from '../../shared/ui/feedback/QueryView';
 import { DayDosesCard } from '../../widgets/insights/DayDosesCard';

@@ -1,10 +1,10 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 
-import { getDefaultAmountText } from '../../features/doses/logDoseForm';
-import { getDoseRange } from '../../features/medicines/doseRange';
+import { getDefaultAmountText } from '../../features/doses/recording/logDoseForm';
 import { formatDoseRange } from '../../features/medicines/formatDose';
 import type { Medicine } from '../../features/medicines/medicine';
+import { getDoseRange } from '../../features/medicines/schedule/doseRange';
 import { useLocalization } from '../../shared/i18n/localization';
 import { type LocalDateTime, toInstant, toLocalDateTime } from '../../shared/time/timeZone';
 import { useTimeZone, useToday } from '../../shared/time/useClock';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLoggableMedicines } from '../../features/doses/useLoggableMedicines';
+import { useLoggableMedicines } from '../../features/doses/recording/useLoggableMedicines';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { QueryView } from '../../shared/ui/feedback/QueryView';
 import { ScreenScrollView } from '../../shared/ui/layout/ScreenScrollView';

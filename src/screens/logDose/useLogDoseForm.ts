@@ -8,7 +8,7 @@ import {
   type LogDoseValues,
   parseLogDoseValues,
   type ValidLogDose,
-} from '../../features/doses/logDoseForm';
+} from '../../features/doses/recording/logDoseForm';
 import { formatDose } from '../../features/medicines/formatDose';
 import type { Medicine } from '../../features/medicines/medicine';
 import { useLocalization } from '../../shared/i18n/localization';

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
-import type { EditorSource } from '../../features/medicines/editorSource';
+import type { EditorSource } from '../../features/medicines/editor/editorSource';
 import { DiscardChangesGuard } from '../../shared/ui/navigation/DiscardChangesGuard';
 import { EditorFormContext } from './form/EditorFormContext';
 import type { EditorParamList } from './form/editorSections';

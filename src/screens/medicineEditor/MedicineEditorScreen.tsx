@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useEditorSource } from '../../features/medicines/useEditorSource';
+import { useEditorSource } from '../../features/medicines/editor/useEditorSource';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { QueryView } from '../../shared/ui/feedback/QueryView';
 import { FormScreen } from '../../shared/ui/layout/FormScreen';

@@ -11,7 +11,7 @@ import {
   parseSupplyChange,
   SUPPLY_CHANGE_KINDS,
   type SupplyChangeInput,
-} from '../../features/medicines/parseSupplyChange';
+} from '../../features/medicines/supply/parseSupplyChange';
 import { useLocalization } from '../../shared/i18n/localization';
 import { Button } from '../../shared/ui/buttons/Button';
 import { Card } from '../../shared/ui/cards/Card';

@@ -2,7 +2,7 @@ import compact from 'lodash/compact';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 
-import type { AsNeededUsage } from '../../features/doses/asNeededUsage';
+import type { AsNeededUsage } from '../../features/doses/recording/asNeededUsage';
 import { formatDose } from '../../features/medicines/formatDose';
 import { useLocalization } from '../../shared/i18n/localization';
 import { useRootNavigation } from '../../shared/navigation/routes';

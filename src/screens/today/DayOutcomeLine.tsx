@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { DayOutcome } from '../../features/doses/todayOverview';
+import type { DayOutcome } from '../../features/doses/today/todayOverview';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { Icon } from '../../shared/ui/icons/Icon';
 import { Text } from '../../shared/ui/text/Text';

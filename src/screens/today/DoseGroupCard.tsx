@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { getDoseProgress } from '../../features/doses/doseProgress';
-import type { DoseGroup } from '../../features/doses/todayOverview';
+import type { DoseGroup } from '../../features/doses/today/todayOverview';
 import { useLocalization } from '../../shared/i18n/localization';
 import { useToday } from '../../shared/time/useClock';
 import type { Action } from '../../shared/ui/buttons/Action';

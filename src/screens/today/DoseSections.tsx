@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 
 import type { DoseListItem } from '../../features/doses/doseListItems';
-import type { TodayOverview } from '../../features/doses/todayOverview';
+import type { TodayOverview } from '../../features/doses/today/todayOverview';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { Button } from '../../shared/ui/buttons/Button';
 import { GroupCard } from '../../shared/ui/cards/GroupCard';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { TodayOverview } from '../../features/doses/todayOverview';
+import type { TodayOverview } from '../../features/doses/today/todayOverview';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { DayOutcomeLine } from './DayOutcomeLine';
 import { NextDoseSummary } from './NextDoseSummary';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatMedicineNames } from '../../features/doses/formatMedicineNames';
-import type { NextDose } from '../../features/doses/nextDose';
+import type { NextDose } from '../../features/doses/today/nextDose';
 import { formatDose } from '../../features/medicines/formatDose';
 import { type Localization, useLocalization } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';

@@ -4,7 +4,7 @@ import { addMedicine, editMedicine, takeDose } from '../../../test/support/doses
 import { listDoseRowLabels, pressButton, pressControl } from '../../../test/support/doseScreens';
 import { pressLastDelivered } from '../../../test/support/notifications';
 import { renderApp, startAppWithProfile } from '../../../test/support/renderApp';
-import * as overviewModule from '../../features/doses/todayOverview';
+import * as overviewModule from '../../features/doses/today/todayOverview';
 
 let app;
 

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { useTodayOverview } from '../../features/doses/useTodayOverview';
+import { useTodayOverview } from '../../features/doses/today/useTodayOverview';
 import { QueryView } from '../../shared/ui/feedback/QueryView';
 import { GradientHeaderScreen } from '../../shared/ui/layout/GradientHeaderScreen';
 import { DoseSheet } from '../../widgets/doses/DoseSheet';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { dismissTravelNotices } from '../../commands/doses/dismissTravelNotices';
 import { useCommand } from '../../commands/useCommand';
-import type { TravelNotice } from '../../features/doses/travelNotices';
+import type { TravelNotice } from '../../features/doses/today/travelNotices';
 import { useFormatter } from '../../shared/i18n/FormatterContext';
 import { Notice } from '../../shared/ui/feedback/Notice';
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { renderComponent } from '../../../test/renderComponent';
+import { renderComponent } from '../../../test/support/renderComponent';
 import { DoseWarningSheet } from './DoseWarningSheet';
 
 jest.useFakeTimers();

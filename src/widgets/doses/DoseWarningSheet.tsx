@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
-import type { DoseWarning } from '../../features/doses/doseWarnings';
+import type { DoseWarning } from '../../features/doses/recording/doseWarnings';
 import type { PressHandler } from '../../shared/ui/buttons/Touchable';
 import { ConfirmSheet } from '../../shared/ui/sheets/ConfirmSheet';
 import { DOUBLE_TAP_INTERVAL_MS } from './doubleTapInterval';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { recordDoses } from '../../commands/doses/recordDoses';
 import { useCommand } from '../../commands/useCommand';
 import type { DoseListItem } from '../../features/doses/doseListItems';
-import { resolveTakenAt } from '../../features/doses/takenTime';
+import { resolveTakenAt } from '../../features/doses/recording/takenTime';
 import { useFormatter } from '../../shared/i18n/FormatterContext';
 import { useServices } from '../../shared/platform/ServicesContext';
 import { readCurrentTime } from '../../shared/time/currentTime';

@@ -2,13 +2,16 @@ import { useCallback, useState } from 'react';
 
 import type { CommandContext } from '../../commands/CommandContext';
 import { useCommand } from '../../commands/useCommand';
-import { type LimitViolation, listLimitViolations } from '../../features/doses/asNeededUsage';
 import type { DoseEvent } from '../../features/doses/doseEvent';
+import {
+  type LimitViolation,
+  listLimitViolations,
+} from '../../features/doses/recording/asNeededUsage';
 import {
   type DoseWarning,
   findEarlyWarning,
   findLimitWarning,
-} from '../../features/doses/doseWarnings';
+} from '../../features/doses/recording/doseWarnings';
 import type { Medicine } from '../../features/medicines/medicine';
 import { useLocalization } from '../../shared/i18n/localization';
 import { useServices } from '../../shared/platform/ServicesContext';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MedicineOverview } from '../../features/doses/medicineOverviews';
-import { getLastDate } from '../../features/medicines/scheduledDoses';
+import { getLastDate } from '../../features/medicines/schedule/scheduledDoses';
 import { useFormatter } from '../../shared/i18n/FormatterContext';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { useToday } from '../../shared/time/useClock';

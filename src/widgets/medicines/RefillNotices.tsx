@@ -2,8 +2,8 @@ import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SupplyForecast } from '../../features/doses/supplyForecast';
-import { useDueRefills } from '../../features/doses/useDueRefills';
+import type { SupplyForecast } from '../../features/doses/supply/supplyForecast';
+import { useDueRefills } from '../../features/doses/supply/useDueRefills';
 import { useFormatter } from '../../shared/i18n/FormatterContext';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { useToday } from '../../shared/time/useClock';

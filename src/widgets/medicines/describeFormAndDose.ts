@@ -1,6 +1,6 @@
-import { getDoseRange } from '../../features/medicines/doseRange';
 import { formatDoseRange } from '../../features/medicines/formatDose';
 import type { Medicine } from '../../features/medicines/medicine';
+import { getDoseRange } from '../../features/medicines/schedule/doseRange';
 import type { Localization } from '../../shared/i18n/localization';
 
 /** "Tablet · 500 mg", with a range if the amount varies. */

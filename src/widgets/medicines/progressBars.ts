@@ -2,9 +2,9 @@ import compact from 'lodash/compact';
 import type { ComponentProps } from 'react';
 
 import type { MedicineOverview, SupplyOverview } from '../../features/doses/medicineOverviews';
-import { findCourseProgress } from '../../features/medicines/course';
 import type { Medicine } from '../../features/medicines/medicine';
-import { getCyclePosition, isWithinCourse } from '../../features/medicines/scheduledDoses';
+import { findCourseProgress } from '../../features/medicines/schedule/course';
+import { getCyclePosition, isWithinCourse } from '../../features/medicines/schedule/scheduledDoses';
 import type { Localization } from '../../shared/i18n/localization';
 import { countDaysBetween, type LocalDate } from '../../shared/time/localDate';
 import type { ProgressBar } from '../../shared/ui/progress/ProgressBar';

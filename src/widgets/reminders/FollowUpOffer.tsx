@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { saveSettings } from '../../commands/settings/saveSettings';
 import { useCommand } from '../../commands/useCommand';
-import { useHasMissedReminder } from '../../features/reminders/missedReminder';
 import { getReminderState } from '../../features/reminders/reminderState';
 import { useReminderStatus } from '../../features/reminders/reminderStatusSlice';
+import { useHasMissedReminder } from '../../features/reminders/useHasMissedReminder';
 import { DEFAULT_FOLLOW_UP_COUNT } from '../../features/settings/settings';
 import { useSettings } from '../../features/settings/useSettings';
 import { useFormatter } from '../../shared/i18n/FormatterContext';

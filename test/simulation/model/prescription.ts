@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import uniqueId from 'lodash/uniqueId';
 
-import type { Regimen } from '../../../src/features/medicines/schedule';
+import type { Regimen } from '../../../src/features/medicines/schedule/schedule';
 import { addDays, countDays } from './calendar';
 
 export interface PrescribedDose {

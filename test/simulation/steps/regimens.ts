@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import uniqBy from 'lodash/uniqBy';
 
-import type { DoseTimeDraft, RepeatRule, Schedule } from '../../../src/features/medicines/schedule';
+import type {
+  DoseTimeDraft,
+  RepeatRule,
+  Schedule,
+} from '../../../src/features/medicines/schedule/schedule';
 import { addDays } from '../model/calendar';
 
 // Ratios of these amounts are exact in binary, so supply counts can be compared without a tolerance.

@@ -15,7 +15,7 @@ import {
 import type { Dose, Medicine } from '../../medicines/medicine';
 import { listMedicineChanges, type MedicineChange } from '../../medicines/medicineChanges';
 import { listMedicinesWithHistory } from '../../medicines/medicineRepository';
-import { getLastDate } from '../../medicines/scheduledDoses';
+import { getLastDate } from '../../medicines/schedule/scheduledDoses';
 
 /** The doses of one medicine, kind and unit that were taken outside the schedule. */
 export interface LoggedDoseTotal extends Dose {

@@ -1,7 +1,7 @@
 import get from 'lodash/get';
 import type { ReactNode } from 'react';
 
-import type { NumberInput } from '../../../features/medicines/editorValues';
+import type { NumberInput } from '../../../features/medicines/editor/editorValues';
 import { useFormatter } from '../../../shared/i18n/FormatterContext';
 import { TextField, type TextFieldProps } from '../../../shared/ui/fields/TextField';
 import { useEditorForm } from './EditorFormContext';

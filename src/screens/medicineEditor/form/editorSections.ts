@@ -8,7 +8,7 @@ import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 
-import type { RepeatKind } from '../../../features/medicines/editorValues';
+import type { RepeatKind } from '../../../features/medicines/editor/editorValues';
 import type { IconComponent } from '../../../shared/ui/icons/Icon';
 
 /** The repeat kinds that have a screen of their own. */

@@ -4,13 +4,13 @@ import { useState } from 'react';
 
 import { saveMedicine } from '../../../commands/medicines/saveMedicine';
 import { useCommand } from '../../../commands/useCommand';
-import type { EditorSource } from '../../../features/medicines/editorSource';
-import type { EditorValues } from '../../../features/medicines/editorValues';
-import type { MedicineDraft } from '../../../features/medicines/medicine';
+import type { EditorSource } from '../../../features/medicines/editor/editorSource';
+import type { EditorValues } from '../../../features/medicines/editor/editorValues';
 import {
   type EditorErrors,
   parseEditorValues,
-} from '../../../features/medicines/parseEditorValues';
+} from '../../../features/medicines/editor/parseEditorValues';
+import type { MedicineDraft } from '../../../features/medicines/medicine';
 import { useLocalization } from '../../../shared/i18n/localization';
 import { showToast } from '../../../shared/ui/toasts/showToast';
 import { type EditorSection, isFieldInSection } from './editorSections';

@@ -2,9 +2,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getDoseRange } from '../../../features/medicines/doseRange';
-import { hasVaryingAmounts, usesTimeAmounts } from '../../../features/medicines/editorValues';
+import {
+  hasVaryingAmounts,
+  usesTimeAmounts,
+} from '../../../features/medicines/editor/editorValues';
 import { formatDoseRange } from '../../../features/medicines/formatDose';
+import { getDoseRange } from '../../../features/medicines/schedule/doseRange';
 import { useLocalization } from '../../../shared/i18n/localization';
 import { createStyleHook } from '../../../shared/theme/createStyleHook';
 import { Touchable } from '../../../shared/ui/buttons/Touchable';

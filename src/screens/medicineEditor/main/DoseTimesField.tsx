@@ -7,7 +7,7 @@ import {
   setDoseTime,
   TIME_PRESETS,
   type TimePreset,
-} from '../../../features/medicines/editorChanges';
+} from '../../../features/medicines/editor/editorChanges';
 import { MEDICINE_LIMITS } from '../../../features/medicines/medicineSchema';
 import { useFormatter } from '../../../shared/i18n/FormatterContext';
 import { IconButton } from '../../../shared/ui/buttons/IconButton';

@@ -2,7 +2,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getLastDate } from '../../../features/medicines/scheduledDoses';
+import { getLastDate } from '../../../features/medicines/schedule/scheduledDoses';
 import { useFormatter } from '../../../shared/i18n/FormatterContext';
 import { useToday } from '../../../shared/time/useClock';
 import { DateRow } from '../../../shared/ui/pickers/DateRow';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { hasVaryingAmounts } from '../../../features/medicines/editorValues';
+import { hasVaryingAmounts } from '../../../features/medicines/editor/editorValues';
 import { createStyleHook } from '../../../shared/theme/createStyleHook';
 import { TextField } from '../../../shared/ui/fields/TextField';
 import { useIsTextLarge } from '../../../shared/ui/layout/LargeTextProvider';

@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { allowsTimeAmounts } from '../../../features/medicines/editorValues';
+import { allowsTimeAmounts } from '../../../features/medicines/editor/editorValues';
 import { formatDose } from '../../../features/medicines/formatDose';
 import { useLocalization } from '../../../shared/i18n/localization';
 import { Card } from '../../../shared/ui/cards/Card';

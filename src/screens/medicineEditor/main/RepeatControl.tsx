@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectRepeatKind } from '../../../features/medicines/editorChanges';
+import { selectRepeatKind } from '../../../features/medicines/editor/editorChanges';
 import { useToday } from '../../../shared/time/useClock';
 import { SegmentedControl } from '../../../shared/ui/choices/SegmentedControl';
 import { ChoiceSheet } from '../../../shared/ui/sheets/ChoiceSheet';

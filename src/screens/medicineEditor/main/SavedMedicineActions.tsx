@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SavedMedicine } from '../../../features/medicines/editorValues';
+import type { SavedMedicine } from '../../../features/medicines/editor/editorValues';
 import { useRootNavigation } from '../../../shared/navigation/routes';
 import { Card } from '../../../shared/ui/cards/Card';
 import { ListRow } from '../../../shared/ui/rows/ListRow';

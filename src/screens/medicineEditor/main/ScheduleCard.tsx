@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { describeSchedule } from '../../../features/medicines/describeSchedule';
-import { hasDoseTimes } from '../../../features/medicines/editorValues';
+import { hasDoseTimes } from '../../../features/medicines/editor/editorValues';
+import { describeSchedule } from '../../../features/medicines/schedule/describeSchedule';
 import { useLocalization } from '../../../shared/i18n/localization';
 import { createStyleHook } from '../../../shared/theme/createStyleHook';
 import { Card } from '../../../shared/ui/cards/Card';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { PreviewedDose } from '../../../features/doses/dosePreview';
+import type { PreviewedDose } from '../../../features/doses/scheduling/dosePreview';
 import { formatDose } from '../../../features/medicines/formatDose';
 import type { DoseUnit } from '../../../features/medicines/medicine';
 import { useLocalization } from '../../../shared/i18n/localization';

@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDosePreview } from '../../../features/doses/useDosePreview';
+import { useDosePreview } from '../../../features/doses/scheduling/useDosePreview';
 import { Button } from '../../../shared/ui/buttons/Button';
 import { GroupCard } from '../../../shared/ui/cards/GroupCard';
 import { useEditorForm } from '../form/EditorFormContext';

@@ -3,8 +3,8 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDosePreview } from '../../../features/doses/useDosePreview';
-import { describeSchedule } from '../../../features/medicines/describeSchedule';
+import { useDosePreview } from '../../../features/doses/scheduling/useDosePreview';
+import { describeSchedule } from '../../../features/medicines/schedule/describeSchedule';
 import { getReminderState } from '../../../features/reminders/reminderState';
 import { useReminderStatus } from '../../../features/reminders/reminderStatusSlice';
 import { useLocalization } from '../../../shared/i18n/localization';

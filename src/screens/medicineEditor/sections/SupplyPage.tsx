@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { setIsSupplyTracked } from '../../../features/medicines/editorChanges';
-import { hasDoseTimes } from '../../../features/medicines/editorValues';
+import { setIsSupplyTracked } from '../../../features/medicines/editor/editorChanges';
+import { hasDoseTimes } from '../../../features/medicines/editor/editorValues';
 import { formatDose } from '../../../features/medicines/formatDose';
 import { useLocalization } from '../../../shared/i18n/localization';
 import { Card } from '../../../shared/ui/cards/Card';

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { addTaperStep } from '../../../features/medicines/editorChanges';
+import { addTaperStep } from '../../../features/medicines/editor/editorChanges';
 import { MEDICINE_LIMITS } from '../../../features/medicines/medicineSchema';
 import { Button } from '../../../shared/ui/buttons/Button';
 import { Card } from '../../../shared/ui/cards/Card';

@@ -2,8 +2,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findCourseTotal } from '../../../features/medicines/course';
 import { formatDose } from '../../../features/medicines/formatDose';
+import { findCourseTotal } from '../../../features/medicines/schedule/course';
 import { useLocalization } from '../../../shared/i18n/localization';
 import { useToday } from '../../../shared/time/useClock';
 import { Notice } from '../../../shared/ui/feedback/Notice';

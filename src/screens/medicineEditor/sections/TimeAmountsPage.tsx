@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { setHasTimeAmounts } from '../../../features/medicines/editorChanges';
+import { setHasTimeAmounts } from '../../../features/medicines/editor/editorChanges';
 import { useFormatter } from '../../../shared/i18n/FormatterContext';
 import { Card } from '../../../shared/ui/cards/Card';
 import { SwitchRow } from '../../../shared/ui/rows/SwitchRow';

@@ -7,7 +7,7 @@ import {
 } from '../../../../test/support/medicineScreens';
 import { startAppWithProfile } from '../../../../test/support/renderApp';
 import { listMedicines } from '../../../features/medicines/medicineRepository';
-import { listSupplies } from '../../../features/medicines/supplyRepository';
+import { listSupplies } from '../../../features/medicines/supply/supplyRepository';
 
 let app;
 

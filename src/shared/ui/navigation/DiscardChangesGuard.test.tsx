@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
-import { renderComponent } from '../../../../test/renderComponent';
+import { renderComponent } from '../../../../test/support/renderComponent';
 import { Button } from '../buttons/Button';
 import { FormScreen } from '../layout/FormScreen';
 import { Text } from '../text/Text';

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderComponent } from '../../../../test/renderComponent';
+import { renderComponent } from '../../../../test/support/renderComponent';
 import { ContentHiddenContext } from '../layout/ContentHiddenContext';
 import { DateRow } from './DateRow';
 

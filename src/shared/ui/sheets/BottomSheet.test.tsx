@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderComponent } from '../../../../test/renderComponent';
 import { mockAndroidBackButton } from '../../../../test/support/mockAndroidBackButton';
+import { renderComponent } from '../../../../test/support/renderComponent';
 import { ContentHiddenContext } from '../layout/ContentHiddenContext';
 import { Text } from '../text/Text';
 import { BottomSheet } from './BottomSheet';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { renderComponent } from '../../../../test/renderComponent';
+import { renderComponent } from '../../../../test/support/renderComponent';
 import { ContentHiddenContext } from '../layout/ContentHiddenContext';
 import { showToast } from './showToast';
 import { ToastHost } from './ToastHost';

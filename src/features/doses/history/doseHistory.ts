@@ -1,0 +1,85 @@
+import type { Database, SqlValue } from '../../../shared/platform/DatabaseDriver';
+import type { CurrentTime } from '../../../shared/time/currentTime';
+import type { LocalDate } from '../../../shared/time/localDate';
+import type { DoseEvent, DoseStatus } from '../doseEvent';
+import { createDoseListItems, type DoseListItem } from '../doseListItems';
+import { getFirstChangeableDate, getMissedCutoffMs } from '../doseStatus';
+
+const MIN_PAGE_EVENT_COUNT = 50;
+
+/** A `null` field matches everything. */
+export interface HistoryFilter {
+  medicineId: string | null;
+  status: DoseStatus | null;
+}
+
+export interface HistoryPage {
+  /** Whole days, newest event first. */
+  doses: DoseListItem[];
+  /** The `beforeDate` of the next page, or `null` on the last page. */
+  nextBeforeDate: LocalDate | null;
+}
+
+type Condition = [sql: string, ...parameters: SqlValue[]];
+
+function createStatusCondition(status: DoseStatus | null, nowMs: number): Condition {
+  const missedCutoffMs = getMissedCutoffMs(nowMs);
+  switch (status) {
+    case null:
+      return ['(resolution IS NOT NULL OR scheduledAt <= ?)', nowMs];
+    case 'missed':
+      return ['resolution IS NULL AND scheduledAt <= ?', missedCutoffMs];
+    case 'pending':
+      return ['resolution IS NULL AND scheduledAt > ? AND scheduledAt <= ?', missedCutoffMs, nowMs];
+    default:
+      return ['resolution = ?', status];
+  }
+}
+
+function createConditions(
+  { medicineId, status }: HistoryFilter,
+  beforeDate: LocalDate | null,
+  time: CurrentTime,
+): Condition[] {
+  const conditions = [createStatusCondition(status, time.nowMs)];
+  if (status === 'pending') {
+    // Keeps the index scan from passing over years of missed events.
+    conditions.push(['localDate >= ?', getFirstChangeableDate(time.today)]);
+  }
+  if (medicineId !== null) {
+    conditions.push(['medicineId = ?', medicineId]);
+  }
+  if (beforeDate !== null) {
+    conditions.push(['localDate < ?', beforeDate]);
+  }
+  return conditions;
+}
+
+function selectEvents(database: Database, conditions: Condition[], orderSql: string): DoseEvent[] {
+  return database.execute<DoseEvent>(
+    `SELECT * FROM visible_dose_events WHERE ${conditions.map(([sql]) => sql).join(' AND ')} ${orderSql}`,
+    conditions.flatMap(([, ...parameters]) => parameters),
+  );
+}
+
+/** Lists the events that are due or resolved. `beforeDate` is exclusive; `null` starts at the newest. */
+export function listHistoryPage(
+  database: Database,
+  filter: HistoryFilter,
+  beforeDate: LocalDate | null,
+  time: CurrentTime,
+): HistoryPage {
+  const conditions = createConditions(filter, beforeDate, time);
+  const [lastRequiredEvent] = selectEvents(
+    database,
+    conditions,
+    `ORDER BY localDate DESC LIMIT 1 OFFSET ${MIN_PAGE_EVENT_COUNT - 1}`,
+  );
+  const firstDate = lastRequiredEvent?.localDate ?? null;
+  const events = selectEvents(
+    database,
+    firstDate === null ? conditions : [...conditions, ['localDate >= ?', firstDate]],
+    'ORDER BY localDate DESC, localTime DESC, medicineName COLLATE NOCASE, id',
+  );
+  return { doses: createDoseListItems(database, events, time), nextBeforeDate: firstDate };
+}

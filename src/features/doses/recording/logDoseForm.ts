@@ -1,0 +1,60 @@
+import type { Localization } from '../../../shared/i18n/localization';
+import { describeDecimalError, parseDecimal } from '../../../shared/numbers/parseDecimal';
+import type { Medicine } from '../../medicines/medicine';
+import { getDoseRange } from '../../medicines/schedule/doseRange';
+
+export interface LogDoseValues {
+  medicine: Medicine | null;
+  amountText: string;
+  takenAt: number;
+}
+
+type LogDoseErrors = Partial<Record<keyof LogDoseValues, string>>;
+
+export interface ValidLogDose {
+  medicine: Medicine;
+  doseAmount: number;
+  takenAt: number;
+}
+
+interface ParsedLogDose {
+  /** `null` if there is any error. */
+  dose: ValidLogDose | null;
+  errors: LogDoseErrors;
+}
+
+/** Empty if the amount varies by time or day, since only the user knows which one was taken. */
+export function getDefaultAmountText(
+  medicine: Medicine | null,
+  { formatter }: Localization,
+): string {
+  if (medicine === null) {
+    return '';
+  }
+  const { minDoseAmount, maxDoseAmount } = getDoseRange(medicine);
+  return minDoseAmount === maxDoseAmount ? formatter.formatNumber(minDoseAmount) : '';
+}
+
+export function parseLogDoseValues(
+  { medicine, amountText, takenAt }: LogDoseValues,
+  nowMs: number,
+  localization: Localization,
+): ParsedLogDose {
+  const { t, formatter } = localization;
+  const amount = parseDecimal(amountText, formatter.decimalSeparator);
+  const errors: LogDoseErrors = {};
+  if (medicine === null) {
+    errors.medicine = t('doses:logForm.error.medicineRequired');
+  }
+  if (amount.status !== 'valid') {
+    errors.amountText = describeDecimalError(amount, localization);
+  } else if (amount.value === 0) {
+    errors.amountText = t('doses:logForm.error.amountZero');
+  }
+  if (takenAt > nowMs) {
+    errors.takenAt = t('errors:refusal.futureTime');
+  }
+  const isValid =
+    medicine !== null && amount.status === 'valid' && Object.keys(errors).length === 0;
+  return { dose: isValid ? { medicine, doseAmount: amount.value, takenAt } : null, errors };
+}

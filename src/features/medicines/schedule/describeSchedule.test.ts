@@ -1,0 +1,55 @@
+import { buildLocalization } from '../../../../test/builders/buildLocalization';
+import { buildMedicineDraft } from '../../../../test/builders/buildMedicineDraft';
+import { describeSchedule } from './describeSchedule';
+
+const localization = buildLocalization();
+
+it.each([
+  [{ kind: 'daily' }, 'Every day: 500 mg at 8:00 AM'],
+  [{ kind: 'weekdays', weekdays: [5, 1] }, 'Mon, Fri: 500 mg at 8:00 AM'],
+  [{ kind: 'interval', intervalDays: 3 }, 'Every 3 days: 500 mg at 8:00 AM'],
+  [{ kind: 'monthly', dayOfMonth: 31 }, 'Day 31 of each month: 500 mg at 8:00 AM'],
+  [{ kind: 'cycle', onDayCount: 21, offDayCount: 1 }, '21 days on, 1 day off: 500 mg at 8:00 AM'],
+  [
+    {
+      kind: 'weekdayAmounts',
+      amounts: [5, 2.5, 5].map((doseAmount, index) => ({ weekday: index + 1, doseAmount })),
+    },
+    'Mon, Wed: 5 mg at 8:00 AM; Tue: 2.5 mg at 8:00 AM',
+  ],
+  [
+    { kind: 'taper', steps: [40, 30, 20].map(doseAmount => ({ doseAmount, dayCount: 3 })) },
+    'Every day at 8:00 AM: 40 mg for 3 days, then 30 mg for 3 days, then 20 mg for 3 days',
+  ],
+])('describes %j', (repeat, expectedText) => {
+  const draft = buildMedicineDraft({ repeat, times: ['08:00'] });
+
+  expect(describeSchedule(draft, localization)).toBe(expectedText);
+});
+
+it('states the amount of each time', () => {
+  const draft = buildMedicineDraft({
+    doseAmount: 18,
+    doseUnit: 'unit',
+    doseTimes: [
+      { localTime: '07:00', doseAmount: null },
+      { localTime: '13:00', doseAmount: 18 },
+      { localTime: '19:00', doseAmount: 12 },
+    ],
+  });
+
+  expect(describeSchedule(draft, localization)).toBe(
+    'Every day: 18 units at 7:00 AM and 1:00 PM, 12 units at 7:00 PM',
+  );
+});
+
+it.each([
+  [null, null, '500 mg as needed'],
+  [240, 4, '500 mg as needed, at least 4 h apart, at most 4 doses in 24 h'],
+])('states the as-needed limits %s, %s', (minGapMinutes, maxDosesPer24Hours, expectedText) => {
+  const draft = buildMedicineDraft({
+    repeat: { kind: 'asNeeded', minGapMinutes, maxDosesPer24Hours },
+  });
+
+  expect(describeSchedule(draft, localization)).toBe(expectedText);
+});

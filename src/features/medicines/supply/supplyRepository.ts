@@ -1,0 +1,59 @@
+import round from 'lodash/round';
+
+import { insertRow, updateRow } from '../../../shared/database/rows';
+import type { Database } from '../../../shared/platform/DatabaseDriver';
+import type { Dose, Medicine, SupplyDraft } from '../medicine';
+
+/** Counted in the user's own units, such as tablets, whatever the dose unit is. */
+export interface Supply extends SupplyDraft {
+  /** The id of the medicine. */
+  id: string;
+  /** The count after the last refill, which a full progress bar stands for. */
+  fullUnits: number;
+  /** When the refill notification is or was due; `null` if none is in sight. */
+  refillAlertAt: number | null;
+}
+
+const SUPPLY_FRACTION_DIGITS = 6;
+
+/** Removes the floating-point error that repeated fractional doses would accumulate. */
+export function roundUnits(units: number): number {
+  return round(units, SUPPLY_FRACTION_DIGITS);
+}
+
+export function getUnitsForDose(medicine: Medicine, supply: Supply, dose: Dose): number {
+  // An event from before a change of unit has no ratio to the current amount.
+  const ratio = dose.doseUnit === medicine.doseUnit ? dose.doseAmount / medicine.doseAmount : 1;
+  return supply.unitsPerDose * ratio;
+}
+
+export function findSupply(database: Database, medicineId: string): Supply | null {
+  return database.execute<Supply>('SELECT * FROM supplies WHERE id = ?', [medicineId])[0] ?? null;
+}
+
+export function listSupplies(database: Database): Supply[] {
+  return database.execute<Supply>('SELECT * FROM supplies');
+}
+
+export function updateSupply(
+  database: Database,
+  changes: Pick<Supply, 'id'> & Partial<Supply>,
+): void {
+  updateRow(database, 'supplies', changes);
+}
+
+/** Starts, reconfigures or, for a `draft` of `null`, stops tracking. Keeps an existing count. */
+export function saveSupply(
+  database: Database,
+  medicineId: string,
+  draft: SupplyDraft | null,
+): void {
+  if (draft === null) {
+    database.execute('DELETE FROM supplies WHERE id = ?', [medicineId]);
+  } else if (findSupply(database, medicineId) === null) {
+    insertRow(database, 'supplies', { id: medicineId, ...draft, fullUnits: draft.remainingUnits });
+  } else {
+    const { unitsPerDose, refillLeadDays } = draft;
+    updateSupply(database, { id: medicineId, unitsPerDose, refillLeadDays });
+  }
+}
