@@ -16,16 +16,19 @@ export function registerNotificationHandlers(
 
   async function handleAction(action: ReminderAction): Promise<void> {
     let language: Language | null = null;
+    let failureKind: 'actionFailure' | 'syncFailure' | null;
     try {
       const context = await getContext();
       language = getSettings(context.database).language;
       await handleNotificationAction(context, action);
+      failureKind = context.store.getState().reminderStatus.hasSyncFailed ? 'syncFailure' : null;
     } catch (error) {
       logger.logError('handleNotificationAction', error);
-      // The pressed notification is gone and there may be no UI, so another one tells the user.
-      if (action.type !== 'open') {
-        await displayNotification(services, 'actionFailure', getLocalization(locale, language));
-      }
+      failureKind = 'actionFailure';
+    }
+    // The pressed notification is gone and there may be no UI, so another one tells the user.
+    if (failureKind !== null && action.type !== 'open') {
+      await displayNotification(services, failureKind, getLocalization(locale, language));
     }
   }
 

@@ -4,7 +4,6 @@ import { openDatabase } from '../shared/database/openDatabase';
 import { createQueryClient } from '../shared/database/queryCache';
 import type { Database } from '../shared/platform/DatabaseDriver';
 import type { PlatformServices } from '../shared/platform/PlatformServices';
-import { deleteUnusedFiles } from './export/deleteUnusedFiles';
 import { type AppStore, createAppStore } from './store';
 
 interface NotificationSyncState {
@@ -24,12 +23,9 @@ export interface CommandContext {
 }
 
 export async function createCommandContext(services: PlatformServices): Promise<CommandContext> {
-  const database = await openDatabase(services.databaseDriver);
-  // Not awaited, so that it delays neither the first screen nor a notification action.
-  void deleteUnusedFiles(services, database);
   return {
     services,
-    database,
+    database: await openDatabase(services.databaseDriver),
     queryClient: createQueryClient(),
     store: createAppStore(),
     notificationSync: { queue: Promise.resolve(), appliedConfiguration: null },

@@ -3,6 +3,7 @@ import once from 'lodash/once';
 
 import { createBackup } from '../../src/commands/backup/createBackup';
 import { listSupplies } from '../../src/features/medicines/supply/supplyRepository';
+import { findProfile } from '../../src/features/profile/profileRepository';
 import { getSettings, updateSettings } from '../../src/features/settings/settingsRepository';
 import { getLastSavedFile, restoreFile, saveBackupFile, TEST_PASSPHRASE } from '../support/backup';
 import { addMedicine, takeDose } from '../support/doses';
@@ -41,6 +42,15 @@ describe('createBackup', () => {
     await createBackup(app.context, TEST_PASSPHRASE, noop);
 
     expect(getSettings(app.database).lastBackupAt).toBeNull();
+  });
+
+  it('saves a profile without its photo when that file is missing', async () => {
+    const app = await startAppWithProfile();
+    app.database.execute("UPDATE profile SET photoFileName = 'missing.jpg'");
+
+    await restoreFile(app, await saveBackupFile(app));
+
+    expect(findProfile(app.database)).toMatchObject({ name: 'Alex Rivera', photoFileName: null });
   });
 
   it('rereads the supply when a dose is taken after that table was read', async () => {

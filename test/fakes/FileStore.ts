@@ -14,13 +14,7 @@ export function createFakeFileStore(state: DeviceState): FakeFileStore {
     async writePhoto(fileName, jpegBase64) {
       state.photos[fileName] = jpegBase64;
     },
-    async readPhoto(fileName) {
-      const jpegBase64 = state.photos[fileName];
-      if (jpegBase64 === undefined) {
-        throw new Error(`ENOENT: no photo has the fileName ${fileName}`);
-      }
-      return jpegBase64;
-    },
+    readPhoto: async fileName => state.photos[fileName] ?? null,
     getPhotoUri: fileName => `data:image/jpeg;base64,${state.photos[fileName] ?? ''}`,
     async deletePhotosExcept(keptFileName) {
       state.photos = pickBy(state.photos, (_jpegBase64, fileName) => fileName === keptFileName);

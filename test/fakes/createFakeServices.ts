@@ -10,7 +10,7 @@ import { createDeviceState, type DeviceOptions, type DeviceState } from './Devic
 import { createFakeFileDialogs, type FakeFileDialogs } from './FileDialogs';
 import { createFakeFileStore, type FakeFileStore } from './FileStore';
 import { createFakeFlagStore } from './FlagStore';
-import { createFakeKeychain, type FakeKeychain } from './Keychain';
+import { createFakeKeychain } from './Keychain';
 import { createFakePdfExporter, type FakePdfExporter } from './PdfExporter';
 import { createFakePhotoPicker, type FakePhotoPicker } from './PhotoPicker';
 import { createFakeReminderPermissions, type FakeReminderPermissions } from './ReminderPermissions';
@@ -24,7 +24,6 @@ export interface FakeServices
   clock: FakeClock;
   fileDialogs: FakeFileDialogs;
   fileStore: FakeFileStore;
-  keychain: FakeKeychain;
   locale: FakeDeviceLocale;
   pdfExporter: FakePdfExporter;
   photoPicker: FakePhotoPicker;

@@ -39,7 +39,7 @@ it('returns to the first launch although the keychain keeps failing', async () =
 });
 
 it('says that nothing was erased when the erase cannot start', async () => {
-  jest.spyOn(app.services.flagStore, 'setFlag').mockRejectedValueOnce(new Error('EIO'));
+  app.database.execute('PRAGMA query_only = ON');
 
   await pressButton('Erase everything');
 

@@ -76,6 +76,15 @@ describe('Taken', () => {
   });
 });
 
+it('reports a snooze that cannot be scheduled in a notification', async () => {
+  await app.advanceTo('02-01 08:00');
+  app.services.reminderScheduler.failNextSchedule();
+
+  await pressLastDelivered(app, 'snooze');
+
+  expect(await listDelivered(app)).toMatchObject([{ title: 'Some reminders couldn’t be set' }]);
+});
+
 it('records nothing when a notification is dismissed', async () => {
   await app.advanceTo('02-01 08:00');
 

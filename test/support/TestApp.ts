@@ -18,8 +18,11 @@ export class TestApp {
     public context: CommandContext,
   ) {}
 
-  static async start(options?: DeviceOptions): Promise<TestApp> {
-    const services = createFakeServices(options);
+  static start(options?: DeviceOptions): Promise<TestApp> {
+    return TestApp.startWithServices(createFakeServices(options));
+  }
+
+  static async startWithServices(services: FakeServices): Promise<TestApp> {
     services.appState.setStatus('background');
     const runtime = createAppRuntime(services);
     return new TestApp(services, runtime, await runtime.getContext());

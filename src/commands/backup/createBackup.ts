@@ -6,6 +6,7 @@ import { updateSettings } from '../../features/settings/settingsRepository';
 import type { SaveResult } from '../../shared/platform/FileDialogs';
 import { readCurrentTime } from '../../shared/time/currentTime';
 import type { CommandContext } from '../CommandContext';
+import { runBestEffort } from '../runBestEffort';
 import { runWrite } from '../runWrite';
 
 export async function createBackup(
@@ -25,8 +26,9 @@ export async function createBackup(
     bytes: await encryptPayload(services.crypto, payload, passphrase),
   });
   if (result === 'saved') {
-    await runWrite(context, ['settings'], () =>
-      updateSettings(database, { lastBackupAt: createdAt }),
+    // The file is saved whether or not its date can be recorded.
+    await runBestEffort(context, 'saveLastBackupAt', () =>
+      runWrite(context, ['settings'], () => updateSettings(database, { lastBackupAt: createdAt })),
     );
   }
   return result;

@@ -1,36 +1,39 @@
 import { clearHighlight } from '../../features/doses/highlightSlice';
+import { getLockState, updateLockState } from '../../features/lock/lockStateRepository';
 import { resetDatabase } from '../../shared/database/openDatabase';
 import { invalidateScope, QUERY_SCOPES } from '../../shared/database/queryCache';
-import { FLAG_NAMES, type FlagStore } from '../../shared/platform/FlagStore';
+import { FLAG_NAMES } from '../../shared/platform/FlagStore';
 import type { CommandContext } from '../CommandContext';
 import { deleteUnusedSecrets } from '../lock/deleteUnusedSecrets';
+import { saveLockState } from '../lock/saveLockState';
+import { runWrite } from '../runWrite';
 import { setEraseStatus } from './eraseStatusSlice';
 
-/** Clears `isErasePending` last, since that marks the erase as complete. */
-async function clearFlags(flagStore: FlagStore): Promise<void> {
-  const otherNames = FLAG_NAMES.filter(name => name !== 'isErasePending');
-  await Promise.all(otherNames.map(name => flagStore.clearFlag(name)));
-  await flagStore.clearFlag('isErasePending');
-}
+// `eraseStartedAt` is stored in the database, so no launch can accept new data without reading it.
 
 /** Every step is idempotent, so an interrupted erase starts again from the first. */
 async function runEraseSteps(context: CommandContext): Promise<void> {
-  const { database, notificationSync, queryClient, services, store } = context;
+  const { notificationSync, queryClient, services, store } = context;
 
-  resetDatabase(database);
+  // No query is read again yet, so that the progress screen keeps its language and theme.
+  await runWrite(context, [], (database, { nowMs }) => {
+    resetDatabase(database);
+    updateLockState(database, { eraseStartedAt: nowMs });
+  });
   // A sync in progress still applies its plan of the old rows. Later syncs plan nothing.
   await notificationSync.queue;
   await services.reminderScheduler.cancelAll();
   await deleteUnusedSecrets(context);
   await services.fileStore.deletePhotosExcept(null);
   await services.fileStore.deleteTemporaryFiles();
+  await Promise.all(FLAG_NAMES.map(name => services.flagStore.clearFlag(name)));
 
   store.dispatch(clearHighlight());
   await Promise.all(QUERY_SCOPES.map(scope => invalidateScope(queryClient, scope)));
-  await clearFlags(services.flagStore);
+  await saveLockState(context, { eraseStartedAt: null });
 }
 
-/** Call it only while `isErasePending` is set. Never rejects: the erase status reports a failure. */
+/** Call it only while `eraseStartedAt` is set. Never rejects: the erase status reports a failure. */
 export async function completeErase(context: CommandContext): Promise<void> {
   const { services, store } = context;
   store.dispatch(setEraseStatus('running'));
@@ -45,13 +48,13 @@ export async function completeErase(context: CommandContext): Promise<void> {
 
 /** Returns the app to its first launch. Rejects only if the erase could not start. */
 export async function eraseAllData(context: CommandContext): Promise<void> {
-  await context.services.flagStore.setFlag('isErasePending');
+  await saveLockState(context, { eraseStartedAt: context.services.clock.getNowMs() });
   await completeErase(context);
 }
 
 /** Completes an erase that an earlier process left unfinished. */
 export async function resumePendingErase(context: CommandContext): Promise<void> {
-  if (await context.services.flagStore.getFlag('isErasePending')) {
+  if (getLockState(context.database).eraseStartedAt !== null) {
     await completeErase(context);
   }
 }

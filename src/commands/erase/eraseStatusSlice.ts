@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 
-/** Unless it is `idle`, the flag `isErasePending` is set and the next launch would erase again. */
+/** Unless it is `idle`, `eraseStartedAt` is set and the next launch would erase again. */
 export type EraseStatus = 'idle' | 'running' | 'failed';
 
 const initialState: { status: EraseStatus } = { status: 'idle' };

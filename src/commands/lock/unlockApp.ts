@@ -3,6 +3,7 @@ import { resetAttempts } from '../../features/lock/backoff';
 import type { LockResult } from '../../features/lock/lockState';
 import type { BiometricPrompt, BiometricResult } from '../../shared/platform/Biometrics';
 import type { CommandContext } from '../CommandContext';
+import { runBestEffort } from '../runBestEffort';
 import { runWrite } from '../runWrite';
 import { saveLockState } from './saveLockState';
 import { verifyPassword } from './verifyPassword';
@@ -23,18 +24,15 @@ export async function unlockWithBiometrics(
   context: CommandContext,
   prompt: BiometricPrompt,
 ): Promise<BiometricResult> {
-  const { biometrics, logger } = context.services;
-  const result = await biometrics.authenticate(prompt);
-  try {
+  const result = await context.services.biometrics.authenticate(prompt);
+  // The result holds without these writes, which the next prompt repeats.
+  await runBestEffort(context, 'unlockWithBiometrics', async () => {
     if (result === 'success') {
       context.store.dispatch(confirmAuthentication());
       await runWrite(context, ['lock'], resetAttempts);
     } else if (result === 'enrollmentChanged') {
       await saveLockState(context, { lockMode: 'password' });
     }
-  } catch (error) {
-    // The result holds without these writes, which the next prompt repeats.
-    logger.logError('unlockWithBiometrics', error);
-  }
+  });
   return result;
 }

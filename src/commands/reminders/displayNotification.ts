@@ -10,7 +10,7 @@ import type { ScheduleResult } from '../../shared/platform/ReminderScheduler';
 /** Displays a notification at once, so it takes no pending slot. Needs no database. */
 export async function displayNotification(
   { clock, reminderScheduler }: PlatformServices,
-  kind: 'test' | 'actionFailure',
+  kind: 'test' | 'actionFailure' | 'syncFailure',
   localization: Localization,
 ): Promise<ScheduleResult> {
   const content = createFixedContent(kind, localization);

@@ -2,10 +2,12 @@ import { hasKind } from '../../features/reminders/plannedNotification';
 import type { ReminderScheduler } from '../../shared/platform/ReminderScheduler';
 import type { CommandContext } from '../CommandContext';
 import { refreshDoseEvents } from '../doses/refreshDoseEvents';
+import { runBestEffort } from '../runBestEffort';
 
-async function clearRenewalNotifications(scheduler: ReminderScheduler): Promise<void> {
+/** Clears the delivered notifications that only ask the user to open the app. */
+async function clearOpenRequests(scheduler: ReminderScheduler): Promise<void> {
   for (const event of await scheduler.listDelivered()) {
-    if (hasKind(event, 'renewal')) {
+    if (hasKind(event, 'renewal') || hasKind(event, 'syncFailure')) {
       await scheduler.cancel(event.id);
     }
   }
@@ -16,9 +18,8 @@ async function clearRenewalNotifications(scheduler: ReminderScheduler): Promise<
  * leaves a delivered renewal in place, since it is the only notification of the dose due then.
  */
 export async function handleAppOpen(context: CommandContext): Promise<void> {
-  const { logger, reminderScheduler } = context.services;
   await refreshDoseEvents(context);
-  await clearRenewalNotifications(reminderScheduler).catch((error: unknown) =>
-    logger.logError('clearRenewalNotifications', error),
+  await runBestEffort(context, 'clearOpenRequests', () =>
+    clearOpenRequests(context.services.reminderScheduler),
   );
 }

@@ -4,7 +4,10 @@ import type { ScheduleResult } from '../../shared/platform/ReminderScheduler';
 import type { CommandContext } from '../CommandContext';
 import { displayNotification } from './displayNotification';
 
-export function sendTestReminder({ database, services }: CommandContext): Promise<ScheduleResult> {
+export async function sendTestReminder({
+  database,
+  services,
+}: CommandContext): Promise<ScheduleResult> {
   const localization = getLocalization(services.locale, getSettings(database).language);
   return displayNotification(services, 'test', localization);
 }

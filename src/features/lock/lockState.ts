@@ -7,8 +7,8 @@ export interface LockState {
   failedAttempts: number;
   /** The instant at which the backoff ends; `null` if the last attempt started none. */
   lockedUntil: number | null;
-  /** Set while the keychain's password record is being replaced, which can lose the record. */
-  passwordChangeStartedAt: number | null;
+  /** Set from the confirmation of an erase until its last step has succeeded. */
+  eraseStartedAt: number | null;
 }
 
 export type LockFailure =
@@ -16,7 +16,6 @@ export type LockFailure =
   | 'blocked' // the backoff is running
   | 'checkFailed' // the keychain or the database failed before the password was verified
   | 'saveFailed'
-  | 'biometricsFailed'
-  | 'passwordLost'; // the keychain lost the record during a change, so the lock was turned off
+  | 'biometricsFailed';
 
 export type LockResult = 'success' | LockFailure;

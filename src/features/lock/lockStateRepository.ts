@@ -5,7 +5,7 @@ import type { LockState } from './lockState';
 export function getLockState(database: Database): LockState {
   return selectRow(
     database,
-    'SELECT lockMode, failedAttempts, lockedUntil, passwordChangeStartedAt FROM lock_state',
+    'SELECT lockMode, failedAttempts, lockedUntil, eraseStartedAt FROM lock_state',
   );
 }
 

@@ -77,7 +77,7 @@ export function createRefillContent(
 }
 
 export function createFixedContent(
-  kind: 'renewal' | 'test' | 'actionFailure',
+  kind: 'renewal' | 'test' | 'actionFailure' | 'syncFailure',
   { t }: Localization,
 ): NotificationContent {
   return {

@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import type { ReminderEvent } from '../../shared/platform/ReminderScheduler';
 
 export type NotificationKind =
-  'dose' | 'snooze' | 'followUp' | 'refill' | 'renewal' | 'test' | 'actionFailure';
+  'dose' | 'snooze' | 'followUp' | 'refill' | 'renewal' | 'test' | 'actionFailure' | 'syncFailure';
 
 export type NotificationContent = Pick<ReminderEvent, 'title' | 'body' | 'doseEventIds'>;
 

@@ -44,7 +44,10 @@ export const fileStore: FileStore = {
     await writeFile(getPhotoPath(fileName), jpegBase64, 'base64');
   },
 
-  readPhoto: fileName => readFile(getPhotoPath(fileName), 'base64'),
+  async readPhoto(fileName) {
+    const photoPath = getPhotoPath(fileName);
+    return (await exists(photoPath)) ? readFile(photoPath, 'base64') : null;
+  },
 
   getPhotoUri: fileName => `file://${getPhotoPath(fileName)}`,
 

@@ -23,12 +23,10 @@ export function ChangePasswordScreen(): ReactNode {
     const result = await changePassword(context, values);
     if (result === 'success') {
       showToast({ message: t('changePassword.done') });
-    } else if (result === 'passwordLost') {
-      showToast({ tone: 'danger', message: t('failures.passwordLost') });
     }
     return result;
   });
-  const isFinished = form.result === 'success' || form.result === 'passwordLost';
+  const isFinished = form.result === 'success';
 
   return (
     <FormScreen

@@ -40,16 +40,14 @@ export async function openDatabase(driver: DatabaseDriver): Promise<Database> {
   return database;
 }
 
-/** Drops every table and view, then creates the schema of a new install, in one transaction. */
+/** Drops every table and view, then creates a new install's schema. Call it inside a transaction. */
 export function resetDatabase(database: Database): void {
-  runInTransaction(database, () => {
-    // Allows a parent table to be dropped before its children.
-    database.execute('PRAGMA defer_foreign_keys = ON');
-    const schemaObjects = database.execute<{ type: string; name: string }>(
-      `SELECT type, name FROM sqlite_schema
+  // Allows a parent table to be dropped before its children.
+  database.execute('PRAGMA defer_foreign_keys = ON');
+  const schemaObjects = database.execute<{ type: string; name: string }>(
+    `SELECT type, name FROM sqlite_schema
        WHERE type IN ('table', 'view') AND name NOT GLOB 'sqlite_*'`,
-    );
-    schemaObjects.forEach(({ type, name }) => database.execute(`DROP ${type} ${name}`));
-    MIGRATIONS.flat().forEach(statement => database.execute(statement));
-  });
+  );
+  schemaObjects.forEach(({ type, name }) => database.execute(`DROP ${type} ${name}`));
+  MIGRATIONS.flat().forEach(statement => database.execute(statement));
 }

@@ -1,4 +1,4 @@
-export const FLAG_NAMES = ['hasRequestedNotificationPermission', 'isErasePending'] as const;
+export const FLAG_NAMES = ['hasRequestedNotificationPermission'] as const;
 
 export type FlagName = (typeof FLAG_NAMES)[number];
 

@@ -2,7 +2,7 @@
 export interface Keychain {
   /** Returns the serialized password hash with its parameters, or `null` if none is stored. */
   readPasswordRecord(): Promise<string | null>;
-  /** Not atomic on iOS: a rejected write may have deleted the previous record. */
+  /** Atomic: a rejected or interrupted write leaves the previous record. */
   writePasswordRecord(record: string): Promise<void>;
   deletePasswordRecord(): Promise<void>;
 }

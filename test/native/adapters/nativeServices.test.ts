@@ -44,18 +44,18 @@ describe.each(PLATFORMS)('native services on %s', platform => {
   it('reads a set flag as true', async () => {
     const { flagStore } = setUpServices();
 
-    await flagStore.setFlag('isErasePending');
+    await flagStore.setFlag('hasRequestedNotificationPermission');
 
-    expect(await flagStore.getFlag('isErasePending')).toBe(true);
+    expect(await flagStore.getFlag('hasRequestedNotificationPermission')).toBe(true);
   });
 
   it('reads a cleared flag as false', async () => {
     const { flagStore } = setUpServices();
-    await flagStore.setFlag('isErasePending');
+    await flagStore.setFlag('hasRequestedNotificationPermission');
 
-    await flagStore.clearFlag('isErasePending');
+    await flagStore.clearFlag('hasRequestedNotificationPermission');
 
-    expect(await flagStore.getFlag('isErasePending')).toBe(false);
+    expect(await flagStore.getFlag('hasRequestedNotificationPermission')).toBe(false);
   });
 
   it.each([

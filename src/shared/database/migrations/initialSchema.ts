@@ -28,7 +28,7 @@ export const INITIAL_SCHEMA: readonly string[] = [
     lockMode TEXT NOT NULL DEFAULT 'off' CHECK (lockMode IN ('off', 'password', 'biometric')),
     failedAttempts INTEGER NOT NULL DEFAULT 0,
     lockedUntil INTEGER,
-    passwordChangeStartedAt INTEGER
+    eraseStartedAt INTEGER
   ) STRICT`,
   'INSERT INTO lock_state DEFAULT VALUES',
 

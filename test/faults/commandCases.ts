@@ -1,0 +1,200 @@
+import noop from 'lodash/noop';
+
+import { TEST_PASSWORD } from '../../dev/scenarios/testPassword';
+import { createBackup } from '../../src/commands/backup/createBackup';
+import { decryptBackup } from '../../src/commands/backup/decryptBackup';
+import { pickBackupFile } from '../../src/commands/backup/pickBackupFile';
+import { restoreBackup } from '../../src/commands/backup/restoreBackup';
+import type { CommandContext } from '../../src/commands/CommandContext';
+import {
+  deleteDoseEvent,
+  deleteDoseEventsBefore,
+} from '../../src/commands/doses/deleteDoseHistory';
+import { dismissTravelNotices } from '../../src/commands/doses/dismissTravelNotices';
+import { handleClockTick } from '../../src/commands/doses/handleClockTick';
+import { logDose } from '../../src/commands/doses/logDose';
+import { recordDoses } from '../../src/commands/doses/recordDoses';
+import { refreshDoseEvents } from '../../src/commands/doses/refreshDoseEvents';
+import { eraseAllData } from '../../src/commands/erase/eraseAllData';
+import { exportCsv } from '../../src/commands/export/exportCsv';
+import { capBackoff } from '../../src/commands/lock/capBackoff';
+import { changeLockMode, enableLock } from '../../src/commands/lock/changeLockMode';
+import { changePassword } from '../../src/commands/lock/changePassword';
+import { unlockWithBiometrics, unlockWithPassword } from '../../src/commands/lock/unlockApp';
+import { addRefill, correctSupplyCount } from '../../src/commands/medicines/changeSupplyCount';
+import { deleteMedicine } from '../../src/commands/medicines/deleteMedicine';
+import { saveMedicine } from '../../src/commands/medicines/saveMedicine';
+import { pickPhoto } from '../../src/commands/profile/pickPhoto';
+import { saveProfile } from '../../src/commands/profile/saveProfile';
+import { deleteReading, undoDeleteReading } from '../../src/commands/readings/deleteReading';
+import { saveReading } from '../../src/commands/readings/saveReading';
+import { handleAppOpen } from '../../src/commands/reminders/handleAppOpen';
+import { handleNotificationAction } from '../../src/commands/reminders/handleNotificationAction';
+import { requestNotificationPermission } from '../../src/commands/reminders/requestNotificationPermission';
+import { sendTestReminder } from '../../src/commands/reminders/sendTestReminder';
+import { saveReport } from '../../src/commands/report/saveReport';
+import { openSystemSettings } from '../../src/commands/settings/openSystemSettings';
+import { saveSettings } from '../../src/commands/settings/saveSettings';
+import { updateLockState } from '../../src/features/lock/lockStateRepository';
+import { buildMedicineDraft } from '../builders/buildMedicineDraft';
+import { buildReading } from '../builders/buildReading';
+import { decryptFile, saveBackupFile, TEST_PASSPHRASE } from '../support/backup';
+import { getDose } from '../support/doses';
+import type { TestApp } from '../support/TestApp';
+import { NEW_PASSWORD, SHORT_COURSE, STORED_READING } from './fixture';
+
+export interface CommandCase {
+  command: (context: CommandContext, ...commandArguments: never[]) => Promise<unknown>;
+  variant?: string;
+  /** Prepares the fixture device, and returns the arguments that follow `context`. */
+  arrange?: (app: TestApp) => unknown[] | void | Promise<unknown[] | void>;
+  /** No UI is mounted, so only a notification can tell the user. */
+  isHeadless?: boolean;
+  /** The paths of the state that are bookkeeping, whose failed write is only logged. */
+  optionalPaths?: string[];
+}
+
+const NEW_PROFILE = { name: 'Sam', photo: { kind: 'picked', jpegBase64: '/9j/BBBB' } };
+const PROMPT = { title: 'Unlock', cancelLabel: 'Cancel' };
+const REPORT_RANGE = { startDate: '2027-02-01', endDate: '2027-02-02' };
+
+const getDueDose = app => getDose(app, '02-02 08:00');
+const getMedicineId = app => getDueDose(app).medicineId;
+const changeTimeZone = app => app.services.clock.setTimeZone('Europe/London');
+
+export const COMMAND_CASES: CommandCase[] = [
+  {
+    command: saveMedicine,
+    variant: 'create',
+    arrange: () => [buildMedicineDraft({ ...SHORT_COURSE, name: 'Aspirin' })],
+  },
+  {
+    command: saveMedicine,
+    variant: 'edit',
+    arrange: app => [
+      buildMedicineDraft({ ...SHORT_COURSE, id: getMedicineId(app), times: ['09:00'] }),
+    ],
+  },
+  ...[true, false].map(keepsHistory => ({
+    command: deleteMedicine,
+    variant: `keepsHistory ${keepsHistory}`,
+    arrange: app => [getMedicineId(app), { keepsHistory }],
+  })),
+  { command: addRefill, arrange: app => [getMedicineId(app), 60] },
+  { command: correctSupplyCount, arrange: app => [getMedicineId(app), 12] },
+
+  {
+    command: recordDoses,
+    arrange: app => [[{ doseEventId: getDueDose(app).id, resolution: 'taken' }]],
+  },
+  { command: logDose, arrange: app => [{ medicineId: getMedicineId(app), doseAmount: 250 }] },
+  { command: deleteDoseEvent, arrange: app => [getDueDose(app).id] },
+  { command: deleteDoseEventsBefore, arrange: () => ['2027-02-02'] },
+  { command: refreshDoseEvents, arrange: changeTimeZone },
+  { command: handleClockTick, arrange: changeTimeZone },
+  { command: handleAppOpen, arrange: changeTimeZone },
+  { command: dismissTravelNotices, arrange: changeTimeZone },
+  {
+    command: handleNotificationAction,
+    variant: 'open',
+    arrange: app => [{ type: 'open', doseEventIds: [getDueDose(app).id] }],
+  },
+
+  { command: saveReading, arrange: () => [buildReading({ category: 'weight' })] },
+  { command: deleteReading, arrange: () => [STORED_READING.id] },
+  { command: undoDeleteReading, arrange: () => [buildReading({ category: 'sleep' })] },
+
+  { command: saveProfile, arrange: () => [NEW_PROFILE] },
+  { command: pickPhoto, arrange: () => ['library'] },
+  { command: saveSettings, arrange: () => [{ hidesMedicineNames: true }] },
+  { command: openSystemSettings, arrange: () => ['notifications'] },
+  { command: sendTestReminder },
+  {
+    command: requestNotificationPermission,
+    arrange: app => app.services.reminderPermissions.setPromptAnswer('granted'),
+  },
+
+  {
+    command: enableLock,
+    async arrange(app) {
+      await changeLockMode(app.context, 'off', TEST_PASSWORD);
+      return [{ lockMode: 'biometric', password: NEW_PASSWORD, hidesMedicineNames: true }];
+    },
+  },
+  { command: changeLockMode, variant: 'off', arrange: () => ['off', TEST_PASSWORD] },
+  {
+    command: changeLockMode,
+    variant: 'biometric',
+    async arrange(app) {
+      await changeLockMode(app.context, 'password', TEST_PASSWORD);
+      return ['biometric', TEST_PASSWORD];
+    },
+  },
+  {
+    command: changePassword,
+    arrange: () => [{ currentPassword: TEST_PASSWORD, newPassword: NEW_PASSWORD }],
+  },
+  { command: unlockWithPassword, arrange: () => [TEST_PASSWORD] },
+  { command: unlockWithBiometrics, variant: 'success', arrange: () => [PROMPT] },
+  {
+    command: unlockWithBiometrics,
+    variant: 'enrollment changed',
+    optionalPaths: ['lockState.lockMode'],
+    arrange(app) {
+      app.services.biometrics.setOutcome('changed');
+      return [PROMPT];
+    },
+  },
+  {
+    command: capBackoff,
+    arrange: app =>
+      updateLockState(app.database, {
+        failedAttempts: 5,
+        lockedUntil: app.parseTime('12-01 08:00'),
+      }),
+  },
+  { command: eraseAllData },
+
+  {
+    command: createBackup,
+    optionalPaths: ['rows.settings[0].lastBackupAt'],
+    arrange: () => [TEST_PASSPHRASE, noop],
+  },
+  {
+    command: pickBackupFile,
+    arrange: async app => app.services.fileDialogs.setNextFile(await saveBackupFile(app)),
+  },
+  {
+    command: decryptBackup,
+    arrange: async app => [await saveBackupFile(app), TEST_PASSPHRASE, noop],
+  },
+  {
+    command: restoreBackup,
+    variant: 'first launch',
+    optionalPaths: ['flags'],
+    async arrange(app) {
+      const backup = await decryptFile(app, await saveBackupFile(app));
+      await eraseAllData(app.context);
+      return [backup, noop];
+    },
+  },
+  {
+    command: restoreBackup,
+    variant: 'over other data',
+    async arrange(app) {
+      const backup = await decryptFile(app, await saveBackupFile(app));
+      await saveProfile(app.context, NEW_PROFILE);
+      await deleteMedicine(app.context, getMedicineId(app), { keepsHistory: true });
+      return [backup, noop];
+    },
+  },
+  ...['doses', 'readings'].map(kind => ({
+    command: exportCsv,
+    variant: kind,
+    arrange: () => [kind, noop],
+  })),
+  {
+    command: saveReport,
+    arrange: () => [{ range: REPORT_RANGE, includesReadingsTable: true }, 'a4'],
+  },
+];

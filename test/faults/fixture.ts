@@ -1,0 +1,85 @@
+import cloneDeep from 'lodash/cloneDeep';
+import once from 'lodash/once';
+import initSqlJs, { type Database as SqlJsConnection } from 'sql.js';
+
+import { TEST_PASSWORD } from '../../dev/scenarios/testPassword';
+import { enableLock } from '../../src/commands/lock/changeLockMode';
+import { saveProfile } from '../../src/commands/profile/saveProfile';
+import { insertReading } from '../../src/features/readings/readingRepository';
+import type { CryptoProvider } from '../../src/shared/platform/CryptoProvider';
+import { buildReading } from '../builders/buildReading';
+import { createFakeServicesFromState } from '../fakes/createFakeServices';
+import { createFakeDatabaseDriver } from '../fakes/DatabaseDriver';
+import { createDeviceState, type DeviceState } from '../fakes/DeviceState';
+import { addMedicine } from '../support/doses';
+import { TestApp } from '../support/TestApp';
+
+export const NEW_PASSWORD = 'replacement';
+
+export const STORED_READING = buildReading();
+
+/** A short course, since each dose adds calls to fail. */
+export const SHORT_COURSE = {
+  times: ['08:00'],
+  endDate: '2027-02-03',
+  supply: { remainingUnits: 30, unitsPerDose: 1, refillLeadDays: 7 },
+};
+
+/** WebCrypto with one PBKDF2 iteration, since the suite derives thousands of keys. */
+function createFastCrypto(): CryptoProvider {
+  const { subtle } = crypto;
+  return {
+    getRandomValues: array => crypto.getRandomValues(array),
+    subtle: {
+      importKey: subtle.importKey.bind(subtle),
+      encrypt: subtle.encrypt.bind(subtle),
+      decrypt: subtle.decrypt.bind(subtle),
+      deriveBits: (algorithm, key, bitLength) =>
+        subtle.deriveBits({ ...algorithm, iterations: 1 }, key, bitLength),
+    },
+  };
+}
+
+function startApp(state: DeviceState, connection: SqlJsConnection): Promise<TestApp> {
+  return TestApp.startWithServices({
+    ...createFakeServicesFromState(state),
+    crypto: createFastCrypto(),
+    databaseDriver: createFakeDatabaseDriver(async () => connection),
+  });
+}
+
+/** Ends on 02-02 at 08:00 with a missed, a due and a coming dose, and data in every other store. */
+const getDeviceSnapshot = once(async () => {
+  // Only Android runs the delivery handler in the background.
+  const state = createDeviceState({ platform: 'android' });
+  const connection = new (await initSqlJs()).Database();
+  const app = await startApp(state, connection);
+  await app.services.flagStore.setFlag('hasRequestedNotificationPermission');
+  await saveProfile(app.context, {
+    name: 'Alex',
+    photo: { kind: 'picked', jpegBase64: '/9j/AAAA' },
+  });
+  await enableLock(app.context, {
+    lockMode: 'biometric',
+    password: TEST_PASSWORD,
+    hidesMedicineNames: false,
+  });
+  await addMedicine(app, SHORT_COURSE);
+  insertReading(app.database, STORED_READING);
+  await app.advanceTo('02-02 08:00');
+  return { state, databaseBytes: connection.export() };
+});
+
+/** Calls `run` with an app on a new copy of the fixture device. */
+export async function runOnFixtureDevice<Result>(
+  run: (app: TestApp) => Promise<Result>,
+): Promise<Result> {
+  const { state, databaseBytes } = await getDeviceSnapshot();
+  const connection = new (await initSqlJs()).Database(databaseBytes.slice());
+  const app = await startApp(cloneDeep(state), connection);
+  app.services.fileStore.writeTemporaryFile('doses.csv', 'Metformin');
+  const result = await run(app);
+  // sql.js frees a database's memory only when it is closed.
+  connection.close();
+  return result;
+}
