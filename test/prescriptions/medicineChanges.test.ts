@@ -3,6 +3,8 @@ import { listMedicineChanges } from '../../src/features/medicines/medicineChange
 import { addMedicine, editMedicine } from '../support/doses';
 import { TestApp } from '../support/TestApp';
 
+const TAPER_STEPS = [20, 10].map(doseAmount => ({ doseAmount, dayCount: 5 }));
+
 let app: TestApp;
 
 beforeEach(async () => {
@@ -60,6 +62,21 @@ describe('on the fifth day of a medicine', () => {
 
     expect(describeChanges()).toEqual(['02-01 started 500', '02-05 stopped 500']);
   });
+});
+
+it.each([
+  ['each time', { doseTimes: [{ localTime: '08:00', doseAmount: 20 }] }],
+  ['a taper', { repeat: { kind: 'taper', steps: TAPER_STEPS } }],
+  [
+    'each weekday',
+    { repeat: { kind: 'weekdayAmounts', amounts: [{ weekday: 1, doseAmount: 20 }] } },
+  ],
+])('records no change of a doseAmount that %s overrides', async (_, schedule) => {
+  const medicineId = await addMedicine(app, schedule);
+
+  await editMedicine(app, medicineId, { ...schedule, doseAmount: 850 });
+
+  expect(describeChanges()).not.toContain('02-01 changed 20');
 });
 
 it('moves the start of a course that is edited before it begins', async () => {

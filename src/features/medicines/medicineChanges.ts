@@ -1,12 +1,11 @@
 import isEqual from 'lodash/isEqual';
-import pick from 'lodash/pick';
 import { v4 as createUuid } from 'uuid';
 
 import { insertRow } from '../../shared/database/rows';
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { DateRange, LocalDate } from '../../shared/time/localDate';
 import type { Medicine } from './medicine';
-import { type DoseRange, getDoseRange } from './schedule/doseRange';
+import { type DoseRange, getDoseRange, listDoseAmounts } from './schedule/doseRange';
 import { getLastDate, isWithinCourse } from './schedule/scheduledDoses';
 
 export const MEDICINE_CHANGE_KINDS = [
@@ -30,14 +29,12 @@ export interface MedicineChange extends DoseRange {
 
 type DatedChange = Pick<MedicineChange, 'kind' | 'localDate'>;
 
-// A new end date changes nothing today; it is recorded as a `stopped` on that date.
-const REGIMEN_FIELDS = [
-  'doseAmount',
-  'doseUnit',
-  'schedule.repeat',
-  'schedule.doseTimes',
-  'schedule.startDate',
-];
+/** Omits `endDate`: a new one changes nothing today, and is recorded as a `stopped` on that date. */
+function listRegimenValues(medicine: Medicine): unknown[] {
+  const { repeat, doseTimes, startDate } = medicine.schedule;
+  const localTimes = doseTimes.map(doseTime => doseTime.localTime);
+  return [listDoseAmounts(medicine), medicine.doseUnit, repeat, localTimes, startDate];
+}
 
 function isInUse(medicine: Medicine, today: LocalDate): boolean {
   return medicine.isActive && isWithinCourse(medicine, today);
@@ -55,7 +52,7 @@ function findEditKind(
   if (!isInUse(medicine, today)) {
     return medicine.isActive || medicine.deletedAt !== null ? 'stopped' : 'paused';
   }
-  return isEqual(pick(previous, REGIMEN_FIELDS), pick(medicine, REGIMEN_FIELDS)) ? null : 'changed';
+  return isEqual(listRegimenValues(previous), listRegimenValues(medicine)) ? null : 'changed';
 }
 
 function listCourseBoundaries(medicine: Medicine): DatedChange[] {

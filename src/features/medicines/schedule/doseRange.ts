@@ -8,7 +8,11 @@ export interface DoseRange {
   doseUnit: DoseUnit;
 }
 
-function listDoseAmounts({ doseAmount, schedule: { repeat, doseTimes } }: Regimen): number[] {
+/** The amounts in effect, which include `doseAmount` only where the schedule has none of its own. */
+export function listDoseAmounts({
+  doseAmount,
+  schedule: { repeat, doseTimes },
+}: Regimen): number[] {
   if (repeat.kind === 'asNeeded') {
     return [doseAmount];
   }
