@@ -59,7 +59,7 @@ export function ItemRow({
   const content = (
     <>
       {leading}
-      <View style={styles.body}>
+      <View style={!isTextLarge && styles.bodyInline}>
         <View style={styles.line}>
           <View style={styles.texts}>
             <Text variant="bodyStrong">{title}</Text>
@@ -102,6 +102,7 @@ export function ItemRow({
 
 const useStyles = createStyleHook(({ sizes, spacing }) => ({
   padded: { paddingHorizontal: spacing.lg },
+  // Items use maxWidth, not flexShrink: Yoga never wraps beside an item that both grows and shrinks.
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -111,15 +112,16 @@ const useStyles = createStyleHook(({ sizes, spacing }) => ({
   },
   main: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     columnGap: spacing.md,
     rowGap: spacing.xs,
     paddingVertical: 11,
   },
   // With this basis the texts wrap before a narrow control moves onto its own line.
   mainInline: { flexBasis: '55%', flexDirection: 'row', alignItems: 'center' },
-  body: { flexGrow: 1, flexShrink: 1 },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  // In a column, Yoga would grow it to the height of both lines and push the control out of the row.
+  bodyInline: { flexGrow: 1, flexShrink: 1 },
+  texts: { flexGrow: 1, maxWidth: '100%' },
   control: { marginStart: 'auto', maxWidth: '100%' },
   note: { marginTop: -spacing.sm },
   footer: { gap: spacing.sm, paddingBottom: spacing.md },
