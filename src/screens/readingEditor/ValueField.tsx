@@ -49,8 +49,6 @@ export function ValueField({
       value={form.values[field]}
       inputMode={isInteger ? 'numeric' : 'decimal'}
       enterKeyHint={nextInputRef ? 'next' : 'done'}
-      // The iOS number pad has no return key; React Native adds one above it, in English by default.
-      inputAccessoryViewButtonLabel={nextInputRef ? t('readings:editor.next') : t('common:done')}
       submitBehavior={nextInputRef ? 'submit' : 'blurAndSubmit'}
       onChangeText={handleChangeText}
       onSubmitEditing={() => nextInputRef?.current?.focus()}

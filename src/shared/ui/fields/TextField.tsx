@@ -1,4 +1,5 @@
 import { type ReactNode, type Ref, useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
@@ -41,6 +42,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
   const { colors, colorScheme } = useTheme();
   const isOnSurface = useContext(SurfaceContext);
   const isContentHidden = useContext(ContentHiddenContext);
@@ -73,6 +75,8 @@ export function TextField({
           keyboardAppearance={colorScheme}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
+          // The iOS number pad has no return key. React Native adds one above it, in English.
+          inputAccessoryViewButtonLabel={t(inputProps.enterKeyHint === 'next' ? 'next' : 'done')}
           {...inputProps}
           {...(isContentHidden && { editable: false, tabIndex: -1 })}
           onFocus={event => {
