@@ -163,6 +163,26 @@ describe('after unlocking', () => {
     expect(screen.queryByText('Metformin taken', WITH_HIDDEN)).toBeNull();
   });
 
+  it('displays an error that was requested while locked once it unlocks', async () => {
+    await renderGate(<ToastHost />);
+    await suspendApp(app, 61);
+    act(() => showToast({ tone: 'danger', message: 'Not saved' }));
+
+    await act(async () => app.context.store.dispatch(confirmAuthentication()));
+
+    expect(screen.getByText('Not saved')).toBeOnTheScreen();
+  });
+
+  it('does not repeat an error that was displayed before it locked', async () => {
+    await renderGate(<ToastHost />);
+    act(() => showToast({ tone: 'danger', message: 'Not saved' }));
+    await suspendApp(app, 61);
+
+    await act(async () => app.context.store.dispatch(confirmAuthentication()));
+
+    expect(screen.queryByText('Not saved')).toBeNull();
+  });
+
   it.each([
     ['button', <Button label="Dose" onPress={jest.fn()} />],
     ['field', <TextField label="Dose" />],

@@ -1,4 +1,4 @@
-import { type ReactNode, useContext } from 'react';
+import { type ReactNode, useContext, useEffect } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -8,7 +8,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { createStyleHook } from '../../theme/createStyleHook';
 import { motion, sizes, spacing } from '../../theme/tokens';
 import { ContentHiddenContext } from '../layout/ContentHiddenContext';
-import { TOAST_TYPE, type ToastOptions } from './showToast';
+import { deferErrorToast, TOAST_TYPE, type ToastOptions } from './showToast';
 import { ToastCapsule } from './ToastCapsule';
 
 /** Above the tab bar and the add button, which together are taller than a form's footer. */
@@ -29,6 +29,9 @@ export function ToastHost(): ReactNode {
   const styles = useStyles();
   // The keyboard covers the home bar and the tab bar, which the offset already allows for.
   const keyboardOverlap = Math.max(0, keyboardHeight - insets.bottom - sizes.tabBar);
+
+  // A save can fail under the lock, since time in Android's file dialog counts as background time.
+  useEffect(() => (isContentHidden ? deferErrorToast() : undefined), [isContentHidden]);
 
   if (isContentHidden) {
     return null;

@@ -15,8 +15,13 @@ export interface ToastOptions {
   action?: Action;
 }
 
+let latestErrorToast: ToastOptions | null = null;
+
 /** Replaces the current toast. One with an action or an error stays longer. */
 export function showToast(options: ToastOptions): void {
+  if (options.tone === 'danger') {
+    latestErrorToast = options;
+  }
   const needsAttention = options.action !== undefined || options.tone === 'danger';
   Toast.show({
     type: TOAST_TYPE,
@@ -27,4 +32,14 @@ export function showToast(options: ToastOptions): void {
 
 export function hideToast(): void {
   Toast.hide();
+}
+
+/** Call it when toasts stop being rendered. Its result shows the latest error requested since. */
+export function deferErrorToast(): () => void {
+  latestErrorToast = null;
+  return () => {
+    if (latestErrorToast) {
+      showToast(latestErrorToast);
+    }
+  };
 }
