@@ -1,9 +1,9 @@
 import {
   findSupply,
-  roundUnits,
   type Supply,
   updateSupply,
 } from '../../features/medicines/supply/supplyRepository';
+import { roundAmount } from '../../shared/numbers/roundAmount';
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { CommandContext } from '../CommandContext';
 import { runWrite } from '../runWrite';
@@ -24,7 +24,7 @@ export function addRefill(
   addedUnits: number,
 ): Promise<void> {
   return runWrite(context, ['doses'], database => {
-    const remainingUnits = roundUnits(getSupply(database, medicineId).remainingUnits + addedUnits);
+    const remainingUnits = roundAmount(getSupply(database, medicineId).remainingUnits + addedUnits);
     updateSupply(database, {
       id: medicineId,
       remainingUnits,

@@ -1,14 +1,12 @@
 import type { SqlRow } from '../../shared/platform/DatabaseDriver';
 import { countDaysBetween, type LocalDate } from '../../shared/time/localDate';
-import { CATEGORY_DEFINITIONS, FIELD_DEFINITIONS } from '../readings/categories';
-import type { ReadingCategory, ReadingField } from '../readings/reading';
+import { CATEGORY_DEFINITIONS } from '../readings/categories';
+import { READING_FIELDS, type ReadingCategory } from '../readings/reading';
 
 // Each function receives a row whose values have passed their own checks.
 
 /** A restore generates the events of every day since `generatedThrough` in one transaction. */
 const MAX_CATCH_UP_DAY_COUNT = 20 * 365;
-
-const READING_FIELDS = Object.keys(FIELD_DEFINITIONS) as ReadingField[];
 
 export function isMedicineConsistent(row: SqlRow, today: LocalDate): boolean {
   const catchUpDayCount = countDaysBetween(row.generatedThrough as LocalDate, today);

@@ -14,6 +14,20 @@ export function getDoseStatus(event: DoseEvent, nowMs: number): DoseStatus {
   return event.resolution ?? (event.scheduledAt <= getMissedCutoffMs(nowMs) ? 'missed' : 'pending');
 }
 
+/** The SQL equivalent of `getDoseStatus`. The parameter of each condition is `getMissedCutoffMs`. */
+export const STATUS_SQL = {
+  missed: '(resolution IS NULL AND scheduledAt <= ?)',
+  pending: '(resolution IS NULL AND scheduledAt > ?)',
+};
+
+/** Whether the event belongs in History and in its export. */
+export function isDueOrResolved(event: DoseEvent, nowMs: number): boolean {
+  return event.resolution !== null || event.scheduledAt <= nowMs;
+}
+
+/** The SQL equivalent of `isDueOrResolved`. Its parameter is `nowMs`. */
+export const DUE_OR_RESOLVED_SQL = '(resolution IS NOT NULL OR scheduledAt <= ?)';
+
 /** Taking a dose this early needs a confirmation, since it is probably the wrong row. */
 export function isTooEarlyToTake(event: DoseEvent, nowMs: number): boolean {
   return event.scheduledAt - nowMs > EARLY_THRESHOLD_MS;

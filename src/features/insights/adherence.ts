@@ -4,7 +4,7 @@ import sumBy from 'lodash/sumBy';
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { DateRange, LocalDate } from '../../shared/time/localDate';
 import type { DoseStatus } from '../doses/doseEvent';
-import { getMissedCutoffMs } from '../doses/doseStatus';
+import { getMissedCutoffMs, STATUS_SQL } from '../doses/doseStatus';
 
 /** Scheduled doses by status. Doses logged outside the schedule are not counted. */
 export type DoseCounts = Record<DoseStatus, number>;
@@ -24,8 +24,8 @@ function selectDoseCounts<Row>(
     `SELECT ${groupColumn},
        sum(resolution IS 'taken') AS taken,
        sum(resolution IS 'skipped') AS skipped,
-       sum(resolution IS NULL AND scheduledAt <= ?) AS missed,
-       sum(resolution IS NULL AND scheduledAt > ?) AS pending
+       sum(${STATUS_SQL.missed}) AS missed,
+       sum(${STATUS_SQL.pending}) AS pending
      FROM visible_dose_events
      WHERE kind = 'scheduled' AND localDate BETWEEN ? AND ?
      GROUP BY +${groupColumn}`,

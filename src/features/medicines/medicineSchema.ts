@@ -2,6 +2,7 @@ import Joi from 'joi';
 
 import { SHAPE_COLORS } from '../../shared/theme/shapeColors';
 import { SHAPE_NAMES } from '../../shared/theme/shapeNames';
+import { MINUTES_PER_HOUR } from '../../shared/time/durations';
 import { WEEKDAYS } from '../../shared/time/localDate';
 import { localDateSchema, localTimeSchema } from '../../shared/time/timeSchemas';
 import { DOSE_UNITS, MEDICINE_FORMS, type MedicineDraft } from './medicine';
@@ -17,7 +18,7 @@ export const MEDICINE_LIMITS = {
   taperStepCount: { min: 2, max: 20 },
   taperStepDayCount: { min: 1, max: 90 },
   dayOfMonth: { min: 1, max: 31 },
-  minGapMinutes: { min: 1, max: 72 * 60 },
+  minGapMinutes: { min: 1, max: 72 * MINUTES_PER_HOUR },
   maxDosesPer24Hours: { min: 1, max: 48 },
   refillLeadDays: { min: 1, max: 60 },
 } as const;
@@ -26,7 +27,7 @@ function createIntegerSchema({ min, max }: { min: number; max: number }): Joi.Nu
   return Joi.number().integer().min(min).max(max);
 }
 
-const doseAmountSchema = Joi.number().positive();
+export const doseAmountSchema = Joi.number().positive();
 const weekdaySchema = Joi.valid(...WEEKDAYS);
 
 const REPEAT_RULE_FIELDS: Record<RepeatRule['kind'], Joi.SchemaMap> = {

@@ -31,8 +31,12 @@ export function findNameError(name: string): 'empty' | 'tooLong' | null {
   return error.details[0]?.type === 'string.max' ? 'tooLong' : 'empty';
 }
 
+export function toJpegDataUri(jpegBase64: string): string {
+  return `data:image/jpeg;base64,${jpegBase64}`;
+}
+
 export function getDraftPhotoUri(fileStore: FileStore, photo: DraftPhoto): string {
   return photo.kind === 'stored'
     ? fileStore.getPhotoUri(photo.fileName)
-    : `data:image/jpeg;base64,${photo.jpegBase64}`;
+    : toJpegDataUri(photo.jpegBase64);
 }

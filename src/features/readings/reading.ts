@@ -18,6 +18,8 @@ export type ReadingCategory = (typeof READING_CATEGORIES)[number];
 export type SugarContext = (typeof SUGAR_CONTEXTS)[number];
 export type ReadingField = keyof typeof EMPTY_READING_VALUES;
 
+export const READING_FIELDS = Object.keys(EMPTY_READING_VALUES) as ReadingField[];
+
 /** Unrounded, in the stored units. The fields of other categories are `null`. */
 export type ReadingValues = Record<ReadingField, number | null>;
 

@@ -1,13 +1,12 @@
 import Joi from 'joi';
-import mapValues from 'lodash/mapValues';
 
 import { localDateSchema, localTimeSchema } from '../../shared/time/timeSchemas';
 import { FIELD_DEFINITIONS, isOptionalField, listCategoryFields } from './categories';
 import {
-  EMPTY_READING_VALUES,
   MAX_NOTE_LENGTH,
   type Reading,
   READING_CATEGORIES,
+  READING_FIELDS,
   type ReadingCategory,
   type ReadingField,
   type ReadingTime,
@@ -36,9 +35,7 @@ function createCategorySchema(category: ReadingCategory): Joi.Schema {
     timeZone: Joi.string(),
     localDate: localDateSchema,
     localTime: localTimeSchema,
-    ...mapValues(EMPTY_READING_VALUES, (_, field) =>
-      createFieldSchema(category, field as ReadingField),
-    ),
+    ...Object.fromEntries(READING_FIELDS.map(field => [field, createFieldSchema(category, field)])),
     sugarContext: category === 'sugar' ? Joi.valid(...SUGAR_CONTEXTS) : Joi.valid(null),
     note: Joi.string().allow('').max(MAX_NOTE_LENGTH),
   }).custom((reading: Reading, helpers) =>

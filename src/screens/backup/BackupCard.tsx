@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSettings } from '../../features/settings/useSettings';
+import { useLastBackupDate } from '../../features/settings/useLastBackupDate';
 import { useFormatter } from '../../shared/i18n/FormatterContext';
 import { useRootNavigation } from '../../shared/navigation/routes';
-import { toLocalDateTime } from '../../shared/time/timeZone';
-import { useTimeZone, useToday } from '../../shared/time/useClock';
+import { useToday } from '../../shared/time/useClock';
 import { Button } from '../../shared/ui/buttons/Button';
 import { FileCard } from '../../widgets/export/FileCard';
 
@@ -17,11 +16,8 @@ export function BackupCard({ isDisabled }: BackupCardProps): ReactNode {
   const { t } = useTranslation('backup');
   const { formatInlineRelativeDate } = useFormatter();
   const navigation = useRootNavigation();
-  const { lastBackupAt } = useSettings();
-  const timeZone = useTimeZone();
+  const lastBackupDate = useLastBackupDate();
   const today = useToday();
-  const lastBackupDate =
-    lastBackupAt === null ? null : toLocalDateTime(lastBackupAt, timeZone).localDate;
 
   return (
     <FileCard

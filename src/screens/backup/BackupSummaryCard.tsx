@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Backup } from '../../features/backup/parsePayload';
+import { toJpegDataUri } from '../../features/profile/profileDraft';
 import { useFormatter } from '../../shared/i18n/FormatterContext';
 import { sizes } from '../../shared/theme/tokens';
 import { toLocalDateTime } from '../../shared/time/timeZone';
@@ -25,7 +26,7 @@ export function BackupSummaryCard({ backup }: BackupSummaryCardProps): ReactNode
   const today = useToday();
   const { createdAt, photoJpegBase64, summary } = backup;
   const { localDate, localTime } = toLocalDateTime(createdAt, useTimeZone());
-  const photoUri = photoJpegBase64 && `data:image/jpeg;base64,${photoJpegBase64}`;
+  const photoUri = photoJpegBase64 && toJpegDataUri(photoJpegBase64);
 
   return (
     <GroupCard title={t('summary.title')}>

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { HistoryDayItem } from '../../features/doses/history/historyItems';
+import { formatDateDetail } from '../../shared/i18n/formatDateDetail';
 import { useFormatter } from '../../shared/i18n/FormatterContext';
-import { countDaysBetween, getWeekday } from '../../shared/time/localDate';
 import { useToday } from '../../shared/time/useClock';
 import { GroupHeader } from '../../shared/ui/cards/GroupHeader';
 
@@ -18,12 +18,9 @@ export function HistoryDayHeader({
   isStatusFiltered,
 }: HistoryDayHeaderProps): ReactNode {
   const { t } = useTranslation('doses');
-  const { formatDate, formatRelativeDate, formatWeekday } = useFormatter();
+  const formatter = useFormatter();
   const today = useToday();
-  const isTitleRelative = Math.abs(countDaysBetween(localDate, today)) <= 1;
-  const dateDetail = isTitleRelative
-    ? formatDate(localDate, 'monthDay')
-    : formatWeekday(getWeekday(localDate), 'long');
+  const dateDetail = formatDateDetail(localDate, today, formatter);
   const summary =
     isStatusFiltered || scheduledCount === 0
       ? t('doseCount', { count: doseCount })
@@ -31,7 +28,7 @@ export function HistoryDayHeader({
 
   return (
     <GroupHeader
-      title={formatRelativeDate(localDate, today)}
+      title={formatter.formatRelativeDate(localDate, today)}
       subtitle={`${dateDetail} · ${summary}`}
     />
   );

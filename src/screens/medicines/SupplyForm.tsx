@@ -35,7 +35,7 @@ export function SupplyForm({ medicine, supply }: SupplyFormProps): ReactNode {
   const [isFinished, setIsFinished] = useState(false);
 
   async function saveChange(input: SupplyChangeInput): Promise<void> {
-    const { units } = parseSupplyChange(input, localization);
+    const { value: units } = parseSupplyChange(input, localization);
     if (units === null) {
       inputRef.current?.focus();
     } else if ((await commands[input.kind](medicine.id, units)).isSuccess) {

@@ -4,11 +4,10 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSettings } from '../../features/settings/useSettings';
+import { useLastBackupDate } from '../../features/settings/useLastBackupDate';
 import { useFormatter } from '../../shared/i18n/FormatterContext';
 import { useRootNavigation } from '../../shared/navigation/routes';
-import { toLocalDateTime } from '../../shared/time/timeZone';
-import { useTimeZone, useToday } from '../../shared/time/useClock';
+import { useToday } from '../../shared/time/useClock';
 import { Card } from '../../shared/ui/cards/Card';
 import { ListRow } from '../../shared/ui/rows/ListRow';
 import { EraseDataSheets } from '../../widgets/lock/EraseDataSheets';
@@ -17,17 +16,14 @@ export function DataCard(): ReactNode {
   const { t } = useTranslation('settings');
   const { formatInlineRelativeDate } = useFormatter();
   const navigation = useRootNavigation();
-  const { lastBackupAt } = useSettings();
-  const timeZone = useTimeZone();
+  const lastBackupDate = useLastBackupDate();
   const today = useToday();
   const [isEraseOpen, setIsEraseOpen] = useState(false);
 
   function describeLastBackup(): string {
-    if (lastBackupAt === null) {
-      return t('backup.never');
-    }
-    const { localDate } = toLocalDateTime(lastBackupAt, timeZone);
-    return t('backup.last', { date: formatInlineRelativeDate(localDate, today) });
+    return lastBackupDate === null
+      ? t('backup.never')
+      : t('backup.last', { date: formatInlineRelativeDate(lastBackupDate, today) });
   }
 
   return (

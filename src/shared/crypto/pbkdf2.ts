@@ -1,7 +1,5 @@
 import type { CryptoProvider } from '../platform/CryptoProvider';
-
-// Hermes provides TextEncoder, but React Native's types omit it.
-declare const TextEncoder: new () => { encode(text: string): Uint8Array<ArrayBuffer> };
+import { encodeUtf8 } from '../text/encodeUtf8';
 
 // OWASP's recommendation for PBKDF2-HMAC-SHA256.
 const ITERATION_COUNT = 600_000;
@@ -28,7 +26,7 @@ export async function deriveKeyBytes(
   { salt, iterationCount }: Pbkdf2Parameters,
 ): Promise<Uint8Array<ArrayBuffer>> {
   // Keyboards differ in whether they type an accented letter as one code point or two.
-  const passwordBytes = new TextEncoder().encode(password.normalize('NFC'));
+  const passwordBytes = encodeUtf8(password.normalize('NFC'));
   const baseKey = await subtle.importKey('raw', passwordBytes, { name: 'PBKDF2' }, false, [
     'deriveBits',
   ]);

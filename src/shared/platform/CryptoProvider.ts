@@ -2,14 +2,14 @@ export interface CryptoKeyHandle {
   readonly type: string;
 }
 
-interface Pbkdf2Parameters {
+interface Pbkdf2Algorithm {
   name: 'PBKDF2';
   hash: 'SHA-256';
   salt: Uint8Array<ArrayBuffer>;
   iterations: number;
 }
 
-interface AesGcmParameters {
+interface AesGcmAlgorithm {
   name: 'AES-GCM';
   iv: Uint8Array<ArrayBuffer>;
   additionalData?: Uint8Array<ArrayBuffer>;
@@ -27,17 +27,17 @@ export interface CryptoProvider {
       keyUsages: ('deriveBits' | 'encrypt' | 'decrypt')[],
     ): Promise<CryptoKeyHandle>;
     deriveBits(
-      algorithm: Pbkdf2Parameters,
+      algorithm: Pbkdf2Algorithm,
       baseKey: CryptoKeyHandle,
       bitLength: number,
     ): Promise<ArrayBuffer>;
     encrypt(
-      algorithm: AesGcmParameters,
+      algorithm: AesGcmAlgorithm,
       key: CryptoKeyHandle,
       data: Uint8Array<ArrayBuffer>,
     ): Promise<ArrayBuffer>;
     decrypt(
-      algorithm: AesGcmParameters,
+      algorithm: AesGcmAlgorithm,
       key: CryptoKeyHandle,
       data: Uint8Array<ArrayBuffer>,
     ): Promise<ArrayBuffer>;

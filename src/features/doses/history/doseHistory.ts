@@ -3,7 +3,12 @@ import type { CurrentTime } from '../../../shared/time/currentTime';
 import type { LocalDate } from '../../../shared/time/localDate';
 import type { DoseEvent, DoseStatus } from '../doseEvent';
 import { createDoseListItems, type DoseListItem } from '../doseListItems';
-import { getFirstChangeableDate, getMissedCutoffMs } from '../doseStatus';
+import {
+  DUE_OR_RESOLVED_SQL,
+  getFirstChangeableDate,
+  getMissedCutoffMs,
+  STATUS_SQL,
+} from '../doseStatus';
 
 const MIN_PAGE_EVENT_COUNT = 50;
 
@@ -26,11 +31,11 @@ function createStatusCondition(status: DoseStatus | null, nowMs: number): Condit
   const missedCutoffMs = getMissedCutoffMs(nowMs);
   switch (status) {
     case null:
-      return ['(resolution IS NOT NULL OR scheduledAt <= ?)', nowMs];
+      return [DUE_OR_RESOLVED_SQL, nowMs];
     case 'missed':
-      return ['resolution IS NULL AND scheduledAt <= ?', missedCutoffMs];
+      return [STATUS_SQL.missed, missedCutoffMs];
     case 'pending':
-      return ['resolution IS NULL AND scheduledAt > ? AND scheduledAt <= ?', missedCutoffMs, nowMs];
+      return [`${STATUS_SQL.pending} AND ${DUE_OR_RESOLVED_SQL}`, missedCutoffMs, nowMs];
     default:
       return ['resolution = ?', status];
   }

@@ -1,14 +1,10 @@
 import { RefusalError } from '../../../shared/errors/RefusalError';
+import { roundAmount } from '../../../shared/numbers/roundAmount';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import { toLocalDateTime } from '../../../shared/time/timeZone';
 import { getMedicine } from '../../medicines/medicineRepository';
-import {
-  findSupply,
-  getUnitsForDose,
-  roundUnits,
-  updateSupply,
-} from '../../medicines/supply/supplyRepository';
+import { findSupply, getUnitsForDose, updateSupply } from '../../medicines/supply/supplyRepository';
 import type { DoseEvent, DoseResolution } from '../doseEvent';
 import { deleteDoseEventRow, updateDoseEvent } from '../doseEventRepository';
 import { isDoseChangeable } from '../doseStatus';
@@ -35,7 +31,10 @@ function adjustSupply(database: Database, event: DoseEvent, isTaken: boolean): n
     ? getUnitsForDose(getMedicine(database, event.medicineId), supply, event)
     : 0;
   const usedUnits = Math.min(requiredUnits, availableUnits);
-  updateSupply(database, { id: supply.id, remainingUnits: roundUnits(availableUnits - usedUnits) });
+  updateSupply(database, {
+    id: supply.id,
+    remainingUnits: roundAmount(availableUnits - usedUnits),
+  });
   return usedUnits;
 }
 

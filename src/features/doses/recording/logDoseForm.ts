@@ -1,6 +1,9 @@
+import isEmpty from 'lodash/isEmpty';
+
 import type { Localization } from '../../../shared/i18n/localization';
-import { describeDecimalError, parseDecimal } from '../../../shared/numbers/parseDecimal';
 import type { Medicine } from '../../medicines/medicine';
+import { doseAmountSchema } from '../../medicines/medicineSchema';
+import { parseAmountText } from '../../medicines/parseAmountText';
 import { getDoseRange } from '../../medicines/schedule/doseRange';
 
 export interface LogDoseValues {
@@ -40,21 +43,18 @@ export function parseLogDoseValues(
   nowMs: number,
   localization: Localization,
 ): ParsedLogDose {
-  const { t, formatter } = localization;
-  const amount = parseDecimal(amountText, formatter.decimalSeparator);
+  const { t } = localization;
+  const amount = parseAmountText(amountText, doseAmountSchema, localization);
   const errors: LogDoseErrors = {};
   if (medicine === null) {
     errors.medicine = t('doses:logForm.error.medicineRequired');
   }
-  if (amount.status !== 'valid') {
-    errors.amountText = describeDecimalError(amount, localization);
-  } else if (amount.value === 0) {
-    errors.amountText = t('doses:logForm.error.amountZero');
+  if (amount.value === null) {
+    errors.amountText = amount.error;
   }
   if (takenAt > nowMs) {
     errors.takenAt = t('errors:refusal.futureTime');
   }
-  const isValid =
-    medicine !== null && amount.status === 'valid' && Object.keys(errors).length === 0;
+  const isValid = medicine !== null && amount.value !== null && isEmpty(errors);
   return { dose: isValid ? { medicine, doseAmount: amount.value, takenAt } : null, errors };
 }

@@ -5,7 +5,12 @@ import type { LocalDateTime } from '../../../shared/time/timeZone';
 import type { DoseEvent } from '../doseEvent';
 import { listDoseEvents } from '../doseEventRepository';
 import { createDoseListItems, type DoseListItem } from '../doseListItems';
-import { getFirstChangeableDate, getMissedCutoffMs, isTooEarlyToTake } from '../doseStatus';
+import {
+  getFirstChangeableDate,
+  getMissedCutoffMs,
+  isTooEarlyToTake,
+  STATUS_SQL,
+} from '../doseStatus';
 
 /** The earliest time that has pending doses. */
 export interface NextDose extends LocalDateTime {
@@ -23,7 +28,7 @@ export function countMinutesUntilDue(event: DoseEvent, nowMs: number): number {
 export function findNextDose(database: Database, time: CurrentTime): NextDose | null {
   const [firstEvent] = database.execute<DoseEvent>(
     `SELECT * FROM visible_dose_events
-     WHERE resolution IS NULL AND localDate >= ? AND scheduledAt > ?
+     WHERE localDate >= ? AND ${STATUS_SQL.pending}
      ORDER BY localDate, scheduledAt LIMIT 1`,
     [getFirstChangeableDate(time.today), getMissedCutoffMs(time.nowMs)],
   );

@@ -6,7 +6,7 @@ import type { CurrentTime } from '../../../shared/time/currentTime';
 import { toLocalDateTime } from '../../../shared/time/timeZone';
 import type { DoseEvent, DoseEventKind, DoseStatus } from '../../doses/doseEvent';
 import { listDoseEvents } from '../../doses/doseEventRepository';
-import { getDoseStatus } from '../../doses/doseStatus';
+import { getDoseStatus, isDueOrResolved } from '../../doses/doseStatus';
 import type { DoseUnit } from '../../medicines/medicine';
 import { formatIsoDateTime } from './formatIsoDateTime';
 import type { CsvSource } from './writeCsv';
@@ -22,7 +22,6 @@ const HEADER_KEYS = [
   'actedAt',
 ] as const;
 
-/** The doses that History lists: those that are due or resolved. */
 export function createDoseCsvSource(
   database: Database,
   { nowMs, timeZone }: CurrentTime,
@@ -56,7 +55,7 @@ export function createDoseCsvSource(
     headers: HEADER_KEYS.map(key => t(`backup:csv.header.${key}`)),
     listRows: range =>
       listDoseEvents(database, range)
-        .filter(event => event.resolution !== null || event.scheduledAt <= nowMs)
+        .filter(event => isDueOrResolved(event, nowMs))
         .map(createRow),
   };
 }

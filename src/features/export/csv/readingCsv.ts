@@ -4,7 +4,12 @@ import type { Localization } from '../../../shared/i18n/localization';
 import type { Database, SqlValue } from '../../../shared/platform/DatabaseDriver';
 import { FIELD_DEFINITIONS } from '../../readings/categories';
 import { roundToDisplayValue, type UnitSettings } from '../../readings/displayUnits';
-import type { Reading, ReadingCategory, ReadingField, SugarContext } from '../../readings/reading';
+import {
+  type Reading,
+  READING_FIELDS,
+  type ReadingCategory,
+  type SugarContext,
+} from '../../readings/reading';
 import { getReadingFlag, type ReadingFlag } from '../../readings/readingFlag';
 import { listReadings } from '../../readings/readingRepository';
 import { findSleepStart } from '../../readings/sleep';
@@ -17,7 +22,7 @@ export function createReadingCsvSource(
   units: UnitSettings,
   { t }: Localization,
 ): CsvSource {
-  const valueColumns = (Object.keys(FIELD_DEFINITIONS) as ReadingField[]).map(field => ({
+  const valueColumns = READING_FIELDS.map(field => ({
     field,
     unit: FIELD_DEFINITIONS[field].getUnit(units),
   }));

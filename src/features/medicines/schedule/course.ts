@@ -1,13 +1,10 @@
-import round from 'lodash/round';
 import sumBy from 'lodash/sumBy';
 
+import { roundAmount } from '../../../shared/numbers/roundAmount';
 import { countDaysBetween, type LocalDate } from '../../../shared/time/localDate';
 import type { Dose } from '../medicine';
 import type { Regimen } from './schedule';
 import { getLastDate, isWithinCourse, listDosesInRange } from './scheduledDoses';
-
-// As many as a typed amount can have, so rounding removes only floating-point error.
-const TOTAL_FRACTION_DIGITS = 6;
 
 interface CourseTotal extends Dose {
   lastDate: LocalDate;
@@ -39,5 +36,5 @@ export function findCourseTotal(regimen: Regimen & Dose): CourseTotal | null {
   }
   const range = { startDate: regimen.schedule.startDate, endDate: lastDate };
   const total = sumBy(listDosesInRange(regimen, range), dose => dose.doseAmount);
-  return { lastDate, doseAmount: round(total, TOTAL_FRACTION_DIGITS), doseUnit: regimen.doseUnit };
+  return { lastDate, doseAmount: roundAmount(total), doseUnit: regimen.doseUnit };
 }

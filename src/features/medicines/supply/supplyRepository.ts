@@ -1,5 +1,3 @@
-import round from 'lodash/round';
-
 import { insertRow, updateRow } from '../../../shared/database/rows';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { Dose, Medicine, SupplyDraft } from '../medicine';
@@ -12,13 +10,6 @@ export interface Supply extends SupplyDraft {
   fullUnits: number;
   /** When the refill notification is or was due; `null` if none is in sight. */
   refillAlertAt: number | null;
-}
-
-const SUPPLY_FRACTION_DIGITS = 6;
-
-/** Removes the floating-point error that repeated fractional doses would accumulate. */
-export function roundUnits(units: number): number {
-  return round(units, SUPPLY_FRACTION_DIGITS);
 }
 
 export function getUnitsForDose(medicine: Medicine, supply: Supply, dose: Dose): number {
