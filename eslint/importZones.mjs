@@ -15,7 +15,7 @@ const CORE_FEATURE_DEPENDENCIES = {
 const FEATURE_DEPENDENCIES = {
   ...CORE_FEATURE_DEPENDENCIES,
   backup: [...Object.keys(CORE_FEATURE_DEPENDENCIES), 'export'],
-  export: [...Object.keys(CORE_FEATURE_DEPENDENCIES), 'backup'],
+  export: Object.keys(CORE_FEATURE_DEPENDENCIES),
 };
 
 const layerZones = LAYERS.map((layer, index) => ({

@@ -1,6 +1,6 @@
 import { generateEventsBeyondHorizon } from '../features/doses/scheduling/doseGeneration';
 import { advanceDoseEvents } from '../features/doses/scheduling/doseRefresh';
-import { updateRefillAlerts } from '../features/doses/supply/supplyForecast';
+import { updateRefillAlerts } from '../features/doses/supply/updateRefillAlerts';
 import { invalidateScope, type QueryScope } from '../shared/database/queryCache';
 import { runInTransaction } from '../shared/database/runInTransaction';
 import type { Database } from '../shared/platform/DatabaseDriver';

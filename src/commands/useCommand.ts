@@ -8,10 +8,10 @@ import type { CommandContext } from './CommandContext';
 
 export type CommandResult<Value> = { isSuccess: true; value: Value } | { isSuccess: false };
 
-export const CommandContextProvider = createContext<CommandContext | null>(null);
+export const CommandReactContext = createContext<CommandContext | null>(null);
 
 export function useCommandContext(): CommandContext {
-  return useRequiredContext(CommandContextProvider, 'CommandContext');
+  return useRequiredContext(CommandReactContext, 'CommandReactContext');
 }
 
 /** Binds a command to the context. The result never rejects: a failure is shown as a toast. */

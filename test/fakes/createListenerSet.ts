@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../../src/shared/platform/Unsubscribe';
 
-export interface ListenerSet<Payload, Result> {
+interface ListenerSet<Payload, Result> {
   add: (listener: (payload: Payload) => Result) => Unsubscribe;
   /** Calls every listener synchronously and returns their results. */
   emit: (payload: Payload) => Result[];

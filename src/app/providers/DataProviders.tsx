@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
 
 import type { CommandContext } from '../../commands/CommandContext';
-import { CommandContextProvider } from '../../commands/useCommand';
+import { CommandReactContext } from '../../commands/useCommand';
 import { DatabaseContext } from '../../shared/database/DatabaseContext';
 
 interface DataProvidersProps {
@@ -13,12 +13,12 @@ interface DataProvidersProps {
 
 export function DataProviders({ context, children }: DataProvidersProps): ReactNode {
   return (
-    <CommandContextProvider value={context}>
+    <CommandReactContext value={context}>
       <DatabaseContext value={context.database}>
         <QueryClientProvider client={context.queryClient}>
           <StoreProvider store={context.store}>{children}</StoreProvider>
         </QueryClientProvider>
       </DatabaseContext>
-    </CommandContextProvider>
+    </CommandReactContext>
   );
 }

@@ -7,7 +7,7 @@ import type { CommandContext } from '../CommandContext';
 import { runWrite } from '../runWrite';
 import type { DoseChange } from './recordDoses';
 
-export interface LoggedDose {
+interface LoggedDose {
   medicineId: string;
   doseAmount: number;
   /** Defaults to now. */

@@ -5,7 +5,7 @@ import {
   type NotificationDiff,
 } from '../../features/reminders/diffNotifications';
 import { getReminderLabels } from '../../features/reminders/notificationContent';
-import { loadPlanInput } from '../../features/reminders/planInput';
+import { readPlanInput } from '../../features/reminders/planInput';
 import type { PlannedNotification } from '../../features/reminders/plannedNotification';
 import { planNotifications } from '../../features/reminders/planNotifications';
 import { updateReminderStatus } from '../../features/reminders/reminderStatusSlice';
@@ -48,7 +48,7 @@ async function runSync(context: CommandContext): Promise<void> {
   const delivered = await services.reminderScheduler.listDelivered();
 
   // Reading the clock after the lists keeps a notification that has just fired out of the plan.
-  const input = loadPlanInput(database, services.locale, readCurrentTime(services.clock));
+  const input = readPlanInput(database, services.locale, readCurrentTime(services.clock));
   const labels = getReminderLabels(input.localization);
 
   // Android keeps listing alarms that a force-stop or a permission change has removed, and iOS

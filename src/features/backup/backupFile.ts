@@ -20,7 +20,7 @@ const IV_OFFSET = 40;
 const HEADER_BYTE_COUNT = 52;
 const TAG_BYTE_COUNT = 16;
 
-// The header is authenticated only after the key derivation, so its demand needs a bound.
+// The header is authenticated only after the key derivation, so its iteration count is bounded.
 const MIN_ITERATION_COUNT = 100_000;
 const MAX_ITERATION_COUNT = 2_000_000;
 

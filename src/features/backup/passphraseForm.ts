@@ -5,7 +5,7 @@ export interface PassphraseForm {
   confirmation: string;
 }
 
-export interface PassphraseFormErrors {
+interface PassphraseFormErrors {
   passphrase?: 'tooShort';
   confirmation?: 'mismatch';
 }

@@ -2,7 +2,7 @@ import type { ValidationErrorItem } from 'joi';
 
 import type { Localization } from '../../shared/i18n/localization';
 
-/** Words a violation of `medicineDraftSchema`, or of one of its parts, for the user. */
+/** Returns the message for a violation of `medicineDraftSchema` or of one of its parts. */
 export function describeViolation(
   { type, context }: ValidationErrorItem,
   { t, formatter }: Localization,

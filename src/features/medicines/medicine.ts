@@ -1,7 +1,7 @@
 import type { ShapeColor } from '../../shared/theme/shapeColors';
 import type { ShapeName } from '../../shared/theme/shapeNames';
 import type { LocalDate } from '../../shared/time/localDate';
-import type { DoseTimeDraft, Schedule } from './schedule/schedule';
+import type { DoseTimeDraft, Regimen, Schedule } from './schedule/schedule';
 
 export const MEDICINE_FORMS = [
   'tablet',
@@ -22,6 +22,8 @@ export interface Dose {
   doseAmount: number;
   doseUnit: DoseUnit;
 }
+
+export type RegimenWithUnit = Regimen & Dose;
 
 export interface MedicineAppearance {
   form: MedicineForm;

@@ -44,7 +44,7 @@ function createCategorySchema(category: ReadingCategory): Joi.Schema {
 }
 
 /** A whole row of `readings`. */
-export const readingSchema = Joi.alternatives<Reading>()
+const readingSchema = Joi.alternatives<Reading>()
   .conditional('.category', {
     switch: READING_CATEGORIES.map(category => ({
       is: category,

@@ -6,7 +6,7 @@ import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
 import type { ReminderEvent } from '../../shared/platform/ReminderScheduler';
-import { createDoseContent, isDoseGroup } from './notificationContent';
+import { createDoseContent, hasDoses } from './notificationContent';
 import type { PlanInput, UnresolvedDose } from './planInput';
 import {
   createReminderEvent,
@@ -17,7 +17,7 @@ import {
 } from './plannedNotification';
 import { listRefillNotifications } from './planNotifications';
 
-export interface SchedulerState {
+interface SchedulerState {
   pending: ReminderEvent[];
   delivered: ReminderEvent[];
   /** False if a listed notification may have lost its alarm or may carry outdated labels. */
@@ -49,9 +49,7 @@ function updateDueEvent(
   }
   const doses = dueDoses.filter(dose => event.doseEventIds.includes(dose.id));
   const triggerAt = Math.min(event.triggerAt, input.time.nowMs);
-  return isDoseGroup(doses)
-    ? [{ id: event.id, triggerAt, ...createDoseContent(doses, input) }]
-    : [];
+  return hasDoses(doses) ? [{ id: event.id, triggerAt, ...createDoseContent(doses, input) }] : [];
 }
 
 /** The system has delayed the alarm, or a zone change has made its doses due before its trigger. */

@@ -8,7 +8,7 @@ import type { NotificationContent } from './plannedNotification';
 import { SNOOZE_MINUTES } from './snooze';
 
 /** Doses that share one notification. */
-export type DoseGroup = [UnresolvedDose, ...UnresolvedDose[]];
+export type NotificationDoses = [UnresolvedDose, ...UnresolvedDose[]];
 
 type ContentInput = Pick<PlanInput, 'settings' | 'localization'>;
 
@@ -29,7 +29,7 @@ const formatDueLine = memoizeText<LocalDateTime>(
   ({ localDate, localTime }) => `${localDate} ${localTime}`,
 );
 
-export function isDoseGroup(doses: UnresolvedDose[]): doses is DoseGroup {
+export function hasDoses(doses: UnresolvedDose[]): doses is NotificationDoses {
   return doses.length > 0;
 }
 
@@ -43,7 +43,7 @@ export function getReminderLabels({ t }: Localization): ReminderLabels {
 }
 
 export function createDoseContent(
-  doses: DoseGroup,
+  doses: NotificationDoses,
   { settings, localization }: ContentInput,
 ): NotificationContent {
   const [firstDose] = doses;

@@ -34,7 +34,7 @@ export interface PlanInput {
   time: CurrentTime;
 }
 
-export function loadPlanInput(
+export function readPlanInput(
   database: Database,
   deviceLocale: DeviceLocale,
   time: CurrentTime,

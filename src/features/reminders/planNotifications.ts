@@ -11,8 +11,8 @@ import {
   createDoseContent,
   createFixedContent,
   createRefillContent,
-  type DoseGroup,
-  isDoseGroup,
+  hasDoses,
+  type NotificationDoses,
 } from './notificationContent';
 import type { PlanInput, UnresolvedDose } from './planInput';
 import type { PlannedNotification } from './plannedNotification';
@@ -25,14 +25,14 @@ const FOLLOW_UP_DOSE_TIME_COUNT = 3;
 interface DoseTrigger {
   kind: 'dose' | 'snooze' | 'followUp';
   triggerAt: number;
-  doses: DoseGroup;
+  doses: NotificationDoses;
 }
 
 function groupDoses(
   doses: UnresolvedDose[],
   getKey: (dose: UnresolvedDose) => unknown,
-): DoseGroup[] {
-  const groups = Object.values(groupBy(doses, getKey)).filter(isDoseGroup);
+): NotificationDoses[] {
+  const groups = Object.values(groupBy(doses, getKey)).filter(hasDoses);
   return sortBy(groups, ([firstDose]) => firstDose.scheduledAt);
 }
 
@@ -40,7 +40,7 @@ function sortByTrigger<Item extends { triggerAt: number }>(items: Item[]): Item[
   return sortBy(items, item => item.triggerAt);
 }
 
-function listDueTriggers(doseGroups: DoseGroup[], nowMs: number): DoseTrigger[] {
+function listDueTriggers(doseGroups: NotificationDoses[], nowMs: number): DoseTrigger[] {
   return doseGroups
     .map((doses): DoseTrigger => ({ kind: 'dose', triggerAt: doses[0].scheduledAt, doses }))
     .filter(trigger => trigger.triggerAt > nowMs);
@@ -54,17 +54,20 @@ function listSnoozeTriggers({ unresolvedDoses, time }: PlanInput): DoseTrigger[]
     .filter(trigger => trigger.triggerAt > time.nowMs);
 }
 
-function listFollowUpsOfGroup(group: DoseGroup, { settings, time }: PlanInput): DoseTrigger[] {
+function listFollowUpsOfGroup(
+  group: NotificationDoses,
+  { settings, time }: PlanInput,
+): DoseTrigger[] {
   const intervalMs = settings.followUpIntervalMinutes * MINUTE_MS;
   return times(settings.followUpCount, index => group[0].scheduledAt + (index + 1) * intervalMs)
     .filter(triggerAt => triggerAt > time.nowMs)
     .flatMap((triggerAt): DoseTrigger[] => {
       const doses = group.filter(dose => (dose.snoozedUntil ?? 0) < triggerAt);
-      return isDoseGroup(doses) ? [{ kind: 'followUp', triggerAt, doses }] : [];
+      return hasDoses(doses) ? [{ kind: 'followUp', triggerAt, doses }] : [];
     });
 }
 
-function listFollowUpTriggers(doseGroups: DoseGroup[], input: PlanInput): DoseTrigger[] {
+function listFollowUpTriggers(doseGroups: NotificationDoses[], input: PlanInput): DoseTrigger[] {
   return doseGroups
     .map(group => listFollowUpsOfGroup(group, input))
     .filter(triggers => triggers.length > 0)

@@ -1,6 +1,6 @@
 import type errors from '../i18n/locales/en/errors.json';
 
-export type RefusalReason = keyof typeof errors.refusal;
+type RefusalReason = keyof typeof errors.refusal;
 
 /** A write that a rule of the app forbids. `reason` selects the message that the user sees. */
 export class RefusalError extends Error {

@@ -12,7 +12,8 @@ import {
   WEEKDAYS,
 } from '../time/localDate';
 import type { LocalTime } from '../time/localTime';
-import { getDateLocale, getFirstWeekday } from './dateLocales';
+import { getDateLocale } from './dateLocales';
+import { getFirstWeekday } from './getFirstWeekday';
 import type { Language } from './languages';
 
 export interface FormatterLocale {

@@ -48,7 +48,7 @@ function createConditions(
 ): Condition[] {
   const conditions = [createStatusCondition(status, time.nowMs)];
   if (status === 'pending') {
-    // Keeps the index scan from passing over years of missed events.
+    // Keeps the index scan from reading years of missed events.
     conditions.push(['localDate >= ?', getFirstChangeableDate(time.today)]);
   }
   if (medicineId !== null) {

@@ -35,7 +35,7 @@ export function findEarlyWarning(
   };
 }
 
-function describeViolation(violation: LimitViolation, { t, formatter }: Localization): string {
+function describeLimitViolation(violation: LimitViolation, { t, formatter }: Localization): string {
   if (violation.kind === 'maximum') {
     return t('doses:limitWarning.maximum', {
       count: violation.doseCount,
@@ -59,7 +59,9 @@ export function findLimitWarning(
   const { t } = localization;
   return {
     title: t('doses:limitWarning.title', { name: medicineName }),
-    message: violations.map(violation => describeViolation(violation, localization)).join('\n\n'),
+    message: violations
+      .map(violation => describeLimitViolation(violation, localization))
+      .join('\n\n'),
     confirmLabel: t('doses:limitWarning.confirm'),
   };
 }

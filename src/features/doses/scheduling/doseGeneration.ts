@@ -14,7 +14,7 @@ import {
 } from '../../medicines/schedule/scheduledDoses';
 import type { DoseEvent } from '../doseEvent';
 import { findNextDoseEvent, insertDoseEvents } from '../doseEventRepository';
-import { loadDoseKeyIndex } from './doseKeys';
+import { readDoseKeyIndex } from './doseKeys';
 
 const HORIZON_DAY_COUNT = 14;
 
@@ -63,7 +63,7 @@ export function createMissingEvents(
   range: DateRange,
   timeZone: string,
 ): DoseEvent[] {
-  const { needsEvent } = loadDoseKeyIndex(database, medicine.id, range.startDate);
+  const { needsEvent } = readDoseKeyIndex(database, medicine.id, range.startDate);
   return listDosesInRange(medicine, range)
     .filter(needsEvent)
     .map(dose => createScheduledEvent(medicine, dose, timeZone));
@@ -98,7 +98,7 @@ export function generateEventsBeyondHorizon(database: Database, time: CurrentTim
       continue;
     }
     const fromDate = addDays(medicine.generatedThrough, 1);
-    const { needsEvent } = loadDoseKeyIndex(database, medicine.id, fromDate);
+    const { needsEvent } = readDoseKeyIndex(database, medicine.id, fromDate);
     const nextDose = findFirstDose(medicine, fromDate, needsEvent);
     // An edit can keep a distant event and add doses before it, or on its date.
     if (nextDose !== null && (nextEvent === null || nextDose.localDate <= nextEvent.localDate)) {

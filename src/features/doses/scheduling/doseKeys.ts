@@ -14,7 +14,7 @@ interface DoseKey extends LocalDateTime {
 
 type DosePredicate = (dose: ScheduledDose<DoseTime>) => boolean;
 
-export interface DoseKeyIndex {
+interface DoseKeyIndex {
   /** Whether that dose of the day was taken, skipped or deleted, at whichever time it then had. */
   isClosed: DosePredicate;
   /** Whether the dose is neither closed nor already represented by an event at its time. */
@@ -50,8 +50,8 @@ export function findDoseTimeIdAt(
   return key?.doseTimeId ?? null;
 }
 
-/** The index answers for doses on or after `fromDate`. */
-export function loadDoseKeyIndex(
+/** The index covers the doses on or after `fromDate`. */
+export function readDoseKeyIndex(
   database: Database,
   medicineId: string,
   fromDate: LocalDate,

@@ -111,7 +111,7 @@ export function reconcileDoseEvents(
   insertDoseEvents(database, newEvents);
 }
 
-/** Applies the zone changes and edits that passed over `event` while it was taken or skipped. */
+/** Applies the zone changes and edits that ignored `event` while it was taken or skipped. */
 export function reconcileUndoneEvent(
   database: Database,
   event: DoseEvent,

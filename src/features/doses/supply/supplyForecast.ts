@@ -1,6 +1,6 @@
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
-import { addDays, getLaterDate, type LocalDate } from '../../../shared/time/localDate';
+import { addDays, type LocalDate } from '../../../shared/time/localDate';
 import { toInstant } from '../../../shared/time/timeZone';
 import type { Medicine } from '../../medicines/medicine';
 import { listActiveMedicines } from '../../medicines/medicineRepository';
@@ -9,13 +9,11 @@ import {
   getUnitsForDose,
   listSupplies,
   type Supply,
-  updateSupply,
 } from '../../medicines/supply/supplyRepository';
 import { getMissedCutoffMs } from '../doseStatus';
-import { loadDoseKeyIndex } from '../scheduling/doseKeys';
+import { readDoseKeyIndex } from '../scheduling/doseKeys';
 
 const FORECAST_DAY_COUNT = 365;
-const REFILL_ALERT_TIME = '09:00';
 /** An as-needed medicine has no run-out date, so it needs a refill at this many doses. */
 const AS_NEEDED_REFILL_DOSE_COUNT = 5;
 /** Absorbs the rounding of fractional doses, such as thirds of a tablet. */
@@ -29,7 +27,7 @@ export interface SupplyForecast {
    * the next year, or if the medicine is taken as needed.
    */
   runOutDate: LocalDate | null;
-  /** The date from which the user is asked to refill; `null` if none is in sight. */
+  /** The date from which the user is asked to refill; `null` if no refill is forecast. */
   refillDate: LocalDate | null;
 }
 
@@ -39,7 +37,7 @@ function findRunOutDate(
   supply: Supply,
   { nowMs, timeZone, today }: CurrentTime,
 ): LocalDate | null {
-  const { isClosed } = loadDoseKeyIndex(database, medicine.id, today);
+  const { isClosed } = readDoseKeyIndex(database, medicine.id, today);
   const lastForecastDate = addDays(today, FORECAST_DAY_COUNT);
   const { doseUnit } = medicine;
   let requiredUnits = 0;
@@ -86,29 +84,4 @@ export function listSupplyForecasts(database: Database, time: CurrentTime): Supp
 
 export function needsRefill({ refillDate }: SupplyForecast, today: LocalDate): boolean {
   return refillDate !== null && refillDate <= today;
-}
-
-/** The first future alert time on or after `refillDate`. */
-function getRefillAlertInstant(refillDate: LocalDate, time: CurrentTime): number {
-  const localDate = getLaterDate(refillDate, time.today);
-  const alertAt = toInstant({ localDate, localTime: REFILL_ALERT_TIME }, time.timeZone);
-  return alertAt > time.nowMs ? alertAt : getRefillAlertInstant(addDays(localDate, 1), time);
-}
-
-/** Keeps `refillAlertAt` at one notification for each time that a supply becomes low. */
-export function updateRefillAlerts(database: Database, time: CurrentTime): void {
-  // A paused medicine gets no notification, so its instant must not pass and count as delivered.
-  database.execute(
-    `UPDATE supplies SET refillAlertAt = NULL
-     WHERE refillAlertAt > ? AND id IN (SELECT id FROM medicines WHERE NOT isActive)`,
-    [time.nowMs],
-  );
-  for (const forecast of listSupplyForecasts(database, time)) {
-    const { supply, refillDate } = forecast;
-    const hasAlerted = supply.refillAlertAt !== null && supply.refillAlertAt <= time.nowMs;
-    const refillAlertAt = refillDate === null ? null : getRefillAlertInstant(refillDate, time);
-    if (!hasAlerted && refillAlertAt !== supply.refillAlertAt) {
-      updateSupply(database, { id: supply.id, refillAlertAt });
-    }
-  }
 }

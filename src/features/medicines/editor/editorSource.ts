@@ -41,7 +41,7 @@ function getLeastUsedOption<Option>(
 }
 
 /** A `medicineId` of `null` starts a new medicine, with the least used shape and colour. */
-export function loadEditorSource(
+export function readEditorSource(
   database: Database,
   { today }: CurrentTime,
   medicineId: string | null,

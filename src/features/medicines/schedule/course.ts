@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy';
 
 import { roundAmount } from '../../../shared/numbers/roundAmount';
 import { countDaysBetween, type LocalDate } from '../../../shared/time/localDate';
-import type { Dose } from '../medicine';
+import type { Dose, RegimenWithUnit } from '../medicine';
 import type { Regimen } from './schedule';
 import { getLastDate, isWithinCourse, listDosesInRange } from './scheduledDoses';
 
@@ -29,7 +29,7 @@ export function findCourseProgress(regimen: Regimen, today: LocalDate): CoursePr
 }
 
 /** The sum of all doses. Returns `null` for a course that has no end. */
-export function findCourseTotal(regimen: Regimen & Dose): CourseTotal | null {
+export function findCourseTotal(regimen: RegimenWithUnit): CourseTotal | null {
   const lastDate = getLastDate(regimen);
   if (lastDate === null) {
     return null;

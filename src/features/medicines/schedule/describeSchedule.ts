@@ -3,10 +3,8 @@ import uniq from 'lodash/uniq';
 import type { Localization } from '../../../shared/i18n/localization';
 import type { Weekday } from '../../../shared/time/localDate';
 import { formatDose } from '../formatDose';
-import type { Dose } from '../medicine';
-import type { AsNeededRule, DoseTimeDraft, Regimen, TaperStep, WeekdayAmount } from './schedule';
-
-type Prescription = Regimen & Dose;
+import type { Dose, RegimenWithUnit } from '../medicine';
+import type { AsNeededRule, DoseTimeDraft, TaperStep, WeekdayAmount } from './schedule';
 
 function formatList(items: string[], { t }: Localization): string {
   if (items.length < 2) {
@@ -30,7 +28,11 @@ function formatWeekdays(weekdays: Weekday[], { formatter }: Localization): strin
     .join(', ');
 }
 
-function describeDays(days: string, medicine: Prescription, localization: Localization): string {
+function describeDaysWithDoses(
+  days: string,
+  medicine: RegimenWithUnit,
+  localization: Localization,
+): string {
   const { t } = localization;
   const { doseUnit, schedule } = medicine;
   const getAmount = (doseTime: DoseTimeDraft): number => doseTime.doseAmount ?? medicine.doseAmount;
@@ -47,7 +49,7 @@ function describeDays(days: string, medicine: Prescription, localization: Locali
 
 function describeWeekdayAmounts(
   amounts: WeekdayAmount[],
-  medicine: Prescription,
+  medicine: RegimenWithUnit,
   localization: Localization,
 ): string {
   const groups = uniq(amounts.map(entry => entry.doseAmount)).map(doseAmount => {
@@ -55,14 +57,14 @@ function describeWeekdayAmounts(
       .filter(entry => entry.doseAmount === doseAmount)
       .map(entry => entry.weekday);
     const days = formatWeekdays(weekdays, localization);
-    return describeDays(days, { ...medicine, doseAmount }, localization);
+    return describeDaysWithDoses(days, { ...medicine, doseAmount }, localization);
   });
   return groups.join('; ');
 }
 
 function describeTaper(
   steps: TaperStep[],
-  { doseUnit, schedule }: Prescription,
+  { doseUnit, schedule }: RegimenWithUnit,
   localization: Localization,
 ): string {
   const { t } = localization;
@@ -97,10 +99,10 @@ function describeAsNeeded(rule: AsNeededRule, dose: Dose, localization: Localiza
  * States the days, the times and every amount, but not the start and end dates:
  * "Every day: 500 mg at 8:00 AM and 8:00 PM".
  */
-export function describeSchedule(medicine: Prescription, localization: Localization): string {
+export function describeSchedule(medicine: RegimenWithUnit, localization: Localization): string {
   const { t } = localization;
   const { repeat } = medicine.schedule;
-  const appendDoses = (days: string): string => describeDays(days, medicine, localization);
+  const appendDoses = (days: string): string => describeDaysWithDoses(days, medicine, localization);
 
   switch (repeat.kind) {
     case 'daily':

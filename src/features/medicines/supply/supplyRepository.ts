@@ -8,7 +8,7 @@ export interface Supply extends SupplyDraft {
   id: string;
   /** The count after the last refill, which a full progress bar stands for. */
   fullUnits: number;
-  /** When the refill notification is or was due; `null` if none is in sight. */
+  /** When the refill notification is or was due; `null` if no refill is forecast. */
   refillAlertAt: number | null;
 }
 

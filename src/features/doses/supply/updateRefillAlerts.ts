@@ -1,0 +1,33 @@
+import type { Database } from '../../../shared/platform/DatabaseDriver';
+import type { CurrentTime } from '../../../shared/time/currentTime';
+import { addDays, getLaterDate, type LocalDate } from '../../../shared/time/localDate';
+import { toInstant } from '../../../shared/time/timeZone';
+import { updateSupply } from '../../medicines/supply/supplyRepository';
+import { listSupplyForecasts } from './supplyForecast';
+
+const REFILL_ALERT_TIME = '09:00';
+
+/** The first future alert time on or after `refillDate`. */
+function getRefillAlertInstant(refillDate: LocalDate, time: CurrentTime): number {
+  const localDate = getLaterDate(refillDate, time.today);
+  const alertAt = toInstant({ localDate, localTime: REFILL_ALERT_TIME }, time.timeZone);
+  return alertAt > time.nowMs ? alertAt : getRefillAlertInstant(addDays(localDate, 1), time);
+}
+
+/** Keeps `refillAlertAt` at one notification for each time that a supply becomes low. */
+export function updateRefillAlerts(database: Database, time: CurrentTime): void {
+  // A paused medicine gets no notification, so its instant must not pass and count as delivered.
+  database.execute(
+    `UPDATE supplies SET refillAlertAt = NULL
+     WHERE refillAlertAt > ? AND id IN (SELECT id FROM medicines WHERE NOT isActive)`,
+    [time.nowMs],
+  );
+  for (const forecast of listSupplyForecasts(database, time)) {
+    const { supply, refillDate } = forecast;
+    const hasAlerted = supply.refillAlertAt !== null && supply.refillAlertAt <= time.nowMs;
+    const refillAlertAt = refillDate === null ? null : getRefillAlertInstant(refillDate, time);
+    if (!hasAlerted && refillAlertAt !== supply.refillAlertAt) {
+      updateSupply(database, { id: supply.id, refillAlertAt });
+    }
+  }
+}
