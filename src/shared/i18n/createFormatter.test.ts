@@ -17,6 +17,16 @@ it.each([
 });
 
 it.each([
+  ['2027-02-01', 'weekdayMonthDay', 'Lundi 1er février'],
+  ['2027-02-02', 'weekdayMonthDay', 'Mardi 2 février'],
+  ['2027-02-01', 'shortWeekdayMonthDay', 'Lun. 1er févr.'],
+  ['2027-02-01', 'long', '1er février 2027'],
+  ['2027-02-21', 'medium', '21 févr. 2027'],
+])('formats %s in the French style %s', (date, style, expectedText) => {
+  expect(buildFormatter('fr-FR').formatDate(date, style)).toBe(expectedText);
+});
+
+it.each([
   [false, '8:05 PM'],
   [true, '20:05'],
 ])('formats a time with uses24HourClock %s', (uses24HourClock, expectedText) => {

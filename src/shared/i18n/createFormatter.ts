@@ -68,15 +68,11 @@ export function createFormatter(i18n: I18n, locale: FormatterLocale): Formatter 
   const t = i18n.getFixedT(language, 'units');
   const localeTag = `${language}-${region}`;
   const firstWeekday = getFirstWeekday(region);
-  const { momentLocale, monthDay, shortMonthDay, monthYear } = getDateLocale(language, region);
+  const { momentLocale, weekdaySeparator, ...patterns } = getDateLocale(language, region);
   const datePatterns: Record<DateStyle, string> = {
-    long: 'LL',
-    medium: 'll',
-    monthDay,
-    shortMonthDay,
-    weekdayMonthDay: `dddd, ${monthDay}`,
-    shortWeekdayMonthDay: `ddd, ${shortMonthDay}`,
-    monthYear,
+    ...patterns,
+    weekdayMonthDay: `dddd${weekdaySeparator}${patterns.monthDay}`,
+    shortWeekdayMonthDay: `ddd${weekdaySeparator}${patterns.shortMonthDay}`,
   };
 
   const percentFormat = new Intl.NumberFormat(localeTag, { style: 'percent' });

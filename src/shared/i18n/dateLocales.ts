@@ -7,31 +7,51 @@ import 'moment/locale/ru';
 
 import type { Language } from './languages';
 
-/** A moment locale, with the patterns without a year that moment lacks. */
+/** A moment locale and its patterns. moment itself has none without a year. */
 interface DateLocale {
   momentLocale: string;
+  long: string;
+  medium: string;
   monthDay: string;
   shortMonthDay: string;
   monthYear: string;
+  /** Between a weekday and its date. */
+  weekdaySeparator: string;
 }
 
-const DAY_FIRST = { monthDay: 'D MMMM', shortMonthDay: 'D MMM', monthYear: 'MMMM YYYY' };
-const IBERIAN = { monthDay: 'D [de] MMMM', shortMonthDay: 'D MMM', monthYear: 'MMMM [de] YYYY' };
+const DAY_FIRST = {
+  long: 'LL',
+  medium: 'll',
+  monthDay: 'D MMMM',
+  shortMonthDay: 'D MMM',
+  monthYear: 'MMMM YYYY',
+  weekdaySeparator: ', ',
+};
+const IBERIAN = { ...DAY_FIRST, monthDay: 'D [de] MMMM', monthYear: 'MMMM [de] YYYY' };
 
 const DATE_LOCALES: Record<Language, DateLocale> = {
   en: { ...DAY_FIRST, momentLocale: 'en-gb' },
   es: { ...IBERIAN, momentLocale: 'es' },
   de: { ...DAY_FIRST, momentLocale: 'de', monthDay: 'D. MMMM', shortMonthDay: 'D. MMM' },
-  fr: { ...DAY_FIRST, momentLocale: 'fr' },
+  // In French, `Do` adds an ordinal suffix to the first day of the month only.
+  fr: {
+    ...DAY_FIRST,
+    momentLocale: 'fr',
+    long: 'Do MMMM YYYY',
+    medium: 'Do MMM YYYY',
+    monthDay: 'Do MMMM',
+    shortMonthDay: 'Do MMM',
+    weekdaySeparator: ' ',
+  },
   pt: { ...IBERIAN, momentLocale: 'pt-br' },
   ru: { ...DAY_FIRST, momentLocale: 'ru' },
 };
 
 const MONTH_FIRST_ENGLISH: DateLocale = {
+  ...DAY_FIRST,
   momentLocale: 'en',
   monthDay: 'MMMM D',
   shortMonthDay: 'MMM D',
-  monthYear: 'MMMM YYYY',
 };
 
 const MONTH_FIRST_REGIONS = ['US', 'CA', 'PH', 'PR'];
