@@ -105,6 +105,24 @@ test('takes one group on a double tap of the next-dose button', async ({ page, p
   await expect(getButton(page, 'Metformin, 500 mg, 8:00 PM, Pending')).toBeVisible();
 });
 
+async function getCenter(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return [x + width / 2, y + height / 2];
+}
+
+test('records a second row that is tapped right after the first', async ({ page, preview }) => {
+  await preview.open({ scenario: 'polypharmacy', now: '2027-02-01T07:55:00-05:00' });
+  const takenButtons = page.getByRole('button', { name: /^Taken: / });
+  const upperPosition = await getCenter(takenButtons.nth(0));
+  const lowerPosition = await getCenter(takenButtons.nth(1));
+
+  // Unlike a locator, the mouse does not wait until its target accepts input.
+  await page.mouse.click(...lowerPosition, { delay: 50 });
+  await page.mouse.click(...upperPosition, { delay: 50 });
+
+  await expect(page.getByLabel('Today’s doses: 2 of 36 taken')).toBeVisible();
+});
+
 test('loads older days as History is scrolled', async ({ page, preview }) => {
   await preview.open({ scenario: 'demo' });
   await openHistory(page);

@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
+import { View } from 'react-native';
 
 import { useTodayOverview } from '../../features/doses/today/useTodayOverview';
 import { QueryView } from '../../shared/ui/feedback/QueryView';
@@ -10,9 +11,9 @@ import { LogReadingShortcut } from '../../widgets/readings/LogReadingShortcut';
 import { FollowUpOffer } from '../../widgets/reminders/FollowUpOffer';
 import { ReminderBanners } from '../../widgets/reminders/ReminderBanners';
 import { DoseSections } from './DoseSections';
+import { DoubleTapGuard, type DoubleTapGuardRef } from './DoubleTapGuard';
 import { Greeting } from './Greeting';
 import { HeaderCard } from './HeaderCard';
-import { TouchBlocker } from './TouchBlocker';
 import { TravelGapNotice } from './TravelGapNotice';
 import { useDoseActions } from './useDoseActions';
 import { useNotificationHighlight } from './useNotificationHighlight';
@@ -21,19 +22,22 @@ export function TodayScreen(): ReactNode {
   const highlight = useNotificationHighlight();
   const query = useTodayOverview(highlight.doseEventIds);
   const [openDoseId, setOpenDoseId] = useState<string | null>(null);
-  const { actions, isTouchBlocked, warningSheetProps } = useDoseActions(setOpenDoseId);
+  const guardRef = useRef<DoubleTapGuardRef>(null);
+  const { actions, warningSheetProps } = useDoseActions(setOpenDoseId, guardRef);
   const overview = query.isSuccess ? query.data : null;
 
   const header = (
-    <TouchBlocker ref={highlight.originRef} isActive={isTouchBlocked}>
-      <Greeting progress={overview?.progress} />
+    <>
+      <View ref={highlight.originRef} collapsable={false}>
+        <Greeting progress={overview?.progress} />
+      </View>
       {overview && <HeaderCard overview={overview} onTake={actions.takeDoses} />}
-    </TouchBlocker>
+    </>
   );
 
   return (
-    <GradientHeaderScreen header={header} scrollRef={highlight.scrollRef}>
-      <TouchBlocker isActive={isTouchBlocked}>
+    <DoubleTapGuard ref={guardRef}>
+      <GradientHeaderScreen header={header} scrollRef={highlight.scrollRef}>
         <ReminderBanners />
         {overview && <TravelGapNotice notices={overview.travelNotices} />}
         <RefillNotices />
@@ -49,9 +53,9 @@ export function TodayScreen(): ReactNode {
             />
           )}
         </QueryView>
-      </TouchBlocker>
-      <DoseSheet doseEventId={openDoseId} onClose={() => setOpenDoseId(null)} />
-      <DoseWarningSheet {...warningSheetProps} />
-    </GradientHeaderScreen>
+        <DoseSheet doseEventId={openDoseId} onClose={() => setOpenDoseId(null)} />
+        <DoseWarningSheet {...warningSheetProps} />
+      </GradientHeaderScreen>
+    </DoubleTapGuard>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { type RefObject, useMemo } from 'react';
 
 import { logDose } from '../../commands/doses/logDose';
 import { type DoseChange, recordDoses } from '../../commands/doses/recordDoses';
@@ -13,6 +13,7 @@ import type { DoseWarningSheetProps } from '../../widgets/doses/DoseWarningSheet
 import { DOUBLE_TAP_INTERVAL_MS } from '../../widgets/doses/doubleTapInterval';
 import { useDoseWarnings } from '../../widgets/doses/useDoseWarnings';
 import { useUndoToast } from '../../widgets/doses/useUndoToast';
+import type { DoubleTapGuardRef } from './DoubleTapGuard';
 
 /** Keeps its identity between renders, so that rows can be memoized. */
 export interface DoseActions {
@@ -24,8 +25,6 @@ export interface DoseActions {
 
 interface DoseActionsState {
   actions: DoseActions;
-  /** Recording a dose moves another control under the finger, which a second tap must not press. */
-  isTouchBlocked: boolean;
   warningSheetProps: DoseWarningSheetProps;
 }
 
@@ -33,26 +32,28 @@ function waitForDoubleTapInterval(): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
 }
 
-export function useDoseActions(openDose: DoseActions['openDose']): DoseActionsState {
+export function useDoseActions(
+  openDose: DoseActions['openDose'],
+  guardRef: RefObject<DoubleTapGuardRef | null>,
+): DoseActionsState {
   const { clock, haptics } = useServices();
   const localization = useLocalization();
   const record = useCommand(recordDoses);
   const log = useCommand(logDose);
   const showUndoToast = useUndoToast();
   const { confirmIfEarly, confirmIfOverLimit, warningSheetProps } = useDoseWarnings();
-  const [isTouchBlocked, setIsTouchBlocked] = useState(false);
 
   const actions = useMemo(() => {
     const { t } = localization;
 
+    // Recording a dose moves another control under the finger, which a second tap must not press.
     // The toast waits for the interval too, since its Undo button can appear under the finger.
     async function finishWrite(
       write: Promise<CommandResult<DoseChange[]>>,
       message: string,
     ): Promise<void> {
-      setIsTouchBlocked(true);
+      guardRef.current?.blockSecondTap();
       await waitForDoubleTapInterval();
-      setIsTouchBlocked(false);
       const result = await write;
       if (result.isSuccess) {
         showUndoToast(message, result.value);
@@ -93,6 +94,7 @@ export function useDoseActions(openDose: DoseActions['openDose']): DoseActionsSt
     clock,
     confirmIfEarly,
     confirmIfOverLimit,
+    guardRef,
     haptics,
     localization,
     log,
@@ -101,5 +103,5 @@ export function useDoseActions(openDose: DoseActions['openDose']): DoseActionsSt
     showUndoToast,
   ]);
 
-  return { actions, isTouchBlocked, warningSheetProps };
+  return { actions, warningSheetProps };
 }
