@@ -2,10 +2,12 @@ import noop from 'lodash/noop';
 
 import { restoreBackup } from '../../src/commands/backup/restoreBackup';
 import { saveProfile } from '../../src/commands/profile/saveProfile';
+import { saveSettings } from '../../src/commands/settings/saveSettings';
 import type { Backup } from '../../src/features/backup/parsePayload';
 import { getLockState, updateLockState } from '../../src/features/lock/lockStateRepository';
 import { listMedicines } from '../../src/features/medicines/medicineRepository';
-import { decryptFile, readFormat1File } from '../support/backup';
+import { getSettings } from '../../src/features/settings/settingsRepository';
+import { decryptFile, readFormat1File, restoreFile, saveBackupFile } from '../support/backup';
 import { addMedicine, describeToday } from '../support/doses';
 import { listPendingTimes } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
@@ -58,6 +60,16 @@ describe('restoreBackup', () => {
     await restoreBackup(app.context, backup, noop);
 
     expect(getLockState(app.database)).toMatchObject({ lockMode: 'biometric', failedAttempts: 2 });
+  });
+
+  it('keeps medicine names hidden when the backup shows them', async () => {
+    const app = await startAppWithOtherData();
+    const file = await saveBackupFile(app);
+    await saveSettings(app.context, { hidesMedicineNames: true });
+
+    await restoreFile(app, file);
+
+    expect(getSettings(app.database).hidesMedicineNames).toBe(true);
   });
 
   it('replaces the old notifications with those of the backup', async () => {

@@ -9,7 +9,7 @@ import { advanceDoseEvents } from '../../features/doses/scheduling/doseRefresh';
 import { type ProgressListener, reportProgress } from '../../features/export/progress';
 import type { DraftPhoto } from '../../features/profile/profileDraft';
 import { findProfile } from '../../features/profile/profileRepository';
-import { updateSettings } from '../../features/settings/settingsRepository';
+import { getSettings, updateSettings } from '../../features/settings/settingsRepository';
 import { QUERY_SCOPES } from '../../shared/database/queryCache';
 import type { CommandContext } from '../CommandContext';
 import { replacePhoto } from '../files/replacePhoto';
@@ -36,9 +36,14 @@ async function replaceData(
     photoJpegBase64 === null ? null : { kind: 'picked', jpegBase64: photoJpegBase64 };
   await replacePhoto(context, photo, photoFileName =>
     runWrite(context, QUERY_SCOPES, (_, time) => {
+      const wasHidingNames = getSettings(database).hidesMedicineNames;
       replaceWithStagedRows(database);
       database.execute('UPDATE profile SET photoFileName = ?', [photoFileName]);
-      updateSettings(database, { lastBackupAt: createdAt });
+      updateSettings(database, {
+        lastBackupAt: createdAt,
+        // A restore must not expose names that this phone keeps out of its notifications.
+        hidesMedicineNames: wasHidingNames || getSettings(database).hidesMedicineNames,
+      });
       advanceDoseEvents(database, time);
     }),
   );
