@@ -43,6 +43,14 @@ it('shows no percentage while every dose is pending', async () => {
   expect(screen.queryByText(/%/)).toBeNull();
 });
 
+it('explains why a day of pending doses has no adherence', async () => {
+  await addMedicine(app);
+
+  await openInsights();
+
+  expect(await screen.findByText('Adherence: no doses yet to count')).toBeOnTheScreen();
+});
+
 it('charts 7 nights as 7 points with an average of 7.5 h', async () => {
   app.setClock('03-15 12:00');
   [420, 450, 480, 390, 360, 510, 540].forEach((sleepMinutes, index) =>

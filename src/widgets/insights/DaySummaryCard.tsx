@@ -30,7 +30,7 @@ export function DaySummaryCard({ date, counts }: DaySummaryCardProps): ReactNode
   const isDayOpen = counts.pending > 0;
   const adherenceText =
     percent === null
-      ? t('insights:noDosesYet')
+      ? t('insights:day.noAdherenceYet')
       : t(isDayOpen ? 'insights:day.adherenceSoFar' : 'insights:day.adherence', {
           percent: percentText,
         });
