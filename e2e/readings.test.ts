@@ -5,22 +5,39 @@ test.beforeEach(async ({ preview }) => {
   await preview.open({ scenario: 'demo', now: '2027-02-01T12:00:00-05:00' });
 });
 
-async function typeBloodPressureFromToday(page, digits) {
+async function typeNewBloodPressure(page, digits) {
   await page.getByRole('button', { name: 'Log reading' }).tap();
   await expect(page.getByLabel('Systolic, mmHg')).toBeFocused();
   await page.keyboard.type(digits);
 }
 
 test('logs a blood pressure with pulse in 2 taps from Today', async ({ page }) => {
-  await typeBloodPressureFromToday(page, '1187652');
+  await typeNewBloodPressure(page, '1187652');
   await page.getByRole('button', { name: 'Save reading' }).tap();
 
   await page.getByRole('tab', { name: 'Health' }).tap();
   await expect(page.getByRole('button', { name: /118\/76 mmHg.*Pulse 52/ })).toBeInViewport();
 });
 
+test('accepts a blood pressure typed with a slash', async ({ page }) => {
+  await typeNewBloodPressure(page, '118/76');
+
+  await expect(page.getByLabel('Diastolic, mmHg')).toHaveValue('76');
+});
+
+test('shows a new reading in a list that was scrolled down', async ({ page }) => {
+  await page.getByRole('tab', { name: 'Health' }).tap();
+  await page.getByRole('heading', { name: 'Yesterday' }).hover();
+  await page.mouse.wheel(0, 1500);
+
+  await typeNewBloodPressure(page, '1187652');
+  await page.getByRole('button', { name: 'Save reading' }).tap();
+
+  await expect(page.getByRole('button', { name: /118\/76 mmHg.*Pulse 52/ })).toBeInViewport();
+});
+
 test('blocks saving a blood pressure of 80/90 with the reason', async ({ page }) => {
-  await typeBloodPressureFromToday(page, '8090');
+  await typeNewBloodPressure(page, '8090');
 
   await page.getByRole('button', { name: 'Save reading' }).tap();
 

@@ -49,10 +49,12 @@ export function ReadingList({ pages, onEndReached }: ReadingListProps): ReactNod
   return (
     <>
       <FlashList
+        // A new latest reading resets the scroll position, so that it is in view after its save.
+        key={readings[0]?.id}
         data={readings}
         renderItem={renderReading}
         keyExtractor={reading => reading.id}
-        // By default, a reading added at the top would stay out of view.
+        // By default, a reading inserted near the top would stay out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={contentPadding}
         onEndReached={onEndReached}

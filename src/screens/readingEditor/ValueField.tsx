@@ -4,6 +4,7 @@ import { type TextInput } from 'react-native';
 import { FIELD_DEFINITIONS, isOptionalField } from '../../features/readings/categories';
 import { isCompleteNumber } from '../../features/readings/form/parseFieldText';
 import type { TypedField } from '../../features/readings/form/readingFormValues';
+import { splitTypedText } from '../../features/readings/form/splitTypedText';
 import { useReadingLocalization } from '../../features/readings/useReadingLocalization';
 import { TextField, type TextFieldProps } from '../../shared/ui/fields/TextField';
 import type { ReadingForm } from './useReadingForm';
@@ -36,7 +37,7 @@ export function ValueField({
     : { label: t('readings:editor.fieldWithUnit', { field: name, unit }), variant: 'large' };
 
   function handleChangeText(text: string): void {
-    form.changeValues({ [field]: text });
+    form.changeValues(splitTypedText(field, text));
     if (isCompleteNumber(field, text)) {
       nextInputRef?.current?.focus();
     }

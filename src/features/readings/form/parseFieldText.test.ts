@@ -69,6 +69,7 @@ it.each([
   ['sugarMgDl', '108', 'Values from 1.1 to 33.3 mmol/L can be recorded'],
   ['weightKg', '661.5', 'Values from 44.1 to 661.4 lb can be recorded'],
   ['systolic', '120.5', 'Enter a whole number'],
+  ['spo2', '97%', 'Enter a whole number'],
   ['systolic', '', 'Enter a number'],
   ['weightKg', '78.400', 'This could be read in two ways. Type 78400 or 78.4'],
 ])('refuses %s "%s" with the cause', (field, text, error) => {

@@ -19,12 +19,15 @@ export function parseFieldText(
   localization: ReadingLocalization,
 ): FieldResult {
   const { t, formatter, units } = localization;
+  const { min, max, isInteger, getUnit } = FIELD_DEFINITIONS[field];
   const decimal = parseDecimal(text, formatter.decimalSeparator);
+  if (isInteger && decimal.status === 'malformed') {
+    return { value: null, error: t('readings:error.notInteger') };
+  }
   if (decimal.status !== 'valid') {
     return { value: null, error: describeDecimalError(decimal, localization) };
   }
 
-  const { min, max, isInteger, getUnit } = FIELD_DEFINITIONS[field];
   const unit = getUnit(units);
   const displayMin = roundToDisplayValue(min, unit);
   const displayMax = roundToDisplayValue(max, unit);
