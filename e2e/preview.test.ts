@@ -1,16 +1,12 @@
 import { expect, test } from './support/fixtures';
 
-async function waitForNextReminder(device) {
-  async function findReminder() {
-    const events = await device.listPendingNotifications();
-    return events.find(event => event.doseEventIds.length > 0);
-  }
-  await expect.poll(findReminder).toBeDefined();
-  return findReminder();
+async function findNextReminder(device) {
+  const events = await device.listPendingNotifications();
+  return events.find(event => event.doseEventIds.length > 0);
 }
 
 async function deliverNextReminder(device) {
-  const reminder = await waitForNextReminder(device);
+  const reminder = await findNextReminder(device);
   await device.setTime(new Date(reminder.triggerAt).toISOString());
   return reminder;
 }
@@ -28,11 +24,22 @@ test('removes its parameters from the address', async ({ page, preview }) => {
 
 test('delivers a notification when the running clock reaches it', async ({ preview }) => {
   await preview.open({ scenario: 'demo' });
-  const reminder = await waitForNextReminder(preview.device);
+  const reminder = await findNextReminder(preview.device);
 
   await preview.device.setTime(new Date(reminder.triggerAt - 1000).toISOString());
 
   await expect.poll(() => listDeliveredIds(preview.device)).toContain(reminder.id);
+});
+
+test('lists the moved notifications right after a zone change', async ({ page, preview }) => {
+  await preview.open({ scenario: 'polypharmacy', now: '2027-02-01T07:00:00-05:00' });
+
+  const events = await page.evaluate(() => {
+    window.previewDevice.setTimeZone('America/Chicago');
+    return window.previewDevice.listPendingNotifications();
+  });
+
+  expect(Math.min(...events.map(event => event.triggerAt))).toBe(Date.parse('2027-02-01T14:00Z'));
 });
 
 test('removes a banner after its action button is pressed', async ({ page, preview }) => {

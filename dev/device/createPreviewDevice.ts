@@ -5,8 +5,18 @@ import type { PreviewDevice } from './PreviewDevice';
 import type { PreviewState } from './PreviewState';
 import { validateTimeZone } from './validateTimeZone';
 
-export function createPreviewDevice(state: PreviewState, fakes: FakeServices): PreviewDevice {
+export function createPreviewDevice(
+  state: PreviewState,
+  fakes: FakeServices,
+  appStartPromise: Promise<void>,
+): PreviewDevice {
   const { appState, clock, reminderScheduler } = fakes;
+
+  // The fakes use no timers, so a notification sync in progress ends before the next macrotask.
+  async function waitForNotificationSync(): Promise<void> {
+    await appStartPromise;
+    await new Promise(resolve => setTimeout(resolve));
+  }
 
   // A permission changes in the system settings, so an open app leaves the foreground meanwhile.
   function setPermissionStatus(status: Partial<ReminderPermissionStatus>): void {
@@ -41,8 +51,9 @@ export function createPreviewDevice(state: PreviewState, fakes: FakeServices): P
       state.isPhotoAccessAllowed = answer === 'granted';
     },
     setBiometricOutcome: fakes.biometrics.setOutcome,
-    listPendingNotifications: () => reminderScheduler.listPending(),
-    listDeliveredNotifications: () => reminderScheduler.listDelivered(),
+    listPendingNotifications: () => waitForNotificationSync().then(reminderScheduler.listPending),
+    listDeliveredNotifications: () =>
+      waitForNotificationSync().then(reminderScheduler.listDelivered),
     async pressNotificationAction(notificationId, type) {
       const handlerCompletion = reminderScheduler.pressAction(notificationId, type);
       if (type === 'open') {

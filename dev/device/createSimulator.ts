@@ -38,6 +38,8 @@ export function createSimulator(options: LaunchOptions): Simulator {
   const fakes = createFakeServicesFromState(state);
   const databasePromise = createPersistentDatabase(storedRecord?.database);
   const pollListeners = createListenerSet();
+  const appStartListeners = createListenerSet();
+  const appStartPromise = new Promise<void>(resolve => appStartListeners.add(resolve));
   let previousMinute = Math.floor(state.nowMs / MINUTE_MS);
 
   function pollDevice(): void {
@@ -58,11 +60,12 @@ export function createSimulator(options: LaunchOptions): Simulator {
       databaseDriver: createFakeDatabaseDriver(async () => (await databasePromise).connection),
       DateTimePicker: BrowserDateTimePicker,
       fileDialogs: browserFileDialogs,
+      launchScreen: { hide: async () => void appStartListeners.emit() },
       logger: { logError: (operation, error) => console.error(operation, error) },
       pdfExporter: browserPdfExporter,
       photoPicker: createBrowserPhotoPicker(state),
     },
-    device: createPreviewDevice(state, fakes),
+    device: createPreviewDevice(state, fakes, appStartPromise),
     onPoll: pollListeners.add,
     async start() {
       await startAutosave(state, await databasePromise);
