@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterNewMedicine, pressControl } from '../support/medicineScreens';
+import { pressButton, pressControl } from '../support/controls';
+import { enterNewMedicine } from '../support/enterNewMedicine';
 import { listPendingTimes } from '../support/notifications';
 import { startAppWithProfile } from '../support/renderApp';
 
@@ -10,12 +11,12 @@ describe('after adding Metformin 500 mg, daily at 08:00 and 20:00', () => {
   beforeEach(async () => {
     app = await startAppWithProfile();
     await enterNewMedicine(app);
-    await pressControl('Twice', 'radio');
-    await pressControl('Save medicine');
+    await pressControl('radio', 'Twice');
+    await pressButton('Save medicine');
   });
 
   it('lists two doses on Today', async () => {
-    await pressControl('Today', 'tab');
+    await pressControl('tab', 'Today');
 
     expect(screen.getAllByRole('button', { name: /^Skip: Metformin/ })).toHaveLength(2);
   });

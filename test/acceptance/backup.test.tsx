@@ -1,15 +1,15 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { findProfile } from '../../src/features/profile/profileRepository';
 import { readFormat1File, TEST_PASSPHRASE } from '../support/backup';
+import { fillField, pressButton } from '../support/controls';
 import { addMedicine, takeDose } from '../support/doses';
-import { renderApp, startAppWithProfile } from '../support/renderApp';
+import { renderTab, startAppWithProfile } from '../support/renderApp';
 import type { TestApp } from '../support/TestApp';
 
 const POLL_INTERVAL_MS = 50;
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
+async function waitForProgressEnd(): Promise<void> {
   // Waits inside `act`, since progress updates arrive from timers.
   while (screen.queryByRole('progressbar')) {
     await act(() => new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS)));
@@ -17,16 +17,16 @@ async function pressButton(name: string | RegExp): Promise<void> {
 }
 
 async function openBackupScreen(app: TestApp): Promise<void> {
-  await renderApp(app);
-  await fireEventAsync.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await renderTab(app, 'Settings');
   await pressButton(/Backup and export/);
 }
 
 async function submitNewPassphrase(confirmation: string): Promise<void> {
   await pressButton('Create backup');
-  await fireEventAsync.changeText(await screen.findByLabelText('Passphrase'), TEST_PASSPHRASE);
-  await fireEventAsync.changeText(screen.getByLabelText('Repeat passphrase'), confirmation);
+  await fillField('Passphrase', TEST_PASSPHRASE);
+  await fillField('Repeat passphrase', confirmation);
   await pressButton('Save backup');
+  await waitForProgressEnd();
 }
 
 async function chooseFile(app: TestApp, file = readFormat1File()): Promise<void> {
@@ -36,8 +36,9 @@ async function chooseFile(app: TestApp, file = readFormat1File()): Promise<void>
 }
 
 async function submitPassphrase(passphrase: string): Promise<void> {
-  await fireEventAsync.changeText(await screen.findByLabelText('Passphrase'), passphrase);
+  await fillField('Passphrase', passphrase);
   await pressButton('Open backup');
+  await waitForProgressEnd();
 }
 
 describe('Backup and export', () => {

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { deleteRow, pressButton } from '../support/controls';
 import { addMedicine } from '../support/doses';
-import { listDoseRowLabels, pressButton, renderHistory } from '../support/doseScreens';
+import { listDoseRowLabels, renderHistory } from '../support/doseScreens';
 import { pressLastDelivered } from '../support/notifications';
 import { renderApp, startAppWithProfile } from '../support/renderApp';
 
@@ -41,11 +42,8 @@ it('shows an unresolved dose as missed 2 h 1 min after its time', async () => {
 it('keeps a deleted dose out of History after a restart', async () => {
   app.setClock('02-02 12:00');
   await renderHistory(app);
-  const row = screen.getByRole('button', { name: 'Metformin, 500 mg, 8:00 PM, Missed' });
 
-  await act(async () =>
-    fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } }),
-  );
+  await deleteRow('Metformin, 500 mg, 8:00 PM, Missed');
   screen.unmount();
   await app.restartProcess();
   await renderHistory(app);

@@ -3,11 +3,11 @@ import { act, screen } from '@testing-library/react-native';
 import { saveReading } from '../../src/commands/readings/saveReading';
 import { addDays } from '../../src/shared/time/localDate';
 import { buildReading } from '../builders/buildReading';
+import { pickValue, pressButton, pressControl } from '../support/controls';
 import { addMedicine, takeDose } from '../support/doses';
-import { pickValue, pressControl } from '../support/doseScreens';
 import { pressLastDelivered } from '../support/notifications';
 import { insertReadings } from '../support/readings';
-import { renderApp, startAppWithProfile } from '../support/renderApp';
+import { renderTab, startAppWithProfile } from '../support/renderApp';
 
 let app;
 
@@ -16,8 +16,7 @@ beforeEach(async () => {
 });
 
 async function openInsights(...optionNames) {
-  await renderApp(app);
-  await pressControl('tab', 'Insights');
+  await renderTab(app, 'Insights');
   for (const name of optionNames) {
     await pressControl('radio', name);
   }
@@ -100,7 +99,7 @@ it('lists the readings of the day chosen in the week strip', async () => {
 describe("the doctor's report", () => {
   async function openReport() {
     await openInsights();
-    await pressControl('button', 'Doctor’s report');
+    await pressButton('Doctor’s report');
   }
 
   it.each([
@@ -110,7 +109,7 @@ describe("the doctor's report", () => {
     app = await startAppWithProfile({ locale });
     await openReport();
 
-    await pressControl('button', 'Save PDF');
+    await pressButton('Save PDF');
 
     expect(app.services.pdfExporter.savedDocuments).toMatchObject([{ paperSize }]);
   });
@@ -119,7 +118,7 @@ describe("the doctor's report", () => {
     await openReport();
     await pickValue('To', '2026-12-01');
 
-    await pressControl('button', 'Save PDF');
+    await pressButton('Save PDF');
 
     expect(app.services.pdfExporter.savedDocuments[0].html).toContain('Dec 1, 2026 – Dec 1, 2026');
   });
@@ -128,7 +127,7 @@ describe("the doctor's report", () => {
     app.services.pdfExporter.cancelNextSave();
     await openReport();
 
-    await pressControl('button', 'Save PDF');
+    await pressButton('Save PDF');
 
     expect(screen.queryByText('Report saved')).toBeNull();
   });

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp, startAppWithProfile } from '../support/renderApp';
-import { pressControl, renderSettings, selectOption } from '../support/settings';
+import { pressControl, selectOption } from '../support/controls';
+import { renderApp, renderTab, restartApp, startAppWithProfile } from '../support/renderApp';
 
 it('translates the open screen without a restart', async () => {
-  await renderSettings(await startAppWithProfile());
+  await renderTab(await startAppWithProfile(), 'Settings');
 
   await selectOption('Language', 'Español');
 
@@ -13,7 +13,7 @@ it('translates the open screen without a restart', async () => {
 });
 
 it('translates a screen that was mounted before the change', async () => {
-  await renderSettings(await startAppWithProfile());
+  await renderTab(await startAppWithProfile(), 'Settings');
 
   await selectOption('Language', 'Русский');
   await pressControl('tab', 'Сегодня');
@@ -23,12 +23,10 @@ it('translates a screen that was mounted before the change', async () => {
 
 it('keeps the chosen language after a restart', async () => {
   const app = await startAppWithProfile();
-  await renderSettings(app);
+  await renderTab(app, 'Settings');
   await selectOption('Language', 'Deutsch');
 
-  screen.unmount();
-  await app.restartProcess();
-  await renderApp(app);
+  await restartApp(app);
 
   expect(await screen.findByRole('tab', { name: 'Heute' })).toBeVisible();
 });

@@ -1,8 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
-import { startAppWithProfile } from '../support/renderApp';
-import { pressControl, renderSettings, restartToSettings } from '../support/settings';
+import { pressButton, pressControl } from '../support/controls';
+import { renderTab, restartApp, startAppWithProfile } from '../support/renderApp';
 
 const PROFILE_BUTTON_NAME = 'Profile, Alex Rivera';
 
@@ -11,10 +11,10 @@ function getProfileButton() {
 }
 
 async function savePhotoChange(actionName) {
-  await pressControl('button', PROFILE_BUTTON_NAME);
-  await pressControl('button', /Add a photo|Change photo/);
-  await pressControl('button', actionName);
-  await pressControl('button', 'Save profile');
+  await pressButton(PROFILE_BUTTON_NAME);
+  await pressButton(/Add a photo|Change photo/);
+  await pressButton(actionName);
+  await pressButton('Save profile');
 }
 
 let app;
@@ -22,12 +22,13 @@ let app;
 beforeEach(async () => {
   app = await startAppWithProfile();
   app.services.photoPicker.setNextResult({ status: 'picked', jpegBase64: 'cGhvdG8=' });
-  await renderSettings(app);
+  await renderTab(app, 'Settings');
   await savePhotoChange('Choose from library');
 });
 
 it('keeps the picked photo after a restart', async () => {
-  await restartToSettings(app);
+  await restartApp(app);
+  await pressControl('tab', 'Settings');
 
   // The photo is decorative, so it has no role to query.
   expect(getProfileButton().findByType(Image).props.source).toEqual({

@@ -1,12 +1,17 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { saveReading } from '../../src/commands/readings/saveReading';
 import { saveSettings } from '../../src/commands/settings/saveSettings';
 import { buildReading } from '../builders/buildReading';
-import { pressControl } from '../support/doseScreens';
-import { fillField } from '../support/medicineScreens';
+import {
+  deleteRow,
+  doubleTapButton,
+  fillField,
+  pressButton,
+  pressControl,
+} from '../support/controls';
 import { insertReadings, listAllReadings } from '../support/readings';
-import { renderApp, startAppWithProfile } from '../support/renderApp';
+import { renderTab, startAppWithProfile } from '../support/renderApp';
 
 let app;
 
@@ -14,14 +19,9 @@ beforeEach(async () => {
   app = await startAppWithProfile();
 });
 
-async function openHealth() {
-  await renderApp(app);
-  await pressControl('tab', 'Health');
-}
-
 async function openNewReading() {
-  await openHealth();
-  await pressControl('button', 'Log reading');
+  await renderTab(app, 'Health');
+  await pressButton('Log reading');
 }
 
 it('blocks saving a blood pressure of 80/90 with the reason', async () => {
@@ -29,7 +29,7 @@ it('blocks saving a blood pressure of 80/90 with the reason', async () => {
   await fillField('Systolic, mmHg', '80');
   await fillField('Diastolic, mmHg', '90');
 
-  await pressControl('button', 'Save reading');
+  await pressButton('Save reading');
 
   expect(screen.getByRole('alert', { name: 'Systolic must exceed diastolic' })).toBeOnTheScreen();
   expect(listAllReadings(app)).toEqual([]);
@@ -47,19 +47,15 @@ it('saves once on a double tap', async () => {
   await openNewReading();
   await pressControl('radio', 'Oxygen');
   await fillField('Oxygen, %', '97');
-  const saveButton = screen.getByRole('button', { name: 'Save reading' });
 
-  await act(async () => {
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-  });
+  await doubleTapButton('Save reading');
 
   expect(await screen.findAllByRole('button', { name: 'Oxygen, 97 %, 7:00 AM' })).toHaveLength(1);
 });
 
 it('shows 108 mg/dL as 6.0 after a switch to mmol/L', async () => {
   insertReadings(app, { category: 'sugar', sugarMgDl: 108 });
-  await openHealth();
+  await renderTab(app, 'Health');
   await screen.findByText('108 mg/dL');
 
   await act(() => saveSettings(app.context, { glucoseUnit: 'mmol_l' }));
@@ -69,12 +65,11 @@ it('shows 108 mg/dL as 6.0 after a switch to mmol/L', async () => {
 
 it('restores a deleted reading on Undo', async () => {
   insertReadings(app, { id: 'a' });
-  await openHealth();
-  const row = await screen.findByRole('button', { name: /^Blood pressure, 120\/80/ });
-  fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  await renderTab(app, 'Health');
+  await deleteRow(/^Blood pressure, 120\/80/);
   await screen.findByText('No readings yet – log your first one');
 
-  await pressControl('button', 'Undo');
+  await pressButton('Undo');
 
   expect(listAllReadings(app)).toEqual([buildReading({ id: 'a' })]);
 });
@@ -85,7 +80,7 @@ it('stays open on a number that was typed under another category', async () => {
   await pressControl('radio', 'Oxygen');
   await fillField('Oxygen, %', '97');
 
-  await pressControl('button', 'Save reading');
+  await pressButton('Save reading');
 
   expect(await screen.findByLabelText('Systolic, mmHg')).toHaveDisplayValue('126');
 });
@@ -97,7 +92,7 @@ it('keeps the form after a failed save', async () => {
   jest.spyOn(app.services.logger, 'logError').mockImplementation();
   app.database.execute('PRAGMA query_only = ON');
 
-  await pressControl('button', 'Save reading');
+  await pressButton('Save reading');
 
   expect(await screen.findByText(/^That didn’t work/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Oxygen, %')).toHaveDisplayValue('97');
@@ -105,11 +100,11 @@ it('keeps the form after a failed save', async () => {
 
 it('lists a reading with its edited value', async () => {
   insertReadings(app, {});
-  await openHealth();
-  await pressControl('button', /^Blood pressure, 120\/80/);
+  await renderTab(app, 'Health');
+  await pressButton(/^Blood pressure, 120\/80/);
   await fillField('Systolic, mmHg', '135');
 
-  await pressControl('button', 'Save reading');
+  await pressButton('Save reading');
 
   expect(await screen.findByText('135/80 mmHg')).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { darkColors, lightColors } from '../../src/shared/theme/colors';
-import { startAppWithProfile } from '../support/renderApp';
-import { renderSettings, restartToSettings, selectOption } from '../support/settings';
+import { pressControl, selectOption } from '../support/controls';
+import { renderTab, restartApp, startAppWithProfile } from '../support/renderApp';
 
 function getTitle() {
   return screen.getByRole('heading', { name: 'Settings' });
@@ -12,7 +12,7 @@ it.each([
   ['Dark', 'light', darkColors],
   ['Light', 'dark', lightColors],
 ])('applies %s on a %s phone', async (optionName, colorScheme, expectedColors) => {
-  await renderSettings(await startAppWithProfile({ colorScheme }));
+  await renderTab(await startAppWithProfile({ colorScheme }), 'Settings');
 
   await selectOption('Theme', optionName);
 
@@ -21,17 +21,18 @@ it.each([
 
 it('keeps the chosen theme after a restart', async () => {
   const app = await startAppWithProfile({ colorScheme: 'light' });
-  await renderSettings(app);
+  await renderTab(app, 'Settings');
   await selectOption('Theme', 'Dark');
 
-  await restartToSettings(app);
+  await restartApp(app);
+  await pressControl('tab', 'Settings');
 
   expect(getTitle()).toHaveStyle({ color: darkColors.textPrimary });
 });
 
 it('follows the phone by default', async () => {
   const app = await startAppWithProfile({ colorScheme: 'light' });
-  await renderSettings(app);
+  await renderTab(app, 'Settings');
 
   act(() => app.services.appearance.setDeviceColorScheme('dark'));
 

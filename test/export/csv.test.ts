@@ -4,12 +4,12 @@ import Papa from 'papaparse';
 import { logDose } from '../../src/commands/doses/logDose';
 import { exportCsv } from '../../src/commands/export/exportCsv';
 import type { CsvKind } from '../../src/features/export/csv/csvAvailability';
-import { insertReading } from '../../src/features/readings/readingRepository';
 import { updateSettings } from '../../src/features/settings/settingsRepository';
 import { addDays } from '../../src/shared/time/localDate';
-import { buildReading, type ReadingOverrides } from '../builders/buildReading';
+import type { ReadingOverrides } from '../builders/buildReading';
 import { getLastSavedFile } from '../support/backup';
 import { addMedicine, editMedicine, resolveDose, takeDose } from '../support/doses';
+import { insertReadings } from '../support/readings';
 import { TestApp } from '../support/TestApp';
 
 /** Without the byte order mark. */
@@ -30,7 +30,7 @@ async function exportColumn(app: TestApp, kind: CsvKind, header: string) {
 
 async function startAppWithReadings(readings: ReadingOverrides[]): Promise<TestApp> {
   const app = await TestApp.start();
-  readings.forEach(overrides => insertReading(app.database, buildReading(overrides)));
+  insertReadings(app, ...readings);
   return app;
 }
 

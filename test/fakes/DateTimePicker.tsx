@@ -28,7 +28,7 @@ export function FakeDateTimePicker(props: DateTimePickerProps): ReactElement {
 
   return (
     <View testID="dateTimePicker">
-      <TextInput role="spinbutton" aria-label={title} value={value} onChangeText={setValue} />
+      <TextInput aria-label={title} value={value} onChangeText={setValue} />
       <Button title={cancelLabel} onPress={() => onCancel()} />
       <Button title={confirmLabel} onPress={confirmValue} />
     </View>

@@ -3,7 +3,7 @@ import mapValues from 'lodash/mapValues';
 import { createTrendGeometry } from '../../src/features/insights/charts/trendGeometry';
 import { readTrend } from '../../src/features/insights/trend';
 import { getRangeEndingOn } from '../../src/shared/time/localDate';
-import { buildReadingLocalization } from '../builders/buildReadingLocalization';
+import { buildReadingLocalization } from '../builders/buildLocalization';
 import { insertReadings } from '../support/readings';
 import { TestApp } from '../support/TestApp';
 

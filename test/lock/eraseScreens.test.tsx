@@ -1,15 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { findProfile } from '../../src/features/profile/profileRepository';
+import { pressButton } from '../support/controls';
 import { startLockedApp } from '../support/lock';
 import { renderApp } from '../support/renderApp';
 
 let app;
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 beforeEach(async () => {
   app = await startLockedApp();

@@ -4,11 +4,11 @@ import type { ReactTestInstance } from 'react-test-renderer';
 
 import { LargeTextProvider } from '../../src/shared/ui/layout/LargeTextProvider';
 import { ItemRow } from '../../src/shared/ui/rows/ItemRow';
-import { renderComponent } from '../renderComponent';
+import { pressControl } from '../support/controls';
 import { addMedicine } from '../support/doses';
-import { pressControl } from '../support/doseScreens';
 import { insertReadings } from '../support/readings';
 import { renderApp, startAppWithProfile } from '../support/renderApp';
+import { renderComponent } from '../support/renderComponent';
 
 function getStyle(element: ReactTestInstance): ViewStyle {
   return StyleSheet.flatten([element.props.style]);

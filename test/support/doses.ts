@@ -75,3 +75,10 @@ export function describeHistory(app: TestApp, filter: Partial<HistoryFilter> = {
   );
   return page.doses.map(dose => `${formatDueTime(dose)} ${dose.status}`);
 }
+
+export function failDoseWrites(app: TestApp, statement: 'INSERT' | 'UPDATE' | 'DELETE'): void {
+  app.database.execute(
+    `CREATE TRIGGER fail_write BEFORE ${statement} ON dose_events
+     BEGIN SELECT RAISE(ABORT, 'disk full'); END`,
+  );
+}

@@ -4,7 +4,9 @@ import { TEST_PASSWORD } from '../../dev/scenarios/testPassword';
 import { enableLock } from '../../src/commands/lock/changeLockMode';
 import { saveLockState } from '../../src/commands/lock/saveLockState';
 import { unlockWithPassword } from '../../src/commands/lock/unlockApp';
+import { SECOND_MS } from '../../src/shared/time/durations';
 import type { DeviceOptions } from '../fakes/DeviceState';
+import { fillField } from './controls';
 import { startAppWithProfile } from './renderApp';
 import type { TestApp } from './TestApp';
 
@@ -29,7 +31,7 @@ export async function failAttempt(app: TestApp, failedAttempts: number): Promise
 }
 
 export function advanceClock({ services: { clock } }: TestApp, seconds: number): void {
-  clock.setTime(new Date(clock.getNowMs() + seconds * 1000).toISOString());
+  clock.setTime(new Date(clock.getNowMs() + seconds * SECOND_MS).toISOString());
 }
 
 /** Sends the app to the background, and returns to it after `seconds`. */
@@ -45,7 +47,7 @@ export async function submitPasswordForm(
   buttonName: string,
 ): Promise<void> {
   for (const [label, value] of Object.entries(valuesByLabel)) {
-    await act(async () => fireEvent.changeText(screen.getByLabelText(label), value));
+    await fillField(label, value);
   }
   fireEvent.press(screen.getByRole('button', { name: buttonName }));
   await waitFor(() => expect(screen.queryAllByRole('button', { busy: true }).length).toBe(0), {

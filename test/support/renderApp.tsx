@@ -1,9 +1,10 @@
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
 import { seedDatabase } from '../../dev/scenarios/seedScenario';
 import { App } from '../../src/app/App';
 import { FakeDateTimePicker } from '../fakes/DateTimePicker';
 import type { DeviceOptions } from '../fakes/DeviceState';
+import { pressControl } from './controls';
 import { TestApp } from './TestApp';
 
 /** Starts an app whose first launch is complete, with no medicine or reading. */
@@ -19,4 +20,16 @@ export async function renderApp(app: TestApp): Promise<void> {
   app.services.appState.setStatus('active');
   render(<App runtime={app.runtime} />);
   await act(() => app.context.notificationSync.queue);
+}
+
+export async function renderTab(app: TestApp, tabName: string): Promise<void> {
+  await renderApp(app);
+  await pressControl('tab', tabName);
+}
+
+/** Simulates a cold start of an app that is rendered. */
+export async function restartApp(app: TestApp): Promise<void> {
+  screen.unmount();
+  await app.restartProcess();
+  await renderApp(app);
 }

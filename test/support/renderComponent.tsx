@@ -4,19 +4,19 @@ import type { ReactElement, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { createFormatter } from '../../src/shared/i18n/createFormatter';
-import { createI18n } from '../../src/shared/i18n/createI18n';
 import { FormatterContext } from '../../src/shared/i18n/FormatterContext';
+import { getI18n } from '../../src/shared/i18n/localization';
 import { ServicesContext } from '../../src/shared/platform/ServicesContext';
 import { SheetUnderlay } from '../../src/shared/ui/sheets/SheetUnderlay';
+import { buildLocalization } from '../builders/buildLocalization';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { FakeDateTimePicker } from '../fakes/DateTimePicker';
 
 /** Renders a shared component in English, with no database or navigator. */
 export function renderComponent(element: ReactElement): void {
   const services = { ...createFakeServices(), DateTimePicker: FakeDateTimePicker };
-  const i18n = createI18n('en');
-  const formatter = createFormatter(i18n, { language: 'en', region: 'US', uses24HourClock: false });
+  const i18n = getI18n('en');
+  const { formatter } = buildLocalization();
 
   function Providers({ children }: { children: ReactNode }): ReactNode {
     return (

@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { addMedicine, describeHistory, takeDose } from '../../../test/support/doses';
+import { pickValue, pressButton, pressControl, selectOption } from '../../../test/support/controls';
 import {
+  addMedicine,
+  describeHistory,
   failDoseWrites,
-  listDoseRowLabels,
-  pickValue,
-  pressButton,
-  pressControl,
-  renderHistory,
-} from '../../../test/support/doseScreens';
+  takeDose,
+} from '../../../test/support/doses';
+import { listDoseRowLabels, renderHistory } from '../../../test/support/doseScreens';
 import { startAppWithProfile } from '../../../test/support/renderApp';
 import { logDose } from '../../commands/doses/logDose';
 import { deleteMedicine } from '../../commands/medicines/deleteMedicine';
@@ -42,8 +41,7 @@ it('filters by a deleted medicine', async () => {
   await deleteMedicine(app.context, medicineId, { keepsHistory: true });
   await renderHistory(app);
 
-  await pressButton('Medicine, All medicines');
-  await pressControl('radio', 'Lisinopril (deleted)');
+  await selectOption('Medicine, All medicines', 'Lisinopril (deleted)');
 
   expect(listDoseRowLabels()).toEqual(['Lisinopril, 500 mg, 8:00 AM, Missed']);
 });
@@ -57,9 +55,7 @@ describe('with a dose missed two days ago, then one taken yesterday', () => {
   });
 
   it('says when no dose matches the status filter', async () => {
-    await pressButton('Status, Any status');
-
-    await pressControl('radio', 'Skipped');
+    await selectOption('Status, Any status', 'Skipped');
 
     expect(screen.getByText('No doses match these filters')).toBeOnTheScreen();
   });

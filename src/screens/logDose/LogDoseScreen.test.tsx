@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { addMedicine, describeHistory, getDose } from '../../../test/support/doses';
-import { failDoseWrites, pickValue, pressButton } from '../../../test/support/doseScreens';
+import { fillField, pickValue, pressButton } from '../../../test/support/controls';
+import { addMedicine, describeHistory, failDoseWrites, getDose } from '../../../test/support/doses';
 import { renderApp, startAppWithProfile } from '../../../test/support/renderApp';
 import { logDose } from '../../commands/doses/logDose';
 
@@ -10,10 +10,6 @@ let app;
 async function openForm() {
   await renderApp(app);
   await pressButton('Log an extra or late dose');
-}
-
-async function typeAmount(text) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText('Amount'), text));
 }
 
 beforeEach(async () => {
@@ -37,7 +33,7 @@ describe('on the Thursday after a missed Monday dose', () => {
   });
 
   it('logs the typed amount', async () => {
-    await typeAmount('250');
+    await fillField('Amount', '250');
 
     await pressButton('Log dose');
 
@@ -53,7 +49,7 @@ describe('on the Thursday after a missed Monday dose', () => {
   });
 
   it('keeps the input when the write fails', async () => {
-    await typeAmount('250');
+    await fillField('Amount', '250');
     failDoseWrites(app, 'INSERT');
 
     await pressButton('Log dose');

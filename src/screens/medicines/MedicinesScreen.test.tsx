@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { deleteRow, fillField, pressButton } from '../../../test/support/controls';
 import { addMedicine, describeHistory, takeDose } from '../../../test/support/doses';
-import { fillField, openMedicines, pressControl } from '../../../test/support/medicineScreens';
-import { startAppWithProfile } from '../../../test/support/renderApp';
+import { renderTab, startAppWithProfile } from '../../../test/support/renderApp';
 
 let app;
 
@@ -12,7 +12,7 @@ beforeEach(async () => {
   await addMedicine(app, { name: 'Lévothyroxine', isActive: false });
   await addMedicine(app, { name: 'Amoxicillin', startDate: '2027-01-01', endDate: '2027-01-07' });
   await takeDose(app, '02-01 08:00');
-  await openMedicines(app);
+  await renderTab(app, 'Medicines');
 });
 
 function listHeadings() {
@@ -43,10 +43,9 @@ it.each([
   ['Delete, keep history', ['02-01 08:00 taken']],
   ['Delete with history', []],
 ])('after "%s" leaves the history %j', async (answer, expectedHistory) => {
-  const row = screen.getByRole('button', { name: /^Metformin/ });
-  fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  await deleteRow(/^Metformin/);
 
-  await pressControl(answer);
+  await pressButton(answer);
 
   expect(listHeadings()).not.toContain('Active');
   expect(describeHistory(app)).toEqual(expectedHistory);

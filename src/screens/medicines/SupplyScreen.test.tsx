@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { fillField, pressButton, pressControl } from '../../../test/support/controls';
 import { addMedicine } from '../../../test/support/doses';
-import { fillField, openMedicines, pressControl } from '../../../test/support/medicineScreens';
-import { startAppWithProfile } from '../../../test/support/renderApp';
+import { renderTab, startAppWithProfile } from '../../../test/support/renderApp';
 
 beforeEach(async () => {
   const app = await startAppWithProfile();
   await addMedicine(app, { supply: { remainingUnits: 10, unitsPerDose: 1, refillLeadDays: 7 } });
-  await openMedicines(app);
+  await renderTab(app, 'Medicines');
 });
 
 it('shows a notice with the run-out date', () => {
@@ -15,10 +15,10 @@ it('shows a notice with the run-out date', () => {
 });
 
 it('adds a refill from the notice', async () => {
-  await pressControl('Add refill: Metformin');
+  await pressButton('Add refill: Metformin');
   await fillField('How many did you add?', '60');
 
-  await pressControl('Save refill');
+  await pressButton('Save refill');
 
   expect(screen.getByRole('progressbar', { name: 'Supply' })).toHaveAccessibilityValue({
     text: '70 left · 35 days',
@@ -26,15 +26,15 @@ it('adds a refill from the notice', async () => {
 });
 
 it('keeps a count that was corrected while the editor was open', async () => {
-  await pressControl(/^Metformin/);
-  await pressControl(/^Supply/);
-  await pressControl(/^Add refill or correct count/);
-  await pressControl('Correct count', 'radio');
+  await pressButton(/^Metformin/);
+  await pressButton(/^Supply/);
+  await pressButton(/^Add refill or correct count/);
+  await pressControl('radio', 'Correct count');
   await fillField('How many do you have now?', '4');
-  await pressControl('Save count');
-  await pressControl('Done');
+  await pressButton('Save count');
+  await pressButton('Done');
 
-  await pressControl('Save medicine');
+  await pressButton('Save medicine');
 
   expect(screen.getByRole('progressbar', { name: 'Refill soon' })).toHaveAccessibilityValue({
     text: '4 left · 2 days',
@@ -42,7 +42,7 @@ it('keeps a count that was corrected while the editor was open', async () => {
 });
 
 it('asks what a changed dose uses', async () => {
-  await pressControl(/^Metformin/);
+  await pressButton(/^Metformin/);
 
   await fillField('Dose', '1000');
 

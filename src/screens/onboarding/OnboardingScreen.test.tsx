@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/support/controls';
 import { renderApp } from '../../../test/support/renderApp';
-import { pressControl } from '../../../test/support/settings';
 import { TestApp } from '../../../test/support/TestApp';
 import { findProfile } from '../../features/profile/profileRepository';
 
@@ -9,7 +9,7 @@ let app;
 
 async function submitName(name) {
   await userEvent.paste(screen.getByLabelText('Your name'), name);
-  await pressControl('button', 'Continue');
+  await pressButton('Continue');
 }
 
 describe('on iOS', () => {
@@ -61,8 +61,8 @@ describe('on iOS', () => {
 
   it('saves the picked photo', async () => {
     app.services.photoPicker.setNextResult({ status: 'picked', jpegBase64: 'cGhvdG8=' });
-    await pressControl('button', 'Add a photo');
-    await pressControl('button', 'Take a photo');
+    await pressButton('Add a photo');
+    await pressButton('Take a photo');
 
     await submitName('Alex');
 
@@ -80,13 +80,13 @@ describe('on Android without exact alarms', () => {
   });
 
   it('opens the system page for exact alarms', async () => {
-    await pressControl('button', 'Allow exact alarms');
+    await pressButton('Allow exact alarms');
 
     expect(app.services.systemSettings.openedPages).toEqual(['exactAlarms']);
   });
 
   it.each(['Allow exact alarms', 'Not now'])('opens Today after "%s"', async buttonName => {
-    await pressControl('button', buttonName);
+    await pressButton(buttonName);
 
     expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
   });

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { startAppWithProfile } from '../../../test/support/renderApp';
-import { pressControl, renderSettings } from '../../../test/support/settings';
+import { pressButton } from '../../../test/support/controls';
+import { renderTab, startAppWithProfile } from '../../../test/support/renderApp';
 
 const PICKED_PHOTO = { status: 'picked', jpegBase64: 'cGhvdG8=' };
 
@@ -9,20 +9,20 @@ let app;
 
 async function selectPhotoSource(buttonName, pickResult) {
   app.services.photoPicker.setNextResult(pickResult);
-  await pressControl('button', 'Add a photo');
-  await pressControl('button', buttonName);
+  await pressButton('Add a photo');
+  await pressButton(buttonName);
 }
 
 beforeEach(async () => {
   app = await startAppWithProfile();
-  await renderSettings(app);
-  await pressControl('button', 'Profile, Alex Rivera');
+  await renderTab(app, 'Settings');
+  await pressButton('Profile, Alex Rivera');
 });
 
 it('shows the saved name in Settings', async () => {
   await userEvent.paste(screen.getByLabelText('Your name'), 'Sam Lee');
 
-  await pressControl('button', 'Save profile');
+  await pressButton('Save profile');
 
   expect(screen.getByRole('button', { name: 'Profile, Sam Lee' })).toBeVisible();
 });
@@ -30,7 +30,7 @@ it('shows the saved name in Settings', async () => {
 it('asks before discarding a picked photo', async () => {
   await selectPhotoSource('Take a photo', PICKED_PHOTO);
 
-  await pressControl('button', 'Back');
+  await pressButton('Back');
 
   expect(await screen.findByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
 });
@@ -39,7 +39,7 @@ it('keeps the picked photo in the form after a failed save', async () => {
   jest.spyOn(app.services.fileStore, 'writePhoto').mockRejectedValue(new Error('disk full'));
   await selectPhotoSource('Take a photo', PICKED_PHOTO);
 
-  await pressControl('button', 'Save profile');
+  await pressButton('Save profile');
 
   expect(screen.getByRole('button', { name: 'Change photo' })).toBeVisible();
 });
@@ -57,7 +57,7 @@ it.each([
 it('links to the system settings after access is denied', async () => {
   await selectPhotoSource('Take a photo', { status: 'denied' });
 
-  await pressControl('button', 'Open settings');
+  await pressButton('Open settings');
 
   expect(app.services.systemSettings.openedPages).toEqual(['app']);
 });

@@ -1,20 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton, pressControl, selectOption } from '../../../test/support/controls';
 import { addMedicine } from '../../../test/support/doses';
 import {
   getLastDelivered,
   listPending,
   listPendingTimes,
 } from '../../../test/support/notifications';
-import { startAppWithProfile } from '../../../test/support/renderApp';
-import { pressControl, renderSettings, selectOption } from '../../../test/support/settings';
+import { renderTab, startAppWithProfile } from '../../../test/support/renderApp';
 
 async function renderReminderSettings({ platform = 'android', permissions = {} } = {}) {
   const app = await startAppWithProfile({ platform });
   app.services.reminderPermissions.setStatus(permissions);
   await addMedicine(app);
-  await renderSettings(app);
-  await pressControl('button', 'Reminders');
+  await renderTab(app, 'Settings');
+  await pressButton('Reminders');
   return app;
 }
 
@@ -38,7 +38,7 @@ it.each([
 ])('opens the system page that fixes %j', async (permissions, buttonName, expectedPage) => {
   const app = await renderReminderSettings({ permissions });
 
-  await pressControl('button', buttonName);
+  await pressButton(buttonName);
 
   expect(app.services.systemSettings.openedPages).toEqual([expectedPage]);
 });
@@ -46,7 +46,7 @@ it.each([
 it('displays a test reminder', async () => {
   const app = await renderReminderSettings();
 
-  await pressControl('button', 'Send a test reminder');
+  await pressButton('Send a test reminder');
 
   expect((await getLastDelivered(app)).title).toBe('Test reminder');
 });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { version } from '../../../package.json';
-import { startAppWithProfile } from '../../../test/support/renderApp';
-import { pressControl, renderSettings, selectOption } from '../../../test/support/settings';
+import { pressButton, selectOption } from '../../../test/support/controls';
+import { renderTab, startAppWithProfile } from '../../../test/support/renderApp';
 import { saveSettings } from '../../commands/settings/saveSettings';
 
 let app;
@@ -18,7 +18,7 @@ it.each([
 ])('shows the reminder status for %j as "%s"', async (permissions, expectedValue) => {
   app.services.reminderPermissions.setStatus(permissions);
 
-  await renderSettings(app);
+  await renderTab(app, 'Settings');
 
   expect(screen.getByRole('button', { name: 'Reminders' })).toHaveTextContent(
     `Reminders${expectedValue}`,
@@ -26,7 +26,7 @@ it.each([
 });
 
 it('has no "Change password" row while the lock is off', async () => {
-  await renderSettings(app);
+  await renderTab(app, 'Settings');
 
   expect(screen.queryByRole('button', { name: 'Change password' })).toBeNull();
 });
@@ -34,13 +34,13 @@ it('has no "Change password" row while the lock is off', async () => {
 it('shows the date of the last backup in the zone of the phone', async () => {
   await saveSettings(app.context, { lastBackupAt: Date.parse('2027-01-21T02:00:00Z') });
 
-  await renderSettings(app);
+  await renderTab(app, 'Settings');
 
   expect(screen.getByText('Last backup: Jan 20')).toBeVisible();
 });
 
 it('shows the chosen language by its own name', async () => {
-  await renderSettings(app);
+  await renderTab(app, 'Settings');
 
   await selectOption('Language', 'Deutsch');
 
@@ -50,7 +50,7 @@ it('shows the chosen language by its own name', async () => {
 it('returns to the language of the phone', async () => {
   app.services.locale.setLocale('fr-FR');
   await saveSettings(app.context, { language: 'en' });
-  await renderSettings(app);
+  await renderTab(app, 'Settings');
 
   await selectOption('Language', 'Same as phone');
 
@@ -61,26 +61,26 @@ it.each([
   ['mmol/L', 'mmol/L, kg'],
   ['lb', 'mg/dL, lb'],
 ])('switches a unit to %s', async (unitName, expectedValue) => {
-  await renderSettings(app);
+  await renderTab(app, 'Settings');
 
   await selectOption('Units', unitName);
-  await pressControl('button', 'Done');
+  await pressButton('Done');
 
   expect(screen.getByRole('button', { name: expectedValue })).toBeVisible();
 });
 
 it('asks before erasing all data', async () => {
-  await renderSettings(app);
+  await renderTab(app, 'Settings');
 
-  await pressControl('button', 'Erase all data');
+  await pressButton('Erase all data');
 
   expect(await screen.findByRole('heading', { name: 'Erase all data?' })).toBeOnTheScreen();
 });
 
 it('shows the package version on About', async () => {
-  await renderSettings(app);
+  await renderTab(app, 'Settings');
 
-  await pressControl('button', 'About');
+  await pressButton('About');
 
   expect(screen.getByText(`Version ${version}`)).toBeVisible();
 });

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '../../../test/support/controls';
 import { addMedicine, editMedicine, takeDose } from '../../../test/support/doses';
-import { listDoseRowLabels, pressButton, pressControl } from '../../../test/support/doseScreens';
+import { listDoseRowLabels } from '../../../test/support/doseScreens';
 import { pressLastDelivered } from '../../../test/support/notifications';
 import { renderApp, startAppWithProfile } from '../../../test/support/renderApp';
 import * as overviewModule from '../../features/doses/today/todayOverview';

@@ -1,12 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { addMedicine, describeToday } from '../../../test/support/doses';
-import {
-  failDoseWrites,
-  listDoseRowLabels,
-  pressButton,
-  waitForDoubleTapInterval,
-} from '../../../test/support/doseScreens';
+import { pressButton } from '../../../test/support/controls';
+import { addMedicine, describeToday, failDoseWrites } from '../../../test/support/doses';
+import { listDoseRowLabels, waitForDoubleTapInterval } from '../../../test/support/doseScreens';
 import { renderApp, startAppWithProfile } from '../../../test/support/renderApp';
 import { logDose } from '../../commands/doses/logDose';
 

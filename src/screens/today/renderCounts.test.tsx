@@ -1,8 +1,9 @@
 import { act, render } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
+import { pressButton } from '../../../test/support/controls';
 import { addMedicine } from '../../../test/support/doses';
-import { pressButton, waitForDoubleTapInterval } from '../../../test/support/doseScreens';
+import { waitForDoubleTapInterval } from '../../../test/support/doseScreens';
 import { startAppWithProfile } from '../../../test/support/renderApp';
 import { App } from '../../app/App';
 import * as doseRowModule from '../../widgets/doses/DoseRow';

@@ -1,9 +1,8 @@
-import { createFormatter } from './createFormatter';
-import { createI18n } from './createI18n';
+import { buildLocalization } from '../../../test/builders/buildLocalization';
 
 function buildFormatter(localeTag, uses24HourClock = false) {
   const [language, region] = localeTag.split('-');
-  return createFormatter(createI18n(language), { language, region, uses24HourClock });
+  return buildLocalization({ language, region, uses24HourClock }).formatter;
 }
 
 it.each([

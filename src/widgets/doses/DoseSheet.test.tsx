@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { pickValue, pressButton, pressControl } from '../../../test/support/controls';
 import { addMedicine, describeToday, getDose, takeDose } from '../../../test/support/doses';
-import { pickValue, pressButton, pressControl } from '../../../test/support/doseScreens';
 import { renderApp, startAppWithProfile } from '../../../test/support/renderApp';
 
 let app;

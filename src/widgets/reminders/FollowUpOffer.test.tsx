@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/support/controls';
 import { addMedicine } from '../../../test/support/doses';
 import { listPendingTimes } from '../../../test/support/notifications';
 import { renderApp, startAppWithProfile } from '../../../test/support/renderApp';
-import { pressControl } from '../../../test/support/settings';
 import { getSettings } from '../../features/settings/settingsRepository';
 
 const OFFER_TITLE = 'Want a second reminder?';
@@ -19,7 +19,7 @@ beforeEach(async () => {
 it('schedules follow-ups when accepted', async () => {
   await renderApp(app);
 
-  await pressControl('button', 'Turn on');
+  await pressButton('Turn on');
 
   expect(await listPendingTimes(app, 'followUp')).toContain('02-01 20:10');
 });
@@ -30,14 +30,14 @@ it.each([
 ])('stores the answer "%s"', async (buttonName, followUpCount) => {
   await renderApp(app);
 
-  await pressControl('button', buttonName);
+  await pressButton(buttonName);
 
   expect(getSettings(app.database)).toMatchObject({ hasOfferedFollowUps: true, followUpCount });
 });
 
 it('does not return at the next missed dose once declined', async () => {
   await renderApp(app);
-  await pressControl('button', 'No thanks');
+  await pressButton('No thanks');
 
   await act(() => app.openAt('02-01 22:01'));
 

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/support/controls';
 import { addMedicine } from '../../../test/support/doses';
 import { listPending } from '../../../test/support/notifications';
 import { renderApp, startAppWithProfile } from '../../../test/support/renderApp';
-import { pressControl } from '../../../test/support/settings';
 
 const OFF_MESSAGE = 'Reminders are off – enable in system settings';
 
@@ -21,7 +21,7 @@ it.each([
   app.services.reminderPermissions.setStatus({ [permission]: false });
   await renderApp(app);
 
-  await pressControl('button', buttonName);
+  await pressButton(buttonName);
 
   expect(app.services.systemSettings.openedPages).toEqual([expectedPage]);
 });
@@ -52,7 +52,7 @@ describe('when the system prompt was never shown', () => {
     app.services.reminderPermissions.setPromptAnswer(answer);
     await addMedicine(app);
     await renderApp(app);
-    await pressControl('button', 'Allow notifications');
+    await pressButton('Allow notifications');
   }
 
   it('schedules the notifications once the prompt is accepted', async () => {
@@ -76,7 +76,7 @@ it('schedules the missing notifications on "Try again"', async () => {
   await renderApp(app);
   scheduleSpy.mockRestore();
 
-  await pressControl('button', 'Try again');
+  await pressButton('Try again');
 
   expect(await listPending(app, 'dose')).toHaveLength(30);
 });

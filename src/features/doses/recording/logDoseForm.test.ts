@@ -1,11 +1,10 @@
+import { buildLocalization } from '../../../../test/builders/buildLocalization';
 import { buildMedicineDraft } from '../../../../test/builders/buildMedicineDraft';
-import { createFakeServices } from '../../../../test/fakes/createFakeServices';
-import { getLocalization } from '../../../shared/i18n/localization';
 import { getDefaultAmountText, parseLogDoseValues } from './logDoseForm';
 
 const NOW_MS = Date.parse('2027-02-01T12:00:00Z');
 const VALID_VALUES = { medicine: buildMedicineDraft(), amountText: '500', takenAt: NOW_MS };
-const localization = getLocalization(createFakeServices().locale, 'en');
+const localization = buildLocalization();
 
 it.each(['2.5', '2,5', ' 2.5 '])('reads the amount "%s" as 2.5', amountText => {
   const { dose } = parseLogDoseValues({ ...VALID_VALUES, amountText }, NOW_MS, localization);

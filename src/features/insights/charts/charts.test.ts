@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import sortBy from 'lodash/sortBy';
 
-import { buildReadingLocalization } from '../../../../test/builders/buildReadingLocalization';
+import { buildLocalization } from '../../../../test/builders/buildLocalization';
 import { LANGUAGES } from '../../../shared/i18n/languages';
 import { addDays, getRangeEndingOn } from '../../../shared/time/localDate';
 import { createAdherenceGeometry } from './adherenceGeometry';
 import { createChangeMarkers } from './changeMarkers';
 import { createDayLabels, estimateLabelWidth, TIME_AXIS_HEIGHT } from './timeAxis';
 
-const { formatter } = buildReadingLocalization();
+const { formatter } = buildLocalization();
 
 function buildAxis(dayCount, endX = 334, endDate = '2027-03-15') {
   return { range: getRangeEndingOn(endDate, dayCount), startX: 34, endX, y: 160 };
@@ -22,7 +22,7 @@ describe('createDayLabels', () => {
   });
 
   it.each(LANGUAGES)('keeps the labels apart inside any chart in %s', language => {
-    const localization = buildReadingLocalization({ language });
+    const localization = buildLocalization({ language });
     const property = fc.property(
       fc.oneof(fc.constantFrom(7, 30, 90), fc.integer({ min: 1, max: 800 })),
       fc.integer({ min: 250, max: 700 }),

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import range from 'lodash/range';
 
-import { buildReadingLocalization } from '../../../../test/builders/buildReadingLocalization';
+import { buildReadingLocalization } from '../../../../test/builders/buildLocalization';
 import { LANGUAGES } from '../../../shared/i18n/languages';
 import { GLUCOSE_UNITS, WEIGHT_UNITS } from '../../settings/settings';
 import { formatFieldNumber } from '../formatReading';

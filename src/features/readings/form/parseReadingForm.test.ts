@@ -1,5 +1,5 @@
+import { buildReadingLocalization } from '../../../../test/builders/buildLocalization';
 import { buildReading } from '../../../../test/builders/buildReading';
-import { buildReadingLocalization } from '../../../../test/builders/buildReadingLocalization';
 import { parseReadingForm } from './parseReadingForm';
 import { createEditFormValues, createNewFormValues } from './readingFormValues';
 

@@ -1,10 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  enterNewMedicine,
-  fillField,
-  pressControl,
-} from '../../../../test/support/medicineScreens';
+import { fillField, pressButton, pressControl } from '../../../../test/support/controls';
+import { enterNewMedicine } from '../../../../test/support/enterNewMedicine';
 import { startAppWithProfile } from '../../../../test/support/renderApp';
 import { listMedicines } from '../../../features/medicines/medicineRepository';
 import { listSupplies } from '../../../features/medicines/supply/supplyRepository';
@@ -17,13 +14,13 @@ beforeEach(async () => {
 });
 
 async function chooseKind(title) {
-  await pressControl('More', 'radio');
-  await pressControl(title, 'radio');
+  await pressControl('radio', 'More');
+  await pressControl('radio', title);
 }
 
 async function saveFromSection() {
-  await pressControl('Done');
-  await pressControl('Save medicine');
+  await pressButton('Done');
+  await pressButton('Save medicine');
 }
 
 it.each([
@@ -51,9 +48,9 @@ it.each([
 });
 
 it('saves an amount for each time', async () => {
-  await pressControl('Twice', 'radio');
-  await pressControl(/^Amount for each time/);
-  await pressControl('Different amounts', 'switch');
+  await pressControl('radio', 'Twice');
+  await pressButton(/^Amount for each time/);
+  await pressControl('switch', 'Different amounts');
   await fillField('8:00 PM', '250');
 
   await saveFromSection();
@@ -65,8 +62,8 @@ it('saves an amount for each time', async () => {
 });
 
 it('starts tracking a supply', async () => {
-  await pressControl(/^Supply/);
-  await pressControl('Track supply', 'switch');
+  await pressButton(/^Supply/);
+  await pressControl('switch', 'Track supply');
   await fillField('How many do you have now?', '60');
   await fillField('How many does a dose of 500 mg use?', '0.5');
 
@@ -84,15 +81,15 @@ describe('a section with an invalid field', () => {
   });
 
   it('stays open after Done', async () => {
-    await pressControl('Done');
+    await pressButton('Done');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter at most 31');
   });
 
   it('shows its error on its summary row after Save', async () => {
-    await pressControl('Back');
+    await pressButton('Back');
 
-    await pressControl('Save medicine');
+    await pressButton('Save medicine');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Needs a correction: Enter at most 31');
   });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 
-import { renderComponent } from '../../../../test/renderComponent';
+import { renderComponent } from '../../../../test/support/renderComponent';
 import { createI18n } from '../../i18n/createI18n';
 import { TextField } from './TextField';
 

@@ -1,8 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
+import { pressButton } from '../../../../test/support/controls';
 import { renderComponent } from '../../../../test/support/renderComponent';
 import { Button } from '../buttons/Button';
 import { FormScreen } from '../layout/FormScreen';
@@ -33,10 +34,6 @@ function renderEditor() {
       </Stack.Navigator>
     </NavigationContainer>,
   );
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('DiscardChangesGuard', () => {
