@@ -1,33 +1,31 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
-
 import { expect, test } from './support/fixtures';
 
 const PASSPHRASE = 'café on the corner';
 
-function clickButton(page: Page, name: string): Promise<void> {
+function clickButton(page, name) {
   return page.getByRole('button', { name }).last().click();
 }
 
-async function openBackupScreen(page: Page): Promise<void> {
+async function openBackupScreen(page) {
   await page.getByRole('tab', { name: 'Settings' }).click();
   await clickButton(page, 'Backup and export');
 }
 
 /** Returns the path of the downloaded file. */
-async function downloadFile(page: Page, buttonName: string): Promise<string> {
+async function downloadFile(page, buttonName) {
   const downloadPromise = page.waitForEvent('download');
   await clickButton(page, buttonName);
   return (await downloadPromise).path();
 }
 
-async function exportCsv(page: Page, rowName: string): Promise<string> {
+async function exportCsv(page, rowName) {
   await clickButton(page, rowName);
   return readFile(await downloadFile(page, 'Save file'), 'utf8');
 }
 
-async function saveBackup(page: Page): Promise<string> {
+async function saveBackup(page) {
   await clickButton(page, 'Create backup');
   await page.getByLabel('Passphrase', { exact: true }).fill(PASSPHRASE);
   await page.getByLabel('Repeat passphrase').fill(PASSPHRASE);
@@ -36,7 +34,7 @@ async function saveBackup(page: Page): Promise<string> {
   return backupPath;
 }
 
-async function eraseAllData(page: Page): Promise<void> {
+async function eraseAllData(page) {
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await clickButton(page, 'Erase all data');
   await page.getByText('Erase all data?').waitFor();
@@ -44,7 +42,7 @@ async function eraseAllData(page: Page): Promise<void> {
   await clickButton(page, 'Erase everything');
 }
 
-async function restoreBackup(page: Page, backupPath: string): Promise<void> {
+async function restoreBackup(page, backupPath) {
   const chooserPromise = page.waitForEvent('filechooser');
   await clickButton(page, 'Choose file');
   await (await chooserPromise).setFiles(backupPath);

@@ -17,6 +17,12 @@ it('opens on Today', async () => {
   expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
 });
 
+it('hides the launch screen once it has started', async () => {
+  await renderApp(app);
+
+  expect(app.services.launchScreen.isHidden).toBe(true);
+});
+
 it('returns to Today when a notification is tapped', async () => {
   await addMedicine(app);
   await app.advanceTo('02-01 08:00');

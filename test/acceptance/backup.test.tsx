@@ -5,23 +5,22 @@ import { readFormat1File, TEST_PASSPHRASE } from '../support/backup';
 import { fillField, pressButton } from '../support/controls';
 import { addMedicine, takeDose } from '../support/doses';
 import { renderTab, startAppWithProfile } from '../support/renderApp';
-import type { TestApp } from '../support/TestApp';
 
 const POLL_INTERVAL_MS = 50;
 
-async function waitForProgressEnd(): Promise<void> {
+async function waitForProgressEnd() {
   // Waits inside `act`, since progress updates arrive from timers.
   while (screen.queryByRole('progressbar')) {
     await act(() => new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS)));
   }
 }
 
-async function openBackupScreen(app: TestApp): Promise<void> {
+async function openBackupScreen(app) {
   await renderTab(app, 'Settings');
   await pressButton(/Backup and export/);
 }
 
-async function submitNewPassphrase(confirmation: string): Promise<void> {
+async function submitNewPassphrase(confirmation) {
   await pressButton('Create backup');
   await fillField('Passphrase', TEST_PASSPHRASE);
   await fillField('Repeat passphrase', confirmation);
@@ -29,13 +28,13 @@ async function submitNewPassphrase(confirmation: string): Promise<void> {
   await waitForProgressEnd();
 }
 
-async function chooseFile(app: TestApp, file = readFormat1File()): Promise<void> {
+async function chooseFile(app, file = readFormat1File()) {
   app.services.fileDialogs.setNextFile(file);
   await pressButton('Restore a backup');
   await pressButton('Choose file');
 }
 
-async function submitPassphrase(passphrase: string): Promise<void> {
+async function submitPassphrase(passphrase) {
   await fillField('Passphrase', passphrase);
   await pressButton('Open backup');
   await waitForProgressEnd();

@@ -22,15 +22,21 @@ async function openInsights(...optionNames) {
   }
 }
 
-it('counts a dose taken from its notification', async () => {
-  await addMedicine(app);
-  await app.advanceTo('02-01 08:00');
-  await pressLastDelivered(app, 'taken');
+describe('after a dose is taken from its notification', () => {
+  beforeEach(async () => {
+    await addMedicine(app);
+    await app.advanceTo('02-01 08:00');
+    await pressLastDelivered(app, 'taken');
+    await openInsights();
+  });
 
-  await openInsights();
+  it('counts the dose', async () => {
+    expect(await screen.findByText('1 of 2 taken')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('1 of 2 taken')).toBeOnTheScreen();
-  expect(screen.getByText('Adherence 100% so far')).toBeOnTheScreen();
+  it('leaves the pending dose out of the adherence', () => {
+    expect(screen.getByText('Adherence 100% so far')).toBeOnTheScreen();
+  });
 });
 
 it('shows no percentage while every dose is pending', async () => {

@@ -24,15 +24,21 @@ async function openNewReading() {
   await pressButton('Log reading');
 }
 
-it('blocks saving a blood pressure of 80/90 with the reason', async () => {
-  await openNewReading();
-  await fillField('Systolic, mmHg', '80');
-  await fillField('Diastolic, mmHg', '90');
+describe('saving a blood pressure of 80/90', () => {
+  beforeEach(async () => {
+    await openNewReading();
+    await fillField('Systolic, mmHg', '80');
+    await fillField('Diastolic, mmHg', '90');
+    await pressButton('Save reading');
+  });
 
-  await pressButton('Save reading');
+  it('gives the reason for the refusal', () => {
+    expect(screen.getByRole('alert', { name: 'Systolic must exceed diastolic' })).toBeOnTheScreen();
+  });
 
-  expect(screen.getByRole('alert', { name: 'Systolic must exceed diastolic' })).toBeOnTheScreen();
-  expect(listAllReadings(app)).toEqual([]);
+  it('stores nothing', () => {
+    expect(listAllReadings(app)).toEqual([]);
+  });
 });
 
 it('opens the editor on the last category used', async () => {
@@ -85,17 +91,23 @@ it('stays open on a number that was typed under another category', async () => {
   expect(await screen.findByLabelText('Systolic, mmHg')).toHaveDisplayValue('126');
 });
 
-it('keeps the form after a failed save', async () => {
-  await openNewReading();
-  await pressControl('radio', 'Oxygen');
-  await fillField('Oxygen, %', '97');
-  jest.spyOn(app.services.logger, 'logError').mockImplementation();
-  app.database.execute('PRAGMA query_only = ON');
+describe('a failed save', () => {
+  beforeEach(async () => {
+    await openNewReading();
+    await pressControl('radio', 'Oxygen');
+    await fillField('Oxygen, %', '97');
+    jest.spyOn(app.services.logger, 'logError').mockImplementation();
+    app.database.execute('PRAGMA query_only = ON');
+    await pressButton('Save reading');
+  });
 
-  await pressButton('Save reading');
+  it('shows an error', async () => {
+    expect(await screen.findByText(/^That didn’t work/)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(/^That didn’t work/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Oxygen, %')).toHaveDisplayValue('97');
+  it('keeps the form', () => {
+    expect(screen.getByLabelText('Oxygen, %')).toHaveDisplayValue('97');
+  });
 });
 
 it('lists a reading with its edited value', async () => {

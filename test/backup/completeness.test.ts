@@ -54,19 +54,16 @@ describe('backup completeness', () => {
     expect(await readAllData(app)).toEqual(expectedData);
   });
 
-  it.each(['demo', 'polypharmacy'] as const)(
-    'replaces other data with the scenario %s',
-    async scenario => {
-      const sourceApp = await TestApp.start();
-      await seedScenario(sourceApp.context, scenario);
-      const targetApp = await startAppWithEveryField();
-      targetApp.setClock('02-01 07:00');
+  it.each(['demo', 'polypharmacy'])('replaces other data with the scenario %s', async scenario => {
+    const sourceApp = await TestApp.start();
+    await seedScenario(sourceApp.context, scenario);
+    const targetApp = await startAppWithEveryField();
+    targetApp.setClock('02-01 07:00');
 
-      await restoreFile(targetApp, await saveBackupFile(sourceApp));
+    await restoreFile(targetApp, await saveBackupFile(sourceApp));
 
-      expect(await readAllData(targetApp)).toEqual(await readAllData(sourceApp));
-    },
-  );
+    expect(await readAllData(targetApp)).toEqual(await readAllData(sourceApp));
+  });
 
   it('restores the committed format-1 file', async () => {
     const app = await TestApp.start({ now: '2027-02-01T09:05:00-05:00' });

@@ -7,12 +7,6 @@ import { encodeUtf8 } from '../../src/shared/text/encodeUtf8';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { startAppWithEveryField } from './startAppWithEveryField';
 
-interface BatchLine {
-  table: string;
-  columns: string[];
-  rows: unknown[][];
-}
-
 const SCHEDULE = {
   repeat: { kind: 'daily' },
   doseTimes: [{ id: 'a', localTime: '08:00', doseAmount: null }],
@@ -20,7 +14,7 @@ const SCHEDULE = {
   endDate: null,
 };
 
-let validText: string;
+let validText;
 
 beforeAll(async () => {
   const { database } = await startAppWithEveryField();
@@ -28,19 +22,19 @@ beforeAll(async () => {
   validText = new TextDecoder().decode(payload);
 });
 
-function parseText(text: string) {
+function parseText(text) {
   return parsePayload(createFakeServices(), encodeUtf8(text).buffer, noop);
 }
 
-function editBatch(table: string, getChanges: (batch: BatchLine) => Partial<BatchLine>): string {
+function editBatch(table, getChanges) {
   return validText.replace(new RegExp(`^{"table":"${table}".*`, 'm'), line => {
-    const batch: BatchLine = JSON.parse(line);
+    const batch = JSON.parse(line);
     return JSON.stringify({ ...batch, ...getChanges(batch) });
   });
 }
 
 /** Sets the column in every row of the table. */
-function setColumn(table: string, column: string, value: unknown): string {
+function setColumn(table, column, value) {
   return editBatch(table, ({ columns, rows }) => ({
     rows: rows.map(row =>
       row.map((current, index) => (columns[index] === column ? value : current)),

@@ -3,7 +3,6 @@ import noop from 'lodash/noop';
 import { restoreBackup } from '../../src/commands/backup/restoreBackup';
 import { saveProfile } from '../../src/commands/profile/saveProfile';
 import { saveSettings } from '../../src/commands/settings/saveSettings';
-import type { Backup } from '../../src/features/backup/parsePayload';
 import { getLockState, updateLockState } from '../../src/features/lock/lockStateRepository';
 import { listMedicines } from '../../src/features/medicines/medicineRepository';
 import { getSettings } from '../../src/features/settings/settingsRepository';
@@ -12,14 +11,14 @@ import { addMedicine, describeToday } from '../support/doses';
 import { listPendingTimes } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
 
-let backup: Backup;
+let backup;
 
 beforeAll(async () => {
   backup = await decryptFile(await TestApp.start(), readFormat1File());
 });
 
 /** A week after the backup, so that the restore also generates events. */
-async function startAppWithOtherData(): Promise<TestApp> {
+async function startAppWithOtherData() {
   const app = await TestApp.start({ now: '2027-02-08T07:00:00-05:00' });
   await saveProfile(app.context, {
     name: 'Sam',
@@ -32,7 +31,7 @@ async function startAppWithOtherData(): Promise<TestApp> {
 describe('restoreBackup', () => {
   it('exposes only the old rows between batches', async () => {
     const app = await startAppWithOtherData();
-    const observedNames = new Set<string>();
+    const observedNames = new Set();
 
     await restoreBackup(app.context, backup, () => {
       observedNames.add(

@@ -7,23 +7,21 @@ import { encodeUtf8 } from '../../src/shared/text/encodeUtf8';
 import { readFormat1File, TEST_PASSPHRASE } from '../support/backup';
 import { TestApp } from '../support/TestApp';
 
-type Bytes = Uint8Array<ArrayBuffer>;
-
 const VALID_BYTES = readFormat1File().bytes;
 
-function overwriteUint32(offset: number, value: number): Bytes {
+function overwriteUint32(offset, value) {
   const bytes = VALID_BYTES.slice();
   new DataView(bytes.buffer).setUint32(offset, value);
   return bytes;
 }
 
-async function getPickStatus(bytes: Bytes): Promise<string> {
+async function getPickStatus(bytes) {
   const app = await TestApp.start();
   app.services.fileDialogs.setNextFile({ fileName: 'file', bytes });
   return (await pickBackupFile(app.context)).status;
 }
 
-async function getDecryptStatus(bytes: Bytes, passphrase = TEST_PASSPHRASE): Promise<string> {
+async function getDecryptStatus(bytes, passphrase = TEST_PASSPHRASE) {
   const app = await TestApp.start();
   return (await decryptBackup(app.context, { fileName: 'file', bytes }, passphrase, noop)).status;
 }

@@ -12,8 +12,8 @@ import {
 import { listPendingTimes } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
 
-let app: TestApp;
-let medicineId: string;
+let app;
+let medicineId;
 
 beforeEach(async () => {
   app = await TestApp.start();
@@ -144,14 +144,20 @@ it('generates nothing more today when a taken evening dose becomes two doses', a
   expect(describeToday(app)).toEqual(['20:00 taken']);
 });
 
-it('does not regenerate a dose that was taken early', async () => {
-  await app.openAt('02-01 19:30');
-  await takeDose(app, '02-01 20:00');
+describe('saving again after the 20:00 dose was taken early', () => {
+  beforeEach(async () => {
+    await app.openAt('02-01 19:30');
+    await takeDose(app, '02-01 20:00');
+    await editMedicine(app, medicineId);
+  });
 
-  await editMedicine(app, medicineId);
+  it('does not regenerate the dose', () => {
+    expect(describeToday(app)).toEqual(['08:00 missed', '20:00 taken']);
+  });
 
-  expect(describeToday(app)).toEqual(['08:00 missed', '20:00 taken']);
-  expect((await listPendingTimes(app, 'dose'))[0]).toBe('02-02 08:00');
+  it('schedules no notification for the dose', async () => {
+    expect((await listPendingTimes(app, 'dose'))[0]).toBe('02-02 08:00');
+  });
 });
 
 it('does not ask for a skipped dose again when its time moves', async () => {
@@ -200,13 +206,19 @@ describe('pausing at 12:00', () => {
     expect(await app.services.reminderScheduler.listPending()).toEqual([]);
   });
 
-  it('counts no dose of the pause as missed after resuming', async () => {
-    await app.openAt('02-05 12:00');
+  describe('then resuming four days later', () => {
+    beforeEach(async () => {
+      await app.openAt('02-05 12:00');
+      await editMedicine(app, medicineId);
+    });
 
-    await editMedicine(app, medicineId);
+    it('counts no dose of the pause as missed', () => {
+      expect(listAllDoses(app).filter(dose => dose.status === 'missed')).toEqual([]);
+    });
 
-    expect(listAllDoses(app).filter(dose => dose.status === 'missed')).toEqual([]);
-    expect(describeToday(app)).toEqual(['20:00 pending']);
+    it('lists only the coming dose today', () => {
+      expect(describeToday(app)).toEqual(['20:00 pending']);
+    });
   });
 });
 

@@ -10,7 +10,7 @@ import {
 import { listDelivered, listPending, listPendingTimes } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
 
-let app: TestApp;
+let app;
 
 beforeEach(async () => {
   app = await TestApp.start();
@@ -89,7 +89,7 @@ it('generates the first day of a course that starts beyond the horizon', async (
 });
 
 describe('editing a course that starts beyond the horizon', () => {
-  let medicineId: string;
+  let medicineId;
 
   beforeEach(async () => {
     medicineId = await addMedicine(app, { startDate: '2027-06-01', times: ['20:00'] });
@@ -109,7 +109,7 @@ describe('editing a course that starts beyond the horizon', () => {
 });
 
 describe('taking the only generated dose of a 30-day interval', () => {
-  let medicineId: string;
+  let medicineId;
 
   beforeEach(async () => {
     medicineId = await addMedicine(app, {

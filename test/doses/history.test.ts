@@ -19,8 +19,8 @@ import {
 } from '../support/doses';
 import { TestApp } from '../support/TestApp';
 
-let app: TestApp;
-let medicineId: string;
+let app;
+let medicineId;
 
 beforeEach(async () => {
   app = await TestApp.start();
@@ -42,7 +42,7 @@ it.each([
   ['skipped', '02-01 20:00'],
   ['missed', '02-02 08:00'],
   ['pending', '02-02 20:00'],
-] as const)('filters by the status %s', async (status, expectedTime) => {
+])('filters by the status %s', async (status, expectedTime) => {
   await app.openAt('02-02 20:30');
   await takeDose(app, '02-01 08:00');
   await resolveDose(app, '02-01 20:00', 'skipped');
@@ -50,16 +50,25 @@ it.each([
   expect(describeHistory(app, { status })).toEqual([`${expectedTime} ${status}`]);
 });
 
-it('splits pages between days', async () => {
-  await app.openAt('03-03 12:00');
-  const filter = { medicineId: null, status: null };
+describe('a history of two pages', () => {
+  let firstPage;
+  let secondPage;
 
-  const firstPage = listHistoryPage(app.database, filter, null, app.time);
-  const secondPage = listHistoryPage(app.database, filter, firstPage.nextBeforeDate, app.time);
+  beforeEach(async () => {
+    await app.openAt('03-03 12:00');
+    const filter = { medicineId: null, status: null };
+    firstPage = listHistoryPage(app.database, filter, null, app.time);
+    secondPage = listHistoryPage(app.database, filter, firstPage.nextBeforeDate, app.time);
+  });
 
-  expect(firstPage.doses.map(formatDueTime).at(-1)).toBe('02-06 08:00');
-  expect(secondPage.doses.map(formatDueTime)[0]).toBe('02-05 20:00');
-  expect(secondPage.nextBeforeDate).toBeNull();
+  it('is split between days', () => {
+    expect(firstPage.doses.map(formatDueTime).at(-1)).toBe('02-06 08:00');
+    expect(secondPage.doses.map(formatDueTime)[0]).toBe('02-05 20:00');
+  });
+
+  it('has no third page', () => {
+    expect(secondPage.nextBeforeDate).toBeNull();
+  });
 });
 
 describe('a deleted dose that was taken early', () => {
@@ -162,6 +171,11 @@ describe('deleting a medicine with its history kept', () => {
       'Aspirin',
       'Metformin',
     ]);
+  });
+
+  it('filters the history by the medicine', async () => {
+    await addMedicine(app, { name: 'Aspirin' });
+
     expect(describeHistory(app, { medicineId })).toEqual(['02-01 08:00 missed']);
   });
 });

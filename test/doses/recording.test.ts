@@ -12,7 +12,7 @@ import {
 } from '../support/doses';
 import { TestApp } from '../support/TestApp';
 
-let app: TestApp;
+let app;
 
 beforeEach(async () => {
   app = await TestApp.start();

@@ -11,7 +11,7 @@ import {
 import { listDelivered, listPending, listPendingTimes } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
 
-let app: TestApp;
+let app;
 
 beforeEach(async () => {
   app = await TestApp.start();
@@ -50,22 +50,28 @@ it('keeps the wall-clock time of an interval across a DST change', async () => {
   ]);
 });
 
-it('does not repeat a taken dose whose time comes again in a zone to the west', async () => {
-  app.services.clock.setTimeZone('Europe/London');
-  app.setClock('06-10 08:00');
-  await addMedicine(app, { times: ['08:00'] });
-  await takeDose(app, '06-10 08:00');
+describe('a taken dose whose time comes again in a zone to the west', () => {
+  beforeEach(async () => {
+    app.services.clock.setTimeZone('Europe/London');
+    app.setClock('06-10 08:00');
+    await addMedicine(app, { times: ['08:00'] });
+    await takeDose(app, '06-10 08:00');
+    app.services.clock.setTime('2027-06-10T14:00:00Z');
+    app.services.clock.setTimeZone('America/Los_Angeles');
+    await app.open();
+  });
 
-  app.services.clock.setTime('2027-06-10T14:00:00Z');
-  app.services.clock.setTimeZone('America/Los_Angeles');
-  await app.open();
+  it('is not repeated', () => {
+    expect(describeToday(app)).toEqual(['08:00 taken']);
+  });
 
-  expect(describeToday(app)).toEqual(['08:00 taken']);
-  expect(await getNextTriggerInstant()).toBe('2027-06-11T15:00:00.000Z');
+  it('has no notification until the next day', async () => {
+    expect(await getNextTriggerInstant()).toBe('2027-06-11T15:00:00.000Z');
+  });
 });
 
 describe('opening in Los Angeles at 19:30 with the 20:00 dose unresolved', () => {
-  let doseEventId: string;
+  let doseEventId;
 
   beforeEach(async () => {
     await addMedicine(app, { times: ['20:00'] });
@@ -80,6 +86,9 @@ describe('opening in Los Angeles at 19:30 with the 20:00 dose unresolved', () =>
 
   it('moves its notification to 20:00 there', async () => {
     expect((await listPendingTimes(app, 'dose'))[0]).toBe('02-01 20:00');
+  });
+
+  it('clears the notification that was displayed too early', async () => {
     expect(await listDelivered(app)).toEqual([]);
   });
 });
@@ -125,7 +134,7 @@ it('uses the offset in the name of a zone that has no IANA data', async () => {
 });
 
 describe('the travel notice after a 21:00 dose was taken in New York', () => {
-  async function arriveIn(timeZone: string) {
+  async function openInTimeZone(timeZone) {
     app.services.clock.setTimeZone(timeZone);
     await app.openAt('02-11 15:30');
   }
@@ -137,7 +146,7 @@ describe('the travel notice after a 21:00 dose was taken in New York', () => {
   });
 
   it('gives the time from the last dose to the next', async () => {
-    await arriveIn('Asia/Tokyo');
+    await openInTimeZone('Asia/Tokyo');
 
     expect(listTravelNotices(app.database, app.time)).toMatchObject([
       { medicineName: 'Metformin', gapMinutes: 600 },
@@ -145,13 +154,13 @@ describe('the travel notice after a 21:00 dose was taken in New York', () => {
   });
 
   it('is absent in a zone with the same offset', async () => {
-    await arriveIn('America/Toronto');
+    await openInTimeZone('America/Toronto');
 
     expect(listTravelNotices(app.database, app.time)).toEqual([]);
   });
 
   it('ends when the next dose is taken', async () => {
-    await arriveIn('Asia/Tokyo');
+    await openInTimeZone('Asia/Tokyo');
 
     await takeDose(app, '02-11 21:00');
 
@@ -159,7 +168,7 @@ describe('the travel notice after a 21:00 dose was taken in New York', () => {
   });
 
   it('ends when dismissed', async () => {
-    await arriveIn('Asia/Tokyo');
+    await openInTimeZone('Asia/Tokyo');
 
     await dismissTravelNotices(app.context);
 

@@ -4,8 +4,8 @@ import { listPending, listPendingTimes } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
 
 describe('undoing the skip of a coming 20:00 dose', () => {
-  let app: TestApp;
-  let medicineId: string;
+  let app;
+  let medicineId;
 
   beforeEach(async () => {
     app = await TestApp.start();

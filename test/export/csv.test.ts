@@ -3,38 +3,36 @@ import Papa from 'papaparse';
 
 import { logDose } from '../../src/commands/doses/logDose';
 import { exportCsv } from '../../src/commands/export/exportCsv';
-import type { CsvKind } from '../../src/features/export/csv/csvAvailability';
 import { updateSettings } from '../../src/features/settings/settingsRepository';
 import { addDays } from '../../src/shared/time/localDate';
-import type { ReadingOverrides } from '../builders/buildReading';
 import { getLastSavedFile } from '../support/backup';
 import { addMedicine, editMedicine, resolveDose, takeDose } from '../support/doses';
 import { insertReadings } from '../support/readings';
 import { TestApp } from '../support/TestApp';
 
 /** Without the byte order mark. */
-async function exportText(app: TestApp, kind: CsvKind): Promise<string> {
+async function exportText(app, kind) {
   await exportCsv(app.context, kind, noop);
   return new TextDecoder().decode(getLastSavedFile(app).bytes);
 }
 
-async function exportLines(app: TestApp, kind: CsvKind): Promise<string[]> {
+async function exportLines(app, kind) {
   return (await exportText(app, kind)).trimEnd().split('\r\n');
 }
 
-async function exportColumn(app: TestApp, kind: CsvKind, header: string) {
+async function exportColumn(app, kind, header) {
   const text = await exportText(app, kind);
-  const { data } = Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true });
+  const { data } = Papa.parse(text, { header: true, skipEmptyLines: true });
   return data.map(row => row[header]);
 }
 
-async function startAppWithReadings(readings: ReadingOverrides[]): Promise<TestApp> {
+async function startAppWithReadings(readings) {
   const app = await TestApp.start();
   insertReadings(app, ...readings);
   return app;
 }
 
-describe.each(['doses', 'readings'] as const)('the %s file', kind => {
+describe.each(['doses', 'readings'])('the %s file', kind => {
   it('starts with the UTF-8 byte order mark', async () => {
     const app = await TestApp.start();
 

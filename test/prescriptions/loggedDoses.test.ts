@@ -3,8 +3,8 @@ import { recordDoses } from '../../src/commands/doses/recordDoses';
 import { addMedicine, describeHistory, getDose } from '../support/doses';
 import { TestApp } from '../support/TestApp';
 
-let app: TestApp;
-let medicineId: string;
+let app;
+let medicineId;
 
 beforeEach(async () => {
   app = await TestApp.start();

@@ -5,7 +5,7 @@ import { TestApp } from '../support/TestApp';
 
 const TAPER_STEPS = [20, 10].map(doseAmount => ({ doseAmount, dayCount: 5 }));
 
-let app: TestApp;
+let app;
 
 beforeEach(async () => {
   app = await TestApp.start();
@@ -22,7 +22,7 @@ function describeChanges() {
 }
 
 describe('on the fifth day of a medicine', () => {
-  let medicineId: string;
+  let medicineId;
 
   beforeEach(async () => {
     medicineId = await addMedicine(app);

@@ -4,7 +4,7 @@ import { addMedicine, formatDueTime, getDose, listAllDoses } from '../support/do
 import { listPending, listPendingTimes } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
 
-let app: TestApp;
+let app;
 
 beforeEach(async () => {
   app = await TestApp.start();

@@ -10,8 +10,8 @@ import { TestApp } from '../support/TestApp';
 
 const supply = { remainingUnits: 79, unitsPerDose: 1, refillLeadDays: 7 };
 
-let app: TestApp;
-let medicineId: string;
+let app;
+let medicineId;
 
 beforeEach(async () => {
   app = await TestApp.start();
@@ -37,7 +37,7 @@ describe('the count', () => {
       { resolution: 'skipped' },
       { resolution: 'taken' },
       { resolution: 'taken' },
-    ] as const) {
+    ]) {
       await recordDoses(app.context, [{ doseEventId, ...change }]);
       counts.push(getRemainingUnits());
     }

@@ -19,8 +19,8 @@ import {
 } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
 
-let app: TestApp;
-let medicineId: string;
+let app;
+let medicineId;
 
 beforeEach(async () => {
   app = await TestApp.start();
@@ -42,7 +42,7 @@ describe('Taken', () => {
 
   it('keeps the first actedAt when it arrives twice', async () => {
     const action = {
-      type: 'taken' as const,
+      type: 'taken',
       notificationId: '',
       doseEventIds: [getDose(app, '02-01 08:00').id],
     };
@@ -94,7 +94,7 @@ it('records nothing when a notification is dismissed', async () => {
   expect(describeToday(app)).toEqual(['08:00 pending', '20:00 pending']);
 });
 
-describe.each(['taken', 'snooze'] as const)('a stale %s action', type => {
+describe.each(['taken', 'snooze'])('a stale %s action', type => {
   it.each([
     ['skipped', () => resolveDose(app, '02-01 08:00', 'skipped')],
     ['deleted', () => deleteDoseEvent(app.context, getDose(app, '02-01 08:00').id)],

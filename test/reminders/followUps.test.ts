@@ -8,7 +8,7 @@ import {
 } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
 
-let app: TestApp;
+let app;
 
 beforeEach(async () => {
   app = await TestApp.start();

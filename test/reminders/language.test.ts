@@ -3,38 +3,38 @@ import { addMedicine } from '../support/doses';
 import { listPending, pressLastDelivered } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
 
-let app: TestApp;
+let app;
 
 beforeEach(async () => {
   app = await TestApp.start({ platform: 'android' });
   await addMedicine(app);
 });
 
-it('translates every pending dose alert after a language change', async () => {
+it('translates every pending dose notification after a language change', async () => {
   await saveSettings(app.context, { language: 'de' });
 
-  const alerts = await listPending(app, 'dose');
-  expect(alerts.filter(alert => alert.body.startsWith('Fällig am'))).toHaveLength(30);
+  const notifications = await listPending(app, 'dose');
+  expect(notifications.filter(({ body }) => body.startsWith('Fällig am'))).toHaveLength(30);
 });
 
-it('translates a snoozed alert after a language change', async () => {
+it('translates a snoozed notification after a language change', async () => {
   await app.advanceTo('02-01 08:00');
   await pressLastDelivered(app, 'snooze');
 
   await saveSettings(app.context, { language: 'de' });
 
-  const [alert] = await listPending(app, 'snooze');
-  expect(alert.body).toBe('Fällig am Mo., 1. Feb. um 8:00 AM');
+  const [notification] = await listPending(app, 'snooze');
+  expect(notification.body).toBe('Fällig am Mo., 1. Feb. um 8:00 AM');
 });
 
-it('translates the renewal alert after a language change', async () => {
+it('translates the renewal notification after a language change', async () => {
   await saveSettings(app.context, { language: 'de' });
 
-  const [alert] = await listPending(app, 'renewal');
-  expect(alert.title).toBe('Öffnen Sie Doselight für weitere Erinnerungen');
+  const [notification] = await listPending(app, 'renewal');
+  expect(notification.title).toBe('Öffnen Sie Doselight für weitere Erinnerungen');
 });
 
-it('translates the alert buttons after a language change', async () => {
+it('translates the notification buttons after a language change', async () => {
   await saveSettings(app.context, { language: 'de' });
 
   expect(app.services.reminderScheduler.getLabels()).toMatchObject({
@@ -44,11 +44,11 @@ it('translates the alert buttons after a language change', async () => {
   });
 });
 
-it('translates pending alerts on the first open after the device language changes', async () => {
+it('translates pending notifications on the first open after the device language changes', async () => {
   app.services.locale.setLocale('de-DE');
 
   await app.openAt('02-01 07:30');
 
-  const [alert] = await listPending(app, 'dose');
-  expect(alert.body).toContain('Fällig am Mo., 1. Feb.');
+  const [notification] = await listPending(app, 'dose');
+  expect(notification.body).toContain('Fällig am Mo., 1. Feb.');
 });

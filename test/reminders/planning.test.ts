@@ -4,7 +4,7 @@ import { addMedicine } from '../support/doses';
 import { listDelivered, listPending, listPendingTimes } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
 
-let app: TestApp;
+let app;
 
 beforeEach(async () => {
   app = await TestApp.start();
@@ -95,11 +95,18 @@ describe('nine medicines four times a day', () => {
     expect(times.at(-1)).toBe('02-15 20:00');
   });
 
-  it('moves the renewal up when a fifth time exceeds 60 dose notifications', async () => {
-    await addMedicine(app, { times: ['22:00'] });
+  describe('with a fifth dose time', () => {
+    beforeEach(async () => {
+      await addMedicine(app, { times: ['22:00'] });
+    });
 
-    expect((await listPendingTimes(app, 'dose')).at(-1)).toBe('02-12 22:00');
-    expect(await listPendingTimes(app, 'renewal')).toEqual(['02-13 08:00']);
+    it('ends the dose notifications at the 60th', async () => {
+      expect((await listPendingTimes(app, 'dose')).at(-1)).toBe('02-12 22:00');
+    });
+
+    it('has its renewal at the first dose without a notification', async () => {
+      expect(await listPendingTimes(app, 'renewal')).toEqual(['02-13 08:00']);
+    });
   });
 
   describe('with follow-ups and a distant refill', () => {
@@ -110,8 +117,11 @@ describe('nine medicines four times a day', () => {
       });
     });
 
-    it('gives up the farthest dose notifications to stay within 64', async () => {
+    it('omits the farthest dose notifications to stay within 64', async () => {
       expect(await listPending(app, 'dose')).toHaveLength(53);
+    });
+
+    it('has its renewal at the first omitted dose', async () => {
       expect(await listPendingTimes(app, 'renewal')).toEqual(['02-14 12:00']);
     });
 

@@ -9,7 +9,7 @@ import {
 } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
 
-let app: TestApp;
+let app;
 
 beforeEach(async () => {
   app = await TestApp.start({ platform: 'android' });
@@ -89,7 +89,7 @@ it('restores the alarms that revoking exact alarms has dropped', async () => {
 });
 
 describe('with the permission revoked after scheduling', () => {
-  let medicineId: string;
+  let medicineId;
 
   beforeEach(async () => {
     medicineId = await addMedicine(app);
@@ -160,6 +160,11 @@ describe('when one schedule call throws', () => {
     await app.open();
 
     expect(await listPending(app, 'dose')).toHaveLength(30);
+  });
+
+  it('clears the failure on the next open', async () => {
+    await app.open();
+
     expect(getReminderStatus()).toMatchObject({
       hasSyncFailed: false,
       scheduledUntil: app.parseTime('02-15 20:00'),

@@ -37,8 +37,8 @@ it.each([
 it.each([
   ['random', 11.1, 'high'],
   ['after_meal', 2.2, 'low'],
-])('flags a %s sugar of %d mmol/L as %s', (sugarContext, mmolPerLitre, expectedFlag) => {
-  const sugarMgDl = convertToStoredValue(mmolPerLitre, 'mmol_l');
+])('flags a %s sugar of %d mmol/L as %s', (sugarContext, mmolPerLiter, expectedFlag) => {
+  const sugarMgDl = convertToStoredValue(mmolPerLiter, 'mmol_l');
 
   const flag = getReadingFlag(buildReading({ category: 'sugar', sugarContext, sugarMgDl }));
 

@@ -35,14 +35,23 @@ describe('a new medicine', () => {
     expect(listMedicines(app.database)).toHaveLength(1);
   });
 
-  it('is refused with an ambiguous dose', async () => {
-    await fillField('Dose', '1.000');
+  describe('with an ambiguous dose, after Save', () => {
+    beforeEach(async () => {
+      await fillField('Dose', '1.000');
+      await pressButton('Save medicine');
+    });
 
-    await pressButton('Save medicine');
+    it('names both readings', () => {
+      expect(screen.getByRole('alert')).toHaveTextContent(/Type 1000 or 1$/);
+    });
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/Type 1000 or 1$/);
-    expect(screen.getByLabelText('Dose')).toHaveDisplayValue('1.000');
-    expect(listMedicines(app.database)).toEqual([]);
+    it('keeps the typed text', () => {
+      expect(screen.getByLabelText('Dose')).toHaveDisplayValue('1.000');
+    });
+
+    it('is not stored', () => {
+      expect(listMedicines(app.database)).toEqual([]);
+    });
   });
 
   it('reports a repeated time before Save', async () => {

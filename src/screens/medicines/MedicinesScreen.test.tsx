@@ -47,6 +47,15 @@ it.each([
 
   await pressButton(answer);
 
-  expect(listHeadings()).not.toContain('Active');
   expect(describeHistory(app)).toEqual(expectedHistory);
 });
+
+it.each(['Delete, keep history', 'Delete with history'])(
+  'removes the medicine from the list after "%s"',
+  async answer => {
+    await deleteRow(/^Metformin/);
+    await pressButton(answer);
+
+    expect(listHeadings()).not.toContain('Active');
+  },
+);

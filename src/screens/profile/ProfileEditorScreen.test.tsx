@@ -27,6 +27,15 @@ it('shows the saved name in Settings', async () => {
   expect(screen.getByRole('button', { name: 'Profile, Sam Lee' })).toBeVisible();
 });
 
+it.each([
+  ['Take a photo', 'camera'],
+  ['Choose from library', 'library'],
+])('on "%s" opens the %s', async (buttonName, expectedSource) => {
+  await selectPhotoSource(buttonName, PICKED_PHOTO);
+
+  expect(app.services.photoPicker.requestedSources).toEqual([expectedSource]);
+});
+
 it('asks before discarding a picked photo', async () => {
   await selectPhotoSource('Take a photo', PICKED_PHOTO);
 

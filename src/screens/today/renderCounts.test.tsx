@@ -13,7 +13,7 @@ const handleCommit = jest.fn();
 
 let app;
 
-async function stayIdleForThreeMinutes() {
+async function emitThreeClockTicks() {
   for (const localTime of ['07:01', '07:02', '07:03']) {
     await act(async () => app.setClock(`02-01 ${localTime}`));
   }
@@ -42,13 +42,13 @@ it('renders only the row of a dose that is taken', async () => {
 });
 
 it('renders once a minute while idle', async () => {
-  await stayIdleForThreeMinutes();
+  await emitThreeClockTicks();
 
   expect(handleCommit).toHaveBeenCalledTimes(3);
 });
 
 it('renders no row while idle', async () => {
-  await stayIdleForThreeMinutes();
+  await emitThreeClockTicks();
 
   expect(renderDoseRow).not.toHaveBeenCalled();
 });

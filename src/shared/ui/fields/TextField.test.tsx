@@ -8,7 +8,7 @@ import { TextField } from './TextField';
 it.each([
   ['next', 'Weiter'],
   ['done', 'Fertig'],
-] as const)('translates the %s key above the iOS number pad', (enterKeyHint, expectedLabel) => {
+])('translates the %s key above the iOS number pad', (enterKeyHint, expectedLabel) => {
   renderComponent(
     <I18nextProvider i18n={createI18n('de')}>
       <TextField label="Dosis" inputMode="decimal" enterKeyHint={enterKeyHint} />
