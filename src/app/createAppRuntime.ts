@@ -1,4 +1,5 @@
 import type { CommandContext } from '../commands/CommandContext';
+import { cacheUntilRejected } from '../shared/async/cacheUntilRejected';
 import type { PlatformServices } from '../shared/platform/PlatformServices';
 import { registerNotificationHandlers } from './registerNotificationHandlers';
 import { startCommandContext } from './startCommandContext';
@@ -12,16 +13,7 @@ export interface AppRuntime {
 
 /** Call once in each process, before any UI, so that a background action finds its handler. */
 export function createAppRuntime(services: PlatformServices): AppRuntime {
-  let contextPromise: Promise<CommandContext> | null = null;
-
-  function getContext(): Promise<CommandContext> {
-    contextPromise ??= startCommandContext(services).catch((error: unknown) => {
-      contextPromise = null;
-      throw error;
-    });
-    return contextPromise;
-  }
-
+  const getContext = cacheUntilRejected(() => startCommandContext(services));
   registerNotificationHandlers(services, getContext);
   return { services, getContext };
 }

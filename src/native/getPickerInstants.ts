@@ -1,5 +1,5 @@
 import type { DateTimePickerProps } from '../shared/platform/DateTimePickerProps';
-import { getEarlierDate, getLaterDate, type LocalDate } from '../shared/time/localDate';
+import { clampDate, type LocalDate } from '../shared/time/localDate';
 import { toInstant } from '../shared/time/timeZone';
 
 interface PickerInstants {
@@ -29,8 +29,7 @@ export function getPickerInstants(
   }
 
   // For a value outside the bounds, iOS would display the nearest bound but confirm the value.
-  const lowerBoundedDate = getLaterDate(value, minimumDate ?? value);
-  const clampedDate = getEarlierDate(lowerBoundedDate, maximumDate ?? lowerBoundedDate);
+  const clampedDate = clampDate(value, minimumDate, maximumDate);
   return {
     timeZoneName: deviceTimeZone,
     date: toNoonInstant(clampedDate),

@@ -1,8 +1,8 @@
 import unescape from 'lodash/unescape';
 
 import { logDose } from '../../src/commands/doses/logDose';
+import { saveReport } from '../../src/commands/export/saveReport';
 import { deleteMedicine } from '../../src/commands/medicines/deleteMedicine';
-import { saveReport } from '../../src/commands/report/saveReport';
 import { saveSettings } from '../../src/commands/settings/saveSettings';
 import { findProfile, replaceProfile } from '../../src/features/profile/profileRepository';
 import { getRangeEndingOn } from '../../src/shared/time/localDate';

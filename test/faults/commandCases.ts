@@ -17,6 +17,7 @@ import { recordDoses } from '../../src/commands/doses/recordDoses';
 import { refreshDoseEvents } from '../../src/commands/doses/refreshDoseEvents';
 import { eraseAllData } from '../../src/commands/erase/eraseAllData';
 import { exportCsv } from '../../src/commands/export/exportCsv';
+import { saveReport } from '../../src/commands/export/saveReport';
 import { capBackoff } from '../../src/commands/lock/capBackoff';
 import { changeLockMode, enableLock } from '../../src/commands/lock/changeLockMode';
 import { changePassword } from '../../src/commands/lock/changePassword';
@@ -32,7 +33,6 @@ import { handleAppOpen } from '../../src/commands/reminders/handleAppOpen';
 import { handleNotificationAction } from '../../src/commands/reminders/handleNotificationAction';
 import { requestNotificationPermission } from '../../src/commands/reminders/requestNotificationPermission';
 import { sendTestReminder } from '../../src/commands/reminders/sendTestReminder';
-import { saveReport } from '../../src/commands/report/saveReport';
 import { openSystemSettings } from '../../src/commands/settings/openSystemSettings';
 import { saveSettings } from '../../src/commands/settings/saveSettings';
 import { updateLockState } from '../../src/features/lock/lockStateRepository';
@@ -195,6 +195,6 @@ export const COMMAND_CASES: CommandCase[] = [
   })),
   {
     command: saveReport,
-    arrange: () => [{ range: REPORT_RANGE, includesReadingsTable: true }, 'a4'],
+    arrange: () => [{ range: REPORT_RANGE, includesReadingsTable: true }, 'A4'],
   },
 ];

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 
 /** Unless it is `idle`, `eraseStartedAt` is set and the next launch would erase again. */
-export type EraseStatus = 'idle' | 'running' | 'failed';
+type EraseStatus = 'idle' | 'running' | 'failed';
 
 const initialState: { status: EraseStatus } = { status: 'idle' };
 

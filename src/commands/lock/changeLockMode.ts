@@ -2,8 +2,8 @@ import { confirmAuthentication } from '../../features/lock/authenticationSlice';
 import type { LockMode, LockResult } from '../../features/lock/lockState';
 import { getLockState, updateLockState } from '../../features/lock/lockStateRepository';
 import { createPasswordRecord, storePasswordRecord } from '../../features/lock/passwordRecord';
-import { getSettings, updateSettings } from '../../features/settings/settingsRepository';
-import { getLocalization } from '../../shared/i18n/localization';
+import { readLocalization } from '../../features/settings/readLocalization';
+import { updateSettings } from '../../features/settings/settingsRepository';
 import type { CommandContext } from '../CommandContext';
 import { runWrite } from '../runWrite';
 import { deleteUnusedSecrets } from './deleteUnusedSecrets';
@@ -18,7 +18,7 @@ interface LockOptions {
 
 /** Returns whether the token was created. Android shows the biometric prompt for it. */
 async function createBiometricToken({ database, services }: CommandContext): Promise<boolean> {
-  const { t } = getLocalization(services.locale, getSettings(database).language);
+  const { t } = readLocalization(database, services.locale);
   const result = await services.biometrics.createToken({
     title: t('lock:biometrics.enablePrompt'),
     cancelLabel: t('common:cancel'),

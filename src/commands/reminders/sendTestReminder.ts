@@ -1,5 +1,4 @@
-import { getSettings } from '../../features/settings/settingsRepository';
-import { getLocalization } from '../../shared/i18n/localization';
+import { readLocalization } from '../../features/settings/readLocalization';
 import type { ScheduleResult } from '../../shared/platform/ReminderScheduler';
 import type { CommandContext } from '../CommandContext';
 import { displayNotification } from './displayNotification';
@@ -8,6 +7,6 @@ export async function sendTestReminder({
   database,
   services,
 }: CommandContext): Promise<ScheduleResult> {
-  const localization = getLocalization(services.locale, getSettings(database).language);
+  const localization = readLocalization(database, services.locale);
   return displayNotification(services, 'test', localization);
 }

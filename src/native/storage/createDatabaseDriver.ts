@@ -1,11 +1,12 @@
 import { open } from 'react-native-nitro-sqlite';
 
+import { cacheUntilRejected } from '../../shared/async/cacheUntilRejected';
 import type { Database, DatabaseDriver, SqlValue } from '../../shared/platform/DatabaseDriver';
 import { createDataDirectory, DATA_DIRECTORY_NAME } from './dataDirectory';
 
 const DATABASE_FILE_NAME = 'doselight.sqlite';
 
-async function openDatabase(): Promise<Database> {
+async function openConnection(): Promise<Database> {
   await createDataDirectory();
   const connection = open({ name: DATABASE_FILE_NAME, location: DATA_DIRECTORY_NAME });
   return {
@@ -18,15 +19,5 @@ async function openDatabase(): Promise<Database> {
 
 export function createDatabaseDriver(): DatabaseDriver {
   // nitro-sqlite throws when a name is opened twice.
-  let databasePromise: Promise<Database> | null = null;
-
-  return {
-    open() {
-      databasePromise ??= openDatabase().catch((error: unknown) => {
-        databasePromise = null;
-        throw error;
-      });
-      return databasePromise;
-    },
-  };
+  return { open: cacheUntilRejected(openConnection) };
 }

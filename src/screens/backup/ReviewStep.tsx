@@ -6,8 +6,7 @@ import { restoreBackup } from '../../commands/backup/restoreBackup';
 import { useCommand, useCommandContext } from '../../commands/useCommand';
 import type { Backup } from '../../features/backup/parsePayload';
 import { useProfile } from '../../features/profile/useProfile';
-import { getSettings } from '../../features/settings/settingsRepository';
-import { getLocalization } from '../../shared/i18n/localization';
+import { readLocalization } from '../../features/settings/readLocalization';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { Button } from '../../shared/ui/buttons/Button';
 import { Notice } from '../../shared/ui/feedback/Notice';
@@ -43,7 +42,7 @@ export function ReviewStep({ backup }: ReviewStepProps): ReactNode {
     const result = await runWithProgress(onProgress => runRestore(backup, onProgress));
     if (result.isSuccess) {
       // `t` is still bound to the language from before the restore.
-      const localization = getLocalization(services.locale, getSettings(database).language);
+      const localization = readLocalization(database, services.locale);
       showToast({ message: localization.t('backup:restore.done') });
       // At first launch, the navigator itself opens Today once the profile exists.
       setShouldOpenToday(hasDataToReplace);

@@ -3,7 +3,7 @@ import Table from 'lucide-react-native/icons/table';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { saveReport } from '../../commands/report/saveReport';
+import { saveReport } from '../../commands/export/saveReport';
 import { useCommand } from '../../commands/useCommand';
 import { getDefaultPaperSize } from '../../features/export/report/paperSize';
 import type { PaperSize } from '../../shared/platform/PdfExporter';

@@ -55,3 +55,13 @@ export function getEarlierDate(first: LocalDate, second: LocalDate): LocalDate {
 export function getLaterDate(first: LocalDate, second: LocalDate): LocalDate {
   return first > second ? first : second;
 }
+
+/** An omitted bound does not apply. */
+export function clampDate(
+  date: LocalDate,
+  minimumDate?: LocalDate,
+  maximumDate?: LocalDate,
+): LocalDate {
+  const lowerBoundedDate = getLaterDate(date, minimumDate ?? date);
+  return getEarlierDate(lowerBoundedDate, maximumDate ?? lowerBoundedDate);
+}

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useFormatter } from '../../i18n/FormatterContext';
 import type { DateTimePickerProps } from '../../platform/DateTimePickerProps';
 import { createStyleHook } from '../../theme/createStyleHook';
-import type { LocalDate } from '../../time/localDate';
+import { clampDate, type LocalDate } from '../../time/localDate';
 import { useToday } from '../../time/useClock';
 import { IconButton } from '../buttons/IconButton';
 import type { IconComponent } from '../icons/Icon';
@@ -25,13 +25,6 @@ interface DateRowProps extends Pick<DateTimePickerProps, 'title' | 'minimumDate'
   /** For an optional date: adds a clear button while there is a `value`. */
   onClear?: () => void;
   error?: string;
-}
-
-function clampDate(date: LocalDate, minimumDate = date, maximumDate = date): LocalDate {
-  if (date < minimumDate) {
-    return minimumDate;
-  }
-  return date > maximumDate ? maximumDate : date;
 }
 
 /** A `ListRow` that shows a date and opens the date picker. */
