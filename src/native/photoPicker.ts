@@ -14,7 +14,7 @@ import {
   type PhotoPickResult,
   type PhotoSource,
 } from '../shared/platform/PhotoPicker';
-import { fileStore } from './storage/fileStore';
+import { runWithTemporaryFiles } from './storage/runWithTemporaryFiles';
 
 const JPEG_QUALITY_PERCENT = 85;
 
@@ -56,11 +56,5 @@ async function toPickResult(response: ImagePickerResponse): Promise<PhotoPickRes
 }
 
 export const photoPicker: PhotoPicker = {
-  async pickPhoto(source) {
-    try {
-      return await toPickResult(await launchPicker(source));
-    } finally {
-      await fileStore.deleteTemporaryFiles();
-    }
-  },
+  pickPhoto: source => runWithTemporaryFiles(async () => toPickResult(await launchPicker(source))),
 };

@@ -1,8 +1,6 @@
 import { errorCodes, isErrorWithCode, saveDocuments } from '@react-native-documents/picker';
 
 import type { SaveResult } from '../../shared/platform/FileDialogs';
-import { logger } from '../logger';
-import { fileStore } from '../storage/fileStore';
 
 /** The picker reports a cancelled dialog as a rejection. */
 export function catchCancellation(error: unknown): null {
@@ -10,19 +8,6 @@ export function catchCancellation(error: unknown): null {
     return null;
   }
   throw error;
-}
-
-/** A failed deletion leaves the result of `operation` intact; the next start deletes again. */
-export async function runWithTemporaryFiles<Result>(
-  operation: () => Promise<Result>,
-): Promise<Result> {
-  try {
-    return await operation();
-  } finally {
-    await fileStore
-      .deleteTemporaryFiles()
-      .catch((error: unknown) => logger.logError('deleteTemporaryFiles', error));
-  }
 }
 
 /** Android suggests `fileName`, and iOS the last segment of `sourcePath`. */

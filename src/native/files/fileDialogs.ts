@@ -3,7 +3,8 @@ import { appendFile, CachesDirectoryPath, read, stat, writeFile } from 'react-na
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 
 import type { FileDialogs, OpenResult } from '../../shared/platform/FileDialogs';
-import { catchCancellation, runWithTemporaryFiles, showSaveDialog } from './documentPicker';
+import { runWithTemporaryFiles } from '../storage/runWithTemporaryFiles';
+import { catchCancellation, showSaveDialog } from './documentPicker';
 
 // react-native-fs transfers base64 strings, and a whole file in one could exhaust Android's heap.
 const CHUNK_BYTE_COUNT = 1024 * 1024;

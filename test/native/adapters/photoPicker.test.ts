@@ -53,6 +53,14 @@ describe.each(PLATFORMS)('photo picker on %s', platform => {
     expect([...fileSystem.contentsByPath.keys()]).toEqual(['/documents', '/caches', '/temporary']);
   });
 
+  it('returns the photo although a temporary file cannot be deleted', async () => {
+    const { picker, fileSystem } = setUpPicker(platform);
+    jest.spyOn(fileSystem, 'unlink').mockRejectedValue(new Error('EIO'));
+    jest.spyOn(console, 'error').mockImplementation();
+
+    expect(await picker.pickPhoto('camera')).toEqual({ status: 'picked', jpegBase64: '/9j/2Q==' });
+  });
+
   it('deletes the original when resizing fails', async () => {
     const { picker, fileSystem, createResizedImage } = setUpPicker(platform);
     createResizedImage.mockRejectedValue(new Error('Unsupported image'));
