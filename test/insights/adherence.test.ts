@@ -73,6 +73,17 @@ describe('over a week', () => {
     expect(sumDoseCounts(readWeek().days)).toEqual({ ...NO_DOSES, taken: 1 });
   });
 
+  it('sorts a medicine with an accented name by its base letter', async () => {
+    await addMedicine(app, { name: 'Zinc' });
+    await addMedicine(app, { name: 'Ácido fólico' });
+    app.setClock('02-01 12:00');
+
+    expect(readWeek().medicines.map(({ medicine }) => medicine.name)).toEqual([
+      'Ácido fólico',
+      'Zinc',
+    ]);
+  });
+
   it('gives each medicine with a due dose its own percentage', async () => {
     await addMedicine(app);
     await addMedicine(app, { name: 'Aspirin' });

@@ -4,6 +4,7 @@ import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../shared/time/currentTime';
 import type { DateRange } from '../../shared/time/localDate';
 import type { Medicine } from '../medicines/medicine';
+import { sortByName } from '../medicines/medicineNames';
 import { listMedicinesByIds } from '../medicines/medicineRepository';
 import {
   countDosesByDay,
@@ -32,7 +33,8 @@ export function readPeriodAdherence(
   range: DateRange,
 ): PeriodAdherence {
   const countsById = keyBy(countDosesByMedicine(database, range, nowMs), 'medicineId');
-  const medicines = listMedicinesByIds(database, Object.keys(countsById)).flatMap(medicine => {
+  const sortedMedicines = sortByName(listMedicinesByIds(database, Object.keys(countsById)));
+  const medicines = sortedMedicines.flatMap(medicine => {
     const counts = countsById[medicine.id];
     const percent = counts ? getAdherencePercent(counts) : null;
     return counts && percent !== null ? { medicine, counts, percent } : [];

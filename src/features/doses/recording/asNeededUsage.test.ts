@@ -37,6 +37,15 @@ describe('listAsNeededUsage', () => {
     expect(usage.doseCount).toBe(expectedCount);
   });
 
+  it('sorts an accented name by its base letter', async () => {
+    await addMedicine(app, { name: 'Zolpidem', repeat: REPEAT });
+    await addMedicine(app, { name: 'Ésoméprazole', repeat: REPEAT });
+
+    const usages = listAsNeededUsage(app.database, app.time);
+
+    expect(usages.map(({ medicine }) => medicine.name)).toEqual(['Ésoméprazole', 'Zolpidem']);
+  });
+
   it('gives the last time of a dose taken weeks ago', async () => {
     await addTakenMedicine(FOUR_TIMES);
     app.setClock('03-01 12:00');

@@ -4,6 +4,7 @@ import { DAY_MS, MINUTE_MS } from '../../../shared/time/durations';
 import { addDays } from '../../../shared/time/localDate';
 import { type LocalDateTime, toLocalDateTime } from '../../../shared/time/timeZone';
 import type { Medicine } from '../../medicines/medicine';
+import { sortByName } from '../../medicines/medicineNames';
 import { listActiveMedicines } from '../../medicines/medicineRepository';
 import { isWithinCourse } from '../../medicines/schedule/scheduledDoses';
 import { findLastTakenEvent } from '../doseEventRepository';
@@ -56,7 +57,7 @@ function countInWindow(minutes: number[], endMinute: number): number {
 }
 
 export function listAsNeededUsage(database: Database, time: CurrentTime): AsNeededUsage[] {
-  return listActiveMedicines(database).flatMap(medicine => {
+  return sortByName(listActiveMedicines(database)).flatMap(medicine => {
     const { repeat } = medicine.schedule;
     if (repeat.kind !== 'asNeeded' || !isWithinCourse(medicine, time.today)) {
       return [];
