@@ -62,7 +62,7 @@ export default defineConfig(
   },
   {
     name: 'type-checked source',
-    files: ['{benchmarks,dev,e2e/support,scripts,src,test/fakes}/**/*.{ts,tsx,mts}'],
+    files: ['{benchmarks,dev,e2e/*,scripts,src,test/fakes}/**/*.{ts,tsx,mts}'],
     ignores: [TEST_FILES],
     extends: [typescript.configs.recommendedTypeCheckedOnly],
     languageOptions: {

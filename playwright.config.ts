@@ -3,8 +3,8 @@ import { defineConfig } from '@playwright/test';
 import { findChromiumPath } from './e2e/support/findChromiumPath';
 
 // Differs from the port of `npm run dev`, so that the tests can run beside an open preview.
-const port = process.env.PREVIEW_PORT ?? '5273';
-const baseURL = `http://127.0.0.1:${port}`;
+export const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '5273';
+export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -15,7 +15,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
-    baseURL,
+    baseURL: PREVIEW_URL,
     launchOptions: { executablePath: findChromiumPath() },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
@@ -25,5 +25,5 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
-  webServer: { command: `npm run dev -- --port ${port}`, url: baseURL },
+  webServer: { command: `npm run dev -- --port ${PREVIEW_PORT}`, url: PREVIEW_URL },
 });

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../src/app/App';
@@ -12,7 +13,8 @@ import { getElement } from './getElement';
 import { parseLaunchOptions } from './launchOptions';
 import { seedScenario } from './scenarios/seedScenario';
 
-const appRoot = createRoot(getElement('app'));
+// The app's error boundary logs what it catches.
+const appRoot = createRoot(getElement('app'), { onCaughtError: noop });
 
 async function startPreview(): Promise<void> {
   const options = parseLaunchOptions(window.location.search);

@@ -1,5 +1,5 @@
 import { transformAsync } from '@babel/core';
-import { defineConfig, type Plugin } from 'vite';
+import { defineConfig, type Plugin, type Rolldown } from 'vite';
 
 const SOURCE_EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 
@@ -34,6 +34,12 @@ function compileWorklets(pathPattern: RegExp, codePattern: RegExp): Plugin {
   };
 }
 
+const LIBRARY_OPTIONS: Rolldown.RolldownOptions = {
+  moduleTypes: { '.js': 'jsx' },
+  resolve: { extensions: RESOLVED_EXTENSIONS },
+  plugins: [compileWorklets(WORKLET_PACKAGE_PATTERN, /worklet|animated|useDerivedValue/i)],
+};
+
 export default defineConfig({
   root: import.meta.dirname,
   server: { host: '127.0.0.1', port: 5173, strictPort: true },
@@ -48,10 +54,7 @@ export default defineConfig({
   },
   optimizeDeps: {
     include: ['react/jsx-runtime', 'react/jsx-dev-runtime'],
-    rolldownOptions: {
-      moduleTypes: { '.js': 'jsx' },
-      resolve: { extensions: RESOLVED_EXTENSIONS },
-      plugins: [compileWorklets(WORKLET_PACKAGE_PATTERN, /worklet|animated|useDerivedValue/i)],
-    },
+    rolldownOptions: LIBRARY_OPTIONS,
   },
+  build: { rolldownOptions: LIBRARY_OPTIONS },
 });

@@ -11,6 +11,7 @@ import type {
 } from '../../test/fakes/DeviceState';
 import type { LaunchOptions } from '../launchOptions';
 import type { ScenarioName } from '../scenarios/seedScenario';
+import type { FaultName } from './injectFaults';
 
 /** The functions of the control panel, which browser tests call through `window.previewDevice`. */
 export interface PreviewDevice {
@@ -25,6 +26,8 @@ export interface PreviewDevice {
   setExactAlarmPermission: (answer: PermissionAnswer) => void;
   setPhotoPermission: (answer: PermissionAnswer) => void;
   setBiometricOutcome: (outcome: BiometricOutcome) => void;
+  /** Lasts through restarts, until it is set to `none`. */
+  setFault: (fault: FaultName) => void;
   listPendingNotifications: () => Promise<ReminderEvent[]>;
   listDeliveredNotifications: () => Promise<ReminderEvent[]>;
   /** Resolves when the app's handler has finished. */

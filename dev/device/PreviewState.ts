@@ -1,11 +1,13 @@
 import { createDeviceState, type DeviceState, parseInstant } from '../../test/fakes/DeviceState';
 import type { LaunchOptions } from '../launchOptions';
+import type { FaultName } from './injectFaults';
 
 export interface PreviewState extends DeviceState {
   /** The simulated time minus the real time. */
   clockOffsetMs: number;
   textScale: number;
   isPhotoAccessAllowed: boolean;
+  fault: FaultName;
 }
 
 function createInitialState({ platform, scenario = 'empty' }: LaunchOptions): PreviewState {
@@ -20,6 +22,7 @@ function createInitialState({ platform, scenario = 'empty' }: LaunchOptions): Pr
     clockOffsetMs: 0,
     textScale: 1,
     isPhotoAccessAllowed: true,
+    fault: 'none',
   };
 }
 

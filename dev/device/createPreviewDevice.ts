@@ -51,6 +51,9 @@ export function createPreviewDevice(
       state.isPhotoAccessAllowed = answer === 'granted';
     },
     setBiometricOutcome: fakes.biometrics.setOutcome,
+    setFault(fault) {
+      state.fault = fault;
+    },
     listPendingNotifications: () => waitForNotificationSync().then(reminderScheduler.listPending),
     listDeliveredNotifications: () =>
       waitForNotificationSync().then(reminderScheduler.listDelivered),

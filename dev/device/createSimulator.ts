@@ -15,6 +15,7 @@ import { createBrowserPhotoPicker } from '../standIns/createBrowserPhotoPicker';
 import { createPersistentDatabase } from '../storage/createPersistentDatabase';
 import { readDeviceRecord, startAutosave } from '../storage/deviceRecord';
 import { createPreviewDevice } from './createPreviewDevice';
+import { injectFaults } from './injectFaults';
 import type { PreviewDevice } from './PreviewDevice';
 import { createPreviewState, type PreviewState } from './PreviewState';
 
@@ -37,8 +38,18 @@ export function createSimulator(options: LaunchOptions): Simulator {
   const state = createPreviewState(options, storedRecord?.state);
   const fakes = createFakeServicesFromState(state);
   const databasePromise = createPersistentDatabase(storedRecord?.database);
-  const pollListeners = createListenerSet();
   const appStartListeners = createListenerSet();
+  const services: PlatformServices = {
+    ...fakes,
+    databaseDriver: createFakeDatabaseDriver(async () => (await databasePromise).connection),
+    DateTimePicker: BrowserDateTimePicker,
+    fileDialogs: browserFileDialogs,
+    launchScreen: { hide: async () => void appStartListeners.emit() },
+    logger: { logError: (operation, error) => console.error(operation, error) },
+    pdfExporter: browserPdfExporter,
+    photoPicker: createBrowserPhotoPicker(state),
+  };
+  const pollListeners = createListenerSet();
   const appStartPromise = new Promise<void>(resolve => appStartListeners.add(resolve));
   let previousMinute = Math.floor(state.nowMs / MINUTE_MS);
 
@@ -55,16 +66,7 @@ export function createSimulator(options: LaunchOptions): Simulator {
   return {
     state,
     fakes,
-    services: {
-      ...fakes,
-      databaseDriver: createFakeDatabaseDriver(async () => (await databasePromise).connection),
-      DateTimePicker: BrowserDateTimePicker,
-      fileDialogs: browserFileDialogs,
-      launchScreen: { hide: async () => void appStartListeners.emit() },
-      logger: { logError: (operation, error) => console.error(operation, error) },
-      pdfExporter: browserPdfExporter,
-      photoPicker: createBrowserPhotoPicker(state),
-    },
+    services: injectFaults(services, state),
     device: createPreviewDevice(state, fakes, appStartPromise),
     onPoll: pollListeners.add,
     async start() {

@@ -7,6 +7,7 @@ import { expireAuthentication } from '../../src/features/lock/authenticationSlic
 import { replaceProfile } from '../../src/features/profile/profileRepository';
 import { updateSettings } from '../../src/features/settings/settingsRepository';
 import { QUERY_SCOPES } from '../../src/shared/database/queryCache';
+import { EVERY_STATUS_MEDICINES, LONG_NAME_MEDICINES, LONG_PROFILE_NAME } from './everyStatus';
 import {
   DEMO_MEDICINES,
   POLYPHARMACY_MEDICINES,
@@ -22,6 +23,8 @@ export const SCENARIO_NAMES = [
   'empty',
   'demo',
   'locked',
+  'everyStatus',
+  'longNames',
   'polypharmacy',
   'ninetyDayHistory',
   'tenYearHistory',
@@ -30,6 +33,8 @@ export const SCENARIO_NAMES = [
 export type ScenarioName = (typeof SCENARIO_NAMES)[number];
 
 export interface Scenario {
+  /** Defaults to Alex Rivera. */
+  profileName?: string;
   medicines: SampleMedicine[];
   readings?: SampleReading[];
   /** The days of history before today. */
@@ -38,6 +43,13 @@ export interface Scenario {
 
 export const SCENARIOS = {
   demo: { medicines: DEMO_MEDICINES, readings: DEMO_READINGS, historyDayCount: 90 },
+  everyStatus: { medicines: EVERY_STATUS_MEDICINES, readings: DEMO_READINGS, historyDayCount: 90 },
+  longNames: {
+    profileName: LONG_PROFILE_NAME,
+    medicines: LONG_NAME_MEDICINES,
+    readings: DEMO_READINGS,
+    historyDayCount: 90,
+  },
   polypharmacy: { medicines: POLYPHARMACY_MEDICINES, readings: DEMO_READINGS, historyDayCount: 30 },
   ninetyDayHistory: {
     medicines: TWELVE_DOSE_MEDICINES,
@@ -56,7 +68,7 @@ export async function seedDatabase(context: CommandContext, scenario: Scenario):
   await runWrite(context, QUERY_SCOPES, (database, time) => {
     replaceProfile(database, {
       id: createUuid(),
-      name: 'Alex Rivera',
+      name: scenario.profileName ?? 'Alex Rivera',
       photoFileName: null,
       createdAt: time.nowMs,
     });

@@ -1,0 +1,50 @@
+import type { ScreenFlow } from './ScreenFlow';
+
+export const ERROR_FLOWS: ScreenFlow[] = [
+  {
+    name: 'recoverable errors',
+    async run({ app, t, capture, device }) {
+      await app.waitForText(t('today:asNeeded.title'));
+      await device.setFault('schedulerError');
+      await device.setAppState('background');
+      await device.setAppState('active');
+      await app.waitForText(t('settings:banners.syncFailed'));
+      await capture('sync failure banner', 'list');
+      await app.openTab('settings');
+      await app.pressRow(t('settings:reminders.title'));
+      await capture('sync failure in settings');
+
+      await device.setFault('databaseError');
+      await app.toggleSwitch(t('settings:followUps.title'));
+      await capture('failed write', 'toast');
+      await app.goBack();
+      await app.openTab('health');
+      await app.waitForText(t('common:loadError.title'));
+      await capture('failed list');
+      await app.openTab('insights');
+      await capture('failed insights');
+      await app.openTab('medicines');
+      await capture('failed medicines');
+    },
+  },
+  {
+    name: 'fatal errors',
+    async run({ app, t, capture, device, restart }) {
+      await app.openTab('insights');
+      await device.setFault('pickerCrash');
+      await app.pressButton(t('insights:day.chooseDate'));
+      await app.waitForText(t('errors:crash.title'));
+      await capture('crash');
+
+      await device.setFault('databaseError');
+      await restart();
+      await app.waitForText(t('errors:database.title'));
+      await capture('database error');
+
+      await device.setFault('newerDatabase');
+      await app.pressButton(t('common:retry'));
+      await app.waitForText(t('errors:newerDatabase.title'));
+      await capture('newer database');
+    },
+  },
+];

@@ -1,0 +1,67 @@
+import type { ScreenFlow } from './ScreenFlow';
+
+export const HEALTH_FLOWS: ScreenFlow[] = [
+  {
+    name: 'health',
+    async run({ app, t, capture }) {
+      await app.openTab('health');
+      await capture('full', 'list');
+      await app.selectOption(t('readings:category.bp'));
+      await app.page
+        .getByRole('button', { name: t('readings:thresholds.show', { flag: '' }) })
+        .first()
+        .click();
+      await capture('thresholds', 'sheet');
+      await app.closeSheet();
+      await app.selectOption(t('readings:category.sugar'));
+      await capture('blood sugar', 'list');
+      await app.pressRow(t('readings:category.sugar'));
+      await capture('edit reading');
+      await app.pressButton(t('readings:editor.delete'));
+      await capture('reading deleted', 'toast');
+    },
+  },
+  {
+    name: 'new reading',
+    async run({ app, t, capture }) {
+      const unit = t('readings:unit.mmHg');
+      await app.pressButton(t('readings:logReading'));
+      await app.selectOption(t('readings:category.bp'));
+      await capture('blood pressure');
+      await app.fillField(
+        t('readings:editor.fieldWithUnit', { field: t('readings:field.systolic'), unit }),
+        '80',
+      );
+      await app.fillField(
+        t('readings:editor.fieldWithUnit', { field: t('readings:field.diastolic'), unit }),
+        '90',
+      );
+      await app.pressButton(t('readings:editor.save'));
+      await capture('inverted pressures');
+
+      for (const category of ['sugar', 'sleep', 'oxygen', 'weight'] as const) {
+        await app.selectOption(t(`readings:category.${category}`));
+        await capture(category);
+      }
+      await app.pressButton(t('readings:editor.save'));
+      await capture('missing value');
+    },
+  },
+  {
+    name: 'insights',
+    async run({ app, t, capture }) {
+      await app.openTab('insights');
+      await capture('by day');
+      await app.selectOption(t('insights:view.category'));
+      await capture('blood pressure for 7 days');
+      await app.selectOption(t('units:dayCount', { count: 30 }));
+      await app.selectOption(t('readings:category.sugar'));
+      await capture('blood sugar for 30 days');
+      await app.selectOption(t('units:dayCount', { count: 90 }));
+      await app.selectOption(t('readings:category.sleep'));
+      await capture('sleep for 90 days');
+      await app.pressButton(t('report:title'));
+      await capture('report');
+    },
+  },
+];

@@ -1,0 +1,22 @@
+import { BACKUP_FLOWS } from './backup';
+import { ERROR_FLOWS } from './errors';
+import { FIRST_LAUNCH_FLOWS } from './firstLaunch';
+import { HEALTH_FLOWS } from './health';
+import { LOCK_FLOWS } from './lock';
+import { MEDICINE_EDITOR_FLOWS } from './medicineEditor';
+import { MEDICINE_FLOWS } from './medicines';
+import { SETTINGS_FLOWS } from './settings';
+import { TODAY_FLOWS } from './today';
+
+/** Every screen, sheet and state. The accessibility test and `npm run screenshots` visit them. */
+export const SCREEN_FLOWS = [
+  ...FIRST_LAUNCH_FLOWS,
+  ...TODAY_FLOWS,
+  ...MEDICINE_FLOWS,
+  ...MEDICINE_EDITOR_FLOWS,
+  ...HEALTH_FLOWS,
+  ...SETTINGS_FLOWS,
+  ...LOCK_FLOWS,
+  ...BACKUP_FLOWS,
+  ...ERROR_FLOWS,
+];

@@ -1,0 +1,107 @@
+import type { AdvancedKind } from '../../src/screens/medicineEditor/form/editorSections';
+import type { AppDriver } from '../support/AppDriver';
+import type { ScreenFlow } from './ScreenFlow';
+
+async function openNewMedicine(app: AppDriver): Promise<void> {
+  await app.openTab('medicines');
+  await app.pressButton(app.t('medicineList:add'));
+}
+
+async function openSchedule(app: AppDriver, kind: AdvancedKind): Promise<void> {
+  await app.selectOption(app.t('medicineEditor:repeat.more'));
+  await app.selectOption(app.t(`medicineEditor:${kind}.title`));
+}
+
+export const MEDICINE_EDITOR_FLOWS: ScreenFlow[] = [
+  {
+    name: 'new medicine',
+    async run({ app, t, capture }) {
+      await openNewMedicine(app);
+      await capture('blank');
+      await app.pressButton(t('medicineEditor:save'));
+      await capture('missing values');
+      await app.pressButton(t('medicineEditor:appearance.title'));
+      await capture('appearance', 'sheet');
+      await app.closeSheet();
+      await app.pressRow(t('medicineEditor:unit'));
+      await capture('units', 'sheet');
+      await app.closeSheet();
+
+      await app.fillField(t('medicineEditor:name'), 'Warfarin');
+      await app.fillField(t('medicineEditor:dose'), '5');
+      await app.selectOption(t('medicineEditor:times.preset.twice'));
+      await capture('twice a day');
+      await app.selectOption(t('medicineEditor:repeat.weekdays'));
+      await capture('weekdays');
+      await app.selectOption(t('medicineEditor:repeat.interval'));
+      await app.pressRow(t('medicineEditor:ends'));
+      await app.pickDateTime('2027-02-20');
+      await app.toggleSwitch(t('medicineEditor:active'));
+      await capture('paused interval');
+      await app.goBack();
+      await capture('discard changes', 'sheet');
+    },
+  },
+  {
+    name: 'schedules',
+    async run({ app, t, capture }) {
+      await openNewMedicine(app);
+      await app.fillField(t('medicineEditor:dose'), '5');
+      await app.selectOption(t('medicineEditor:repeat.more'));
+      await capture('kinds', 'sheet');
+      await app.closeSheet();
+
+      for (const kind of ['weekdayAmounts', 'cycle', 'monthly', 'asNeeded'] as const) {
+        await openSchedule(app, kind);
+        await capture(kind);
+        await app.goBack();
+      }
+
+      await openSchedule(app, 'taper');
+      await app.pressButton(t('common:done'));
+      await capture('incomplete taper');
+      await app.goBack();
+      await capture('error in a section');
+      await app.pressRow(t('medicineEditor:taper.title'));
+      for (const number of [1, 2]) {
+        await app.fillField(t('medicineEditor:taper.stepDose', { number }), String(20 / number));
+        await app.fillField(t('medicineEditor:taper.stepDuration', { number }), '2');
+      }
+      await capture('taper');
+    },
+  },
+  {
+    name: 'edit medicine',
+    async run({ app, t, capture }) {
+      await app.openTab('medicines');
+      await app.pressRow('Metformin');
+      await app.fillField(t('medicineEditor:dose'), '850');
+      await capture('changed dose');
+      await app.pressButton(t('medicineEditor:supply.review'));
+      await capture('supply');
+      await app.goBack();
+      await app.pressRow(t('medicineEditor:timeAmounts.title'));
+      await app.toggleSwitch(t('medicineEditor:timeAmounts.switch'));
+      await capture('amount for each time');
+      await app.goBack();
+      await app.goBack();
+      await app.pressButton(t('common:discardChanges.discard'));
+
+      await app.pressRow('Prednisone');
+      await capture('taper');
+      const name = await app.page
+        .getByRole('textbox', { name: t('medicineEditor:name') })
+        .inputValue();
+      await app.pressRow(t('medicineEditor:supply.title'));
+      await app.toggleSwitch(t('medicineEditor:supply.switch'));
+      await capture('new supply');
+      await app.goBack();
+      await app.goBack();
+      await app.pressButton(t('common:discardChanges.discard'));
+
+      await app.pressButton(t('medicineList:add'));
+      await app.fillField(t('medicineEditor:name'), name);
+      await capture('duplicate name');
+    },
+  },
+];

@@ -1,0 +1,87 @@
+import type { Locator, Page } from '@playwright/test';
+import escapeRegExp from 'lodash/escapeRegExp';
+
+import { createI18n } from '../../src/shared/i18n/createI18n';
+import type { Language } from '../../src/shared/i18n/languages';
+import type { Localization } from '../../src/shared/i18n/localization';
+import { swipeElement } from './swipeElement';
+
+type TabName = 'today' | 'medicines' | 'health' | 'insights' | 'settings';
+
+/** Operates the app in any language. Of two controls with one name, the later one is on top. */
+export class AppDriver {
+  readonly page: Page;
+  readonly t: Localization['t'];
+
+  constructor(page: Page, language: Language) {
+    this.page = page;
+    this.t = createI18n(language).t;
+  }
+
+  /** The first button whose name starts with `title`. */
+  getRow(title: string): Locator {
+    return this.page.getByRole('button', { name: new RegExp(`^${escapeRegExp(title)}`) }).first();
+  }
+
+  async pressRow(title: string): Promise<void> {
+    await this.getRow(title).click();
+  }
+
+  async pressButton(name: string): Promise<void> {
+    await this.page.getByRole('button', { name, exact: true }).last().click();
+  }
+
+  async selectOption(name: string): Promise<void> {
+    await this.page.getByRole('radio', { name, exact: true }).last().click();
+  }
+
+  async toggleSwitch(name: string): Promise<void> {
+    await this.page.getByRole('switch', { name, exact: true }).click();
+  }
+
+  async fillField(name: string, text: string): Promise<void> {
+    await this.page.getByRole('textbox', { name, exact: true }).fill(text);
+  }
+
+  async openTab(tab: TabName): Promise<void> {
+    await this.page.getByRole('tab', { name: this.t(`navigation:${tab}`) }).click();
+  }
+
+  async goBack(): Promise<void> {
+    await this.pressButton(this.t('common:back'));
+  }
+
+  /** Presses the backdrop of the top sheet. */
+  async closeSheet(): Promise<void> {
+    const sheets = this.page.getByRole('dialog');
+    const topSheet = sheets.nth((await sheets.count()) - 1);
+    await this.page.mouse.click(1, 1);
+    await topSheet.waitFor({ state: 'detached' });
+  }
+
+  /** Confirms the open picker. `value` is `YYYY-MM-DD` or `HH:mm`. */
+  async pickDateTime(value: string): Promise<void> {
+    const input = this.page.locator('.system-dialog input');
+    await input.fill(value);
+    await input.press('Enter');
+  }
+
+  async chooseFile(buttonName: string, filePath: string): Promise<void> {
+    const chooserPromise = this.page.waitForEvent('filechooser');
+    await this.pressButton(buttonName);
+    await (await chooserPromise).setFiles(filePath);
+  }
+
+  async waitForText(text: string): Promise<void> {
+    await this.page.getByText(text).filter({ visible: true }).first().waitFor();
+  }
+
+  async revealDeleteButton(rowTitle: string): Promise<void> {
+    await swipeElement(this.getRow(rowTitle), { deltaX: -110 });
+  }
+
+  async completeOnboarding(): Promise<void> {
+    await this.fillField(this.t('profile:name.label'), 'Alex Rivera');
+    await this.pressButton(this.t('profile:onboarding.continue'));
+  }
+}
