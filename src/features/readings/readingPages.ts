@@ -52,6 +52,5 @@ export function useReadingPages(
     queryFn: ({ pageParam }) => listReadingPage(database, category, pageParam),
     initialPageParam: null as Reading | null,
     getNextPageParam: page => page.nextCursor,
-    placeholderData: keepPreviousData,
   });
 }

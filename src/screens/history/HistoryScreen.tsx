@@ -26,7 +26,9 @@ export function HistoryScreen({ navigation }: RootScreenProps<'History'>): React
   const [openDoseId, setOpenDoseId] = useState<string | null>(null);
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   const query = useHistoryItems(filter);
-  const hasItems = query.isSuccess && query.data.length > 0;
+  // The previous filter's items stay out of the new list: FlashList throws if its data shrinks
+  // before the first layout.
+  const hasItems = query.isSuccess && !query.isPlaceholderData && query.data.length > 0;
   const showsControls = hasItems || query.isPlaceholderData || !isEqual(filter, NO_FILTER);
 
   const deleteButton = (
@@ -72,7 +74,7 @@ export function HistoryScreen({ navigation }: RootScreenProps<'History'>): React
         />
       ) : (
         <ScreenScrollView>
-          <QueryView query={query}>{() => emptyState}</QueryView>
+          <QueryView query={query}>{() => !query.isPlaceholderData && emptyState}</QueryView>
         </ScreenScrollView>
       )}
       <DoseSheet
