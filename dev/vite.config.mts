@@ -34,11 +34,11 @@ function compileWorklets(pathPattern: RegExp, codePattern: RegExp): Plugin {
   };
 }
 
-const LIBRARY_OPTIONS: Rolldown.RolldownOptions = {
+const LIBRARY_OPTIONS = {
   moduleTypes: { '.js': 'jsx' },
   resolve: { extensions: RESOLVED_EXTENSIONS },
   plugins: [compileWorklets(WORKLET_PACKAGE_PATTERN, /worklet|animated|useDerivedValue/i)],
-};
+} satisfies Rolldown.RolldownOptions;
 
 export default defineConfig({
   root: import.meta.dirname,

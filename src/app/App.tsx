@@ -11,6 +11,7 @@ import { ErrorBoundary } from './ErrorBoundary';
 import { AppearanceProvider } from './providers/AppearanceProvider';
 import { DataProviders } from './providers/DataProviders';
 import { useStartup } from './useStartup';
+import { LargeTextProvider } from '../shared/ui/layout/LargeTextProvider';
 
 interface AppProps {
   runtime: AppRuntime;
@@ -26,16 +27,18 @@ export function App({ runtime }: AppProps): ReactNode {
           <KeyboardProvider>
             {/* Errors that occur before the settings can be read follow the device's settings. */}
             <AppearanceProvider language={null} theme="system">
-              {state.status === 'failed' && (
-                <FatalErrorScreen kind={state.errorKind} onRetry={retryStartup} />
-              )}
-              {state.status === 'ready' && (
-                <ErrorBoundary logger={runtime.services.logger}>
-                  <DataProviders context={state.context}>
-                    <AppContent />
-                  </DataProviders>
-                </ErrorBoundary>
-              )}
+              <LargeTextProvider>
+                {state.status === 'failed' && (
+                  <FatalErrorScreen kind={state.errorKind} onRetry={retryStartup} />
+                )}
+                {state.status === 'ready' && (
+                  <ErrorBoundary logger={runtime.services.logger}>
+                    <DataProviders context={state.context}>
+                      <AppContent />
+                    </DataProviders>
+                  </ErrorBoundary>
+                )}
+              </LargeTextProvider>
             </AppearanceProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

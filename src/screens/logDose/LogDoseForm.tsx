@@ -19,6 +19,7 @@ import { DateRow } from '../../shared/ui/pickers/DateRow';
 import { TimeRow } from '../../shared/ui/pickers/TimeRow';
 import { DoseWarningSheet } from '../../widgets/doses/DoseWarningSheet';
 import { useLogDoseForm } from './useLogDoseForm';
+import { MEDICINE_FORM_ICONS } from '../../widgets/medicines/medicineFormIcons';
 
 interface LogDoseFormProps {
   medicines: Medicine[];
@@ -68,6 +69,7 @@ export function LogDoseForm({ medicines, initialMedicine }: LogDoseFormProps): R
           options={medicines.map(option => ({
             value: option.id,
             label: option.name,
+            icon: MEDICINE_FORM_ICONS[option.form],
             description: formatUsualDose(option),
           }))}
           value={medicine?.id ?? null}

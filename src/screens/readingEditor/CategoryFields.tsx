@@ -40,7 +40,7 @@ export function CategoryFields({ form, autoFocus }: CategoryFieldsProps): ReactN
       {category === 'sugar' && (
         <Field label={t('sugarContextLabel')}>
           <ChoiceChips
-            isWrapping
+            columnCount={2}
             label={t('sugarContextLabel')}
             options={sugarContextOptions}
             value={form.values.sugarContext}

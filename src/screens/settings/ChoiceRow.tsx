@@ -1,33 +1,32 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import type { ChoiceProps, ChoiceValue } from '../../shared/ui/choices/ChoiceProps';
 import type { IconComponent } from '../../shared/ui/icons/Icon';
 import { ListRow } from '../../shared/ui/rows/ListRow';
-import { ChoiceSheet } from '../../shared/ui/sheets/ChoiceSheet';
+import { ChoiceSheetTrigger } from '../../shared/ui/sheets/ChoiceSheetTrigger';
 
 interface ChoiceRowProps<Value> extends ChoiceProps<Value> {
   icon: IconComponent;
-  valueLabel: string;
+  /** Defaults to the chosen option's label. */
+  valueLabel?: string;
 }
 
 /** A row that opens a `ChoiceSheet`. */
 export function ChoiceRow<Value extends ChoiceValue>({
   icon,
-  label,
   valueLabel,
   ...choiceProps
 }: ChoiceRowProps<Value>): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-
   return (
-    <>
-      <ListRow icon={icon} title={label} value={valueLabel} onPress={() => setIsOpen(true)} />
-      <ChoiceSheet
-        {...choiceProps}
-        title={label}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <ChoiceSheetTrigger {...choiceProps}>
+      {trigger => (
+        <ListRow
+          icon={icon}
+          title={choiceProps.label}
+          value={valueLabel ?? trigger.valueLabel}
+          onPress={trigger.openSheet}
+        />
+      )}
+    </ChoiceSheetTrigger>
   );
 }

@@ -24,8 +24,8 @@ export function ReminderSettingsScreen(): ReactNode {
   return (
     <StackScreen title={t('reminders.title')}>
       <ScreenScrollView>
-        <ReminderSummaryCard />
         {hasSyncFailed && <SyncFailureNotice />}
+        <ReminderSummaryCard />
         {permissions && <PermissionsCard permissions={permissions} />}
         <FollowUpCard />
         <Card variant="list">

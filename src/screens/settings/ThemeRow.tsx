@@ -36,7 +36,6 @@ export function ThemeRow(): ReactNode {
       label={t('theme.title')}
       options={options}
       value={settings.theme}
-      valueLabel={t(`theme.options.${settings.theme}`)}
       onChange={theme => save({ theme })}
     />
   );

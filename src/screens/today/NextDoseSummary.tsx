@@ -13,6 +13,7 @@ import type { PressHandler } from '../../shared/ui/buttons/Touchable';
 import { useIsTextLarge } from '../../shared/ui/layout/LargeTextProvider';
 import { Text } from '../../shared/ui/text/Text';
 import { ShapeStack } from './ShapeStack';
+import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
 
 /** Longer names get the card's full width, with the button under them. */
 const MAX_INLINE_NAMES_LENGTH = 30;
@@ -106,7 +107,7 @@ export function NextDoseSummary({
             <Text key={id} variant="label" color="onGradient">
               {t('today:nextDose.changedDose', {
                 name: medicineName,
-                dose: formatDose(changedDose, localization),
+                dose: preventLineBreaks(formatDose(changedDose, localization)),
               })}
             </Text>
           ),

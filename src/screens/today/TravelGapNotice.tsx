@@ -7,9 +7,7 @@ import { useCommand } from '../../commands/useCommand';
 import type { TravelNotice } from '../../features/doses/today/travelNotices';
 import { useFormatter } from '../../shared/i18n/FormatterContext';
 import { Notice } from '../../shared/ui/feedback/Notice';
-
-// A line break in "6 h 30 min" would leave a line that reads "30 min after the last".
-const NO_BREAK_SPACE = '\u00A0';
+import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
 
 interface TravelGapNoticeProps {
   notices: TravelNotice[];
@@ -26,7 +24,7 @@ export function TravelGapNotice({ notices }: TravelGapNoticeProps): ReactNode {
   const lines = notices.map(({ medicineName, gapMinutes }) =>
     t('travel.gap', {
       name: medicineName,
-      duration: formatDuration(gapMinutes).replaceAll(' ', NO_BREAK_SPACE),
+      duration: preventLineBreaks(formatDuration(gapMinutes)),
     }),
   );
   return (

@@ -5,6 +5,7 @@ import { formatDose } from '../../features/medicines/formatDose';
 import type { Dose } from '../../features/medicines/medicine';
 import { useLocalization } from '../../shared/i18n/localization';
 import { Notice } from '../../shared/ui/feedback/Notice';
+import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
 
 interface ChangedDoseNoticeProps {
   changedDose: Dose;
@@ -12,7 +13,7 @@ interface ChangedDoseNoticeProps {
 
 export function ChangedDoseNotice({ changedDose }: ChangedDoseNoticeProps): ReactNode {
   const localization = useLocalization();
-  const dose = formatDose(changedDose, localization);
+  const dose = preventLineBreaks(formatDose(changedDose, localization));
 
   return (
     <Notice tone="warning" icon={Info} message={localization.t('doses:changedDose', { dose })} />

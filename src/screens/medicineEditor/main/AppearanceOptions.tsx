@@ -34,9 +34,11 @@ export function AppearanceOptions({
               aria-label={option.label}
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              style={[styles.option, { width }, isSelected && styles.selected]}
+              style={[styles.option, { width }]}
             >
-              <MedicineShape appearance={option.value} />
+              <View style={[styles.ring, isSelected && styles.selected]}>
+                <MedicineShape appearance={option.value} />
+              </View>
             </Touchable>
           );
         })}
@@ -47,12 +49,12 @@ export function AppearanceOptions({
 
 const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-  option: {
-    alignItems: 'center',
-    paddingVertical: spacing.sm,
+  option: { alignItems: 'center' },
+  ring: {
+    padding: spacing.sm,
     borderWidth: 2,
     borderColor: colors.surface,
-    borderRadius: radius.control,
+    borderRadius: radius.full,
   },
   selected: { borderColor: colors.accent },
 }));

@@ -17,9 +17,9 @@ export function OptionsCard(): ReactNode {
   const offersTimeAmounts =
     allowsTimeAmounts(values) && (values.doseTimes.length > 1 || values.hasTimeAmounts);
 
-  function describeSupplyUsage(): string | undefined {
+  function describeSupply(): string {
     if (!draft?.supply?.unitsPerDose) {
-      return undefined;
+      return t(values.isSupplyTracked ? 'supply.tracked' : 'supply.notTracked');
     }
     return t('medicines:supplyUsage', {
       dose: formatDose(draft, localization),
@@ -35,11 +35,7 @@ export function OptionsCard(): ReactNode {
           value={t(values.hasTimeAmounts ? 'doseVaries' : 'timeAmounts.same')}
         />
       )}
-      <SectionRow
-        section="supply"
-        value={t(values.isSupplyTracked ? 'supply.tracked' : 'supply.notTracked')}
-        description={describeSupplyUsage()}
-      />
+      <SectionRow section="supply" value={describeSupply()} />
       <SwitchRow
         icon={Bell}
         title={t('active')}

@@ -5,31 +5,34 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../shared/i18n/FormatterContext';
 import { Chip } from '../../../shared/ui/choices/Chip';
-import { ChipRow } from '../../../shared/ui/choices/ChipRow';
 import { Field } from '../../../shared/ui/fields/Field';
 import { useEditorForm } from '../form/EditorFormContext';
 import { ErrorAnchor } from '../form/ErrorAnchor';
+import { ChipGrid } from '../../../shared/ui/choices/ChipGrid';
+import { useIsTextLarge } from '../../../shared/ui/layout/LargeTextProvider';
 
 export function WeekdaysField(): ReactNode {
   const { t } = useTranslation('medicineEditor');
   const { values, errors, changeValues } = useEditorForm();
   const { orderedWeekdays, formatWeekday } = useFormatter();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <ErrorAnchor error={errors.weekdays}>
       <Field label={t('repeat.weekdaysLabel')} error={errors.weekdays}>
-        <ChipRow label={t('repeat.weekdaysLabel')}>
+        <ChipGrid role="group" label={t('repeat.weekdaysLabel')} columnCount={isTextLarge ? 4 : 7}>
           {orderedWeekdays.map(weekday => (
             <Chip
               key={weekday}
               role="checkbox"
+              isInGrid
               label={formatWeekday(weekday, 'short')}
               accessibilityLabel={formatWeekday(weekday, 'long')}
               isSelected={values.weekdays.includes(weekday)}
               onPress={() => changeValues({ weekdays: sortBy(xor(values.weekdays, [weekday])) })}
             />
           ))}
-        </ChipRow>
+        </ChipGrid>
       </Field>
     </ErrorAnchor>
   );

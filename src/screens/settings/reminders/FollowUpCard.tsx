@@ -54,7 +54,6 @@ export function FollowUpCard(): ReactNode {
             label: formatDuration(value),
           }))}
           value={followUpIntervalMinutes}
-          valueLabel={formatDuration(followUpIntervalMinutes)}
           onChange={value => save({ followUpIntervalMinutes: value })}
         />
       )}
@@ -64,7 +63,6 @@ export function FollowUpCard(): ReactNode {
           label={t('followUps.count')}
           options={FOLLOW_UP_COUNTS.map(value => ({ value, label: formatCount(value) }))}
           value={followUpCount}
-          valueLabel={formatCount(followUpCount)}
           onChange={value => save({ followUpCount: value })}
         />
       )}

@@ -30,6 +30,6 @@ const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
-  padded: { gap: spacing.md, paddingVertical: spacing.lg },
+  padded: { gap: spacing.md, paddingVertical: 14 },
   list: { paddingVertical: spacing.xs },
 }));

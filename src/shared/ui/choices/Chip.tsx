@@ -16,6 +16,8 @@ interface ChipProps extends Action {
   icon?: IconComponent;
   /** Adds a chevron, for a chip that opens a `ChoiceSheet`. */
   isDropdown?: boolean;
+  /** Takes its width from a `ChipGrid` cell. */
+  isInGrid?: boolean;
 }
 
 export function Chip({
@@ -26,6 +28,7 @@ export function Chip({
   isSelected = false,
   icon,
   isDropdown = false,
+  isInGrid = false,
 }: ChipProps): ReactNode {
   const isOnSurface = useContext(SurfaceContext);
   const styles = useStyles();
@@ -37,10 +40,15 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, isInGrid && styles.gridTarget]}
     >
       <View
-        style={[styles.capsule, isOnSurface && styles.onSurface, isSelected && styles.selected]}
+        style={[
+          styles.capsule,
+          isInGrid && styles.gridCapsule,
+          isOnSurface && styles.onSurface,
+          isSelected && styles.selected,
+        ]}
       >
         {icon && <Icon icon={icon} color={color} size={18} />}
         <Text variant="label" color={color}>
@@ -70,6 +78,9 @@ const useStyles = createStyleHook(({ colors, radius, sizes, spacing }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.surface,
   },
+  // The gap is part of the target, so that seven weekdays fit across 360 points.
+  gridTarget: { minWidth: 43, padding: 2 },
+  gridCapsule: { paddingHorizontal: spacing.xs },
   onSurface: { backgroundColor: colors.surfaceMuted },
   selected: { backgroundColor: colors.accent },
 }));

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { Chip } from './Chip';
-import { ChipRow } from './ChipRow';
 import type { ChoiceProps, ChoiceValue } from './ChoiceProps';
 import { ScrollingChipRow } from './ScrollingChipRow';
+import { ChipGrid } from './ChipGrid';
 
 interface ChoiceChipsProps<Value> extends ChoiceProps<Value> {
-  /** Wraps onto further lines. By default one line scrolls and keeps the selection in view. */
-  isWrapping?: boolean;
+  /** Lays the chips out in a grid. By default one line scrolls and keeps the selection in view. */
+  columnCount?: number;
 }
 
 export function ChoiceChips<Value extends ChoiceValue>({
@@ -15,8 +15,9 @@ export function ChoiceChips<Value extends ChoiceValue>({
   options,
   value,
   onChange,
-  isWrapping = false,
+  columnCount,
 }: ChoiceChipsProps<Value>): ReactNode {
+  const isGrid = columnCount !== undefined;
   const selectedIndex = options.findIndex(option => option.value === value);
   const chips = options.map((option, index) => (
     <Chip
@@ -24,15 +25,16 @@ export function ChoiceChips<Value extends ChoiceValue>({
       role="radio"
       label={option.label}
       icon={option.icon}
+      isInGrid={isGrid}
       isSelected={index === selectedIndex}
       onPress={() => onChange(option.value)}
     />
   ));
 
-  return isWrapping ? (
-    <ChipRow role="radiogroup" label={label}>
+  return isGrid ? (
+    <ChipGrid role="radiogroup" label={label} columnCount={columnCount}>
       {chips}
-    </ChipRow>
+    </ChipGrid>
   ) : (
     <ScrollingChipRow label={label} selectedIndex={selectedIndex}>
       {chips}

@@ -59,11 +59,19 @@ export function Notice({
         )}
       </View>
       {hasActions && (
-        <WrappingRow>
-          {actions.map(action => (
-            <Button key={action.label} {...action} variant="surface" color={foreground} isCompact />
-          ))}
-        </WrappingRow>
+        <View style={styles.actions}>
+          <WrappingRow>
+            {actions.map(action => (
+              <Button
+                key={action.label}
+                {...action}
+                variant="surface"
+                color={foreground}
+                isCompact
+              />
+            ))}
+          </WrappingRow>
+        </View>
       )}
     </View>
   );
@@ -71,12 +79,24 @@ export function Notice({
 
 const useStyles = createStyleHook(({ radius, spacing }) => ({
   notice: {
-    gap: spacing.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: 14,
+    paddingVertical: spacing.md,
     borderRadius: radius.card,
   },
-  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  texts: { flex: 1, alignSelf: 'center', gap: 2 },
+  // The summary takes almost all free space, so the actions grow only on a line of their own.
+  summary: {
+    flexGrow: 100,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+  },
+  actions: { flexGrow: 1, maxWidth: '100%' },
+  texts: { flexGrow: 1, flexShrink: 1, alignSelf: 'center', gap: 2 },
   dismiss: { margin: -spacing.md },
 }));

@@ -9,7 +9,7 @@ export interface FieldProps {
   label: string;
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
-  /** Secondary text under the control. */
+  /** Secondary text under the control, until `error` replaces it. */
   hint?: string;
   error?: string;
   isOnGradient?: boolean;
@@ -40,8 +40,8 @@ export function Field({
       )}
       {children}
       <FieldError message={error} isOnGradient={isOnGradient} />
-      {hint ? (
-        <Text variant="detail" color={textColor} style={styles.text}>
+      {hint && !error ? (
+        <Text variant="detail" color={textColor} style={[styles.text, styles.hint]}>
           {hint}
         </Text>
       ) : null}
@@ -50,6 +50,8 @@ export function Field({
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  field: { gap: 6 },
+  field: { gap: spacing.xs },
   text: { paddingHorizontal: spacing.md },
+  // Separates the hint from the next field's label, which has the same style.
+  hint: { marginBottom: spacing.sm },
 }));

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactNode, useContext, useState } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createStyleHook } from '../../theme/createStyleHook';
@@ -7,52 +7,44 @@ import { Touchable } from '../buttons/Touchable';
 import { SurfaceContext } from '../cards/SurfaceContext';
 import type { ChoiceProps, ChoiceValue } from '../choices/ChoiceProps';
 import { Icon } from '../icons/Icon';
-import { ChoiceSheet } from '../sheets/ChoiceSheet';
 import { Text } from '../text/Text';
 import { Field, type FieldProps } from './Field';
 import { useFieldBoxStyles } from './useFieldBoxStyles';
+import { ChoiceSheetTrigger } from '../sheets/ChoiceSheetTrigger';
 
 type SelectFieldProps<Value> = ChoiceProps<Value> & Pick<FieldProps, 'error' | 'style'>;
 
 /** Shows the chosen option, and opens its own `ChoiceSheet`. */
 export function SelectField<Value extends ChoiceValue>({
-  label,
-  options,
-  value,
-  onChange,
   error,
   style,
+  ...choiceProps
 }: SelectFieldProps<Value>): ReactNode {
   const { t } = useTranslation();
   const isOnSurface = useContext(SurfaceContext);
   const boxStyles = useFieldBoxStyles();
   const styles = useStyles();
-  const [isOpen, setIsOpen] = useState(false);
-  const valueLabel = options.find(option => option.value === value)?.label ?? '';
+  const { label } = choiceProps;
 
   return (
     <Field label={label} error={error} style={style}>
-      <Touchable
-        aria-label={t('labelWithValue', { label, value: valueLabel })}
-        aria-expanded={isOpen}
-        onPress={() => setIsOpen(true)}
-        style={[
-          boxStyles.box,
-          isOnSurface && boxStyles.onSurface,
-          Boolean(error) && boxStyles.invalid,
-        ]}
-      >
-        <Text style={styles.value}>{valueLabel}</Text>
-        <Icon icon={ChevronDown} color="iconMuted" size={20} />
-      </Touchable>
-      <ChoiceSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={label}
-        options={options}
-        value={value}
-        onChange={onChange}
-      />
+      <ChoiceSheetTrigger {...choiceProps}>
+        {({ valueLabel, isOpen, openSheet }) => (
+          <Touchable
+            aria-label={t('labelWithValue', { label, value: valueLabel })}
+            aria-expanded={isOpen}
+            onPress={openSheet}
+            style={[
+              boxStyles.box,
+              isOnSurface && boxStyles.onSurface,
+              Boolean(error) && boxStyles.invalid,
+            ]}
+          >
+            <Text style={styles.value}>{valueLabel}</Text>
+            <Icon icon={ChevronDown} color="iconMuted" size={20} />
+          </Touchable>
+        )}
+      </ChoiceSheetTrigger>
     </Field>
   );
 }

@@ -7,7 +7,6 @@ import { createStyleHook } from '../../theme/createStyleHook';
 import { motion } from '../../theme/tokens';
 import { GradientFill } from '../graphics/GradientFill';
 import { GradientHeader } from './GradientHeader';
-import { LargeTextProvider } from './LargeTextProvider';
 import { ScreenScrollView, type ScreenScrollViewProps } from './ScreenScrollView';
 import { ScreenStatusBar } from './ScreenStatusBar';
 
@@ -33,14 +32,14 @@ export function GradientHeaderScreen({
   return (
     <View style={styles.screen}>
       <ScreenStatusBar isOverGradient />
-      <LargeTextProvider>
-        <ScreenScrollView
-          {...scrollViewProps}
-          header={<GradientHeader>{header}</GradientHeader>}
-          bounces={false}
-          onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
-        />
-      </LargeTextProvider>
+
+      <ScreenScrollView
+        {...scrollViewProps}
+        header={<GradientHeader>{header}</GradientHeader>}
+        bounces={false}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+      />
+
       <Animated.View style={[styles.statusBarBacking, { height: insets.top }, backingStyle]}>
         <GradientFill gradient="header" direction="horizontal" />
       </Animated.View>

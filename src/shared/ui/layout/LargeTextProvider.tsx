@@ -13,7 +13,7 @@ interface LargeTextProviderProps {
   children: ReactNode;
 }
 
-/** Measures a blank line of text, which reflects both the text size and the screen's width. */
+/** Mount it once. A blank line of text reflects both the text size and the screen's width. */
 export function LargeTextProvider({ children }: LargeTextProviderProps): ReactNode {
   const styles = useStyles();
   const [isTextLarge, setIsTextLarge] = useState(false);

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook } from '../../theme/createStyleHook';
-import { LargeTextProvider } from './LargeTextProvider';
 import { ScreenStatusBar } from './ScreenStatusBar';
 
 interface ScreenProps {
@@ -32,9 +31,7 @@ export function Screen({ header, toolbar, children }: ScreenProps): ReactNode {
       <ScreenStatusBar isOverGradient={false} />
       {header}
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-      <View style={styles.content}>
-        <LargeTextProvider>{children}</LargeTextProvider>
-      </View>
+      <View style={styles.content}>{children}</View>
     </View>
   );
 }

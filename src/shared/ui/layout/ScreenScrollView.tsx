@@ -79,7 +79,7 @@ const useStyles = createStyleHook(({ colors, spacing }) => ({
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
     backgroundColor: colors.background,
   },
 }));

@@ -44,6 +44,11 @@ export function StackScreen({ title, action, toolbar, children }: StackScreenPro
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingBottom: spacing.xs,
+  },
   title: { flex: 1 },
 }));

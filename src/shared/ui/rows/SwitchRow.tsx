@@ -48,9 +48,10 @@ export function SwitchRow({ value, onChange, ...contentProps }: SwitchRowProps):
   );
 }
 
-const useStyles = createStyleHook(({ colors, radius }) => ({
+const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
   track: {
     width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    marginStart: spacing.xs,
     padding: TRACK_PADDING,
     borderRadius: radius.full,
     backgroundColor: colors.iconMuted,
