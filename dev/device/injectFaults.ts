@@ -1,6 +1,7 @@
+import { createElement } from 'react';
+
 import type { Database, SqlValue } from '../../src/shared/platform/DatabaseDriver';
 import type { PlatformServices } from '../../src/shared/platform/PlatformServices';
-import { createElement } from 'react';
 
 export const FAULT_NAMES = [
   'none',

@@ -1,7 +1,7 @@
 import { DEMO_MEDICINES, type SampleMedicine } from './regimens';
 
 const LONG_NAME_LENGTH = 60;
-const LONG_NAME_SUFFIX = ' hydrochloride Aurobindo prolonged-release film-coated';
+const LONG_NAME_SUFFIX = ' hydrochloride Aurobindo prolonged-release 20270108';
 
 /** The demo plus a cyclic, a paused and a finished medicine. */
 export const EVERY_STATUS_MEDICINES: SampleMedicine[] = [

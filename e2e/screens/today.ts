@@ -30,7 +30,9 @@ export const TODAY_FLOWS: ScreenFlow[] = [
       await app.waitForText(t('today:fromReminder'));
       await capture('opened from a reminder');
 
+      await device.setAppState('background');
       await device.setTime('2027-01-08T15:30:00-05:00');
+      await device.setAppState('active');
       await app.waitForText(t('doses:status.missed'));
       await capture('missed doses');
       await device.setTimeZone('Atlantic/Azores');

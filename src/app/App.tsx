@@ -5,13 +5,13 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { FatalErrorScreen } from '../screens/errors/FatalErrorScreen';
 import { ServicesContext } from '../shared/platform/ServicesContext';
+import { LargeTextProvider } from '../shared/ui/layout/LargeTextProvider';
 import { AppContent } from './AppContent';
 import type { AppRuntime } from './createAppRuntime';
 import { ErrorBoundary } from './ErrorBoundary';
 import { AppearanceProvider } from './providers/AppearanceProvider';
 import { DataProviders } from './providers/DataProviders';
 import { useStartup } from './useStartup';
-import { LargeTextProvider } from '../shared/ui/layout/LargeTextProvider';
 
 interface AppProps {
   runtime: AppRuntime;

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { Touchable } from '../../shared/ui/buttons/Touchable';
 import { Icon } from '../../shared/ui/icons/Icon';
-import { useIsTextLarge } from '../../shared/ui/layout/LargeTextProvider';
+import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import { Text } from '../../shared/ui/text/Text';
 import { type FileKind, FileShape } from '../../widgets/export/FileShape';
 
@@ -39,7 +39,7 @@ export function ExportRow({
           {isEmpty ? t('export.empty') : t(`export.${kind}.summary`)}
         </Text>
       </View>
-      {!isEmpty && <Icon icon={ChevronRight} color="iconMuted" size={20} />}
+      {!isEmpty && !isTextLarge && <Icon icon={ChevronRight} color="iconMuted" size={20} />}
     </Touchable>
   );
 }

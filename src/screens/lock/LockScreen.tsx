@@ -4,9 +4,11 @@ import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { unlockWithPassword } from '../../commands/lock/unlockApp';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
+import { spacing } from '../../shared/theme/tokens';
 import { Button } from '../../shared/ui/buttons/Button';
 import { LogoMark } from '../../shared/ui/icons/LogoMark';
 import { GradientScreen } from '../../shared/ui/layout/GradientScreen';
+import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import { useAndroidBackHandler } from '../../shared/ui/navigation/useAndroidBackHandler';
 import { Text } from '../../shared/ui/text/Text';
 import { BiometricUnlock } from '../../widgets/lock/BiometricUnlock';
@@ -20,7 +22,8 @@ const TOP_OFFSET_RATIO = 0.14;
 
 export function LockScreen(): ReactNode {
   const { t } = useTranslation('lock');
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const styles = useStyles();
   const [isEraseOpen, setIsEraseOpen] = useState(false);
   const form = usePasswordForm({ currentPassword: '' }, (context, { currentPassword }) =>
@@ -33,7 +36,12 @@ export function LockScreen(): ReactNode {
 
   return (
     <GradientScreen>
-      <View style={[styles.content, { paddingTop: (height * TOP_OFFSET_RATIO) / fontScale }]}>
+      <View
+        style={[
+          styles.content,
+          { paddingTop: isTextLarge ? spacing.lg : height * TOP_OFFSET_RATIO },
+        ]}
+      >
         <View style={styles.header}>
           <LogoMark />
           <Text role="heading" variant="title" color="onGradient" isCentered style={styles.title}>
@@ -69,7 +77,7 @@ export function LockScreen(): ReactNode {
   );
 }
 
-const useStyles = createStyleHook(({ spacing }) => ({
+const useStyles = createStyleHook(() => ({
   content: { flexGrow: 1, gap: spacing.xxl },
   header: { alignItems: 'center', gap: spacing.xs },
   title: { marginTop: spacing.md },

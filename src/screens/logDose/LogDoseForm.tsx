@@ -18,8 +18,8 @@ import { DiscardChangesGuard } from '../../shared/ui/navigation/DiscardChangesGu
 import { DateRow } from '../../shared/ui/pickers/DateRow';
 import { TimeRow } from '../../shared/ui/pickers/TimeRow';
 import { DoseWarningSheet } from '../../widgets/doses/DoseWarningSheet';
-import { useLogDoseForm } from './useLogDoseForm';
 import { MEDICINE_FORM_ICONS } from '../../widgets/medicines/medicineFormIcons';
+import { useLogDoseForm } from './useLogDoseForm';
 
 interface LogDoseFormProps {
   medicines: Medicine[];

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { LogoMark } from '../../shared/ui/icons/LogoMark';
-import { useIsTextLarge } from '../../shared/ui/layout/LargeTextProvider';
+import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import { Text } from '../../shared/ui/text/Text';
 
 export function OnboardingHeader(): ReactNode {
@@ -15,12 +15,7 @@ export function OnboardingHeader(): ReactNode {
   return (
     <View style={[styles.header, !isTextLarge && styles.padded]}>
       {!isTextLarge && <LogoMark />}
-      <Text
-        role="heading"
-        variant={isTextLarge ? 'headline' : 'display'}
-        color="onGradient"
-        isCentered
-      >
+      <Text role="heading" variant="display" color="onGradient" isCentered>
         {t('settings:appName')}
       </Text>
       <Text color="onGradient" isCentered>

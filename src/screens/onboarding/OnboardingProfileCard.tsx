@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { Card } from '../../shared/ui/cards/Card';
 import { Icon } from '../../shared/ui/icons/Icon';
-import { useIsTextLarge } from '../../shared/ui/layout/LargeTextProvider';
+import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import { DraftAvatar } from '../../widgets/profile/DraftAvatar';
 import { ProfileNameField } from '../../widgets/profile/ProfileNameField';
 import { ProfilePhotoButton } from '../../widgets/profile/ProfilePhotoButton';

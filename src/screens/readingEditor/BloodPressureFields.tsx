@@ -4,7 +4,7 @@ import { type TextInput, View } from 'react-native';
 
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { FieldError } from '../../shared/ui/fields/FieldError';
-import { useIsTextLarge } from '../../shared/ui/layout/LargeTextProvider';
+import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import type { ReadingForm } from './useReadingForm';
 import { ValueField } from './ValueField';
 

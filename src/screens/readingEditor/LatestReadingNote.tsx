@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { formatReading } from '../../features/readings/formatReading';
 import type { Reading } from '../../features/readings/reading';
 import { useReadingLocalization } from '../../features/readings/useReadingLocalization';
+import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { useToday } from '../../shared/time/useClock';
 import { Text } from '../../shared/ui/text/Text';
@@ -20,7 +21,7 @@ export function LatestReadingNote({ reading }: LatestReadingNoteProps): ReactNod
   return (
     <Text variant="detail" color="textSecondary" style={styles.note}>
       {t('readings:editor.lastReading', {
-        value: formatReading(reading, localization),
+        value: preventLineBreaks(formatReading(reading, localization)),
         day: formatter.formatInlineRelativeDate(reading.localDate, today),
         time: formatter.formatTime(reading.localTime),
       })}

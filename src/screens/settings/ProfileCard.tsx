@@ -9,7 +9,7 @@ import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { Touchable } from '../../shared/ui/buttons/Touchable';
 import { Card } from '../../shared/ui/cards/Card';
 import { Icon } from '../../shared/ui/icons/Icon';
-import { useIsTextLarge } from '../../shared/ui/layout/LargeTextProvider';
+import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import { Text } from '../../shared/ui/text/Text';
 import { ProfileAvatar } from '../../widgets/profile/ProfileAvatar';
 

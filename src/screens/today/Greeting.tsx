@@ -7,7 +7,7 @@ import { useProfile } from '../../features/profile/useProfile';
 import { useFormatter } from '../../shared/i18n/FormatterContext';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { useToday } from '../../shared/time/useClock';
-import { useIsTextLarge } from '../../shared/ui/layout/LargeTextProvider';
+import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import { ProgressRing } from '../../shared/ui/progress/ProgressRing';
 import { Text } from '../../shared/ui/text/Text';
 import { ProfileAvatar } from '../../widgets/profile/ProfileAvatar';

@@ -5,15 +5,15 @@ import { formatMedicineNames } from '../../features/doses/formatMedicineNames';
 import type { NextDose } from '../../features/doses/today/nextDose';
 import { formatDose } from '../../features/medicines/formatDose';
 import { type Localization, useLocalization } from '../../shared/i18n/localization';
+import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { countDaysBetween, type LocalDate } from '../../shared/time/localDate';
 import { useToday } from '../../shared/time/useClock';
 import { Button } from '../../shared/ui/buttons/Button';
 import type { PressHandler } from '../../shared/ui/buttons/Touchable';
-import { useIsTextLarge } from '../../shared/ui/layout/LargeTextProvider';
+import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import { Text } from '../../shared/ui/text/Text';
 import { ShapeStack } from './ShapeStack';
-import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
 
 /** Longer names get the card's full width, with the button under them. */
 const MAX_INLINE_NAMES_LENGTH = 30;
@@ -38,7 +38,7 @@ function formatCountdown(
   return dayCount > 1
     ? t('today:nextDose.inDays', { count: dayCount })
     : t('today:nextDose.inDuration', {
-        duration: formatter.formatDuration(nextDose.minutesUntilDue),
+        duration: preventLineBreaks(formatter.formatDuration(nextDose.minutesUntilDue)),
       });
 }
 

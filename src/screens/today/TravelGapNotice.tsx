@@ -6,8 +6,8 @@ import { dismissTravelNotices } from '../../commands/doses/dismissTravelNotices'
 import { useCommand } from '../../commands/useCommand';
 import type { TravelNotice } from '../../features/doses/today/travelNotices';
 import { useFormatter } from '../../shared/i18n/FormatterContext';
-import { Notice } from '../../shared/ui/feedback/Notice';
 import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
+import { Notice } from '../../shared/ui/feedback/Notice';
 
 interface TravelGapNoticeProps {
   notices: TravelNotice[];

@@ -21,3 +21,14 @@ export const typography = {
 };
 
 export type TextVariant = keyof typeof typography;
+
+type TextMetrics = Pick<(typeof typography)[TextVariant], 'fontSize' | 'lineHeight'>;
+
+/** At large text sizes, headings grow less than body text, so that their words fit on a line. */
+export const LARGE_TEXT_METRICS: Partial<Record<TextVariant, TextMetrics>> = {
+  display: { fontSize: 22, lineHeight: 28 },
+  title: { fontSize: 18, lineHeight: 24 },
+  headline: { fontSize: 18, lineHeight: 24 },
+  value: { fontSize: 17, lineHeight: 23 },
+  heading: { fontSize: 16, lineHeight: 22 },
+};

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { formatDose } from '../../features/medicines/formatDose';
 import type { Dose } from '../../features/medicines/medicine';
 import { useLocalization } from '../../shared/i18n/localization';
-import { Notice } from '../../shared/ui/feedback/Notice';
 import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
+import { Notice } from '../../shared/ui/feedback/Notice';
 
 interface ChangedDoseNoticeProps {
   changedDose: Dose;

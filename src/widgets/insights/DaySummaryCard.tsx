@@ -11,7 +11,7 @@ import { useLocalization } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import type { LocalDate } from '../../shared/time/localDate';
 import { Card } from '../../shared/ui/cards/Card';
-import { useIsTextLarge } from '../../shared/ui/layout/LargeTextProvider';
+import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import { ProgressRing } from '../../shared/ui/progress/ProgressRing';
 import { Text } from '../../shared/ui/text/Text';
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { formatReading } from '../../features/readings/formatReading';
 import type { Reading } from '../../features/readings/reading';
 import { useReadingLocalization } from '../../features/readings/useReadingLocalization';
+import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { Text } from '../../shared/ui/text/Text';
 
@@ -27,7 +28,7 @@ export function ReadingTooltip({ reading, position }: ReadingTooltipProps): Reac
           {t('insights:trend.tooltip', {
             date: formatter.formatDate(reading.localDate, 'shortMonthDay'),
             time: formatter.formatTime(reading.localTime),
-            value: formatReading(reading, localization),
+            value: preventLineBreaks(formatReading(reading, localization)),
           })}
         </Text>
       </View>

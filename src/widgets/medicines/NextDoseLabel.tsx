@@ -7,7 +7,7 @@ import { getLastDate } from '../../features/medicines/schedule/scheduledDoses';
 import { useFormatter } from '../../shared/i18n/FormatterContext';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { useToday } from '../../shared/time/useClock';
-import { useIsTextLarge } from '../../shared/ui/layout/LargeTextProvider';
+import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import { Text } from '../../shared/ui/text/Text';
 
 interface NextDoseLabelProps {

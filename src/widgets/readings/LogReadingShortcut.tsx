@@ -8,6 +8,7 @@ import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { Touchable } from '../../shared/ui/buttons/Touchable';
 import { GradientShape } from '../../shared/ui/graphics/GradientShape';
 import { Icon } from '../../shared/ui/icons/Icon';
+import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import { Text } from '../../shared/ui/text/Text';
 import { CATEGORY_APPEARANCES } from './categoryAppearances';
 
@@ -16,11 +17,14 @@ const CIRCLE_SIZE = 40;
 export function LogReadingShortcut(): ReactNode {
   const { t } = useTranslation('readings');
   const navigation = useRootNavigation();
+  const isTextLarge = useIsTextLarge();
   const styles = useStyles();
 
   return (
     <Touchable onPress={() => navigation.navigate('ReadingEditor')} style={styles.card}>
-      <GradientShape shape="circle" size={CIRCLE_SIZE} {...CATEGORY_APPEARANCES.bp} />
+      {!isTextLarge && (
+        <GradientShape shape="circle" size={CIRCLE_SIZE} {...CATEGORY_APPEARANCES.bp} />
+      )}
       <Text variant="bodyStrong" style={styles.label}>
         {t('logReading')}
       </Text>

@@ -2,7 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyleHook } from '../../../shared/theme/createStyleHook';
-import { useIsTextLarge } from '../../../shared/ui/layout/LargeTextProvider';
+import { useIsTextLarge } from '../../../shared/ui/layout/useIsTextLarge';
 
 interface FieldGridProps {
   children: ReactNode;

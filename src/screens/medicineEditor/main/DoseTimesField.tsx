@@ -18,7 +18,6 @@ import { Field } from '../../../shared/ui/fields/Field';
 import { DateTimePickerModal } from '../../../shared/ui/pickers/DateTimePickerModal';
 import { useEditorForm } from '../form/EditorFormContext';
 import { ErrorAnchor } from '../form/ErrorAnchor';
-import { useIsTextLarge } from '../../../shared/ui/layout/LargeTextProvider';
 
 const PRESET_NAMES = Object.keys(TIME_PRESETS) as TimePreset[];
 const DEFAULT_NEW_TIME = '13:00';
@@ -27,7 +26,6 @@ export function DoseTimesField(): ReactNode {
   const { t } = useTranslation('medicineEditor');
   const { values, errors, changeValues } = useEditorForm();
   const { formatTime } = useFormatter();
-  const isTextLarge = useIsTextLarge();
   const [pickerIndex, setPickerIndex] = useState<number | null>(null);
   const { doseTimes } = values;
   const { min, max } = MEDICINE_LIMITS.doseTimeCount;
@@ -40,7 +38,7 @@ export function DoseTimesField(): ReactNode {
     <ErrorAnchor error={errors.doseTimes}>
       <Field label={t('times.label')} error={errors.doseTimes}>
         <ChoiceChips
-          columnCount={isTextLarge ? 2 : 4}
+          columnCount={4}
           label={t('times.label')}
           options={PRESET_NAMES.map(name => ({ value: name, label: t(`times.preset.${name}`) }))}
           value={PRESET_NAMES.find(name => TIME_PRESETS[name].length === doseTimes.length) ?? null}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { hasVaryingAmounts } from '../../../features/medicines/editor/editorValues';
 import { createStyleHook } from '../../../shared/theme/createStyleHook';
 import { TextField } from '../../../shared/ui/fields/TextField';
-import { useIsTextLarge } from '../../../shared/ui/layout/LargeTextProvider';
+import { useIsTextLarge } from '../../../shared/ui/layout/useIsTextLarge';
 import { useEditorForm } from '../form/EditorFormContext';
 import { ErrorAnchor } from '../form/ErrorAnchor';
 import { useFieldRegistry } from '../form/fieldRegistry';

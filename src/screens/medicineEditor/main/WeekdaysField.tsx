@@ -5,22 +5,20 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../shared/i18n/FormatterContext';
 import { Chip } from '../../../shared/ui/choices/Chip';
+import { ChipGrid } from '../../../shared/ui/choices/ChipGrid';
 import { Field } from '../../../shared/ui/fields/Field';
 import { useEditorForm } from '../form/EditorFormContext';
 import { ErrorAnchor } from '../form/ErrorAnchor';
-import { ChipGrid } from '../../../shared/ui/choices/ChipGrid';
-import { useIsTextLarge } from '../../../shared/ui/layout/LargeTextProvider';
 
 export function WeekdaysField(): ReactNode {
   const { t } = useTranslation('medicineEditor');
   const { values, errors, changeValues } = useEditorForm();
   const { orderedWeekdays, formatWeekday } = useFormatter();
-  const isTextLarge = useIsTextLarge();
 
   return (
     <ErrorAnchor error={errors.weekdays}>
       <Field label={t('repeat.weekdaysLabel')} error={errors.weekdays}>
-        <ChipGrid role="group" label={t('repeat.weekdaysLabel')} columnCount={isTextLarge ? 4 : 7}>
+        <ChipGrid role="group" label={t('repeat.weekdaysLabel')} columnCount={7}>
           {orderedWeekdays.map(weekday => (
             <Chip
               key={weekday}

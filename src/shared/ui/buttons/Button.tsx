@@ -6,6 +6,7 @@ import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/ThemeProvider';
 import { GradientFill } from '../graphics/GradientFill';
 import { Icon, type IconComponent } from '../icons/Icon';
+import { useIsTextLarge } from '../layout/useIsTextLarge';
 import { Text } from '../text/Text';
 import type { Action } from './Action';
 import { BUTTON_COLORS, type ButtonVariant } from './buttonVariants';
@@ -39,6 +40,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const styles = useStyles();
   const { background } = BUTTON_COLORS[variant];
 
@@ -51,6 +53,7 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
+        isTextLarge && styles.narrowPadding,
         background && { backgroundColor: colors[background] },
         isDisabled && styles.disabled,
         style,
@@ -58,8 +61,10 @@ export function Button({
     >
       {variant === 'primary' && <GradientFill gradient="button" direction="horizontal" />}
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isLoading && icon && <Icon icon={icon} color={color} size={20} strokeWidth={2} />}
-      <Text variant="bodyStrong" color={color} isCentered>
+      {!isLoading && !isTextLarge && icon && (
+        <Icon icon={icon} color={color} size={20} strokeWidth={2} />
+      )}
+      <Text variant={isTextLarge ? 'labelStrong' : 'bodyStrong'} color={color} isCentered>
         {label}
       </Text>
     </Touchable>
@@ -80,5 +85,6 @@ const useStyles = createStyleHook(({ radius, sizes, spacing }) => ({
     overflow: 'hidden',
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  narrowPadding: { paddingHorizontal: spacing.md },
   disabled: { opacity: 0.45 },
 }));

@@ -2,12 +2,13 @@ import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
+import { useIsTextLarge } from '../layout/useIsTextLarge';
 
 interface ChipGridProps {
   /** Names the group for screen readers. */
   label: string;
   role: 'group' | 'radiogroup';
-  /** A line holds fewer chips when their labels need more room. */
+  /** Halved for large text. A line also holds fewer chips when their labels need more room. */
   columnCount: number;
   /** `Chip`s with `isInGrid`. */
   children: ReactNode;
@@ -15,8 +16,10 @@ interface ChipGridProps {
 
 /** Chips of equal width that fill their lines. */
 export function ChipGrid({ label, role, columnCount, children }: ChipGridProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const styles = useStyles();
-  const minWidth = `${Math.floor(100 / columnCount)}%` as const;
+  const chipsPerLine = isTextLarge ? Math.ceil(columnCount / 2) : columnCount;
+  const minWidth = `${Math.floor(100 / chipsPerLine)}%` as const;
 
   return (
     <View role={role} aria-label={label} style={styles.grid}>

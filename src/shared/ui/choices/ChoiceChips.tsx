@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Chip } from './Chip';
+import { ChipGrid } from './ChipGrid';
 import type { ChoiceProps, ChoiceValue } from './ChoiceProps';
 import { ScrollingChipRow } from './ScrollingChipRow';
-import { ChipGrid } from './ChipGrid';
 
 interface ChoiceChipsProps<Value> extends ChoiceProps<Value> {
   /** Lays the chips out in a grid. By default one line scrolls and keeps the selection in view. */

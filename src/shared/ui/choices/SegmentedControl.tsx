@@ -4,11 +4,12 @@ import { type LayoutRectangle, View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { Touchable } from '../buttons/Touchable';
 import { useColumnLayout } from '../layout/useColumnLayout';
+import { useIsTextLarge } from '../layout/useIsTextLarge';
 import { Text } from '../text/Text';
 import type { ChoiceProps, ChoiceValue } from './ChoiceProps';
 import { SegmentThumb } from './SegmentThumb';
 
-const SEGMENT_PADDING = 12;
+const SEGMENT_PADDING = 10;
 
 /** Two to four short options. Segments stack when their labels do not fit on one line. */
 export function SegmentedControl<Value extends ChoiceValue>({
@@ -17,9 +18,11 @@ export function SegmentedControl<Value extends ChoiceValue>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const styles = useStyles();
   const [segmentLayouts, setSegmentLayouts] = useState<Record<number, LayoutRectangle>>({});
   const columns = useColumnLayout(options.length, SEGMENT_PADDING);
+  const stackedWidth = options.length === 4 && !isTextLarge ? '49%' : '100%';
   const selectedIndex = options.findIndex(option => option.value === value);
   const selectedLayout = segmentLayouts[selectedIndex];
 
@@ -37,7 +40,10 @@ export function SegmentedControl<Value extends ChoiceValue>({
           aria-checked={index === selectedIndex}
           onPress={() => onChange(option.value)}
           onLayout={event => storeSegmentLayout(index, event.nativeEvent.layout)}
-          style={[styles.segment, { minWidth: columns.minWidth }]}
+          style={[
+            styles.segment,
+            { minWidth: columns.isOverflowing ? stackedWidth : columns.minWidth },
+          ]}
         >
           <Text
             variant="labelStrong"

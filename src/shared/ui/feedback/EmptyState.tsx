@@ -7,6 +7,7 @@ import type { Action } from '../buttons/Action';
 import { Button } from '../buttons/Button';
 import { ShapeIllustration } from '../graphics/ShapeIllustration';
 import type { IconComponent } from '../icons/Icon';
+import { useIsTextLarge } from '../layout/useIsTextLarge';
 import { Text } from '../text/Text';
 
 interface EmptyStateProps {
@@ -28,10 +29,11 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const styles = useStyles();
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isTextLarge && styles.narrowPadding]}>
       <ShapeIllustration icon={icon} color={color} />
       <View style={styles.texts}>
         <Text role="heading" variant="heading" isCentered>
@@ -57,5 +59,6 @@ const useStyles = createStyleHook(({ spacing }) => ({
     paddingTop: spacing.xxl,
     paddingBottom: spacing.xxxl,
   },
+  narrowPadding: { paddingHorizontal: spacing.md },
   texts: { gap: spacing.sm },
 }));

@@ -11,6 +11,7 @@ import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
 import type { PressHandler } from '../buttons/Touchable';
 import { Icon, type IconComponent } from '../icons/Icon';
+import { useIsTextLarge } from '../layout/useIsTextLarge';
 import { WrappingRow } from '../layout/WrappingRow';
 import { Text } from '../text/Text';
 
@@ -36,13 +37,14 @@ export function Notice({
 }: NoticeProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const styles = useStyles();
   const { foreground, background } = TONE_COLORS[tone];
   const hasActions = actions.length > 0;
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
-      <View style={styles.summary}>
+      <View style={[styles.summary, isTextLarge ? styles.stacked : styles.inline]}>
         <Icon icon={icon} color={foreground} />
         <View style={styles.texts}>
           {title ? <Text variant="bodyStrong">{title}</Text> : null}
@@ -54,7 +56,7 @@ export function Notice({
             color={foreground}
             accessibilityLabel={t('dismiss')}
             onPress={onDismiss}
-            style={styles.dismiss}
+            style={[styles.dismiss, isTextLarge && styles.cornerDismiss]}
           />
         )}
       </View>
@@ -89,14 +91,11 @@ const useStyles = createStyleHook(({ radius, spacing }) => ({
     borderRadius: radius.card,
   },
   // The summary takes almost all free space, so the actions grow only on a line of their own.
-  summary: {
-    flexGrow: 100,
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.md,
-  },
+  summary: { flexGrow: 100, flexShrink: 1 },
+  inline: { flexDirection: 'row', gap: spacing.md },
+  stacked: { width: '100%', gap: spacing.sm, paddingTop: spacing.xs },
   actions: { flexGrow: 1, maxWidth: '100%' },
-  texts: { flexGrow: 1, flexShrink: 1, alignSelf: 'center', gap: 2 },
+  texts: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', gap: 2 },
   dismiss: { margin: -spacing.md },
+  cornerDismiss: { position: 'absolute', top: spacing.xs, end: 0 },
 }));

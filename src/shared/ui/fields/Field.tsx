@@ -51,7 +51,7 @@ export function Field({
 
 const useStyles = createStyleHook(({ spacing }) => ({
   field: { gap: spacing.xs },
-  text: { paddingHorizontal: spacing.md },
+  text: { paddingStart: spacing.md },
   // Separates the hint from the next field's label, which has the same style.
   hint: { marginBottom: spacing.sm },
 }));

@@ -7,10 +7,11 @@ import { Touchable } from '../buttons/Touchable';
 import { SurfaceContext } from '../cards/SurfaceContext';
 import type { ChoiceProps, ChoiceValue } from '../choices/ChoiceProps';
 import { Icon } from '../icons/Icon';
+import { useIsTextLarge } from '../layout/useIsTextLarge';
+import { ChoiceSheetTrigger } from '../sheets/ChoiceSheetTrigger';
 import { Text } from '../text/Text';
 import { Field, type FieldProps } from './Field';
 import { useFieldBoxStyles } from './useFieldBoxStyles';
-import { ChoiceSheetTrigger } from '../sheets/ChoiceSheetTrigger';
 
 type SelectFieldProps<Value> = ChoiceProps<Value> & Pick<FieldProps, 'error' | 'style'>;
 
@@ -23,6 +24,7 @@ export function SelectField<Value extends ChoiceValue>({
   const { t } = useTranslation();
   const isOnSurface = useContext(SurfaceContext);
   const boxStyles = useFieldBoxStyles();
+  const isTextLarge = useIsTextLarge();
   const styles = useStyles();
   const { label } = choiceProps;
 
@@ -36,6 +38,7 @@ export function SelectField<Value extends ChoiceValue>({
             onPress={openSheet}
             style={[
               boxStyles.box,
+              isTextLarge && styles.narrowPadding,
               isOnSurface && boxStyles.onSurface,
               Boolean(error) && boxStyles.invalid,
             ]}
@@ -50,5 +53,6 @@ export function SelectField<Value extends ChoiceValue>({
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
+  narrowPadding: { gap: 0, paddingEnd: spacing.sm },
   value: { flexGrow: 1, paddingVertical: spacing.sm },
 }));

@@ -7,6 +7,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { SurfaceContext } from '../cards/SurfaceContext';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { ContentHiddenContext } from '../layout/ContentHiddenContext';
+import { useIsTextLarge } from '../layout/useIsTextLarge';
 import { Text } from '../text/Text';
 import { Field, type FieldProps } from './Field';
 import { useFieldBoxStyles } from './useFieldBoxStyles';
@@ -47,6 +48,7 @@ export function TextField({
   const isOnSurface = useContext(SurfaceContext);
   const isContentHidden = useContext(ContentHiddenContext);
   const boxStyles = useFieldBoxStyles();
+  const isTextLarge = useIsTextLarge();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -78,6 +80,8 @@ export function TextField({
           // The iOS number pad has no return key. React Native adds one above it, in English.
           inputAccessoryViewButtonLabel={t(inputProps.enterKeyHint === 'next' ? 'next' : 'done')}
           {...inputProps}
+          // A large placeholder would be cut off, so it stays only where it stands in for the label.
+          placeholder={isTextLarge && !isLabelHidden ? undefined : inputProps.placeholder}
           {...(isContentHidden && { editable: false, tabIndex: -1 })}
           onFocus={event => {
             setIsFocused(true);

@@ -1,13 +1,12 @@
-import { createContext, type ReactNode, useContext, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
 import { Text } from '../text/Text';
+import { LargeTextContext } from './useIsTextLarge';
 
 /** The screen's width in body line heights, below which long words break beside an icon. */
 const MIN_WIDTH_IN_LINE_HEIGHTS = 10;
-
-const LargeTextContext = createContext(false);
 
 interface LargeTextProviderProps {
   children: ReactNode;
@@ -31,11 +30,6 @@ export function LargeTextProvider({ children }: LargeTextProviderProps): ReactNo
       {children}
     </LargeTextContext>
   );
-}
-
-/** True when the text is so large for its screen that a row should stack. */
-export function useIsTextLarge(): boolean {
-  return useContext(LargeTextContext);
 }
 
 const useStyles = createStyleHook(() => ({

@@ -9,6 +9,9 @@ import { IconButton } from '../buttons/IconButton';
 import { Text } from '../text/Text';
 import { Screen, type ScreenContentProps } from './Screen';
 
+/** The header does not scroll, so a larger title would leave little room above the keyboard. */
+const MAX_TITLE_SCALE = 1.5;
+
 export interface StackScreenProps extends ScreenContentProps {
   title: string;
   /** An `IconButton` at the end of the header. */
@@ -29,7 +32,12 @@ export function StackScreen({ title, action, toolbar, children }: StackScreenPro
         accessibilityLabel={t('back')}
         onPress={() => navigation.goBack()}
       />
-      <Text role="heading" variant="heading" style={styles.title}>
+      <Text
+        role="heading"
+        variant="heading"
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        style={styles.title}
+      >
         {title}
       </Text>
       {action}

@@ -1,13 +1,9 @@
-import { type ReactNode, useState } from 'react';
-import { type LayoutChangeEvent, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
-import { type TextVariant, typography } from '../../theme/typography';
 import { Text } from '../text/Text';
 import { Screen, type ScreenContentProps } from './Screen';
-
-/** Above this height, the title has wrapped at a large text size. */
-const MAX_TITLE_HEIGHT = 2.25 * typography.title.lineHeight;
 
 interface TabScreenProps extends ScreenContentProps {
   title: string;
@@ -17,17 +13,10 @@ interface TabScreenProps extends ScreenContentProps {
 
 export function TabScreen({ title, actions, toolbar, children }: TabScreenProps): ReactNode {
   const styles = useStyles();
-  const [titleVariant, setTitleVariant] = useState<TextVariant>('title');
-
-  function handleTitleLayout(event: LayoutChangeEvent): void {
-    if (event.nativeEvent.layout.height > MAX_TITLE_HEIGHT) {
-      setTitleVariant('heading');
-    }
-  }
 
   const header = (
     <View style={styles.header}>
-      <Text role="heading" variant={titleVariant} onLayout={handleTitleLayout}>
+      <Text role="heading" variant="title">
         {title}
       </Text>
       <View style={styles.actions}>{actions}</View>

@@ -2,6 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface WrappingRowProps {
   children: ReactNode;
@@ -9,8 +10,10 @@ interface WrappingRowProps {
 
 /** Puts buttons, fields or tiles in equal columns, and stacks them when their text does not fit. */
 export function WrappingRow({ children }: WrappingRowProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const styles = useStyles();
-  const minWidth = `${Math.floor(100 / Children.toArray(children).length)}%` as const;
+  const columnCount = isTextLarge ? 1 : Children.toArray(children).length;
+  const minWidth = `${Math.floor(100 / columnCount)}%` as const;
 
   return (
     <View style={styles.row}>

@@ -1,3 +1,4 @@
+import sum from 'lodash/sum';
 import { useState } from 'react';
 import type { DimensionValue, LayoutChangeEvent } from 'react-native';
 
@@ -5,6 +6,8 @@ import { sizes } from '../../theme/tokens';
 
 interface ColumnLayout {
   minWidth: DimensionValue;
+  /** The labels together are wider than the row. */
+  isOverflowing: boolean;
   measureRow: (event: LayoutChangeEvent) => void;
   measureLabel: (index: number, event: LayoutChangeEvent) => void;
 }
@@ -17,10 +20,12 @@ export function useColumnLayout(columnCount: number, columnPadding: number): Col
   const [rowWidth, setRowWidth] = useState(Infinity);
   const [labelWidths, setLabelWidths] = useState<Record<number, number>>({});
   const widestColumn = Math.max(0, ...Object.values(labelWidths)) + 2 * columnPadding;
+  const totalWidth = sum(Object.values(labelWidths)) + 2 * columnPadding * columnCount;
   const fitsEqualColumns = widestColumn * columnCount < rowWidth;
 
   return {
     minWidth: fitsEqualColumns ? `${Math.floor(100 / columnCount)}%` : sizes.touchTarget,
+    isOverflowing: totalWidth > rowWidth,
     measureRow: event => setRowWidth(event.nativeEvent.layout.width),
     measureLabel: (index, { nativeEvent }) =>
       setLabelWidths(widths => ({ ...widths, [index]: nativeEvent.layout.width })),

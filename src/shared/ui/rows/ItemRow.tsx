@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { type PressHandler, Touchable } from '../buttons/Touchable';
 import { SurfaceContext } from '../cards/SurfaceContext';
-import { useIsTextLarge } from '../layout/LargeTextProvider';
+import { useIsTextLarge } from '../layout/useIsTextLarge';
 import { Text } from '../text/Text';
 import { SwipeRowContext } from './SwipeRowContext';
 
@@ -78,7 +78,7 @@ export function ItemRow({
 
   return (
     <View style={!isInPaddedCard && styles.padded}>
-      <View style={styles.line}>
+      <View style={!isTextLarge && styles.line}>
         {onPress ? (
           <Touchable
             {...mainProps}
@@ -91,7 +91,9 @@ export function ItemRow({
             {content}
           </View>
         )}
-        {control ? <View style={styles.control}>{control}</View> : null}
+        {control ? (
+          <View style={isTextLarge ? styles.stackedControl : styles.control}>{control}</View>
+        ) : null}
       </View>
       {/* Inside the press area, a long note would push the control onto its own line. */}
       {control && noteText ? <View style={[footerStyle, styles.note]}>{noteText}</View> : null}
@@ -123,6 +125,7 @@ const useStyles = createStyleHook(({ sizes, spacing }) => ({
   bodyInline: { flexGrow: 1, flexShrink: 1 },
   texts: { flexGrow: 1, maxWidth: '100%' },
   control: { marginStart: 'auto', maxWidth: '100%' },
+  stackedControl: { alignItems: 'flex-start', marginTop: -spacing.md, marginBottom: spacing.xs },
   note: { marginTop: -spacing.sm },
   footer: { gap: spacing.sm, paddingBottom: spacing.md },
   indented: { marginStart: sizes.shape + spacing.md },

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
 import { Icon, type IconComponent } from '../icons/Icon';
-import { useIsTextLarge } from '../layout/LargeTextProvider';
+import { useIsTextLarge } from '../layout/useIsTextLarge';
 import { Text } from '../text/Text';
 
 export interface RowContentProps {

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { createStyleHook } from '../../theme/createStyleHook';
 import { motion } from '../../theme/tokens';
 import { Touchable } from '../buttons/Touchable';
+import { useIsTextLarge } from '../layout/useIsTextLarge';
 import { RowContent, type RowContentProps } from './RowContent';
 
 const THUMB_SIZE = 24;
@@ -21,6 +22,7 @@ interface SwitchRowProps extends Pick<
 
 /** The whole row is the switch, so its target is far larger than the track. */
 export function SwitchRow({ value, onChange, ...contentProps }: SwitchRowProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
@@ -43,7 +45,11 @@ export function SwitchRow({ value, onChange, ...contentProps }: SwitchRowProps):
       disabled={contentProps.isDisabled}
       onPress={() => onChange(!value)}
     >
-      <RowContent {...contentProps} indicator={track} />
+      {isTextLarge ? (
+        <RowContent {...contentProps} trailing={track} />
+      ) : (
+        <RowContent {...contentProps} indicator={track} />
+      )}
     </Touchable>
   );
 }
@@ -51,7 +57,7 @@ export function SwitchRow({ value, onChange, ...contentProps }: SwitchRowProps):
 const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
   track: {
     width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
-    marginStart: spacing.xs,
+    marginVertical: spacing.xs,
     padding: TRACK_PADDING,
     borderRadius: radius.full,
     backgroundColor: colors.iconMuted,

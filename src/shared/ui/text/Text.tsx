@@ -4,7 +4,8 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import type { ColorName } from '../../theme/colors';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/ThemeProvider';
-import type { TextVariant } from '../../theme/typography';
+import { LARGE_TEXT_METRICS, type TextVariant } from '../../theme/typography';
+import { useIsTextLarge } from '../layout/useIsTextLarge';
 
 interface TextProps extends NativeTextProps {
   /** Defaults to `body`. */
@@ -22,7 +23,9 @@ export function Text({
   ...textProps
 }: TextProps): ReactNode {
   const { colors, typography } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const styles = useStyles();
+  const isFullyScaled = textProps.allowFontScaling !== false && !textProps.maxFontSizeMultiplier;
 
   return (
     <NativeText
@@ -30,6 +33,7 @@ export function Text({
       style={[
         styles.wrapping,
         typography[variant],
+        isTextLarge && isFullyScaled && LARGE_TEXT_METRICS[variant],
         { color: colors[color] },
         isCentered && styles.centered,
         style,
