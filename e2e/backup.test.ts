@@ -4,90 +4,84 @@ import { expect, test } from './support/fixtures';
 
 const PASSPHRASE = 'café on the corner';
 
-function clickButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
-
-async function openBackupScreen(page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await clickButton(page, 'Backup and export');
+async function openBackupScreen(app) {
+  await app.openTab('settings');
+  await app.pressRow('Backup and export');
 }
 
 /** Returns the path of the downloaded file. */
-async function downloadFile(page, buttonName) {
-  const downloadPromise = page.waitForEvent('download');
-  await clickButton(page, buttonName);
+async function downloadFile(app, buttonName) {
+  const downloadPromise = app.page.waitForEvent('download');
+  await app.pressButton(buttonName);
   return (await downloadPromise).path();
 }
 
-async function exportCsv(page, rowName) {
-  await clickButton(page, rowName);
-  return readFile(await downloadFile(page, 'Save file'), 'utf8');
+async function exportCsv(app, rowName) {
+  await app.pressRow(rowName);
+  return readFile(await downloadFile(app, 'Save file'), 'utf8');
 }
 
-async function saveBackup(page) {
-  await clickButton(page, 'Create backup');
-  await page.getByLabel('Passphrase', { exact: true }).fill(PASSPHRASE);
-  await page.getByLabel('Repeat passphrase').fill(PASSPHRASE);
-  const backupPath = await downloadFile(page, 'Save backup');
-  await page.getByRole('heading', { name: 'Backup and export' }).waitFor();
+async function saveBackup(app) {
+  await app.pressButton('Create backup');
+  await app.fillField('Passphrase', PASSPHRASE);
+  await app.fillField('Repeat passphrase', PASSPHRASE);
+  const backupPath = await downloadFile(app, 'Save backup');
+  await app.page.getByRole('heading', { name: 'Backup and export' }).waitFor();
   return backupPath;
 }
 
-async function eraseAllData(page) {
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
-  await clickButton(page, 'Erase all data');
-  await page.getByText('Erase all data?').waitFor();
-  await clickButton(page, 'Erase all data');
-  await clickButton(page, 'Erase everything');
+async function eraseAllData(app) {
+  await app.goBack();
+  await app.pressButton('Erase all data');
+  await app.waitForText('Erase all data?');
+  await app.pressButton('Erase all data');
+  await app.pressButton('Erase everything');
 }
 
-async function restoreBackup(page, backupPath) {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await clickButton(page, 'Choose file');
-  await (await chooserPromise).setFiles(backupPath);
-  await page.getByLabel('Passphrase').fill(PASSPHRASE);
-  await clickButton(page, 'Open backup');
-  await clickButton(page, 'Restore this backup');
+async function restoreBackup(app, backupPath) {
+  await app.chooseFile('Choose file', backupPath);
+  await app.fillField('Passphrase', PASSPHRASE);
+  await app.pressButton('Open backup');
+  await app.pressButton('Restore this backup');
 }
 
-test.beforeEach(async ({ page, preview }) => {
+test.beforeEach(async ({ app, preview }) => {
   await preview.open({ scenario: 'demo' });
-  await openBackupScreen(page);
+  await openBackupScreen(app);
 });
 
-test('a backup brings the dose history back after an erase', async ({ page }) => {
-  const expectedCsv = await exportCsv(page, 'Dose history');
-  const backupPath = await saveBackup(page);
-  await eraseAllData(page);
+test('a backup brings the dose history back after an erase', async ({ app }) => {
+  const expectedCsv = await exportCsv(app, 'Dose history');
+  const backupPath = await saveBackup(app);
+  await eraseAllData(app);
 
-  await clickButton(page, 'Restore from a backup');
-  await restoreBackup(page, backupPath);
+  await app.pressButton('Restore from a backup');
+  await restoreBackup(app, backupPath);
 
-  await openBackupScreen(page);
-  expect(await exportCsv(page, 'Dose history')).toBe(expectedCsv);
+  await openBackupScreen(app);
+  expect(await exportCsv(app, 'Dose history')).toBe(expectedCsv);
 });
 
-test('data restored from Settings survives a restart', async ({ page, preview }) => {
-  await clickButton(page, 'Restore a backup');
-  await restoreBackup(page, 'test/backup/fixtures/format-1.doselight');
-  await clickButton(page, 'Replace my data');
+test('data restored from Settings survives a restart', async ({ app, page, preview }) => {
+  await app.pressButton('Restore a backup');
+  await restoreBackup(app, 'test/backup/fixtures/format-1.doselight');
+  await app.pressButton('Replace my data');
   await page.getByRole('tab', { name: 'Today', selected: true }).waitFor();
 
   await preview.restart();
 
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await app.openTab('settings');
   await expect(page.getByRole('button', { name: 'Zoë O’Neil' })).toBeVisible();
 });
 
-test('the dose history downloads as CSV', async ({ page }) => {
-  const csv = await exportCsv(page, 'Dose history');
+test('the dose history downloads as CSV', async ({ app }) => {
+  const csv = await exportCsv(app, 'Dose history');
 
   expect(csv).toMatch(/^2027-01-31,Metformin,\d+,mg,Scheduled,\w+,2027-01-31T08:00:00-05:00,/m);
 });
 
-test('the readings download as CSV', async ({ page }) => {
-  const csv = await exportCsv(page, 'Readings');
+test('the readings download as CSV', async ({ app }) => {
+  const csv = await exportCsv(app, 'Readings');
 
   expect(csv).toMatch(/^2027-01-\d\d,2027-01-\d\dT[\d:]+-05:00,Blood pressure,\d+,\d+,/m);
 });

@@ -2,13 +2,9 @@ import { TEST_PASSWORD } from '../dev/scenarios/testPassword';
 import { expect, test } from './support/fixtures';
 import { swipeElement } from './support/swipeElement';
 
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function openHistory(page) {
-  await page.getByRole('tab', { name: 'Medicines' }).click();
-  await getButton(page, 'History').click();
+async function openHistory(app) {
+  await app.openTab('medicines');
+  await app.pressButton('History');
 }
 
 async function tapNotificationAt(device, isoInstant) {
@@ -20,54 +16,55 @@ async function tapNotificationAt(device, isoInstant) {
 }
 
 test.describe('for a new user who has added Metformin', () => {
-  test.beforeEach(async ({ page, preview }) => {
+  test.beforeEach(async ({ app, page, preview }) => {
     await preview.open({ scenario: 'empty' });
-    await page.getByRole('textbox', { name: 'Your name' }).fill('Alex Rivera');
-    await getButton(page, 'Continue').click();
-    await getButton(page, 'Add medicine').click();
-    await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Metformin');
-    await page.getByRole('textbox', { name: 'Dose', exact: true }).fill('500');
-    await page.getByRole('radio', { name: 'Twice' }).click();
-    await getButton(page, 'Save medicine').click();
+    await app.completeOnboarding();
+    await app.pressButton('Add medicine');
+    await app.fillField('Name', 'Metformin');
+    await app.fillField('Dose', '500');
+    await app.selectOption('Twice');
+    await app.pressButton('Save medicine');
     await expect(page.getByText('Metformin saved')).toBeVisible();
   });
 
   test('lists a dose taken from its notification in History after a restart', async ({
+    app,
     page,
     preview,
   }) => {
     await preview.device.setTime('2027-02-01T08:00:00-05:00');
 
-    await getButton(page.getByRole('article'), 'Taken').click();
-    await expect(getButton(page, 'Metformin, 500 mg, 8:00 AM, Taken')).toBeVisible();
+    await page.getByRole('article').getByRole('button', { name: 'Taken', exact: true }).click();
+    await expect(app.getButton('Metformin, 500 mg, 8:00 AM, Taken')).toBeVisible();
     await preview.restart();
-    await openHistory(page);
+    await openHistory(app);
 
     await expect(page.getByText('February 1 · 1 of 1 taken')).toBeVisible();
   });
 
-  test('shows an unresolved dose as missed 2 h 1 min after its time', async ({ page, preview }) => {
+  test('shows an unresolved dose as missed 2 h 1 min after its time', async ({ app, preview }) => {
     await preview.device.setTime('2027-02-01T10:01:00-05:00');
 
     await preview.restart();
 
-    await expect(getButton(page, 'Metformin, 500 mg, 8:00 AM, Missed')).toBeVisible();
+    await expect(app.getButton('Metformin, 500 mg, 8:00 AM, Missed')).toBeVisible();
   });
 
   test('keeps a dose deleted by a swipe out of History after a restart', async ({
+    app,
     page,
     preview,
   }) => {
     const rows = page.getByRole('button', { name: /^Metformin, 500 mg, .*Missed$/ });
     await preview.device.setTime('2027-02-02T12:00:00-05:00');
-    await openHistory(page);
+    await openHistory(app);
     await expect(rows).toHaveCount(3);
 
     await swipeElement(rows.nth(1), { deltaX: -140 });
-    await getButton(page, 'Delete Metformin, 8:00 PM').click();
+    await app.pressButton('Delete Metformin, 8:00 PM');
     await expect(page.getByText('Dose deleted')).toBeVisible();
     await preview.restart();
-    await openHistory(page);
+    await openHistory(app);
 
     await expect(rows).toHaveCount(2);
   });
@@ -82,6 +79,7 @@ test('scrolls to the dose of a tapped notification', async ({ page, preview }) =
 });
 
 test('scrolls to the dose of a notification tapped while locked, once unlocked', async ({
+  app,
   page,
   preview,
 }) => {
@@ -90,19 +88,19 @@ test('scrolls to the dose of a notification tapped while locked, once unlocked',
   await preview.device.setAppState('background');
   await preview.device.setAppState('active');
 
-  await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
+  await app.fillField('Password', TEST_PASSWORD);
   await page.keyboard.press('Enter');
 
   await expect(page.getByText('From your reminder')).toBeInViewport();
 });
 
-test('takes one group on a double tap of the next-dose button', async ({ page, preview }) => {
+test('takes one group on a double tap of the next-dose button', async ({ app, page, preview }) => {
   await preview.open({ scenario: 'demo', now: '2027-02-01T18:55:00-05:00' });
 
-  await getButton(page, 'Take: Insulin aspart').dblclick({ delay: 50 });
+  await app.getButton('Take: Insulin aspart').dblclick({ delay: 50 });
 
   await expect(page.getByText('Insulin aspart taken')).toBeVisible();
-  await expect(getButton(page, 'Metformin, 500 mg, 8:00 PM, Pending')).toBeVisible();
+  await expect(app.getButton('Metformin, 500 mg, 8:00 PM, Pending')).toBeVisible();
 });
 
 async function getCenter(locator) {
@@ -123,9 +121,9 @@ test('records a second row that is tapped right after the first', async ({ page,
   await expect(page.getByLabel('Today’s doses: 2 of 36 taken')).toBeVisible();
 });
 
-test('loads older days as History is scrolled', async ({ page, preview }) => {
+test('loads older days as History is scrolled', async ({ app, page, preview }) => {
   await preview.open({ scenario: 'demo' });
-  await openHistory(page);
+  await openHistory(app);
   await page.getByRole('heading', { name: 'Yesterday' }).hover();
 
   await expect(async () => {

@@ -5,22 +5,22 @@ function getPasswordField(page) {
   return page.getByRole('textbox', { name: 'Password', exact: true });
 }
 
-async function submitPassword(page, password) {
-  await getPasswordField(page).fill(password);
-  await page.getByRole('button', { name: 'Unlock' }).click();
+async function submitPassword(app, password) {
+  await app.fillField('Password', password);
+  await app.pressButton('Unlock');
 }
 
-async function failFiveAttempts(page) {
+async function failFiveAttempts(app) {
   for (let attemptIndex = 0; attemptIndex < 5; attemptIndex += 1) {
-    await submitPassword(page, 'incorrect');
-    await page.getByRole('alert').waitFor();
+    await submitPassword(app, 'incorrect');
+    await app.page.getByRole('alert').waitFor();
   }
 }
 
-async function openSettingsRow(page, name) {
-  await submitPassword(page, TEST_PASSWORD);
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name }).click();
+async function openSettingsRow(app, name) {
+  await submitPassword(app, TEST_PASSWORD);
+  await app.openTab('settings');
+  await app.pressRow(name);
 }
 
 async function suspendAppFor61Seconds(device) {
@@ -32,16 +32,16 @@ async function suspendAppFor61Seconds(device) {
 
 test.beforeEach(({ preview }) => preview.open({ scenario: 'locked' }));
 
-test('blocks the input for 30 s after 5 incorrect passwords', async ({ page }) => {
-  await failFiveAttempts(page);
+test('blocks the input for 30 s after 5 incorrect passwords', async ({ app, page }) => {
+  await failFiveAttempts(app);
 
   await expect(getPasswordField(page)).not.toBeEditable();
   // The preview's clock keeps running.
   await expect(page.getByRole('timer')).toHaveText(/^Try again in (30|2\d) s$/);
 });
 
-test('keeps the block through a restart', async ({ page, preview }) => {
-  await failFiveAttempts(page);
+test('keeps the block through a restart', async ({ app, page, preview }) => {
+  await failFiveAttempts(app);
 
   await preview.restart();
 
@@ -49,13 +49,14 @@ test('keeps the block through a restart', async ({ page, preview }) => {
 });
 
 test('opens the previous screen by biometrics after 61 s in the background', async ({
+  app,
   page,
   preview: { device },
 }) => {
-  await openSettingsRow(page, 'App lock');
+  await openSettingsRow(app, 'App lock');
   await page.getByRole('radio', { name: 'Password and Face ID' }).click();
   await page.getByLabel('Current password').fill(TEST_PASSWORD);
-  await page.getByRole('button', { name: 'Turn on biometrics' }).click();
+  await app.pressButton('Turn on biometrics');
   await page.getByText('Biometrics are on').waitFor();
   // The simulated prompt answers at once, so only a cancelled one leaves the lock screen visible.
   await device.setBiometricOutcome('cancel');
@@ -69,8 +70,8 @@ test('opens the previous screen by biometrics after 61 s in the background', asy
 });
 
 test.describe('when the app locks over an open sheet', () => {
-  test.beforeEach(async ({ page, preview }) => {
-    await openSettingsRow(page, 'Theme');
+  test.beforeEach(async ({ app, page, preview }) => {
+    await openSettingsRow(app, 'Theme');
     await page.getByRole('dialog', { name: 'Theme' }).waitFor();
     await suspendAppFor61Seconds(preview.device);
   });
@@ -93,18 +94,22 @@ test.describe('when the app locks over an open sheet', () => {
     await expect(tabbableControls).toHaveText(['', 'Unlock', 'Forgot password?']);
   });
 
-  test('restores the sheet after unlocking', async ({ page }) => {
-    await submitPassword(page, TEST_PASSWORD);
+  test('restores the sheet after unlocking', async ({ app, page }) => {
+    await submitPassword(app, TEST_PASSWORD);
 
     await expect(page.getByRole('radio', { name: 'Dark' })).toBeInViewport();
   });
 });
 
-test('erases all data from the lock screen after two confirmations', async ({ page, preview }) => {
-  await page.getByRole('button', { name: 'Forgot password?' }).click();
-  await page.getByRole('button', { name: 'Erase all data' }).click();
+test('erases all data from the lock screen after two confirmations', async ({
+  app,
+  page,
+  preview,
+}) => {
+  await app.pressButton('Forgot password?');
+  await app.pressButton('Erase all data');
 
-  await page.getByRole('button', { name: 'Erase everything' }).click();
+  await app.pressButton('Erase everything');
 
   await expect(page.getByLabel('Your name')).toBeEmpty();
   expect(await preview.device.listPendingNotifications()).toEqual([]);

@@ -17,10 +17,9 @@ async function saveTwiceDailyMedicine(page, name, dose) {
   await expect(page.getByText(`${name} saved`)).toBeVisible();
 }
 
-test('schedules both of today’s doses of a first medicine', async ({ page, preview }) => {
+test('schedules both of today’s doses of a first medicine', async ({ app, page, preview }) => {
   await preview.open();
-  await page.getByRole('textbox', { name: 'Your name' }).fill('Alex');
-  await page.getByRole('button', { name: 'Continue' }).tap();
+  await app.completeOnboarding();
   await openNewMedicine(page);
 
   await saveTwiceDailyMedicine(page, 'Metformin', '500');

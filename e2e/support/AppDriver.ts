@@ -27,8 +27,12 @@ export class AppDriver {
     await this.getRow(title).click();
   }
 
+  getButton(name: string): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
   async pressButton(name: string): Promise<void> {
-    await this.page.getByRole('button', { name, exact: true }).last().click();
+    await this.getButton(name).last().click();
   }
 
   async selectOption(name: string): Promise<void> {

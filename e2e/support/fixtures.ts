@@ -1,11 +1,12 @@
 import { expect, test as baseTest } from '@playwright/test';
 
+import { AppDriver } from './AppDriver';
 import { createPreview, type Preview } from './createPreview';
 
 export { expect };
 
 /** Fails a test on a console error, an uncaught exception or a request to another origin. */
-export const test = baseTest.extend<{ preview: Preview }>({
+export const test = baseTest.extend<{ app: AppDriver; preview: Preview }>({
   async page({ page, baseURL }, runTest) {
     const errors: string[] = [];
     page.on('pageerror', error => errors.push(`Uncaught ${error.stack}`));
@@ -26,6 +27,9 @@ export const test = baseTest.extend<{ preview: Preview }>({
     expect(errors).toEqual([]);
   },
 
+  async app({ page }, runTest) {
+    await runTest(new AppDriver(page, 'en'));
+  },
   async preview({ page }, runTest) {
     await runTest(createPreview(page));
   },
