@@ -1,11 +1,3 @@
-import {
-  type InfiniteData,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
-
-import { useDatabase } from '../../shared/database/DatabaseContext';
-import type { ScopedQueryKey } from '../../shared/database/queryCache';
 import type { Database, SqlValue } from '../../shared/platform/DatabaseDriver';
 import type { Reading, ReadingCategory } from './reading';
 
@@ -40,16 +32,4 @@ export function listReadingPage(
     parameters,
   );
   return { readings, nextCursor: readings[PAGE_SIZE - 1] ?? null };
-}
-
-export function useReadingPages(
-  category: ReadingCategory | null,
-): UseInfiniteQueryResult<InfiniteData<ReadingPage>> {
-  const database = useDatabase();
-  return useInfiniteQuery({
-    queryKey: ['readings', 'pages', category] satisfies ScopedQueryKey,
-    queryFn: ({ pageParam }) => listReadingPage(database, category, pageParam),
-    initialPageParam: null as Reading | null,
-    getNextPageParam: page => page.nextCursor,
-  });
 }

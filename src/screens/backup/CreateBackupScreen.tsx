@@ -83,7 +83,7 @@ export function CreateBackupScreen(): ReactNode {
           value={form.values.passphrase}
           onChangeText={form.handleChange('passphrase')}
           editable={isIdle}
-          returnKeyType="next"
+          enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => confirmationRef.current?.focus()}
         />
@@ -94,7 +94,7 @@ export function CreateBackupScreen(): ReactNode {
           value={form.values.confirmation}
           onChangeText={form.handleChange('confirmation')}
           editable={isIdle}
-          returnKeyType="done"
+          enterKeyHint="done"
           onSubmitEditing={() => void submitForm()}
         />
       </Card>

@@ -76,7 +76,7 @@ export function PassphraseStep({
           onChangeText={changePassphrase}
           editable={isIdle}
           autoFocus
-          returnKeyType="done"
+          enterKeyHint="done"
           onSubmitEditing={() => void openBackup()}
         />
       </FileCard>

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ReadingCategory } from '../../features/readings/reading';
-import { useReadingPages } from '../../features/readings/readingPages';
+import { useReadingPages } from '../../features/readings/useReadingPages';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { FloatingAddButton } from '../../shared/ui/buttons/FloatingAddButton';
 import { ChoiceChips } from '../../shared/ui/choices/ChoiceChips';

@@ -38,7 +38,7 @@ export function ChangePasswordScreen(): ReactNode {
           form={form}
           label={t('fields.currentPassword')}
           autoFocus
-          returnKeyType="next"
+          enterKeyHint="next"
           onSubmitEditing={() => newPasswordRef.current?.focus()}
         />
       </Card>

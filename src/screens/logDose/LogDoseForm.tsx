@@ -82,7 +82,7 @@ export function LogDoseForm({ medicines, initialMedicine }: LogDoseFormProps): R
             hint={t('doses:logForm.usualDose', { dose: formatUsualDose(medicine) })}
             suffix={t(`medicineEditor:unitName.${medicine.doseUnit}`)}
             inputMode="decimal"
-            returnKeyType="done"
+            enterKeyHint="done"
             selectTextOnFocus
             value={amountText}
             error={errors.amountText}

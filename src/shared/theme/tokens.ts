@@ -10,3 +10,5 @@ export const motion = {
   mediumDurationMs: 200,
   longDurationMs: 250,
 };
+
+export const DISABLED_OPACITY = 0.45;

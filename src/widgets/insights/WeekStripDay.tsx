@@ -4,6 +4,7 @@ import { type DailyDoseCounts, getScheduledCount } from '../../features/insights
 import { describeDayProgress } from '../../features/insights/describeDoseCounts';
 import { useLocalization } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
+import { DISABLED_OPACITY } from '../../shared/theme/tokens';
 import { getDayOfMonth, getWeekday } from '../../shared/time/localDate';
 import { Touchable } from '../../shared/ui/buttons/Touchable';
 import { ProgressRing } from '../../shared/ui/progress/ProgressRing';
@@ -59,5 +60,5 @@ const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
     borderRadius: radius.control,
   },
   selected: { backgroundColor: colors.accentSubtle },
-  future: { opacity: 0.45 },
+  future: { opacity: DISABLED_OPACITY },
 }));

@@ -31,7 +31,7 @@ export function CurrentPasswordField({
     <ShakeView shouldShake={isIncorrect}>
       <PasswordField
         autoComplete="current-password"
-        returnKeyType="done"
+        enterKeyHint="done"
         submitBehavior="submit"
         onSubmitEditing={() => void form.submit()}
         {...fieldProps}

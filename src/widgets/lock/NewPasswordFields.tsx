@@ -23,7 +23,7 @@ export function NewPasswordFields({ form, firstFieldRef }: NewPasswordFieldsProp
         label={t('fields.newPassword')}
         hint={t('fields.newPasswordHint', PASSWORD_LENGTH)}
         autoComplete="new-password"
-        returnKeyType="next"
+        enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => confirmationRef.current?.focus()}
       />
@@ -32,7 +32,7 @@ export function NewPasswordFields({ form, firstFieldRef }: NewPasswordFieldsProp
         ref={confirmationRef}
         label={t('fields.confirmation')}
         autoComplete="new-password"
-        returnKeyType="done"
+        enterKeyHint="done"
         onSubmitEditing={() => void form.submit()}
       />
     </>

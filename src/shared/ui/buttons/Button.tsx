@@ -4,6 +4,7 @@ import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
 import type { ColorName } from '../../theme/colors';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/ThemeProvider';
+import { DISABLED_OPACITY } from '../../theme/tokens';
 import { GradientFill } from '../graphics/GradientFill';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { useIsTextLarge } from '../layout/useIsTextLarge';
@@ -86,5 +87,5 @@ const useStyles = createStyleHook(({ radius, sizes, spacing }) => ({
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
   narrowPadding: { paddingHorizontal: spacing.md },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 }));

@@ -4,6 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/ThemeProvider';
+import { DISABLED_OPACITY } from '../../theme/tokens';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { BUTTON_COLORS, type ButtonVariant } from './buttonVariants';
 import { type PressHandler, Touchable } from './Touchable';
@@ -61,5 +62,5 @@ const useStyles = createStyleHook(({ radius, sizes }) => ({
     justifyContent: 'center',
     borderRadius: radius.full,
   },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 }));

@@ -6,7 +6,6 @@ import { createStyleHook } from '../../theme/createStyleHook';
 import { sizes } from '../../theme/tokens';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
-import { getImageAccessibilityProps } from './getImageAccessibilityProps';
 import { getInitials } from './getInitials';
 import { GradientFill } from './GradientFill';
 
@@ -19,8 +18,6 @@ interface AvatarProps {
   /** Defaults to 48. */
   size?: number;
   isOnGradient?: boolean;
-  /** Without it, screen readers get no image element. */
-  accessibilityLabel?: string;
 }
 
 export function Avatar({
@@ -28,7 +25,6 @@ export function Avatar({
   photoUri,
   size = sizes.touchTarget,
   isOnGradient = false,
-  accessibilityLabel,
 }: AvatarProps): ReactNode {
   const styles = useStyles();
   const [failedUri, setFailedUri] = useState<string | null>(null);
@@ -60,10 +56,7 @@ export function Avatar({
   }
 
   return (
-    <View
-      {...getImageAccessibilityProps(accessibilityLabel)}
-      style={[styles.circle, { width: size, height: size }]}
-    >
+    <View style={[styles.circle, { width: size, height: size }]}>
       {!isOnGradient && <GradientFill gradient="button" />}
       {renderContent()}
     </View>

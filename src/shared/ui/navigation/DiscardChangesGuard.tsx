@@ -9,19 +9,16 @@ interface DiscardChangesGuardProps {
   hasChanges: boolean;
   /** Set it after a successful save or delete: the guard then leaves without asking. */
   isFinished: boolean;
-  /** How to leave once `isFinished` is true. Defaults to going back. */
-  onLeave?: () => void;
 }
 
 export function DiscardChangesGuard({
   hasChanges,
   isFinished,
-  onLeave,
 }: DiscardChangesGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  const leaveScreen = useEffectEvent(onLeave ?? (() => navigation.goBack()));
+  const leaveScreen = useEffectEvent(() => navigation.goBack());
 
   usePreventRemove(hasChanges && !isFinished, ({ data }) => setBlockedAction(data.action));
 

@@ -6,13 +6,11 @@ import { type PressHandler, Touchable } from '../buttons/Touchable';
 import { Icon } from '../icons/Icon';
 import { RowContent, type RowContentProps } from './RowContent';
 
-interface ListRowProps extends Omit<RowContentProps, 'indicator'> {
+interface ListRowProps extends Omit<RowContentProps, 'indicator' | 'isDisabled'> {
   /** Without it, the row only shows information. */
   onPress?: PressHandler;
   /** Defaults to true for a pressable row that is not `isDanger`. */
   hasChevron?: boolean;
-  /** Defaults to the row's texts. */
-  accessibilityLabel?: string;
 }
 
 /** A settings-style row for a `Card` or a sheet. */
@@ -20,19 +18,18 @@ export function ListRow({
   onPress,
   isDanger,
   hasChevron = !isDanger,
-  accessibilityLabel,
   ...contentProps
 }: ListRowProps): ReactNode {
   if (!onPress) {
     return (
-      <View accessible role="group" aria-label={accessibilityLabel}>
+      <View accessible role="group">
         <RowContent {...contentProps} isDanger={isDanger} />
       </View>
     );
   }
 
   return (
-    <Touchable aria-label={accessibilityLabel} disabled={contentProps.isDisabled} onPress={onPress}>
+    <Touchable onPress={onPress}>
       <RowContent
         {...contentProps}
         isDanger={isDanger}

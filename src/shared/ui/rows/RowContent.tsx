@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
+import { DISABLED_OPACITY } from '../../theme/tokens';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { useIsTextLarge } from '../layout/useIsTextLarge';
 import { Text } from '../text/Text';
@@ -82,5 +83,5 @@ const useStyles = createStyleHook(({ sizes, spacing }) => ({
     columnGap: spacing.md,
   },
   indicator: { marginStart: -spacing.xs },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 }));

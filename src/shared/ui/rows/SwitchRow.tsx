@@ -12,10 +12,7 @@ const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;
 const TRACK_PADDING = 3;
 
-interface SwitchRowProps extends Pick<
-  RowContentProps,
-  'title' | 'icon' | 'description' | 'isDisabled'
-> {
+interface SwitchRowProps extends Pick<RowContentProps, 'title' | 'icon' | 'description'> {
   value: boolean;
   onChange: (value: boolean) => unknown;
 }
@@ -42,7 +39,7 @@ export function SwitchRow({ value, onChange, ...contentProps }: SwitchRowProps):
       aria-label={contentProps.title}
       accessibilityHint={contentProps.description}
       aria-checked={value}
-      disabled={contentProps.isDisabled}
+
       onPress={() => onChange(!value)}
     >
       {isTextLarge ? (
