@@ -91,4 +91,4 @@ export const THEME_VALUE_SYNTAX = [
   'JSXAttribute[name.name=/^(fill|stroke)$|color$/i] > Literal[value=/^(black|white)$/]',
   'Property[key.name="fontSize"] > Literal',
   'JSXAttribute[name.name="fontSize"] > JSXExpressionContainer > Literal',
-].map(selector => ({ selector, message: 'Take colours and font sizes from src/shared/theme.' }));
+].map(selector => ({ selector, message: 'Take colors and font sizes from src/shared/theme.' }));

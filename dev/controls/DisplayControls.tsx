@@ -16,7 +16,7 @@ export function DisplayControls({
     <section>
       <h2>Display</h2>
       <SelectField
-        label="Colour scheme"
+        label="Color scheme"
         value={state.colorScheme}
         options={['light', 'dark']}
         onChange={device.setColorScheme}

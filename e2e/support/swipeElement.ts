@@ -7,7 +7,7 @@ interface SwipeDistance {
 
 const MOVE_EVENT_COUNT = 12;
 
-/** Drags from the element's centre with trusted touch events. Distances are in CSS pixels. */
+/** Drags from the element's center with trusted touch events. Distances are in CSS pixels. */
 export async function swipeElement(
   locator: Locator,
   { deltaX = 0, deltaY = 0 }: SwipeDistance,

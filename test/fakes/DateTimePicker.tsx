@@ -16,7 +16,7 @@ function assertSelectable(value: string, props: DateTimePickerProps): void {
   }
 }
 
-/** A test changes the text of the field labelled `title`, then presses the `confirmLabel` button. */
+/** A test changes the text of the field labeled `title`, then presses the `confirmLabel` button. */
 export function FakeDateTimePicker(props: DateTimePickerProps): ReactElement {
   const { title, confirmLabel, cancelLabel, onConfirm, onCancel } = props;
   const [value, setValue] = useState(props.value);

@@ -17,7 +17,7 @@ import { EraseDataSheets } from '../../widgets/lock/EraseDataSheets';
 import { PasswordSubmitButton } from '../../widgets/lock/PasswordSubmitButton';
 import { usePasswordForm } from '../../widgets/lock/usePasswordForm';
 
-// A fixed offset, unlike centring, keeps the field in position when a message appears under it.
+// A fixed offset, unlike centering, keeps the field in position when a message appears under it.
 const TOP_OFFSET_RATIO = 0.14;
 
 export function LockScreen(): ReactNode {

@@ -71,7 +71,7 @@ export const darkColors: Record<ColorName, string> = {
   shadow: 'rgba(0, 0, 0, 0.4)',
 };
 
-/** Evenly spaced colour stops. */
+/** Evenly spaced color stops. */
 export type Gradients = Record<'header' | 'button', string[]>;
 
 export const lightGradients: Gradients = {

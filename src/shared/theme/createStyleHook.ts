@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from './ThemeProvider';
 import type { Theme } from './themes';
 
-/** Returns a `useStyles` hook. `buildStyles` runs once for each colour scheme. */
+/** Returns a `useStyles` hook. `buildStyles` runs once for each color scheme. */
 export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {

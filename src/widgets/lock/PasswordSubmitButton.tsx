@@ -7,7 +7,7 @@ import { FieldError } from '../../shared/ui/fields/FieldError';
 import { BlockCountdown } from './BlockCountdown';
 import type { PasswordForm } from './usePasswordForm';
 
-// The button contrasts with the field above it, which has the theme's surface colour.
+// The button contrasts with the field above it, which has the theme's surface color.
 const GRADIENT_VARIANTS = { light: 'onGradientDark', dark: 'onGradient' } as const;
 
 interface PasswordSubmitButtonProps {

@@ -22,7 +22,7 @@ export function defineStep<Input>(
   }));
 }
 
-/** Favours 0, so that consecutive steps often act on the same item. */
+/** Favors 0, so that consecutive steps often act on the same item. */
 export const indexArbitrary = fc.oneof(fc.constant(0), fc.nat(2), fc.nat(9));
 
 /** Returns `undefined` for an empty list, in which case the step does nothing. */

@@ -44,7 +44,7 @@ export function estimateLabelWidth(text: string): number {
   return text.length * CHARACTER_WIDTH;
 }
 
-/** The baseline that centres digits vertically on `centerY`. */
+/** The baseline that centers digits vertically on `centerY`. */
 export function getBaselineY(centerY: number): number {
   return centerY + 0.35 * AXIS_FONT.fontSize;
 }
@@ -89,7 +89,7 @@ function listDayLabels(axis: TimeAxis, dayStep: number, formatter: Formatter): C
   return labels;
 }
 
-/** Centred labels that neither overlap nor leave the chart. Long steps are whole weeks. */
+/** Centered labels that neither overlap nor leave the chart. Long steps are whole weeks. */
 export function createDayLabels(axis: TimeAxis, formatter: Formatter): ChartLabel[] {
   const dayCount = countAxisDays(axis);
   // Weekly samples include a two-digit day of each month, and so the widest label.

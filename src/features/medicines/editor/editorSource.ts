@@ -20,7 +20,7 @@ export interface EditorSource {
   otherMedicineNames: string[];
 }
 
-// Consecutive colours are far apart in hue.
+// Consecutive colors are far apart in hue.
 const COLOR_ORDER: [ShapeColor, ...ShapeColor[]] = [
   'blue',
   'orange',
@@ -40,7 +40,7 @@ function getLeastUsedOption<Option>(
   return minBy(options, countUses) ?? options[0];
 }
 
-/** A `medicineId` of `null` starts a new medicine, with the least used shape and colour. */
+/** A `medicineId` of `null` starts a new medicine, with the least used shape and color. */
 export function readEditorSource(
   database: Database,
   { today }: CurrentTime,

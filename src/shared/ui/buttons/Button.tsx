@@ -16,7 +16,7 @@ import { Touchable } from './Touchable';
 interface ButtonProps extends Action {
   /** Defaults to `primary`. */
   variant?: ButtonVariant;
-  /** Overrides the variant's label and icon colour. */
+  /** Overrides the variant's label and icon color. */
   color?: ColorName;
   icon?: IconComponent;
   /** 48 points tall instead of 52, for buttons inside rows and cards. */

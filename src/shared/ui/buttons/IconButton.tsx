@@ -15,7 +15,7 @@ interface IconButtonProps {
   onPress: PressHandler;
   /** Defaults to `text`, which has no background. */
   variant?: Exclude<ButtonVariant, 'primary'>;
-  /** Overrides the variant's icon colour. */
+  /** Overrides the variant's icon color. */
   color?: ColorName;
   iconSize?: number;
   isDisabled?: boolean;

@@ -9,7 +9,7 @@ export interface ChoiceOption<Value> {
   icon?: IconComponent;
   /** Shown only by `RadioList` and `ChoiceSheet`. */
   description?: string;
-  /** Honoured only by `RadioList` and `ChoiceSheet`, where `description` can give the reason. */
+  /** Honored only by `RadioList` and `ChoiceSheet`, where `description` can give the reason. */
   isDisabled?: boolean;
 }
 

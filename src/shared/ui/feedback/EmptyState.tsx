@@ -21,7 +21,7 @@ interface EmptyStateProps {
   action?: Action & { icon?: IconComponent };
 }
 
-/** Centres itself in the free space. It does not scroll: put it in a scroll view or a list. */
+/** Centers itself in the free space. It does not scroll: put it in a scroll view or a list. */
 export function EmptyState({
   icon,
   color = 'blue',

@@ -23,7 +23,7 @@ interface NoticeProps {
   message: string;
   /** Buttons under the message. */
   actions?: Action[];
-  /** Adds a button labelled "Dismiss". */
+  /** Adds a button labeled "Dismiss". */
   onDismiss?: PressHandler;
 }
 

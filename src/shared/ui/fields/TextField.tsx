@@ -15,7 +15,7 @@ import { useFieldBoxStyles } from './useFieldBoxStyles';
 export interface TextFieldProps
   extends Omit<TextInputProps, 'style' | 'children'>, Omit<FieldProps, 'children'> {
   ref?: Ref<TextInput>;
-  /** `large` is a tall box with big centred digits. */
+  /** `large` is a tall box with big centered digits. */
   variant?: 'regular' | 'large';
   /** Marks the field without a message, when one `FieldError` serves several fields. */
   isInvalid?: boolean;

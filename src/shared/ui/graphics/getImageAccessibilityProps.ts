@@ -1,6 +1,6 @@
 import type { AccessibilityProps } from 'react-native';
 
-/** Makes a view one labelled image for screen readers if there is a `label`. */
+/** Makes a view one labeled image for screen readers if there is a `label`. */
 export function getImageAccessibilityProps(label: string | undefined): AccessibilityProps {
   return label === undefined ? {} : { accessible: true, role: 'img', 'aria-label': label };
 }

@@ -15,7 +15,7 @@ interface Point {
 
 interface RoundedPolygon {
   cornerCount: number;
-  /** Distance from the centre to a corner before rounding. */
+  /** Distance from the center to a corner before rounding. */
   cornerDistance: number;
   firstCornerDegrees: number;
   /** The fraction of a side, up to 0.5, that each corner's curve takes. */

@@ -16,7 +16,7 @@ interface IconProps {
   strokeWidth?: number;
 }
 
-/** A decorative icon in a theme colour. The control or text beside it carries the label. */
+/** A decorative icon in a theme color. The control or text beside it carries the label. */
 export function Icon({
   icon: Glyph,
   color = 'textPrimary',

@@ -16,7 +16,7 @@ interface DateTimePickerModalProps extends Omit<
   onClose: () => void;
 }
 
-/** The platform's date or time picker, in the app's language and colour scheme. */
+/** The platform's date or time picker, in the app's language and color scheme. */
 export function DateTimePickerModal({
   isOpen,
   onClose,

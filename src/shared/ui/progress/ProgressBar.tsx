@@ -12,7 +12,7 @@ interface ProgressBarProps {
   progress: number;
   /** At the start, such as "Course". */
   label: string;
-  /** At the end, in the tone's colour, such as "9 days left". */
+  /** At the end, in the tone's color, such as "9 days left". */
   value: string;
   /** Defaults to `info`. */
   tone?: Tone;

@@ -17,7 +17,7 @@ const RING_SIZES = {
 interface ProgressRingProps {
   /** From 0 to 1. */
   progress: number;
-  /** Short text in the centre, such as "2/6". */
+  /** Short text in the center, such as "2/6". */
   label: string;
   /** 36, 54 or 90 points. */
   size: keyof typeof RING_SIZES;

@@ -15,7 +15,7 @@ export interface RowContentProps {
   /** Secondary text at the end. It moves under the title when both do not fit. */
   value?: string;
   isDanger?: boolean;
-  /** Greys the row out and keeps `description` readable, so that it can give the reason. */
+  /** Grays the row out and keeps `description` readable, so that it can give the reason. */
   isDisabled?: boolean;
   /** Not interactive: a `StatusChip`, for example. It wraps like `value`. */
   trailing?: ReactNode;
