@@ -62,7 +62,9 @@ export default defineConfig(
   },
   {
     name: 'type-checked source',
-    files: ['{benchmarks,dev,e2e/*,scripts,src,test/fakes}/**/*.{ts,tsx,mts}'],
+    files: [
+      '{benchmarks,dev,e2e/*,scripts,src,test/builders,test/fakes,test/support}/**/*.{ts,tsx,mts}',
+    ],
     ignores: [TEST_FILES],
     extends: [typescript.configs.recommendedTypeCheckedOnly],
     languageOptions: {

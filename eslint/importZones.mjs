@@ -43,7 +43,7 @@ export const IMPORT_ZONES = [
     message: 'src/native may import src/shared alone.',
   },
   {
-    target: ['benchmarks', 'dev', 'e2e', 'scripts', 'test/fakes'],
+    target: ['benchmarks', 'dev', 'e2e', 'scripts', 'test/builders', 'test/fakes', 'test/support'],
     from: 'src/native',
     message: 'Only index.js imports src/native.',
   },

@@ -9,8 +9,22 @@ import { decryptBackup } from '../../src/commands/backup/decryptBackup';
 import { restoreBackup } from '../../src/commands/backup/restoreBackup';
 import type { Backup } from '../../src/features/backup/parsePayload';
 import { findProfile } from '../../src/features/profile/profileRepository';
-import type { FileContents } from '../../src/shared/platform/FileDialogs';
+import type { SqlRow } from '../../src/shared/platform/DatabaseDriver';
+import type { FileContents, OutputFile } from '../../src/shared/platform/FileDialogs';
 import type { TestApp } from './TestApp';
+
+interface SchemaColumn {
+  table: string;
+  column: string;
+  defaultSql: string | null;
+}
+
+interface StoredData {
+  schema: SqlRow[];
+  rows: Record<string, SqlRow[]>;
+  photo: string | null;
+  photoFileCount: number;
+}
 
 export const TEST_PASSPHRASE = 'café on the corner';
 
@@ -21,7 +35,7 @@ export function readFormat1File(): FileContents {
   return { fileName, bytes };
 }
 
-export function getLastSavedFile(app: TestApp) {
+export function getLastSavedFile(app: TestApp): OutputFile {
   const file = app.services.fileDialogs.savedFiles.at(-1);
   if (!file) {
     throw new Error('No file was saved');
@@ -46,15 +60,15 @@ export async function restoreFile(app: TestApp, file: FileContents): Promise<voi
   await restoreBackup(app.context, await decryptFile(app, file), noop);
 }
 
-export function listSchemaColumns(app: TestApp) {
-  return app.database.execute<{ table: string; column: string; defaultSql: string | null }>(
+export function listSchemaColumns(app: TestApp): SchemaColumn[] {
+  return app.database.execute<SchemaColumn>(
     `SELECT item.name AS "table", info.name AS "column", info.dflt_value AS defaultSql
      FROM sqlite_schema AS item, pragma_table_info(item.name) AS info WHERE item.type = 'table'`,
   );
 }
 
 /** The schema and every row, with the photo's contents in place of its random file name. */
-export async function readAllData(app: TestApp) {
+export async function readAllData(app: TestApp): Promise<StoredData> {
   const { fileStore } = app.services;
   const tables = new Set(listSchemaColumns(app).map(({ table }) => table));
   const rowEntries = [...tables].map(table => {

@@ -1,6 +1,6 @@
 import { fillField, pressButton } from './controls';
 import { renderTab } from './renderApp';
-import { TestApp } from './TestApp';
+import type { TestApp } from './TestApp';
 
 /** Opens the editor, and enters Metformin 500 mg without saving it. */
 export async function enterNewMedicine(app: TestApp): Promise<void> {

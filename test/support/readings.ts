@@ -1,7 +1,7 @@
 import type { Reading } from '../../src/features/readings/reading';
 import { insertReading, listReadings } from '../../src/features/readings/readingRepository';
 import { buildReading, type ReadingOverrides } from '../builders/buildReading';
-import { TestApp } from './TestApp';
+import type { TestApp } from './TestApp';
 
 /** Inserts rows directly, so call it before rendering. */
 export function insertReadings(app: TestApp, ...readings: ReadingOverrides[]): void {
