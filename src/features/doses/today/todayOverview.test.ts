@@ -1,6 +1,7 @@
-import { addMedicine, resolveDose, takeDose } from '../../../../test/support/doses';
+import { addMedicine, editMedicine, resolveDose, takeDose } from '../../../../test/support/doses';
 import { TestApp } from '../../../../test/support/TestApp';
 import { logDose } from '../../../commands/doses/logDose';
+import { deleteMedicine } from '../../../commands/medicines/deleteMedicine';
 import { readTodayOverview } from './todayOverview';
 
 let app;
@@ -63,6 +64,26 @@ describe('nextDose', () => {
     await resolveDose(app, '02-01 08:00', 'skipped', 'Lisinopril');
 
     expect(readOverview().nextDose.doses).toMatchObject([{ medicineName: 'Metformin' }]);
+  });
+
+  it('skips the due dose of a deleted medicine', async () => {
+    const medicineId = await addMedicine(app);
+    await addMedicine(app, { name: 'Lisinopril', times: ['12:00'] });
+    app.setClock('02-01 08:05');
+
+    await deleteMedicine(app.context, medicineId, { keepsHistory: true });
+
+    expect(readOverview().nextDose.localTime).toBe('12:00');
+  });
+
+  it('leaves out a paused medicine of the same time', async () => {
+    const medicineId = await addMedicine(app);
+    await addMedicine(app, { name: 'Lisinopril' });
+    app.setClock('02-01 08:05');
+
+    await editMedicine(app, medicineId, { isActive: false });
+
+    expect(readOverview().nextDose.doses).toMatchObject([{ medicineName: 'Lisinopril' }]);
   });
 
   it('can be weeks away', async () => {
