@@ -75,6 +75,7 @@ it.each([
   ['intervalDays', 'Enter at least 2', { repeatKind: 'interval', intervalDays: '1' }],
   ['intervalDays', 'Enter at most 30', { repeatKind: 'interval', intervalDays: '31' }],
   ['intervalDays', 'Enter a whole number', { repeatKind: 'interval', intervalDays: '2.5' }],
+  ['dayOfMonth', 'Enter a whole number', { repeatKind: 'monthly', dayOfMonth: '1st' }],
   ['dayOfMonth', 'Enter at most 31', { repeatKind: 'monthly', dayOfMonth: '32' }],
   ['offDayCount', 'Enter at least 1', { repeatKind: 'cycle', offDayCount: '0' }],
   ['minGapHours', 'Enter at most 72 h', { repeatKind: 'asNeeded', minGapHours: '73' }],

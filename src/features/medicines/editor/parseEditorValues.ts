@@ -31,6 +31,8 @@ interface ParsedEditorValues {
 
 const CONTAINER_KEYS: unknown[] = ['schedule', 'repeat', 'supply'];
 const REGIMEN_KEYS: unknown[] = ['doseAmount', 'schedule'];
+const INTEGER_FIELD_PATTERN =
+  /^(intervalDays|dayOfMonth|onDayCount|offDayCount|steps\.\d+\.dayCount|maxDosesPer24Hours|refillLeadDays)$/;
 const RENAMED_FIELDS: Record<string, keyof EditorValues> = {
   amounts: 'weekdayAmounts',
   minGapMinutes: 'minGapHours',
@@ -63,7 +65,10 @@ export function parseEditorValues(
     if (result.status === 'valid') {
       return result.value;
     }
-    errors[field] = describeDecimalError(result, localization);
+    errors[field] =
+      result.status === 'malformed' && INTEGER_FIELD_PATTERN.test(field)
+        ? localization.t('medicineEditor:error.notInteger')
+        : describeDecimalError(result, localization);
     return NaN;
   }
 
