@@ -7,7 +7,7 @@
     align-items: center;
     justify-content: center;
     gap: 48px;
-    background: linear-gradient(135deg, #e9e2f8, #dfeafa);
+    background: linear-gradient(135deg, #e9e2f8, #dfeafa) #e4e6f9;
   }
 
   #screen {
@@ -15,6 +15,8 @@
     width: 390px;
     height: var(--screen-height);
     border-radius: 52px;
+    /* Without a layer of its own, Chromium's software compositor leaves the corners unpainted. */
+    will-change: opacity;
     box-shadow:
       0 0 0 10px #14122b,
       0 0 0 12px #56537a,
