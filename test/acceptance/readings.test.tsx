@@ -10,6 +10,7 @@ import {
   pressButton,
   pressControl,
 } from '../support/controls';
+import { waitForDoubleTapInterval } from '../support/doseScreens';
 import { insertReadings, listAllReadings } from '../support/readings';
 import { renderTab, startAppWithProfile } from '../support/renderApp';
 
@@ -74,6 +75,7 @@ it('restores a deleted reading on Undo', async () => {
   await renderTab(app, 'Health');
   await deleteRow(/^Blood pressure, 120\/80/);
   await screen.findByText('No readings yet – log your first one');
+  await waitForDoubleTapInterval();
 
   await pressButton('Undo');
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { DOUBLE_TAP_INTERVAL_MS } from '../../src/widgets/doses/doubleTapInterval';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/shared/ui/buttons/doubleTapInterval';
 import { pressButton } from './controls';
 import { renderTab } from './renderApp';
 import type { TestApp } from './TestApp';

@@ -1,8 +1,8 @@
 import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { type GestureResponderEvent, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../shared/platform/ServicesContext';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../widgets/doses/doubleTapInterval';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../shared/ui/buttons/doubleTapInterval';
 
 /** Covers a finger's drift between two taps, but not the buttons of an adjacent row. */
 const BLOCKED_HEIGHT = 56;
@@ -21,28 +21,24 @@ export function DoubleTapGuard({ ref, children }: DoubleTapGuardProps): ReactNod
   const { clock } = useServices();
   const containerRef = useRef<View>(null);
   const lastTouchRef = useRef({ y: 0, startedAt: -Infinity });
-  const [blockedArea, setBlockedArea] = useState<ViewStyle | null>(null);
+  const [blockedTap, setBlockedTap] = useState<{ y: number | null } | null>(null);
 
   useImperativeHandle(ref, () => ({
     blockSecondTap() {
       const { y, startedAt } = lastTouchRef.current;
-      // Without a recent touch, the tap was on a sheet above `children`, at an unknown position.
+      // A tap on a sheet above `children` has no recorded position, so it blocks all of them.
       const isTouchRecent = clock.getNowMs() - startedAt < DOUBLE_TAP_INTERVAL_MS;
-      setBlockedArea(
-        isTouchRecent
-          ? { top: y - BLOCKED_HEIGHT / 2, height: BLOCKED_HEIGHT }
-          : { top: 0, bottom: 0 },
-      );
+      setBlockedTap({ y: isTouchRecent ? y : null });
     },
   }));
 
   useEffect(() => {
-    if (blockedArea === null) {
+    if (blockedTap === null) {
       return undefined;
     }
-    const timerId = setTimeout(() => setBlockedArea(null), DOUBLE_TAP_INTERVAL_MS);
+    const timerId = setTimeout(() => setBlockedTap(null), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timerId);
-  }, [blockedArea]);
+  }, [blockedTap]);
 
   /** Returns false, which leaves the touch to the control under it. */
   function recordTouch({ nativeEvent: { pageY } }: GestureResponderEvent): boolean {
@@ -55,16 +51,22 @@ export function DoubleTapGuard({ ref, children }: DoubleTapGuardProps): ReactNod
   return (
     <View
       ref={containerRef}
-      style={styles.container}
+      style={[styles.container, blockedTap?.y === null && styles.blocked]}
       onStartShouldSetResponderCapture={recordTouch}
     >
       {children}
-      {blockedArea && <View collapsable={false} style={[styles.overlay, blockedArea]} />}
+      {typeof blockedTap?.y === 'number' && (
+        <View
+          collapsable={false}
+          style={[styles.overlay, { top: blockedTap.y - BLOCKED_HEIGHT / 2 }]}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  overlay: { position: 'absolute', start: 0, end: 0 },
+  blocked: { pointerEvents: 'none' },
+  overlay: { position: 'absolute', start: 0, end: 0, height: BLOCKED_HEIGHT },
 });

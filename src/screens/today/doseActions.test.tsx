@@ -12,9 +12,6 @@ beforeEach(async () => {
   app = await startAppWithProfile();
 });
 
-// A toast that is still to come would otherwise appear in the next test.
-afterEach(waitForDoubleTapInterval);
-
 describe('with two doses due within 2 hours', () => {
   beforeEach(async () => {
     await addMedicine(app, { name: 'Lisinopril', times: ['08:00'] });
@@ -60,7 +57,6 @@ describe('with two doses due within 2 hours', () => {
     beforeEach(async () => {
       failDoseWrites(app, 'UPDATE');
       await pressButton('Take all: Lisinopril, Metformin');
-      await waitForDoubleTapInterval();
     });
 
     it('shows an error', () => {

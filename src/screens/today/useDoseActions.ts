@@ -10,7 +10,6 @@ import type { Medicine } from '../../features/medicines/medicine';
 import { useLocalization } from '../../shared/i18n/localization';
 import { useServices } from '../../shared/platform/ServicesContext';
 import type { DoseWarningSheetProps } from '../../widgets/doses/DoseWarningSheet';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../widgets/doses/doubleTapInterval';
 import { useDoseWarnings } from '../../widgets/doses/useDoseWarnings';
 import { useUndoToast } from '../../widgets/doses/useUndoToast';
 import type { DoubleTapGuardRef } from './DoubleTapGuard';
@@ -28,10 +27,6 @@ interface DoseActionsState {
   warningSheetProps: DoseWarningSheetProps;
 }
 
-function waitForDoubleTapInterval(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
-}
-
 export function useDoseActions(
   openDose: DoseActions['openDose'],
   guardRef: RefObject<DoubleTapGuardRef | null>,
@@ -47,13 +42,11 @@ export function useDoseActions(
     const { t } = localization;
 
     // Recording a dose moves another control under the finger, which a second tap must not press.
-    // The toast waits for the interval too, since its Undo button can appear under the finger.
     async function finishWrite(
       write: Promise<CommandResult<DoseChange[]>>,
       message: string,
     ): Promise<void> {
       guardRef.current?.blockSecondTap();
-      await waitForDoubleTapInterval();
       const result = await write;
       if (result.isSuccess) {
         showUndoToast(message, result.value);

@@ -1,9 +1,9 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import type { DoseWarning } from '../../features/doses/recording/doseWarnings';
 import type { PressHandler } from '../../shared/ui/buttons/Touchable';
+import { useIsReadyForTouch } from '../../shared/ui/buttons/useIsReadyForTouch';
 import { ConfirmSheet } from '../../shared/ui/sheets/ConfirmSheet';
-import { DOUBLE_TAP_INTERVAL_MS } from './doubleTapInterval';
 
 export interface PendingWarning extends DoseWarning {
   onConfirm: PressHandler;
@@ -15,19 +15,8 @@ export interface DoseWarningSheetProps {
 }
 
 export function DoseWarningSheet({ warning, onClose }: DoseWarningSheetProps): ReactNode {
-  const [isConfirmable, setIsConfirmable] = useState(false);
-
   // The sheet can slide in under the finger, where a double tap would confirm it unread.
-  useEffect(() => {
-    if (warning === null) {
-      return undefined;
-    }
-    const timerId = setTimeout(() => setIsConfirmable(true), DOUBLE_TAP_INTERVAL_MS);
-    return () => {
-      clearTimeout(timerId);
-      setIsConfirmable(false);
-    };
-  }, [warning]);
+  const isConfirmable = useIsReadyForTouch(warning);
 
   if (warning === null) {
     return null;

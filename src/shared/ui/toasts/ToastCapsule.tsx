@@ -6,6 +6,7 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
 import { Button } from '../buttons/Button';
+import { useIsReadyForTouch } from '../buttons/useIsReadyForTouch';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
 import type { ToastOptions } from './showToast';
@@ -22,6 +23,8 @@ export function ToastCapsule({ toast, onHide }: ToastCapsuleProps): ReactNode {
   const { message, tone = 'success', action } = toast;
   const isDanger = tone === 'danger';
   const textColor = isDanger ? 'onAccent' : 'onInverseSurface';
+  // Undo can appear over the button that the user is about to tap, which must receive that tap.
+  const isActionReady = useIsReadyForTouch(action);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -33,7 +36,13 @@ export function ToastCapsule({ toast, onHide }: ToastCapsuleProps): ReactNode {
   }
 
   return (
-    <View style={[styles.capsule, isDanger && styles.danger]}>
+    <View
+      style={[
+        styles.capsule,
+        isDanger && styles.danger,
+        action && !isActionReady && styles.passThrough,
+      ]}
+    >
       <View accessible role={isDanger ? 'alert' : 'status'} style={styles.message}>
         <Icon icon={TONE_ICONS[tone]} color={textColor} size={20} />
         <Text variant="label" color={textColor}>
@@ -66,6 +75,7 @@ const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
     boxShadow: `0 6px 16px ${colors.shadow}`,
   },
   danger: { backgroundColor: colors.danger },
+  passThrough: { pointerEvents: 'none' },
   message: {
     flexShrink: 1,
     flexDirection: 'row',

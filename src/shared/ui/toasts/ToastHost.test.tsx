@@ -10,7 +10,7 @@ jest.useFakeTimers();
 
 const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
 
-function showUndoToast({ isContentHidden = false } = {}) {
+function showUndoToast({ isContentHidden = false, elapsedMs = 500 } = {}) {
   const onUndo = jest.fn();
   renderComponent(
     <ContentHiddenContext value={isContentHidden}>
@@ -18,6 +18,7 @@ function showUndoToast({ isContentHidden = false } = {}) {
     </ContentHiddenContext>,
   );
   act(() => showToast({ message: 'Deleted', action: { label: 'Undo', onPress: onUndo } }));
+  act(() => jest.advanceTimersByTime(elapsedMs));
   return onUndo;
 }
 
@@ -36,6 +37,14 @@ describe('ToastHost', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
 
     expect(onUndo).toHaveBeenCalledTimes(1);
+  });
+
+  it('ignores a tap that arrives as the toast appears', () => {
+    const onUndo = showUndoToast({ elapsedMs: 300 });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+
+    expect(onUndo).not.toHaveBeenCalled();
   });
 
   it('removes the toast when its button is pressed', () => {
