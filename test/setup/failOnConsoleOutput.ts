@@ -8,6 +8,8 @@ const IGNORED_MESSAGES = [
   "Couldn't find the scrollable node handle id!",
   // The tab navigator sets its own state in a 32 ms timer, which can fire at any `await` of a test.
   'An update to BottomTabView inside a test was not wrapped in act',
+  // The toast library's Animated view does the same when its mocked animation ends after 16 ms.
+  'An update to ForwardRef inside a test was not wrapped in act',
 ];
 
 // A test that expects output replaces the method: jest.spyOn(console, 'error').mockImplementation().
