@@ -6,7 +6,7 @@ import type { Keychain } from '../../shared/platform/Keychain';
 import { listInvalidPasswordFields, PASSWORD_LENGTH } from './passwordSchema';
 
 /** Kept in the keychain as JSON. `salt` and `hash` are byte values. */
-export interface PasswordRecord {
+interface PasswordRecord {
   algorithm: 'PBKDF2-HMAC-SHA256';
   iterationCount: number;
   salt: number[];
