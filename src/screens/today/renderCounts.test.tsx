@@ -30,6 +30,8 @@ beforeEach(async () => {
     </Profiler>,
   );
   await act(() => app.context.notificationSync.queue);
+  // The tab navigator commits once more, from a timer 32 ms after it mounts.
+  await act(() => new Promise(resolve => setTimeout(resolve, 100)));
   jest.clearAllMocks();
 });
 
