@@ -3,18 +3,15 @@ import { createElement } from 'react';
 import type { Database, SqlValue } from '../../src/shared/platform/DatabaseDriver';
 import type { PlatformServices } from '../../src/shared/platform/PlatformServices';
 
-export const FAULT_NAMES = [
-  'none',
-  'databaseError',
-  'newerDatabase',
-  'schedulerError',
-  'keychainError',
-  'fileError',
-  'fileDelay',
-  'pickerCrash',
-] as const;
-
-export type FaultName = (typeof FAULT_NAMES)[number];
+export type FaultName =
+  | 'none'
+  | 'databaseError'
+  | 'newerDatabase'
+  | 'schedulerError'
+  | 'keychainError'
+  | 'fileError'
+  | 'fileDelay'
+  | 'pickerCrash';
 
 const DELAY_POLL_INTERVAL_MS = 50;
 
