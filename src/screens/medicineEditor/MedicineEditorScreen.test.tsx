@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   confirmPicker,
@@ -33,6 +33,23 @@ describe('a new medicine', () => {
     await doubleTapButton('Save medicine');
 
     expect(listMedicines(app.database)).toHaveLength(1);
+  });
+
+  it('starts on the day it is saved when midnight has passed meanwhile', async () => {
+    await act(async () => app.setClock('02-02 00:01'));
+
+    await pressButton('Save medicine');
+
+    expect(listMedicines(app.database)[0].schedule.startDate).toBe('2027-02-02');
+  });
+
+  it('keeps a picked start date when midnight has passed meanwhile', async () => {
+    await pickValue('Starts', '2027-02-01');
+    await act(async () => app.setClock('02-02 00:01'));
+
+    await pressButton('Save medicine');
+
+    expect(listMedicines(app.database)[0].schedule.startDate).toBe('2027-02-01');
   });
 
   describe('with an ambiguous dose, after Save', () => {

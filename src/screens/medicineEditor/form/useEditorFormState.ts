@@ -12,6 +12,7 @@ import {
 } from '../../../features/medicines/editor/parseEditorValues';
 import type { MedicineDraft } from '../../../features/medicines/medicine';
 import { useLocalization } from '../../../shared/i18n/localization';
+import { useToday } from '../../../shared/time/useClock';
 import { showToast } from '../../../shared/ui/toasts/showToast';
 import { type EditorSection, isFieldInSection } from './editorSections';
 
@@ -41,11 +42,18 @@ export function useEditorFormState(latestSource: EditorSource): EditorForm {
   // The source is read again after each write, including this form's own.
   const [{ saved, initialValues, otherMedicineNames }] = useState(latestSource);
   const [isFinished, setIsFinished] = useState(false);
+  const [startsToday, setStartsToday] = useState(saved === null);
+  const today = useToday();
   const localization = useLocalization();
   const save = useCommand(saveMedicine);
 
-  async function saveValues(values: EditorValues): Promise<void> {
-    const { draft } = parseEditorValues(values, saved, localization);
+  // Otherwise a taper that is entered across midnight would begin with its second day.
+  function applyDefaultStartDate(formValues: EditorValues): EditorValues {
+    return startsToday ? { ...formValues, startDate: today } : formValues;
+  }
+
+  async function saveValues(formValues: EditorValues): Promise<void> {
+    const { draft } = parseEditorValues(applyDefaultStartDate(formValues), saved, localization);
     if ((await save(draft)).isSuccess) {
       showToast({ message: localization.t('medicineEditor:saved', { name: draft.name.trim() }) });
       setIsFinished(true);
@@ -58,8 +66,16 @@ export function useEditorFormState(latestSource: EditorSource): EditorForm {
     validateOnBlur: false,
     onSubmit: saveValues,
   });
+  const values = applyDefaultStartDate(formik.values);
   // Validates during render instead of through Formik, since the preview needs the draft as well.
-  const { draft, errors, isRegimenValid } = parseEditorValues(formik.values, saved, localization);
+  const { draft, errors, isRegimenValid } = parseEditorValues(values, saved, localization);
+
+  function changeValues(changes: Partial<EditorValues>): void {
+    if (changes.startDate !== undefined) {
+      setStartsToday(false);
+    }
+    void formik.setValues(formValues => ({ ...formValues, ...changes }));
+  }
 
   function isErrorVisible(field: string): boolean {
     return PICKED_FIELDS.includes(field) || Boolean(getIn(formik.touched, field));
@@ -83,10 +99,10 @@ export function useEditorFormState(latestSource: EditorSource): EditorForm {
   return {
     saved,
     otherMedicineNames,
-    values: formik.values,
+    values,
     draft: isRegimenValid ? draft : null,
     errors: pickBy(errors, (_, field) => isErrorVisible(field)),
-    changeValues: changes => void formik.setValues(values => ({ ...values, ...changes })),
+    changeValues,
     changeText: (field, text) => void formik.setFieldValue(field, text),
     validateSection: section => validateFields(field => isFieldInSection(field, section)),
     submit,
