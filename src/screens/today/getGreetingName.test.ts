@@ -5,6 +5,7 @@ it.each([
   ['Anne-Marie Roux', 'Anne-Marie'],
   ['Dr. Rivera', 'Dr. Rivera'],
   ['Mrs Rivera', 'Mrs Rivera'],
+  ['🌷 Мария', '🌷 Мария'],
 ])('greets %s as %s', (fullName, expectedName) => {
   expect(getGreetingName(fullName)).toBe(expectedName);
 });

@@ -1,5 +1,7 @@
-/** The first word, unless that is a title or an initial, such as "Dr." or "J.". */
+/** The first word, unless that is a title, an initial or a symbol, such as "Dr.", "J." or an emoji. */
 export function getGreetingName(fullName: string): string {
   const [firstWord = ''] = fullName.split(/\s/);
-  return /[.,]$|^(dr|miss|mrs?|ms|mme)$/i.test(firstWord) ? fullName : firstWord;
+  const isTitleOrInitial = /[.,]$|^(dr|miss|mrs?|ms|mme)$/i.test(firstWord);
+  const hasLetter = /\p{L}/u.test(firstWord);
+  return hasLetter && !isTitleOrInitial ? firstWord : fullName;
 }
