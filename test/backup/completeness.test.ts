@@ -3,6 +3,7 @@ import difference from 'lodash/difference';
 import { seedScenario } from '../../dev/scenarios/seedScenario';
 import { eraseAllData } from '../../src/commands/erase/eraseAllData';
 import { BACKUP_TABLES } from '../../src/features/backup/backupTables';
+import { updateSettings } from '../../src/features/settings/settingsRepository';
 import {
   listSchemaColumns,
   readAllData,
@@ -59,6 +60,8 @@ describe('backup completeness', () => {
     await seedScenario(sourceApp.context, scenario);
     const targetApp = await startAppWithEveryField();
     targetApp.setClock('02-01 07:00');
+    // A restore keeps this setting if it is on.
+    updateSettings(targetApp.database, { hidesMedicineNames: false });
 
     await restoreFile(targetApp, await saveBackupFile(sourceApp));
 
