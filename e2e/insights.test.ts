@@ -35,7 +35,7 @@ test.describe('with the demo data', () => {
 
     await page.getByRole('img', { name: 'line chart' }).tap({ position: { x: 40, y: 80 } });
 
-    await expect(page.getByText(/^Jan 26, 7:\d\d AM · 129\/84 mmHg$/)).toBeVisible();
+    await expect(page.getByText(/^Jan 26, 7:\d\d AM · 129\/84\smmHg$/)).toBeVisible();
   });
 
   test("prints the doctor's report for the chosen period", async ({ page }) => {

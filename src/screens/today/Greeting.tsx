@@ -13,6 +13,9 @@ import { Text } from '../../shared/ui/text/Text';
 import { ProfileAvatar } from '../../widgets/profile/ProfileAvatar';
 import { getGreetingName } from './getGreetingName';
 
+/** Between the avatar and the ring, a larger greeting would break inside a word. */
+const MAX_INLINE_SCALE = 1.15;
+
 interface GreetingProps {
   progress?: DoseProgress;
 }
@@ -30,7 +33,12 @@ export function Greeting({ progress }: GreetingProps): ReactNode {
       <Text variant="label" color="onGradient">
         {formatDate(today, 'weekdayMonthDay')}
       </Text>
-      <Text role="heading" variant="headline" color="onGradient">
+      <Text
+        role="heading"
+        variant="headline"
+        maxFontSizeMultiplier={isTextLarge ? undefined : MAX_INLINE_SCALE}
+        color="onGradient"
+      >
         {t('greeting', { name: getGreetingName(profile?.name ?? '') })}
       </Text>
     </View>
