@@ -12,6 +12,8 @@ beforeEach(async () => {
   app = await startAppWithProfile();
 });
 
+afterEach(() => jest.useRealTimers());
+
 describe('with two doses due within 2 hours', () => {
   beforeEach(async () => {
     await addMedicine(app, { name: 'Lisinopril', times: ['08:00'] });
@@ -46,6 +48,8 @@ describe('with two doses due within 2 hours', () => {
   });
 
   it('ignores a second tap that lands on the next dose', async () => {
+    // With real timers, a slow render would outlast the double-tap interval.
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
     await pressButton('Take all: Lisinopril, Metformin');
 
     fireEvent.press(screen.getByRole('button', { name: 'Take: Metformin' }));
