@@ -67,6 +67,10 @@ export const TODAY_FLOWS: ScreenFlow[] = [
       await app.selectOption(t('doses:status.taken'));
       await app.closeSheet();
       await capture('all done');
+
+      await device.setTime('2027-01-01T10:30:00-05:00');
+      await app.waitForText(t('today:postdatedEdit.title'));
+      await capture('postdated edit');
     },
   },
   {

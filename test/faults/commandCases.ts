@@ -22,6 +22,7 @@ import { capBackoff } from '../../src/commands/lock/capBackoff';
 import { changeLockMode, enableLock } from '../../src/commands/lock/changeLockMode';
 import { changePassword } from '../../src/commands/lock/changePassword';
 import { unlockWithBiometrics, unlockWithPassword } from '../../src/commands/lock/unlockApp';
+import { applyPostdatedEdits } from '../../src/commands/medicines/applyPostdatedEdits';
 import { addRefill, correctSupplyCount } from '../../src/commands/medicines/changeSupplyCount';
 import { deleteMedicine } from '../../src/commands/medicines/deleteMedicine';
 import { saveMedicine } from '../../src/commands/medicines/saveMedicine';
@@ -39,7 +40,7 @@ import { updateLockState } from '../../src/features/lock/lockStateRepository';
 import { buildMedicineDraft } from '../builders/buildMedicineDraft';
 import { buildReading } from '../builders/buildReading';
 import { decryptFile, saveBackupFile, TEST_PASSPHRASE } from '../support/backup';
-import { getDose } from '../support/doses';
+import { editMedicine, getDose } from '../support/doses';
 import type { TestApp } from '../support/TestApp';
 import { NEW_PASSWORD, SHORT_COURSE, STORED_READING } from './fixture';
 
@@ -80,6 +81,15 @@ export const COMMAND_CASES: CommandCase[] = [
     variant: `keepsHistory ${keepsHistory}`,
     arrange: app => [getMedicineId(app), { keepsHistory }],
   })),
+  {
+    command: applyPostdatedEdits,
+    async arrange(app) {
+      app.setClock('02-10 07:00');
+      await editMedicine(app, getMedicineId(app), { isActive: false });
+      await editMedicine(app, getMedicineId(app), { times: ['09:00'], endDate: '2027-02-10' });
+      await app.openAt('02-02 08:30');
+    },
+  },
   { command: addRefill, arrange: app => [getMedicineId(app), 60] },
   { command: correctSupplyCount, arrange: app => [getMedicineId(app), 12] },
 

@@ -6,6 +6,7 @@ import { QueryView } from '../../shared/ui/feedback/QueryView';
 import { GradientHeaderScreen } from '../../shared/ui/layout/GradientHeaderScreen';
 import { DoseSheet } from '../../widgets/doses/DoseSheet';
 import { DoseWarningSheet } from '../../widgets/doses/DoseWarningSheet';
+import { PostdatedEditNotice } from '../../widgets/medicines/PostdatedEditNotice';
 import { RefillNotices } from '../../widgets/medicines/RefillNotices';
 import { LogReadingShortcut } from '../../widgets/readings/LogReadingShortcut';
 import { FollowUpOffer } from '../../widgets/reminders/FollowUpOffer';
@@ -39,6 +40,7 @@ export function TodayScreen(): ReactNode {
     <DoubleTapGuard ref={guardRef}>
       <GradientHeaderScreen header={header} scrollRef={highlight.scrollRef}>
         <ReminderBanners />
+        <PostdatedEditNotice />
         {overview && <TravelGapNotice notices={overview.travelNotices} />}
         <RefillNotices />
         <FollowUpOffer />
