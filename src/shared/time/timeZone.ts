@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-import { MINUTE_MS } from './durations';
+import { DAY_MS, MINUTE_MS } from './durations';
 import type { LocalDate } from './localDate';
 import type { LocalTime } from './localTime';
 
@@ -36,7 +36,11 @@ export function toLocalDateTime(instantMs: number, timeZone: string): LocalDateT
  */
 export function toInstant({ localDate, localTime }: LocalDateTime, timeZone: string): number {
   const wallClockMs = Date.parse(`${localDate}T${localTime}:00Z`);
-  const zone = moment.tz.zone(timeZone);
-  const offsetMinutes = zone ? -zone.parse(wallClockMs) : getFallbackOffsetMinutes(timeZone);
-  return wallClockMs - offsetMinutes * MINUTE_MS;
+  // moment-timezone's own `parse` scans every transition of the zone; offsets are a binary search.
+  const getOffsetMs = (instantMs: number): number =>
+    getUtcOffsetMinutes(instantMs, timeZone) * MINUTE_MS;
+  const previousOffsetMs = getOffsetMs(wallClockMs - DAY_MS);
+  const offsetMs = getOffsetMs(wallClockMs - previousOffsetMs);
+  const isSkippedTime = getOffsetMs(wallClockMs - offsetMs) !== offsetMs;
+  return wallClockMs - (isSkippedTime ? previousOffsetMs : offsetMs);
 }
