@@ -95,7 +95,7 @@ const useStyles = createStyleHook(({ radius, spacing }) => ({
   inline: { flexDirection: 'row', gap: spacing.md },
   stacked: { width: '100%', gap: spacing.sm, paddingTop: spacing.xs },
   actions: { flexGrow: 1, maxWidth: '100%' },
-  texts: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', gap: 2 },
-  dismiss: { margin: -spacing.md },
+  texts: { flexShrink: 1, justifyContent: 'center', gap: 2 },
+  dismiss: { margin: -spacing.md, marginStart: 'auto' },
   cornerDismiss: { position: 'absolute', top: spacing.xs, end: 0 },
 }));
