@@ -1,10 +1,5 @@
-import { reconcileDoseEvents } from '../../features/doses/scheduling/doseReconciliation';
-import { recordMedicineEdit } from '../../features/medicines/medicineChanges';
-import {
-  deleteMedicineRow,
-  getMedicine,
-  updateMedicine,
-} from '../../features/medicines/medicineRepository';
+import { applyMedicineEdit } from '../../features/doses/scheduling/applyMedicineDraft';
+import { deleteMedicineRow, getMedicine } from '../../features/medicines/medicineRepository';
 import { saveSupply } from '../../features/medicines/supply/supplyRepository';
 import type { CommandContext } from '../CommandContext';
 import { runWrite } from '../runWrite';
@@ -21,9 +16,7 @@ export function deleteMedicine(
     }
     const previous = getMedicine(database, medicineId);
     const medicine = { ...previous, isActive: false, deletedAt: time.nowMs };
-    updateMedicine(database, medicine);
-    recordMedicineEdit(database, previous, medicine, time.today);
-    reconcileDoseEvents(database, medicine, time);
+    applyMedicineEdit(database, previous, medicine, time);
     saveSupply(database, medicineId, null);
   });
 }

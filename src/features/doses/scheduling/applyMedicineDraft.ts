@@ -34,6 +34,18 @@ function createMedicine(database: Database, fields: MedicineFields, time: Curren
   return medicine;
 }
 
+/** Stores `medicine` in place of `previous`, records the change and updates the future events. */
+export function applyMedicineEdit(
+  database: Database,
+  previous: Medicine,
+  medicine: Medicine,
+  time: CurrentTime,
+): void {
+  updateMedicine(database, medicine);
+  recordMedicineEdit(database, previous, medicine, time.today);
+  reconcileDoseEvents(database, medicine, time);
+}
+
 function editMedicine(
   database: Database,
   previous: Medicine,
@@ -48,9 +60,7 @@ function editMedicine(
     schedule: { ...fields.schedule, doseTimes },
     generatedThrough: getLaterDate(previous.generatedThrough, getHorizonDate(time.today)),
   };
-  updateMedicine(database, medicine);
-  recordMedicineEdit(database, previous, medicine, time.today);
-  reconcileDoseEvents(database, medicine, time);
+  applyMedicineEdit(database, previous, medicine, time);
   return medicine;
 }
 
