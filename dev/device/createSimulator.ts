@@ -6,7 +6,6 @@ import {
   type FakeServices,
 } from '../../test/fakes/createFakeServices';
 import { createListenerSet } from '../../test/fakes/createListenerSet';
-import { createFakeDatabaseDriver } from '../../test/fakes/DatabaseDriver';
 import type { LaunchOptions } from '../launchOptions';
 import { BrowserDateTimePicker } from '../standIns/BrowserDateTimePicker';
 import { browserFileDialogs } from '../standIns/browserFileDialogs';
@@ -41,7 +40,12 @@ export function createSimulator(options: LaunchOptions): Simulator {
   const appStartListeners = createListenerSet();
   const services: PlatformServices = {
     ...fakes,
-    databaseDriver: createFakeDatabaseDriver(async () => (await databasePromise).connection),
+    databaseDriver: {
+      listFileNumbers: async () => (await databasePromise).driver.listFileNumbers(),
+      open: async fileNumber => (await databasePromise).driver.open(fileNumber),
+      deleteFilesExcept: async fileNumber =>
+        (await databasePromise).driver.deleteFilesExcept(fileNumber),
+    },
     DateTimePicker: BrowserDateTimePicker,
     fileDialogs: browserFileDialogs,
     launchScreen: { hide: async () => void appStartListeners.emit() },

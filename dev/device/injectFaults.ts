@@ -49,8 +49,8 @@ export function injectFaults(
     };
   }
 
-  async function openDatabase(): Promise<Database> {
-    const database = await databaseDriver.open();
+  async function openDatabase(fileNumber: number): Promise<Database> {
+    const database = await databaseDriver.open(fileNumber);
     return {
       execute<Row>(sql: string, parameters?: readonly SqlValue[]): Row[] {
         throwOnFault('databaseError');
@@ -65,7 +65,7 @@ export function injectFaults(
 
   return {
     ...services,
-    databaseDriver: { open: openDatabase },
+    databaseDriver: { ...databaseDriver, open: openDatabase },
     DateTimePicker(props) {
       throwOnFault('pickerCrash');
       return createElement(services.DateTimePicker, props);

@@ -1,7 +1,11 @@
 import { delMany, get, keys, set } from 'idb-keyval';
+import attempt from 'lodash/attempt';
+import isError from 'lodash/isError';
 import initSqlJs, { type Database as SqlJsConnection } from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm.wasm?url';
 
+import type { DatabaseDriver } from '../../src/shared/platform/DatabaseDriver';
+import { createFakeDatabaseDriver } from '../../test/fakes/DatabaseDriver';
 import { applyFilePatch, createFilePatch, type FilePatch, findChangedOffsets } from './filePatch';
 
 /**
@@ -15,11 +19,11 @@ export interface DatabaseRecord {
 }
 
 export interface PersistentDatabase {
-  connection: SqlJsConnection;
+  driver: DatabaseDriver;
   /** The number of rows written since the last `createRecord` or `compactPatch` call. */
   countChangedRows: () => number;
-  /** True during a restore. `createRecord` and `compactPatch` would drop those tables. */
-  hasTemporaryTables: () => boolean;
+  /** True during a migration. `createRecord` and `compactPatch` would roll its transaction back. */
+  isInTransaction: () => boolean;
   /** Synchronous, so that it can run during `pagehide`. */
   createRecord: () => DatabaseRecord;
   /** Writes a new snapshot if the patch has become too large for localStorage. */
@@ -58,19 +62,30 @@ export async function createPersistentDatabase(
   let snapshotId = record?.snapshotId ?? null;
   let snapshot = await readSnapshot(snapshotId);
   const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
-  const connection = new sqlJs.Database(record && applyFilePatch(snapshot, record.patch));
+  const files = new Map([
+    [0, new sqlJs.Database(record && applyFilePatch(snapshot, record.patch))],
+  ]);
+
+  // Only the oldest file is stored, so a replacement lasts once the app has deleted its predecessor.
+  function getConnection(): SqlJsConnection {
+    const [connection] = files.values();
+    if (!connection) {
+      throw new Error('The app has deleted every database file');
+    }
+    return connection;
+  }
 
   return {
-    connection,
-    countChangedRows: () => selectNumber(connection, 'SELECT total_changes()'),
-    hasTemporaryTables: () =>
-      selectNumber(connection, 'SELECT count(*) FROM temp.sqlite_schema') > 0,
+    driver: createFakeDatabaseDriver(files),
+    countChangedRows: () => selectNumber(getConnection(), 'SELECT total_changes()'),
+    // sql.js does not expose sqlite3_get_autocommit.
+    isInTransaction: () => isError(attempt(() => getConnection().run('BEGIN; ROLLBACK'))),
     createRecord() {
-      const file = exportFile(connection);
+      const file = exportFile(getConnection());
       return { snapshotId, patch: createFilePatch(file, findChangedOffsets(snapshot, file)) };
     },
     async compactPatch() {
-      const file = exportFile(connection);
+      const file = exportFile(getConnection());
       if (findChangedOffsets(snapshot, file).length > MAX_PATCH_PAGE_COUNT) {
         const newSnapshotId = crypto.randomUUID();
         await set(newSnapshotId, file);

@@ -30,7 +30,7 @@ export async function startAutosave(
   }
 
   function writeRecord(): void {
-    if (!isRecordReplaced() && !database.hasTemporaryTables()) {
+    if (!isRecordReplaced() && !database.isInTransaction()) {
       const json = JSON.stringify({
         state,
         database: database.createRecord(),
@@ -42,6 +42,9 @@ export async function startAutosave(
 
   // In this order, the stored record refers to an existing snapshot wherever a reload interrupts.
   async function saveDevice(): Promise<void> {
+    if (database.isInTransaction()) {
+      return;
+    }
     await database.compactPatch();
     writeRecord();
     if (!isRecordReplaced()) {
@@ -50,7 +53,7 @@ export async function startAutosave(
   }
 
   async function pollForBulkWrite(): Promise<void> {
-    if (database.countChangedRows() >= BULK_WRITE_ROW_COUNT && !database.hasTemporaryTables()) {
+    if (database.countChangedRows() >= BULK_WRITE_ROW_COUNT) {
       await saveDevice();
     }
     setTimeout(() => void pollForBulkWrite(), BULK_WRITE_POLL_INTERVAL_MS);

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 import type { CommandContext } from '../commands/CommandContext';
 import type { FatalErrorKind } from '../screens/errors/FatalErrorScreen';
-import { NewerSchemaError } from '../shared/database/openDatabase';
+import { NewerSchemaError } from '../shared/database/migrations/migrateDatabase';
 import type { AppRuntime } from './createAppRuntime';
 
 type StartupState =

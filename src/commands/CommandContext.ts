@@ -1,9 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
+import noop from 'lodash/noop';
 
-import { openDatabase } from '../shared/database/openDatabase';
+import { type AppDatabase, openDatabase } from '../shared/database/openDatabase';
 import { createQueryClient } from '../shared/database/queryCache';
-import type { Database } from '../shared/platform/DatabaseDriver';
 import type { PlatformServices } from '../shared/platform/PlatformServices';
+import { readCurrentTime } from '../shared/time/currentTime';
 import { type AppStore, createAppStore } from './store';
 
 interface NotificationSyncState {
@@ -16,7 +17,7 @@ interface NotificationSyncState {
 /** One for each process, shared by the UI and the notification handlers. */
 export interface CommandContext {
   services: PlatformServices;
-  database: Database;
+  database: AppDatabase;
   queryClient: QueryClient;
   store: AppStore;
   notificationSync: NotificationSyncState;
@@ -25,7 +26,7 @@ export interface CommandContext {
 export async function createCommandContext(services: PlatformServices): Promise<CommandContext> {
   return {
     services,
-    database: await openDatabase(services.databaseDriver),
+    database: await openDatabase(services.databaseDriver, readCurrentTime(services.clock), noop),
     queryClient: createQueryClient(),
     store: createAppStore(),
     notificationSync: { queue: Promise.resolve(), appliedConfiguration: null },

@@ -2,8 +2,9 @@ import difference from 'lodash/difference';
 
 import { seedScenario } from '../../dev/scenarios/seedScenario';
 import { eraseAllData } from '../../src/commands/erase/eraseAllData';
-import { BACKUP_TABLES } from '../../src/features/backup/backupTables';
+import { getBackupTables } from '../../src/features/backup/formats/backupFormats';
 import { updateSettings } from '../../src/features/settings/settingsRepository';
+import { SCHEMA_VERSION } from '../../src/shared/database/migrations/migrateDatabase';
 import {
   listSchemaColumns,
   readAllData,
@@ -20,7 +21,7 @@ describe('backup completeness', () => {
       .filter(({ table }) => table !== 'lock_state')
       .map(({ table, column }) => `${table}.${column}`);
 
-    const backupColumns = BACKUP_TABLES.flatMap(({ name, columns }) =>
+    const backupColumns = getBackupTables(SCHEMA_VERSION).flatMap(({ name, columns }) =>
       Object.keys(columns).map(column => `${name}.${column}`),
     );
 

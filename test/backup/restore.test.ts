@@ -44,12 +44,12 @@ describe('restoreBackup', () => {
     expect([...observedNames]).toEqual(['Aspirin']);
   });
 
-  it('leaves no staging table', async () => {
+  it('deletes the old database file', async () => {
     const app = await startAppWithOtherData();
 
     await restoreBackup(app.context, backup, noop);
 
-    expect(app.database.execute('SELECT name FROM temp.sqlite_schema')).toEqual([]);
+    expect(await app.services.databaseDriver.listFileNumbers()).toEqual([1]);
   });
 
   it("keeps the phone's lock", async () => {

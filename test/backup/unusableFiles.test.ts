@@ -31,7 +31,7 @@ describe('pickBackupFile', () => {
     ['a backup', 'opened', VALID_BYTES],
     ["another app's file", 'notABackup', encodeUtf8('{"medicines":[]}')],
     ['an empty file', 'notABackup', new Uint8Array()],
-    ['format 2', 'newerFormat', overwriteUint32(16, 2)],
+    ['format 3', 'newerFormat', overwriteUint32(16, 3)],
     ['a truncated header', 'damaged', VALID_BYTES.slice(0, 18)],
     ['an iteration count of 0', 'damaged', overwriteUint32(20, 0)],
     ['an iteration count of 2,000,001', 'damaged', overwriteUint32(20, 2_000_001)],

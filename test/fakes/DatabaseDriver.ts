@@ -1,4 +1,4 @@
-import once from 'lodash/once';
+import memoize from 'lodash/memoize';
 import initSqlJs, { type Database as SqlJsConnection } from 'sql.js';
 
 import type { Database, DatabaseDriver, SqlValue } from '../../src/shared/platform/DatabaseDriver';
@@ -63,12 +63,27 @@ function createDatabase(connection: SqlJsConnection): Database {
   };
 }
 
-async function openEmptyConnection(): Promise<SqlJsConnection> {
-  const sqlJs = await initSqlJs();
-  return new sqlJs.Database();
-}
+/** The open connection of each file, by file number. */
+export type DatabaseFiles = Map<number, SqlJsConnection>;
 
-/** Real SQLite in memory. Every `open` returns the same connection, so data outlives a restart. */
-export function createFakeDatabaseDriver(openConnection = openEmptyConnection): DatabaseDriver {
-  return { open: once(async () => createDatabase(await openConnection())) };
+/** Real SQLite in memory. The driver mutates `files`, which outlive a restart of the app. */
+export function createFakeDatabaseDriver(files: DatabaseFiles = new Map()): DatabaseDriver {
+  const getDatabase = memoize(createDatabase);
+  return {
+    listFileNumbers: async () => [...files.keys()],
+    async open(fileNumber) {
+      const sqlJs = await initSqlJs();
+      const connection = files.get(fileNumber) ?? new sqlJs.Database();
+      files.set(fileNumber, connection);
+      return getDatabase(connection);
+    },
+    async deleteFilesExcept(keptFileNumber) {
+      for (const [fileNumber, connection] of files) {
+        if (fileNumber !== keptFileNumber) {
+          connection.close();
+          files.delete(fileNumber);
+        }
+      }
+    },
+  };
 }

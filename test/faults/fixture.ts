@@ -1,6 +1,6 @@
 import cloneDeep from 'lodash/cloneDeep';
 import once from 'lodash/once';
-import initSqlJs, { type Database as SqlJsConnection } from 'sql.js';
+import initSqlJs from 'sql.js';
 
 import { TEST_PASSWORD } from '../../dev/scenarios/testPassword';
 import { enableLock } from '../../src/commands/lock/changeLockMode';
@@ -9,7 +9,7 @@ import { insertReading } from '../../src/features/readings/readingRepository';
 import type { CryptoProvider } from '../../src/shared/platform/CryptoProvider';
 import { buildReading } from '../builders/buildReading';
 import { createFakeServicesFromState } from '../fakes/createFakeServices';
-import { createFakeDatabaseDriver } from '../fakes/DatabaseDriver';
+import { createFakeDatabaseDriver, type DatabaseFiles } from '../fakes/DatabaseDriver';
 import { createDeviceState, type DeviceState } from '../fakes/DeviceState';
 import { addMedicine } from '../support/doses';
 import { TestApp } from '../support/TestApp';
@@ -40,11 +40,11 @@ function createFastCrypto(): CryptoProvider {
   };
 }
 
-function startApp(state: DeviceState, connection: SqlJsConnection): Promise<TestApp> {
+function startApp(state: DeviceState, databaseFiles: DatabaseFiles): Promise<TestApp> {
   return TestApp.startWithServices({
     ...createFakeServicesFromState(state),
     crypto: createFastCrypto(),
-    databaseDriver: createFakeDatabaseDriver(async () => connection),
+    databaseDriver: createFakeDatabaseDriver(databaseFiles),
   });
 }
 
@@ -53,7 +53,7 @@ const getDeviceSnapshot = once(async () => {
   // Only Android runs the delivery handler in the background.
   const state = createDeviceState({ platform: 'android' });
   const connection = new (await initSqlJs()).Database();
-  const app = await startApp(state, connection);
+  const app = await startApp(state, new Map([[0, connection]]));
   await app.services.flagStore.setFlag('hasRequestedNotificationPermission');
   await saveProfile(app.context, {
     name: 'Alex',
@@ -75,11 +75,11 @@ export async function runOnFixtureDevice<Result>(
   run: (app: TestApp) => Promise<Result>,
 ): Promise<Result> {
   const { state, databaseBytes } = await getDeviceSnapshot();
-  const connection = new (await initSqlJs()).Database(databaseBytes.slice());
-  const app = await startApp(cloneDeep(state), connection);
+  const databaseFiles = new Map([[0, new (await initSqlJs()).Database(databaseBytes.slice())]]);
+  const app = await startApp(cloneDeep(state), databaseFiles);
   app.services.fileStore.writeTemporaryFile('doses.csv', 'Metformin');
   const result = await run(app);
   // sql.js frees a database's memory only when it is closed.
-  connection.close();
+  databaseFiles.forEach(connection => connection.close());
   return result;
 }

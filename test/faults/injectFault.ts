@@ -1,3 +1,6 @@
+import memoize from 'lodash/memoize';
+import tap from 'lodash/tap';
+
 import type { TestApp } from '../support/TestApp';
 
 export interface Fault {
@@ -6,10 +9,9 @@ export interface Fault {
   isPersistent: boolean;
 }
 
-async function listFallibleMethods({ services }: TestApp): Promise<[object, string[]][]> {
+function listFallibleMethods({ services }: TestApp): [object, string[]][] {
   return [
-    [await services.databaseDriver.open(), ['execute']],
-    [services.databaseDriver, ['open']],
+    [services.databaseDriver, ['listFileNumbers', 'open', 'deleteFilesExcept']],
     [services.keychain, ['readPasswordRecord', 'writePasswordRecord', 'deletePasswordRecord']],
     [services.biometrics, ['createToken', 'authenticate', 'deleteToken']],
     [services.flagStore, ['getFlag', 'setFlag', 'clearFlag']],
@@ -60,8 +62,18 @@ export async function injectFault(app: TestApp, fault: Fault | null) {
     };
   }
 
-  for (const [service, methodNames] of await listFallibleMethods(app)) {
+  const { databaseDriver } = app.services;
+  const openFile = databaseDriver.open;
+  const interceptStatements = memoize(database => interceptMethod(database, 'execute'));
+  databaseDriver.open = async fileNumber => tap(await openFile(fileNumber), interceptStatements);
+  restoreFunctions.push(() => Object.assign(databaseDriver, { open: openFile }));
+  await Promise.all((await databaseDriver.listFileNumbers()).map(databaseDriver.open));
+
+  for (const [service, methodNames] of listFallibleMethods(app)) {
     methodNames.forEach(methodName => interceptMethod(service, methodName));
   }
-  return { calls, restore: () => restoreFunctions.forEach(restoreMethod => restoreMethod()) };
+  return {
+    calls,
+    restore: () => restoreFunctions.reverse().forEach(restoreMethod => restoreMethod()),
+  };
 }

@@ -1,8 +1,8 @@
 import { encryptPayload } from '../../features/backup/backupFile';
 import { writePayload } from '../../features/backup/writePayload';
-import type { ProgressListener } from '../../features/export/progress';
 import { findProfile } from '../../features/profile/profileRepository';
 import { updateSettings } from '../../features/settings/settingsRepository';
+import type { ProgressListener } from '../../shared/async/progress';
 import type { SaveResult } from '../../shared/platform/FileDialogs';
 import { readCurrentTime } from '../../shared/time/currentTime';
 import type { CommandContext } from '../CommandContext';

@@ -1,7 +1,7 @@
-import { decryptPayload } from '../../features/backup/backupFile';
+import { decryptPayload, readFormatVersion } from '../../features/backup/backupFile';
 import { InvalidPayloadError } from '../../features/backup/InvalidPayloadError';
 import { type Backup, parsePayload } from '../../features/backup/parsePayload';
-import type { ProgressListener } from '../../features/export/progress';
+import type { ProgressListener } from '../../shared/async/progress';
 import type { FileContents } from '../../shared/platform/FileDialogs';
 import type { CommandContext } from '../CommandContext';
 
@@ -20,7 +20,8 @@ export async function decryptBackup(
     return { status: 'wrongPassphrase' };
   }
   try {
-    return { status: 'decrypted', backup: await parsePayload(services, payload, onProgress) };
+    const backup = await parsePayload(services, payload, readFormatVersion(file.bytes), onProgress);
+    return { status: 'decrypted', backup };
   } catch (error) {
     if (!(error instanceof InvalidPayloadError)) {
       throw error;

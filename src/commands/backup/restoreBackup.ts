@@ -1,52 +1,36 @@
 import type { Backup } from '../../features/backup/parsePayload';
-import {
-  createStagingTables,
-  dropStagingTables,
-  replaceWithStagedRows,
-  stageBatch,
-} from '../../features/backup/stagingTables';
+import { writeBackupRows } from '../../features/backup/writeBackupRows';
 import { advanceDoseEvents } from '../../features/doses/scheduling/doseRefresh';
-import { type ProgressListener, reportProgress } from '../../features/export/progress';
+import { getLockState, updateLockState } from '../../features/lock/lockStateRepository';
 import type { DraftPhoto } from '../../features/profile/profileDraft';
 import { findProfile } from '../../features/profile/profileRepository';
 import { getSettings, updateSettings } from '../../features/settings/settingsRepository';
-import { QUERY_SCOPES } from '../../shared/database/queryCache';
+import type { ProgressListener } from '../../shared/async/progress';
+import { invalidateScope, QUERY_SCOPES } from '../../shared/database/queryCache';
+import type { Database } from '../../shared/platform/DatabaseDriver';
+import { readCurrentTime } from '../../shared/time/currentTime';
 import type { CommandContext } from '../CommandContext';
+import { refreshDoseEvents } from '../doses/refreshDoseEvents';
 import { replacePhoto } from '../files/replacePhoto';
 import { requestNotificationPermission } from '../reminders/requestNotificationPermission';
 import { runBestEffort } from '../runBestEffort';
-import { runWrite } from '../runWrite';
 
-/** The rest is the final transaction, which cannot report progress. */
-const STAGING_PROGRESS_SHARE = 0.8;
-
-async function replaceData(
-  context: CommandContext,
-  { batches, createdAt, photoJpegBase64 }: Backup,
-  onProgress: ProgressListener,
-): Promise<void> {
-  const { database } = context;
-  createStagingTables(database);
-  for (const [index, batch] of batches.entries()) {
-    stageBatch(database, batch);
-    await reportProgress(onProgress, (STAGING_PROGRESS_SHARE * (index + 1)) / batches.length);
-  }
-
-  const photo: DraftPhoto | null =
-    photoJpegBase64 === null ? null : { kind: 'picked', jpegBase64: photoJpegBase64 };
-  await replacePhoto(context, photo, photoFileName =>
-    runWrite(context, QUERY_SCOPES, (_, time) => {
-      const wasHidingNames = getSettings(database).hidesMedicineNames;
-      replaceWithStagedRows(database);
-      database.execute('UPDATE profile SET photoFileName = ?', [photoFileName]);
-      updateSettings(database, {
-        lastBackupAt: createdAt,
-        // A restore must not expose names that this phone keeps out of its notifications.
-        hidesMedicineNames: wasHidingNames || getSettings(database).hidesMedicineNames,
-      });
-      advanceDoseEvents(database, time);
-    }),
-  );
+/** Adds to `newDatabase` what a backup does not hold. `context.database` is still the old file. */
+function completeRestore(
+  { database, services }: CommandContext,
+  newDatabase: Database,
+  backup: Backup,
+  photoFileName: string | null,
+): void {
+  updateLockState(newDatabase, getLockState(database));
+  newDatabase.execute('UPDATE profile SET photoFileName = ?', [photoFileName]);
+  updateSettings(newDatabase, {
+    lastBackupAt: backup.createdAt,
+    // A restore must not expose names that this phone keeps out of its notifications.
+    hidesMedicineNames:
+      getSettings(database).hidesMedicineNames || getSettings(newDatabase).hidesMedicineNames,
+  });
+  advanceDoseEvents(newDatabase, readCurrentTime(services.clock));
 }
 
 /** Replaces all data except the lock. If it rejects, the previous rows and photo are unchanged. */
@@ -55,14 +39,20 @@ export async function restoreBackup(
   backup: Backup,
   onProgress: ProgressListener,
 ): Promise<void> {
-  const { database } = context;
+  const { database, queryClient, services } = context;
   const isFirstLaunch = findProfile(database) === null;
-  try {
-    await replaceData(context, backup, onProgress);
-  } finally {
-    // A failure here only retains memory, and must not report a committed restore as failed.
-    await runBestEffort(context, 'dropStagingTables', () => dropStagingTables(database));
-  }
+  const photo: DraftPhoto | null =
+    backup.photoJpegBase64 === null ? null : { kind: 'picked', jpegBase64: backup.photoJpegBase64 };
+
+  await replacePhoto(context, photo, photoFileName =>
+    database.replaceFile({
+      prepareFile: newDatabase =>
+        writeBackupRows(newDatabase, backup, readCurrentTime(services.clock), onProgress),
+      completeFile: newDatabase => completeRestore(context, newDatabase, backup, photoFileName),
+    }),
+  );
+  await Promise.all(QUERY_SCOPES.map(scope => invalidateScope(queryClient, scope)));
+  await refreshDoseEvents(context);
   if (isFirstLaunch) {
     await runBestEffort(context, 'requestNotificationPermission', () =>
       requestNotificationPermission(context),

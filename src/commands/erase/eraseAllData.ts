@@ -1,25 +1,21 @@
 import { clearHighlight } from '../../features/doses/highlightSlice';
 import { getLockState, updateLockState } from '../../features/lock/lockStateRepository';
-import { resetDatabase } from '../../shared/database/openDatabase';
+import { createSchema } from '../../shared/database/migrations/migrateDatabase';
 import { invalidateScope, QUERY_SCOPES } from '../../shared/database/queryCache';
 import { FLAG_NAMES } from '../../shared/platform/FlagStore';
+import { readCurrentTime } from '../../shared/time/currentTime';
 import type { CommandContext } from '../CommandContext';
 import { deleteUnusedSecrets } from '../lock/deleteUnusedSecrets';
 import { saveLockState } from '../lock/saveLockState';
-import { runWrite } from '../runWrite';
 import { setEraseStatus } from './eraseStatusSlice';
 
 // `eraseStartedAt` is stored in the database, so no launch can accept new data without reading it.
 
 /** Every step is idempotent, so an interrupted erase starts again from the first. */
 async function runEraseSteps(context: CommandContext): Promise<void> {
-  const { notificationSync, queryClient, services, store } = context;
+  const { database, notificationSync, queryClient, services, store } = context;
 
-  // No query is read again yet, so that the progress screen keeps its language and theme.
-  await runWrite(context, [], (database, { nowMs }) => {
-    resetDatabase(database);
-    updateLockState(database, { eraseStartedAt: nowMs });
-  });
+  await database.deleteUnusedFiles();
   // A sync in progress still applies its plan of the old rows. Later syncs plan nothing.
   await notificationSync.queue;
   await services.reminderScheduler.cancelAll();
@@ -48,13 +44,18 @@ export async function completeErase(context: CommandContext): Promise<void> {
 
 /** Returns the app to its first launch. Rejects only if the erase could not start. */
 export async function eraseAllData(context: CommandContext): Promise<void> {
-  await saveLockState(context, { eraseStartedAt: context.services.clock.getNowMs() });
+  const time = readCurrentTime(context.services.clock);
+  // No query is read again yet, so that the progress screen keeps its language and theme.
+  await context.database.replaceFile({
+    prepareFile: newDatabase => createSchema(newDatabase, time),
+    completeFile: newDatabase => updateLockState(newDatabase, { eraseStartedAt: time.nowMs }),
+  });
   await completeErase(context);
 }
 
-/** Completes an erase that an earlier process left unfinished. */
+/** Repeats an erase that an earlier process left unfinished. */
 export async function resumePendingErase(context: CommandContext): Promise<void> {
   if (getLockState(context.database).eraseStartedAt !== null) {
-    await completeErase(context);
+    await eraseAllData(context);
   }
 }

@@ -3,8 +3,8 @@ import type { CommandContext } from '../CommandContext';
 import { runBestEffort } from '../runBestEffort';
 
 /**
- * Deletes temporary files and every photo that the profile does not reference. Never rejects: it
- * runs again at each process start, which also covers a process killed during an export.
+ * Deletes temporary files, unused database files and every photo that the profile does not
+ * reference. Never rejects: it runs again at each process start, which also covers a killed process.
  */
 export function deleteUnusedFiles(context: CommandContext): Promise<void> {
   const { fileStore } = context.services;
@@ -12,6 +12,7 @@ export function deleteUnusedFiles(context: CommandContext): Promise<void> {
     Promise.all([
       fileStore.deletePhotosExcept(findProfile(context.database)?.photoFileName ?? null),
       fileStore.deleteTemporaryFiles(),
+      context.database.deleteUnusedFiles(),
     ]),
   );
 }

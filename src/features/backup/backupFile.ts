@@ -3,6 +3,7 @@ import {
   deriveKeyBytes,
   type Pbkdf2Parameters,
 } from '../../shared/crypto/pbkdf2';
+import { SCHEMA_VERSION } from '../../shared/database/migrations/migrateDatabase';
 import type { CryptoKeyHandle, CryptoProvider } from '../../shared/platform/CryptoProvider';
 import { encodeUtf8 } from '../../shared/text/encodeUtf8';
 import { concatenateBytes } from '../export/concatenateBytes';
@@ -12,7 +13,6 @@ export const MAX_BACKUP_BYTE_COUNT = 100_000_000;
 
 // docs/file-formats.md describes the layout.
 const SIGNATURE = encodeUtf8('DOSELIGHT-BACKUP');
-const FORMAT_VERSION = 1;
 const VERSION_OFFSET = 16;
 const ITERATION_COUNT_OFFSET = 20;
 const SALT_OFFSET = 24;
@@ -37,7 +37,7 @@ function createHeader(crypto: CryptoProvider): Bytes {
   const header = new Uint8Array(HEADER_BYTE_COUNT);
   const view = new DataView(header.buffer);
   header.set(SIGNATURE);
-  view.setUint32(VERSION_OFFSET, FORMAT_VERSION);
+  view.setUint32(VERSION_OFFSET, SCHEMA_VERSION);
   view.setUint32(ITERATION_COUNT_OFFSET, iterationCount);
   header.set(salt, SALT_OFFSET);
   header.set(crypto.getRandomValues(new Uint8Array(HEADER_BYTE_COUNT - IV_OFFSET)), IV_OFFSET);
@@ -60,6 +60,11 @@ async function deriveKey(
   ]);
 }
 
+/** The format's version is that of the schema whose rows it holds. */
+export function readFormatVersion(fileBytes: Bytes): number {
+  return readUint32(fileBytes, VERSION_OFFSET);
+}
+
 /** Checks what can be checked without the passphrase. */
 export function findHeaderProblem(fileBytes: Bytes): HeaderProblem | null {
   if (!SIGNATURE.every((byte, index) => fileBytes[index] === byte)) {
@@ -68,7 +73,7 @@ export function findHeaderProblem(fileBytes: Bytes): HeaderProblem | null {
   if (fileBytes.length < HEADER_BYTE_COUNT + TAG_BYTE_COUNT) {
     return 'damaged';
   }
-  if (readUint32(fileBytes, VERSION_OFFSET) > FORMAT_VERSION) {
+  if (readFormatVersion(fileBytes) > SCHEMA_VERSION) {
     return 'newerFormat';
   }
   const iterationCount = readUint32(fileBytes, ITERATION_COUNT_OFFSET);

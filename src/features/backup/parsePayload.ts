@@ -1,16 +1,20 @@
 import Joi from 'joi';
 import attempt from 'lodash/attempt';
 import isEqual from 'lodash/isEqual';
+import memoize from 'lodash/memoize';
 
+import {
+  BATCH_ROW_COUNT,
+  type ProgressListener,
+  reportProgress,
+} from '../../shared/async/progress';
 import type { SqlRow, SqlValue } from '../../shared/platform/DatabaseDriver';
 import type { PlatformServices } from '../../shared/platform/PlatformServices';
-import { readCurrentTime } from '../../shared/time/currentTime';
-import { BATCH_ROW_COUNT, type ProgressListener, reportProgress } from '../export/progress';
 import type { TextChunk } from '../export/snapshot';
-import { BACKUP_TABLES, type RowBatch } from './backupTables';
-import { createRowParser } from './createRowParser';
+import { getBackupTables } from './formats/backupFormats';
+import type { BackupTable } from './formats/BackupTable';
+import { isInstant, toJoiSchema } from './formats/valueChecks';
 import { InvalidPayloadError } from './InvalidPayloadError';
-import { isInstant } from './valueChecks';
 import type { BackupManifest } from './writePayload';
 
 const LINE_FEED = 0x0a;
@@ -25,16 +29,21 @@ export interface BackupSummary {
   readingCount: number;
 }
 
+/** Each row holds its values in the order of `table.columns`. */
+export interface RowBatch {
+  table: BackupTable;
+  rows: SqlValue[][];
+}
+
 /** The validated contents of a backup file. */
 export interface Backup extends BackupManifest {
+  formatVersion: number;
   summary: BackupSummary;
   batches: RowBatch[];
 }
 
 const manifestSchema = Joi.object<BackupManifest>({
-  createdAt: Joi.custom((value: unknown, helpers) =>
-    isInstant(value) ? value : helpers.error('any.invalid'),
-  ),
+  createdAt: toJoiSchema(isInstant),
   photoJpegBase64: Joi.string().max(MAX_PHOTO_BASE64_LENGTH).base64().allow(null),
 });
 
@@ -72,13 +81,35 @@ function parseLine<Value>(text: string, schema: Joi.ObjectSchema<Value>): Value 
 }
 
 /** The rows of the result are not validated yet. */
-function parseBatchLine(text: string): RowBatch {
+function parseBatchLine(text: string, tables: readonly BackupTable[]): RowBatch {
   const line = parseLine(text, batchSchema);
-  const table = BACKUP_TABLES.find(({ name }) => name === line.table);
+  const table = tables.find(({ name }) => name === line.table);
   if (!table || !isEqual(line.columns, Object.keys(table.columns))) {
     throw new InvalidPayloadError('table or column name');
   }
   return { table, rows: line.rows };
+}
+
+const listColumns = memoize((table: BackupTable) =>
+  Object.entries(table.columns).map(([name, isValid]) => ({ name, isValid })),
+);
+
+function parseRow(table: BackupTable, values: unknown): SqlRow {
+  const columns = listColumns(table);
+  if (!Array.isArray(values) || values.length !== columns.length) {
+    throw new InvalidPayloadError(`value count in ${table.name}`);
+  }
+  const row: SqlRow = {};
+  columns.forEach(({ name, isValid }, index) => {
+    if (!isValid(values[index])) {
+      throw new InvalidPayloadError(`${table.name}.${name}`);
+    }
+    row[name] = values[index] as SqlValue;
+  });
+  if (table.isRowConsistent && !table.isRowConsistent(row)) {
+    throw new InvalidPayloadError(`combination of values in ${table.name}`);
+  }
+  return row;
 }
 
 function addToSummary(summary: BackupSummary, tableName: string, row: SqlRow): void {
@@ -93,8 +124,8 @@ function addToSummary(summary: BackupSummary, tableName: string, row: SqlRow): v
   }
 }
 
-function assertSingleRows(batches: RowBatch[]): void {
-  for (const table of BACKUP_TABLES.filter(({ hasSingleRow }) => hasSingleRow)) {
+function assertSingleRows(batches: RowBatch[], tables: readonly BackupTable[]): void {
+  for (const table of tables.filter(({ hasSingleRow }) => hasSingleRow)) {
     if (batches.flatMap(batch => (batch.table === table ? batch.rows : [])).length !== 1) {
       throw new InvalidPayloadError(`row count in ${table.name}`);
     }
@@ -103,22 +134,23 @@ function assertSingleRows(batches: RowBatch[]): void {
 
 /** Validates every row, without touching the database. Throws `InvalidPayloadError`. */
 export async function parsePayload(
-  { clock, decodeUtf8 }: PlatformServices,
+  { decodeUtf8 }: PlatformServices,
   payload: ArrayBuffer,
+  formatVersion: number,
   onProgress: ProgressListener,
 ): Promise<Backup> {
   const lines = iterateLines(payload, decodeUtf8);
   const manifest = parseLine(lines.next().value?.text ?? '', manifestSchema);
-  const parseRow = createRowParser(readCurrentTime(clock).today);
+  const tables = getBackupTables(formatVersion);
   const summary = { profileName: '', medicineCount: 0, resolvedDoseCount: 0, readingCount: 0 };
   const batches: RowBatch[] = [];
 
   for (const { text, progress } of lines) {
-    const { table, rows } = parseBatchLine(text);
+    const { table, rows } = parseBatchLine(text, tables);
     rows.forEach(values => addToSummary(summary, table.name, parseRow(table, values)));
     batches.push({ table, rows });
     await reportProgress(onProgress, progress);
   }
-  assertSingleRows(batches);
-  return { ...manifest, summary, batches };
+  assertSingleRows(batches, tables);
+  return { ...manifest, formatVersion, summary, batches };
 }

@@ -1,9 +1,10 @@
 import sumBy from 'lodash/sumBy';
 
+import { BATCH_ROW_COUNT, type ProgressListener } from '../../shared/async/progress';
+import { SCHEMA_VERSION } from '../../shared/database/migrations/migrateDatabase';
 import type { Database, SqlRow } from '../../shared/platform/DatabaseDriver';
-import { BATCH_ROW_COUNT, type ProgressListener } from '../export/progress';
 import { countRows, encodeSnapshot, type TextChunk } from '../export/snapshot';
-import { BACKUP_TABLES } from './backupTables';
+import { getBackupTables } from './formats/backupFormats';
 
 /** The first line of a payload. */
 export interface BackupManifest {
@@ -11,7 +12,7 @@ export interface BackupManifest {
   photoJpegBase64: string | null;
 }
 
-/** In rowid order, which a restore preserves, since it orders a day's medicine changes. */
+/** In rowid order, which a restore preserves. */
 function* iterateRowBatches(
   database: Database,
   table: string,
@@ -34,11 +35,12 @@ function* iterateRowBatches(
 }
 
 function* iterateLines(database: Database, manifest: BackupManifest): Generator<TextChunk, void> {
-  const totalRowCount = sumBy(BACKUP_TABLES, table => countRows(database, table.name));
+  const tables = getBackupTables(SCHEMA_VERSION);
+  const totalRowCount = sumBy(tables, table => countRows(database, table.name));
   let rowCount = 0;
   yield { text: `${JSON.stringify(manifest)}\n`, progress: 0 };
 
-  for (const table of BACKUP_TABLES) {
+  for (const table of tables) {
     const columns = Object.keys(table.columns);
     for (const batch of iterateRowBatches(database, table.name, columns)) {
       const rows = batch.map(row => columns.map(column => row[column]));

@@ -7,7 +7,11 @@ export interface Database {
   execute<Row = SqlRow>(sql: string, parameters?: readonly SqlValue[]): Row[];
 }
 
+/** The files are numbered from 0. A restore or an erase replaces the current one with the next. */
 export interface DatabaseDriver {
-  /** Returns the process's single connection, and creates the database file if it is missing. */
-  open(): Promise<Database>;
+  listFileNumbers(): Promise<number[]>;
+  /** Returns the process's single connection to the file, and creates the file if it is missing. */
+  open(fileNumber: number): Promise<Database>;
+  /** Closes and deletes the other files, with their journals. They need not be readable. */
+  deleteFilesExcept(keptFileNumber: number): Promise<void>;
 }

@@ -3,7 +3,7 @@ import noop from 'lodash/noop';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { ProgressListener } from '../../features/export/progress';
+import type { ProgressListener } from '../../shared/async/progress';
 
 interface ProgressState {
   /** From 0 to 1, or `null` while no task runs. */

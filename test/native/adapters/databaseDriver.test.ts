@@ -19,7 +19,7 @@ describe.each(PLATFORMS)('database driver on %s', platform => {
   it('opens the file in a directory that is excluded from backups', async () => {
     const { driver, fileSystem, sqlite } = setUpDriver();
 
-    await driver.open();
+    await driver.open(0);
 
     expect(sqlite.open).toHaveBeenCalledWith('doselight.sqlite', 'data');
     expect(fileSystem.mkdir.mock.calls).toEqual([
@@ -30,16 +30,16 @@ describe.each(PLATFORMS)('database driver on %s', platform => {
   it('returns one connection to concurrent callers', async () => {
     const { driver } = setUpDriver();
 
-    const [firstDatabase, secondDatabase] = await Promise.all([driver.open(), driver.open()]);
+    const [firstDatabase, secondDatabase] = await Promise.all([driver.open(0), driver.open(0)]);
 
     expect(secondDatabase).toBe(firstDatabase);
   });
 
   it('returns the same connection to a later caller', async () => {
     const { driver } = setUpDriver();
-    const firstDatabase = await driver.open();
+    const firstDatabase = await driver.open(0);
 
-    expect(await driver.open()).toBe(firstDatabase);
+    expect(await driver.open(0)).toBe(firstDatabase);
   });
 
   it('opens again after a failure', async () => {
@@ -47,16 +47,16 @@ describe.each(PLATFORMS)('database driver on %s', platform => {
     sqlite.open.mockImplementationOnce(() => {
       throw new Error('disk I/O error');
     });
-    await expect(driver.open()).rejects.toThrow('disk I/O error');
+    await expect(driver.open(0)).rejects.toThrow('disk I/O error');
 
-    await driver.open();
+    await driver.open(0);
 
     expect(sqlite.open).toHaveBeenCalledTimes(2);
   });
 
   it('passes positional parameters', async () => {
     const { driver, sqlite } = setUpDriver();
-    const database = await driver.open();
+    const database = await driver.open(0);
 
     database.execute('SELECT ?, ?', ['text', null]);
 
@@ -64,7 +64,7 @@ describe.each(PLATFORMS)('database driver on %s', platform => {
   });
 
   it('returns rows synchronously', async () => {
-    const database = await setUpDriver().driver.open();
+    const database = await setUpDriver().driver.open(0);
 
     expect(database.execute('SELECT 2 AS rowCount')).toEqual([{ rowCount: 2 }]);
   });

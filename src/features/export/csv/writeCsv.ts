@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
 
+import { BATCH_ROW_COUNT, type ProgressListener } from '../../../shared/async/progress';
 import { selectRow } from '../../../shared/database/rows';
 import type { Database, SqlValue } from '../../../shared/platform/DatabaseDriver';
 import type { DateRange } from '../../../shared/time/localDate';
-import { BATCH_ROW_COUNT, type ProgressListener } from '../progress';
 import { countRows, encodeSnapshot, type TextChunk } from '../snapshot';
 
 const LINE_ENDING = '\r\n';

@@ -1,9 +1,10 @@
+import Joi from 'joi';
 import attempt from 'lodash/attempt';
 import memoize from 'lodash/memoize';
 
-import { localDateSchema, localTimeSchema } from '../../shared/time/timeSchemas';
-import { scheduleSchema } from '../medicines/medicineSchema';
-import type { Schedule } from '../medicines/schedule/schedule';
+import { localDateSchema, localTimeSchema } from '../../../shared/time/timeSchemas';
+
+// Released formats use these checks too, so none of them may become stricter.
 
 /** A plain predicate, since a Joi schema for each of a million values is too slow on Hermes. */
 export type ValueCheck = (value: unknown) => boolean;
@@ -52,15 +53,24 @@ export const isPositive = createNumberCheck(Number.MIN_VALUE, Number.MAX_VALUE);
 export const isNonNegative = createNumberCheck(0, Number.MAX_VALUE);
 export const isLocalDate = createMemoizedCheck(text => !localDateSchema.validate(text).error);
 export const isLocalTime = createMemoizedCheck(text => !localTimeSchema.validate(text).error);
+export const isPositiveInteger = createIntegerCheck(1, Number.MAX_SAFE_INTEGER);
+export const isSingleRowId = createEnumCheck([1]);
+// A device can report a zone that the IANA data lacks, so the app accepts any name.
+export const isTimeZone = isNonEmptyText;
 
-export function isScheduleJson(value: unknown): boolean {
-  if (typeof value !== 'string') {
-    return false;
-  }
-  const schedule = attempt((): unknown => JSON.parse(value));
-  return (
-    !scheduleSchema.validate(schedule, { convert: false }).error &&
-    // The schema also serves drafts, whose dose times have no id yet.
-    (schedule as Schedule).doseTimes.every(doseTime => isNonEmptyText(doseTime.id))
+export function toJoiSchema(isValid: ValueCheck): Joi.Schema {
+  return Joi.custom((value: unknown, helpers) =>
+    isValid(value) ? value : helpers.error('any.invalid'),
   );
+}
+
+/** For a column that holds JSON text. The keys of `schema` are required unless marked optional. */
+export function createJsonCheck(schema: Joi.Schema): ValueCheck {
+  return value => {
+    if (typeof value !== 'string') {
+      return false;
+    }
+    const json = attempt((): unknown => JSON.parse(value));
+    return !schema.validate(json, { presence: 'required', convert: false }).error;
+  };
 }
