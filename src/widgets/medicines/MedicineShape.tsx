@@ -1,17 +1,22 @@
 import type { ReactNode } from 'react';
 
 import type { MedicineAppearance } from '../../features/medicines/medicine';
+import { DrawingGroup } from '../../shared/ui/graphics/drawings/DrawingGroup';
 import { GradientShape } from '../../shared/ui/graphics/GradientShape';
-import { MEDICINE_FORM_ICONS } from './medicineFormIcons';
+import { FORM_DRAWINGS } from './formDrawings';
+
+const DRAWING_SCALE = 0.82;
 
 interface MedicineShapeProps {
   appearance: MedicineAppearance;
   size?: number;
 }
 
-export function MedicineShape({
-  appearance: { form, shape, color },
-  size,
-}: MedicineShapeProps): ReactNode {
-  return <GradientShape shape={shape} color={color} icon={MEDICINE_FORM_ICONS[form]} size={size} />;
+/** A medicine's badge: its drawing on its gradient shape. */
+export function MedicineShape({ appearance, size }: MedicineShapeProps): ReactNode {
+  return (
+    <GradientShape shape={appearance.shape} color={appearance.color} size={size}>
+      <DrawingGroup drawing={FORM_DRAWINGS[appearance.form]} scale={DRAWING_SCALE} />
+    </GradientShape>
+  );
 }

@@ -25,6 +25,8 @@ interface GradientShapeProps {
   /** Defaults to 44, the size in a row. */
   size?: number;
   icon?: IconComponent;
+  /** SVG elements to draw over the shape, on a grid of `SHAPE_GRID_SIZE`. */
+  children?: ReactNode;
 }
 
 export function GradientShape({
@@ -32,6 +34,7 @@ export function GradientShape({
   color,
   size = sizes.shape,
   icon,
+  children,
 }: GradientShapeProps): ReactNode {
   const opacities = STOP_OPACITIES[useTheme().colorScheme];
   const gradientId = useSvgId();
@@ -47,6 +50,7 @@ export function GradientShape({
           </LinearGradient>
         </Defs>
         <Path d={SHAPE_PATHS[shape]} fill={`url(#${gradientId})`} />
+        {children}
       </Svg>
       {icon && (
         <View style={styles.icon}>

@@ -1,0 +1,39 @@
+import type { ComponentProps, ReactNode } from 'react';
+
+import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
+import type { NameWithStrength } from '../../shared/text/formatMedicineName';
+import { createStyleHook } from '../../shared/theme/createStyleHook';
+import { Text } from '../../shared/ui/text/Text';
+
+type MedicineNameProps = NameWithStrength & Omit<ComponentProps<typeof Text>, 'children'>;
+
+/**
+ * A medicine's name, followed by its strength in a lighter style. `variant` defaults to
+ * `bodyStrong`. A given `color` applies to the strength too.
+ */
+export function MedicineName({
+  name,
+  strength,
+  variant = 'bodyStrong',
+  color,
+  ...textProps
+}: MedicineNameProps): ReactNode {
+  const styles = useStyles();
+  // A line can break inside a long `strength`, but not between a number and its unit.
+  const strengthText = strength.replace(/\d /g, preventLineBreaks);
+
+  return (
+    <Text {...textProps} variant={variant} color={color}>
+      {name}
+      {strength !== '' && (
+        <Text variant={variant} color={color ?? 'textSecondary'} style={styles.strength}>
+          {` ${strengthText}`}
+        </Text>
+      )}
+    </Text>
+  );
+}
+
+const useStyles = createStyleHook(({ typography }) => ({
+  strength: { fontFamily: typography.body.fontFamily },
+}));
