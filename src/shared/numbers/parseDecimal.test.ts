@@ -14,6 +14,14 @@ describe.each(['.', ','])('with the decimal separator "%s"', separator => {
     ['1.0625', 1.0625],
     [' 7\u00A0', 7],
     ['１２．５', 12.5],
+    ['٧٨٫٥', 78.5],
+    ['٧٨،٥', 78.5],
+    ['۷۸٫۵', 78.5],
+    ['७८.५', 78.5],
+    ['๑๒๐', 120],
+    ['𝟟𝟠', 78],
+    ['٣٫١٢٥', 3.125],
+    ['\u200F78.5\u200E', 78.5],
   ])('parses %j as %d', (text, value) => {
     expect(parseDecimal(text, separator)).toEqual({ status: 'valid', value });
   });
@@ -34,6 +42,8 @@ describe.each(['.', ','])('with the decimal separator "%s"', separator => {
     ['1 2', 'malformed'],
     ['1,000.5', 'malformed'],
     ['.', 'malformed'],
+    ['5²', 'malformed'],
+    ['١٬٢٥٥', 'malformed'],
   ])('reports %j as %s', (text, status) => {
     expect(parseDecimal(text, separator)).toEqual({ status });
   });

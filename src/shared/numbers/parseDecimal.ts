@@ -1,4 +1,5 @@
 import type { Localization } from '../i18n/localization';
+import { normalizeDigits } from './normalizeDigits';
 
 export type DecimalError =
   | { status: 'empty' | 'malformed' | 'negative' }
@@ -11,13 +12,12 @@ const DECIMAL_PATTERN = /^(\d{0,9})(?:([.,])(\d{0,6}))?$/;
 const THOUSANDS_GROUP_LENGTH = 3;
 
 /**
- * Parses a non-negative number typed with a comma or a point. Three digits after a non-zero whole
- * part could be a thousands group, so they count as decimals only after the locale's own
- * `decimalSeparator` and only if the last of them is not 0.
+ * Parses a non-negative number typed with a comma or a point, in the digits of any script. Three
+ * digits after a non-zero whole part could be a thousands group, so they count as decimals only
+ * after the locale's own `decimalSeparator` and only if the last of them is not 0.
  */
 export function parseDecimal(text: string, decimalSeparator: string): DecimalResult {
-  // NFKC maps the full-width digits of East Asian keyboards to ASCII.
-  const normalizedText = text.normalize('NFKC').trim();
+  const normalizedText = normalizeDigits(text, decimalSeparator).trim();
   if (normalizedText === '') {
     return { status: 'empty' };
   }
