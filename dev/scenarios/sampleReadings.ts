@@ -30,38 +30,38 @@ function createPressure({ dayOffset, addNoise }: SampleDay): ReadingOverrides {
   );
   const systolic = addNoise(146 - 18 * response, 9);
   return {
-    category: 'bp',
-    systolic: Math.round(systolic),
-    diastolic: Math.round(addNoise(0.55 * systolic + 11, 4)),
-    pulse: Math.round(addNoise(70, 9)),
+    kindId: 'bp',
+    value1: Math.round(systolic),
+    value2: Math.round(addNoise(0.55 * systolic + 11, 4)),
+    value3: Math.round(addNoise(70, 9)),
   };
 }
 
 function createFastingSugar({ addNoise }: SampleDay): ReadingOverrides {
-  return { category: 'sugar', sugarContext: 'fasting', sugarMgDl: Math.round(addNoise(116, 22)) };
+  return { kindId: 'sugar', context: 'fasting', value1: Math.round(addNoise(116, 22)) };
 }
 
 function createSugarAfterMeal({ addNoise }: SampleDay): ReadingOverrides {
   const sugarMgDl = Math.round(addNoise(160, 40));
   return {
-    category: 'sugar',
-    sugarContext: 'after_meal',
-    sugarMgDl,
+    kindId: 'sugar',
+    context: 'after_meal',
+    value1: sugarMgDl,
     note: sugarMgDl >= 175 ? 'Lunch at a restaurant' : '',
   };
 }
 
 function createOxygen({ addNoise }: SampleDay): ReadingOverrides {
-  return { category: 'oxygen', spo2: Math.round(addNoise(97, 2.4)) };
+  return { kindId: 'oxygen', value1: Math.round(addNoise(97, 2.4)) };
 }
 
 function createWeight({ dayOffset, addNoise }: SampleDay): ReadingOverrides {
   const seasonalWeightKg = 78.4 - 2 * Math.sin((2 * Math.PI * dayOffset) / 365);
-  return { category: 'weight', weightKg: round(addNoise(seasonalWeightKg, 0.4), 1) };
+  return { kindId: 'weight', value1: round(addNoise(seasonalWeightKg, 0.4), 1) };
 }
 
 function createSleep({ addNoise }: SampleDay): ReadingOverrides {
-  return { category: 'sleep', sleepMinutes: 5 * Math.round(addNoise(425, 110) / 5) };
+  return { kindId: 'sleep', value1: 5 * Math.round(addNoise(425, 110) / 5) };
 }
 
 export const DEMO_READINGS: SampleReading[] = [

@@ -7,12 +7,12 @@ import { TestApp } from '../../test/support/TestApp';
 import { FIVE_DAILY_READINGS } from './sampleReadings';
 import { seedReadings } from './seedReadings';
 
-/** Sorted by category, since readings of one instant are listed in the order of their random ids. */
+/** Sorted by kind, since readings of one instant are listed in the order of their random ids. */
 async function listYesterdayReadings(historyDayCount) {
   const { database, time } = await TestApp.start();
   seedReadings(database, FIVE_DAILY_READINGS, historyDayCount, time);
   const readings = listReadings(database, getRangeEndingOn('2027-01-31', 1));
-  return sortBy(readings, 'category').map(reading => omit(reading, 'id'));
+  return sortBy(readings, 'kindId').map(reading => omit(reading, 'id', 'previousValue'));
 }
 
 it('seeds five readings a day', async () => {

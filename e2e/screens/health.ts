@@ -6,16 +6,16 @@ export const HEALTH_FLOWS: ScreenFlow[] = [
     async run({ app, t, capture }) {
       await app.openTab('health');
       await capture('full', 'list');
-      await app.selectOption(t('readings:category.bp'));
+      await app.selectOption(t('readings:kind.bp'));
       await app.page
         .getByRole('button', { name: t('readings:thresholds.show', { flag: '' }) })
         .first()
         .click();
       await capture('thresholds', 'sheet');
       await app.closeSheet();
-      await app.selectOption(t('readings:category.sugar'));
+      await app.selectOption(t('readings:kind.sugar'));
       await capture('blood sugar', 'list');
-      await app.pressRow(t('readings:category.sugar'));
+      await app.pressRow(t('readings:kind.sugar'));
       await capture('edit reading');
       await app.pressButton(t('readings:editor.delete'));
       await capture('reading deleted', 'toast');
@@ -26,21 +26,21 @@ export const HEALTH_FLOWS: ScreenFlow[] = [
     async run({ app, t, capture }) {
       const unit = t('readings:unit.mmHg');
       await app.pressButton(t('readings:logReading'));
-      await app.selectOption(t('readings:category.bp'));
+      await app.selectOption(t('readings:kind.bp'));
       await capture('blood pressure');
       await app.fillField(
-        t('readings:editor.fieldWithUnit', { field: t('readings:field.systolic'), unit }),
+        t('readings:nameWithUnit', { name: t('readings:field.systolic'), unit }),
         '80',
       );
       await app.fillField(
-        t('readings:editor.fieldWithUnit', { field: t('readings:field.diastolic'), unit }),
+        t('readings:nameWithUnit', { name: t('readings:field.diastolic'), unit }),
         '90',
       );
       await app.pressButton(t('readings:editor.save'));
       await capture('inverted pressures');
 
       for (const category of ['sugar', 'sleep', 'oxygen', 'weight'] as const) {
-        await app.selectOption(t(`readings:category.${category}`));
+        await app.selectOption(t(`readings:kind.${category}`));
         await capture(category);
       }
       await app.pressButton(t('readings:editor.save'));
@@ -55,10 +55,10 @@ export const HEALTH_FLOWS: ScreenFlow[] = [
       await app.selectOption(t('insights:view.category'));
       await capture('blood pressure for 7 days');
       await app.selectOption(t('units:dayCount', { count: 30 }));
-      await app.selectOption(t('readings:category.sugar'));
+      await app.selectOption(t('readings:kind.sugar'));
       await capture('blood sugar for 30 days');
       await app.selectOption(t('units:dayCount', { count: 90 }));
-      await app.selectOption(t('readings:category.sleep'));
+      await app.selectOption(t('readings:kind.sleep'));
       await capture('sleep for 90 days');
       await app.pressButton(t('report:title'));
       await capture('report');

@@ -2,6 +2,7 @@ import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 
 import { highlightSlice } from '../features/doses/highlightSlice';
 import { authenticationSlice } from '../features/lock/authenticationSlice';
+import { readingListSlice } from '../features/readings/readingListSlice';
 import { reminderStatusSlice } from '../features/reminders/reminderStatusSlice';
 import { eraseStatusSlice } from './erase/eraseStatusSlice';
 
@@ -9,6 +10,7 @@ const rootReducer = combineSlices(
   eraseStatusSlice,
   authenticationSlice,
   highlightSlice,
+  readingListSlice,
   reminderStatusSlice,
 );
 

@@ -58,10 +58,10 @@ it('explains why a day of pending doses has no adherence', async () => {
 
 it('charts 7 nights as 7 points with an average of 7.5 h', async () => {
   app.setClock('03-15 12:00');
-  [420, 450, 480, 390, 360, 510, 540].forEach((sleepMinutes, index) =>
+  [420, 450, 480, 390, 360, 510, 540].forEach((value1, index) =>
     insertReadings(app, {
-      category: 'sleep',
-      sleepMinutes,
+      kindId: 'sleep',
+      value1,
       localDate: addDays('2027-03-09', index),
     }),
   );
@@ -87,15 +87,13 @@ it('includes a reading that is saved while it is open', async () => {
   insertReadings(app, {});
   await openInsights('By category');
 
-  await act(() =>
-    saveReading(app.context, buildReading({ id: null, systolic: 140, diastolic: 90 })),
-  );
+  await act(() => saveReading(app.context, buildReading({ id: null, value1: 140, value2: 90 })));
 
   expect(await screen.findByLabelText('Average, 130/85')).toBeOnTheScreen();
 });
 
 it('lists the readings of the day chosen in the week strip', async () => {
-  insertReadings(app, { localDate: '2027-01-31', systolic: 133 });
+  insertReadings(app, { localDate: '2027-01-31', value1: 133 });
 
   await openInsights(/^Sunday, January 31/);
 

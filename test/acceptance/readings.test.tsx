@@ -43,7 +43,7 @@ describe('saving a blood pressure of 80/90', () => {
 });
 
 it('opens the editor on the last category used', async () => {
-  await saveReading(app.context, buildReading({ id: null, category: 'weight' }));
+  await saveReading(app.context, buildReading({ id: null, kindId: 'weight' }));
 
   await openNewReading();
 
@@ -61,13 +61,15 @@ it('saves once on a double tap', async () => {
 });
 
 it('shows 108 mg/dL as 6.0 after a switch to mmol/L', async () => {
-  insertReadings(app, { category: 'sugar', sugarMgDl: 108 });
+  insertReadings(app, { kindId: 'sugar', value1: 108 });
   await renderTab(app, 'Health');
-  await screen.findByText('108 mg/dL');
+  await screen.findByRole('button', { name: /^Blood sugar, 108 mg\/dL/ });
 
   await act(() => saveSettings(app.context, { glucoseUnit: 'mmol_l' }));
 
-  expect(await screen.findByText('6.0 mmol/L')).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /^Blood sugar, 6.0 mmol\/L/ }),
+  ).toBeOnTheScreen();
 });
 
 it('restores a deleted reading on Undo', async () => {
@@ -120,5 +122,5 @@ it('lists a reading with its edited value', async () => {
 
   await pressButton('Save reading');
 
-  expect(await screen.findByText('135/80 mmHg')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Blood pressure, 135\/80/ })).toBeOnTheScreen();
 });

@@ -88,11 +88,11 @@ describe('backup completeness', () => {
         dose_events: expect.objectContaining({ length: 45 }),
         deleted_dose_keys: [{ localDate: '2027-02-01', localTime: '20:00' }],
         readings: [
-          { pulse: 68 },
-          { sugarMgDl: 230.6048 },
-          { spo2: 97 },
-          { weightKg: 173 / 2.20462 },
-          { sleepMinutes: 450 },
+          { value3: 68 },
+          { value1: 230.6048 },
+          { value1: 97 },
+          { value1: 173 / 2.20462 },
+          { value1: 450 },
         ],
       },
     });

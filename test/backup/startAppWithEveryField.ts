@@ -4,10 +4,12 @@ import { deleteMedicine } from '../../src/commands/medicines/deleteMedicine';
 import { saveProfile } from '../../src/commands/profile/saveProfile';
 import { saveSettings } from '../../src/commands/settings/saveSettings';
 import {
-  insertReading,
-  setLastReadingCategory,
-} from '../../src/features/readings/readingRepository';
-import { buildReading } from '../builders/buildReading';
+  replaceTargetRanges,
+  upsertUserKind,
+} from '../../src/features/readings/kinds/kindRepository';
+import { insertReading, setLastReadingKindId } from '../../src/features/readings/readingRepository';
+import { upsertReadingReminder } from '../../src/features/readings/reminders/reminderRepository';
+import { buildReading, buildReadingReminder } from '../builders/buildReading';
 import { addMedicine, getDose, takeDose } from '../support/doses';
 import { pressLastDelivered } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
@@ -37,12 +39,18 @@ async function addDoses(app: TestApp): Promise<void> {
 }
 
 function addReadings({ database }: TestApp): void {
-  insertReading(database, buildReading({ pulse: 68, note: 'After a walk' }));
-  insertReading(database, buildReading({ category: 'sugar', sugarMgDl: 230.6048 }));
-  insertReading(database, buildReading({ category: 'oxygen' }));
-  insertReading(database, buildReading({ category: 'weight', weightKg: 173 / 2.20462 }));
-  insertReading(database, buildReading({ category: 'sleep' }));
-  setLastReadingCategory(database, 'sleep');
+  insertReading(database, buildReading({ value3: 68, note: 'After a walk' }));
+  insertReading(database, buildReading({ kindId: 'sugar', value1: 230.6048 }));
+  insertReading(database, buildReading({ kindId: 'oxygen' }));
+  insertReading(database, buildReading({ kindId: 'weight', value1: 173 / 2.20462 }));
+  insertReading(database, buildReading({ kindId: 'sleep' }));
+  upsertUserKind(database, { id: 'waist', type: 'custom', name: 'Waist', unit: 'cm' });
+  insertReading(database, buildReading({ kindId: 'waist', value1: 91.5, importId: 'import' }));
+  replaceTargetRanges(database, 'sugar', [
+    { valueColumn: 'value1', context: 'fasting', minValue: 80, maxValue: 130 },
+  ]);
+  upsertReadingReminder(database, buildReadingReminder({ endDate: '2027-01-31' }));
+  setLastReadingKindId(database, 'sleep');
 }
 
 /** Gives each column, apart from those of the lock, a value other than its default in some row. */
@@ -59,6 +67,8 @@ export async function startAppWithEveryField(): Promise<TestApp> {
     theme: 'dark',
     glucoseUnit: 'mmol_l',
     weightUnit: 'lb',
+    temperatureUnit: 'fahrenheit',
+    hba1cUnit: 'mmol_mol',
     hidesMedicineNames: true,
     followUpCount: 2,
     followUpIntervalMinutes: 15,

@@ -108,9 +108,9 @@ describe('dose history CSV', () => {
 describe('readings CSV', () => {
   it('has a column with its unit for each value', async () => {
     const app = await startAppWithReadings([
-      { pulse: 68, localTime: '06:31' },
-      { category: 'sugar', sugarMgDl: 130, localTime: '06:32' },
-      { category: 'sleep' },
+      { value3: 68, localTime: '06:31' },
+      { kindId: 'sugar', value1: 130, localTime: '06:32' },
+      { kindId: 'sleep' },
     ]);
 
     expect(await exportLines(app, 'readings')).toEqual([
@@ -122,14 +122,14 @@ describe('readings CSV', () => {
   });
 
   it("converts to the user's unit", async () => {
-    const app = await startAppWithReadings([{ category: 'sugar', sugarMgDl: 230.6048 }]);
+    const app = await startAppWithReadings([{ kindId: 'sugar', value1: 230.6048 }]);
     updateSettings(app.database, { glucoseUnit: 'mmol_l' });
 
     expect(await exportColumn(app, 'readings', 'Blood sugar (mmol/L)')).toEqual(['12.8']);
   });
 
   it('separates cells with semicolons in a language with a decimal comma', async () => {
-    const app = await startAppWithReadings([{ category: 'weight', weightKg: 78.4 }]);
+    const app = await startAppWithReadings([{ kindId: 'weight', value1: 78.4 }]);
     updateSettings(app.database, { language: 'de' });
 
     expect(await exportText(app, 'readings')).toContain(';78,4;');

@@ -91,7 +91,7 @@ describe('the readings', () => {
     const systolicByTime = { '04:00': 140, '11:59': 150, '12:00': 200, '17:00': 120, '00:30': 110 };
     insertReadings(
       app,
-      ...Object.entries(systolicByTime).map(([localTime, systolic]) => ({ localTime, systolic })),
+      ...Object.entries(systolicByTime).map(([localTime, value1]) => ({ localTime, value1 })),
     );
 
     expect(await listReportRows()).toEqual([
@@ -103,14 +103,14 @@ describe('the readings', () => {
   });
 
   it('use the chosen unit', async () => {
-    insertReadings(app, { category: 'sugar', sugarMgDl: 108 });
+    insertReadings(app, { kindId: 'sugar', value1: 108 });
     await saveSettings(app.context, { glucoseUnit: 'mmol_l' });
 
     expect(await listReportRows()).toContain('Blood sugar, mmol/L | 1 | 6.0 | 6.0 | 6.0');
   });
 
   it('are listed one by one on request', async () => {
-    insertReadings(app, { pulse: 68, note: 'Tired' });
+    insertReadings(app, { value3: 68, note: 'Tired' });
 
     expect(await listReportRows(true)).toContain(
       'Feb 1, 2027 | 6:30 AM | Blood pressure | 120/80 mmHg | Normal | Pulse 68 · Tired',

@@ -28,6 +28,10 @@ import { deleteMedicine } from '../../src/commands/medicines/deleteMedicine';
 import { saveMedicine } from '../../src/commands/medicines/saveMedicine';
 import { pickPhoto } from '../../src/commands/profile/pickPhoto';
 import { saveProfile } from '../../src/commands/profile/saveProfile';
+import {
+  deleteReadingReminder,
+  saveReadingReminder,
+} from '../../src/commands/readings/changeReadingReminders';
 import { deleteReading, undoDeleteReading } from '../../src/commands/readings/deleteReading';
 import { saveReading } from '../../src/commands/readings/saveReading';
 import { handleAppOpen } from '../../src/commands/reminders/handleAppOpen';
@@ -38,7 +42,7 @@ import { openSystemSettings } from '../../src/commands/settings/openSystemSettin
 import { saveSettings } from '../../src/commands/settings/saveSettings';
 import { updateLockState } from '../../src/features/lock/lockStateRepository';
 import { buildMedicineDraft } from '../builders/buildMedicineDraft';
-import { buildReading } from '../builders/buildReading';
+import { buildReading, buildReadingReminder } from '../builders/buildReading';
 import { decryptFile, saveBackupFile, TEST_PASSPHRASE } from '../support/backup';
 import { editMedicine, getDose } from '../support/doses';
 import type { TestApp } from '../support/TestApp';
@@ -110,9 +114,17 @@ export const COMMAND_CASES: CommandCase[] = [
     arrange: app => [{ type: 'open', doseEventIds: [getDueDose(app).id] }],
   },
 
-  { command: saveReading, arrange: () => [buildReading({ category: 'weight' })] },
+  { command: saveReading, arrange: () => [buildReading({ kindId: 'weight' })] },
+  { command: saveReadingReminder, arrange: () => [buildReadingReminder()] },
+  {
+    command: deleteReadingReminder,
+    async arrange(app) {
+      await saveReadingReminder(app.context, buildReadingReminder({ id: 'a' }));
+      return ['a'];
+    },
+  },
   { command: deleteReading, arrange: () => [STORED_READING.id] },
-  { command: undoDeleteReading, arrange: () => [buildReading({ category: 'sleep' })] },
+  { command: undoDeleteReading, arrange: () => [buildReading({ kindId: 'sleep' })] },
 
   { command: saveProfile, arrange: () => [NEW_PROFILE] },
   { command: pickPhoto, arrange: () => ['library'] },

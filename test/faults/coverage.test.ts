@@ -20,6 +20,7 @@ const HELPER_NAMES = [
   'reportSyncFailure',
   'resumePendingErase',
   'runBestEffort',
+  'runReadingWrite',
   'runWrite',
   'saveLockState',
   'setEraseStatus',

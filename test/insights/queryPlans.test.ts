@@ -3,20 +3,20 @@ import { readPeriodAdherence } from '../../src/features/insights/periodAdherence
 import { readTrend } from '../../src/features/insights/trend';
 import { listReadingPage } from '../../src/features/readings/readingPages';
 import { getRangeEndingOn, WEEKDAYS } from '../../src/shared/time/localDate';
-import { buildReading } from '../builders/buildReading';
+import { buildReading, buildReadingKind } from '../builders/buildReading';
 import { TestApp } from '../support/TestApp';
 
 const range = getRangeEndingOn('2027-02-01', 30);
-const LARGE_TABLE_PATTERN = /^(SCAN|SEARCH) (readings|dose_events|event|other)\b/;
+const LARGE_TABLE_PATTERN = /^(SCAN|SEARCH) (readings?|dose_events|event|other)\b/;
 
 it.each([
   ['a later page of all readings', database => listReadingPage(database, null, buildReading())],
-  ['a later page of one category', database => listReadingPage(database, 'bp', buildReading())],
+  ['a later page of one kind', database => listReadingPage(database, 'bp', buildReading())],
   ['a day', (database, time) => readDayDoses(database, time, time.today, WEEKDAYS)],
   ['adherence', (database, time) => readPeriodAdherence(database, time, range)],
   [
     'a trend',
-    database => readTrend(database, { category: 'sugar', range, sugarContext: 'random' }),
+    database => readTrend(database, { kind: buildReadingKind('sugar'), range, context: 'random' }),
   ],
 ])('reads %s through date ranges of an index', async (_, readData) => {
   const { database, time } = await TestApp.start();

@@ -3,7 +3,8 @@ import mapValues from 'lodash/mapValues';
 import { createTrendGeometry } from '../../src/features/insights/charts/trendGeometry';
 import { readTrend } from '../../src/features/insights/trend';
 import { getRangeEndingOn } from '../../src/shared/time/localDate';
-import { buildReadingLocalization } from '../builders/buildLocalization';
+import { buildLocalization } from '../builders/buildLocalization';
+import { buildReadingKind } from '../builders/buildReading';
 import { insertReadings } from '../support/readings';
 import { TestApp } from '../support/TestApp';
 
@@ -13,20 +14,20 @@ beforeEach(async () => {
   app = await TestApp.start({ now: '2027-03-15T12:00:00-04:00' });
 });
 
-function readRecentTrend(category, dayCount, filter = {}) {
+function readRecentTrend(kindId, dayCount, filter = {}) {
   return readTrend(app.database, {
-    category,
+    kind: buildReadingKind(kindId),
     range: getRangeEndingOn('2027-03-15', dayCount),
     ...filter,
   });
 }
 
-function createGeometry(category, dayCount, settings = {}) {
+function createGeometry(kindId, dayCount, settings = {}) {
   return createTrendGeometry(
-    readRecentTrend(category, dayCount),
+    readRecentTrend(kindId, dayCount, { kind: buildReadingKind(kindId, settings) }),
     [],
     { width: 334, height: 190 },
-    buildReadingLocalization(settings),
+    buildLocalization(settings),
   );
 }
 
@@ -45,14 +46,14 @@ it('covers 03-09 through 03-15 for 7 days on 03-15', () => {
 it('restricts the sugar statistics to one context', () => {
   insertReadings(
     app,
-    { category: 'sugar', sugarMgDl: 100 },
-    { category: 'sugar', sugarMgDl: 111 },
-    { category: 'sugar', sugarMgDl: 190, sugarContext: 'after_meal' },
+    { kindId: 'sugar', value1: 100 },
+    { kindId: 'sugar', value1: 111 },
+    { kindId: 'sugar', value1: 190, context: 'after_meal' },
   );
 
-  const { statistics } = readRecentTrend('sugar', 90, { sugarContext: 'fasting' });
+  const { statistics } = readRecentTrend('sugar', 90, { context: 'fasting' });
 
-  expect(mapValues(statistics, 'sugarMgDl')).toEqual({
+  expect(mapValues(statistics, 'value1')).toEqual({
     count: 2,
     average: 105.5,
     min: 100,
@@ -61,9 +62,7 @@ it('restricts the sugar statistics to one context', () => {
 });
 
 describe('three equal weights, 72 days then 1 day apart', () => {
-  beforeEach(() =>
-    insertOnDates(['01-01', '03-14', '03-15'], { category: 'weight', weightKg: 80 }),
-  );
+  beforeEach(() => insertOnDates(['01-01', '03-14', '03-15'], { kindId: 'weight', value1: 80 }));
 
   it('are spaced by their times', () => {
     const [first, second, third] = createGeometry('weight', 90).lines[0].points;
@@ -86,14 +85,14 @@ it('draws two blood pressures without pulse as 2 lines of 2 points', () => {
 });
 
 it.each([
-  [{ category: 'bp', systolic: 141, diastolic: 79 }, {}, '60 80 100 120 140 160'],
-  [{ category: 'oxygen', spo2: 100 }, {}, '98 99 100'],
-  [{ category: 'weight', weightKg: 80 }, { language: 'de' }, '79 79,5 80 80,5 81'],
-  [{ category: 'sugar', sugarMgDl: 108 }, { glucoseUnit: 'mmol_l' }, '4.5 5 5.5 6 6.5 7'],
+  [{ kindId: 'bp', value1: 141, value2: 79 }, {}, '60 80 100 120 140 160'],
+  [{ kindId: 'oxygen', value1: 100 }, {}, '98 99 100'],
+  [{ kindId: 'weight', value1: 80 }, { language: 'de' }, '79 79,5 80 80,5 81'],
+  [{ kindId: 'sugar', value1: 108 }, { glucoseUnit: 'mmol_l' }, '4.5 5 5.5 6 6.5 7'],
 ])('labels %j with settings %j as %s', (reading, settings, expectedLabels) => {
   insertOnDates(['03-14', '03-15'], reading);
 
-  const { valueLabels } = createGeometry(reading.category, 7, settings);
+  const { valueLabels } = createGeometry(reading.kindId, 7, settings);
 
   expect(valueLabels.map(label => label.text).join(' ')).toBe(expectedLabels);
 });

@@ -3,7 +3,7 @@ import range from 'lodash/range';
 import { undoDeleteReading } from '../../src/commands/readings/deleteReading';
 import { saveReading } from '../../src/commands/readings/saveReading';
 import { listReadingPage } from '../../src/features/readings/readingPages';
-import { getLastReadingCategory } from '../../src/features/readings/readingRepository';
+import { getLastReadingKindId } from '../../src/features/readings/readingRepository';
 import { buildReading } from '../builders/buildReading';
 import { insertReadings, listAllReadings } from '../support/readings';
 import { startAppWithProfile } from '../support/renderApp';
@@ -16,10 +16,10 @@ beforeEach(async () => {
 });
 
 describe('saveReading', () => {
-  it('remembers the category of a new reading', async () => {
-    await saveReading(app.context, buildReading({ id: null, category: 'weight' }));
+  it('remembers the kind of a new reading', async () => {
+    await saveReading(app.context, buildReading({ id: null, kindId: 'weight' }));
 
-    expect(getLastReadingCategory(app.database)).toBe('weight');
+    expect(getLastReadingKindId(app.database)).toBe('weight');
   });
 
   it('refuses a reading in the future', async () => {
@@ -38,8 +38,8 @@ describe('saveReading', () => {
   });
 
   it('names an invalid field without its value', async () => {
-    await expect(saveReading(app.context, buildReading({ systolic: 261 }))).rejects.toThrow(
-      new RangeError('reading.systolic is invalid (number.max)'),
+    await expect(saveReading(app.context, buildReading({ value1: 261 }))).rejects.toThrow(
+      new RangeError('reading.value1 is invalid (number.max)'),
     );
   });
 });
@@ -66,15 +66,15 @@ describe('listReadingPage', () => {
   it.each([
     [null, ['06:00', '05:00', '23:00']],
     ['bp', ['05:00', '23:00']],
-  ])('lists category %s newest first', (category, expectedTimes) => {
+  ])('lists kind %s newest first', (kindId, expectedTimes) => {
     insertReadings(
       app,
       { localTime: '05:00' },
       { localDate: '2027-01-31', localTime: '23:00' },
-      { category: 'weight', localTime: '06:00' },
+      { kindId: 'weight', localTime: '06:00' },
     );
 
-    const { readings } = listReadingPage(app.database, category, null);
+    const { readings } = listReadingPage(app.database, kindId, null);
 
     expect(readings.map(reading => reading.localTime)).toEqual(expectedTimes);
   });

@@ -1,5 +1,5 @@
 import type { Reading } from '../../src/features/readings/reading';
-import { insertReading, listReadings } from '../../src/features/readings/readingRepository';
+import { insertReading } from '../../src/features/readings/readingRepository';
 import { buildReading, type ReadingOverrides } from '../builders/buildReading';
 import type { TestApp } from './TestApp';
 
@@ -9,5 +9,5 @@ export function insertReadings(app: TestApp, ...readings: ReadingOverrides[]): v
 }
 
 export function listAllReadings(app: TestApp): Reading[] {
-  return listReadings(app.database, { startDate: '0001-01-01', endDate: '9999-12-31' });
+  return app.database.execute<Reading>('SELECT * FROM readings ORDER BY localDate, measuredAt');
 }

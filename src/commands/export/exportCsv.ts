@@ -20,7 +20,7 @@ export async function exportCsv(
   const source =
     kind === 'doses'
       ? createDoseCsvSource(database, time, localization)
-      : createReadingCsvSource(database, settings, localization);
+      : createReadingCsvSource(database, localization);
 
   return services.fileDialogs.saveFile({
     fileName: `Doselight-${kind}-${time.today}.csv`,

@@ -17,7 +17,7 @@ export async function saveReport(
   const data = readReportData(database, readCurrentTime(services.clock), options);
   return services.pdfExporter.savePdf({
     fileName: `doselight-report-${data.today}.pdf`,
-    html: renderReport(data, { ...localization, units: settings }),
+    html: renderReport(data, localization),
     paperSize,
   });
 }

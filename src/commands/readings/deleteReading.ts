@@ -6,15 +6,20 @@ import {
   insertReading,
 } from '../../features/readings/readingRepository';
 import type { CommandContext } from '../CommandContext';
-import { runWrite } from '../runWrite';
+import { runReadingWrite } from './runReadingWrite';
 
-export function deleteReading(context: CommandContext, readingId: string): Promise<void> {
-  return runWrite(context, ['readings'], database => deleteReadingRow(database, readingId));
+/** Returns the deleted reading for `undoDeleteReading`, or `null` if there was none. */
+export function deleteReading(context: CommandContext, readingId: string): Promise<Reading | null> {
+  return runReadingWrite(context, database => {
+    const reading = findReading(database, readingId);
+    deleteReadingRow(database, readingId);
+    return reading;
+  });
 }
 
 /** Does nothing if an erase has removed the profile, or a backup has brought the reading back. */
 export function undoDeleteReading(context: CommandContext, reading: Reading): Promise<void> {
-  return runWrite(context, ['readings'], database => {
+  return runReadingWrite(context, database => {
     if (findProfile(database) !== null && findReading(database, reading.id) === null) {
       insertReading(database, reading);
     }

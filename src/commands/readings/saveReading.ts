@@ -1,32 +1,42 @@
 import { v4 as createUuid } from 'uuid';
 
+import { listReadingKinds } from '../../features/readings/kinds/kindRepository';
+import { getKind } from '../../features/readings/kinds/readingKind';
 import type { ReadingDraft } from '../../features/readings/reading';
+import { revealReading } from '../../features/readings/readingListSlice';
 import {
   findReading,
   insertReading,
-  setLastReadingCategory,
+  setLastReadingKindId,
   updateReading,
 } from '../../features/readings/readingRepository';
 import { assertValidReading, isDatedIntoFuture } from '../../features/readings/readingSchema';
+import { findNewSleepOverlap } from '../../features/readings/sleep';
 import { RefusalError } from '../../shared/errors/RefusalError';
 import type { CommandContext } from '../CommandContext';
-import { runWrite } from '../runWrite';
+import { runReadingWrite } from './runReadingWrite';
 
 /** Returns the reading's id. */
-export function saveReading(context: CommandContext, draft: ReadingDraft): Promise<string> {
-  return runWrite(context, ['readings'], (database, { nowMs }) => {
-    const reading = { ...draft, id: draft.id ?? createUuid() };
-    assertValidReading(reading);
+export async function saveReading(context: CommandContext, draft: ReadingDraft): Promise<string> {
+  const reading = { ...draft, id: draft.id ?? createUuid() };
+  await runReadingWrite(context, (database, { nowMs }) => {
+    assertValidReading(getKind(listReadingKinds(database), reading.kindId), reading);
     const original = findReading(database, reading.id);
     if (isDatedIntoFuture(reading, original, nowMs)) {
       throw new RefusalError('futureTime');
     }
+    if (findNewSleepOverlap(database, reading, original) !== null) {
+      throw new RefusalError('sleepOverlap');
+    }
     if (original === null) {
       insertReading(database, reading);
-      setLastReadingCategory(database, reading.category);
+      setLastReadingKindId(database, reading.kindId);
     } else {
       updateReading(database, reading);
     }
-    return reading.id;
   });
+  if (draft.id === null) {
+    context.store.dispatch(revealReading({ id: reading.id, kindId: reading.kindId }));
+  }
+  return reading.id;
 }

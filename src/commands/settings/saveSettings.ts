@@ -5,5 +5,7 @@ import { runWrite } from '../runWrite';
 
 export function saveSettings(context: CommandContext, changes: Partial<Settings>): Promise<void> {
   // The language, follow-ups and hidden names all change notifications.
-  return runWrite(context, ['settings', 'doses'], database => updateSettings(database, changes));
+  return runWrite(context, ['settings', 'doses', 'readings'], database =>
+    updateSettings(database, changes),
+  );
 }

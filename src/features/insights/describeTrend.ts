@@ -3,22 +3,23 @@ import groupBy from 'lodash/groupBy';
 import type { Localization } from '../../shared/i18n/localization';
 import { formatDoseRange } from '../medicines/formatDose';
 import type { MedicineChange } from '../medicines/medicineChanges';
-import { formatCategoryValues, type ReadingLocalization } from '../readings/formatReading';
+import { formatKindValues } from '../readings/formatReading';
+import { formatLabel } from '../readings/kinds/label';
 import { getAxisDateStyle, type TimeAxis } from './charts/timeAxis';
 import type { Trend } from './trend';
 
 /** The text alternative of a chart. */
 export function describeTrend(
-  { category, readings, statistics }: Trend,
-  localization: ReadingLocalization,
+  { kind, readings, statistics }: Trend,
+  localization: Localization,
 ): string {
   const { t } = localization;
   return t('insights:trend.summary', {
-    category: t(`readings:category.${category}`),
+    category: formatLabel(kind.name, localization),
     count: readings.length,
-    average: formatCategoryValues(category, statistics.average, localization),
-    min: formatCategoryValues(category, statistics.min, localization),
-    max: formatCategoryValues(category, statistics.max, localization),
+    average: formatKindValues(kind, statistics.average, localization),
+    min: formatKindValues(kind, statistics.min, localization),
+    max: formatKindValues(kind, statistics.max, localization),
   });
 }
 

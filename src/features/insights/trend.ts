@@ -2,13 +2,12 @@ import { selectRow } from '../../shared/database/rows';
 import type { Database, SqlValue } from '../../shared/platform/DatabaseDriver';
 import type { DateRange } from '../../shared/time/localDate';
 import type { LocalTime } from '../../shared/time/localTime';
-import { listCategoryFields } from '../readings/categories';
+import { listFields, type ReadingKind } from '../readings/kinds/readingKind';
 import {
   EMPTY_READING_VALUES,
   type Reading,
-  type ReadingCategory,
+  type ReadingContext,
   type ReadingValues,
-  type SugarContext,
 } from '../readings/reading';
 
 export const PERIOD_DAY_COUNTS = [7, 30, 90];
@@ -21,9 +20,9 @@ interface TimeWindow {
 }
 
 export interface ReadingFilter {
-  category: ReadingCategory;
+  kind: ReadingKind;
   range: DateRange;
-  sugarContext?: SugarContext | null;
+  context?: ReadingContext | null;
   timeWindow?: TimeWindow;
 }
 
@@ -41,16 +40,16 @@ export interface Trend extends ReadingFilter {
 }
 
 function createCondition({
-  category,
+  kind,
   range,
-  sugarContext,
+  context,
   timeWindow,
 }: ReadingFilter): [sql: string, parameters: SqlValue[]] {
-  const conditions = ['category = ?', 'localDate BETWEEN ? AND ?'];
-  const parameters = [category, range.startDate, range.endDate];
-  if (sugarContext) {
-    conditions.push('sugarContext = ?');
-    parameters.push(sugarContext);
+  const conditions = ['kindId = ?', 'localDate BETWEEN ? AND ?'];
+  const parameters = [kind.id, range.startDate, range.endDate];
+  if (context) {
+    conditions.push('context = ?');
+    parameters.push(context);
   }
   if (timeWindow) {
     const { startTime, endTime } = timeWindow;
@@ -64,8 +63,8 @@ export function readStatistics(database: Database, filter: ReadingFilter): Readi
   const [condition, parameters] = createCondition(filter);
 
   function aggregateFields(sqlFunction: string): ReadingValues {
-    const columns = listCategoryFields(filter.category).map(
-      field => `${sqlFunction}(${field}) AS ${field}`,
+    const columns = listFields(filter.kind).map(
+      ({ column }) => `${sqlFunction}(${column}) AS ${column}`,
     );
     const sql = `SELECT ${columns.join(', ')} FROM readings WHERE ${condition}`;
     return {

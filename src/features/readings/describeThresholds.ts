@@ -1,29 +1,65 @@
-import { formatCategoryUnit, formatFieldNumber, type ReadingLocalization } from './formatReading';
-import type { Reading } from './reading';
-import { listThresholds } from './readingFlag';
+import compact from 'lodash/compact';
 
-/** One line for each field of the reading, such as "Systolic: 140 mmHg or more". */
+import type { Localization } from '../../shared/i18n/localization';
+import { appendUnit, formatFieldNumber } from './formatReading';
+import { formatLabel } from './kinds/label';
+import { listFields, type ReadingField, type ReadingKind } from './kinds/readingKind';
+import type { ListedReading, Reading, ReadingContext } from './reading';
+import { findThresholds } from './readingFlag';
+
+/** "Systolic" or "Fasting": what tells one of a kind's thresholds from the others. */
+export function formatThresholdsName(
+  field: ReadingField,
+  context: ReadingContext | null,
+  localization: Localization,
+): string {
+  return context === null
+    ? formatLabel(field.name, localization)
+    : localization.t(`readings:context.${context}`);
+}
+
+/** One line for each value of the reading, such as "Systolic: 140 mmHg or more". */
 export function describeThresholds(
+  kind: ReadingKind,
   reading: Reading,
   flag: 'low' | 'high',
-  localization: ReadingLocalization,
+  localization: Localization,
 ): string[] {
-  const { t } = localization;
   const boundNames =
     flag === 'low' ? (['lowBelow'] as const) : (['highAbove', 'highFrom'] as const);
-  return listThresholds(reading).flatMap(({ field, sugarContext, ...bounds }) =>
-    boundNames.flatMap(boundName => {
-      const bound = bounds[boundName];
-      if (bound === undefined) {
-        return [];
-      }
-      return t(`readings:thresholds.${boundName}`, {
-        label: sugarContext
-          ? t(`readings:sugarContext.${sugarContext}`)
-          : t(`readings:field.${field}`),
-        value: formatFieldNumber(field, bound, localization),
-        unit: formatCategoryUnit(reading.category, localization),
-      });
-    }),
-  );
+  return listFields(kind)
+    .filter(field => reading[field.column] !== null)
+    .flatMap(field =>
+      boundNames.flatMap(boundName => {
+        const bound = findThresholds(kind, field, reading.context)?.[boundName];
+        if (bound === undefined) {
+          return [];
+        }
+        return localization.t(`readings:thresholds.${boundName}`, {
+          label: formatThresholdsName(field, reading.context, localization),
+          value: appendUnit(
+            formatFieldNumber(field, bound, localization),
+            field.unit,
+            localization,
+          ),
+        });
+      }),
+    );
+}
+
+/** How the thresholds of `kind` apply to `reading`, and whose they are. */
+export function explainFlag(
+  { type, hasTargetRange }: ReadingKind,
+  { dayTotal }: ListedReading,
+  { t, formatter }: Localization,
+): string {
+  return compact([
+    (type === 'bp' || type === 'sugar') && t(`readings:thresholds.explanation.${type}`),
+    (type === 'oxygen' || type === 'weight') &&
+      !hasTargetRange &&
+      t(`readings:thresholds.explanation.${type}`),
+    dayTotal !== null &&
+      t('readings:thresholds.explanation.sleep', { duration: formatter.formatDuration(dayTotal) }),
+    t(hasTargetRange ? 'readings:thresholds.isOwn' : 'readings:thresholds.isDefault'),
+  ]).join(' ');
 }

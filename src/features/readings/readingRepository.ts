@@ -1,7 +1,26 @@
 import { insertRow, selectRow, SINGLE_ROW_ID, updateRow } from '../../shared/database/rows';
+import { useDatabaseValue } from '../../shared/database/useDatabaseQuery';
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { DateRange } from '../../shared/time/localDate';
-import type { Reading, ReadingCategory } from './reading';
+import type { ListedReading, Reading } from './reading';
+
+/** Selects `ListedReading` rows. A `WHERE` clause follows it. */
+export const SELECT_LISTED_READINGS_SQL = `
+  SELECT *,
+    CASE kindId WHEN 'sleep' THEN (
+      SELECT sum(other.value1) FROM readings AS other
+      WHERE other.kindId = reading.kindId AND other.localDate = reading.localDate
+    ) END AS dayTotal,
+    CASE kindId WHEN 'weight' THEN (
+      SELECT other.value1 FROM readings AS other
+      WHERE other.kindId = reading.kindId
+        AND (other.localDate, other.measuredAt, other.id)
+          < (reading.localDate, reading.measuredAt, reading.id)
+      ORDER BY other.localDate DESC, other.measuredAt DESC, other.id DESC LIMIT 1
+    ) END AS previousValue
+  FROM readings AS reading`;
+
+export const NEWEST_FIRST_SQL = 'ORDER BY localDate DESC, measuredAt DESC, id DESC';
 
 export function insertReading(database: Database, reading: Reading): void {
   insertRow(database, 'readings', reading);
@@ -19,27 +38,33 @@ export function findReading(database: Database, readingId: string): Reading | nu
   return database.execute<Reading>('SELECT * FROM readings WHERE id = ?', [readingId])[0] ?? null;
 }
 
-export function findLatestReading(database: Database, category: ReadingCategory): Reading | null {
-  const [reading] = database.execute<Reading>(
-    'SELECT * FROM readings WHERE category = ? ORDER BY localDate DESC, measuredAt DESC LIMIT 1',
-    [category],
+export function findLatestReading(database: Database, kindId: string): ListedReading | null {
+  const [reading] = database.execute<ListedReading>(
+    `${SELECT_LISTED_READINGS_SQL} WHERE kindId = ? ${NEWEST_FIRST_SQL} LIMIT 1`,
+    [kindId],
   );
   return reading ?? null;
 }
 
-/** Returns the readings of every category in chronological order. */
-export function listReadings(database: Database, range: DateRange): Reading[] {
-  return database.execute<Reading>(
-    'SELECT * FROM readings WHERE localDate BETWEEN ? AND ? ORDER BY localDate, measuredAt',
+export function useLatestReading(kindId: string): ListedReading | null {
+  return useDatabaseValue(['readings', 'latest', kindId], database =>
+    findLatestReading(database, kindId),
+  );
+}
+
+/** Returns the readings of every kind in chronological order. */
+export function listReadings(database: Database, range: DateRange): ListedReading[] {
+  return database.execute<ListedReading>(
+    `${SELECT_LISTED_READINGS_SQL} WHERE localDate BETWEEN ? AND ? ORDER BY localDate, measuredAt`,
     [range.startDate, range.endDate],
   );
 }
 
-export function getLastReadingCategory(database: Database): ReadingCategory {
-  const sql = 'SELECT lastReadingCategory AS category FROM settings';
-  return selectRow<Pick<Reading, 'category'>>(database, sql).category;
+export function getLastReadingKindId(database: Database): string {
+  const sql = 'SELECT lastReadingKindId AS kindId FROM settings';
+  return selectRow<Pick<Reading, 'kindId'>>(database, sql).kindId;
 }
 
-export function setLastReadingCategory(database: Database, category: ReadingCategory): void {
-  updateRow(database, 'settings', { id: SINGLE_ROW_ID, lastReadingCategory: category });
+export function setLastReadingKindId(database: Database, kindId: string): void {
+  updateRow(database, 'settings', { id: SINGLE_ROW_ID, lastReadingKindId: kindId });
 }

@@ -11,8 +11,8 @@ type SettingsRow = {
 export function getSettings(database: Database): Settings {
   const row = selectRow<SettingsRow>(
     database,
-    `SELECT language, theme, glucoseUnit, weightUnit, hidesMedicineNames, followUpCount,
-       followUpIntervalMinutes, hasOfferedFollowUps, lastBackupAt
+    `SELECT language, theme, glucoseUnit, weightUnit, temperatureUnit, hba1cUnit,
+       hidesMedicineNames, followUpCount, followUpIntervalMinutes, hasOfferedFollowUps, lastBackupAt
      FROM settings`,
   );
   return {

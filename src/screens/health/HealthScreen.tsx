@@ -2,8 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ReadingCategory } from '../../features/readings/reading';
-import { useReadingPages } from '../../features/readings/useReadingPages';
+import { useReadingPages } from '../../features/readings/readingPages';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { FloatingAddButton } from '../../shared/ui/buttons/FloatingAddButton';
 import { ChoiceChips } from '../../shared/ui/choices/ChoiceChips';
@@ -11,23 +10,23 @@ import { EmptyState } from '../../shared/ui/feedback/EmptyState';
 import { QueryView } from '../../shared/ui/feedback/QueryView';
 import { ScreenScrollView } from '../../shared/ui/layout/ScreenScrollView';
 import { TabScreen } from '../../shared/ui/layout/TabScreen';
-import { CATEGORY_APPEARANCES } from '../../widgets/readings/categoryAppearances';
-import { useCategoryOptions } from '../../widgets/readings/useCategoryOptions';
+import { useKindOptions } from '../../widgets/readings/choiceOptions';
+import { getKindAppearance } from '../../widgets/readings/kindAppearance';
 import { ReadingList } from './ReadingList';
 
 export function HealthScreen(): ReactNode {
   const { t } = useTranslation(['readings', 'navigation']);
   const navigation = useRootNavigation();
-  const categoryOptions = useCategoryOptions();
-  const [category, setCategory] = useState<ReadingCategory | null>(null);
+  const categoryOptions = useKindOptions();
+  const [category, setCategory] = useState<string | null>(null);
   const query = useReadingPages(category);
 
   function openEditor(): void {
-    navigation.navigate('ReadingEditor', { category: category ?? undefined });
+    navigation.navigate('ReadingEditor', { kindId: category ?? undefined });
   }
 
   const categoryChips = (
-    <ChoiceChips<ReadingCategory | null>
+    <ChoiceChips<string | null>
       label={t('categoryLabel')}
       options={[{ value: null, label: t('all') }, ...categoryOptions]}
       value={category}
@@ -51,8 +50,8 @@ export function HealthScreen(): ReactNode {
           ) : (
             <ScreenScrollView>
               <EmptyState
-                {...CATEGORY_APPEARANCES[category ?? 'bp']}
-                title={t(`empty.${category ?? 'all'}`)}
+                {...getKindAppearance({ type: 'bp' })}
+                title={t('empty.all')}
                 action={{ icon: Plus, label: t('logReading'), onPress: openEditor }}
               />
             </ScreenScrollView>

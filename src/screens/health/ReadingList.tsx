@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 
-import type { Reading } from '../../features/readings/reading';
+import type { ListedReading } from '../../features/readings/reading';
 import type { ReadingPage } from '../../features/readings/readingPages';
 import { formatDateDetail } from '../../shared/i18n/formatDateDetail';
 import { useFormatter } from '../../shared/i18n/FormatterContext';
@@ -21,10 +21,10 @@ export function ReadingList({ pages, onEndReached }: ReadingListProps): ReactNod
   const formatter = useFormatter();
   const today = useToday();
   const contentPadding = useContentPadding({ hasAddButton: true });
-  const [explainedReading, setExplainedReading] = useState<Reading | null>(null);
+  const [explainedReading, setExplainedReading] = useState<ListedReading | null>(null);
   const readings = useMemo(() => pages.flatMap(page => page.readings), [pages]);
 
-  function renderReading({ item, index }: { item: Reading; index: number }): ReactElement {
+  function renderReading({ item, index }: { item: ListedReading; index: number }): ReactElement {
     const { localDate } = item;
     const isFirst = readings[index - 1]?.localDate !== localDate;
     return (

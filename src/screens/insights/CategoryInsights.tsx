@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { usePeriodAdherence } from '../../features/insights/usePeriodAdherence';
 import { useTrend } from '../../features/insights/useTrend';
-import type { ReadingCategory, SugarContext } from '../../features/readings/reading';
+import { useReadingKinds } from '../../features/readings/kinds/kindRepository';
+import { selectEnabledKind } from '../../features/readings/kinds/readingKind';
+import type { ReadingContext } from '../../features/readings/reading';
 import { getRangeEndingOn } from '../../shared/time/localDate';
 import { useToday } from '../../shared/time/useClock';
 import { Card } from '../../shared/ui/cards/Card';
@@ -13,15 +15,14 @@ import { QueryView } from '../../shared/ui/feedback/QueryView';
 import { AdherenceCard } from '../../widgets/insights/AdherenceCard';
 import { MedicineAdherenceCard } from '../../widgets/insights/MedicineAdherenceCard';
 import { usePeriodOptions } from '../../widgets/insights/usePeriodOptions';
-import { useCategoryOptions } from '../../widgets/readings/useCategoryOptions';
-import { useSugarContextOptions } from '../../widgets/readings/useSugarContextOptions';
+import { useContextOptions, useKindOptions } from '../../widgets/readings/choiceOptions';
 import { TrendSection } from './TrendSection';
 
 export interface TrendSelection {
-  category: ReadingCategory;
+  kindId: string;
   dayCount: number;
   /** `null` matches every context. */
-  sugarContext: SugarContext | null;
+  context: ReadingContext | null;
 }
 
 interface CategoryInsightsProps {
@@ -31,21 +32,23 @@ interface CategoryInsightsProps {
 
 export function CategoryInsights({ selection, onChange }: CategoryInsightsProps): ReactNode {
   const { t } = useTranslation(['insights', 'readings']);
-  const categoryOptions = useCategoryOptions();
+  const kindOptions = useKindOptions();
   const periodOptions = usePeriodOptions();
-  const sugarContextOptions = useSugarContextOptions();
-  const { category, dayCount, sugarContext } = selection;
+  const contextOptions = useContextOptions();
+  const { kindId, dayCount } = selection;
+  const kind = selectEnabledKind(useReadingKinds(), kindId);
+  const context = kind.contexts.length > 0 ? selection.context : null;
   const range = getRangeEndingOn(useToday(), dayCount);
-  const trendQuery = useTrend({ category, range, sugarContext });
+  const trendQuery = useTrend({ kind, range, context });
   const adherenceQuery = usePeriodAdherence(range);
 
   return (
     <>
       <ChoiceChips
         label={t('readings:categoryLabel')}
-        options={categoryOptions}
-        value={category}
-        onChange={value => onChange({ ...selection, category: value, sugarContext: null })}
+        options={kindOptions}
+        value={kind.id}
+        onChange={value => onChange({ ...selection, kindId: value, context: null })}
       />
       <Card>
         <SegmentedControl
@@ -54,12 +57,12 @@ export function CategoryInsights({ selection, onChange }: CategoryInsightsProps)
           value={dayCount}
           onChange={value => onChange({ ...selection, dayCount: value })}
         />
-        {category === 'sugar' && (
-          <ChoiceChips<SugarContext | null>
-            label={t('readings:sugarContextLabel')}
-            options={[{ value: null, label: t('readings:all') }, ...sugarContextOptions]}
-            value={sugarContext}
-            onChange={value => onChange({ ...selection, sugarContext: value })}
+        {kind.contexts.length > 0 && (
+          <ChoiceChips<ReadingContext | null>
+            label={t('readings:contextLabel')}
+            options={[{ value: null, label: t('readings:all') }, ...contextOptions]}
+            value={context}
+            onChange={value => onChange({ ...selection, context: value })}
           />
         )}
         <QueryView query={trendQuery}>{trend => <TrendSection trend={trend} />}</QueryView>

@@ -14,7 +14,7 @@ import { CategoryInsights, type TrendSelection } from './CategoryInsights';
 import { DayInsights } from './DayInsights';
 
 const VIEWS = ['day', 'category'] as const;
-const INITIAL_SELECTION: TrendSelection = { category: 'bp', dayCount: 7, sugarContext: null };
+const INITIAL_SELECTION: TrendSelection = { kindId: 'bp', dayCount: 7, context: null };
 
 export function InsightsScreen(): ReactNode {
   const { t } = useTranslation(['insights', 'navigation', 'report']);

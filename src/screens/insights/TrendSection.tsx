@@ -8,7 +8,7 @@ import { useRootNavigation } from '../../shared/navigation/routes';
 import { EmptyState } from '../../shared/ui/feedback/EmptyState';
 import { QueryView } from '../../shared/ui/feedback/QueryView';
 import { TrendChart } from '../../widgets/insights/TrendChart';
-import { CATEGORY_APPEARANCES } from '../../widgets/readings/categoryAppearances';
+import { getKindAppearance } from '../../widgets/readings/kindAppearance';
 
 interface TrendSectionProps {
   trend: Trend;
@@ -18,17 +18,17 @@ export function TrendSection({ trend }: TrendSectionProps): ReactNode {
   const { t } = useTranslation(['insights', 'readings']);
   const navigation = useRootNavigation();
   const changesQuery = useMedicineChanges(trend.range);
-  const { category } = trend;
+  const { kind } = trend;
 
   if (trend.readings.length < MIN_TREND_READING_COUNT) {
     return (
       <EmptyState
-        {...CATEGORY_APPEARANCES[category]}
+        {...getKindAppearance(kind)}
         title={t('trend.notEnoughData')}
         action={{
           icon: Plus,
           label: t('readings:logReading'),
-          onPress: () => navigation.navigate('ReadingEditor', { category }),
+          onPress: () => navigation.navigate('ReadingEditor', { kindId: kind.id }),
         }}
       />
     );

@@ -1,14 +1,15 @@
 import { type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
 
+import { hasCompletedNumber, splitPressureText } from '../../features/readings/form/pressureInput';
+import { formatLabel } from '../../features/readings/kinds/label';
+import { listFields, type ReadingField } from '../../features/readings/kinds/readingKind';
+import { useLocalization } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { FieldError } from '../../shared/ui/fields/FieldError';
 import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import type { ReadingForm } from './useReadingForm';
 import { ValueField } from './ValueField';
-
-const PRESSURE_FIELDS = ['systolic', 'diastolic'] as const;
 
 interface BloodPressureFieldsProps {
   form: ReadingForm;
@@ -16,45 +17,68 @@ interface BloodPressureFieldsProps {
 }
 
 export function BloodPressureFields({ form, autoFocus }: BloodPressureFieldsProps): ReactNode {
-  const { t } = useTranslation('readings');
-  const diastolicRef = useRef<TextInput>(null);
-  const pulseRef = useRef<TextInput>(null);
+  const localization = useLocalization();
+  const inputRefs = {
+    value1: useRef<TextInput>(null),
+    value2: useRef<TextInput>(null),
+    value3: useRef<TextInput>(null),
+  };
   const isTextLarge = useIsTextLarge();
   const styles = useStyles();
-  const columnStyle = !isTextLarge && styles.column;
-  const { errors } = form;
+  const { kind, values, errors } = form;
+  const fields = listFields(kind);
+
+  function renderField(field: ReadingField): ReactNode {
+    const { column } = field;
+    const isSystolic = column === 'value1';
+    const isPressure = kind.fields.includes(field);
+    const nextColumn = fields[fields.indexOf(field) + 1]?.column;
+    const focusNextField = nextColumn && ((): void => inputRefs[nextColumn].current?.focus());
+
+    function handleChangeText(text: string): void {
+      form.changeValues(splitPressureText(column, text));
+      const isNextFieldEmpty = nextColumn !== undefined && values[nextColumn] === '';
+      if (isNextFieldEmpty && hasCompletedNumber(field, values[column], text)) {
+        focusNextField?.();
+      }
+    }
+
+    return (
+      <ValueField
+        key={column}
+        ref={inputRefs[column]}
+        form={form}
+        field={field}
+        style={isPressure && !isTextLarge && styles.column}
+        autoFocus={autoFocus && isSystolic}
+        isInvalid={column in errors || (isSystolic && 'pressures' in errors)}
+        // The pressures' messages need the full width, and stand below both fields.
+        error={isPressure ? undefined : errors[column]}
+        onChangeText={handleChangeText}
+        onNext={focusNextField}
+      />
+    );
+  }
 
   return (
     <>
       <View style={[styles.pressures, !isTextLarge && styles.row]}>
-        <ValueField
-          form={form}
-          field="systolic"
-          style={columnStyle}
-          autoFocus={autoFocus}
-          nextInputRef={diastolicRef}
-          isInvalid={Boolean(errors.systolic ?? errors.pressures)}
-        />
-        <ValueField
-          form={form}
-          field="diastolic"
-          style={columnStyle}
-          ref={diastolicRef}
-          nextInputRef={pulseRef}
-          isInvalid={Boolean(errors.diastolic)}
-        />
+        {kind.fields.map(renderField)}
       </View>
-      {PRESSURE_FIELDS.map(field => (
+      {kind.fields.map(({ column, name }) => (
         <FieldError
-          key={field}
+          key={column}
           message={
-            errors[field] &&
-            t('error.inField', { field: t(`field.${field}`), message: errors[field] })
+            errors[column] &&
+            localization.t('readings:error.inField', {
+              field: formatLabel(name, localization),
+              message: errors[column],
+            })
           }
         />
       ))}
       <FieldError message={errors.pressures} />
-      <ValueField form={form} field="pulse" ref={pulseRef} error={errors.pulse} />
+      {kind.optionalFields.map(renderField)}
     </>
   );
 }

@@ -4,8 +4,10 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { readEditorData } from '../../features/readings/form/readEditorData';
-import { MAX_NOTE_LENGTH, READING_CATEGORIES } from '../../features/readings/reading';
+import { formatLabel } from '../../features/readings/kinds/label';
+import { MAX_NOTE_LENGTH } from '../../features/readings/reading';
 import { useDatabase } from '../../shared/database/DatabaseContext';
+import { useLocalization } from '../../shared/i18n/localization';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { Button } from '../../shared/ui/buttons/Button';
 import { IconButton } from '../../shared/ui/buttons/IconButton';
@@ -15,10 +17,10 @@ import { TextField } from '../../shared/ui/fields/TextField';
 import { FormScreen } from '../../shared/ui/layout/FormScreen';
 import type { ScreenScrollViewRef } from '../../shared/ui/layout/ScreenScrollView';
 import { DiscardChangesGuard } from '../../shared/ui/navigation/DiscardChangesGuard';
-import { useCategoryOptions } from '../../widgets/readings/useCategoryOptions';
+import { useKindOptions } from '../../widgets/readings/choiceOptions';
 import { useDeleteReading } from '../../widgets/readings/useDeleteReading';
-import { CategoryFields } from './CategoryFields';
 import { DateTimeCard } from './DateTimeCard';
+import { KindFields } from './KindFields';
 import { LatestReadingNote } from './LatestReadingNote';
 import { useReadingForm } from './useReadingForm';
 
@@ -26,21 +28,19 @@ export function ReadingEditorScreen({
   route: { params },
 }: RootScreenProps<'ReadingEditor'>): ReactNode {
   const { t } = useTranslation('readings');
+  const localization = useLocalization();
   const database = useDatabase();
-  const categoryOptions = useCategoryOptions();
+  const kindOptions = useKindOptions();
   const scrollRef = useRef<ScreenScrollViewRef>(null);
   const deleteWithUndo = useDeleteReading();
   const [isFinished, setIsFinished] = useState(false);
   // Read once, so that the screen does not change while it closes after a save or a deletion.
   const [editorData] = useState(() => readEditorData(database, params?.readingId));
-  const { original, lastCategory, latestReadings } = editorData;
-  const requestedCategory = READING_CATEGORIES.find(name => name === params?.category);
-  const form = useReadingForm(editorData, requestedCategory ?? lastCategory, () =>
-    setIsFinished(true),
-  );
-  const { category } = form.values;
+  const { original, latestReadings } = editorData;
+  const form = useReadingForm(editorData, params?.kindId, () => setIsFinished(true));
+  const { kind } = form;
   const isNew = original === null;
-  const latestReading = latestReadings[category];
+  const latestReading = latestReadings[kind.id];
 
   async function handleSave(): Promise<void> {
     const { dateTime: dateTimeError, ...valueErrors } = await form.submitForm();
@@ -54,7 +54,7 @@ export function ReadingEditorScreen({
   return (
     <FormScreen
       scrollRef={scrollRef}
-      title={isNew ? t('editor.newTitle') : t(`category.${category}`)}
+      title={isNew ? t('editor.newTitle') : formatLabel(kind.name, localization)}
       action={
         !isNew && (
           <IconButton
@@ -62,7 +62,7 @@ export function ReadingEditorScreen({
             color="danger"
             accessibilityLabel={t('editor.delete')}
             isDisabled={isFinished}
-            onPress={async () => setIsFinished(await deleteWithUndo(original))}
+            onPress={async () => setIsFinished(await deleteWithUndo(original.id))}
           />
         )
       }
@@ -70,19 +70,19 @@ export function ReadingEditorScreen({
         isNew && (
           <ChoiceChips
             label={t('categoryLabel')}
-            options={categoryOptions}
-            value={category}
-            onChange={form.changeCategory}
+            options={kindOptions}
+            value={kind.id}
+            onChange={form.changeKind}
           />
         )
       }
       footer={<Button label={t('editor.save')} isDisabled={isFinished} onPress={handleSave} />}
     >
       <Card>
-        <CategoryFields form={form} autoFocus={isNew} />
-        {isNew && latestReading && <LatestReadingNote reading={latestReading} />}
+        <KindFields key={kind.id} form={form} autoFocus={isNew} />
+        {isNew && latestReading && <LatestReadingNote kind={kind} reading={latestReading} />}
       </Card>
-      {category !== 'sleep' && <DateTimeCard form={form} />}
+      {kind.type !== 'sleep' && <DateTimeCard form={form} />}
       <Card>
         <TextField
           label={t('editor.note')}

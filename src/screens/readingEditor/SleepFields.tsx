@@ -25,7 +25,7 @@ export function SleepFields({ form }: SleepFieldsProps): ReactNode {
   const today = useToday();
   const styles = useStyles();
   const { values, draft, errors, changeValues } = form;
-  const { sleepEnd } = values;
+  const sleepEnd = { localDate: draft.localDate, localTime: draft.localTime };
 
   return (
     <>
@@ -34,10 +34,10 @@ export function SleepFields({ form }: SleepFieldsProps): ReactNode {
           {t('field.sleepMinutes')}
         </Text>
         <Text variant="display" isCentered>
-          {draft.sleepMinutes === null ? '–' : formatDuration(draft.sleepMinutes)}
+          {draft.value1 === null ? '–' : formatDuration(draft.value1)}
         </Text>
       </View>
-      <FieldError message={errors.sleepMinutes} />
+      <FieldError message={errors.value1} />
       <DividedList>
         <TimeRow
           icon={Moon}
@@ -50,13 +50,13 @@ export function SleepFields({ form }: SleepFieldsProps): ReactNode {
           title={t('editor.sleepEnd')}
           value={sleepEnd.localTime}
           error={errors.dateTime}
-          onChange={localTime => changeValues({ sleepEnd: { ...sleepEnd, localTime } })}
+          onChange={localTime => changeValues({ dateTime: { ...sleepEnd, localTime } })}
         />
         <DateRow
           title={t('editor.sleepEndDate')}
           value={sleepEnd.localDate}
           maximumDate={getLaterDate(today, sleepEnd.localDate)}
-          onChange={localDate => changeValues({ sleepEnd: { ...sleepEnd, localDate } })}
+          onChange={localDate => changeValues({ dateTime: { ...sleepEnd, localDate } })}
         />
       </DividedList>
     </>

@@ -1,59 +1,47 @@
-import type { ReactNode, RefObject } from 'react';
-import { type TextInput } from 'react-native';
+import type { ReactNode } from 'react';
 
-import { FIELD_DEFINITIONS, isOptionalField } from '../../features/readings/categories';
-import { isCompleteNumber } from '../../features/readings/form/parseFieldText';
-import type { TypedField } from '../../features/readings/form/readingFormValues';
-import { splitTypedText } from '../../features/readings/form/splitTypedText';
-import { useReadingLocalization } from '../../features/readings/useReadingLocalization';
+import { formatNameWithUnit } from '../../features/readings/formatReading';
+import { formatLabel } from '../../features/readings/kinds/label';
+import type { ReadingField } from '../../features/readings/kinds/readingKind';
+import { isTypedAsInteger } from '../../features/readings/readingSchema';
+import { useLocalization } from '../../shared/i18n/localization';
 import { TextField, type TextFieldProps } from '../../shared/ui/fields/TextField';
 import type { ReadingForm } from './useReadingForm';
 
 interface ValueFieldProps extends Pick<
   TextFieldProps,
-  'ref' | 'autoFocus' | 'error' | 'isInvalid' | 'style'
+  'ref' | 'autoFocus' | 'hint' | 'error' | 'isInvalid' | 'style' | 'onChangeText'
 > {
   form: ReadingForm;
-  field: TypedField;
-  /** Receives the focus on Next, and as soon as the number is complete. */
-  nextInputRef?: RefObject<TextInput | null>;
+  field: ReadingField;
+  /** Replaces the keyboard's Done by Next. */
+  onNext?: () => void;
 }
 
-export function ValueField({
-  form,
-  field,
-  nextInputRef,
-  ...textFieldProps
-}: ValueFieldProps): ReactNode {
-  const { t, units } = useReadingLocalization();
-  const { isInteger, getUnit } = FIELD_DEFINITIONS[field];
-  const name = t(`readings:field.${field}`);
-  const unit = t(`readings:unit.${getUnit(units)}`);
-  const appearance: Pick<TextFieldProps, 'label' | 'suffix' | 'variant'> = isOptionalField(
-    form.values.category,
-    field,
-  )
-    ? { label: t('readings:editor.optionalField', { field: name }), suffix: unit }
-    : { label: t('readings:editor.fieldWithUnit', { field: name, unit }), variant: 'large' };
-
-  function handleChangeText(text: string): void {
-    form.changeValues(splitTypedText(field, text));
-    if (isCompleteNumber(field, text)) {
-      nextInputRef?.current?.focus();
-    }
-  }
+export function ValueField({ form, field, onNext, ...textFieldProps }: ValueFieldProps): ReactNode {
+  const localization = useLocalization();
+  const { column, name, unit } = field;
+  const appearance: Pick<TextFieldProps, 'label' | 'suffix' | 'variant'> =
+    form.kind.optionalFields.includes(field)
+      ? {
+          label: localization.t('readings:editor.optionalField', {
+            field: formatLabel(name, localization),
+          }),
+          suffix: formatLabel(unit.label, localization),
+        }
+      : { label: formatNameWithUnit(name, unit, localization), variant: 'large' };
 
   return (
     <TextField
       {...appearance}
+      value={form.values[column]}
+      inputMode={isTypedAsInteger(field) ? 'numeric' : 'decimal'}
+      enterKeyHint={onNext ? 'next' : 'done'}
+      submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
+      onChangeText={text => form.changeValues({ [column]: text })}
+      onSubmitEditing={onNext}
+      onBlur={() => form.markTouched(column)}
       {...textFieldProps}
-      value={form.values[field]}
-      inputMode={isInteger ? 'numeric' : 'decimal'}
-      enterKeyHint={nextInputRef ? 'next' : 'done'}
-      submitBehavior={nextInputRef ? 'submit' : 'blurAndSubmit'}
-      onChangeText={handleChangeText}
-      onSubmitEditing={() => nextInputRef?.current?.focus()}
-      onBlur={() => form.markTouched(field)}
     />
   );
 }

@@ -8,87 +8,157 @@ import { useCommand } from '../../commands/useCommand';
 import {
   parseReadingForm,
   type ReadingFormErrors,
+  type ReadingFormResult,
 } from '../../features/readings/form/parseReadingForm';
 import type { ReadingEditorData } from '../../features/readings/form/readEditorData';
 import {
   createEditFormValues,
   createNewFormValues,
-  findUnsavedValues,
-  listTypedFields,
+  hasUnsavedInput,
   type ReadingFormValues,
-  type TypedField,
 } from '../../features/readings/form/readingFormValues';
-import type { ReadingCategory, ReadingDraft } from '../../features/readings/reading';
-import { useReadingLocalization } from '../../features/readings/useReadingLocalization';
+import { formatReadingTime } from '../../features/readings/formatReading';
+import {
+  getKind,
+  type ReadingKind,
+  selectEnabledKind,
+} from '../../features/readings/kinds/readingKind';
+import {
+  type ReadingDraft,
+  VALUE_COLUMNS,
+  type ValueColumn,
+} from '../../features/readings/reading';
+import { findNewSleepOverlap } from '../../features/readings/sleep';
+import { useDatabase } from '../../shared/database/DatabaseContext';
+import { useLocalization } from '../../shared/i18n/localization';
 import { useServices } from '../../shared/platform/ServicesContext';
 import { readCurrentTime } from '../../shared/time/currentTime';
 import { showToast } from '../../shared/ui/toasts/showToast';
 
 export interface ReadingForm {
+  kind: ReadingKind;
   values: ReadingFormValues;
   draft: ReadingDraft;
   /** A typed field's error is absent until the user has left the field or pressed Save. */
   errors: ReadingFormErrors;
   hasChanges: boolean;
   changeValues: (changes: Partial<ReadingFormValues>) => void;
-  changeCategory: (category: ReadingCategory) => void;
-  markTouched: (field: TypedField) => void;
+  changeKind: (kindId: string) => void;
+  markTouched: (column: ValueColumn) => void;
   /** Resolves with the errors that prevented the save. */
   submitForm: () => Promise<ReadingFormErrors>;
 }
 
+interface EditorState {
+  kindId: string;
+  /** The form of each kind that the user has changed, so that switching kinds loses nothing. */
+  changedForms: Record<string, ReadingFormValues>;
+}
+
 export function useReadingForm(
-  { original, latestReadings }: ReadingEditorData,
-  initialCategory: ReadingCategory,
+  editorData: ReadingEditorData,
+  requestedKindId: string | undefined,
   onFinish: () => void,
 ): ReadingForm {
+  const { original, kinds, lastKindId } = editorData;
   const { clock } = useServices();
-  const localization = useReadingLocalization();
-  const save = useCommand(saveReading);
-  const [initialValues] = useState(() =>
-    original === null
-      ? createNewFormValues(initialCategory, latestReadings, readCurrentTime(clock))
-      : createEditFormValues(original, readCurrentTime(clock), localization),
-  );
+  const database = useDatabase();
+  const localization = useLocalization();
+  const { t } = localization;
+  const runSave = useCommand(saveReading);
+  const [openingTime] = useState(() => readCurrentTime(clock));
 
-  function parseValues(formValues: ReadingFormValues): ReturnType<typeof parseReadingForm> {
-    return parseReadingForm(formValues, { original, localization, time: readCurrentTime(clock) });
+  function createInitialValues(kind: ReadingKind): ReadingFormValues {
+    return original === null
+      ? createNewFormValues(kind, editorData, openingTime)
+      : createEditFormValues(kind, original, localization);
   }
 
-  const formik = useFormik({
-    initialValues,
+  function getValues({ kindId, changedForms }: EditorState): ReadingFormValues {
+    return changedForms[kindId] ?? createInitialValues(getKind(kinds, kindId));
+  }
+
+  function parseState(state: EditorState): ReadingFormResult {
+    const kind = getKind(kinds, state.kindId);
+    const time = readCurrentTime(clock);
+    return parseReadingForm(getValues(state), { kind, original, localization, time });
+  }
+
+  /** Adds the check for an overlap, which would fail between picking a start and an end. */
+  function validateSubmission(state: EditorState): ReadingFormErrors {
+    const { draft, errors } = parseState(state);
+    const overlappingSleep = findNewSleepOverlap(database, draft, original);
+    if (overlappingSleep === null) {
+      return errors;
+    }
+    const times = formatReadingTime(overlappingSleep, localization);
+    return { ...errors, value1: t('readings:error.sleepOverlap', { times }) };
+  }
+
+  function findUnsavedKind(changedForms: EditorState['changedForms']): ReadingKind | undefined {
+    return kinds.find(kind => {
+      const values = changedForms[kind.id];
+      return values !== undefined && hasUnsavedInput(kind, values);
+    });
+  }
+
+  const formik = useFormik<EditorState>({
+    initialValues: {
+      kindId: original?.kindId ?? selectEnabledKind(kinds, requestedKindId ?? lastKindId).id,
+      changedForms: {},
+    },
     validateOnChange: false,
     validateOnBlur: false,
-    validate: formValues => parseValues(formValues).errors,
-    async onSubmit(formValues, { resetForm }) {
-      const { isSuccess } = await save(parseValues(formValues).draft);
+    validate: validateSubmission,
+    async onSubmit(state, { resetForm }) {
+      const { isSuccess } = await runSave(parseState(state).draft);
       if (!isSuccess) {
         return;
       }
-      const unsavedValues = findUnsavedValues(formValues);
-      if (unsavedValues === null) {
-        showToast({ message: localization.t('readings:editor.saved') });
+      const changedForms = omit(state.changedForms, state.kindId);
+      const unsavedKind = findUnsavedKind(changedForms);
+      if (unsavedKind === undefined) {
+        showToast({ message: t('readings:editor.saved') });
         onFinish();
       } else {
-        showToast({ message: localization.t('readings:editor.savedWithRemainder') });
-        resetForm({ values: unsavedValues });
+        showToast({ message: t('readings:editor.savedWithRemainder') });
+        resetForm({ values: { kindId: unsavedKind.id, changedForms } });
       }
     },
   });
-  const { values, touched, submitCount } = formik;
-  const { draft, errors } = parseValues(values);
-  const unfinishedFields = listTypedFields(values.category).filter(
-    field => !touched[field] || values[field] === '',
+
+  const { values: state, submitCount } = formik;
+  const kind = getKind(kinds, state.kindId);
+  const values = getValues(state);
+  const { draft, errors } = parseState(state);
+  const unfinishedColumns = VALUE_COLUMNS.filter(
+    column =>
+      kind.type !== 'sleep' && (!formik.getFieldMeta(column).touched || values[column] === ''),
   );
 
   return {
+    kind,
     values,
     draft,
-    errors: submitCount > 0 ? errors : omit(errors, unfinishedFields),
-    hasChanges: !isEqual(omit(values, 'category'), omit(initialValues, 'category')),
-    changeValues: changes => void formik.setValues(previous => ({ ...previous, ...changes })),
-    changeCategory: category => formik.resetForm({ values: { ...values, category } }),
-    markTouched: field => void formik.setFieldTouched(field),
-    submitForm: () => formik.submitForm().then(() => errors),
+    errors: submitCount > 0 ? validateSubmission(state) : omit(errors, unfinishedColumns),
+    hasChanges:
+      original === null
+        ? findUnsavedKind(state.changedForms) !== undefined
+        : !isEqual(values, createInitialValues(kind)),
+    changeValues: changes =>
+      void formik.setValues(previous => ({
+        ...previous,
+        changedForms: {
+          ...previous.changedForms,
+          [previous.kindId]: { ...getValues(previous), ...changes },
+        },
+      })),
+    changeKind: kindId => formik.resetForm({ values: { ...state, kindId } }),
+    markTouched: column => void formik.setFieldTouched(column),
+    async submitForm() {
+      const submissionErrors = validateSubmission(state);
+      await formik.submitForm();
+      return submissionErrors;
+    },
   };
 }

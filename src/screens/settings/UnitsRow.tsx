@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { saveSettings } from '../../commands/settings/saveSettings';
 import { useCommand } from '../../commands/useCommand';
-import { GLUCOSE_UNITS, WEIGHT_UNITS } from '../../features/settings/settings';
+import { GLUCOSE_UNITS, WEIGHT_UNITS } from '../../features/settings/units';
 import { useSettings } from '../../features/settings/useSettings';
 import { Button } from '../../shared/ui/buttons/Button';
 import { SegmentedControl } from '../../shared/ui/choices/SegmentedControl';
@@ -36,17 +36,17 @@ export function UnitsRow(): ReactNode {
         title={t('units.title')}
         message={t('units.message')}
       >
-        <Field label={t('readings:category.sugar')}>
+        <Field label={t('readings:kind.sugar')}>
           <SegmentedControl
-            label={t('readings:category.sugar')}
+            label={t('readings:kind.sugar')}
             options={GLUCOSE_UNITS.map(value => ({ value, label: t(`readings:unit.${value}`) }))}
             value={glucoseUnit}
             onChange={value => save({ glucoseUnit: value })}
           />
         </Field>
-        <Field label={t('readings:category.weight')}>
+        <Field label={t('readings:kind.weight')}>
           <SegmentedControl
-            label={t('readings:category.weight')}
+            label={t('readings:kind.weight')}
             options={WEIGHT_UNITS.map(value => ({ value, label: t(`readings:unit.${value}`) }))}
             value={weightUnit}
             onChange={value => save({ weightUnit: value })}

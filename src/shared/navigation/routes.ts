@@ -21,8 +21,8 @@ export type RootStackParamList = {
   History: undefined;
   /** Without `medicineId` the user chooses the medicine. */
   LogDose: { medicineId: string } | undefined;
-  /** Without `readingId` it creates a reading, of `category` or else of the last category used. */
-  ReadingEditor: { readingId?: string; category?: string } | undefined;
+  /** Without `readingId` it creates a reading, of `kindId` or else of the last kind used. */
+  ReadingEditor: { readingId?: string; kindId?: string } | undefined;
   ProfileEditor: undefined;
   ReminderSettings: undefined;
   LockSettings: undefined;

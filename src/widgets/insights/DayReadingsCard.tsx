@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Reading } from '../../features/readings/reading';
+import type { ListedReading } from '../../features/readings/reading';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { GroupCard } from '../../shared/ui/cards/GroupCard';
 import { Text } from '../../shared/ui/text/Text';
@@ -9,13 +9,13 @@ import { ReadingRow } from '../readings/ReadingRow';
 import { ThresholdsSheet } from '../readings/ThresholdsSheet';
 
 interface DayReadingsCardProps {
-  readings: Reading[];
+  readings: ListedReading[];
 }
 
 export function DayReadingsCard({ readings }: DayReadingsCardProps): ReactNode {
   const { t } = useTranslation('insights');
   const styles = useStyles();
-  const [explainedReading, setExplainedReading] = useState<Reading | null>(null);
+  const [explainedReading, setExplainedReading] = useState<ListedReading | null>(null);
 
   if (readings.length === 0) {
     return (

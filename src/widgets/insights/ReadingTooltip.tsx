@@ -2,20 +2,22 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatReading } from '../../features/readings/formatReading';
+import { type ReadingKind } from '../../features/readings/kinds/readingKind';
 import type { Reading } from '../../features/readings/reading';
-import { useReadingLocalization } from '../../features/readings/useReadingLocalization';
+import { useLocalization } from '../../shared/i18n/localization';
 import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { Text } from '../../shared/ui/text/Text';
 
 interface ReadingTooltipProps {
+  kind: ReadingKind;
   reading: Reading;
   /** The point's horizontal position, from 0 to 1. */
   position: number;
 }
 
-export function ReadingTooltip({ reading, position }: ReadingTooltipProps): ReactNode {
-  const localization = useReadingLocalization();
+export function ReadingTooltip({ kind, reading, position }: ReadingTooltipProps): ReactNode {
+  const localization = useLocalization();
   const { t, formatter } = localization;
   const styles = useStyles();
 
@@ -28,7 +30,7 @@ export function ReadingTooltip({ reading, position }: ReadingTooltipProps): Reac
           {t('insights:trend.tooltip', {
             date: formatter.formatDate(reading.localDate, 'shortMonthDay'),
             time: formatter.formatTime(reading.localTime),
-            value: preventLineBreaks(formatReading(reading, localization)),
+            value: preventLineBreaks(formatReading(kind, reading, localization)),
           })}
         </Text>
       </View>

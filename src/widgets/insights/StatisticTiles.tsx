@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { STATISTIC_NAMES, type Trend } from '../../features/insights/trend';
-import { formatCategoryNumbers, formatCategoryValues } from '../../features/readings/formatReading';
-import { useReadingLocalization } from '../../features/readings/useReadingLocalization';
+import { formatFieldNumbers, formatKindValues } from '../../features/readings/formatReading';
+import { useLocalization } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { WrappingRow } from '../../shared/ui/layout/WrappingRow';
 import { Text } from '../../shared/ui/text/Text';
@@ -12,20 +12,19 @@ interface StatisticTilesProps {
   trend: Trend;
 }
 
-export function StatisticTiles({
-  trend: { category, statistics },
-}: StatisticTilesProps): ReactNode {
-  const localization = useReadingLocalization();
+export function StatisticTiles({ trend: { kind, statistics } }: StatisticTilesProps): ReactNode {
+  const localization = useLocalization();
   const styles = useStyles();
   // Two pressures fill a tile, and so does a sugar unit. The legend above names those units.
-  const formatValues =
-    category === 'bp' || category === 'sugar' ? formatCategoryNumbers : formatCategoryValues;
+  const omitsUnit = kind.type === 'bp' || kind.type === 'sugar';
 
   return (
     <WrappingRow>
       {STATISTIC_NAMES.map(name => {
         const label = localization.t(`insights:statistic.${name}`);
-        const value = formatValues(category, statistics[name], localization);
+        const value = omitsUnit
+          ? formatFieldNumbers(kind.fields, statistics[name], localization)
+          : formatKindValues(kind, statistics[name], localization);
         return (
           <View
             key={name}

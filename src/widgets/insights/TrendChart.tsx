@@ -9,7 +9,7 @@ import {
 import { describeTrend } from '../../features/insights/describeTrend';
 import type { Trend } from '../../features/insights/trend';
 import type { MedicineChange } from '../../features/medicines/medicineChanges';
-import { useReadingLocalization } from '../../features/readings/useReadingLocalization';
+import { useLocalization } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { getImageAccessibilityProps } from '../../shared/ui/graphics/getImageAccessibilityProps';
 import { ChangeLegend } from './ChangeLegend';
@@ -30,7 +30,7 @@ interface TrendChartProps {
 
 /** The line chart with its legends and statistics. It selects the latest reading until touched. */
 export function TrendChart({ trend, changes }: TrendChartProps): ReactNode {
-  const localization = useReadingLocalization();
+  const localization = useLocalization();
   const styles = useStyles();
   const [width, handleLayout] = useChartWidth();
   const [touchedId, setTouchedId] = useState<string>();
@@ -54,7 +54,11 @@ export function TrendChart({ trend, changes }: TrendChartProps): ReactNode {
     <>
       <View>
         {selectedReading && (
-          <ReadingTooltip reading={selectedReading} position={selectedX / width} />
+          <ReadingTooltip
+            kind={trend.kind}
+            reading={selectedReading}
+            position={selectedX / width}
+          />
         )}
         <View
           {...getImageAccessibilityProps(describeTrend(trend, localization))}
@@ -69,7 +73,7 @@ export function TrendChart({ trend, changes }: TrendChartProps): ReactNode {
             <TrendCursor x={selectedX} height={geometry.axis.y} points={selectedPoints} />
           </Svg>
         </View>
-        <TrendLegend category={trend.category} />
+        <TrendLegend kind={trend.kind} />
       </View>
       <StatisticTiles trend={trend} />
       {geometry.markers.length > 0 && <ChangeLegend geometry={geometry} />}

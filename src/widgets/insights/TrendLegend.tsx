@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CATEGORY_DEFINITIONS } from '../../features/readings/categories';
-import { formatCategoryUnit } from '../../features/readings/formatReading';
-import type { ReadingCategory } from '../../features/readings/reading';
-import { useReadingLocalization } from '../../features/readings/useReadingLocalization';
+import { formatKindUnit } from '../../features/readings/formatReading';
+import { formatLabel } from '../../features/readings/kinds/label';
+import { type ReadingKind } from '../../features/readings/kinds/readingKind';
+import { useLocalization } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { useTheme } from '../../shared/theme/ThemeProvider';
 import { Text } from '../../shared/ui/text/Text';
@@ -13,26 +13,26 @@ import { getLineColor } from './getLineColor';
 const DOT_SIZE = 9;
 
 interface TrendLegendProps {
-  category: ReadingCategory;
+  kind: ReadingKind;
 }
 
-export function TrendLegend({ category }: TrendLegendProps): ReactNode {
-  const localization = useReadingLocalization();
+export function TrendLegend({ kind }: TrendLegendProps): ReactNode {
+  const localization = useLocalization();
   const { colors } = useTheme();
   const styles = useStyles();
 
   return (
     <View style={styles.legend}>
-      {CATEGORY_DEFINITIONS[category].fields.map((field, lineIndex) => (
-        <View key={field} style={styles.entry}>
+      {kind.fields.map((field, lineIndex) => (
+        <View key={field.column} style={styles.entry}>
           <View style={[styles.dot, { backgroundColor: colors[getLineColor(lineIndex)] }]} />
           <Text variant="detail" color="textSecondary">
-            {localization.t(`readings:field.${field}`)}
+            {formatLabel(field.name, localization)}
           </Text>
         </View>
       ))}
       <Text variant="detail" color="textSecondary">
-        {formatCategoryUnit(category, localization)}
+        {formatKindUnit(kind, localization)}
       </Text>
     </View>
   );

@@ -30,7 +30,7 @@ export const TrendPlot = memo(function TrendPlot({ geometry }: TrendPlotProps): 
       ))}
       <ChartLabels labels={markers.map(marker => marker.label)} color="warning" />
       {lines.map(({ field, path, points }, lineIndex) => (
-        <G key={field} stroke={colors[getLineColor(lineIndex)]} strokeWidth={lineWidth}>
+        <G key={field.column} stroke={colors[getLineColor(lineIndex)]} strokeWidth={lineWidth}>
           <Path d={path} fill="none" strokeLinejoin="round" strokeLinecap="round" />
           {pointRadius > 0 &&
             points.map(({ x, y }, pointIndex) => (

@@ -1,28 +1,32 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ReadingFlag } from '../../features/readings/readingFlag';
-import type { Tone } from '../../shared/theme/tones';
-import type { PressHandler } from '../../shared/ui/buttons/Touchable';
 import { StatusChip } from '../../shared/ui/feedback/StatusChip';
-import type { IconComponent } from '../../shared/ui/icons/Icon';
+import { Text } from '../../shared/ui/text/Text';
 
-const FLAG_APPEARANCES: Record<ReadingFlag, { tone: Tone; icon: IconComponent }> = {
+export const FLAG_APPEARANCES = {
   low: { tone: 'warning', icon: ArrowDown },
-  normal: { tone: 'success', icon: Check },
   high: { tone: 'danger', icon: ArrowUp },
-};
+} as const;
 
 interface FlagChipProps {
   flag: ReadingFlag;
-  onPress?: PressHandler;
-  accessibilityLabel?: string;
+  /** Defaults to the flag's name. */
+  label?: string;
 }
 
-export function FlagChip({ flag, ...buttonProps }: FlagChipProps): ReactNode {
+/** "Normal" is plain text, so that "Low" and "High" stand out. */
+export function FlagChip({ flag, label }: FlagChipProps): ReactNode {
   const { t } = useTranslation('readings');
-  return <StatusChip {...FLAG_APPEARANCES[flag]} label={t(`flag.${flag}`)} {...buttonProps} />;
+  const text = label ?? t(`flag.${flag}`);
+  return flag === 'normal' ? (
+    <Text variant="detail" color="textSecondary">
+      {text}
+    </Text>
+  ) : (
+    <StatusChip {...FLAG_APPEARANCES[flag]} label={text} />
+  );
 }

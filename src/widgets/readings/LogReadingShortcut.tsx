@@ -10,7 +10,7 @@ import { GradientShape } from '../../shared/ui/graphics/GradientShape';
 import { Icon } from '../../shared/ui/icons/Icon';
 import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import { Text } from '../../shared/ui/text/Text';
-import { CATEGORY_APPEARANCES } from './categoryAppearances';
+import { getKindAppearance } from './kindAppearance';
 
 const CIRCLE_SIZE = 40;
 
@@ -23,7 +23,7 @@ export function LogReadingShortcut(): ReactNode {
   return (
     <Touchable onPress={() => navigation.navigate('ReadingEditor')} style={styles.card}>
       {!isTextLarge && (
-        <GradientShape shape="circle" size={CIRCLE_SIZE} {...CATEGORY_APPEARANCES.bp} />
+        <GradientShape shape="circle" size={CIRCLE_SIZE} {...getKindAppearance({ type: 'bp' })} />
       )}
       <Text variant="bodyStrong" style={styles.label}>
         {t('logReading')}

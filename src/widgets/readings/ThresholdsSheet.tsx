@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { describeThresholds } from '../../features/readings/describeThresholds';
+import { describeThresholds, explainFlag } from '../../features/readings/describeThresholds';
 import { formatReading } from '../../features/readings/formatReading';
-import type { Reading } from '../../features/readings/reading';
+import { useReadingKinds } from '../../features/readings/kinds/kindRepository';
+import { getKind } from '../../features/readings/kinds/readingKind';
+import type { ListedReading } from '../../features/readings/reading';
 import { getReadingFlag } from '../../features/readings/readingFlag';
-import { useReadingLocalization } from '../../features/readings/useReadingLocalization';
+import { useLocalization } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { Button } from '../../shared/ui/buttons/Button';
 import { BottomSheet } from '../../shared/ui/sheets/BottomSheet';
@@ -15,31 +17,33 @@ import { NoAdviceNote } from './NoAdviceNote';
 
 interface ThresholdsSheetProps {
   /** `null` closes the sheet. */
-  reading: Reading | null;
+  reading: ListedReading | null;
   onClose: () => void;
 }
 
 export function ThresholdsSheet({ reading, onClose }: ThresholdsSheetProps): ReactNode {
-  const localization = useReadingLocalization();
+  const localization = useLocalization();
   const { t } = localization;
+  const kinds = useReadingKinds();
   const styles = useStyles();
 
   if (reading === null) {
     return null;
   }
 
+  const kind = getKind(kinds, reading.kindId);
   const rows = (['high', 'low'] as const)
-    .map(flag => ({ flag, lines: describeThresholds(reading, flag, localization) }))
+    .map(flag => ({ flag, lines: describeThresholds(kind, reading, flag, localization) }))
     .filter(({ lines }) => lines.length > 0);
 
   return (
     <BottomSheet
       isOpen
       onClose={onClose}
-      title={t(`readings:thresholds.title.${getReadingFlag(reading)}`, {
-        value: formatReading(reading, localization),
+      title={t(`readings:thresholds.title.${getReadingFlag(kind, reading) ?? 'normal'}`, {
+        value: formatReading(kind, reading, localization),
       })}
-      message={t(`readings:thresholds.explanation.${reading.category}`)}
+      message={explainFlag(kind, reading, localization)}
     >
       {rows.map(({ flag, lines }) => (
         <View key={flag} accessible role="group" style={styles.row}>

@@ -5,7 +5,8 @@ import { createTrendGeometry, type TrendGeometry } from '../../insights/charts/t
 import { describeMedicineChanges, describeTrend } from '../../insights/describeTrend';
 import type { Trend } from '../../insights/trend';
 import type { MedicineChange } from '../../medicines/medicineChanges';
-import { formatCategoryUnit, type ReadingLocalization } from '../../readings/formatReading';
+import { formatNameWithUnit } from '../../readings/formatReading';
+import { formatLabel } from '../../readings/kinds/label';
 import { type Html, html } from './html';
 
 const CHART_SIZE = { width: 690, height: 172 };
@@ -42,7 +43,7 @@ function renderPlot(geometry: TrendGeometry, description: string): Html {
   </svg>`;
 }
 
-function renderLineLegend({ lines }: TrendGeometry, { t }: Localization): Html[] {
+function renderLineLegend({ lines }: TrendGeometry, localization: Localization): Html[] {
   return lines.map(
     ({ field }, index) =>
       html`<span>
@@ -50,7 +51,7 @@ function renderLineLegend({ lines }: TrendGeometry, { t }: Localization): Html[]
           <path d="M0 5H32" />
           ${renderCircle({ x: 16, y: 5 }, LEGEND_POINT_RADIUS)}
         </svg>
-        ${t(`readings:field.${field}`)}
+        ${formatLabel(field.name, localization)}
       </span>`,
   );
 }
@@ -68,14 +69,13 @@ function renderChangeLegend({ axis, markers }: TrendGeometry, localization: Loca
 export function renderChart(
   trend: Trend,
   changes: MedicineChange[],
-  localization: ReadingLocalization,
+  localization: Localization,
 ): Html {
-  const { category } = trend;
+  const { kind } = trend;
   const geometry = createTrendGeometry(trend, changes, CHART_SIZE, localization);
-  const name = localization.t(`readings:category.${category}`);
   return html`<figure>
     <figcaption>
-      <h2>${name}, ${formatCategoryUnit(category, localization)}</h2>
+      <h2>${formatNameWithUnit(kind.name, kind.fields[0].unit, localization)}</h2>
       ${geometry.lines.length > 1 && renderLineLegend(geometry, localization)}
     </figcaption>
     ${renderPlot(geometry, describeTrend(trend, localization))}

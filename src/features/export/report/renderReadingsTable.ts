@@ -1,36 +1,48 @@
 import compact from 'lodash/compact';
 
+import { type Localization } from '../../../shared/i18n/localization';
 import {
   formatReading,
   formatReadingDetail,
   formatReadingTime,
-  type ReadingLocalization,
 } from '../../readings/formatReading';
-import type { Reading } from '../../readings/reading';
+import { formatLabel } from '../../readings/kinds/label';
+import { getKind, type ReadingKind } from '../../readings/kinds/readingKind';
+import type { ListedReading } from '../../readings/reading';
 import { getReadingFlag } from '../../readings/readingFlag';
 import { type Html, html } from './html';
 import { renderRow, renderTable } from './renderTable';
 
 const COLUMN_NAMES = ['date', 'time', 'category', 'value', 'flag', 'notes'] as const;
 
-function renderReadingRow(reading: Reading, localization: ReadingLocalization): Html {
+function renderReadingRow(
+  kind: ReadingKind,
+  reading: ListedReading,
+  localization: Localization,
+): Html {
   const { t, formatter } = localization;
-  const flag = getReadingFlag(reading);
-  const flagName = t(`readings:flag.${flag}`);
+  const flag = getReadingFlag(kind, reading);
+  const flagName = flag === null ? '' : t(`readings:flag.${flag}`);
   return renderRow([
     formatter.formatDate(reading.localDate, 'medium'),
     formatReadingTime(reading, localization),
-    t(`readings:category.${reading.category}`),
-    formatReading(reading, localization),
+    formatLabel(kind.name, localization),
+    formatReading(kind, reading, localization),
     flag === 'normal' ? flagName : html`<strong>${flagName}</strong>`,
-    compact([formatReadingDetail(reading, localization), reading.note]).join(' · '),
+    compact([formatReadingDetail(kind, reading, localization), reading.note]).join(' · '),
   ]);
 }
 
-export function renderReadingsTable(readings: Reading[], localization: ReadingLocalization): Html {
+export function renderReadingsTable(
+  kinds: ReadingKind[],
+  readings: ListedReading[],
+  localization: Localization,
+): Html {
   const { t } = localization;
   const headers = COLUMN_NAMES.map(name => t(`report:table.${name}`));
-  const rows = readings.map(reading => renderReadingRow(reading, localization));
+  const rows = readings.map(reading =>
+    renderReadingRow(getKind(kinds, reading.kindId), reading, localization),
+  );
   return html`<section class="new-page">
     <h2>${t('report:table.title')}</h2>
     ${renderTable('readings', headers, rows)}

@@ -1,6 +1,5 @@
 import type { Localization } from '../../../shared/i18n/localization';
 import { MIN_TREND_READING_COUNT } from '../../insights/trend';
-import type { ReadingLocalization } from '../../readings/formatReading';
 import { type Html, html } from './html';
 import { renderChart } from './renderChart';
 import { renderMedicines } from './renderMedicines';
@@ -31,7 +30,7 @@ function renderHeader(
 }
 
 /** Returns a self-contained HTML document. */
-export function renderReport(data: ReportData, localization: ReadingLocalization): string {
+export function renderReport(data: ReportData, localization: Localization): string {
   const { t, formatter } = localization;
   const { trends, changes, tableReadings } = data;
   const charts = trends
@@ -52,7 +51,8 @@ export function renderReport(data: ReportData, localization: ReadingLocalization
         <h2>${t('report:statistics.title')}</h2>
         ${renderStatistics(trends, localization)}
         <p class="detail">${t('report:footnote')} ${t('readings:noAdvice')}</p>
-        ${charts} ${tableReadings.length > 0 && renderReadingsTable(tableReadings, localization)}
+        ${charts}
+        ${tableReadings.length > 0 && renderReadingsTable(data.kinds, tableReadings, localization)}
       </body>
     </html>`.markup;
 }

@@ -1,8 +1,8 @@
 import type { Localization } from '../../../shared/i18n/localization';
 import { type ReadingStatistics, STATISTIC_NAMES } from '../../insights/trend';
-import { CATEGORY_DEFINITIONS, FIELD_DEFINITIONS } from '../../readings/categories';
-import { formatFieldNumbers, type ReadingLocalization } from '../../readings/formatReading';
-import type { ReadingField } from '../../readings/reading';
+import { formatFieldNumbers } from '../../readings/formatReading';
+import { formatLabel, type Label } from '../../readings/kinds/label';
+import { type ReadingField } from '../../readings/kinds/readingKind';
 import { type Html, html } from './html';
 import { renderRow, renderTable } from './renderTable';
 import type { ReadingSubset, ReportTrend } from './reportData';
@@ -15,8 +15,8 @@ interface StatisticsRow {
 }
 
 function describeSubset(subset: ReadingSubset, { t, formatter }: Localization): string {
-  if ('sugarContext' in subset) {
-    return t(`readings:sugarContext.${subset.sugarContext}`);
+  if ('context' in subset) {
+    return t(`readings:context.${subset.context}`);
   }
   const { name, startTime, endTime } = subset.dayPart;
   return t(`report:statistics.${name}`, {
@@ -25,20 +25,19 @@ function describeSubset(subset: ReadingSubset, { t, formatter }: Localization): 
   });
 }
 
-function renderLabel(name: string, field: ReadingField, { t, units }: ReadingLocalization): Html {
-  const unit = t(`readings:unit.${FIELD_DEFINITIONS[field].getUnit(units)}`);
-  return html`<strong>${name}</strong>, ${unit}`;
+function renderLabel(name: Label, field: ReadingField, localization: Localization): Html {
+  const unit = formatLabel(field.unit.label, localization);
+  return html`<strong>${formatLabel(name, localization)}</strong>${unit && `, ${unit}`}`;
 }
 
 function listRows(
-  { category, statistics, subsets }: ReportTrend,
-  localization: ReadingLocalization,
+  { kind, statistics, subsets }: ReportTrend,
+  localization: Localization,
 ): StatisticsRow[] {
-  const { t } = localization;
-  const { fields, optionalFields } = CATEGORY_DEFINITIONS[category];
+  const { fields, optionalFields } = kind;
   return [
     {
-      label: renderLabel(t(`readings:category.${category}`), fields[0], localization),
+      label: renderLabel(kind.name, fields[0], localization),
       fields,
       statistics,
     },
@@ -49,14 +48,14 @@ function listRows(
       className: 'subset',
     })),
     ...optionalFields.map((field): StatisticsRow => ({
-      label: renderLabel(t(`readings:field.${field}`), field, localization),
+      label: renderLabel(field.name, field, localization),
       fields: [field],
       statistics,
     })),
   ];
 }
 
-export function renderStatistics(trends: ReportTrend[], localization: ReadingLocalization): Html {
+export function renderStatistics(trends: ReportTrend[], localization: Localization): Html {
   const { t, formatter } = localization;
   if (trends.length === 0) {
     return html`<p>${t('report:statistics.none')}</p>`;
@@ -64,7 +63,7 @@ export function renderStatistics(trends: ReportTrend[], localization: ReadingLoc
   const rows = trends
     .flatMap(trend => listRows(trend, localization))
     .flatMap(({ label, fields, statistics, className }) => {
-      const count = statistics.count[fields[0]];
+      const count = statistics.count[fields[0].column];
       const values = STATISTIC_NAMES.map(name =>
         formatFieldNumbers(fields, statistics[name], localization),
       );

@@ -9,12 +9,9 @@ import {
 } from '../../insights/trend';
 import { listMedicineChanges, type MedicineChange } from '../../medicines/medicineChanges';
 import { findProfile } from '../../profile/profileRepository';
-import {
-  type Reading,
-  READING_CATEGORIES,
-  SUGAR_CONTEXTS,
-  type SugarContext,
-} from '../../readings/reading';
+import { listReadingKinds } from '../../readings/kinds/kindRepository';
+import { type ReadingKind } from '../../readings/kinds/readingKind';
+import { type ListedReading, type ReadingContext } from '../../readings/reading';
 import { listReadings } from '../../readings/readingRepository';
 import { listReportMedicines, type ReportMedicine } from './reportMedicines';
 
@@ -30,7 +27,7 @@ export interface ReportOptions {
 
 /** The statistics of a part of a category's readings. */
 export type ReadingSubset = { statistics: ReadingStatistics } & (
-  { dayPart: (typeof DAY_PARTS)[number] } | { sugarContext: SugarContext }
+  { dayPart: (typeof DAY_PARTS)[number] } | { context: ReadingContext }
 );
 
 export interface ReportTrend extends Trend {
@@ -46,20 +43,21 @@ export interface ReportData {
   /** The categories with a reading in the period. */
   trends: ReportTrend[];
   /** Empty unless the table was requested. */
-  tableReadings: Reading[];
+  tableReadings: ListedReading[];
+  kinds: ReadingKind[];
 }
 
-function listSubsets(database: Database, { category, range }: Trend): ReadingSubset[] {
-  switch (category) {
+function listSubsets(database: Database, { kind, range }: Trend): ReadingSubset[] {
+  switch (kind.type) {
     case 'bp':
       return DAY_PARTS.map(dayPart => ({
         dayPart,
-        statistics: readStatistics(database, { category, range, timeWindow: dayPart }),
+        statistics: readStatistics(database, { kind, range, timeWindow: dayPart }),
       }));
     case 'sugar':
-      return SUGAR_CONTEXTS.map(sugarContext => ({
-        sugarContext,
-        statistics: readStatistics(database, { category, range, sugarContext }),
+      return kind.contexts.map(context => ({
+        context,
+        statistics: readStatistics(database, { kind, range, context }),
       }));
     default:
       return [];
@@ -71,13 +69,16 @@ export function readReportData(
   time: CurrentTime,
   { range, includesReadingsTable }: ReportOptions,
 ): ReportData {
+  const kinds = listReadingKinds(database);
   return {
+    kinds,
     profileName: findProfile(database)?.name ?? '',
     today: time.today,
     range,
     medicines: listReportMedicines(database, time, range),
     changes: listMedicineChanges(database, range),
-    trends: READING_CATEGORIES.map(category => readTrend(database, { category, range }))
+    trends: kinds
+      .map(kind => readTrend(database, { kind, range }))
       .filter(trend => trend.readings.length > 0)
       .map(trend => ({ ...trend, subsets: listSubsets(database, trend) })),
     tableReadings: includesReadingsTable ? listReadings(database, range) : [],

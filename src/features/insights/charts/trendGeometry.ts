@@ -1,19 +1,9 @@
-import compact from 'lodash/compact';
 import round from 'lodash/round';
 
+import { type Localization } from '../../../shared/i18n/localization';
 import type { MedicineChange } from '../../medicines/medicineChanges';
-import {
-  CATEGORY_DEFINITIONS,
-  FIELD_DEFINITIONS,
-  getCategoryUnit,
-} from '../../readings/categories';
-import {
-  convertToDisplayValue,
-  DISPLAY_UNITS,
-  type DisplayUnitName,
-} from '../../readings/displayUnits';
-import type { ReadingLocalization } from '../../readings/formatReading';
-import type { ReadingField } from '../../readings/reading';
+import { type ReadingField } from '../../readings/kinds/readingKind';
+import { convertToDisplayValue } from '../../readings/kinds/readingUnits';
 import type { Trend } from '../trend';
 import { type ChangeMarker, createChangeMarkers, MARKER_RADIUS } from './changeMarkers';
 import {
@@ -72,14 +62,16 @@ function getLineStyle(pointCount: number): Pick<TrendGeometry, 'lineWidth' | 'po
     : { lineWidth: 1.5, pointRadius: 0 };
 }
 
-function createTrendTicks({ category, statistics }: Trend, unit: DisplayUnitName): number[] {
-  const { fields } = CATEGORY_DEFINITIONS[category];
-  const { minChartSpan, fractionDigits } = DISPLAY_UNITS[unit];
-  const extremes = compact(fields.flatMap(field => [statistics.min[field], statistics.max[field]]));
+function createTrendTicks({ kind: { fields }, statistics }: Trend): number[] {
+  const { unit } = fields[0];
+  const { minChartSpan, fractionDigits } = unit;
+  const extremes = fields
+    .flatMap(({ column }) => [statistics.min[column], statistics.max[column]])
+    .filter(value => value !== null);
   const min = convertToDisplayValue(Math.min(...extremes), unit);
   const max = convertToDisplayValue(Math.max(...extremes), unit);
   const padding = Math.max(0, minChartSpan - (max - min)) / 2;
-  const upperLimit = convertToDisplayValue(FIELD_DEFINITIONS[fields[0]].max, unit);
+  const upperLimit = convertToDisplayValue(fields[0].max, unit);
   return createValueTicks(
     Math.max(0, min - padding),
     Math.min(upperLimit, max + padding),
@@ -98,10 +90,10 @@ export function createTrendGeometry(
   trend: Trend,
   changes: MedicineChange[],
   { width, height }: { width: number; height: number },
-  { formatter, units }: ReadingLocalization,
+  { formatter }: Localization,
 ): TrendGeometry {
-  const unit = getCategoryUnit(trend.category, units);
-  const ticks = createTrendTicks(trend, unit);
+  const { unit } = trend.kind.fields[0];
+  const ticks = createTrendTicks(trend);
   const labelEndX = Math.max(
     ...ticks.map(tick => estimateLabelWidth(formatter.formatNumber(tick))),
   );
@@ -116,8 +108,8 @@ export function createTrendGeometry(
   const heightPerUnit = (axis.y - topY) / (Math.max(...ticks) - minTick);
   const getY = (value: number): number => round(axis.y - (value - minTick) * heightPerUnit, 1);
 
-  const lines = CATEGORY_DEFINITIONS[trend.category].fields.map(field => {
-    const points = trend.readings.flatMap(({ localDate, localTime, [field]: value }) =>
+  const lines = trend.kind.fields.map(field => {
+    const points = trend.readings.flatMap(({ localDate, localTime, [field.column]: value }) =>
       value === null
         ? []
         : { x: getTimeX(axis, localDate, localTime), y: getY(convertToDisplayValue(value, unit)) },

@@ -1,40 +1,41 @@
+import type { Localization } from '../../../shared/i18n/localization';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import { toInstant } from '../../../shared/time/timeZone';
-import { FIELD_DEFINITIONS, isOptionalField, listCategoryFields } from '../categories';
-import { formatFieldNumber, type ReadingLocalization } from '../formatReading';
+import { formatFieldNumber } from '../formatReading';
+import { listFields, type ReadingField, type ReadingKind } from '../kinds/readingKind';
 import {
   createReadingTime,
   EMPTY_READING_VALUES,
   type Reading,
   type ReadingDraft,
-  type ReadingField,
   type ReadingTime,
+  type ValueColumn,
 } from '../reading';
 import { hasInvertedPressures, isDatedIntoFuture } from '../readingSchema';
 import { countSleepMinutes, findSleepStart } from '../sleep';
 import { type FieldResult, parseFieldText } from './parseFieldText';
-import type { ReadingFormValues, TypedField } from './readingFormValues';
+import type { ReadingFormValues } from './readingFormValues';
 
-export type ReadingFormErrors = Partial<Record<ReadingField | 'dateTime' | 'pressures', string>>;
+export type ReadingFormErrors = Partial<Record<ValueColumn | 'dateTime' | 'pressures', string>>;
 
 interface FormContext {
+  kind: ReadingKind;
   /** The reading being edited, or `null` for a new one. */
   original: Reading | null;
   time: CurrentTime;
-  localization: ReadingLocalization;
+  localization: Localization;
 }
 
-interface FormResult {
+export interface ReadingFormResult {
   /** Valid only if `errors` is empty. */
   draft: ReadingDraft;
   errors: ReadingFormErrors;
 }
 
 function resolveReadingTime(
-  values: ReadingFormValues,
+  { dateTime }: ReadingFormValues,
   { original, time }: FormContext,
 ): ReadingTime {
-  const dateTime = values.category === 'sleep' ? values.sleepEnd : values.dateTime;
   const { timeZone } = original ?? time;
   if (dateTime === null) {
     return createReadingTime(time.nowMs, timeZone);
@@ -47,16 +48,19 @@ function resolveReadingTime(
   );
 }
 
-function resolveSleepMinutes(values: ReadingFormValues, context: FormContext): FieldResult {
+function resolveSleepMinutes(
+  { min, max }: ReadingField,
+  values: ReadingFormValues,
+  context: FormContext,
+): FieldResult {
   const { original, localization } = context;
   const end = resolveReadingTime(values, context);
   const isUnchanged =
     end.measuredAt === original?.measuredAt &&
     values.sleepStartTime === findSleepStart(original)?.localTime;
   if (isUnchanged) {
-    return { value: original.sleepMinutes };
+    return { value: original.value1 };
   }
-  const { min, max } = FIELD_DEFINITIONS.sleepMinutes;
   const value = countSleepMinutes(values.sleepStartTime, end);
   return value >= min && value <= max
     ? { value }
@@ -64,43 +68,44 @@ function resolveSleepMinutes(values: ReadingFormValues, context: FormContext): F
 }
 
 function resolveTypedField(
-  field: TypedField,
+  field: ReadingField,
   values: ReadingFormValues,
-  { original, localization }: FormContext,
+  { kind, original, localization }: FormContext,
 ): FieldResult {
-  const text = values[field].trim();
-  const storedValue = original?.[field] ?? null;
+  const text = values[field.column].trim();
+  const storedValue = original?.[field.column] ?? null;
   // The text shows a rounded value, so parsing it again would alter the stored one.
   if (storedValue !== null && text === formatFieldNumber(field, storedValue, localization)) {
     return { value: storedValue };
   }
-  if (text === '' && isOptionalField(values.category, field)) {
+  if (text === '' && kind.optionalFields.includes(field)) {
     return { value: null };
   }
   return parseFieldText(field, text, localization);
 }
 
 /** A value that the user did not edit keeps the exact value of `original`. */
-export function parseReadingForm(values: ReadingFormValues, context: FormContext): FormResult {
-  const { original, time, localization } = context;
-  const { category } = values;
+export function parseReadingForm(
+  values: ReadingFormValues,
+  context: FormContext,
+): ReadingFormResult {
+  const { kind, original, time, localization } = context;
   const errors: ReadingFormErrors = {};
   const draft: ReadingDraft = {
     id: original?.id ?? null,
-    category,
+    kindId: kind.id,
     ...resolveReadingTime(values, context),
     ...EMPTY_READING_VALUES,
-    sugarContext: category === 'sugar' ? values.sugarContext : null,
+    context: values.context,
     note: values.note.trim(),
+    importId: original?.importId ?? null,
   };
-  for (const field of listCategoryFields(category)) {
-    const { value, error } =
-      field === 'sleepMinutes'
-        ? resolveSleepMinutes(values, context)
-        : resolveTypedField(field, values, context);
-    draft[field] = value;
+  const resolveField = kind.type === 'sleep' ? resolveSleepMinutes : resolveTypedField;
+  for (const field of listFields(kind)) {
+    const { value, error } = resolveField(field, values, context);
+    draft[field.column] = value;
     if (error !== undefined) {
-      errors[field] = error;
+      errors[field.column] = error;
     }
   }
   if (hasInvertedPressures(draft)) {

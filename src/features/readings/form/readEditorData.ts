@@ -1,24 +1,32 @@
 import keyBy from 'lodash/keyBy';
 
 import type { Database } from '../../../shared/platform/DatabaseDriver';
-import { type Reading, READING_CATEGORIES, type ReadingCategory } from '../reading';
-import { findLatestReading, findReading, getLastReadingCategory } from '../readingRepository';
-import type { LatestReadings } from './readingFormValues';
+import { listReadingKinds } from '../kinds/kindRepository';
+import type { ReadingKind } from '../kinds/readingKind';
+import type { Reading } from '../reading';
+import { findLatestReading, findReading, getLastReadingKindId } from '../readingRepository';
+import { findLatestMainSleep } from '../sleep';
 
 export interface ReadingEditorData {
   /** `null` for a new reading. */
   original: Reading | null;
-  lastCategory: ReadingCategory;
-  latestReadings: LatestReadings;
+  kinds: ReadingKind[];
+  lastKindId: string;
+  /** By `kindId`, for each enabled kind that has a reading. */
+  latestReadings: Record<string, Reading>;
+  latestMainSleep: Reading | null;
 }
 
 export function readEditorData(database: Database, readingId?: string): ReadingEditorData {
-  const latestReadings = READING_CATEGORIES.flatMap(
-    category => findLatestReading(database, category) ?? [],
-  );
+  const kinds = listReadingKinds(database);
+  const latestReadings = kinds
+    .filter(kind => kind.isEnabled)
+    .flatMap(kind => findLatestReading(database, kind.id) ?? []);
   return {
     original: readingId === undefined ? null : findReading(database, readingId),
-    lastCategory: getLastReadingCategory(database),
-    latestReadings: keyBy(latestReadings, reading => reading.category),
+    kinds,
+    lastKindId: getLastReadingKindId(database),
+    latestReadings: keyBy(latestReadings, reading => reading.kindId),
+    latestMainSleep: findLatestMainSleep(database),
   };
 }

@@ -1,12 +1,15 @@
 import { LANGUAGES } from '../../../../shared/i18n/languages';
-import { READING_CATEGORIES } from '../../../readings/reading';
 import {
   FOLLOW_UP_INTERVALS_MINUTES,
-  GLUCOSE_UNITS,
   MAX_FOLLOW_UP_COUNT,
   THEME_PREFERENCES,
-  WEIGHT_UNITS,
 } from '../../../settings/settings';
+import {
+  GLUCOSE_UNITS,
+  HBA1C_UNITS,
+  TEMPERATURE_UNITS,
+  WEIGHT_UNITS,
+} from '../../../settings/units';
 import type { BackupTable } from '../BackupTable';
 import {
   allowNull,
@@ -33,7 +36,9 @@ export const PROFILE_TABLES: readonly BackupTable[] = [
       theme: createEnumCheck(THEME_PREFERENCES),
       glucoseUnit: createEnumCheck(GLUCOSE_UNITS),
       weightUnit: createEnumCheck(WEIGHT_UNITS),
-      lastReadingCategory: createEnumCheck(READING_CATEGORIES),
+      temperatureUnit: createEnumCheck(TEMPERATURE_UNITS),
+      hba1cUnit: createEnumCheck(HBA1C_UNITS),
+      lastReadingKindId: isNonEmptyText,
       hidesMedicineNames: isFlag,
       followUpCount: createIntegerCheck(0, MAX_FOLLOW_UP_COUNT),
       followUpIntervalMinutes: createEnumCheck(FOLLOW_UP_INTERVALS_MINUTES),
