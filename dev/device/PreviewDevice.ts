@@ -33,6 +33,8 @@ export interface PreviewDevice {
   /** Resolves when the app's handler has finished. */
   pressNotificationAction: (notificationId: string, type: ReminderActionType) => Promise<void>;
   dismissNotification: (notificationId: string) => void;
+  /** True while controls that have just appeared or moved ignore touches. */
+  isTouchGuardActive: () => boolean;
   /** Reloads with new data, on a device that has the same time, zone, locale and display settings. */
   resetScenario: (scenario: ScenarioName, platform?: DevicePlatform) => void;
   /** Reloads the page, which is a cold start. */

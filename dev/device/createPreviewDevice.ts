@@ -1,4 +1,5 @@
 import type { ReminderPermissionStatus } from '../../src/shared/platform/ReminderPermissions';
+import { isTouchGuardActive } from '../../src/shared/ui/buttons/touchGuard';
 import type { FakeServices } from '../../test/fakes/createFakeServices';
 import { restartPreview } from '../launchOptions';
 import type { PreviewDevice } from './PreviewDevice';
@@ -65,6 +66,7 @@ export function createPreviewDevice(
       await handlerCompletion;
     },
     dismissNotification: reminderScheduler.dismiss,
+    isTouchGuardActive,
     resetScenario(scenario, platform = state.platform) {
       const { timeZone, localeTag, colorScheme, textScale } = state;
       const now = new Date(state.nowMs).toISOString();

@@ -29,11 +29,17 @@ export function createPreview(page: Page): Preview {
     });
   }
 
+  async function waitForTouchGuard(): Promise<void> {
+    await page.waitForFunction(() => !window.previewDevice?.isTouchGuardActive());
+  }
+
   return {
     async open(options) {
       const query = new URLSearchParams(mapValues({ ...DEFAULT_OPTIONS, ...options }, String));
       await page.goto(`/?${query.toString()}`);
       await waitForStart();
+      // `body` is always visible, so the handler runs before each locator action and assertion.
+      await page.addLocatorHandler(page.locator('body'), waitForTouchGuard, { noWaitAfter: true });
     },
     async restart() {
       await page.reload();

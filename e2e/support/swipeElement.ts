@@ -1,5 +1,7 @@
 import type { Locator } from '@playwright/test';
 
+import { getCenter } from './tapInSequence';
+
 interface SwipeDistance {
   deltaX?: number;
   deltaY?: number;
@@ -14,12 +16,7 @@ export async function swipeElement(
 ): Promise<void> {
   // A trial action scrolls to the element, and waits until it is stable and not covered.
   await locator.hover({ trial: true });
-  const box = await locator.boundingBox();
-  if (!box) {
-    throw new Error('locator must match a visible element');
-  }
-  const startX = box.x + box.width / 2;
-  const startY = box.y + box.height / 2;
+  const { x: startX, y: startY } = await getCenter(locator);
   const session = await locator.page().context().newCDPSession(locator.page());
 
   for (let eventIndex = 0; eventIndex <= MOVE_EVENT_COUNT; eventIndex += 1) {

@@ -10,7 +10,6 @@ import {
   pressButton,
   pressControl,
 } from '../support/controls';
-import { waitForDoubleTapInterval } from '../support/doseScreens';
 import { insertReadings, listAllReadings } from '../support/readings';
 import { renderTab, startAppWithProfile } from '../support/renderApp';
 
@@ -77,7 +76,6 @@ it('restores a deleted reading on Undo', async () => {
   await renderTab(app, 'Health');
   await deleteRow(/^Blood pressure, 120\/80/);
   await screen.findByText('No readings yet – log your first one');
-  await waitForDoubleTapInterval();
 
   await pressButton('Undo');
 

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { useTodayOverview } from '../../features/doses/today/useTodayOverview';
@@ -12,7 +12,6 @@ import { LogReadingShortcut } from '../../widgets/readings/LogReadingShortcut';
 import { FollowUpOffer } from '../../widgets/reminders/FollowUpOffer';
 import { ReminderBanners } from '../../widgets/reminders/ReminderBanners';
 import { DoseSections } from './DoseSections';
-import { DoubleTapGuard, type DoubleTapGuardRef } from './DoubleTapGuard';
 import { Greeting } from './Greeting';
 import { HeaderCard } from './HeaderCard';
 import { TravelGapNotice } from './TravelGapNotice';
@@ -23,8 +22,7 @@ export function TodayScreen(): ReactNode {
   const highlight = useNotificationHighlight();
   const query = useTodayOverview(highlight.doseEventIds);
   const [openDoseId, setOpenDoseId] = useState<string | null>(null);
-  const guardRef = useRef<DoubleTapGuardRef>(null);
-  const { actions, warningSheetProps } = useDoseActions(setOpenDoseId, guardRef);
+  const { actions, warningSheetProps } = useDoseActions(setOpenDoseId);
   const overview = query.isSuccess ? query.data : null;
 
   const header = (
@@ -37,27 +35,25 @@ export function TodayScreen(): ReactNode {
   );
 
   return (
-    <DoubleTapGuard ref={guardRef}>
-      <GradientHeaderScreen header={header} scrollRef={highlight.scrollRef}>
-        <ReminderBanners />
-        <PostdatedEditNotice />
-        {overview && <TravelGapNotice notices={overview.travelNotices} />}
-        <RefillNotices />
-        <FollowUpOffer />
-        <LogReadingShortcut />
-        <QueryView query={query}>
-          {data => (
-            <DoseSections
-              overview={data}
-              actions={actions}
-              highlightedIds={highlight.doseEventIds}
-              highlightedRowRef={highlight.rowRef}
-            />
-          )}
-        </QueryView>
-        <DoseSheet doseEventId={openDoseId} onClose={() => setOpenDoseId(null)} />
-        <DoseWarningSheet {...warningSheetProps} />
-      </GradientHeaderScreen>
-    </DoubleTapGuard>
+    <GradientHeaderScreen header={header} scrollRef={highlight.scrollRef}>
+      <ReminderBanners />
+      <PostdatedEditNotice />
+      {overview && <TravelGapNotice notices={overview.travelNotices} />}
+      <RefillNotices />
+      <FollowUpOffer />
+      <LogReadingShortcut />
+      <QueryView query={query}>
+        {data => (
+          <DoseSections
+            overview={data}
+            actions={actions}
+            highlightedIds={highlight.doseEventIds}
+            highlightedRowRef={highlight.rowRef}
+          />
+        )}
+      </QueryView>
+      <DoseSheet doseEventId={openDoseId} onClose={() => setOpenDoseId(null)} />
+      <DoseWarningSheet {...warningSheetProps} />
+    </GradientHeaderScreen>
   );
 }

@@ -3,7 +3,6 @@ import { Profiler } from 'react';
 
 import { pressButton } from '../../../test/support/controls';
 import { addMedicine } from '../../../test/support/doses';
-import { waitForDoubleTapInterval } from '../../../test/support/doseScreens';
 import { startAppWithProfile } from '../../../test/support/renderApp';
 import { App } from '../../app/App';
 import * as doseRowModule from '../../widgets/doses/DoseRow';
@@ -37,7 +36,6 @@ beforeEach(async () => {
 
 it('renders only the row of a dose that is taken', async () => {
   await pressButton('Taken: Metformin, 8:00 AM');
-  await waitForDoubleTapInterval();
 
   const renderedDoses = renderDoseRow.mock.calls.map(([props]) => props.dose);
   expect(renderedDoses).toMatchObject([{ medicineName: 'Metformin', localTime: '08:00' }]);

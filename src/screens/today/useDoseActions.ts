@@ -1,4 +1,4 @@
-import { type RefObject, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { logDose } from '../../commands/doses/logDose';
 import { type DoseChange, recordDoses } from '../../commands/doses/recordDoses';
@@ -12,7 +12,6 @@ import { useServices } from '../../shared/platform/ServicesContext';
 import type { DoseWarningSheetProps } from '../../widgets/doses/DoseWarningSheet';
 import { useDoseWarnings } from '../../widgets/doses/useDoseWarnings';
 import { useUndoToast } from '../../widgets/doses/useUndoToast';
-import type { DoubleTapGuardRef } from './DoubleTapGuard';
 
 /** Keeps its identity between renders, so that rows can be memoized. */
 export interface DoseActions {
@@ -27,10 +26,7 @@ interface DoseActionsState {
   warningSheetProps: DoseWarningSheetProps;
 }
 
-export function useDoseActions(
-  openDose: DoseActions['openDose'],
-  guardRef: RefObject<DoubleTapGuardRef | null>,
-): DoseActionsState {
+export function useDoseActions(openDose: DoseActions['openDose']): DoseActionsState {
   const { clock, haptics } = useServices();
   const localization = useLocalization();
   const record = useCommand(recordDoses);
@@ -41,12 +37,10 @@ export function useDoseActions(
   const actions = useMemo(() => {
     const { t } = localization;
 
-    // Recording a dose moves another control under the finger, which a second tap must not press.
     async function finishWrite(
       write: Promise<CommandResult<DoseChange[]>>,
       message: string,
     ): Promise<void> {
-      guardRef.current?.blockSecondTap();
       const result = await write;
       if (result.isSuccess) {
         showUndoToast(message, result.value);
@@ -87,7 +81,6 @@ export function useDoseActions(
     clock,
     confirmIfEarly,
     confirmIfOverLimit,
-    guardRef,
     haptics,
     localization,
     log,

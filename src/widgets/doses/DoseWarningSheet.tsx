@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import type { DoseWarning } from '../../features/doses/recording/doseWarnings';
 import type { PressHandler } from '../../shared/ui/buttons/Touchable';
-import { useIsReadyForTouch } from '../../shared/ui/buttons/useIsReadyForTouch';
 import { ConfirmSheet } from '../../shared/ui/sheets/ConfirmSheet';
 
 export interface PendingWarning extends DoseWarning {
@@ -15,9 +14,6 @@ export interface DoseWarningSheetProps {
 }
 
 export function DoseWarningSheet({ warning, onClose }: DoseWarningSheetProps): ReactNode {
-  // The sheet can slide in under the finger, where a double tap would confirm it unread.
-  const isConfirmable = useIsReadyForTouch(warning);
-
   if (warning === null) {
     return null;
   }
@@ -31,7 +27,6 @@ export function DoseWarningSheet({ warning, onClose }: DoseWarningSheetProps): R
         {
           label: warning.confirmLabel,
           variant: 'tinted',
-          isDisabled: !isConfirmable,
           onPress: warning.onConfirm,
         },
       ]}

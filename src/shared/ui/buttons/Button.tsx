@@ -47,6 +47,7 @@ export function Button({
 
   return (
     <Touchable
+      actionKey={label}
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}

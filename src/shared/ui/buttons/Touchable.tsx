@@ -1,42 +1,32 @@
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
-import { useHiddenPressableProps } from './useHiddenPressableProps';
+import { type PressOptions, usePressableProps } from './usePressableProps';
 
-/** If it returns a promise, its control ignores further presses until that promise settles. */
-export type PressHandler = () => unknown;
+export type PressHandler = PressOptions['onPress'];
 
-interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'> {
-  onPress: PressHandler;
+interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'>, PressOptions {
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a button, unless `role` says otherwise, that dims while pressed. */
-export function Touchable({ onPress, style, ...pressableProps }: TouchableProps): ReactNode {
-  const hiddenProps = useHiddenPressableProps();
+export function Touchable({
+  actionKey,
+  disabled,
+  onPress,
+  onPressIn,
+  style,
+  ...otherProps
+}: TouchableProps): ReactNode {
+  const pressableProps = usePressableProps({ actionKey, disabled, onPress, onPressIn });
   const styles = useStyles();
-  const isPendingRef = useRef(false);
-
-  function handlePress(): void {
-    if (isPendingRef.current) {
-      return;
-    }
-    const result = onPress();
-    if (result instanceof Promise) {
-      isPendingRef.current = true;
-      void result.finally(() => {
-        isPendingRef.current = false;
-      });
-    }
-  }
 
   return (
     <Pressable
       role="button"
+      {...otherProps}
       {...pressableProps}
-      {...hiddenProps}
-      onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />
   );

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/ThemeProvider';
 import { motion } from '../../theme/tokens';
-import { useHiddenPressableProps } from '../buttons/useHiddenPressableProps';
+import { usePressableProps } from '../buttons/usePressableProps';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { Text } from '../text/Text';
 
@@ -32,9 +32,9 @@ export function TabBarItem({
   onPress,
 }: TabBarItemProps): ReactNode {
   const { colors } = useTheme();
-  const hiddenProps = useHiddenPressableProps();
   const styles = useStyles();
   const [isPressed, setIsPressed] = useState(false);
+  const pressableProps = usePressableProps({ onPress, onPressIn: () => setIsPressed(true) });
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [
       {
@@ -48,14 +48,12 @@ export function TabBarItem({
 
   return (
     <Pressable
-      {...hiddenProps}
+      {...pressableProps}
       role="tab"
       aria-label={label}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
-      onPress={onPress}
-      onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       style={[styles.tab, { minWidth }]}
     >

@@ -5,25 +5,18 @@ import { Pressable } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { createStyleHook } from '../../theme/createStyleHook';
-import { useHiddenPressableProps } from '../buttons/useHiddenPressableProps';
+import { usePressableProps } from '../buttons/usePressableProps';
 import { closeTopSheet } from './sheetStack';
 
 export function SheetBackdrop({ animatedIndex }: BottomSheetBackdropProps): ReactNode {
   const { t } = useTranslation();
-  const hiddenProps = useHiddenPressableProps();
+  const pressableProps = usePressableProps({ onPress: closeTopSheet });
   const styles = useStyles();
   // animatedIndex runs from -1 (closed) to 0 (open).
   const fadeStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
   return (
-    <Pressable
-      {...hiddenProps}
-      role="button"
-      aria-label={t('close')}
-      onPress={closeTopSheet}
-      onAccessibilityTap={closeTopSheet}
-      style={styles.backdrop}
-    >
+    <Pressable {...pressableProps} role="button" aria-label={t('close')} style={styles.backdrop}>
       <Animated.View style={[styles.tint, fadeStyle]} />
     </Pressable>
   );

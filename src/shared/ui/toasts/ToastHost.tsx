@@ -9,7 +9,7 @@ import { createStyleHook } from '../../theme/createStyleHook';
 import { motion, sizes, spacing } from '../../theme/tokens';
 import { ContentHiddenContext } from '../layout/ContentHiddenContext';
 import { deferErrorToast, TOAST_TYPE, type ToastOptions } from './showToast';
-import { ToastCapsule } from './ToastCapsule';
+import { ToastContent } from './ToastContent';
 
 /** Above the tab bar and the add button, which together are taller than a form's footer. */
 const BOTTOM_OFFSET = sizes.tabBar + spacing.lg + sizes.addButton + spacing.md;
@@ -17,7 +17,7 @@ const BOTTOM_OFFSET = sizes.tabBar + spacing.lg + sizes.addButton + spacing.md;
 const TOAST_CONFIG: ToastConfig = {
   // The library keeps a hidden toast mounted, where screen readers would still find it.
   [TOAST_TYPE]: ({ isVisible, props, hide }: ToastConfigParams<ToastOptions>) =>
-    isVisible && <ToastCapsule toast={props} onHide={hide} />,
+    isVisible && <ToastContent toast={props} onHide={hide} />,
 };
 
 /** Renders what `showToast` is given. Mount it once, after the screens and sheets. */

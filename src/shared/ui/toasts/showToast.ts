@@ -5,7 +5,7 @@ import type { Action } from '../buttons/Action';
 const SHORT_VISIBILITY_MS = 4000;
 const LONG_VISIBILITY_MS = 8000;
 
-export const TOAST_TYPE = 'capsule';
+export const TOAST_TYPE = 'app';
 
 export interface ToastOptions {
   message: string;

@@ -6,25 +6,22 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
 import { Button } from '../buttons/Button';
-import { useIsReadyForTouch } from '../buttons/useIsReadyForTouch';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
 import type { ToastOptions } from './showToast';
 
 const TONE_ICONS = { success: CircleCheck, info: Info, danger: CircleAlert };
 
-interface ToastCapsuleProps {
+interface ToastContentProps {
   toast: ToastOptions;
   onHide: () => void;
 }
 
-export function ToastCapsule({ toast, onHide }: ToastCapsuleProps): ReactNode {
+export function ToastContent({ toast, onHide }: ToastContentProps): ReactNode {
   const styles = useStyles();
   const { message, tone = 'success', action } = toast;
   const isDanger = tone === 'danger';
   const textColor = isDanger ? 'onAccent' : 'onInverseSurface';
-  // Undo can appear over the button that the user is about to tap, which must receive that tap.
-  const isActionReady = useIsReadyForTouch(action);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -36,13 +33,7 @@ export function ToastCapsule({ toast, onHide }: ToastCapsuleProps): ReactNode {
   }
 
   return (
-    <View
-      style={[
-        styles.capsule,
-        isDanger && styles.danger,
-        action && !isActionReady && styles.passThrough,
-      ]}
-    >
+    <View style={[styles.toast, isDanger && styles.danger]}>
       <View accessible role={isDanger ? 'alert' : 'status'} style={styles.message}>
         <Icon icon={TONE_ICONS[tone]} color={textColor} size={20} />
         <Text variant="label" color={textColor}>
@@ -64,7 +55,7 @@ export function ToastCapsule({ toast, onHide }: ToastCapsuleProps): ReactNode {
 }
 
 const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
-  capsule: {
+  toast: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -75,7 +66,6 @@ const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
     boxShadow: `0 6px 16px ${colors.shadow}`,
   },
   danger: { backgroundColor: colors.danger },
-  passThrough: { pointerEvents: 'none' },
   message: {
     flexShrink: 1,
     flexDirection: 'row',
