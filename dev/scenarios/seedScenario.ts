@@ -70,6 +70,8 @@ export async function seedDatabase(context: CommandContext, scenario: Scenario):
       id: createUuid(),
       name: scenario.profileName ?? 'Alex Rivera',
       photoFileName: null,
+      birthDate: '1951-03-04',
+      allergies: 'penicillin',
       createdAt: time.nowMs,
     });
     updateSettings(database, { hasOfferedFollowUps: scenario.historyDayCount > 0 });

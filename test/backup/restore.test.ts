@@ -22,6 +22,8 @@ async function startAppWithOtherData() {
   const app = await TestApp.start({ now: '2027-02-08T07:00:00-05:00' });
   await saveProfile(app.context, {
     name: 'Sam',
+    birthDate: null,
+    allergies: '',
     photo: { kind: 'picked', jpegBase64: '/9j/AAAA' },
   });
   await addMedicine(app, { name: 'Aspirin', times: ['13:00'] });

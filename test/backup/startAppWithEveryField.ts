@@ -58,6 +58,8 @@ export async function startAppWithEveryField(): Promise<TestApp> {
   const app = await TestApp.start({ timeZone: 'America/Chicago' });
   await saveProfile(app.context, {
     name: 'Zoë O’Neil',
+    birthDate: '1951-03-04',
+    allergies: 'penicillin',
     photo: { kind: 'picked', jpegBase64: JPEG_BASE64 },
   });
   await addDoses(app);

@@ -59,7 +59,12 @@ export interface CommandCase {
   optionalPaths?: string[];
 }
 
-const NEW_PROFILE = { name: 'Sam', photo: { kind: 'picked', jpegBase64: '/9j/BBBB' } };
+const NEW_PROFILE = {
+  name: 'Sam',
+  birthDate: null,
+  allergies: '',
+  photo: { kind: 'picked', jpegBase64: '/9j/BBBB' },
+};
 const PROMPT = { title: 'Unlock', cancelLabel: 'Cancel' };
 const REPORT_RANGE = { startDate: '2027-02-01', endDate: '2027-02-02' };
 

@@ -57,6 +57,8 @@ const getDeviceSnapshot = once(async () => {
   await app.services.flagStore.setFlag('hasRequestedNotificationPermission');
   await saveProfile(app.context, {
     name: 'Alex',
+    birthDate: null,
+    allergies: '',
     photo: { kind: 'picked', jpegBase64: '/9j/AAAA' },
   });
   await enableLock(app.context, {

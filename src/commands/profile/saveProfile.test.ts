@@ -14,7 +14,7 @@ function saveChanges(changes) {
 
 beforeEach(async () => {
   app = await TestApp.start();
-  await saveProfile(app.context, { name: 'Alex Rivera', photo: OLD_PHOTO });
+  await saveChanges({ name: 'Alex Rivera', photo: OLD_PHOTO });
 });
 
 it('changes only the name on a rename', async () => {

@@ -1,6 +1,11 @@
 import { v4 as createUuid } from 'uuid';
 
-import { findNameError, type ProfileDraft } from '../../features/profile/profileDraft';
+import {
+  findNameError,
+  isAllergiesTextValid,
+  MAX_ALLERGIES_LENGTH,
+  type ProfileDraft,
+} from '../../features/profile/profileDraft';
 import { findProfile, replaceProfile } from '../../features/profile/profileRepository';
 import type { CommandContext } from '../CommandContext';
 import { replacePhoto } from '../files/replacePhoto';
@@ -12,13 +17,23 @@ export async function saveProfile(context: CommandContext, draft: ProfileDraft):
   if (nameError !== null) {
     throw new RangeError(`draft.name is invalid: ${nameError}`);
   }
+  if (!isAllergiesTextValid(draft.allergies)) {
+    throw new RangeError(`draft.allergies must have at most ${MAX_ALLERGIES_LENGTH} characters`);
+  }
   await replacePhoto(context, draft.photo, photoFileName =>
     runWrite(context, ['profile'], (database, time) => {
       const { id, createdAt } = findProfile(database) ?? {
         id: createUuid(),
         createdAt: time.nowMs,
       };
-      replaceProfile(database, { id, name: draft.name.trim(), photoFileName, createdAt });
+      replaceProfile(database, {
+        id,
+        name: draft.name.trim(),
+        photoFileName,
+        birthDate: draft.birthDate,
+        allergies: draft.allergies.trim(),
+        createdAt,
+      });
     }),
   );
 }

@@ -1,10 +1,14 @@
 import { insertRow } from '../../shared/database/rows';
 import type { Database } from '../../shared/platform/DatabaseDriver';
+import type { LocalDate } from '../../shared/time/localDate';
 
 export interface Profile {
   id: string;
   name: string;
   photoFileName: string | null;
+  birthDate: LocalDate | null;
+  /** Free text. Empty means not given, which differs from having none. */
+  allergies: string;
   createdAt: number;
 }
 

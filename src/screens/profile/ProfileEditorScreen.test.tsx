@@ -1,7 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/support/controls';
+import { fillField, pickValue, pressButton } from '../../../test/support/controls';
 import { renderTab, startAppWithProfile } from '../../../test/support/renderApp';
+import { findProfile } from '../../features/profile/profileRepository';
 
 const PICKED_PHOTO = { status: 'picked', jpegBase64: 'cGhvdG8=' };
 
@@ -25,6 +26,30 @@ it('shows the saved name in Settings', async () => {
   await pressButton('Save profile');
 
   expect(screen.getByRole('button', { name: 'Profile, Sam Lee' })).toBeVisible();
+});
+
+it('saves a birth date', async () => {
+  await pickValue('Date of birth', '1951-03-04');
+
+  await pressButton('Save profile');
+
+  expect(findProfile(app.database).birthDate).toBe('1951-03-04');
+});
+
+it('saves trimmed allergies', async () => {
+  await fillField('Allergies', ' penicillin ');
+
+  await pressButton('Save profile');
+
+  expect(findProfile(app.database).allergies).toBe('penicillin');
+});
+
+it('refuses allergies of more than 200 characters', async () => {
+  await fillField('Allergies', 'a'.repeat(201));
+
+  await pressButton('Save profile');
+
+  expect(screen.getByText('Use at most 200 characters')).toBeVisible();
 });
 
 it.each([

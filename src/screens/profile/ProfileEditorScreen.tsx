@@ -17,6 +17,7 @@ import { DraftAvatar } from '../../widgets/profile/DraftAvatar';
 import { ProfileNameField } from '../../widgets/profile/ProfileNameField';
 import { ProfilePhotoButton } from '../../widgets/profile/ProfilePhotoButton';
 import { useProfileForm } from '../../widgets/profile/useProfileForm';
+import { MedicalDetailsCard } from './MedicalDetailsCard';
 
 const PHOTO_SIZE = 112;
 
@@ -53,6 +54,7 @@ export function ProfileEditorScreen(): ReactNode {
         </ProfilePhotoButton>
         <ProfileNameField form={form} />
       </Card>
+      <MedicalDetailsCard form={form} />
       <Text variant="detail" color="textSecondary" isCentered>
         {t('editor.privacy')}
       </Text>

@@ -37,3 +37,17 @@ export const drawingPalette: Record<DrawingColor | 'ink', string> = {
   lilac: '#B9A5F5',
   ink: '#1D1A49',
 };
+
+/** The drawing of each medicine form, until the user chooses another. */
+export const FORM_DRAWINGS = {
+  tablet: { name: 'round', primaryColor: 'white', secondaryColor: 'white' },
+  capsule: { name: 'capsule', primaryColor: 'red', secondaryColor: 'white' },
+  liquid: { name: 'liquid', primaryColor: 'brown', secondaryColor: 'white' },
+  injection: { name: 'injection', primaryColor: 'lilac', secondaryColor: 'white' },
+  drops: { name: 'drops', primaryColor: 'blue', secondaryColor: 'white' },
+  inhaler: { name: 'inhaler', primaryColor: 'blue', secondaryColor: 'white' },
+  patch: { name: 'patch', primaryColor: 'peach', secondaryColor: 'white' },
+  cream: { name: 'cream', primaryColor: 'pink', secondaryColor: 'white' },
+  spray: { name: 'spray', primaryColor: 'green', secondaryColor: 'white' },
+  other: { name: 'box', primaryColor: 'green', secondaryColor: 'white' },
+} satisfies Record<string, Drawing>;

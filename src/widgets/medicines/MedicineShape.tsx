@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { MedicineAppearance } from '../../features/medicines/medicine';
+import { FORM_DRAWINGS } from '../../shared/theme/drawings';
 import { DrawingGroup } from '../../shared/ui/graphics/drawings/DrawingGroup';
 import { GradientShape } from '../../shared/ui/graphics/GradientShape';
-import { FORM_DRAWINGS } from './formDrawings';
 
 const DRAWING_SCALE = 0.82;
 

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import {
   createProfileDraft,
   findNameError,
+  isAllergiesTextValid,
+  MAX_ALLERGIES_LENGTH,
   MAX_PROFILE_NAME_LENGTH,
   type ProfileDraft,
 } from '../../features/profile/profileDraft';
@@ -17,8 +19,15 @@ export function useProfileForm(onSubmit: (draft: ProfileDraft) => Promise<void>)
   const profile = useProfile();
 
   function validateDraft(draft: ProfileDraft): FormikErrors<ProfileDraft> {
-    const error = findNameError(draft.name);
-    return error ? { name: t(`name.errors.${error}`, { max: MAX_PROFILE_NAME_LENGTH }) } : {};
+    const errors: FormikErrors<ProfileDraft> = {};
+    const nameError = findNameError(draft.name);
+    if (nameError) {
+      errors.name = t(`name.errors.${nameError}`, { max: MAX_PROFILE_NAME_LENGTH });
+    }
+    if (!isAllergiesTextValid(draft.allergies)) {
+      errors.allergies = t('name.errors.tooLong', { max: MAX_ALLERGIES_LENGTH });
+    }
+    return errors;
   }
 
   return useFormik({

@@ -22,6 +22,8 @@ interface DateRowProps extends Pick<DateTimePickerProps, 'title' | 'minimumDate'
   icon?: IconComponent;
   /** Shown while `value` is null, such as "No end date". */
   placeholder?: string;
+  /** Where the picker opens while `value` is null. Defaults to today. */
+  initialPickerDate?: LocalDate;
   /** For an optional date: adds a clear button while there is a `value`. */
   onClear?: () => void;
   error?: string;
@@ -34,6 +36,7 @@ export function DateRow({
   onChange,
   icon = Calendar,
   placeholder,
+  initialPickerDate,
   onClear,
   error,
   minimumDate,
@@ -74,7 +77,7 @@ export function DateRow({
         onClose={() => setIsOpen(false)}
         mode="date"
         title={title}
-        value={value ?? clampDate(today, minimumDate, maximumDate)}
+        value={value ?? clampDate(initialPickerDate ?? today, minimumDate, maximumDate)}
         minimumDate={minimumDate}
         maximumDate={maximumDate}
         onConfirm={onChange}

@@ -17,15 +17,23 @@ import {
   createIntegerCheck,
   isFlag,
   isInstant,
+  isLocalDate,
   isNonEmptyText,
   isSingleRowId,
+  isText,
 } from '../valueChecks';
 
 export const PROFILE_TABLES: readonly BackupTable[] = [
   {
     name: 'profile',
     hasSingleRow: true,
-    columns: { id: isNonEmptyText, name: isNonEmptyText, createdAt: isInstant },
+    columns: {
+      id: isNonEmptyText,
+      name: isNonEmptyText,
+      birthDate: allowNull(isLocalDate),
+      allergies: isText,
+      createdAt: isInstant,
+    },
   },
   {
     name: 'settings',
