@@ -44,15 +44,48 @@ describe('Android project', () => {
     expect(hasResource(`drawable/${iconName}`)).toBe(true);
   });
 
-  it.each([manifest.application.name, manifest.application.activity.name])(
-    'defines the class %s',
-    className => {
-      expect(hasFile(`${KOTLIN_DIRECTORY}/${className.slice(1)}.kt`)).toBe(true);
-    },
-  );
+  it.each(
+    [manifest.application, manifest.application.activity, manifest.application.receiver].map(
+      ({ name }) => name,
+    ),
+  )('defines the class %s', className => {
+    expect(hasFile(`${KOTLIN_DIRECTORY}/${className.slice(1)}.kt`)).toBe(true);
+  });
 
   it('starts the component that index.js registers', () => {
     expect(readText(`${KOTLIN_DIRECTORY}/MainActivity.kt`)).toContain(`String = "${appName}"`);
+  });
+
+  it('requests Notifee from its own repository only', () => {
+    expect(readText('android/build.gradle')).toMatch(
+      /exclusiveContent \{.+android\/libs.+includeGroup "app\.notifee"/s,
+    );
+  });
+
+  it('is not mirrored on a right-to-left phone', () => {
+    expect(manifest.application.supportsRtl).toBe('false');
+  });
+
+  it.each(['TIME_SET', 'TIMEZONE_CHANGED'])('receives the broadcast %s', action => {
+    expect(manifest.application.receiver['intent-filter'].action).toContainEqual({
+      name: `android.intent.action.${action}`,
+    });
+  });
+
+  it.each([
+    ['TimeChange', 'TimeChangeReceiver.kt', 'createNotificationEventSource.ts'],
+    ['insistentReminders', 'InsistentChannel.kt', 'notificationContent.ts'],
+  ])('shares the identifier %s between %s and %s', (identifier, kotlinFile, adapterFile) => {
+    expect(readText(`${KOTLIN_DIRECTORY}/${kotlinFile}`)).toContain(`= "${identifier}"`);
+    expect(readText(`src/native/reminders/${adapterFile}`)).toContain(`= '${identifier}'`);
+  });
+
+  it('defines the sound that the insistent channel names', () => {
+    const source = readText(`${KOTLIN_DIRECTORY}/InsistentChannel.kt`);
+
+    const [reference] = findCaptures(source, /(raw\/\w+)/g);
+
+    expect(hasResource(reference)).toBe(true);
   });
 
   it('has the version of package.json', () => {
@@ -70,17 +103,21 @@ describe('Android privacy', () => {
     ]);
   });
 
-  it.each(['INTERNET', 'ACCESS_NETWORK_STATE', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'])(
-    'removes %s from the release',
-    permission => {
-      const permissions = parseXml('release/AndroidManifest.xml').manifest['uses-permission'];
+  it.each([
+    'INTERNET',
+    'ACCESS_NETWORK_STATE',
+    'USE_FULL_SCREEN_INTENT',
+    'FOREGROUND_SERVICE_DATA_SYNC',
+    'READ_EXTERNAL_STORAGE',
+    'WRITE_EXTERNAL_STORAGE',
+  ])('removes %s from the release', permission => {
+    const permissions = parseXml('release/AndroidManifest.xml').manifest['uses-permission'];
 
-      expect(permissions).toContainEqual({
-        name: `android.permission.${permission}`,
-        node: 'remove',
-      });
-    },
-  );
+    expect(permissions).toContainEqual({
+      name: `android.permission.${permission}`,
+      node: 'remove',
+    });
+  });
 
   it('turns backups off', () => {
     expect(manifest.application).toMatchObject({

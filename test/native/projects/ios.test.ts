@@ -79,6 +79,7 @@ describe('iOS project', () => {
   it.each([
     'Images.xcassets',
     'InfoPlist.strings',
+    'insistent.wav',
     'LaunchScreen.storyboard',
     'PrivacyInfo.xcprivacy',
     ...listFileNames('assets/fonts', /\.ttf$/),
@@ -105,6 +106,35 @@ describe('iOS project', () => {
   it('starts the component that index.js registers', () => {
     expect(readText(`${APP_DIRECTORY}/AppDelegate.swift`)).toContain(
       `withModuleName: "${appName}"`,
+    );
+  });
+
+  it('raises the deployment target of every pod target', () => {
+    expect(readText('ios/Podfile')).toMatch(
+      /pods_project\.targets.+\['IPHONEOS_DEPLOYMENT_TARGET'\] = min_ios_version_supported/s,
+    );
+  });
+
+  it('declares its use of encryption', () => {
+    expect(parsePlist('Info.plist').ITSAppUsesNonExemptEncryption).toBe(false);
+  });
+
+  it.each(findCaptures(readText(`${APP_DIRECTORY}/SceneDelegate.swift`), /"(\w+)"/g))(
+    'reports the appearance with the React Native constant %s',
+    value => {
+      expect(readText('node_modules/react-native/React/Base/RCTConstants.m')).toContain(
+        `@"${value}"`,
+      );
+    },
+  );
+
+  it.each([
+    'didFailNavigation',
+    'didFailProvisionalNavigation',
+    'webViewWebContentProcessDidTerminate',
+  ])('patches the PDF library to reject on %s', delegateMethod => {
+    expect(readText('patches/react-native-html-to-pdf+1.3.0.patch')).toMatch(
+      new RegExp(`${delegateMethod}:[^}]+rejectWithError`),
     );
   });
 
