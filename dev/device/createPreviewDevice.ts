@@ -31,8 +31,12 @@ export function createPreviewDevice(
     async setTime(isoInstant) {
       clock.setTime(isoInstant);
       await reminderScheduler.deliverDue();
+      await reminderScheduler.broadcastTimeChange();
     },
-    setTimeZone: ianaName => clock.setTimeZone(validateTimeZone(ianaName)),
+    setTimeZone(ianaName) {
+      clock.setTimeZone(validateTimeZone(ianaName));
+      void reminderScheduler.broadcastTimeChange();
+    },
     setAppState: appState.setStatus,
     setColorScheme: fakes.appearance.setDeviceColorScheme,
     setLocale: fakes.locale.setLocale,

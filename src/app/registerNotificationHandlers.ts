@@ -1,6 +1,9 @@
 import type { CommandContext } from '../commands/CommandContext';
 import { refreshDoseEvents } from '../commands/doses/refreshDoseEvents';
-import { displayNotification } from '../commands/reminders/displayNotification';
+import {
+  displayNotification,
+  type FixedNotification,
+} from '../commands/reminders/displayNotification';
 import { handleNotificationAction } from '../commands/reminders/handleNotificationAction';
 import { getSettings } from '../features/settings/settingsRepository';
 import type { Language } from '../shared/i18n/languages';
@@ -14,30 +17,45 @@ export function registerNotificationHandlers(
 ): void {
   const { locale, logger, reminderScheduler } = services;
 
+  async function getHandlerContext(): Promise<CommandContext> {
+    const context = await getContext();
+    context.notificationSync.processMode ??= 'headless';
+    return context;
+  }
+
   async function handleAction(action: ReminderAction): Promise<void> {
     let language: Language | null = null;
-    let failureKind: 'actionFailure' | 'syncFailure' | null;
+    const failures: FixedNotification[] = [];
     try {
-      const context = await getContext();
+      const context = await getHandlerContext();
       language = getSettings(context.database).language;
-      await handleNotificationAction(context, action);
-      failureKind = context.store.getState().reminderStatus.hasSyncFailed ? 'syncFailure' : null;
+      if ((await handleNotificationAction(context, action)) === 'stale') {
+        failures.push({ kind: 'staleAction' });
+      }
+      if (context.store.getState().reminderStatus.hasSyncFailed) {
+        failures.push({ kind: 'syncFailure' });
+      }
     } catch (error) {
       logger.logError('handleNotificationAction', error);
-      failureKind = 'actionFailure';
+      failures.push({ kind: 'actionFailure', subjectIds: action.doseEventIds });
     }
     // The pressed notification is gone and there may be no UI, so another one tells the user.
-    if (failureKind !== null && action.type !== 'open') {
-      await displayNotification(services, failureKind, getLocalization(locale, language));
+    if (action.type !== 'open') {
+      for (const failure of failures) {
+        await displayNotification(services, failure, getLocalization(locale, language));
+      }
     }
+  }
+
+  function refreshNotifications(): Promise<void> {
+    return getHandlerContext()
+      .then(refreshDoseEvents)
+      .catch((error: unknown) => logger.logError('refreshNotifications', error));
   }
 
   reminderScheduler.onAction(action =>
     handleAction(action).catch((error: unknown) => logger.logError('displayActionFailure', error)),
   );
-  reminderScheduler.onDelivery(() =>
-    getContext()
-      .then(refreshDoseEvents)
-      .catch((error: unknown) => logger.logError('handleNotificationDelivery', error)),
-  );
+  reminderScheduler.onDelivery(refreshNotifications);
+  reminderScheduler.onTimeChange(refreshNotifications);
 }

@@ -12,6 +12,8 @@ interface NotificationSyncState {
   queue: Promise<void>;
   /** The permissions, labels and zone under which this process last created every notification. */
   appliedConfiguration: string | null;
+  /** `headless` from a notification event until the user opens the app; `null` before either. */
+  processMode: 'headless' | 'opened' | null;
 }
 
 /** One for each process, shared by the UI and the notification handlers. */
@@ -29,6 +31,6 @@ export async function createCommandContext(services: PlatformServices): Promise<
     database: await openDatabase(services.databaseDriver, readCurrentTime(services.clock), noop),
     queryClient: createQueryClient(),
     store: createAppStore(),
-    notificationSync: { queue: Promise.resolve(), appliedConfiguration: null },
+    notificationSync: { queue: Promise.resolve(), appliedConfiguration: null, processMode: null },
   };
 }

@@ -33,6 +33,8 @@ export interface DeviceState {
   promptAnswer: PermissionAnswer | null;
   reminderLabels: ReminderLabels | null;
   pendingEvents: ReminderEvent[];
+  /** The device's zone when each pending event was scheduled, by id. */
+  triggerTimeZones: Record<string, string>;
   deliveredEvents: ReminderEvent[];
   droppedAlarmIds: string[];
   biometricOutcome: BiometricOutcome;
@@ -78,6 +80,7 @@ export function createDeviceState({
     promptAnswer: notificationPermission === 'undetermined' ? 'granted' : null,
     reminderLabels: null,
     pendingEvents: [],
+    triggerTimeZones: {},
     deliveredEvents: [],
     droppedAlarmIds: [],
     biometricOutcome: 'success',

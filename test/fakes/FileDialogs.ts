@@ -1,7 +1,8 @@
 import type { FileContents, FileDialogs, OutputFile } from '../../src/shared/platform/FileDialogs';
+import { createFailureSwitch, type FailureControl } from './createFailureSwitch';
 import { createFakeSaveDialog } from './createFakeSaveDialog';
 
-export interface FakeFileDialogs extends FileDialogs {
+export interface FakeFileDialogs extends FileDialogs, FailureControl {
   savedFiles: OutputFile[];
   cancelNextSave: () => void;
   /** Applies to one `openFile` call. A call without a file is cancelled. */
@@ -9,12 +10,14 @@ export interface FakeFileDialogs extends FileDialogs {
 }
 
 export function createFakeFileDialogs(): FakeFileDialogs {
-  const saveDialog = createFakeSaveDialog<OutputFile>();
+  const failureSwitch = createFailureSwitch();
+  const saveDialog = createFakeSaveDialog<OutputFile>(failureSwitch);
   let nextFile: FileContents | null = null;
 
   return {
     ...saveDialog,
     async openFile(maxByteCount) {
+      failureSwitch.throwPendingError();
       const file = nextFile;
       nextFile = null;
       if (file === null) {

@@ -1,12 +1,13 @@
 import type { PdfDocument, PdfExporter } from '../../src/shared/platform/PdfExporter';
+import type { FailureControl } from './createFailureSwitch';
 import { createFakeSaveDialog } from './createFakeSaveDialog';
 
-export interface FakePdfExporter extends PdfExporter {
+export interface FakePdfExporter extends PdfExporter, FailureControl {
   savedDocuments: PdfDocument[];
   cancelNextSave: () => void;
 }
 
 export function createFakePdfExporter(): FakePdfExporter {
-  const { savedFiles, saveFile, cancelNextSave } = createFakeSaveDialog<PdfDocument>();
-  return { savedDocuments: savedFiles, savePdf: saveFile, cancelNextSave };
+  const { savedFiles, saveFile, ...controls } = createFakeSaveDialog<PdfDocument>();
+  return { savedDocuments: savedFiles, savePdf: saveFile, ...controls };
 }

@@ -1,4 +1,3 @@
-import cloneDeep from 'lodash/cloneDeep';
 import sortBy from 'lodash/sortBy';
 
 import type { Clock } from '../../src/shared/platform/Clock';
@@ -10,6 +9,8 @@ import type {
   ReminderScheduler,
   ScheduleResult,
 } from '../../src/shared/platform/ReminderScheduler';
+import { MINUTE_MS } from '../../src/shared/time/durations';
+import { toInstant, toLocalDateTime } from '../../src/shared/time/timeZone';
 import type { FakeAppState } from './AppStateSource';
 import { createListenerSet } from './createListenerSet';
 import type { DeviceState } from './DeviceState';
@@ -20,6 +21,8 @@ export interface FakeReminderScheduler extends ReminderScheduler {
   getLabels: () => ReminderLabels | null;
   /** Fires the due triggers in order, and waits for the delivery handlers after each. */
   deliverDue: () => Promise<void>;
+  /** Android's broadcast after a change of the clock or zone. Waits for the handlers. */
+  broadcastTimeChange: () => Promise<void>;
   /** Presses a delivered notification or its button, and waits for the action handlers. */
   pressAction: (notificationId: string, type: ReminderActionType) => Promise<void>;
   /** Removes a delivered notification without running a handler. */
@@ -32,6 +35,11 @@ export interface FakeReminderScheduler extends ReminderScheduler {
 }
 
 const IOS_MAX_PENDING_COUNT = 64;
+const ANDROID_MAX_DISPLAYED_COUNT = 50;
+
+function copyEvent(event: ReminderEvent): ReminderEvent {
+  return { ...event, doseEventIds: [...event.doseEventIds], subjectIds: [...event.subjectIds] };
+}
 
 export function createFakeReminderScheduler(
   state: DeviceState,
@@ -40,6 +48,7 @@ export function createFakeReminderScheduler(
 ): FakeReminderScheduler {
   const actionHandlers = createListenerSet<ReminderAction, Promise<void>>();
   const deliveryHandlers = createListenerSet<void, Promise<void>>();
+  const timeChangeHandlers = createListenerSet<void, Promise<void>>();
   const calls: FakeReminderScheduler['calls'] = { schedule: [], cancel: [] };
   const cancelledIds = new Set<string>();
   let shouldFailSchedule = false;
@@ -48,6 +57,7 @@ export function createFakeReminderScheduler(
   function removePending(notificationId: string): void {
     state.pendingEvents = state.pendingEvents.filter(event => event.id !== notificationId);
     state.droppedAlarmIds = state.droppedAlarmIds.filter(id => id !== notificationId);
+    delete state.triggerTimeZones[notificationId];
   }
 
   function removeDelivered(notificationId: string): void {
@@ -62,13 +72,16 @@ export function createFakeReminderScheduler(
 
   function displayEvent(event: ReminderEvent): void {
     const { areNotificationsAllowed, isChannelAllowed } = state.permissionStatus;
-    if (areNotificationsAllowed && isChannelAllowed !== false) {
-      removeDelivered(event.id);
+    removeDelivered(event.id);
+    const isAtLimit =
+      state.platform === 'android' && state.deliveredEvents.length >= ANDROID_MAX_DISPLAYED_COUNT;
+    if (areNotificationsAllowed && isChannelAllowed !== false && !isAtLimit) {
       state.deliveredEvents.push(event);
     }
   }
 
   function addPending(event: ReminderEvent): void {
+    state.triggerTimeZones[event.id] = state.timeZone;
     const events = sortBy([...state.pendingEvents, event], 'triggerAt');
     state.pendingEvents =
       state.platform === 'ios' ? events.slice(0, IOS_MAX_PENDING_COUNT) : events;
@@ -82,9 +95,20 @@ export function createFakeReminderScheduler(
     return event;
   }
 
+  /** An iOS trigger keeps its wall-clock time after a zone change, and an Android one its instant. */
+  function getFireInstant({ id, triggerAt }: ReminderEvent): number {
+    const triggerTimeZone = state.triggerTimeZones[id] ?? state.timeZone;
+    if (state.platform === 'android' || triggerTimeZone === state.timeZone) {
+      return triggerAt;
+    }
+    const localDateTime = toLocalDateTime(triggerAt, triggerTimeZone);
+    return toInstant(localDateTime, state.timeZone) + (triggerAt % MINUTE_MS);
+  }
+
   function findDueEvent(): ReminderEvent | undefined {
     return state.pendingEvents.find(
-      event => event.triggerAt <= clock.getNowMs() && !state.droppedAlarmIds.includes(event.id),
+      event =>
+        getFireInstant(event) <= clock.getNowMs() && !state.droppedAlarmIds.includes(event.id),
     );
   }
 
@@ -105,9 +129,9 @@ export function createFakeReminderScheduler(
     }
     removePending(event.id);
     if (event.triggerAt <= clock.getNowMs()) {
-      displayEvent(cloneDeep(event));
+      displayEvent(copyEvent(event));
     } else {
-      addPending(cloneDeep(event));
+      addPending(copyEvent(event));
     }
     return 'scheduled';
   }
@@ -144,16 +168,22 @@ export function createFakeReminderScheduler(
     async cancelAll() {
       [...state.pendingEvents, ...state.deliveredEvents].forEach(event => cancelEvent(event.id));
     },
-    listPending: async () => cloneDeep(state.pendingEvents),
-    listDelivered: async () => cloneDeep(state.deliveredEvents),
+    listPending: async () => state.pendingEvents.map(copyEvent),
+    listDelivered: async () => state.deliveredEvents.map(copyEvent),
     onAction: actionHandlers.add,
     onDelivery: deliveryHandlers.add,
+    onTimeChange: timeChangeHandlers.add,
 
     calls,
     getLabels: () => state.reminderLabels,
     deliverDue() {
       deliveryQueue = deliveryQueue.then(fireDueTriggers, fireDueTriggers);
       return deliveryQueue;
+    },
+    async broadcastTimeChange() {
+      if (state.platform === 'android') {
+        await Promise.all(timeChangeHandlers.emit());
+      }
     },
     pressAction,
     dismiss: notificationId => removeDelivered(getDelivered(notificationId).id),
@@ -166,6 +196,7 @@ export function createFakeReminderScheduler(
     removeHandlers() {
       actionHandlers.clear();
       deliveryHandlers.clear();
+      timeChangeHandlers.clear();
     },
   };
 }

@@ -34,10 +34,10 @@ import {
 } from '../../src/commands/readings/changeReadingReminders';
 import { deleteReading, undoDeleteReading } from '../../src/commands/readings/deleteReading';
 import { saveReading } from '../../src/commands/readings/saveReading';
+import { sendTestReminder } from '../../src/commands/reminders/displayNotification';
 import { handleAppOpen } from '../../src/commands/reminders/handleAppOpen';
 import { handleNotificationAction } from '../../src/commands/reminders/handleNotificationAction';
 import { requestNotificationPermission } from '../../src/commands/reminders/requestNotificationPermission';
-import { sendTestReminder } from '../../src/commands/reminders/sendTestReminder';
 import { openSystemSettings } from '../../src/commands/settings/openSystemSettings';
 import { saveSettings } from '../../src/commands/settings/saveSettings';
 import { updateLockState } from '../../src/features/lock/lockStateRepository';
@@ -135,7 +135,7 @@ export const COMMAND_CASES: CommandCase[] = [
   { command: pickPhoto, arrange: () => ['library'] },
   { command: saveSettings, arrange: () => [{ hidesMedicineNames: true }] },
   { command: openSystemSettings, arrange: () => ['notifications'] },
-  { command: sendTestReminder },
+  { command: sendTestReminder, arrange: () => ['standard'] },
   {
     command: requestNotificationPermission,
     arrange: app => app.services.reminderPermissions.setPromptAnswer('granted'),

@@ -4,7 +4,6 @@ import sortBy from 'lodash/sortBy';
 import { TEST_PASSWORD } from '../../dev/scenarios/testPassword';
 import { getLockState } from '../../src/features/lock/lockStateRepository';
 import { isPasswordCorrect } from '../../src/features/lock/passwordRecord';
-import { hasKind } from '../../src/features/reminders/plannedNotification';
 import { FLAG_NAMES } from '../../src/shared/platform/FlagStore';
 import { readAllData } from '../support/backup';
 import { listDelivered } from '../support/notifications';
@@ -59,13 +58,13 @@ async function readFeedback(app: TestApp, { isHeadless }: CommandCase, status: u
   const delivered = await listDelivered(app);
   if (
     FAILURE_STATUSES.includes(status) ||
-    delivered.some(event => hasKind(event, 'actionFailure'))
+    delivered.some(event => event.kind === 'actionFailure')
   ) {
     return 'failure';
   }
   const { eraseStatus, reminderStatus } = app.context.store.getState();
   const hasWarning = isHeadless
-    ? delivered.some(event => hasKind(event, 'syncFailure'))
+    ? delivered.some(event => event.kind === 'syncFailure')
     : reminderStatus.hasSyncFailed || eraseStatus.status === 'failed';
   return hasWarning ? 'warning' : 'none';
 }

@@ -4,6 +4,7 @@ import { TEST_PASSWORD } from '../../dev/scenarios/testPassword';
 import { unlockWithPassword } from '../../src/commands/lock/unlockApp';
 import { verifyPassword } from '../../src/commands/lock/verifyPassword';
 import { getSettings } from '../../src/features/settings/settingsRepository';
+import { pressControl } from '../support/controls';
 import { startLockedApp, submitPasswordForm } from '../support/lock';
 import { renderApp, startAppWithProfile } from '../support/renderApp';
 
@@ -40,8 +41,17 @@ describe('with the lock off', () => {
     expect(screen.getByRole('radio', { name })).toBeChecked();
   });
 
-  it('hides medicine names by default when the lock is turned on', async () => {
+  it('keeps medicine names in notifications when the lock is turned on', async () => {
     await selectLockMode('Password');
+
+    await submitNewPassword(TEST_PASSWORD, TEST_PASSWORD);
+
+    expect(getSettings(app.database).hidesMedicineNames).toBe(false);
+  });
+
+  it('hides medicine names on request when the lock is turned on', async () => {
+    await selectLockMode('Password');
+    await pressControl('switch', 'Hide medicine names in alerts');
 
     await submitNewPassword(TEST_PASSWORD, TEST_PASSWORD);
 

@@ -74,6 +74,39 @@ describe('Taken', () => {
 
     expect(await listDelivered(app)).toMatchObject([{ title: 'That wasn’t saved' }]);
   });
+
+  it.each([
+    ['too old', () => app.setClock('02-03 07:00')],
+    ['from replaced data', () => app.database.execute('UPDATE dose_events SET id = id || 1')],
+  ])('is answered by a notification when its dose is %s', async (_, makeDoseStale) => {
+    await app.advanceTo('02-01 08:00');
+    makeDoseStale();
+
+    await pressLastDelivered(app, 'taken');
+
+    expect((await getLastDelivered(app)).title).toBe('That dose wasn’t recorded');
+  });
+});
+
+describe('the notification of a failed action', () => {
+  beforeEach(async () => {
+    await app.advanceTo('02-01 08:00');
+    app.database.execute('PRAGMA query_only = ON');
+    await pressLastDelivered(app, 'taken');
+    app.database.execute('PRAGMA query_only = OFF');
+  });
+
+  it('stays while the dose is unresolved', async () => {
+    await app.open();
+
+    expect(await listDelivered(app)).toMatchObject([{ kind: 'actionFailure' }]);
+  });
+
+  it('is cleared when the dose is recorded', async () => {
+    await takeDose(app, '02-01 08:00');
+
+    expect(await listDelivered(app)).toEqual([]);
+  });
 });
 
 it('reports a snooze that cannot be scheduled in a notification', async () => {

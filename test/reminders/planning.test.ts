@@ -44,6 +44,12 @@ describe('content', () => {
     },
   );
 
+  it('keeps the amount after a right-to-left name', async () => {
+    await addMedicine(app, { name: 'أملوديبين', doseAmount: 5 });
+
+    expect((await listPending(app, 'dose'))[0].title).toBe('\u2068أملوديبين\u2069 5 mg');
+  });
+
   it('names no medicine once hidesMedicineNames is on', async () => {
     await addMedicine(app, { supply: { remainingUnits: 4, unitsPerDose: 1, refillLeadDays: 7 } });
     await app.advanceTo('02-01 09:30');

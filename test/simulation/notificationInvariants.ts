@@ -17,7 +17,7 @@ interface Notifications {
 }
 
 function filterByKind(events: ReminderEvent[], kind: string): ReminderEvent[] {
-  return events.filter(event => event.id.startsWith(`${kind}:`));
+  return events.filter(event => event.kind === kind);
 }
 
 function listTriggers(events: ReminderEvent[], { eventId }: ModelDose): number[] {

@@ -1,5 +1,5 @@
-import { hasKind, type NotificationKind } from '../../src/features/reminders/plannedNotification';
 import type {
+  NotificationKind,
   ReminderActionType,
   ReminderEvent,
 } from '../../src/shared/platform/ReminderScheduler';
@@ -7,7 +7,7 @@ import type { ShortDateTime, TestApp } from './TestApp';
 
 export async function listPending(app: TestApp, kind: NotificationKind): Promise<ReminderEvent[]> {
   const events = await app.services.reminderScheduler.listPending();
-  return events.filter(event => hasKind(event, kind));
+  return events.filter(event => event.kind === kind);
 }
 
 export async function listPendingTimes(

@@ -1,21 +1,42 @@
 import {
   createFixedContent,
+  type FixedContentKind,
   getReminderLabels,
 } from '../../features/reminders/notificationContent';
 import { createReminderEvent } from '../../features/reminders/plannedNotification';
+import { readLocalization } from '../../features/settings/readLocalization';
 import type { Localization } from '../../shared/i18n/localization';
 import type { PlatformServices } from '../../shared/platform/PlatformServices';
-import type { ScheduleResult } from '../../shared/platform/ReminderScheduler';
+import type { ReminderEvent, ScheduleResult } from '../../shared/platform/ReminderScheduler';
+import type { CommandContext } from '../CommandContext';
+
+export interface FixedNotification extends Partial<
+  Pick<ReminderEvent, 'subjectIds' | 'isInsistent'>
+> {
+  kind: FixedContentKind;
+}
 
 /** Displays a notification at once, so it takes no pending slot. Needs no database. */
 export async function displayNotification(
   { clock, reminderScheduler }: PlatformServices,
-  kind: 'test' | 'actionFailure' | 'syncFailure',
+  notification: FixedNotification,
   localization: Localization,
 ): Promise<ScheduleResult> {
-  const content = createFixedContent(kind, localization);
+  const content = createFixedContent(notification.kind, localization);
   await reminderScheduler.setLabels(getReminderLabels(localization));
   return reminderScheduler.schedule(
-    createReminderEvent({ kind, triggerAt: clock.getNowMs(), subject: '', ...content }),
+    createReminderEvent({ ...content, ...notification, triggerAt: clock.getNowMs() }),
+  );
+}
+
+export async function sendTestReminder(
+  { database, services }: CommandContext,
+  style: 'standard' | 'insistent',
+): Promise<ScheduleResult> {
+  const localization = readLocalization(database, services.locale);
+  return displayNotification(
+    services,
+    { kind: 'test', isInsistent: style === 'insistent' },
+    localization,
   );
 }

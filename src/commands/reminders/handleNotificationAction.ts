@@ -8,17 +8,20 @@ import type { CommandContext } from '../CommandContext';
 import { refreshDoseEvents } from '../doses/refreshDoseEvents';
 import { runWrite } from '../runWrite';
 
-/** Ignores doses that are resolved, deleted or too old, so a stale or repeated action is harmless. */
+/**
+ * Changes no dose that is resolved, deleted or too old, so a repeated action is harmless. Returns
+ * `stale` if a `taken` action leaves one of `doseEventIds` not taken.
+ */
 export async function handleNotificationAction(
   context: CommandContext,
   { type, doseEventIds }: ReminderAction,
-): Promise<void> {
+): Promise<'applied' | 'stale'> {
   if (type === 'open') {
     context.store.dispatch(highlightDoses(doseEventIds));
     await refreshDoseEvents(context);
-    return;
+    return 'applied';
   }
-  await runWrite(context, ['doses'], (database, time) => {
+  return runWrite(context, ['doses'], (database, time) => {
     for (const doseEventId of doseEventIds) {
       const event = findDoseEvent(database, doseEventId);
       if (event === null || event.resolution !== null || !isDoseChangeable(event, time.today)) {
@@ -30,5 +33,7 @@ export async function handleNotificationAction(
         snoozeDose(database, event.id, time.nowMs);
       }
     }
+    const isTaken = (id: string): boolean => findDoseEvent(database, id)?.resolution === 'taken';
+    return type === 'snooze' || doseEventIds.every(isTaken) ? 'applied' : 'stale';
   });
 }

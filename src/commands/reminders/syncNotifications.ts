@@ -1,34 +1,34 @@
 import takeWhile from 'lodash/takeWhile';
 
-import {
-  diffNotifications,
-  type NotificationDiff,
-} from '../../features/reminders/diffNotifications';
+import { diffNotifications, type SchedulerCall } from '../../features/reminders/diffNotifications';
+import { classifyEvents, listDueEvents } from '../../features/reminders/dueNotifications';
 import { getReminderLabels } from '../../features/reminders/notificationContent';
 import { readPlanInput } from '../../features/reminders/planInput';
 import type { PlannedNotification } from '../../features/reminders/plannedNotification';
 import { planNotifications } from '../../features/reminders/planNotifications';
 import { updateReminderStatus } from '../../features/reminders/reminderStatusSlice';
 import type { PlatformServices } from '../../shared/platform/PlatformServices';
+import { MAX_PENDING_COUNT } from '../../shared/platform/ReminderScheduler';
 import { readCurrentTime } from '../../shared/time/currentTime';
 import type { CommandContext } from '../CommandContext';
 
+// Android can end a headless process at any moment, and starts a task for each trigger that is
+// created. The nearest few suffice there, since each delivery runs another sync.
+const HEADLESS_RECREATE_COUNT = 4;
+
 /** Makes every call even if some fail, and returns whether all of them succeeded. */
-async function applyDiff(
+async function runSchedulerCalls(
   { reminderScheduler, logger }: PlatformServices,
-  { idsToCancel, eventsToSchedule }: NotificationDiff,
+  calls: SchedulerCall[],
 ): Promise<boolean> {
-  // Cancelling first keeps the pending count within the iOS limit at every step.
-  const calls = [
-    ...idsToCancel.map(id => () => reminderScheduler.cancel(id)),
-    ...eventsToSchedule.map(event => () => reminderScheduler.schedule(event)),
-  ];
   let isComplete = true;
-  for (const callScheduler of calls) {
+  for (const { method, event } of calls) {
     try {
-      await callScheduler();
+      await (method === 'cancel'
+        ? reminderScheduler.cancel(event.id)
+        : reminderScheduler.schedule(event));
     } catch (error) {
-      logger.logError('applyNotificationDiff', error);
+      logger.logError('runSchedulerCall', error);
       isComplete = false;
     }
   }
@@ -52,20 +52,28 @@ async function runSync(context: CommandContext): Promise<void> {
   const labels = getReminderLabels(input.localization);
 
   // Android keeps listing alarms that a force-stop or a permission change has removed, and iOS
-  // triggers carry no zone. Every notification is therefore created again at a cold start and
-  // whenever the configuration changes.
+  // triggers carry no zone. Notifications are therefore created again at a cold start and whenever
+  // `configuration` changes.
+  const isHeadless = notificationSync.processMode === 'headless';
   const configuration = JSON.stringify([permissions, labels, input.time.timeZone]);
-  const isPendingListReliable = configuration === notificationSync.appliedConfiguration;
-  if (!isPendingListReliable) {
+  const isConfigurationApplied = configuration === notificationSync.appliedConfiguration;
+  let recreateCount = 0;
+  if (!isConfigurationApplied) {
     await services.reminderScheduler.setLabels(labels);
+    recreateCount = isHeadless ? HEADLESS_RECREATE_COUNT : MAX_PENDING_COUNT;
   }
 
+  const listed = classifyEvents(pending, delivered, input);
+  const dueEvents = listDueEvents(listed, input);
   const plan = planNotifications(input);
   const { areNotificationsAllowed } = permissions;
-  const state = { pending, delivered, isPendingListReliable, areNotificationsAllowed };
-  const isComplete = await applyDiff(services, diffNotifications(plan, state, input));
+  const isComplete = await runSchedulerCalls(
+    services,
+    diffNotifications({ listed, dueEvents, plan, recreateCount, areNotificationsAllowed }),
+  );
 
-  notificationSync.appliedConfiguration = isComplete ? configuration : null;
+  const areAllCreated = isComplete && (isConfigurationApplied || !isHeadless);
+  notificationSync.appliedConfiguration = areAllCreated ? configuration : null;
   store.dispatch(
     updateReminderStatus({
       hasSyncFailed: !isComplete,

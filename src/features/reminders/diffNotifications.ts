@@ -1,110 +1,106 @@
+import compact from 'lodash/compact';
 import differenceBy from 'lodash/differenceBy';
-import intersectionWith from 'lodash/intersectionWith';
 import isEqual from 'lodash/isEqual';
-import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
-import uniqBy from 'lodash/uniqBy';
+import uniq from 'lodash/uniq';
+import zip from 'lodash/zip';
 
-import type { ReminderEvent } from '../../shared/platform/ReminderScheduler';
-import { createDoseContent, hasDoses } from './notificationContent';
-import type { PlanInput, UnresolvedDose } from './planInput';
+import { MAX_PENDING_COUNT, type ReminderEvent } from '../../shared/platform/ReminderScheduler';
+import type { ListedEvents } from './dueNotifications';
 import {
   createReminderEvent,
-  getEventKey,
-  getPlannedKey,
-  hasKind,
+  getNotificationKey,
   type PlannedNotification,
 } from './plannedNotification';
-import { listRefillNotifications } from './planNotifications';
 
-interface SchedulerState {
-  pending: ReminderEvent[];
-  delivered: ReminderEvent[];
-  /** False if a listed notification may have lost its alarm or may carry outdated labels. */
-  isPendingListReliable: boolean;
+export interface SchedulerCall {
+  method: 'schedule' | 'cancel';
+  event: ReminderEvent;
+}
+
+interface DiffInput {
+  listed: ListedEvents;
+  /** What should be displayed now. */
+  dueEvents: ReminderEvent[];
+  /** What should be pending, nearest first. */
+  plan: PlannedNotification[];
+  /** This many of `plan`, nearest first, are scheduled even if they are listed unchanged. */
+  recreateCount: number;
   areNotificationsAllowed: boolean;
 }
 
-export interface NotificationDiff {
-  idsToCancel: string[];
-  eventsToSchedule: ReminderEvent[];
+function createCalls(method: SchedulerCall['method'], events: ReminderEvent[]): SchedulerCall[] {
+  return events.map(event => ({ method, event }));
 }
 
-/** Gives a notification that is due or delivered its current content. Returns none if it is obsolete. */
-function updateDueEvent(
-  event: ReminderEvent,
-  dueDoses: UnresolvedDose[],
-  input: PlanInput,
-): ReminderEvent[] {
-  if (hasKind(event, 'refill')) {
-    return listRefillNotifications(input)
-      .filter(
-        refill =>
-          getPlannedKey(refill) === getEventKey(event) && refill.triggerAt <= input.time.nowMs,
-      )
-      .map(refill => createReminderEvent(refill, event.id));
-  }
-  if (event.doseEventIds.length === 0) {
-    return [event];
-  }
-  const doses = dueDoses.filter(dose => event.doseEventIds.includes(dose.id));
-  const triggerAt = Math.min(event.triggerAt, input.time.nowMs);
-  return hasDoses(doses) ? [{ id: event.id, triggerAt, ...createDoseContent(doses, input) }] : [];
-}
-
-/** The system has delayed the alarm, or a zone change has made its doses due before its trigger. */
-function isOverdue(event: ReminderEvent, dueDoses: UnresolvedDose[], nowMs: number): boolean {
-  return (
-    event.triggerAt <= nowMs ||
-    (hasKind(event, 'dose') && dueDoses.some(dose => event.doseEventIds.includes(dose.id)))
-  );
+function omitEvents(events: ReminderEvent[], omittedEvents: ReminderEvent[]): ReminderEvent[] {
+  return differenceBy(events, omittedEvents, event => event.id);
 }
 
 /** Reuses the id of the pending notification with the same key, so that it is replaced in place. */
 function assignIds(plan: PlannedNotification[], upcoming: ReminderEvent[]): ReminderEvent[] {
-  const idByKey = new Map(upcoming.map(event => [getEventKey(event), event.id]));
-  return plan.map(planned => createReminderEvent(planned, idByKey.get(getPlannedKey(planned))));
+  const idByKey = new Map(upcoming.map(event => [getNotificationKey(event), event.id]));
+  return plan.map(planned =>
+    createReminderEvent(planned, idByKey.get(getNotificationKey(planned))),
+  );
 }
 
-function listIdsExcept(events: ReminderEvent[], keptEvents: ReminderEvent[]): string[] {
-  return differenceBy(events, keptEvents, event => event.id).map(event => event.id);
+/**
+ * Alternates the calls, nearest first, so that the pending count stays within the limit, and a
+ * process that ends after any call leaves a renewal and the nearest notifications.
+ */
+function orderPendingCalls(
+  eventsToSchedule: ReminderEvent[],
+  eventsToCancel: ReminderEvent[],
+  pendingCount: number,
+): SchedulerCall[] {
+  const firstRenewal = eventsToSchedule.find(event => event.kind === 'renewal');
+  const scheduleCalls = createCalls(
+    'schedule',
+    uniq(compact([eventsToSchedule[0], firstRenewal, ...eventsToSchedule])),
+  );
+  const cancelCalls = createCalls(
+    'cancel',
+    sortBy(eventsToCancel, [event => event.kind === 'renewal', event => event.triggerAt]),
+  );
+  const callPairs =
+    pendingCount < MAX_PENDING_COUNT
+      ? zip(scheduleCalls, cancelCalls)
+      : zip(cancelCalls, scheduleCalls);
+  return compact(callPairs.flat());
 }
 
-/** Lists the scheduler calls that turn `state` into `plan`. Pure. */
-export function diffNotifications(
-  plan: PlannedNotification[],
-  state: SchedulerState,
-  input: PlanInput,
-): NotificationDiff {
-  const { nowMs } = input.time;
-  const dueDoses = input.unresolvedDoses.filter(dose => dose.scheduledAt <= nowMs);
-  const updateEvent = (event: ReminderEvent): ReminderEvent[] =>
-    updateDueEvent(event, dueDoses, input);
-  const [overdue, upcoming] = partition(state.pending, event => isOverdue(event, dueDoses, nowMs));
+/** Lists, in order, the scheduler calls that turn `listed` into `dueEvents` and `plan`. */
+export function diffNotifications({
+  listed: { delivered, overdue, upcoming },
+  dueEvents,
+  plan,
+  recreateCount,
+  areNotificationsAllowed,
+}: DiffInput): SchedulerCall[] {
+  const plannedEvents = assignIds(plan, upcoming);
+  const listedEventsById = new Map(
+    [...delivered, ...overdue, ...upcoming].map(event => [event.id, event]),
+  );
+  const isListed = (event: ReminderEvent): boolean =>
+    isEqual(event, listedEventsById.get(event.id));
 
-  const expectedEvents = [
-    // Overdue notifications for the same doses, such as follow-ups, are displayed only once.
-    ...uniqBy(
-      sortBy(overdue, event => event.triggerAt).flatMap(updateEvent),
-      event => event.doseEventIds.join() || event.id,
-    ),
-    ...state.delivered.flatMap(updateEvent),
-    ...assignIds(plan, upcoming),
-  ];
-
-  const listedEvents = [...state.pending, ...state.delivered];
-  if (!state.areNotificationsAllowed) {
+  if (!areNotificationsAllowed) {
     // An outdated notification cannot be replaced now, but would fire once permission is granted.
-    const currentEvents = intersectionWith(listedEvents, expectedEvents, isEqual);
-    return { idsToCancel: listIdsExcept(listedEvents, currentEvents), eventsToSchedule: [] };
+    const currentEvents = [...dueEvents, ...plannedEvents].filter(isListed);
+    return createCalls('cancel', omitEvents([...listedEventsById.values()], currentEvents));
   }
 
-  const reliableEvents = [...state.delivered, ...(state.isPendingListReliable ? upcoming : [])];
-  const reliableEventsById = new Map(reliableEvents.map(event => [event.id, event]));
-  return {
-    idsToCancel: listIdsExcept(listedEvents, expectedEvents),
-    eventsToSchedule: expectedEvents.filter(
-      event => !isEqual(event, reliableEventsById.get(event.id)),
+  const eventsToDisplay = dueEvents.filter(
+    event => !isListed(event) || overdue.some(({ id }) => id === event.id),
+  );
+  return [
+    ...createCalls('cancel', omitEvents([...delivered, ...overdue], dueEvents)),
+    ...createCalls('schedule', eventsToDisplay),
+    ...orderPendingCalls(
+      plannedEvents.filter((event, index) => index < recreateCount || !isListed(event)),
+      omitEvents(upcoming, plannedEvents),
+      upcoming.length,
     ),
-  };
+  ];
 }

@@ -1,14 +1,18 @@
 import type { Localization } from '../../shared/i18n/localization';
 import { memoizeText } from '../../shared/i18n/memoizeText';
 import type { ReminderLabels } from '../../shared/platform/ReminderScheduler';
+import { isolateDirection } from '../../shared/text/isolateDirection';
 import type { LocalDateTime } from '../../shared/time/timeZone';
 import { formatDose } from '../medicines/formatDose';
+import type { Medicine } from '../medicines/medicine';
 import type { PlanInput, UnresolvedDose } from './planInput';
 import type { NotificationContent } from './plannedNotification';
 import { SNOOZE_MINUTES } from './snooze';
 
 /** Doses that share one notification. */
 export type NotificationDoses = [UnresolvedDose, ...UnresolvedDose[]];
+
+export type FixedContentKind = 'renewal' | 'test' | 'actionFailure' | 'staleAction' | 'syncFailure';
 
 type ContentInput = Pick<PlanInput, 'settings' | 'localization'>;
 
@@ -36,6 +40,7 @@ export function hasDoses(doses: UnresolvedDose[]): doses is NotificationDoses {
 export function getReminderLabels({ t }: Localization): ReminderLabels {
   return {
     channelName: t('notifications:channelName'),
+    insistentChannelName: t('notifications:insistentChannelName'),
     taken: t('notifications:action.taken'),
     allTaken: t('notifications:action.allTaken'),
     snooze: t('notifications:action.snooze', { minutes: SNOOZE_MINUTES }),
@@ -47,42 +52,46 @@ export function createDoseContent(
   { settings, localization }: ContentInput,
 ): NotificationContent {
   const [firstDose] = doses;
-  const doseEventIds = doses.map(dose => dose.id);
+  const fields = { doseEventIds: doses.map(dose => dose.id), subjectIds: [], isInsistent: false };
   const dueLine = formatDueLine(firstDose, localization);
   const describeDose = (dose: UnresolvedDose): string =>
-    `${dose.medicineName} ${formatCachedDose(dose, localization)}`;
+    `${isolateDirection(dose.medicineName)} ${formatCachedDose(dose, localization)}`;
 
   if (doses.length === 1 && !settings.hidesMedicineNames) {
-    return { title: describeDose(firstDose), body: dueLine, doseEventIds };
+    return { title: describeDose(firstDose), body: dueLine, ...fields };
   }
   const doseLines = settings.hidesMedicineNames ? [] : doses.map(describeDose);
   return {
     title: formatCountTitle(doses.length, localization),
     body: [...doseLines, dueLine].join('\n'),
-    doseEventIds,
+    ...fields,
   };
 }
 
 export function createRefillContent(
-  medicineName: string,
+  { id, name }: Pick<Medicine, 'id' | 'name'>,
   { settings, localization: { t } }: ContentInput,
 ): NotificationContent {
   return {
     title: settings.hidesMedicineNames
       ? t('notifications:refill.titleWithoutName')
-      : t('notifications:refill.title', { name: medicineName }),
+      : t('notifications:refill.title', { name: isolateDirection(name) }),
     body: t('notifications:refill.body'),
     doseEventIds: [],
+    subjectIds: [id],
+    isInsistent: false,
   };
 }
 
 export function createFixedContent(
-  kind: 'renewal' | 'test' | 'actionFailure' | 'syncFailure',
+  kind: FixedContentKind,
   { t }: Localization,
 ): NotificationContent {
   return {
     title: t(`notifications:${kind}.title`),
     body: t(`notifications:${kind}.body`),
     doseEventIds: [],
+    subjectIds: [],
+    isInsistent: false,
   };
 }

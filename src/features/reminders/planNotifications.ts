@@ -3,6 +3,7 @@ import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
 import times from 'lodash/times';
 
+import { MAX_PENDING_COUNT } from '../../shared/platform/ReminderScheduler';
 import { MINUTE_MS } from '../../shared/time/durations';
 import { addDays } from '../../shared/time/localDate';
 import { toInstant } from '../../shared/time/timeZone';
@@ -15,10 +16,8 @@ import {
   type NotificationDoses,
 } from './notificationContent';
 import type { PlanInput, UnresolvedDose } from './planInput';
-import type { PlannedNotification } from './plannedNotification';
+import { type PlannedNotification, sortByTrigger } from './plannedNotification';
 
-/** iOS silently drops pending notifications beyond this count. */
-const MAX_NOTIFICATION_COUNT = 64;
 const MAX_DOSE_NOTIFICATION_COUNT = 60;
 const FOLLOW_UP_DOSE_TIME_COUNT = 3;
 
@@ -34,10 +33,6 @@ function groupDoses(
 ): NotificationDoses[] {
   const groups = Object.values(groupBy(doses, getKey)).filter(hasDoses);
   return sortBy(groups, ([firstDose]) => firstDose.scheduledAt);
-}
-
-function sortByTrigger<Item extends { triggerAt: number }>(items: Item[]): Item[] {
-  return sortBy(items, item => item.triggerAt);
 }
 
 function listDueTriggers(doseGroups: NotificationDoses[], nowMs: number): DoseTrigger[] {
@@ -86,7 +81,6 @@ function planDoseNotifications(input: PlanInput): PlannedNotification[] {
     ({ kind, triggerAt, doses }) => ({
       kind,
       triggerAt,
-      subject: String(doses[0].scheduledAt),
       ...createDoseContent(doses, input),
     }),
   );
@@ -98,7 +92,7 @@ export function listRefillNotifications(input: PlanInput): PlannedNotification[]
     const triggerAt = input.supplies.find(supply => supply.id === id)?.refillAlertAt ?? null;
     return triggerAt === null
       ? []
-      : [{ kind: 'refill', triggerAt, subject: id, ...createRefillContent(name, input) }];
+      : [{ kind: 'refill', triggerAt, ...createRefillContent({ id, name }, input) }];
   });
 }
 
@@ -131,7 +125,7 @@ function planRenewal(planned: PlannedNotification[], input: PlanInput): PlannedN
     return [];
   }
   const content = createFixedContent('renewal', input.localization);
-  return [{ kind: 'renewal', triggerAt, subject: '', ...content }];
+  return [{ kind: 'renewal', triggerAt, ...content }];
 }
 
 /** Lists every notification that should be pending, nearest first. Pure. */
@@ -141,7 +135,7 @@ export function planNotifications(input: PlanInput): PlannedNotification[] {
   );
   const nearestRefills = refills.slice(0, 1);
   // The nearest refill and the renewal each have a reserved slot; the rest compete by time.
-  const freeSlotCount = MAX_NOTIFICATION_COUNT - nearestRefills.length - 1;
+  const freeSlotCount = MAX_PENDING_COUNT - nearestRefills.length - 1;
   const candidates = sortByTrigger([...planDoseNotifications(input), ...refills.slice(1)]);
   const planned = [...nearestRefills, ...candidates.slice(0, freeSlotCount)];
   return sortByTrigger([...planned, ...planRenewal(planned, input)]);

@@ -1,38 +1,28 @@
+import sortBy from 'lodash/sortBy';
 import { v4 as createUuid } from 'uuid';
 
 import type { ReminderEvent } from '../../shared/platform/ReminderScheduler';
 
-export type NotificationKind =
-  'dose' | 'snooze' | 'followUp' | 'refill' | 'renewal' | 'test' | 'actionFailure' | 'syncFailure';
+export type PlannedNotification = Omit<ReminderEvent, 'id'>;
 
-export type NotificationContent = Pick<ReminderEvent, 'title' | 'body' | 'doseEventIds'>;
+export type NotificationContent = Omit<PlannedNotification, 'kind' | 'triggerAt'>;
 
-export interface PlannedNotification extends NotificationContent {
-  kind: NotificationKind;
-  triggerAt: number;
-  /** Distinguishes notifications of one kind at one instant: a due instant or a medicine id. */
-  subject: string;
+/** Matches a pending notification to the planned one that replaces it in place. */
+export function getNotificationKey(notification: PlannedNotification): string {
+  const { kind, triggerAt, doseEventIds, subjectIds } = notification;
+  return kind === 'dose'
+    ? `${kind} ${triggerAt}`
+    : [kind, triggerAt, ...doseEventIds, ...subjectIds].join(' ');
 }
 
-// An id is `kind:triggerAt:subject#uuid`. The key before `#` matches a pending notification to its
-// plan. The uuid makes each id single-use, since Android can apply a cancel after a later create.
-
-export function getPlannedKey({ kind, triggerAt, subject }: PlannedNotification): string {
-  return `${kind}:${triggerAt}:${subject}`;
-}
-
-export function getEventKey({ id }: ReminderEvent): string {
-  return id.slice(0, id.indexOf('#'));
-}
-
-export function hasKind({ id }: ReminderEvent, kind: NotificationKind): boolean {
-  return id.startsWith(`${kind}:`);
-}
-
+/** A new id is random, never derived, since Android can apply a cancel after a later create. */
 export function createReminderEvent(
-  planned: PlannedNotification,
-  id = `${getPlannedKey(planned)}#${createUuid()}`,
+  notification: PlannedNotification,
+  id: string = createUuid(),
 ): ReminderEvent {
-  const { triggerAt, title, body, doseEventIds } = planned;
-  return { id, triggerAt, title, body, doseEventIds };
+  return { ...notification, id };
+}
+
+export function sortByTrigger<Item extends { triggerAt: number }>(items: Item[]): Item[] {
+  return sortBy(items, item => item.triggerAt);
 }

@@ -1,4 +1,5 @@
 import notifee, { type Event, EventType, type Notification } from '@notifee/react-native';
+import { AppRegistry } from 'react-native';
 
 import type { Logger } from '../../shared/platform/PlatformServices';
 import type {
@@ -12,7 +13,10 @@ import {
   readReminderEvent,
 } from './notificationContent';
 
-type NotificationEventSource = Pick<ReminderScheduler, 'onAction' | 'onDelivery'>;
+type NotificationEventSource = Pick<ReminderScheduler, 'onAction' | 'onDelivery' | 'onTimeChange'>;
+
+/** TimeChangeReceiver.kt starts this task. */
+const TIME_CHANGE_TASK_NAME = 'TimeChange';
 
 function getActionType({ type, detail }: Event): ReminderActionType | null {
   if (type === EventType.PRESS) {
@@ -23,10 +27,17 @@ function getActionType({ type, detail }: Event): ReminderActionType | null {
   return type === EventType.ACTION_PRESS && isButtonId ? actionId : null;
 }
 
-/** Call once per process: Notifee keeps a single background handler. */
-export function createNotificationEventSource(logger: Logger): NotificationEventSource {
+/**
+ * Call once per process: Notifee keeps a single background handler. `onTriggerFired` receives the
+ * notification's id before the delivery handlers run.
+ */
+export function createNotificationEventSource(
+  logger: Logger,
+  onTriggerFired: (notificationId: string) => void,
+): NotificationEventSource {
   const actionHandlers = new Set<(action: ReminderAction) => Promise<void>>();
   const deliveryHandlers = new Set<() => Promise<void>>();
+  const timeChangeHandlers = new Set<() => Promise<void>>();
 
   async function dispatchAction(
     type: ReminderActionType,
@@ -41,7 +52,7 @@ export function createNotificationEventSource(logger: Logger): NotificationEvent
 
   async function dispatchEvent(event: Event): Promise<void> {
     const { notification } = event.detail;
-    if (!notification) {
+    if (!notification?.id) {
       return;
     }
     const actionType = getActionType(event);
@@ -50,6 +61,7 @@ export function createNotificationEventSource(logger: Logger): NotificationEvent
     }
     // displayNotification emits DELIVERED too. Reporting that would let a handler retrigger itself.
     if (event.type === EventType.DELIVERED && isTriggerNotification(notification)) {
+      onTriggerFired(notification.id);
       await Promise.all([...deliveryHandlers].map(handler => handler()));
     }
   }
@@ -63,6 +75,10 @@ export function createNotificationEventSource(logger: Logger): NotificationEvent
     }
   }
 
+  async function dispatchTimeChange(): Promise<void> {
+    await Promise.all([...timeChangeHandlers].map(handler => handler()));
+  }
+
   function logFailure(error: unknown): void {
     logger.logError('dispatchNotificationEvent', error);
   }
@@ -70,6 +86,10 @@ export function createNotificationEventSource(logger: Logger): NotificationEvent
   // Android keeps its headless task alive until the returned promise settles.
   notifee.onBackgroundEvent(event => dispatchEvent(event).catch(logFailure));
   notifee.onForegroundEvent(event => void dispatchEvent(event).catch(logFailure));
+  AppRegistry.registerHeadlessTask(
+    TIME_CHANGE_TASK_NAME,
+    () => () => dispatchTimeChange().catch(logFailure),
+  );
   dispatchInitialPress().catch(logFailure);
 
   return {
@@ -81,6 +101,11 @@ export function createNotificationEventSource(logger: Logger): NotificationEvent
     onDelivery(handler) {
       deliveryHandlers.add(handler);
       return () => deliveryHandlers.delete(handler);
+    },
+
+    onTimeChange(handler) {
+      timeChangeHandlers.add(handler);
+      return () => timeChangeHandlers.delete(handler);
     },
   };
 }

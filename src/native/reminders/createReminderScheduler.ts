@@ -2,6 +2,7 @@ import notifee, {
   AlarmType,
   type Notification,
   type TimestampTrigger,
+  type TriggerNotification,
   TriggerType,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
@@ -15,7 +16,7 @@ import type {
 import { SECOND_MS } from '../../shared/time/durations';
 import { createNotificationEventSource } from './createNotificationEventSource';
 import {
-  buildAndroidChannel,
+  buildAndroidChannels,
   buildIosCategories,
   buildNotification,
   readReminderEvent,
@@ -25,14 +26,20 @@ import { getSchedulingPermissions } from './reminderPermissions';
 // iOS truncates a trigger to whole seconds, and never fires one that has passed when it is added.
 const MIN_TRIGGER_DELAY_MS = 2 * SECOND_MS;
 
-function buildTrigger(triggerAt: number, isExact: boolean): TimestampTrigger {
+function getAlarmType({ isInsistent }: ReminderEvent, isExact: boolean): AlarmType {
+  if (!isExact) {
+    return AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+  }
+  // Doze limits the rate of every alarm type except SET_ALARM_CLOCK.
+  return isInsistent ? AlarmType.SET_ALARM_CLOCK : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
+}
+
+function buildTrigger(event: ReminderEvent, isExact: boolean): TimestampTrigger {
   return {
     type: TriggerType.TIMESTAMP,
-    timestamp: Math.max(triggerAt, Date.now() + MIN_TRIGGER_DELAY_MS),
+    timestamp: Math.max(event.triggerAt, Date.now() + MIN_TRIGGER_DELAY_MS),
     // Without alarmManager, Notifee uses WorkManager, which Doze defers.
-    alarmManager: {
-      type: isExact ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
-    },
+    alarmManager: { type: getAlarmType(event, isExact) },
   };
 }
 
@@ -48,11 +55,13 @@ export function createReminderScheduler(logger: Logger): ReminderScheduler {
   let currentLabels: ReminderLabels | null = null;
   // On Android a cancel resolves before Notifee has deleted the trigger from its table.
   const supersededTriggerIds = new Set<string>();
+  const idsDisplayedByProcess = new Set<string>();
 
   async function displayDueEvent(event: ReminderEvent, labels: ReminderLabels): Promise<void> {
     const deliveredEvents = await listDelivered();
     const mode = deliveredEvents.some(({ id }) => id === event.id) ? 'update' : 'immediate';
     await notifee.displayNotification(buildNotification(event, labels, mode));
+    idsDisplayedByProcess.add(event.id);
     // iOS has replaced the pending request by its id. On Android the trigger is cancelled last, so
     // that it stays pending for a retry if displaying fails.
     if (Platform.OS === 'android') {
@@ -61,13 +70,40 @@ export function createReminderScheduler(logger: Logger): ReminderScheduler {
     }
   }
 
+  // Notifee numbers its PendingIntents from 0 in each Android process, so a new notification takes
+  // over the buttons of one that an earlier process displayed. An update gives that one new numbers.
+  // The others are left alone, since an update also stops the sound.
+  async function renewButtons(labels: ReminderLabels): Promise<void> {
+    for (const event of await listDelivered()) {
+      if (!idsDisplayedByProcess.has(event.id)) {
+        await notifee.displayNotification(buildNotification(event, labels, 'update'));
+        idsDisplayedByProcess.add(event.id);
+      }
+    }
+  }
+
+  // An Android upgrade can leave the stored triggers unreadable. Each listing then rejects until
+  // they are deleted.
+  async function listTriggers(): Promise<TriggerNotification[]> {
+    try {
+      return await notifee.getTriggerNotifications().catch(() => notifee.getTriggerNotifications());
+    } catch (error) {
+      logger.logError('listTriggers', error);
+      await notifee.cancelTriggerNotifications();
+      return [];
+    }
+  }
+
   return {
-    ...createNotificationEventSource(logger),
+    ...createNotificationEventSource(logger, id => idsDisplayedByProcess.add(id)),
 
     async setLabels(labels) {
       currentLabels = labels;
       if (Platform.OS === 'android') {
-        await notifee.createChannel(buildAndroidChannel(labels));
+        await notifee.createChannels(buildAndroidChannels(labels));
+        await renewButtons(labels).catch((error: unknown) =>
+          logger.logError('renewButtons', error),
+        );
       } else {
         await notifee.setNotificationCategories(buildIosCategories(labels));
       }
@@ -90,7 +126,7 @@ export function createReminderScheduler(logger: Logger): ReminderScheduler {
       // The same id replaces a trigger. Cancelling first would race with the creation on Android.
       await notifee.createTriggerNotification(
         buildNotification(event, currentLabels, 'trigger'),
-        buildTrigger(event.triggerAt, areExactAlarmsAllowed),
+        buildTrigger(event, areExactAlarmsAllowed),
       );
       supersededTriggerIds.delete(event.id);
       return 'scheduled';
@@ -101,7 +137,7 @@ export function createReminderScheduler(logger: Logger): ReminderScheduler {
     cancelAll: () => notifee.cancelAllNotifications(),
 
     async listPending() {
-      const events = readReminderEvents(await notifee.getTriggerNotifications());
+      const events = readReminderEvents(await listTriggers());
       return events.filter(({ id }) => !supersededTriggerIds.has(id));
     },
 

@@ -5,12 +5,14 @@ import {
   AndroidStyle,
   type IOSNotificationCategory,
   type Notification,
+  type NotificationAndroid,
   type NotificationIOS,
 } from '@notifee/react-native';
 import escape from 'lodash/escape';
 import { Platform } from 'react-native';
 
 import type {
+  NotificationKind,
   ReminderActionType,
   ReminderEvent,
   ReminderLabels,
@@ -20,12 +22,19 @@ import { lightColors } from '../../shared/theme/colors';
 /** `update` replaces a displayed notification, with no sound or banner. */
 type DeliveryMode = 'trigger' | 'immediate' | 'update';
 
+/** What the system still holds after an update from version 1.0. Its `id` starts with `kind:`. */
+type Version1Event = Omit<ReminderEvent, 'kind' | 'subjectIds' | 'isInsistent'>;
+
 interface ActionButton {
   id: ReminderActionType;
   title: string;
 }
 
-export const CHANNEL_ID = 'reminders';
+const STANDARD_CHANNEL_ID = 'reminders';
+/** InsistentChannel.kt creates this channel. */
+const INSISTENT_CHANNEL_ID = 'insistentReminders';
+
+export const CHANNEL_IDS = [STANDARD_CHANNEL_ID, INSISTENT_CHANNEL_ID];
 
 /** The one press action id for which Notifee launches the main activity. */
 export const BODY_PRESS_ACTION_ID = 'default';
@@ -34,9 +43,21 @@ const CATEGORY_IDS = ['singleDose', 'multipleDoses'] as const;
 
 type CategoryId = (typeof CATEGORY_IDS)[number];
 
-const IOS_AUDIBLE_OPTIONS: NotificationIOS = {
+// Android 7 has no channels, and takes `sound` and `importance` from the notification.
+const ANDROID_STANDARD_OPTIONS: NotificationAndroid = {
+  channelId: STANDARD_CHANNEL_ID,
+  category: AndroidCategory.REMINDER,
+  importance: AndroidImportance.HIGH,
   sound: 'default',
-  interruptionLevel: 'timeSensitive',
+};
+
+const ANDROID_INSISTENT_OPTIONS: NotificationAndroid = {
+  channelId: INSISTENT_CHANNEL_ID,
+  category: AndroidCategory.ALARM,
+  importance: AndroidImportance.HIGH,
+  // The file lasts 5 minutes. `loopSound` ends only with `timeoutAfter`, which also removes the
+  // notification.
+  sound: 'insistent',
 };
 
 const IOS_SILENT_OPTIONS: NotificationIOS = {
@@ -75,28 +96,29 @@ function buildAndroidContent(
     title: toHtml(event.title),
     body,
     android: {
-      channelId: CHANNEL_ID,
-      category: AndroidCategory.REMINDER,
+      ...(event.isInsistent ? ANDROID_INSISTENT_OPTIONS : ANDROID_STANDARD_OPTIONS),
       smallIcon: 'ic_notification',
       color: lightColors.accent,
       style: { type: AndroidStyle.BIGTEXT, text: body },
       pressAction: { id: BODY_PRESS_ACTION_ID },
       actions: buttons.map(({ id, title }) => ({ title: toHtml(title), pressAction: { id } })),
       onlyAlertOnce: mode === 'update',
-      // Android 7 has no channels, and takes these two from the notification.
-      importance: AndroidImportance.HIGH,
-      sound: 'default',
     },
   };
 }
 
 function buildIosContent(event: ReminderEvent, mode: DeliveryMode): Notification {
   const categoryId = getCategoryId(event);
-  const options = mode === 'update' ? IOS_SILENT_OPTIONS : IOS_AUDIBLE_OPTIONS;
+  const sound = event.isInsistent ? 'insistent.wav' : 'default';
+  const options: NotificationIOS =
+    mode === 'update' ? IOS_SILENT_OPTIONS : { sound, interruptionLevel: 'timeSensitive' };
+  // iOS runs no code on a delivery in the background, so a follow-up cannot remove the earlier
+  // notification of its doses. A shared `threadId` stacks them.
+  const [threadId] = event.doseEventIds;
   return {
     title: event.title,
     body: event.body,
-    ios: categoryId ? { ...options, categoryId } : options,
+    ios: categoryId ? { ...options, categoryId, threadId } : options,
   };
 }
 
@@ -115,7 +137,15 @@ export function buildNotification(
 /** `null` for a notification that the app did not create, such as Android's group summary. */
 export function readReminderEvent(notification: Notification): ReminderEvent | null {
   const json = notification.data?.reminderEvent;
-  return typeof json === 'string' ? (JSON.parse(json) as ReminderEvent) : null;
+  if (typeof json !== 'string') {
+    return null;
+  }
+  const event = JSON.parse(json) as ReminderEvent | Version1Event;
+  if ('kind' in event) {
+    return event;
+  }
+  const kind = event.id.split(':')[0] as NotificationKind;
+  return { ...event, kind, subjectIds: [], isInsistent: false };
 }
 
 export function isTriggerNotification(notification: Notification): boolean {
@@ -123,13 +153,12 @@ export function isTriggerNotification(notification: Notification): boolean {
 }
 
 /** Android fixes a channel's importance and sound at creation; only the name can change later. */
-export function buildAndroidChannel(labels: ReminderLabels): AndroidChannel {
-  return {
-    id: CHANNEL_ID,
-    name: labels.channelName,
-    importance: AndroidImportance.HIGH,
-    sound: 'default',
-  };
+export function buildAndroidChannels(labels: ReminderLabels): AndroidChannel[] {
+  const importance = AndroidImportance.HIGH;
+  return [
+    { id: STANDARD_CHANNEL_ID, name: labels.channelName, importance, sound: 'default' },
+    { id: INSISTENT_CHANNEL_ID, name: labels.insistentChannelName, importance },
+  ];
 }
 
 export function buildIosCategories(labels: ReminderLabels): IOSNotificationCategory[] {

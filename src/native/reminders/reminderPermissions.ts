@@ -2,7 +2,7 @@ import notifee, { AndroidNotificationSetting, AuthorizationStatus } from '@notif
 import { Platform } from 'react-native';
 
 import type { ReminderPermissions } from '../../shared/platform/ReminderPermissions';
-import { CHANNEL_ID } from './notificationContent';
+import { CHANNEL_IDS } from './notificationContent';
 
 interface SchedulingPermissions {
   areNotificationsAllowed: boolean;
@@ -16,6 +16,11 @@ export async function getSchedulingPermissions(): Promise<SchedulingPermissions>
     areNotificationsAllowed: authorizationStatus === AuthorizationStatus.AUTHORIZED,
     areExactAlarmsAllowed: android.alarm !== AndroidNotificationSetting.DISABLED,
   };
+}
+
+export async function findBlockedChannelId(): Promise<string | undefined> {
+  const blockStates = await Promise.all(CHANNEL_IDS.map(id => notifee.isChannelBlocked(id)));
+  return CHANNEL_IDS.find((_, index) => blockStates[index]);
 }
 
 export const reminderPermissions: ReminderPermissions = {
@@ -32,7 +37,7 @@ export const reminderPermissions: ReminderPermissions = {
     return {
       areNotificationsAllowed,
       areExactAlarmsAllowed,
-      isChannelAllowed: !(await notifee.isChannelBlocked(CHANNEL_ID)),
+      isChannelAllowed: (await findBlockedChannelId()) === undefined,
       isBatteryOptimized: await notifee.isBatteryOptimizationEnabled(),
     };
   },

@@ -2,16 +2,16 @@ import notifee from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 
 import type { SystemSettings, SystemSettingsPage } from '../../shared/platform/SystemSettings';
-import { CHANNEL_ID } from './notificationContent';
+import { findBlockedChannelId } from './reminderPermissions';
 
-function openAndroidPage(page: SystemSettingsPage): Promise<void> {
+async function openAndroidPage(page: SystemSettingsPage): Promise<void> {
   switch (page) {
     case 'app':
       return Linking.openSettings();
     case 'notifications':
       return notifee.openNotificationSettings();
     case 'notificationChannel':
-      return notifee.openNotificationSettings(CHANNEL_ID);
+      return notifee.openNotificationSettings(await findBlockedChannelId());
     case 'exactAlarms':
       return notifee.openAlarmPermissionSettings();
     case 'batteryOptimization':

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { enableLock } from '../../commands/lock/changeLockMode';
+import { useSettings } from '../../features/settings/useSettings';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { Card } from '../../shared/ui/cards/Card';
 import { Notice } from '../../shared/ui/feedback/Notice';
@@ -18,7 +19,7 @@ import { usePasswordForm } from '../../widgets/lock/usePasswordForm';
 export function SetPasswordScreen({ route }: RootScreenProps<'SetPassword'>): ReactNode {
   const { lockMode } = route.params;
   const { t } = useTranslation('lock');
-  const [hidesMedicineNames, setHidesMedicineNames] = useState(true);
+  const [hidesMedicineNames, setHidesMedicineNames] = useState(useSettings().hidesMedicineNames);
   const form = usePasswordForm({ newPassword: '', confirmation: '' }, async (context, values) => {
     const enabledMode = await enableLock(context, {
       lockMode,

@@ -1,7 +1,23 @@
 import type { Unsubscribe } from './Unsubscribe';
 
+/** iOS silently drops pending notifications beyond this count. */
+export const MAX_PENDING_COUNT = 64;
+
+/** docs/reminders.md says when each kind is displayed. */
+export type NotificationKind =
+  | 'dose'
+  | 'snooze'
+  | 'followUp'
+  | 'refill'
+  | 'renewal'
+  | 'test'
+  | 'actionFailure'
+  | 'staleAction'
+  | 'syncFailure';
+
 export interface ReminderEvent {
   id: string;
+  kind: NotificationKind;
   /** Epoch milliseconds. */
   triggerAt: number;
   /** Plain text; an implementation escapes it where the platform parses markup. */
@@ -10,6 +26,10 @@ export interface ReminderEvent {
   body: string;
   /** Empty unless the notification reminds of doses. Only those have action buttons. */
   doseEventIds: string[];
+  /** The medicine of a `refill`, or the dose events of an `actionFailure`. Otherwise empty. */
+  subjectIds: string[];
+  /** Plays the long sound, on Android on the alarm stream. */
+  isInsistent: boolean;
 }
 
 export type ReminderActionType = 'taken' | 'snooze' | 'open';
@@ -22,6 +42,7 @@ export interface ReminderAction {
 
 export interface ReminderLabels {
   channelName: string;
+  insistentChannelName: string;
   taken: string;
   /** Replaces `taken` on a notification with several `doseEventIds`. */
   allTaken: string;
@@ -49,4 +70,6 @@ export interface ReminderScheduler {
   onAction(handler: (action: ReminderAction) => Promise<void>): Unsubscribe;
   /** Reports a fired trigger: always on Android, and in the foreground only on iOS. */
   onDelivery(handler: () => Promise<void>): Unsubscribe;
+  /** Reports a change of the clock or zone, also to a closed app. Never fires on iOS. */
+  onTimeChange(handler: () => Promise<void>): Unsubscribe;
 }

@@ -1,5 +1,5 @@
 import type { PlatformServices } from '../../../src/shared/platform/PlatformServices';
-import { createFileSystemModule } from '../mocks/createFileSystemModule';
+import { createNativeModules } from '../mocks/createNativeModules';
 import { mockNotifee } from '../mocks/mockNotifee';
 import { loadAdapter, PLATFORMS } from '../mocks/mockPlatform';
 
@@ -11,27 +11,6 @@ jest.mock('react-native-nitro-modules', () => ({
     }),
   },
 }));
-
-function createNativeModules() {
-  const storedValues = new Map<string, string>();
-  return {
-    BiometricEnrollment: {},
-    HtmlToPdf: {},
-    RNAsyncStorage: {
-      legacy_multiGet: async ([key]: [string]) => [[key, storedValues.get(key) ?? null]],
-      legacy_multiSet: async ([[key, value]]: [[string, string]]) => storedValues.set(key, value),
-      legacy_multiRemove: async ([key]: [string]) => storedValues.delete(key),
-    },
-    RNBootSplash: { hide: jest.fn().mockResolvedValue(true) },
-    RNDocumentPicker: {},
-    RNFSManager: createFileSystemModule(),
-    RNHapticFeedback: { trigger: jest.fn() },
-    RNKeychainManager: {},
-    RNLocalize: { getLocales: jest.fn() },
-    RNPermissions: {},
-    ScreenPrivacy: { setAppSwitcherHidden: jest.fn() },
-  };
-}
 
 describe.each(PLATFORMS)('native services on %s', platform => {
   function setUpServices() {

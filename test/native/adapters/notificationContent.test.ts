@@ -4,11 +4,12 @@ const HIGH_IMPORTANCE = 4;
 const BIG_TEXT_STYLE = 1;
 
 describe('notification content on Android', () => {
-  it('creates an audible channel of high importance', async () => {
+  it('creates audible channels of high importance', async () => {
     const { nativeModule } = await setUpScheduler('android');
 
-    expect(nativeModule.createChannel.mock.calls).toMatchObject([
-      [{ id: 'reminders', name: 'Reminders', importance: HIGH_IMPORTANCE, sound: 'default' }],
+    expect(nativeModule.createChannels.mock.lastCall[0]).toMatchObject([
+      { id: 'reminders', name: 'Reminders', importance: HIGH_IMPORTANCE, sound: 'default' },
+      { id: 'insistentReminders', name: 'Insistent reminders', importance: HIGH_IMPORTANCE },
     ]);
   });
 
@@ -83,6 +84,14 @@ describe('notification content on iOS', () => {
     expect(notification.ios.categoryId).toBe(expectedCategoryId);
   });
 
+  it('stacks the notifications of one dose in a thread', async () => {
+    const { scheduleTrigger } = await setUpScheduler('ios');
+
+    const { notification } = await scheduleTrigger({ kind: 'followUp', doseEventIds: ['a'] });
+
+    expect(notification.ios.threadId).toBe('a');
+  });
+
   it('registers the categories again with new labels', async () => {
     const { scheduler, nativeModule } = await setUpScheduler('ios');
     const snoozeAction = { id: 'snooze', title: 'Später' };
@@ -100,39 +109,52 @@ describe.each([
   {
     platform: 'android',
     audibleOptions: { channelId: 'reminders', onlyAlertOnce: false },
+    insistentOptions: { channelId: 'insistentReminders', category: 'alarm', sound: 'insistent' },
     silentOptions: { onlyAlertOnce: true },
   },
   {
     platform: 'ios',
     audibleOptions: { sound: 'default', interruptionLevel: 'timeSensitive' },
+    insistentOptions: { sound: 'insistent.wav', interruptionLevel: 'timeSensitive' },
     silentOptions: {
       interruptionLevel: 'passive',
       foregroundPresentationOptions: { banner: false, sound: false, list: true },
     },
   },
-] as const)('notification sound on $platform', ({ platform, audibleOptions, silentOptions }) => {
-  it('is on for a trigger', async () => {
-    const { scheduleTrigger } = await setUpScheduler(platform);
+] as const)(
+  'notification sound on $platform',
+  ({ platform, audibleOptions, insistentOptions, silentOptions }) => {
+    it('is on for a trigger', async () => {
+      const { scheduleTrigger } = await setUpScheduler(platform);
 
-    const { notification } = await scheduleTrigger();
+      const { notification } = await scheduleTrigger();
 
-    expect(notification[platform]).toMatchObject(audibleOptions);
-  });
+      expect(notification[platform]).toMatchObject(audibleOptions);
+    });
 
-  it('is on for a due event', async () => {
-    const { scheduleDueEvent } = await setUpScheduler(platform);
+    it('is the long one for an insistent event', async () => {
+      const { scheduleTrigger } = await setUpScheduler(platform);
 
-    const notification = await scheduleDueEvent();
+      const { notification } = await scheduleTrigger({ isInsistent: true });
 
-    expect(notification[platform]).toMatchObject(audibleOptions);
-  });
+      expect(notification[platform]).toMatchObject(insistentOptions);
+    });
 
-  it('is off for a due event whose id is already displayed', async () => {
-    const { nativeModule, scheduleTrigger, scheduleDueEvent } = await setUpScheduler(platform);
-    nativeModule.getDisplayedNotifications.mockResolvedValue([await scheduleTrigger()]);
+    it('is on for a due event', async () => {
+      const { scheduleDueEvent } = await setUpScheduler(platform);
 
-    const notification = await scheduleDueEvent();
+      const notification = await scheduleDueEvent();
 
-    expect(notification[platform]).toMatchObject(silentOptions);
-  });
-});
+      expect(notification[platform]).toMatchObject(audibleOptions);
+    });
+
+    it('is off for a due event whose id is already displayed', async () => {
+      const { nativeModule, scheduleTrigger, scheduleDueEvent } = await setUpScheduler(platform);
+      nativeModule.getDisplayedNotifications.mockResolvedValue([await scheduleTrigger()]);
+
+      const notification = await scheduleDueEvent();
+
+      expect(notification[platform]).toMatchObject(silentOptions);
+    });
+  },
+);

@@ -1,5 +1,6 @@
 import {
   buildReminderEvent,
+  LABELS,
   loadScheduler,
   mockNotifee,
   setUpScheduler,
@@ -110,4 +111,15 @@ it("keeps Android's headless task running while a handler is pending", async () 
   await jest.runAllTimersAsync();
 
   expect(handleTaskEnd).not.toHaveBeenCalled();
+});
+
+it('does not silence the Android notification whose trigger started the process', async () => {
+  const { notification, nativeModule, scheduler, emitBackgroundEvent } =
+    await setUpHandlers('android');
+  nativeModule.getDisplayedNotifications.mockResolvedValue([{ notification }]);
+  await emitBackgroundEvent({ type: EVENT_TYPE.delivered, detail: { notification } });
+
+  await scheduler.setLabels(LABELS);
+
+  expect(nativeModule.displayNotification).not.toHaveBeenCalled();
 });

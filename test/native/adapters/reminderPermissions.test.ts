@@ -50,7 +50,6 @@ describe('reminderPermissions', () => {
 describe('systemSettings', () => {
   it.each([
     ['notifications', 'openNotificationSettings', [null]],
-    ['notificationChannel', 'openNotificationSettings', ['reminders']],
     ['exactAlarms', 'openAlarmPermissionSettings', []],
     ['batteryOptimization', 'openBatteryOptimizationSettings', []],
   ] as const)('opens the %s page on Android', async (page, nativeMethod, expectedArguments) => {
@@ -60,6 +59,18 @@ describe('systemSettings', () => {
 
     expect(nativeModule[nativeMethod].mock.calls).toEqual([expectedArguments]);
   });
+
+  it.each(['reminders', 'insistentReminders'])(
+    'opens the page of the blocked channel %s',
+    async channelId => {
+      const { systemSettings, nativeModule } = setUpAdapters('android');
+      nativeModule.isChannelBlocked.mockImplementation(async id => id === channelId);
+
+      await systemSettings.openPage('notificationChannel');
+
+      expect(nativeModule.openNotificationSettings).toHaveBeenCalledWith(channelId);
+    },
+  );
 
   it.each([
     ['app', 'android'],

@@ -6,7 +6,7 @@ import {
 } from '../mocks/mockNotifee';
 import { PLATFORMS } from '../mocks/mockPlatform';
 
-const ALARM_TYPE = { inexactWhileIdle: 1, exactWhileIdle: 3 };
+const ALARM_TYPE = { inexactWhileIdle: 1, exactWhileIdle: 3, alarmClock: 4 };
 const CANCEL_SCOPE = { all: 0, trigger: 2 };
 
 describe.each(PLATFORMS)('reminder scheduler on %s', platform => {
@@ -83,6 +83,15 @@ describe.each(PLATFORMS)('reminder scheduler on %s', platform => {
     expect(events).toEqual([]);
   });
 
+  it('keeps the triggers when listing them fails once', async () => {
+    const { scheduler, nativeModule, scheduleTrigger } = await setUpScheduler(platform);
+    nativeModule.getTriggerNotifications
+      .mockResolvedValue([await scheduleTrigger()])
+      .mockRejectedValueOnce(new Error('SQLITE_BUSY'));
+
+    expect(await scheduler.listPending()).toHaveLength(1);
+  });
+
   it('cancels all notifications', async () => {
     const { scheduler, nativeModule } = await setUpScheduler(platform);
 
@@ -123,6 +132,21 @@ describe('reminder scheduler on Android only', () => {
 
     expect(trigger.alarmManager).toEqual({ type: expectedType });
   });
+
+  it.each([
+    ['allowed', 1, ALARM_TYPE.alarmClock],
+    ['denied', 0, ALARM_TYPE.inexactWhileIdle],
+  ])(
+    'chooses the insistent alarm type when exact alarms are %s',
+    async (_name, setting, expectedType) => {
+      const { nativeModule, scheduleTrigger } = await setUpScheduler('android');
+      nativeModule.settings.android.alarm = setting;
+
+      const { trigger } = await scheduleTrigger({ isInsistent: true });
+
+      expect(trigger.alarmManager).toEqual({ type: expectedType });
+    },
+  );
 
   it('schedules while the channel is blocked, so that unblocking needs no app launch', async () => {
     const { scheduler, nativeModule } = await setUpScheduler('android');

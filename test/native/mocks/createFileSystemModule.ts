@@ -62,3 +62,9 @@ export function createFileSystemModule(initialContents: Record<string, string | 
     },
   };
 }
+
+/** react-native-quick-base64's native module, which encodes the bytes of a file. */
+export const QuickBase64 = {
+  base64FromArrayBuffer: (buffer: ArrayBuffer) => Buffer.from(buffer).toString('base64'),
+  base64ToArrayBuffer: (base64: string) => new Uint8Array(Buffer.from(base64, 'base64')).buffer,
+};

@@ -10,6 +10,7 @@ const EVENT_NAME = 'app.notifee.notification-event';
 
 export const LABELS = {
   channelName: 'Reminders',
+  insistentChannelName: 'Insistent reminders',
   taken: 'Taken',
   allTaken: 'All taken',
   snooze: 'Snooze 10 min',
@@ -18,10 +19,13 @@ export const LABELS = {
 export function buildReminderEvent(overrides: Partial<ReminderEvent> = {}): ReminderEvent {
   return {
     id: 'notification-1',
+    kind: 'dose',
     triggerAt: Date.parse('2027-02-01T13:00:00Z'),
     title: 'Time for your medicine',
     body: 'Metformin 500 mg',
     doseEventIds: ['dose-1'],
+    subjectIds: [],
+    isInsistent: false,
     ...overrides,
   };
 }
@@ -37,7 +41,7 @@ function createNotifeeModule() {
     cancelAllNotificationsWithIds: jest.fn(),
     cancelNotification: jest.fn(),
     cancelTriggerNotification: jest.fn(),
-    createChannel: jest.fn().mockResolvedValue(null),
+    createChannels: jest.fn().mockResolvedValue(null),
     createTriggerNotification: jest.fn().mockResolvedValue(null),
     displayNotification: jest.fn().mockResolvedValue(null),
     getDisplayedNotifications: jest.fn().mockResolvedValue([]),
@@ -54,11 +58,17 @@ function createNotifeeModule() {
   };
 }
 
+/** Runs a task that was registered since the last `mockNotifee`. */
+export function runHeadlessTask(taskName: string, data?: unknown): Promise<void> {
+  const { registerHeadlessTask } = jest.requireActual('react-native').AppRegistry;
+  return new Map(registerHeadlessTask.mock.calls).get(taskName)()(data);
+}
+
 /** Notifee's own Jest mock skips validation, so only its native module is replaced. */
 export function mockNotifee(platform: PlatformName) {
   const nativeModule = createNotifeeModule();
   const reactNative = mockPlatform(platform, { NotifeeApiModule: nativeModule });
-  const registerHeadlessTask = jest.spyOn(reactNative.AppRegistry, 'registerHeadlessTask');
+  jest.spyOn(reactNative.AppRegistry, 'registerHeadlessTask');
 
   function emitForegroundEvent(event: Event): void {
     reactNative.DeviceEventEmitter.emit(EVENT_NAME, event);
@@ -70,8 +80,7 @@ export function mockNotifee(platform: PlatformName) {
       reactNative.DeviceEventEmitter.emit(`${EVENT_NAME}-background`, event);
       return;
     }
-    const getTask = new Map(registerHeadlessTask.mock.calls).get(EVENT_NAME);
-    await getTask?.()(event);
+    await runHeadlessTask(EVENT_NAME, event);
   }
 
   return { nativeModule, reactNative, emitForegroundEvent, emitBackgroundEvent };

@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { sendTestReminder } from '../../../commands/reminders/sendTestReminder';
+import { sendTestReminder } from '../../../commands/reminders/displayNotification';
 import { useCommand } from '../../../commands/useCommand';
 import { getReminderState, type ReminderState } from '../../../features/reminders/reminderState';
 import { useReminderStatus } from '../../../features/reminders/reminderStatusSlice';
@@ -48,7 +48,7 @@ export function ReminderSummaryCard(): ReactNode {
   }
 
   async function handleTestPress(): Promise<void> {
-    const result = await sendTest();
+    const result = await sendTest('standard');
     if (result.isSuccess) {
       showToast(
         result.value === 'scheduled'
