@@ -5,20 +5,8 @@ function getPasswordField(page) {
   return page.getByRole('textbox', { name: 'Password', exact: true });
 }
 
-async function submitPassword(app, password) {
-  await app.fillField('Password', password);
-  await app.pressButton('Unlock');
-}
-
-async function failFiveAttempts(app) {
-  for (let attemptIndex = 0; attemptIndex < 5; attemptIndex += 1) {
-    await submitPassword(app, 'incorrect');
-    await app.page.getByRole('alert').waitFor();
-  }
-}
-
 async function openSettingsRow(app, name) {
-  await submitPassword(app, TEST_PASSWORD);
+  await app.submitPassword(TEST_PASSWORD);
   await app.openTab('settings');
   await app.pressRow(name);
 }
@@ -33,7 +21,7 @@ async function suspendAppFor61Seconds(device) {
 test.beforeEach(({ preview }) => preview.open({ scenario: 'locked' }));
 
 test('blocks the input for 30 s after 5 incorrect passwords', async ({ app, page }) => {
-  await failFiveAttempts(app);
+  await app.failUnlockAttempts(5);
 
   await expect(getPasswordField(page)).not.toBeEditable();
   // The preview's clock keeps running.
@@ -41,7 +29,7 @@ test('blocks the input for 30 s after 5 incorrect passwords', async ({ app, page
 });
 
 test('keeps the block through a restart', async ({ app, page, preview }) => {
-  await failFiveAttempts(app);
+  await app.failUnlockAttempts(5);
 
   await preview.restart();
 
@@ -95,7 +83,7 @@ test.describe('when the app locks over an open sheet', () => {
   });
 
   test('restores the sheet after unlocking', async ({ app, page }) => {
-    await submitPassword(app, TEST_PASSWORD);
+    await app.submitPassword(TEST_PASSWORD);
 
     await expect(page.getByRole('radio', { name: 'Dark' })).toBeInViewport();
   });

@@ -1,11 +1,5 @@
 import { TEST_PASSWORD } from '../../dev/scenarios/testPassword';
-import type { AppDriver } from '../support/AppDriver';
 import type { ScreenFlow } from './ScreenFlow';
-
-async function submitPassword(app: AppDriver, password: string): Promise<void> {
-  await app.fillField(app.t('lock:fields.password'), password);
-  await app.pressButton(app.t('lock:lockScreen.unlock'));
-}
 
 export const LOCK_FLOWS: ScreenFlow[] = [
   {
@@ -51,18 +45,15 @@ export const LOCK_FLOWS: ScreenFlow[] = [
       await capture('forgotten password', 'sheet');
       await app.closeSheet();
 
-      await submitPassword(app, 'incorrect');
+      await app.failUnlockAttempts(1);
       await app.waitForText(t('lock:failures.incorrectPassword'));
       await capture('incorrect password');
-      for (let attemptCount = 1; attemptCount < 5; attemptCount += 1) {
-        await submitPassword(app, 'incorrect');
-        await app.page.getByRole('alert').waitFor();
-      }
+      await app.failUnlockAttempts(4);
       await capture('blocked');
 
       await device.setTime('2027-01-08T12:58:00-05:00');
       await device.setFault('keychainError');
-      await submitPassword(app, TEST_PASSWORD);
+      await app.submitPassword(TEST_PASSWORD);
       await app.waitForText(t('lock:failures.checkFailed'));
       await capture('keychain error');
 

@@ -17,7 +17,7 @@ function measureOverflow(page: Page): Promise<number> {
     const overflows = [...document.querySelectorAll('#app div')]
       .filter(element => ['auto', 'scroll'].includes(getComputedStyle(element).overflowY))
       .filter(element => !element.closest('[aria-hidden=true], [inert]'))
-      .filter(element => !topSheet || element.contains(topSheet))
+      .filter(element => !topSheet || topSheet.contains(element))
       .map(element => element.scrollHeight - element.clientHeight);
     return Math.max(0, ...overflows);
   });

@@ -59,7 +59,7 @@ export class AppDriver {
   async closeSheet(): Promise<void> {
     const sheets = this.page.getByRole('dialog');
     const topSheet = sheets.nth((await sheets.count()) - 1);
-    await this.page.mouse.click(1, 1);
+    await this.page.locator('#app').click({ position: { x: 1, y: 1 } });
     await topSheet.waitFor({ state: 'detached' });
   }
 
@@ -82,6 +82,18 @@ export class AppDriver {
 
   async revealDeleteButton(rowTitle: string): Promise<void> {
     await swipeElement(this.getRow(rowTitle), { deltaX: -110 });
+  }
+
+  async submitPassword(password: string): Promise<void> {
+    await this.fillField(this.t('lock:fields.password'), password);
+    await this.pressButton(this.t('lock:lockScreen.unlock'));
+  }
+
+  async failUnlockAttempts(attemptCount: number): Promise<void> {
+    for (let attemptIndex = 0; attemptIndex < attemptCount; attemptIndex += 1) {
+      await this.submitPassword('incorrect');
+      await this.page.getByRole('alert').waitFor();
+    }
   }
 
   async completeOnboarding(): Promise<void> {

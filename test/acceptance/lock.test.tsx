@@ -39,6 +39,17 @@ describe('with the password lock', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('Try again in 30 s');
   });
 
+  it('shows no error once the block has ended', async () => {
+    await failAttempt(app, 4);
+    await renderApp(app);
+    await submitUnlockForm('incorrect');
+
+    await act(async () => advanceClock(app, 30));
+    await screen.findByRole('button', { name: 'Unlock' });
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   it('counts a long block down in minutes', async () => {
     await failAttempt(app, 15);
     await renderApp(app);

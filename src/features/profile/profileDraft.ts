@@ -1,6 +1,7 @@
 import Joi from 'joi';
 
 import type { FileStore } from '../../shared/platform/FileStore';
+import { hasVisibleText } from '../../shared/text/hasVisibleText';
 import type { Profile } from './profileRepository';
 
 export const MAX_PROFILE_NAME_LENGTH = 60;
@@ -27,11 +28,10 @@ export function createProfileDraft(profile: Profile | null): ProfileDraft {
 }
 
 export function findNameError(name: string): 'empty' | 'tooLong' | null {
-  const { error } = profileNameSchema.validate(name);
-  if (!error) {
-    return null;
+  if (!hasVisibleText(name)) {
+    return 'empty';
   }
-  return error.details[0]?.type === 'string.max' ? 'tooLong' : 'empty';
+  return profileNameSchema.validate(name).error ? 'tooLong' : null;
 }
 
 export function isAllergiesTextValid(allergies: string): boolean {

@@ -30,6 +30,9 @@ export function LockScreen(): ReactNode {
     unlockWithPassword(context, currentPassword),
   );
 
+  // The countdown needs the room of the message at large text sizes.
+  const isMessageHidden = isTextLarge && form.remainingBlockSeconds > 0;
+
   // Neither the back button nor the keyboard may reach the hidden screens.
   useAndroidBackHandler(BackHandler.exitApp);
   useLayoutEffect(() => Keyboard.dismiss(), []);
@@ -43,13 +46,15 @@ export function LockScreen(): ReactNode {
         ]}
       >
         <View style={styles.header}>
-          <LogoMark />
+          {!isTextLarge && <LogoMark />}
           <Text role="heading" variant="title" color="onGradient" isCentered style={styles.title}>
             {t('lockScreen.title')}
           </Text>
-          <Text color="onGradient" isCentered>
-            {t('lockScreen.message')}
-          </Text>
+          {!isMessageHidden && (
+            <Text color="onGradient" isCentered>
+              {t('lockScreen.message')}
+            </Text>
+          )}
         </View>
         <View style={styles.form}>
           <CurrentPasswordField

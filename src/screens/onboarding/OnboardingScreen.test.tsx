@@ -20,6 +20,7 @@ describe('on iOS', () => {
 
   it.each([
     ['  ', 'Enter your name'],
+    ['\u200B\u3164', 'Enter your name'],
     ['x'.repeat(61), 'Use at most 60 characters'],
   ])('refuses the name "%s"', async (name, expectedMessage) => {
     await submitName(name);

@@ -24,7 +24,7 @@ export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation(['profile', 'settings']);
   const navigation = useRootNavigation();
   const styles = useStyles();
-  const save = useCommand(saveProfile);
+  const runSaveProfile = useCommand(saveProfile);
   const requestPermission = useCommand(requestNotificationPermission);
   const openSettings = useCommand(openSystemSettings);
   const [isAlarmSheetOpen, setIsAlarmSheetOpen] = useState(false);
@@ -35,13 +35,13 @@ export function OnboardingScreen(): ReactNode {
     if (permissions?.areNotificationsAllowed && permissions.areExactAlarmsAllowed === false) {
       setIsAlarmSheetOpen(true);
     } else {
-      await save(draft);
+      await runSaveProfile(draft);
     }
   });
 
   function handleAlarmSheetClose(): void {
     setIsAlarmSheetOpen(false);
-    void save(form.values);
+    void runSaveProfile(form.values);
   }
 
   return (

@@ -24,11 +24,11 @@ const PHOTO_SIZE = 112;
 export function ProfileEditorScreen(): ReactNode {
   const { t } = useTranslation('profile');
   const styles = useStyles();
-  const save = useCommand(saveProfile);
+  const runSaveProfile = useCommand(saveProfile);
   const [isFinished, setIsFinished] = useState(false);
 
   const form = useProfileForm(async draft => {
-    const result = await save(draft);
+    const result = await runSaveProfile(draft);
     if (result.isSuccess) {
       showToast({ message: t('editor.saved') });
       setIsFinished(true);

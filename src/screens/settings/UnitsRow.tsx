@@ -35,6 +35,7 @@ export function UnitsRow(): ReactNode {
         onClose={closeSheet}
         title={t('units.title')}
         message={t('units.message')}
+        footer={<Button label={t('common:done')} onPress={closeSheet} />}
       >
         <Field label={t('readings:kind.sugar')}>
           <SegmentedControl
@@ -52,7 +53,6 @@ export function UnitsRow(): ReactNode {
             onChange={value => save({ weightUnit: value })}
           />
         </Field>
-        <Button label={t('common:done')} onPress={closeSheet} />
       </BottomSheet>
     </>
   );

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { MINUTE_MS, SECOND_MS } from '../../shared/time/durations';
 import { Icon } from '../../shared/ui/icons/Icon';
+import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import { Text } from '../../shared/ui/text/Text';
 
 const SECONDS_PER_MINUTE = MINUTE_MS / SECOND_MS;
@@ -17,6 +18,7 @@ interface BlockCountdownProps {
 
 export function BlockCountdown({ remainingSeconds, isOnGradient }: BlockCountdownProps): ReactNode {
   const { t } = useTranslation('lock');
+  const isTextLarge = useIsTextLarge();
   const styles = useStyles();
   const minutes = Math.floor(remainingSeconds / SECONDS_PER_MINUTE);
   const seconds = remainingSeconds % SECONDS_PER_MINUTE;
@@ -24,8 +26,8 @@ export function BlockCountdown({ remainingSeconds, isOnGradient }: BlockCountdow
 
   return (
     <View accessible role="timer" style={[styles.countdown, isOnGradient && styles.onGradient]}>
-      <Icon icon={Timer} color={color} size={20} strokeWidth={2} />
-      <Text variant="bodyStrong" color={color} style={styles.text}>
+      {!isTextLarge && <Icon icon={Timer} color={color} size={20} strokeWidth={2} />}
+      <Text variant={isTextLarge ? 'labelStrong' : 'bodyStrong'} color={color} style={styles.text}>
         {t(minutes > 0 ? 'countdown.minutes' : 'countdown.seconds', { minutes, seconds })}
       </Text>
     </View>

@@ -33,7 +33,7 @@ export function CurrentPasswordField({
         autoComplete="current-password"
         enterKeyHint="done"
         submitBehavior="submit"
-        onSubmitEditing={() => void form.submit()}
+        onSubmitEditing={() => void form.submitForm()}
         {...fieldProps}
         {...inputProps}
         error={getErrorMessage()}

@@ -1,10 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { eraseAllData } from '../../commands/erase/eraseAllData';
 import { useCommandContext } from '../../commands/useCommand';
-import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { Button } from '../../shared/ui/buttons/Button';
 import { FieldError } from '../../shared/ui/fields/FieldError';
 import { BottomSheet } from '../../shared/ui/sheets/BottomSheet';
@@ -26,7 +24,6 @@ export function EraseDataSheets({
 }: EraseDataSheetsProps): ReactNode {
   const { t } = useTranslation('lock');
   const context = useCommandContext();
-  const styles = useStyles();
   const [finalStep, setFinalStep] = useState<'closed' | 'open' | 'failed'>('closed');
 
   function closeFinalStep(): void {
@@ -59,18 +56,14 @@ export function EraseDataSheets({
         onClose={closeFinalStep}
         title={t('erase.final.title')}
         message={t('erase.final.message')}
-      >
-        {finalStep === 'failed' && <FieldError message={t('erase.final.failed')} />}
-        {/* The safe button takes the position of the first confirmation, against a double tap. */}
-        <View style={styles.buttons}>
-          <Button variant="tinted" label={t('erase.final.keep')} onPress={closeFinalStep} />
-          <Button variant="danger" label={t('erase.final.confirm')} onPress={handleErase} />
-        </View>
-      </BottomSheet>
+        footer={
+          <>
+            {finalStep === 'failed' && <FieldError message={t('erase.final.failed')} />}
+            <Button variant="tinted" label={t('erase.final.keep')} onPress={closeFinalStep} />
+            <Button variant="danger" label={t('erase.final.confirm')} onPress={handleErase} />
+          </>
+        }
+      />
     </>
   );
 }
-
-const useStyles = createStyleHook(({ spacing }) => ({
-  buttons: { gap: spacing.sm, paddingTop: spacing.sm },
-}));

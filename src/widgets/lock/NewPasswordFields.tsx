@@ -33,7 +33,7 @@ export function NewPasswordFields({ form, firstFieldRef }: NewPasswordFieldsProp
         label={t('fields.confirmation')}
         autoComplete="new-password"
         enterKeyHint="done"
-        onSubmitEditing={() => void form.submit()}
+        onSubmitEditing={() => void form.submitForm()}
       />
     </>
   );

@@ -18,7 +18,7 @@ interface PasswordSubmitButtonProps {
 
 /** Shows the failures that belong to no field. During the backoff, the countdown replaces it. */
 export function PasswordSubmitButton({
-  form: { isSubmitting, remainingBlockSeconds, result, submit },
+  form: { isSubmitting, remainingBlockSeconds, result, submitForm },
   label,
   isOnGradient = false,
 }: PasswordSubmitButtonProps): ReactNode {
@@ -39,7 +39,7 @@ export function PasswordSubmitButton({
         variant={isOnGradient ? GRADIENT_VARIANTS[colorScheme] : 'primary'}
         label={result === 'checkFailed' ? t('common:retry') : label}
         isLoading={isSubmitting}
-        onPress={submit}
+        onPress={submitForm}
       />
     </>
   );

@@ -20,10 +20,10 @@ interface PasswordInputProps {
 
 export interface PasswordForm<FieldName extends PasswordFieldName = never> {
   getInputProps: (name: FieldName) => PasswordInputProps;
-  submit: () => Promise<void>;
+  submitForm: () => Promise<void>;
   isSubmitting: boolean;
   hasChanges: boolean;
-  /** The result of the last submission, until the next edit or submission. */
+  /** The result of the last submission, until the next edit or submission, or the end of a block. */
   result: LockResult | null;
   /** 0 when a password may be tried. */
   remainingBlockSeconds: number;
@@ -62,6 +62,16 @@ export function usePasswordForm<FieldName extends PasswordFieldName>(
     },
   });
 
+  // A fifth attempt starts its block before the check, which may still succeed.
+  const isBlocked = remainingBlockSeconds > 0 && !formik.isSubmitting;
+  const [wasBlocked, setWasBlocked] = useState(isBlocked);
+  if (isBlocked !== wasBlocked) {
+    setWasBlocked(isBlocked);
+    if (!isBlocked && result !== 'success') {
+      setResult(null);
+    }
+  }
+
   return {
     getInputProps(name) {
       const { error, touched } = formik.getFieldMeta(name);
@@ -74,7 +84,7 @@ export function usePasswordForm<FieldName extends PasswordFieldName>(
         },
       };
     },
-    async submit() {
+    async submitForm() {
       if (!formik.isSubmitting && result !== 'success') {
         setResult(null);
         await formik.submitForm();
@@ -83,7 +93,6 @@ export function usePasswordForm<FieldName extends PasswordFieldName>(
     isSubmitting: formik.isSubmitting,
     hasChanges: formik.dirty,
     result,
-    // A fifth attempt starts its block before the check, which may still succeed.
-    remainingBlockSeconds: formik.isSubmitting ? 0 : remainingBlockSeconds,
+    remainingBlockSeconds: isBlocked ? remainingBlockSeconds : 0,
   };
 }

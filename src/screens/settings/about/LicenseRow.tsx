@@ -24,13 +24,19 @@ export function LicenseRow({ asset }: LicenseRowProps): ReactNode {
   return (
     <View style={styles.row}>
       <ListRow title={title} description={name} onPress={() => setIsOpen(true)} />
-      <BottomSheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+      <BottomSheet
+        title={title}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        footer={
+          <Button variant="muted" label={t('common:close')} onPress={() => setIsOpen(false)} />
+        }
+      >
         {paragraphs.map(paragraph => (
           <Text key={paragraph} variant="detail" color="textSecondary" style={styles.paragraph}>
             {paragraph}
           </Text>
         ))}
-        <Button variant="muted" label={t('common:close')} onPress={() => setIsOpen(false)} />
       </BottomSheet>
     </View>
   );

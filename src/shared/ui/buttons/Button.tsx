@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
@@ -7,6 +7,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { DISABLED_OPACITY } from '../../theme/tokens';
 import { GradientFill } from '../graphics/GradientFill';
 import { Icon, type IconComponent } from '../icons/Icon';
+import { SubmitEndContext } from '../layout/errorScrolling';
 import { useIsTextLarge } from '../layout/useIsTextLarge';
 import { Text } from '../text/Text';
 import type { Action } from './Action';
@@ -44,6 +45,12 @@ export function Button({
   const isTextLarge = useIsTextLarge();
   const styles = useStyles();
   const { background } = BUTTON_COLORS[variant];
+  const onSubmitEnd = useContext(SubmitEndContext);
+
+  function handlePress(): unknown {
+    const result = onPress();
+    return onSubmitEnd ? Promise.resolve(result).finally(onSubmitEnd) : result;
+  }
 
   return (
     <Touchable
@@ -51,7 +58,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={onPress}
+      onPress={handlePress}
       style={[
         styles.button,
         isCompact && styles.compact,

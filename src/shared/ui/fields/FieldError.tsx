@@ -1,9 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useContext, useEffect, useRef } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
 import { Icon } from '../icons/Icon';
+import { RegisterErrorContext } from '../layout/errorScrolling';
 import { Text } from '../text/Text';
 
 interface FieldErrorProps {
@@ -15,6 +16,13 @@ interface FieldErrorProps {
 
 export function FieldError({ message, isOnGradient = false }: FieldErrorProps): ReactNode {
   const styles = useStyles();
+  const registerError = useContext(RegisterErrorContext);
+  const viewRef = useRef<View>(null);
+
+  useEffect(
+    () => (message && viewRef.current ? registerError?.(viewRef.current) : undefined),
+    [message, registerError],
+  );
 
   useEffect(() => {
     if (message) {
@@ -26,7 +34,12 @@ export function FieldError({ message, isOnGradient = false }: FieldErrorProps): 
     return null;
   }
   return (
-    <View accessible role="alert" style={[styles.error, isOnGradient && styles.backing]}>
+    <View
+      ref={viewRef}
+      accessible
+      role="alert"
+      style={[styles.error, isOnGradient && styles.backing]}
+    >
       <Icon icon={CircleAlert} color="danger" size={16} strokeWidth={2} />
       <Text variant="label" color="danger">
         {message}

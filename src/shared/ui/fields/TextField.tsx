@@ -114,8 +114,6 @@ const useStyles = createStyleHook(({ colors, radius, sizes, spacing, typography 
     paddingHorizontal: 0,
     paddingVertical: spacing.md,
     color: colors.textPrimary,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   // No lineHeight: iOS misplaces the text of a single-line input that has one.
   regular: { fontFamily: typography.body.fontFamily, fontSize: typography.body.fontSize },

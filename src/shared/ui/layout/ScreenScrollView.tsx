@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { type ScrollViewProps, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook } from '../../theme/createStyleHook';
+import { RegisterErrorContext, SubmitEndContext, useErrorScrolling } from './errorScrolling';
 import { useContentPadding } from './useContentPadding';
 
 /** Room under the caret for the rest of the field and its error. */
@@ -27,6 +28,7 @@ export interface ScreenScrollViewProps extends Pick<ScrollViewProps, 'onScroll' 
   children: ReactNode;
 }
 
+/** Scrolls to the first `FieldError` in `children` when a button in `footer` submits them. */
 export function ScreenScrollView({
   header,
   footer,
@@ -40,21 +42,30 @@ export function ScreenScrollView({
   const styles = useStyles();
   const [footerHeight, setFooterHeight] = useState(0);
   const hasFooter = Boolean(footer);
+  const scrollViewRef = useRef<ScreenScrollViewRef>(null);
+  const { viewportRef, contentRef, registerError, handleSubmitEnd } =
+    useErrorScrolling(scrollViewRef);
+
+  useImperativeHandle(scrollRef, () => scrollViewRef.current as ScreenScrollViewRef);
 
   return (
     <>
-      <KeyboardAwareScrollView
-        {...scrollViewProps}
-        ref={scrollRef}
-        bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.scrollContent}
-      >
-        {header}
-        <View style={[styles.column, contentPadding, hasFooter && styles.columnAboveFooter]}>
-          {children}
-        </View>
-      </KeyboardAwareScrollView>
+      <View ref={viewportRef} collapsable={false} style={styles.viewport}>
+        <KeyboardAwareScrollView
+          {...scrollViewProps}
+          ref={scrollViewRef}
+          bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrollContent}
+        >
+          <View ref={contentRef} collapsable={false} style={styles.scrollContent}>
+            {header}
+            <View style={[styles.column, contentPadding, hasFooter && styles.columnAboveFooter]}>
+              <RegisterErrorContext value={registerError}>{children}</RegisterErrorContext>
+            </View>
+          </View>
+        </KeyboardAwareScrollView>
+      </View>
       {hasFooter && (
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}
@@ -64,7 +75,7 @@ export function ScreenScrollView({
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
             style={styles.footer}
           >
-            {footer}
+            <SubmitEndContext value={handleSubmitEnd}>{footer}</SubmitEndContext>
           </View>
         </KeyboardStickyView>
       )}
@@ -73,6 +84,7 @@ export function ScreenScrollView({
 }
 
 const useStyles = createStyleHook(({ colors, spacing }) => ({
+  viewport: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   column: { flexGrow: 1, gap: spacing.md },
   columnAboveFooter: { paddingBottom: spacing.md },
