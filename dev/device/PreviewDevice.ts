@@ -37,6 +37,8 @@ export interface PreviewDevice {
   isTouchGuardActive: () => boolean;
   /** Reloads with new data, on a device that has the same time, zone, locale and display settings. */
   resetScenario: (scenario: ScenarioName, platform?: DevicePlatform) => void;
+  /** Replaces the database file, which may be old or damaged, and reloads the page. */
+  loadDatabase: (base64: string) => Promise<void>;
   /** Reloads the page, which is a cold start. */
   restart: (options?: LaunchOptions) => void;
 }

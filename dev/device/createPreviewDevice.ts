@@ -2,6 +2,9 @@ import type { ReminderPermissionStatus } from '../../src/shared/platform/Reminde
 import { isTouchGuardActive } from '../../src/shared/ui/buttons/touchGuard';
 import type { FakeServices } from '../../test/fakes/createFakeServices';
 import { restartPreview } from '../launchOptions';
+import { storeDatabaseFile } from '../storage/createPersistentDatabase';
+import { replaceDeviceRecord } from '../storage/deviceRecord';
+import { decodeBase64 } from '../storage/filePatch';
 import type { PreviewDevice } from './PreviewDevice';
 import type { PreviewState } from './PreviewState';
 import { validateTimeZone } from './validateTimeZone';
@@ -83,6 +86,10 @@ export function createPreviewDevice(
         colorScheme,
         textScale,
       });
+    },
+    async loadDatabase(base64) {
+      replaceDeviceRecord({ state, database: await storeDatabaseFile(decodeBase64(base64)) });
+      restartPreview();
     },
     restart: restartPreview,
   };

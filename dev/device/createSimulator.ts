@@ -41,10 +41,9 @@ export function createSimulator(options: LaunchOptions): Simulator {
   const services: PlatformServices = {
     ...fakes,
     databaseDriver: {
-      listFileNumbers: async () => (await databasePromise).driver.listFileNumbers(),
-      open: async fileNumber => (await databasePromise).driver.open(fileNumber),
-      deleteFilesExcept: async fileNumber =>
-        (await databasePromise).driver.deleteFilesExcept(fileNumber),
+      listFileIds: async () => (await databasePromise).driver.listFileIds(),
+      open: async fileId => (await databasePromise).driver.open(fileId),
+      deleteFilesExcept: async fileIds => (await databasePromise).driver.deleteFilesExcept(fileIds),
     },
     DateTimePicker: BrowserDateTimePicker,
     fileDialogs: browserFileDialogs,

@@ -1,12 +1,15 @@
 import { createElement } from 'react';
 
-import type { Database, SqlValue } from '../../src/shared/platform/DatabaseDriver';
+import { isDamageError } from '../../src/shared/database/databaseErrors';
+import type { Database, DatabaseFileId, SqlValue } from '../../src/shared/platform/DatabaseDriver';
 import type { PlatformServices } from '../../src/shared/platform/PlatformServices';
 
 export type FaultName =
   | 'none'
   | 'databaseError'
   | 'newerDatabase'
+  | 'migrationError'
+  | 'migrationDelay'
   | 'schedulerError'
   | 'keychainError'
   | 'fileError'
@@ -14,6 +17,8 @@ export type FaultName =
   | 'pickerCrash';
 
 const DELAY_POLL_INTERVAL_MS = 50;
+
+const setBrowserTimeout = window.setTimeout.bind(window);
 
 /** Returns services that fail in the way that `state.fault` names at the time of each call. */
 export function injectFaults(
@@ -26,6 +31,23 @@ export function injectFaults(
     if (state.fault === fault) {
       throw new Error(`Simulated fault: ${fault}`);
     }
+  }
+
+  async function waitWhileFault(fault: FaultName): Promise<void> {
+    while (state.fault === fault) {
+      await new Promise(resolve => setTimeout(resolve, DELAY_POLL_INTERVAL_MS));
+    }
+  }
+
+  /** A migration yields through a timer without a delay, so holding the next one suspends it. */
+  function suspendMigration(): void {
+    window.setTimeout = ((callback: () => void, delayMs?: number) => {
+      if (delayMs !== 0) {
+        return setBrowserTimeout(callback, delayMs);
+      }
+      window.setTimeout = setBrowserTimeout;
+      return setBrowserTimeout(() => void waitWhileFault('migrationDelay').then(callback));
+    }) as typeof window.setTimeout;
   }
 
   function addRejection<Parameters extends unknown[], Result>(
@@ -42,18 +64,22 @@ export function injectFaults(
     method: (...parameters: Parameters) => Promise<Result>,
   ): typeof method {
     return async (...parameters) => {
-      while (state.fault === 'fileDelay') {
-        await new Promise(resolve => setTimeout(resolve, DELAY_POLL_INTERVAL_MS));
-      }
+      await waitWhileFault('fileDelay');
       return addRejection('fileError', method)(...parameters);
     };
   }
 
-  async function openDatabase(fileNumber: number): Promise<Database> {
-    const database = await databaseDriver.open(fileNumber);
+  async function openDatabase(fileId: DatabaseFileId): Promise<Database> {
+    const database = await databaseDriver.open(fileId);
     return {
       execute<Row>(sql: string, parameters?: readonly SqlValue[]): Row[] {
         throwOnFault('databaseError');
+        if (sql.startsWith('DROP TABLE')) {
+          throwOnFault('migrationError');
+          if (state.fault === 'migrationDelay') {
+            suspendMigration();
+          }
+        }
         const reportsNewerSchema = state.fault === 'newerDatabase' && sql === 'PRAGMA user_version';
         return database.execute(
           reportsNewerSchema ? 'SELECT 999 AS user_version' : sql,
@@ -80,9 +106,9 @@ export function injectFaults(
       readPasswordRecord: addRejection('keychainError', () => keychain.readPasswordRecord()),
     },
     logger: {
-      // Browser tests fail on console.error, but the errors that a fault causes are expected.
+      // Browser tests fail on console.error, but those of a fault or a damaged file are expected.
       logError: (operation, error) =>
-        state.fault === 'none'
+        state.fault === 'none' && !isDamageError(error)
           ? services.logger.logError(operation, error)
           : console.warn(operation, error),
     },

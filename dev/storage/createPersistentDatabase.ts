@@ -5,7 +5,7 @@ import initSqlJs, { type Database as SqlJsConnection } from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm.wasm?url';
 
 import type { DatabaseDriver } from '../../src/shared/platform/DatabaseDriver';
-import { createFakeDatabaseDriver } from '../../test/fakes/DatabaseDriver';
+import { createFakeDatabaseDriver, type DatabaseFiles } from '../../test/fakes/DatabaseDriver';
 import { applyFilePatch, createFilePatch, type FilePatch, findChangedOffsets } from './filePatch';
 
 /**
@@ -16,6 +16,8 @@ export interface DatabaseRecord {
   /** `null` stands for an empty file. */
   snapshotId: string | null;
   patch: FilePatch;
+  /** The recovery file, if there is one, as a patch against an empty file. */
+  recoveryPatch?: FilePatch;
 }
 
 export interface PersistentDatabase {
@@ -31,6 +33,7 @@ export interface PersistentDatabase {
   deleteUnusedSnapshots: () => Promise<void>;
 }
 
+const EMPTY_FILE = new Uint8Array();
 const MAX_PATCH_PAGE_COUNT = 128;
 const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete', 'temp_store'];
 
@@ -49,11 +52,27 @@ function exportFile(connection: SqlJsConnection): Uint8Array {
 }
 
 async function readSnapshot(snapshotId: string | null): Promise<Uint8Array> {
-  const snapshot = snapshotId === null ? new Uint8Array() : await get<Uint8Array>(snapshotId);
+  const snapshot = snapshotId === null ? EMPTY_FILE : await get<Uint8Array>(snapshotId);
   if (!snapshot) {
     throw new Error(`IndexedDB has no database snapshot with the id ${snapshotId}`);
   }
   return snapshot;
+}
+
+async function writeSnapshot(file: Uint8Array): Promise<string> {
+  const snapshotId = crypto.randomUUID();
+  await set(snapshotId, file);
+  return snapshotId;
+}
+
+function exportPatch(connection: SqlJsConnection, base: Uint8Array): FilePatch {
+  const file = exportFile(connection);
+  return createFilePatch(file, findChangedOffsets(base, file));
+}
+
+/** `file` need not be a valid database. */
+export async function storeDatabaseFile(file: Uint8Array): Promise<DatabaseRecord> {
+  return { snapshotId: await writeSnapshot(file), patch: createFilePatch(file, []) };
 }
 
 export async function createPersistentDatabase(
@@ -62,11 +81,14 @@ export async function createPersistentDatabase(
   let snapshotId = record?.snapshotId ?? null;
   let snapshot = await readSnapshot(snapshotId);
   const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
-  const files = new Map([
+  const files: DatabaseFiles = new Map([
     [0, new sqlJs.Database(record && applyFilePatch(snapshot, record.patch))],
   ]);
+  if (record?.recoveryPatch) {
+    files.set('recovery', new sqlJs.Database(applyFilePatch(EMPTY_FILE, record.recoveryPatch)));
+  }
 
-  // Only the oldest file is stored, so a replacement lasts once the app has deleted its predecessor.
+  // Only the oldest data file is stored, so a replacement lasts once its predecessor is deleted.
   function getConnection(): SqlJsConnection {
     const [connection] = files.values();
     if (!connection) {
@@ -77,19 +99,25 @@ export async function createPersistentDatabase(
 
   return {
     driver: createFakeDatabaseDriver(files),
-    countChangedRows: () => selectNumber(getConnection(), 'SELECT total_changes()'),
+    countChangedRows() {
+      // Even this statement fails on a damaged file.
+      const rowCount = attempt(selectNumber, getConnection(), 'SELECT total_changes()');
+      return isError(rowCount) ? 0 : rowCount;
+    },
     // sql.js does not expose sqlite3_get_autocommit.
     isInTransaction: () => isError(attempt(() => getConnection().run('BEGIN; ROLLBACK'))),
     createRecord() {
-      const file = exportFile(getConnection());
-      return { snapshotId, patch: createFilePatch(file, findChangedOffsets(snapshot, file)) };
+      const recoveryConnection = files.get('recovery');
+      return {
+        snapshotId,
+        patch: exportPatch(getConnection(), snapshot),
+        recoveryPatch: recoveryConnection && exportPatch(recoveryConnection, EMPTY_FILE),
+      };
     },
     async compactPatch() {
       const file = exportFile(getConnection());
       if (findChangedOffsets(snapshot, file).length > MAX_PATCH_PAGE_COUNT) {
-        const newSnapshotId = crypto.randomUUID();
-        await set(newSnapshotId, file);
-        snapshotId = newSnapshotId;
+        snapshotId = await writeSnapshot(file);
         snapshot = file;
       }
     },

@@ -14,6 +14,11 @@ export function readDeviceRecord(): DeviceRecord | null {
   return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? 'null') as DeviceRecord | null;
 }
 
+/** This page's autosave then stops, since the stored record is no longer its own. */
+export function replaceDeviceRecord(record: DeviceRecord): void {
+  localStorage.setItem(STORAGE_KEY, JSON.stringify(record));
+}
+
 /**
  * Saves now, after a bulk write, and when the page is hidden or unloads. A save reads the whole
  * database file, so one after every write would make the app seem slow with a long history.

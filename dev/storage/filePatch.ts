@@ -14,14 +14,14 @@ function getPageWords(file: Uint8Array, offset: number): Int32Array {
 }
 
 function isPageEqual(base: Uint8Array, file: Uint8Array, offset: number): boolean {
-  if (offset >= base.length) {
+  if (offset + PAGE_SIZE_BYTES > Math.min(base.length, file.length)) {
     return false;
   }
   const baseWords = getPageWords(base, offset);
   return getPageWords(file, offset).every((word, index) => word === baseWords[index]);
 }
 
-/** Both files must consist of whole pages, as SQLite files do. */
+/** The partial last page of a truncated file always counts as changed. */
 export function findChangedOffsets(base: Uint8Array, file: Uint8Array): number[] {
   return range(0, file.length, PAGE_SIZE_BYTES).filter(offset => !isPageEqual(base, file, offset));
 }
@@ -34,12 +34,15 @@ export function createFilePatch(file: Uint8Array, changedOffsets: number[]): Fil
   return { byteLength: file.length, pages };
 }
 
+export function decodeBase64(base64: string): Uint8Array {
+  return Uint8Array.from(atob(base64), character => character.charCodeAt(0));
+}
+
 export function applyFilePatch(base: Uint8Array, patch: FilePatch): Uint8Array {
   const file = new Uint8Array(patch.byteLength);
   file.set(base.subarray(0, patch.byteLength));
   for (const { offset, base64 } of patch.pages) {
-    const page = Uint8Array.from(atob(base64), character => character.charCodeAt(0));
-    file.set(page, offset);
+    file.set(decodeBase64(base64), offset);
   }
   return file;
 }

@@ -47,4 +47,17 @@ export const ERROR_FLOWS: ScreenFlow[] = [
       await capture('newer database');
     },
   },
+  {
+    name: 'recovery',
+    async run({ app, t, capture, loadDatabase }) {
+      await loadDatabase(Buffer.alloc(4096, 0xff));
+      await app.waitForText(t('errors:recovery.title'));
+      await capture('damaged data');
+      await app.pressButton(t('lock:erase.start'));
+      await capture('erase', 'sheet');
+      await app.closeSheet();
+      await app.pressButton(t('common:retry'));
+      await capture('failed retry', 'toast');
+    },
+  },
 ];

@@ -9,6 +9,8 @@ export interface Preview {
   open: (options?: LaunchOptions) => Promise<void>;
   /** Reloads the page, which is a cold start. */
   restart: () => Promise<void>;
+  /** Replaces the database file, which includes a cold start. */
+  loadDatabase: (file: Buffer) => Promise<void>;
   device: RemoteDevice;
 }
 
@@ -43,6 +45,15 @@ export function createPreview(page: Page): Preview {
     },
     async restart() {
       await page.reload();
+      await waitForStart();
+    },
+    async loadDatabase(file) {
+      const loadPromise = page.waitForEvent('load');
+      await page.evaluate(
+        base64 => void window.previewDevice.loadDatabase(base64),
+        file.toString('base64'),
+      );
+      await loadPromise;
       await waitForStart();
     },
     device: createRemoteDevice(page),

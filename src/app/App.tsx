@@ -4,11 +4,11 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FatalErrorScreen } from '../screens/errors/FatalErrorScreen';
+import { MigrationScreen } from '../screens/startup/MigrationScreen';
 import { ServicesContext } from '../shared/platform/ServicesContext';
 import { LargeTextProvider } from '../shared/ui/layout/LargeTextProvider';
-import { AppContent } from './AppContent';
 import type { AppRuntime } from './createAppRuntime';
-import { ErrorBoundary } from './ErrorBoundary';
+import { DatabaseGate } from './DatabaseGate';
 import { AppearanceProvider } from './providers/AppearanceProvider';
 import { DataProviders } from './providers/DataProviders';
 import { useStartup } from './useStartup';
@@ -28,15 +28,14 @@ export function App({ runtime }: AppProps): ReactNode {
             {/* Errors that occur before the settings can be read follow the device's settings. */}
             <AppearanceProvider language={null} theme="system">
               <LargeTextProvider>
+                {state.status === 'migrating' && <MigrationScreen progress={state.progress} />}
                 {state.status === 'failed' && (
                   <FatalErrorScreen kind={state.errorKind} onRetry={retryStartup} />
                 )}
                 {state.status === 'ready' && (
-                  <ErrorBoundary logger={runtime.services.logger}>
-                    <DataProviders context={state.context}>
-                      <AppContent />
-                    </DataProviders>
-                  </ErrorBoundary>
+                  <DataProviders context={state.context}>
+                    <DatabaseGate />
+                  </DataProviders>
                 )}
               </LargeTextProvider>
             </AppearanceProvider>

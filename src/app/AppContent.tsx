@@ -5,11 +5,14 @@ import { useSettings } from '../features/settings/useSettings';
 import { EraseProgressScreen } from '../screens/lock/EraseProgressScreen';
 import { useServices } from '../shared/platform/ServicesContext';
 import { ErrorBoundary } from './ErrorBoundary';
-import { MainContent } from './MainContent';
 import { AppearanceProvider } from './providers/AppearanceProvider';
 
-/** The app once its database is open. */
-export function AppContent(): ReactNode {
+interface AppContentProps {
+  children: ReactNode;
+}
+
+/** Applies the stored language and theme, and replaces `children` during an erase. */
+export function AppContent({ children }: AppContentProps): ReactNode {
   const { appearance, logger } = useServices();
   const { language, theme } = useSettings();
   const eraseStatus = useEraseStatus();
@@ -20,7 +23,7 @@ export function AppContent(): ReactNode {
       <ErrorBoundary logger={logger}>
         {/* Data entered during an unfinished erase would be lost when the erase resumes. */}
         {eraseStatus === 'idle' ? (
-          <MainContent />
+          children
         ) : (
           <EraseProgressScreen hasFailed={eraseStatus === 'failed'} />
         )}

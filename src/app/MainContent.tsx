@@ -1,27 +1,16 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 
-import { SheetUnderlay } from '../shared/ui/sheets/SheetUnderlay';
-import { ToastHost } from '../shared/ui/toasts/ToastHost';
-import { LockGate } from './lock/LockGate';
-import { AppNavigationContainer } from './navigation/AppNavigationContainer';
 import { RootNavigator } from './navigation/RootNavigator';
+import { ScreenHost } from './ScreenHost';
 import { useDoseRefresh } from './useDoseRefresh';
 
-/** The screens, sheets and toasts, behind the lock. Reminders are refilled while locked too. */
 export function MainContent(): ReactNode {
+  // Outside `ScreenHost`, so that reminders are refilled while the app is locked too.
   useDoseRefresh();
 
   return (
-    <LockGate>
-      <AppNavigationContainer>
-        <BottomSheetModalProvider>
-          <SheetUnderlay>
-            <RootNavigator />
-          </SheetUnderlay>
-        </BottomSheetModalProvider>
-      </AppNavigationContainer>
-      <ToastHost />
-    </LockGate>
+    <ScreenHost>
+      <RootNavigator />
+    </ScreenHost>
   );
 }

@@ -1,6 +1,8 @@
 import type { CommandContext } from '../commands/CommandContext';
 import { cacheUntilRejected } from '../shared/async/cacheUntilRejected';
+import type { ProgressListener } from '../shared/async/progress';
 import type { PlatformServices } from '../shared/platform/PlatformServices';
+import type { Unsubscribe } from '../shared/platform/Unsubscribe';
 import { registerNotificationHandlers } from './registerNotificationHandlers';
 import { startCommandContext } from './startCommandContext';
 
@@ -9,11 +11,24 @@ export interface AppRuntime {
   services: PlatformServices;
   /** Opens the database on the first call. After a rejection, the next call tries again. */
   getContext: () => Promise<CommandContext>;
+  onMigrationProgress: (listener: ProgressListener) => Unsubscribe;
 }
 
 /** Call once in each process, before any UI, so that a background action finds its handler. */
 export function createAppRuntime(services: PlatformServices): AppRuntime {
-  const getContext = cacheUntilRejected(() => startCommandContext(services));
+  const progressListeners = new Set<ProgressListener>();
+  const getContext = cacheUntilRejected(() =>
+    startCommandContext(services, progress =>
+      progressListeners.forEach(listener => listener(progress)),
+    ),
+  );
   registerNotificationHandlers(services, getContext);
-  return { services, getContext };
+  return {
+    services,
+    getContext,
+    onMigrationProgress(listener) {
+      progressListeners.add(listener);
+      return () => progressListeners.delete(listener);
+    },
+  };
 }

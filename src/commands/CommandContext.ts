@@ -1,10 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
-import noop from 'lodash/noop';
 
-import { type AppDatabase, openDatabase } from '../shared/database/openDatabase';
+import type { AppDatabase } from '../shared/database/AppDatabase';
 import { createQueryClient } from '../shared/database/queryCache';
 import type { PlatformServices } from '../shared/platform/PlatformServices';
-import { readCurrentTime } from '../shared/time/currentTime';
 import { type AppStore, createAppStore } from './store';
 
 interface NotificationSyncState {
@@ -25,10 +23,13 @@ export interface CommandContext {
   notificationSync: NotificationSyncState;
 }
 
-export async function createCommandContext(services: PlatformServices): Promise<CommandContext> {
+export function createCommandContext(
+  services: PlatformServices,
+  database: AppDatabase,
+): CommandContext {
   return {
     services,
-    database: await openDatabase(services.databaseDriver, readCurrentTime(services.clock), noop),
+    database,
     queryClient: createQueryClient(),
     store: createAppStore(),
     notificationSync: { queue: Promise.resolve(), appliedConfiguration: null, processMode: null },

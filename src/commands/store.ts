@@ -4,9 +4,11 @@ import { highlightSlice } from '../features/doses/highlightSlice';
 import { authenticationSlice } from '../features/lock/authenticationSlice';
 import { readingListSlice } from '../features/readings/readingListSlice';
 import { reminderStatusSlice } from '../features/reminders/reminderStatusSlice';
+import { databaseStatusSlice } from './database/databaseStatusSlice';
 import { eraseStatusSlice } from './erase/eraseStatusSlice';
 
 const rootReducer = combineSlices(
+  databaseStatusSlice,
   eraseStatusSlice,
   authenticationSlice,
   highlightSlice,

@@ -1,19 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { findProfile } from '../../src/features/profile/profileRepository';
-import { readFormat1File, TEST_PASSPHRASE } from '../support/backup';
+import { TEST_PASSPHRASE } from '../support/backup';
+import { chooseBackupFile, submitPassphrase, waitForProgressEnd } from '../support/backupScreens';
 import { fillField, pressButton } from '../support/controls';
 import { addMedicine, takeDose } from '../support/doses';
 import { renderTab, startAppWithProfile } from '../support/renderApp';
-
-const POLL_INTERVAL_MS = 50;
-
-async function waitForProgressEnd() {
-  // Waits inside `act`, since progress updates arrive from timers.
-  while (screen.queryByRole('progressbar')) {
-    await act(() => new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS)));
-  }
-}
 
 async function openBackupScreen(app) {
   await renderTab(app, 'Settings');
@@ -25,18 +17,6 @@ async function submitNewPassphrase(confirmation) {
   await fillField('Passphrase', TEST_PASSPHRASE);
   await fillField('Repeat passphrase', confirmation);
   await pressButton('Save backup');
-  await waitForProgressEnd();
-}
-
-async function chooseFile(app, file = readFormat1File()) {
-  app.services.fileDialogs.setNextFile(file);
-  await pressButton('Restore a backup');
-  await pressButton('Choose file');
-}
-
-async function submitPassphrase(passphrase) {
-  await fillField('Passphrase', passphrase);
-  await pressButton('Open backup');
   await waitForProgressEnd();
 }
 
@@ -64,7 +44,7 @@ describe('Backup and export', () => {
     const app = await startAppWithProfile();
     await openBackupScreen(app);
 
-    await chooseFile(app, { fileName: 'photo.jpg', bytes: Uint8Array.of(0xff, 0xd8) });
+    await chooseBackupFile(app, { fileName: 'photo.jpg', bytes: Uint8Array.of(0xff, 0xd8) });
 
     expect(await screen.findByText('This isn’t a Doselight backup')).toBeOnTheScreen();
   });
@@ -72,7 +52,7 @@ describe('Backup and export', () => {
   it('names a wrong passphrase as the cause', async () => {
     const app = await startAppWithProfile();
     await openBackupScreen(app);
-    await chooseFile(app);
+    await chooseBackupFile(app);
 
     await submitPassphrase('something else');
 
@@ -82,7 +62,7 @@ describe('Backup and export', () => {
   it('keeps the data when the replacement is cancelled', async () => {
     const app = await startAppWithProfile();
     await openBackupScreen(app);
-    await chooseFile(app);
+    await chooseBackupFile(app);
     await submitPassphrase(TEST_PASSPHRASE);
     await pressButton('Restore this backup');
 

@@ -2,6 +2,7 @@ import noop from 'lodash/noop';
 import once from 'lodash/once';
 
 import { createBackup } from '../../src/commands/backup/createBackup';
+import { encryptPayload } from '../../src/features/backup/backupFile';
 import { listSupplies } from '../../src/features/medicines/supply/supplyRepository';
 import { findProfile } from '../../src/features/profile/profileRepository';
 import { getSettings, updateSettings } from '../../src/features/settings/settingsRepository';
@@ -51,6 +52,29 @@ describe('createBackup', () => {
     await restoreFile(app, await saveBackupFile(app));
 
     expect(findProfile(app.database)).toMatchObject({ name: 'Alex Rivera', photoFileName: null });
+  });
+
+  it('saves a profile without its photo when that file is empty', async () => {
+    const app = await startAppWithProfile();
+    await app.services.fileStore.writePhoto('empty.jpg', '');
+    app.database.execute("UPDATE profile SET photoFileName = 'empty.jpg'");
+
+    await restoreFile(app, await saveBackupFile(app));
+
+    expect(findProfile(app.database).photoFileName).toBeNull();
+  });
+
+  it('saves no file with a value that a restore would refuse', async () => {
+    const app = await startAppWithProfile();
+    app.database.execute("UPDATE settings SET theme = 'sepia'");
+
+    await expect(saveBackupFile(app)).rejects.toThrow('settings.theme');
+  });
+
+  it('saves no file that a restore would refuse as too large', async () => {
+    const filePromise = encryptPayload(crypto, new Uint8Array(99_999_933), TEST_PASSPHRASE);
+
+    await expect(filePromise).rejects.toMatchObject({ reason: 'backupTooLarge' });
   });
 
   it('rereads the supply when a dose is taken after that table was read', async () => {

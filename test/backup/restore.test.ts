@@ -51,7 +51,7 @@ describe('restoreBackup', () => {
 
     await restoreBackup(app.context, backup, noop);
 
-    expect(await app.services.databaseDriver.listFileNumbers()).toEqual([1]);
+    expect(await app.services.databaseDriver.listFileIds()).toEqual([1]);
   });
 
   it("keeps the phone's lock", async () => {

@@ -61,6 +61,12 @@ describe('decryptBackup', () => {
     expect(await getDecryptStatus(bytes)).toBe('wrongPassphrase');
   });
 
+  it('rejects when decryption fails for a reason other than the authentication', async () => {
+    jest.spyOn(crypto.subtle, 'decrypt').mockRejectedValueOnce(new RangeError('Out of memory'));
+
+    await expect(getDecryptStatus(VALID_BYTES)).rejects.toThrow('Out of memory');
+  });
+
   it('reports an authentic file with an invalid payload as damaged', async () => {
     const bytes = await encryptPayload(globalThis.crypto, encodeUtf8('{}\n'), TEST_PASSPHRASE);
 

@@ -1,7 +1,12 @@
 import memoize from 'lodash/memoize';
 import initSqlJs, { type Database as SqlJsConnection } from 'sql.js';
 
-import type { Database, DatabaseDriver, SqlValue } from '../../src/shared/platform/DatabaseDriver';
+import type {
+  Database,
+  DatabaseDriver,
+  DatabaseFileId,
+  SqlValue,
+} from '../../src/shared/platform/DatabaseDriver';
 
 // The extension functions of sql.js, which the SQLite build on the phone lacks.
 const UNAVAILABLE_FUNCTION_PATTERN = new RegExp(
@@ -63,25 +68,30 @@ function createDatabase(connection: SqlJsConnection): Database {
   };
 }
 
-/** The open connection of each file, by file number. */
-export type DatabaseFiles = Map<number, SqlJsConnection>;
+/** The open connection of each file. */
+export type DatabaseFiles = Map<DatabaseFileId, SqlJsConnection>;
+
+export interface FakeDatabaseDriver extends DatabaseDriver {
+  files: DatabaseFiles;
+}
 
 /** Real SQLite in memory. The driver mutates `files`, which outlive a restart of the app. */
-export function createFakeDatabaseDriver(files: DatabaseFiles = new Map()): DatabaseDriver {
+export function createFakeDatabaseDriver(files: DatabaseFiles = new Map()): FakeDatabaseDriver {
   const getDatabase = memoize(createDatabase);
   return {
-    listFileNumbers: async () => [...files.keys()],
-    async open(fileNumber) {
+    files,
+    listFileIds: async () => [...files.keys()],
+    async open(fileId) {
       const sqlJs = await initSqlJs();
-      const connection = files.get(fileNumber) ?? new sqlJs.Database();
-      files.set(fileNumber, connection);
+      const connection = files.get(fileId) ?? new sqlJs.Database();
+      files.set(fileId, connection);
       return getDatabase(connection);
     },
-    async deleteFilesExcept(keptFileNumber) {
-      for (const [fileNumber, connection] of files) {
-        if (fileNumber !== keptFileNumber) {
+    async deleteFilesExcept(keptFileIds) {
+      for (const [fileId, connection] of files) {
+        if (!keptFileIds.includes(fileId)) {
           connection.close();
-          files.delete(fileNumber);
+          files.delete(fileId);
         }
       }
     },

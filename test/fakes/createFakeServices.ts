@@ -4,7 +4,7 @@ import { createFakeAppState, type FakeAppState } from './AppStateSource';
 import { createFakeBiometrics, type FakeBiometrics } from './Biometrics';
 import { createFakeClock, type FakeClock } from './Clock';
 import { createRecordingServices, type RecordingServices } from './createRecordingServices';
-import { createFakeDatabaseDriver } from './DatabaseDriver';
+import { createFakeDatabaseDriver, type FakeDatabaseDriver } from './DatabaseDriver';
 import { createFakeDeviceLocale, type FakeDeviceLocale } from './DeviceLocale';
 import { createDeviceState, type DeviceOptions, type DeviceState } from './DeviceState';
 import { createFakeFileDialogs, type FakeFileDialogs } from './FileDialogs';
@@ -22,6 +22,7 @@ export interface FakeServices
   appState: FakeAppState;
   biometrics: FakeBiometrics;
   clock: FakeClock;
+  databaseDriver: FakeDatabaseDriver;
   fileDialogs: FakeFileDialogs;
   fileStore: FakeFileStore;
   locale: FakeDeviceLocale;

@@ -6,6 +6,7 @@ import { decryptBackup } from '../../src/commands/backup/decryptBackup';
 import { pickBackupFile } from '../../src/commands/backup/pickBackupFile';
 import { restoreBackup } from '../../src/commands/backup/restoreBackup';
 import type { CommandContext } from '../../src/commands/CommandContext';
+import { reopenDatabase } from '../../src/commands/database/openDatabase';
 import {
   deleteDoseEvent,
   deleteDoseEventsBefore,
@@ -181,6 +182,7 @@ export const COMMAND_CASES: CommandCase[] = [
       }),
   },
   { command: eraseAllData },
+  { command: reopenDatabase },
 
   {
     command: createBackup,

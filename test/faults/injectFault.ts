@@ -11,7 +11,7 @@ export interface Fault {
 
 function listFallibleMethods({ services }: TestApp): [object, string[]][] {
   return [
-    [services.databaseDriver, ['listFileNumbers', 'open', 'deleteFilesExcept']],
+    [services.databaseDriver, ['listFileIds', 'open', 'deleteFilesExcept']],
     [services.keychain, ['readPasswordRecord', 'writePasswordRecord', 'deletePasswordRecord']],
     [services.biometrics, ['createToken', 'authenticate', 'deleteToken']],
     [services.flagStore, ['getFlag', 'setFlag', 'clearFlag']],
@@ -65,9 +65,9 @@ export async function injectFault(app: TestApp, fault: Fault | null) {
   const { databaseDriver } = app.services;
   const openFile = databaseDriver.open;
   const interceptStatements = memoize(database => interceptMethod(database, 'execute'));
-  databaseDriver.open = async fileNumber => tap(await openFile(fileNumber), interceptStatements);
+  databaseDriver.open = async fileId => tap(await openFile(fileId), interceptStatements);
   restoreFunctions.push(() => Object.assign(databaseDriver, { open: openFile }));
-  await Promise.all((await databaseDriver.listFileNumbers()).map(databaseDriver.open));
+  await Promise.all((await databaseDriver.listFileIds()).map(databaseDriver.open));
 
   for (const [service, methodNames] of listFallibleMethods(app)) {
     methodNames.forEach(methodName => interceptMethod(service, methodName));

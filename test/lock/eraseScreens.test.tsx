@@ -35,7 +35,7 @@ it('returns to the first launch although the keychain keeps failing', async () =
 });
 
 it('says that nothing was erased when the erase cannot start', async () => {
-  app.database.execute('PRAGMA query_only = ON');
+  jest.spyOn(app.services.databaseDriver, 'open').mockRejectedValue(new Error('ENOSPC'));
 
   await pressButton('Erase everything');
 

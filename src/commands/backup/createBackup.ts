@@ -17,7 +17,9 @@ export async function createBackup(
   const { database, services } = context;
   const { nowMs: createdAt, today } = readCurrentTime(services.clock);
   const photoFileName = findProfile(database)?.photoFileName;
-  const photoJpegBase64 = photoFileName ? await services.fileStore.readPhoto(photoFileName) : null;
+  // The manifest cannot hold a photo file that is empty.
+  const photoJpegBase64 =
+    (photoFileName && (await services.fileStore.readPhoto(photoFileName))) || null;
   const payload = await writePayload(database, { createdAt, photoJpegBase64 }, onProgress);
 
   const result = await services.fileDialogs.saveFile({

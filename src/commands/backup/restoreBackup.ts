@@ -6,10 +6,11 @@ import type { DraftPhoto } from '../../features/profile/profileDraft';
 import { findProfile } from '../../features/profile/profileRepository';
 import { getSettings, updateSettings } from '../../features/settings/settingsRepository';
 import type { ProgressListener } from '../../shared/async/progress';
-import { invalidateScope, QUERY_SCOPES } from '../../shared/database/queryCache';
+import { invalidateAllScopes } from '../../shared/database/queryCache';
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import { readCurrentTime } from '../../shared/time/currentTime';
 import type { CommandContext } from '../CommandContext';
+import { setDatabaseStatus } from '../database/databaseStatusSlice';
 import { refreshDoseEvents } from '../doses/refreshDoseEvents';
 import { replacePhoto } from '../files/replacePhoto';
 import { requestNotificationPermission } from '../reminders/requestNotificationPermission';
@@ -39,7 +40,7 @@ export async function restoreBackup(
   backup: Backup,
   onProgress: ProgressListener,
 ): Promise<void> {
-  const { database, queryClient, services } = context;
+  const { database, queryClient, services, store } = context;
   const isFirstLaunch = findProfile(database) === null;
   const photo: DraftPhoto | null =
     backup.photoJpegBase64 === null ? null : { kind: 'picked', jpegBase64: backup.photoJpegBase64 };
@@ -51,7 +52,8 @@ export async function restoreBackup(
       completeFile: newDatabase => completeRestore(context, newDatabase, backup, photoFileName),
     }),
   );
-  await Promise.all(QUERY_SCOPES.map(scope => invalidateScope(queryClient, scope)));
+  await invalidateAllScopes(queryClient);
+  store.dispatch(setDatabaseStatus('intact'));
   await refreshDoseEvents(context);
   if (isFirstLaunch) {
     await runBestEffort(context, 'requestNotificationPermission', () =>

@@ -1,10 +1,13 @@
+import noop from 'lodash/noop';
+
 import { clearHighlight } from '../../features/doses/highlightSlice';
 import { getLockState, updateLockState } from '../../features/lock/lockStateRepository';
-import { createSchema } from '../../shared/database/migrations/migrateDatabase';
-import { invalidateScope, QUERY_SCOPES } from '../../shared/database/queryCache';
+import { migrateDatabase } from '../../shared/database/migrations/migrateDatabase';
+import { invalidateAllScopes } from '../../shared/database/queryCache';
 import { FLAG_NAMES } from '../../shared/platform/FlagStore';
 import { readCurrentTime } from '../../shared/time/currentTime';
 import type { CommandContext } from '../CommandContext';
+import { setDatabaseStatus } from '../database/databaseStatusSlice';
 import { deleteUnusedSecrets } from '../lock/deleteUnusedSecrets';
 import { saveLockState } from '../lock/saveLockState';
 import { setEraseStatus } from './eraseStatusSlice';
@@ -25,7 +28,8 @@ async function runEraseSteps(context: CommandContext): Promise<void> {
   await Promise.all(FLAG_NAMES.map(name => services.flagStore.clearFlag(name)));
 
   store.dispatch(clearHighlight());
-  await Promise.all(QUERY_SCOPES.map(scope => invalidateScope(queryClient, scope)));
+  await invalidateAllScopes(queryClient);
+  store.dispatch(setDatabaseStatus('intact'));
   await saveLockState(context, { eraseStartedAt: null });
 }
 
@@ -47,7 +51,7 @@ export async function eraseAllData(context: CommandContext): Promise<void> {
   const time = readCurrentTime(context.services.clock);
   // No query is read again yet, so that the progress screen keeps its language and theme.
   await context.database.replaceFile({
-    prepareFile: newDatabase => createSchema(newDatabase, time),
+    prepareFile: newDatabase => migrateDatabase(newDatabase, time, noop),
     completeFile: newDatabase => updateLockState(newDatabase, { eraseStartedAt: time.nowMs }),
   });
   await completeErase(context);

@@ -4,7 +4,12 @@ import {
   type Pbkdf2Parameters,
 } from '../../shared/crypto/pbkdf2';
 import { SCHEMA_VERSION } from '../../shared/database/migrations/migrateDatabase';
-import type { CryptoKeyHandle, CryptoProvider } from '../../shared/platform/CryptoProvider';
+import { RefusalError } from '../../shared/errors/RefusalError';
+import {
+  AUTHENTICATION_ERROR_NAME,
+  type CryptoKeyHandle,
+  type CryptoProvider,
+} from '../../shared/platform/CryptoProvider';
 import { encodeUtf8 } from '../../shared/text/encodeUtf8';
 import { concatenateBytes } from '../export/concatenateBytes';
 import { normalizePassphrase } from './passphraseForm';
@@ -82,12 +87,15 @@ export function findHeaderProblem(fileBytes: Bytes): HeaderProblem | null {
     : null;
 }
 
-/** Returns the bytes of the whole file. */
+/** Returns the bytes of the whole file. Refuses one that a restore would refuse as too large. */
 export async function encryptPayload(
   crypto: CryptoProvider,
   payload: Bytes,
   passphrase: string,
 ): Promise<Bytes> {
+  if (HEADER_BYTE_COUNT + payload.length + TAG_BYTE_COUNT > MAX_BACKUP_BYTE_COUNT) {
+    throw new RefusalError('backupTooLarge');
+  }
   const header = createHeader(crypto);
   const ciphertext = await crypto.subtle.encrypt(
     { name: 'AES-GCM', iv: header.slice(IV_OFFSET), additionalData: header },
@@ -107,11 +115,17 @@ export async function decryptPayload(
   passphrase: string,
 ): Promise<ArrayBuffer | null> {
   const header = fileBytes.slice(0, HEADER_BYTE_COUNT);
-  return crypto.subtle
-    .decrypt(
+  const key = await deriveKey(crypto, passphrase, header);
+  try {
+    return await crypto.subtle.decrypt(
       { name: 'AES-GCM', iv: header.slice(IV_OFFSET), additionalData: header },
-      await deriveKey(crypto, passphrase, header),
+      key,
       fileBytes.subarray(HEADER_BYTE_COUNT),
-    )
-    .catch(() => null);
+    );
+  } catch (error) {
+    if ((error as Error).name === AUTHENTICATION_ERROR_NAME) {
+      return null;
+    }
+    throw error;
+  }
 }

@@ -1,7 +1,6 @@
 import Joi from 'joi';
 import attempt from 'lodash/attempt';
 import isEqual from 'lodash/isEqual';
-import memoize from 'lodash/memoize';
 
 import {
   BATCH_ROW_COUNT,
@@ -13,12 +12,12 @@ import type { PlatformServices } from '../../shared/platform/PlatformServices';
 import type { TextChunk } from '../export/snapshot';
 import { getBackupTables } from './formats/backupFormats';
 import type { BackupTable } from './formats/BackupTable';
+import { parseRow } from './formats/parseRow';
 import { isInstant, toJoiSchema } from './formats/valueChecks';
 import { InvalidPayloadError } from './InvalidPayloadError';
 import type { BackupManifest } from './writePayload';
 
 const LINE_FEED = 0x0a;
-const MAX_PHOTO_BASE64_LENGTH = 2_000_000;
 
 export interface BackupSummary {
   profileName: string;
@@ -44,7 +43,7 @@ export interface Backup extends BackupManifest {
 
 const manifestSchema = Joi.object<BackupManifest>({
   createdAt: toJoiSchema(isInstant),
-  photoJpegBase64: Joi.string().max(MAX_PHOTO_BASE64_LENGTH).base64().allow(null),
+  photoJpegBase64: Joi.string().base64().allow(null),
 });
 
 const batchSchema = Joi.object<{ table: string; columns: unknown[]; rows: SqlValue[][] }>({
@@ -88,28 +87,6 @@ function parseBatchLine(text: string, tables: readonly BackupTable[]): RowBatch 
     throw new InvalidPayloadError('table or column name');
   }
   return { table, rows: line.rows };
-}
-
-const listColumns = memoize((table: BackupTable) =>
-  Object.entries(table.columns).map(([name, isValid]) => ({ name, isValid })),
-);
-
-function parseRow(table: BackupTable, values: unknown): SqlRow {
-  const columns = listColumns(table);
-  if (!Array.isArray(values) || values.length !== columns.length) {
-    throw new InvalidPayloadError(`value count in ${table.name}`);
-  }
-  const row: SqlRow = {};
-  columns.forEach(({ name, isValid }, index) => {
-    if (!isValid(values[index])) {
-      throw new InvalidPayloadError(`${table.name}.${name}`);
-    }
-    row[name] = values[index] as SqlValue;
-  });
-  if (table.isRowConsistent && !table.isRowConsistent(row)) {
-    throw new InvalidPayloadError(`combination of values in ${table.name}`);
-  }
-  return row;
 }
 
 function addToSummary(summary: BackupSummary, tableName: string, row: SqlRow): void {

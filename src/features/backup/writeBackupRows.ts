@@ -1,12 +1,11 @@
 import { type ProgressListener, reportProgress } from '../../shared/async/progress';
 import {
-  assertForeignKeys,
   createSchema,
-  migrateDatabase,
   SCHEMA_VERSION,
+  upgradeSchema,
 } from '../../shared/database/migrations/migrateDatabase';
 import { createPlaceholders } from '../../shared/database/rows';
-import { runInAsyncTransaction } from '../../shared/database/runInTransaction';
+import { runInSchemaTransaction } from '../../shared/database/runInTransaction';
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../shared/time/currentTime';
 import { getBackupTables } from './formats/backupFormats';
@@ -32,17 +31,16 @@ export async function writeBackupRows(
   onProgress: ProgressListener,
 ): Promise<void> {
   const insertShare = formatVersion === SCHEMA_VERSION ? 1 : INSERT_SHARE_BEFORE_MIGRATION;
-  createSchema(database, time, formatVersion);
-  await runInAsyncTransaction(database, async () => {
+  await runInSchemaTransaction(database, async () => {
+    createSchema(database, time, formatVersion);
     // Removes the rows that a new install starts with.
     getBackupTables(formatVersion).forEach(({ name }) => database.execute(`DELETE FROM ${name}`));
     for (const [index, batch] of batches.entries()) {
       insertBatch(database, batch);
       await reportProgress(onProgress, (insertShare * (index + 1)) / batches.length);
     }
-    assertForeignKeys(database);
+    await upgradeSchema(database, time, formatVersion, progress =>
+      onProgress(insertShare + (1 - insertShare) * progress),
+    );
   });
-  await migrateDatabase(database, time, progress =>
-    onProgress(insertShare + (1 - insertShare) * progress),
-  );
 }

@@ -5,6 +5,7 @@ import { SCHEMA_VERSION } from '../../shared/database/migrations/migrateDatabase
 import type { Database, SqlRow } from '../../shared/platform/DatabaseDriver';
 import { countRows, encodeSnapshot, type TextChunk } from '../export/snapshot';
 import { getBackupTables } from './formats/backupFormats';
+import { parseRow } from './formats/parseRow';
 
 /** The first line of a payload. */
 export interface BackupManifest {
@@ -44,6 +45,8 @@ function* iterateLines(database: Database, manifest: BackupManifest): Generator<
     const columns = Object.keys(table.columns);
     for (const batch of iterateRowBatches(database, table.name, columns)) {
       const rows = batch.map(row => columns.map(column => row[column]));
+      // A row that a restore would refuse fails the backup, while the data is still on the phone.
+      rows.forEach(values => parseRow(table, values));
       rowCount += rows.length;
       yield {
         text: `${JSON.stringify({ table: table.name, columns, rows })}\n`,

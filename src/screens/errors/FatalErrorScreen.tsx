@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorState } from '../../shared/ui/feedback/ErrorState';
 import { Screen } from '../../shared/ui/layout/Screen';
 
-export type FatalErrorKind = 'crash' | 'database' | 'newerDatabase';
+export type FatalErrorKind = 'crash' | 'database' | 'migration' | 'newerDatabase';
 
 interface FatalErrorScreenProps {
   kind: FatalErrorKind;

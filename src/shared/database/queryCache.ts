@@ -23,3 +23,7 @@ export async function invalidateScope(queryClient: QueryClient, scope: QueryScop
   await queryClient.cancelQueries({ queryKey: [scope] });
   await queryClient.invalidateQueries({ queryKey: [scope] });
 }
+
+export async function invalidateAllScopes(queryClient: QueryClient): Promise<void> {
+  await Promise.all(QUERY_SCOPES.map(scope => invalidateScope(queryClient, scope)));
+}

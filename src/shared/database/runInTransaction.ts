@@ -20,17 +20,33 @@ export function runInTransaction<Result>(database: Database, write: () => Result
   }
 }
 
-/** Only for a connection that nothing else uses, since the transaction spans the yields of `write`. */
-export async function runInAsyncTransaction(
+function assertForeignKeys(database: Database): void {
+  const [violation] = database.execute<{ table: string; parent: string }>(
+    'PRAGMA foreign_key_check',
+  );
+  if (violation) {
+    throw new Error(`A row of ${violation.table} references no row of ${violation.parent}`);
+  }
+}
+
+/**
+ * Checks the foreign keys only at the end, since rebuilding a table with them on deletes the rows
+ * that reference it. The transaction spans the yields of `write`, so nothing else may use `database`.
+ */
+export async function runInSchemaTransaction(
   database: Database,
-  write: () => Promise<void>,
+  write: () => Promise<void> | void,
 ): Promise<void> {
+  database.execute('PRAGMA foreign_keys = OFF');
   try {
     database.execute('BEGIN IMMEDIATE');
     await write();
+    assertForeignKeys(database);
     database.execute('COMMIT');
   } catch (error) {
     rollBackTransaction(database);
     throw error;
+  } finally {
+    database.execute('PRAGMA foreign_keys = ON');
   }
 }

@@ -36,6 +36,11 @@ export type RootStackParamList = {
   DoctorReport: undefined;
 };
 
+export type RecoveryStackParamList = {
+  Recovery: undefined;
+  RestoreBackup: undefined;
+};
+
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,
   Name

@@ -1,3 +1,6 @@
+/** The `name` of the error with which `decrypt` rejects a wrong key or altered data. */
+export const AUTHENTICATION_ERROR_NAME = 'OperationError';
+
 export interface CryptoKeyHandle {
   readonly type: string;
 }

@@ -7,11 +7,16 @@ export interface Database {
   execute<Row = SqlRow>(sql: string, parameters?: readonly SqlValue[]): Row[];
 }
 
-/** The files are numbered from 0. A restore or an erase replaces the current one with the next. */
+/**
+ * The data files are numbered from 0: a restore or an erase replaces the current one with the next.
+ * The recovery file holds the lock's state while the current one is unreadable.
+ */
+export type DatabaseFileId = number | 'recovery';
+
 export interface DatabaseDriver {
-  listFileNumbers(): Promise<number[]>;
+  listFileIds(): Promise<DatabaseFileId[]>;
   /** Returns the process's single connection to the file, and creates the file if it is missing. */
-  open(fileNumber: number): Promise<Database>;
+  open(fileId: DatabaseFileId): Promise<Database>;
   /** Closes and deletes the other files, with their journals. They need not be readable. */
-  deleteFilesExcept(keptFileNumber: number): Promise<void>;
+  deleteFilesExcept(keptFileIds: DatabaseFileId[]): Promise<void>;
 }

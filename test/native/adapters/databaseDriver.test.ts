@@ -3,9 +3,15 @@ import { createFileSystemModule } from '../mocks/createFileSystemModule';
 import { loadAdapter, mockPlatform, PLATFORMS } from '../mocks/mockPlatform';
 
 describe.each(PLATFORMS)('database driver on %s', platform => {
-  function setUpDriver() {
-    const fileSystem = createFileSystemModule();
-    const sqlite = { open: jest.fn(), execute: jest.fn(() => ({ results: [{ rowCount: 2 }] })) };
+  function setUpDriver(fileNames = []) {
+    const fileSystem = createFileSystemModule(
+      Object.fromEntries(fileNames.map(name => [`/documents/data/${name}`, ''])),
+    );
+    const sqlite = {
+      open: jest.fn(),
+      close: jest.fn(),
+      execute: jest.fn(() => ({ results: [{ rowCount: 2 }] })),
+    };
     mockPlatform(platform, { RNFSManager: fileSystem });
     jest.doMock('react-native-nitro-modules', () => ({
       NitroModules: { createHybridObject: () => sqlite },
@@ -52,6 +58,42 @@ describe.each(PLATFORMS)('database driver on %s', platform => {
     await driver.open(0);
 
     expect(sqlite.open).toHaveBeenCalledTimes(2);
+  });
+
+  it('lists the database files without their journals', async () => {
+    const { driver } = setUpDriver([
+      'doselight.sqlite',
+      'doselight-12.sqlite',
+      'doselight-13.sqlite-journal',
+      'doselight-recovery.sqlite',
+      'photos',
+    ]);
+
+    expect(await driver.listFileIds()).toEqual([0, 12, 'recovery']);
+  });
+
+  it('deletes the other database files with their journals', async () => {
+    const keptNames = ['doselight-1.sqlite', 'doselight-1.sqlite-journal', 'photos'];
+    const { driver, fileSystem } = setUpDriver([
+      ...keptNames,
+      'doselight.sqlite',
+      'doselight.sqlite-journal',
+      'doselight-2.sqlite-journal',
+    ]);
+
+    await driver.deleteFilesExcept([1]);
+
+    const entries = await fileSystem.readDir('/documents/data');
+    expect(entries.map(entry => entry.name)).toEqual(keptNames);
+  });
+
+  it('closes only the connection of a deleted file', async () => {
+    const { driver, sqlite } = setUpDriver(['doselight.sqlite', 'doselight-1.sqlite']);
+    await Promise.all([driver.open(0), driver.open(1)]);
+
+    await driver.deleteFilesExcept([0]);
+
+    expect(sqlite.close.mock.calls).toEqual([['doselight-1.sqlite']]);
   });
 
   it('passes positional parameters', async () => {

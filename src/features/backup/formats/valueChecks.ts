@@ -9,10 +9,8 @@ import { localDateSchema, localTimeSchema } from '../../../shared/time/timeSchem
 /** A plain predicate, since a Joi schema for each of a million values is too slow on Hermes. */
 export type ValueCheck = (value: unknown) => boolean;
 
-// Looser than the editors' limits, so that a later change of those cannot invalidate a backup.
-const MAX_TEXT_LENGTH = 1000;
-const MIN_INSTANT_MS = Date.parse('0001-01-01');
-const MAX_INSTANT_MS = Date.parse('9999-12-31');
+/** The range of `Date`, since a phone's clock can be set to any year. */
+const MAX_INSTANT_MS = 8.64e15;
 
 export function allowNull(check: ValueCheck): ValueCheck {
   return value => value === null || check(value);
@@ -34,7 +32,7 @@ export function createIntegerCheck(min: number, max: number): ValueCheck {
 }
 
 export function isText(value: unknown): value is string {
-  return typeof value === 'string' && value.length <= MAX_TEXT_LENGTH;
+  return typeof value === 'string';
 }
 
 export function isNonEmptyText(value: unknown): boolean {
@@ -48,7 +46,7 @@ function createMemoizedCheck(isValid: (text: string) => boolean): ValueCheck {
 }
 
 export const isFlag = createEnumCheck([0, 1]);
-export const isInstant = createIntegerCheck(MIN_INSTANT_MS, MAX_INSTANT_MS);
+export const isInstant = createIntegerCheck(-MAX_INSTANT_MS, MAX_INSTANT_MS);
 export const isPositive = createNumberCheck(Number.MIN_VALUE, Number.MAX_VALUE);
 export const isNonNegative = createNumberCheck(0, Number.MAX_VALUE);
 export const isLocalDate = createMemoizedCheck(text => !localDateSchema.validate(text).error);

@@ -1,8 +1,9 @@
 import { type ProgressListener, reportProgress } from '../../async/progress';
 import type { Database } from '../../platform/DatabaseDriver';
 import type { CurrentTime } from '../../time/currentTime';
+import { MigrationError, NewerSchemaError } from '../databaseErrors';
 import { selectRow } from '../rows';
-import { runInAsyncTransaction, runInTransaction } from '../runInTransaction';
+import { runInSchemaTransaction } from '../runInTransaction';
 import { INITIAL_SCHEMA } from './initialSchema';
 import { combineMigrations, type Migration } from './Migration';
 import { migrateToVersion2 } from './version2/migrateToVersion2';
@@ -17,40 +18,33 @@ const MIGRATIONS: readonly Migration[] = [migrateToVersion1, migrateToVersion2];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
-export class NewerSchemaError extends Error {
-  constructor(schemaVersion: number) {
-    super(`user_version must be at most ${SCHEMA_VERSION}, received ${schemaVersion}`);
-    this.name = 'NewerSchemaError';
-  }
-}
-
-export function assertForeignKeys(database: Database): void {
-  const [violation] = database.execute<{ table: string; parent: string }>(
-    'PRAGMA foreign_key_check',
-  );
-  if (violation) {
-    throw new Error(`A row of ${violation.table} references no row of ${violation.parent}`);
-  }
-}
-
-/** Brings an empty file to `schemaVersion`. There are no rows, so it does not yield to the UI. */
+/** Brings an empty file to `schemaVersion`. Call it inside `runInSchemaTransaction`. */
 export function createSchema(
   database: Database,
   time: CurrentTime,
   schemaVersion = SCHEMA_VERSION,
 ): void {
   const runMigrations = combineMigrations(MIGRATIONS.slice(0, schemaVersion));
-  runInTransaction(database, () => {
-    // Consuming the generator runs every step.
-    Array.from(runMigrations(database, time));
-    database.execute(`PRAGMA user_version = ${schemaVersion}`);
-  });
+  // There are no rows, so the generator is consumed without a yield to the UI.
+  Array.from(runMigrations(database, time));
+  database.execute(`PRAGMA user_version = ${schemaVersion}`);
 }
 
-/**
- * Applies every pending migration or none. Nothing else may use `database` meanwhile. Its foreign
- * keys must be off, since rebuilding a table would otherwise delete the rows that reference it.
- */
+/** Applies the migrations that follow `schemaVersion`. Call it inside `runInSchemaTransaction`. */
+export async function upgradeSchema(
+  database: Database,
+  time: CurrentTime,
+  schemaVersion: number,
+  onProgress: ProgressListener,
+): Promise<void> {
+  const runMigrations = combineMigrations(MIGRATIONS.slice(schemaVersion));
+  for (const progress of runMigrations(database, time)) {
+    await reportProgress(onProgress, progress);
+  }
+  database.execute(`PRAGMA user_version = ${SCHEMA_VERSION}`);
+}
+
+/** Applies every pending migration or none. `onProgress` is called only for an existing schema. */
 export async function migrateDatabase(
   database: Database,
   time: CurrentTime,
@@ -61,18 +55,15 @@ export async function migrateDatabase(
     'PRAGMA user_version',
   );
   if (schemaVersion > SCHEMA_VERSION) {
-    throw new NewerSchemaError(schemaVersion);
+    throw new NewerSchemaError(schemaVersion, SCHEMA_VERSION);
   }
   if (schemaVersion === 0) {
-    createSchema(database, time);
+    await runInSchemaTransaction(database, () => createSchema(database, time));
   } else if (schemaVersion < SCHEMA_VERSION) {
-    const runMigrations = combineMigrations(MIGRATIONS.slice(schemaVersion));
-    await runInAsyncTransaction(database, async () => {
-      for (const progress of runMigrations(database, time)) {
-        await reportProgress(onProgress, progress);
-      }
-      assertForeignKeys(database);
-      database.execute(`PRAGMA user_version = ${SCHEMA_VERSION}`);
+    await runInSchemaTransaction(database, () =>
+      upgradeSchema(database, time, schemaVersion, onProgress),
+    ).catch((error: unknown) => {
+      throw new MigrationError(schemaVersion, error);
     });
   }
 }
