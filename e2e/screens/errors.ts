@@ -57,7 +57,8 @@ export const ERROR_FLOWS: ScreenFlow[] = [
       await capture('erase', 'sheet');
       await app.closeSheet();
       await app.pressButton(t('common:retry'));
-      await capture('failed retry', 'toast');
+      await app.waitForText(t('errors:recovery.retryFailed'));
+      await capture('failed retry');
     },
   },
 ];

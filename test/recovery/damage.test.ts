@@ -127,7 +127,7 @@ describe('with an unreadable file', () => {
   it('keeps the photo until the user decides', async () => {
     const app = await TestApp.start();
     const photo = { kind: 'picked', jpegBase64: '/9j/AAAA' };
-    await saveProfile(app.context, { name: 'Sam', photo });
+    await saveProfile(app.context, { name: 'Sam', photo, birthDate: null, allergies: '' });
 
     await damageDatabase(app);
 

@@ -63,8 +63,8 @@ export function ReviewStep({ backup }: ReviewStepProps): ReactNode {
         )
       }
     >
-      <BackupSummaryCard backup={backup} />
       <Notice tone="warning" icon={TriangleAlert} message={t('restore.laterDoses')} />
+      <BackupSummaryCard backup={backup} />
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
