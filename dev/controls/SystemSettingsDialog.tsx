@@ -14,6 +14,7 @@ const PAGE_NAMES: Record<SystemSettingsPage, string> = {
   notificationChannel: 'the reminder category',
   exactAlarms: 'alarms and reminders',
   batteryOptimization: 'battery use',
+  dateAndTime: 'date and time',
 };
 
 /** Stands in for the settings page that the app opened last. */

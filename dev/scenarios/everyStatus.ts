@@ -12,7 +12,7 @@ export const EVERY_STATUS_MEDICINES: SampleMedicine[] = [
     color: 'red',
     doseAmount: 2,
     times: ['22:00'],
-    repeat: { kind: 'cycle', onDayCount: 21, offDayCount: 7 },
+    days: { kind: 'cycle', onDayCount: 21, offDayCount: 7 },
     startDayOffset: -4,
   },
   {
@@ -31,7 +31,7 @@ export const EVERY_STATUS_MEDICINES: SampleMedicine[] = [
     color: 'green',
     doseAmount: 5,
     doseUnit: 'ml',
-    repeat: { kind: 'taper', steps: [10, 5].map(doseAmount => ({ doseAmount, dayCount: 3 })) },
+    steps: [10, 5].map(doseAmount => ({ doseAmount, dayCount: 3 })),
     startDayOffset: -60,
   },
 ];

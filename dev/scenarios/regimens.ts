@@ -15,7 +15,7 @@ export const LISINOPRIL_CHANGE_DAY_OFFSET = -20;
 export const DEMO_MEDICINES: SampleMedicine[] = [
   {
     name: 'Metformin',
-    supply: { remainingUnits: 60, unitsPerDose: 1, refillLeadDays: 7 },
+    supply: { remainingUnits: 60, refillLeadDays: 7 },
   },
   {
     name: 'Lisinopril',
@@ -32,10 +32,7 @@ export const DEMO_MEDICINES: SampleMedicine[] = [
     doseAmount: 40,
     notes: 'With food',
     times: ['13:00'],
-    repeat: {
-      kind: 'taper',
-      steps: [40, 30, 20, 10].map(doseAmount => ({ doseAmount, dayCount: 5 })),
-    },
+    steps: [40, 30, 20, 10].map(doseAmount => ({ doseAmount, dayCount: 5 })),
     startDayOffset: -11,
   },
   {
@@ -45,17 +42,14 @@ export const DEMO_MEDICINES: SampleMedicine[] = [
     color: 'teal',
     doseAmount: 8,
     doseUnit: 'unit',
-    doseTimes: [
-      { localTime: '13:00', doseAmount: 8 },
-      { localTime: '19:00', doseAmount: 12 },
-    ],
+    timeAmounts: { '13:00': 8, '19:00': 12 },
   },
   {
     name: 'Paracetamol',
     form: 'capsule',
     shape: 'circle',
     color: 'yellow',
-    repeat: { kind: 'asNeeded', minGapMinutes: 240, maxDosesPer24Hours: 4 },
+    days: { kind: 'asNeeded', minGapMinutes: 240, maxDosesPer24Hours: 4 },
     loggedDoses: [
       { dayOffset: -26, localTime: '15:20' },
       { dayOffset: -13, localTime: '09:40' },
@@ -100,6 +94,6 @@ export const POLYPHARMACY_MEDICINES: SampleMedicine[] = COMMON_MEDICINES.map(med
 export const TWELVE_DOSE_MEDICINES: SampleMedicine[] = COMMON_MEDICINES.slice(0, 6).map(
   (medicine, index) => ({
     ...medicine,
-    supply: index < 2 ? { remainingUnits: 360, unitsPerDose: 1, refillLeadDays: 7 } : null,
+    supply: index < 2 ? { remainingUnits: 360, refillLeadDays: 7 } : null,
   }),
 );

@@ -1,49 +1,49 @@
 import type { DoseEvent } from '../../src/features/doses/doseEvent';
-import { insertDoseEvents, updateDoseEvent } from '../../src/features/doses/doseEventRepository';
-import { applyMedicineDraft } from '../../src/features/doses/scheduling/applyMedicineDraft';
+import { updateDoseEvent } from '../../src/features/doses/doseEventRepository';
+import { insertLoggedDose } from '../../src/features/doses/recording/doseResolution';
+import { applyMedicineDraft } from '../../src/features/doses/saving/medicineSave';
+import { NO_CHOICES } from '../../src/features/doses/saving/savePlan';
 import {
-  createUnresolvedEvent,
-  generateEventsThroughHorizon,
-} from '../../src/features/doses/scheduling/doseGeneration';
+  applyDosePlan,
+  readStoredDoses,
+} from '../../src/features/doses/scheduling/dosePlanRepository';
+import { planDoseEvents } from '../../src/features/doses/scheduling/planDoseEvents';
 import { getMedicine } from '../../src/features/medicines/medicineRepository';
+import { getLargestDose } from '../../src/features/medicines/schedule/doseRange';
 import type { Database } from '../../src/shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../src/shared/time/currentTime';
 import { MINUTE_MS } from '../../src/shared/time/durations';
 import { addDays } from '../../src/shared/time/localDate';
-import { type LocalDateTime, toInstant } from '../../src/shared/time/timeZone';
+import { START_OF_DAY } from '../../src/shared/time/localTime';
+import { toInstant } from '../../src/shared/time/timeZone';
 import { buildMedicineDraft } from '../../test/builders/buildMedicineDraft';
 import { createRandom } from './createRandom';
 import type { SampleMedicine } from './regimens';
 
 const TAKEN_PROBABILITY = 0.9;
 const SKIPPED_PROBABILITY = 0.04;
+const EDIT_TIME = '06:00';
 const MAX_DELAY_MINUTES = 25;
 
-function getStartOfDay({ today, timeZone }: CurrentTime, dayOffset: number): CurrentTime {
+function getTimeOnDay(
+  { today, timeZone }: CurrentTime,
+  dayOffset: number,
+  localTime = START_OF_DAY,
+): CurrentTime {
   const localDate = addDays(today, dayOffset);
   return {
-    nowMs: toInstant({ localDate, localTime: '00:00' }, timeZone),
+    nowMs: toInstant({ localDate, localTime }, timeZone),
     timeZone,
     today: localDate,
   };
 }
 
-function insertAsNeededDose(
-  database: Database,
-  medicineId: string,
-  dateTime: LocalDateTime,
-  timeZone: string,
-): void {
+/** Fills in every day up to `time`, where a refresh would stop at a year. */
+function fillEvents(database: Database, medicineId: string, time: CurrentTime): void {
   const medicine = getMedicine(database, medicineId);
-  const actedAt = toInstant(dateTime, timeZone);
-  const event = createUnresolvedEvent(medicine, {
-    ...dateTime,
-    kind: 'asNeeded',
-    doseTimeId: null,
-    scheduledAt: actedAt,
-    doseAmount: medicine.doseAmount,
-  });
-  insertDoseEvents(database, [{ ...event, resolution: 'taken', actedAt, actedTimeZone: timeZone }]);
+  const startDate = medicine.fillFromDate;
+  const stored = readStoredDoses(database, medicineId, startDate);
+  applyDosePlan(database, planDoseEvents(medicine, stored, { startDate }, time));
 }
 
 /** Replays the user's saves at their past dates, so that the events come from the real rules. */
@@ -54,26 +54,24 @@ function replayMedicine(
   time: CurrentTime,
 ): void {
   const { startDayOffset = -historyDayCount, edit, loggedDoses = [], ...fields } = sample;
-  const startTime = getStartOfDay(time, startDayOffset);
-  const overrides = { ...fields, startDate: startTime.today };
-  const id = applyMedicineDraft(database, buildMedicineDraft(overrides), startTime);
+  const startTime = getTimeOnDay(time, startDayOffset);
+  const id = applyMedicineDraft(database, buildMedicineDraft(fields), NO_CHOICES, startTime);
+
   if (edit) {
-    const editTime = getStartOfDay(time, edit.dayOffset);
-    generateEventsThroughHorizon(database, editTime);
-    applyMedicineDraft(
-      database,
-      buildMedicineDraft({ ...overrides, ...edit.changes, id }),
-      editTime,
-    );
+    const editTime = getTimeOnDay(time, edit.dayOffset, EDIT_TIME);
+    const draft = buildMedicineDraft({ ...fields, ...edit.changes, id });
+    fillEvents(database, id, editTime);
+    applyMedicineDraft(database, draft, NO_CHOICES, editTime);
   }
-  generateEventsThroughHorizon(database, time);
+  fillEvents(database, id, time);
+
   for (const { dayOffset, localTime } of loggedDoses) {
     if (dayOffset >= startDayOffset) {
-      insertAsNeededDose(
+      const { doseAmount } = getLargestDose(buildMedicineDraft(fields));
+      insertLoggedDose(
         database,
-        id,
-        { localDate: addDays(time.today, dayOffset), localTime },
-        time.timeZone,
+        { medicineId: id, doseAmount },
+        getTimeOnDay(time, dayOffset, localTime),
       );
     }
   }

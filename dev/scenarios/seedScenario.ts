@@ -2,11 +2,10 @@ import { v4 as createUuid } from 'uuid';
 
 import type { CommandContext } from '../../src/commands/CommandContext';
 import { enableLock } from '../../src/commands/lock/changeLockMode';
-import { runWrite } from '../../src/commands/runWrite';
+import { runScheduleWrite } from '../../src/commands/runWrite';
 import { expireAuthentication } from '../../src/features/lock/authenticationSlice';
 import { replaceProfile } from '../../src/features/profile/profileRepository';
 import { updateSettings } from '../../src/features/settings/settingsRepository';
-import { QUERY_SCOPES } from '../../src/shared/database/queryCache';
 import { EVERY_STATUS_MEDICINES, LONG_NAME_MEDICINES, LONG_PROFILE_NAME } from './everyStatus';
 import {
   DEMO_MEDICINES,
@@ -65,19 +64,23 @@ export const SCENARIOS = {
 
 export async function seedDatabase(context: CommandContext, scenario: Scenario): Promise<void> {
   await context.services.flagStore.setFlag('hasRequestedNotificationPermission');
-  await runWrite(context, QUERY_SCOPES, (database, time) => {
-    replaceProfile(database, {
-      id: createUuid(),
-      name: scenario.profileName ?? 'Alex Rivera',
-      photoFileName: null,
-      birthDate: '1951-03-04',
-      allergies: 'penicillin',
-      createdAt: time.nowMs,
-    });
-    updateSettings(database, { hasOfferedFollowUps: scenario.historyDayCount > 0 });
-    seedDoseHistory(database, scenario.medicines, scenario.historyDayCount, time);
-    seedReadings(database, scenario.readings ?? [], scenario.historyDayCount, time);
-  });
+  await runScheduleWrite(
+    context,
+    (database, time) => {
+      replaceProfile(database, {
+        id: createUuid(),
+        name: scenario.profileName ?? 'Alex Rivera',
+        photoFileName: null,
+        birthDate: '1951-03-04',
+        allergies: 'penicillin',
+        createdAt: time.nowMs,
+      });
+      updateSettings(database, { hasOfferedFollowUps: scenario.historyDayCount > 0 });
+      seedDoseHistory(database, scenario.medicines, scenario.historyDayCount, time);
+      seedReadings(database, scenario.readings ?? [], scenario.historyDayCount, time);
+    },
+    ['profile', 'readings', 'settings'],
+  );
 }
 
 /** Fills an empty database. `empty` leaves it at first launch. */

@@ -51,17 +51,14 @@ export const TODAY_FLOWS: ScreenFlow[] = [
       await app.pressButton(t('medicineEditor:save'));
       await capture('medicine saved', 'toast');
 
-      await device.setTime('2027-01-08T08:10:00-05:00');
+      await device.setTime('2027-01-08T10:30:00-05:00');
       await app.pressRow('Metformin');
       await app.pressRow(t('doses:sheet.openMedicine'));
       await app.fillField(t('medicineEditor:dose'), '850');
       await app.pressButton(t('medicineEditor:save'));
-      await app.waitForText(t('today:nextDose.dueNow'));
-      await capture('changed dose');
-
-      await device.setTime('2027-01-08T10:30:00-05:00');
+      await app.pressButton(t('regimenChange:save.change'));
       await app.waitForText(t('settings:followUpOffer.title'));
-      await capture('follow-up offer');
+      await capture('changed dose, follow-up offer');
       await app.pressButton(t('settings:followUpOffer.decline'));
       await app.pressRow('Metformin');
       await app.selectOption(t('doses:status.taken'));
@@ -69,8 +66,10 @@ export const TODAY_FLOWS: ScreenFlow[] = [
       await capture('all done');
 
       await device.setTime('2027-01-01T10:30:00-05:00');
-      await app.waitForText(t('today:postdatedEdit.title'));
-      await capture('postdated edit');
+      await app.waitForText(t('clock:title'));
+      await capture('clock question', 'sheet');
+      await app.pressButton(t('clock:dismiss'));
+      await capture('clock notice');
     },
   },
   {

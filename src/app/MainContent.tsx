@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ClockQuestionSheet } from '../widgets/clock/ClockQuestionSheet';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ScreenHost } from './ScreenHost';
 import { useDoseRefresh } from './useDoseRefresh';
@@ -11,6 +12,7 @@ export function MainContent(): ReactNode {
   return (
     <ScreenHost>
       <RootNavigator />
+      <ClockQuestionSheet />
     </ScreenHost>
   );
 }

@@ -1,8 +1,14 @@
-import { generateEventsBeyondHorizon } from '../features/doses/scheduling/doseGeneration';
+import { setClockQuestionDismissed } from '../features/doses/clock/clockQuestion';
 import { advanceDoseEvents } from '../features/doses/scheduling/doseRefresh';
+import {
+  advanceLastWriteAt,
+  getDoseState,
+  isClockBehind,
+} from '../features/doses/scheduling/doseState';
 import { updateRefillAlerts } from '../features/doses/supply/updateRefillAlerts';
 import { invalidateScope, type QueryScope } from '../shared/database/queryCache';
 import { runInTransaction } from '../shared/database/runInTransaction';
+import { RefusalError } from '../shared/errors/RefusalError';
 import type { Database } from '../shared/platform/DatabaseDriver';
 import { type CurrentTime, readCurrentTime } from '../shared/time/currentTime';
 import type { CommandContext } from './CommandContext';
@@ -10,38 +16,64 @@ import { syncNotifications } from './reminders/syncNotifications';
 
 type Write<Result> = (database: Database, time: CurrentTime) => Result;
 
-/** `write` sees events that are up to date, and what is derived from them follows its changes. */
-function writeWithDoseRefresh<Result>(
-  database: Database,
-  time: CurrentTime,
-  write: Write<Result>,
-): Result {
-  advanceDoseEvents(database, time);
-  const result = write(database, time);
-  generateEventsBeyondHorizon(database, time);
-  updateRefillAlerts(database, time);
-  return result;
-}
+/** The scope `doses` is written through `runScheduleWrite` alone. */
+type PlainScope = Exclude<QueryScope, 'doses'>;
 
-/**
- * The path of every write: one transaction, then the queries of `scopes` are read again. A write
- * that can change a notification includes the scope `doses`, and is followed by a sync.
- */
-export async function runWrite<Result>(
-  context: CommandContext,
+async function commitWrite<Result>(
+  { database, queryClient, services }: CommandContext,
   scopes: readonly QueryScope[],
   write: Write<Result>,
 ): Promise<Result> {
-  const { database, queryClient, services } = context;
   const time = readCurrentTime(services.clock);
-  const affectsDoses = scopes.includes('doses');
-
-  const result = runInTransaction(database, () =>
-    affectsDoses ? writeWithDoseRefresh(database, time, write) : write(database, time),
-  );
+  const result = runInTransaction(database, () => write(database, time));
   await Promise.all(scopes.map(scope => invalidateScope(queryClient, scope)));
-  if (affectsDoses) {
-    await syncNotifications(context);
-  }
   return result;
+}
+
+/** A write that changes no notification: one transaction, then `scopes` are read again. */
+export function runWrite<Result>(
+  context: CommandContext,
+  scopes: readonly PlainScope[],
+  write: Write<Result>,
+): Promise<Result> {
+  return commitWrite(context, scopes, write);
+}
+
+/**
+ * A write that can change a dose or a notification. `write` sees events that are up to date, and
+ * the notifications are synced after it.
+ */
+export async function runScheduleWrite<Result>(
+  context: CommandContext,
+  write: Write<Result>,
+  otherScopes: readonly PlainScope[] = [],
+): Promise<Result> {
+  const result = await commitWrite(context, [...otherScopes, 'doses'], (database, time) => {
+    advanceDoseEvents(database, time);
+    const writeResult = write(database, time);
+    updateRefillAlerts(database, time);
+    return writeResult;
+  });
+  await syncNotifications(context);
+  return result;
+}
+
+/** Throws while the user has to say whether the clock is right, and shows that question again. */
+export function assertClockTrusted({ database, store }: CommandContext, time: CurrentTime): void {
+  if (isClockBehind(getDoseState(database), time.nowMs)) {
+    store.dispatch(setClockQuestionDismissed(false));
+    throw new RefusalError('clockUnconfirmed');
+  }
+}
+
+/** A `runScheduleWrite` that changes a medicine or deletes history, and so depends on the date. */
+export function runDatedWrite<Result>(
+  context: CommandContext,
+  write: Write<Result>,
+): Promise<Result> {
+  return runScheduleWrite(context, (database, time) => {
+    assertClockTrusted(context, time);
+    advanceLastWriteAt(database, time.nowMs);
+    return write(database, time);
+  });
 }

@@ -1,5 +1,6 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 
+import { clockQuestionSlice } from '../features/doses/clock/clockQuestion';
 import { highlightSlice } from '../features/doses/highlightSlice';
 import { authenticationSlice } from '../features/lock/authenticationSlice';
 import { readingListSlice } from '../features/readings/readingListSlice';
@@ -11,6 +12,7 @@ const rootReducer = combineSlices(
   databaseStatusSlice,
   eraseStatusSlice,
   authenticationSlice,
+  clockQuestionSlice,
   highlightSlice,
   readingListSlice,
   reminderStatusSlice,

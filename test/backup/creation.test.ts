@@ -79,7 +79,7 @@ describe('createBackup', () => {
 
   it('rereads the supply when a dose is taken after that table was read', async () => {
     const app = await startAppWithProfile();
-    await addMedicine(app, { supply: { remainingUnits: 30, unitsPerDose: 1, refillLeadDays: 7 } });
+    await addMedicine(app, { supply: { remainingUnits: 30, refillLeadDays: 7 } });
     const takeDoseOnce = once(() => void takeDose(app, '02-01 08:00'));
 
     await createBackup(app.context, TEST_PASSPHRASE, progress => progress > 0.5 && takeDoseOnce());

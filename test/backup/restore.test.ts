@@ -4,7 +4,7 @@ import { restoreBackup } from '../../src/commands/backup/restoreBackup';
 import { saveProfile } from '../../src/commands/profile/saveProfile';
 import { saveSettings } from '../../src/commands/settings/saveSettings';
 import { getLockState, updateLockState } from '../../src/features/lock/lockStateRepository';
-import { listMedicines } from '../../src/features/medicines/medicineRepository';
+import { listMedicineRecords } from '../../src/features/medicines/medicineRepository';
 import { getSettings } from '../../src/features/settings/settingsRepository';
 import { decryptFile, readFormat1File, restoreFile, saveBackupFile } from '../support/backup';
 import { addMedicine, describeToday } from '../support/doses';
@@ -37,7 +37,7 @@ describe('restoreBackup', () => {
 
     await restoreBackup(app.context, backup, () => {
       observedNames.add(
-        listMedicines(app.database)
+        listMedicineRecords(app.database)
           .map(({ name }) => name)
           .join(),
       );

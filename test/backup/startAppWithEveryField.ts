@@ -1,4 +1,7 @@
-import { deleteDoseEvent } from '../../src/commands/doses/deleteDoseHistory';
+import {
+  deleteDoseEvent,
+  deleteDoseEventsBefore,
+} from '../../src/commands/doses/deleteDoseHistory';
 import { logDose } from '../../src/commands/doses/logDose';
 import { deleteMedicine } from '../../src/commands/medicines/deleteMedicine';
 import { saveProfile } from '../../src/commands/profile/saveProfile';
@@ -10,27 +13,45 @@ import {
 import { insertReading, setLastReadingKindId } from '../../src/features/readings/readingRepository';
 import { upsertReadingReminder } from '../../src/features/readings/reminders/reminderRepository';
 import { buildReading, buildReadingReminder } from '../builders/buildReading';
-import { addMedicine, getDose, takeDose } from '../support/doses';
+import { addMedicine, editMedicine, getDose, takeDose } from '../support/doses';
 import { pressLastDelivered } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
 
 const JPEG_BASE64 = '/9j/2Q==';
 
+/** Runs at 06:00. */
+async function addRegimenHistory(app: TestApp): Promise<void> {
+  const regimen = { name: 'Warfarin', strength: '5 mg', times: ['01:00', '05:00', '05:30'] };
+  const id = await addMedicine(app, regimen);
+  await takeDose(app, '02-01 05:00');
+  await deleteDoseEvent(app.context, getDose(app, '02-01 05:30').id);
+  await deleteDoseEventsBefore(app.context, '2027-01-01');
+  const interval = { ...regimen, doseAmount: 2, days: { kind: 'interval', intervalDays: 2 } };
+  await editMedicine(app, id, interval);
+  await editMedicine(app, id, { ...interval, startDate: '2027-02-06', firstDoseTime: '05:00' });
+  app.database.execute(
+    "UPDATE dose_events SET takenAmount = 1, skipReason = 'ranOut', note = 'Left arm' WHERE undoState IS NOT NULL",
+  );
+  app.database.execute(
+    "INSERT INTO amount_only_versions VALUES ('old', ?, 1, '2026-11-01', '2026-12-01', 2, 4, 'mg')",
+    [id],
+  );
+}
+
 /** Ends in New York at 09:05, after a morning in Chicago. */
 async function addDoses(app: TestApp): Promise<void> {
   await addMedicine(app, {
     notes: 'With food\n"Не натощак" 💊',
-    supply: { remainingUnits: 30, unitsPerDose: 0.5, refillLeadDays: 7 },
+    supply: { remainingUnits: 30, refillLeadDays: 7 },
   });
-  await addMedicine(app, { name: 'Lisinopril', doseAmount: 2.5, times: ['08:00'] });
+  await addMedicine(app, { name: 'Lisinopril', doseAmount: 2.5, times: ['02:00', '08:00'] });
   const medicineId = await addMedicine(app, {
     name: 'Ibuprofen',
-    repeat: { kind: 'asNeeded', minGapMinutes: 240, maxDosesPer24Hours: 3 },
+    days: { kind: 'asNeeded', minGapMinutes: 240, maxDosesPer24Hours: 3 },
   });
   await logDose(app.context, { medicineId, doseAmount: 200 });
   await deleteMedicine(app.context, medicineId, { keepsHistory: true });
-  await takeDose(app, '02-01 20:00');
-  await deleteDoseEvent(app.context, getDose(app, '02-01 20:00').id);
+  await addRegimenHistory(app);
   await app.openAt('02-01 08:05');
   await takeDose(app, '02-01 08:00', 'Metformin');
   await pressLastDelivered(app, 'snooze');

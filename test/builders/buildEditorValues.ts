@@ -1,9 +1,9 @@
+import { planCreation } from '../../src/features/doses/saving/planCreation';
 import {
   createBlankValues,
   type EditorValues,
   type SavedMedicine,
 } from '../../src/features/medicines/editor/editorValues';
-import { assignDoseTimeIds } from '../../src/features/medicines/schedule/doseTimeIds';
 import { buildMedicineDraft, type MedicineOverrides } from './buildMedicineDraft';
 
 /** Defaults to a new medicine, Metformin 500 mg, as typed on 2027-02-01. */
@@ -17,13 +17,8 @@ export function buildEditorValues(overrides: Partial<EditorValues> = {}): Editor
 }
 
 export function buildSavedMedicine(overrides?: MedicineOverrides): SavedMedicine {
-  const { schedule, ...draft } = buildMedicineDraft(overrides);
-  return {
-    ...draft,
-    id: 'medicine-1',
-    schedule: { ...schedule, doseTimes: assignDoseTimeIds(schedule.doseTimes, []) },
-    generatedThrough: '2027-02-15',
-    createdAt: 0,
-    deletedAt: null,
-  };
+  const draft = buildMedicineDraft(overrides);
+  const time = { nowMs: Date.parse('2027-02-01T07:00:00Z'), timeZone: 'UTC', today: '2027-02-01' };
+  const { medicine } = planCreation(draft, time);
+  return { ...medicine, version: medicine.versions[0], supply: draft.supply };
 }

@@ -1,32 +1,66 @@
 import type { MedicineDraft } from '../../src/features/medicines/medicine';
+import type {
+  AmountRule,
+  ScheduleDraft,
+  TaperStep,
+  WeekdayAmount,
+} from '../../src/features/medicines/schedule/schedule';
 import type { LocalTime } from '../../src/shared/time/localTime';
 
-export type MedicineOverrides = Partial<Omit<MedicineDraft, 'schedule'>> &
-  Partial<MedicineDraft['schedule']> & {
-    /** Shorthand for `doseTimes` without amounts of their own. */
-    times?: LocalTime[];
-  };
+/** Shorthands for a schedule's `amounts` and `doseTimes`. */
+interface ScheduleShorthands {
+  doseAmount: number;
+  steps: TaperStep[];
+  weekdayAmounts: WeekdayAmount[];
+  /** Times without ids, as if the user had removed all times and added these. */
+  times: LocalTime[];
+  /** Like `times`, each with its own amount. */
+  timeAmounts: Record<LocalTime, number>;
+}
 
-/** Defaults to Metformin 500 mg, daily at 08:00 and 20:00 from 2027-02-01. */
+export type MedicineOverrides = Partial<
+  Omit<MedicineDraft, 'schedule'> & Omit<ScheduleDraft, 'amounts'> & ScheduleShorthands
+>;
+
+/** Defaults to Metformin 500 mg, daily at 08:00 and 20:00 from today. */
 export function buildMedicineDraft({
-  repeat = { kind: 'daily' },
-  times = repeat.kind === 'asNeeded' ? [] : ['08:00', '20:00'],
-  doseTimes = times.map(localTime => ({ localTime, doseAmount: null })),
-  startDate = '2027-02-01',
+  days = { kind: 'daily' },
+  doseAmount = 500,
+  steps,
+  weekdayAmounts,
+  timeAmounts,
+  times = days.kind === 'asNeeded' ? [] : Object.keys(timeAmounts ?? { '08:00': 0, '20:00': 0 }),
+  doseTimes = times.map(localTime => ({
+    id: null,
+    localTime,
+    doseAmount: timeAmounts?.[localTime] ?? null,
+  })),
+  startDate = null,
+  firstDoseTime = null,
   endDate = null,
+  courseLength = null,
   ...overrides
 }: MedicineOverrides = {}): MedicineDraft {
+  const hasTimeAmounts = doseTimes.some(doseTime => doseTime.doseAmount !== null);
+  const amounts: AmountRule =
+    (steps && { kind: 'steps', steps }) ??
+    (weekdayAmounts && { kind: 'byWeekday', weekdayAmounts }) ??
+    (hasTimeAmounts ? { kind: 'byTime' } : { kind: 'fixed', doseAmount });
   return {
     id: null,
+    baseVersionId: null,
+    replacesBaseVersion: false,
     name: 'Metformin',
     form: 'tablet',
     shape: 'scallop',
     color: 'blue',
-    doseAmount: 500,
-    doseUnit: 'mg',
     notes: '',
+    reminderStyle: 'standard',
+    strength: '',
+    doseUnit: 'mg',
+    amountPerSupplyUnit: overrides.supply ? doseAmount : null,
     isActive: true,
-    schedule: { repeat, doseTimes, startDate, endDate },
+    schedule: { days, amounts, doseTimes, startDate, firstDoseTime, endDate, courseLength },
     supply: null,
     ...overrides,
   };

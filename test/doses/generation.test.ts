@@ -45,8 +45,8 @@ describe('adding a twice-daily medicine at 14:00', () => {
     await addMedicine(app);
   });
 
-  it('lists the morning dose as missed', () => {
-    expect(describeToday(app)).toEqual(['08:00 missed', '20:00 pending']);
+  it('lists the morning dose as earlier', () => {
+    expect(describeToday(app)).toEqual(['08:00 earlier', '20:00 pending']);
   });
 
   it('lets the morning dose be taken', async () => {
@@ -64,7 +64,7 @@ describe('adding a twice-daily medicine at 14:00', () => {
 it('counts an interval from a past start date without generating past events', async () => {
   await addMedicine(app, {
     startDate: '2027-01-01',
-    repeat: { kind: 'interval', intervalDays: 3 },
+    days: { kind: 'interval', intervalDays: 3 },
   });
 
   expect(listAllDoses(app)[0].localDate).toBe('2027-02-03');
@@ -114,7 +114,7 @@ describe('taking the only generated dose of a 30-day interval', () => {
   beforeEach(async () => {
     medicineId = await addMedicine(app, {
       times: ['08:00'],
-      repeat: { kind: 'interval', intervalDays: 30 },
+      days: { kind: 'interval', intervalDays: 30 },
     });
     await takeDose(app, '02-01 08:00');
   });

@@ -5,7 +5,7 @@ import {
 import { deleteMedicine } from '../../src/commands/medicines/deleteMedicine';
 import { countEventsBefore } from '../../src/features/doses/history/doseDeletion';
 import { listHistoryPage } from '../../src/features/doses/history/doseHistory';
-import { listMedicinesWithHistory } from '../../src/features/medicines/medicineRepository';
+import { listMedicinesWithEvents } from '../../src/features/medicines/medicineRepository';
 import {
   addMedicine,
   describeHistory,
@@ -17,6 +17,7 @@ import {
   resolveDose,
   takeDose,
 } from '../support/doses';
+import { listPendingTimes } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
 
 let app;
@@ -71,9 +72,9 @@ describe('a history of two pages', () => {
   });
 });
 
-describe('a deleted dose that was taken early', () => {
+describe('a deleted dose that was taken on time', () => {
   beforeEach(async () => {
-    await app.openAt('02-01 19:00');
+    await app.openAt('02-01 20:00');
     await takeDose(app, '02-01 20:00');
     await deleteDoseEvent(app.context, getDose(app, '02-01 20:00').id);
   });
@@ -95,29 +96,37 @@ describe('a deleted dose that was taken early', () => {
 
   it('stays deleted after the clock was wrongly set ahead', async () => {
     await app.openAt('06-01 12:00');
-    await app.openAt('02-01 19:10');
+    await app.openAt('02-01 20:10');
 
     await editMedicine(app, medicineId);
 
     expect(describeToday(app)).toEqual(['08:00 missed']);
   });
 
-  it('loses its key once it cannot be regenerated', async () => {
-    await app.openAt('02-04 12:00');
-    await app.openAt('02-05 12:00');
+  it('stays deleted when the clock returns to its date days later', async () => {
+    await app.openAt('02-10 12:00');
 
-    expect(app.database.execute('SELECT * FROM deleted_dose_keys')).toEqual([]);
+    await app.openAt('02-01 20:10');
+    await editMedicine(app, medicineId);
+
+    expect(describeToday(app)).toEqual(['08:00 missed']);
   });
 });
 
-it('does not reveal the event that a deleted taken dose was hiding', async () => {
-  await app.openAt('02-01 14:00');
-  await editMedicine(app, medicineId, { times: ['14:05', '20:00'] });
-  await takeDose(app, '02-01 08:00');
+describe('deleting the record of a dose whose time is still to come', () => {
+  beforeEach(async () => {
+    await app.openAt('02-01 18:30');
+    await takeDose(app, '02-01 20:00');
+    await deleteDoseEvent(app.context, getDose(app, '02-01 20:00').id);
+  });
 
-  await deleteDoseEvent(app.context, getDose(app, '02-01 08:00').id);
+  it('makes the dose pending again', () => {
+    expect(getDose(app, '02-01 20:00').status).toBe('pending');
+  });
 
-  expect(describeToday(app)).toEqual(['20:00 pending']);
+  it('brings its notification back', async () => {
+    expect((await listPendingTimes(app, 'dose'))[0]).toBe('02-01 20:00');
+  });
 });
 
 describe('deleting all events before 02-05', () => {
@@ -167,7 +176,7 @@ describe('deleting a medicine with its history kept', () => {
   it('keeps the medicine available as a history filter', async () => {
     await addMedicine(app, { name: 'Aspirin' });
 
-    expect(listMedicinesWithHistory(app.database).map(({ name }) => name)).toEqual([
+    expect(listMedicinesWithEvents(app.database, app.time.today).map(({ name }) => name)).toEqual([
       'Aspirin',
       'Metformin',
     ]);

@@ -41,7 +41,7 @@ it('keeps the wall-clock time of an interval across a DST change', async () => {
   await addMedicine(app, {
     times: ['08:00'],
     startDate: '2027-03-12',
-    repeat: { kind: 'interval', intervalDays: 2 },
+    days: { kind: 'interval', intervalDays: 2 },
   });
 
   expect(listScheduledInstants().slice(0, 2)).toEqual([

@@ -3,7 +3,7 @@ import { addMedicine, describeToday, editMedicine, getDose, resolveDose } from '
 import { listPending, listPendingTimes } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
 
-describe('undoing the skip of a coming 20:00 dose', () => {
+describe('undoing the skip of an upcoming 20:00 dose', () => {
   let app;
   let medicineId;
 
@@ -38,13 +38,13 @@ describe('undoing the skip of a coming 20:00 dose', () => {
     expect((await listPendingTimes(app, 'dose'))[0]).toBe('02-01 20:00');
   });
 
-  it('makes the dose missed once its date has ended in the new zone', async () => {
+  it('makes the dose earlier if a zone change has put it too close to the next', async () => {
     app.services.clock.setTimeZone('Asia/Tokyo');
     await app.openAt('02-02 08:00');
 
     await resolveDose(app, '02-01 20:00', null);
 
-    expect(getDose(app, '02-01 20:00').status).toBe('missed');
+    expect(getDose(app, '02-01 20:00').status).toBe('earlier');
   });
 
   it('does not ask for a medicine that was deleted meanwhile', async () => {
@@ -55,12 +55,22 @@ describe('undoing the skip of a coming 20:00 dose', () => {
     expect(describeToday(app)).toEqual([]);
   });
 
-  it('keeps the previous amount once the dose is due', async () => {
-    await app.openAt('02-01 20:30');
+  it('keeps the previous amount once the dose is missed', async () => {
+    await app.openAt('02-01 22:30');
     await editMedicine(app, medicineId, { times: ['20:00'], doseAmount: 250 });
 
     await resolveDose(app, '02-01 20:00', null);
 
     expect(getDose(app, '02-01 20:00').doseAmount).toBe(500);
+  });
+
+  it('applies each change as if the dose had been unresolved then', async () => {
+    await editMedicine(app, medicineId, { times: ['09:00'], doseAmount: 250 });
+    await app.openAt('02-01 12:00');
+    await editMedicine(app, medicineId, { times: ['09:00'], doseAmount: 125 });
+
+    await resolveDose(app, '02-01 20:00', null);
+
+    expect(getDose(app, '02-01 09:00')).toMatchObject({ status: 'missed', doseAmount: 250 });
   });
 });

@@ -63,7 +63,7 @@ describe('dose history CSV', () => {
   it('gives an as-needed dose no due time', async () => {
     const app = await TestApp.start();
     const medicineId = await addMedicine(app, {
-      repeat: { kind: 'asNeeded', minGapMinutes: null, maxDosesPer24Hours: null },
+      days: { kind: 'asNeeded', minGapMinutes: null, maxDosesPer24Hours: null },
     });
     await logDose(app.context, { medicineId, doseAmount: 0.075 });
 

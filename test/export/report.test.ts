@@ -54,8 +54,8 @@ describe('the medicines', () => {
   });
 
   it('show their as-needed use', async () => {
-    const repeat = { kind: 'asNeeded', minGapMinutes: null, maxDosesPer24Hours: null };
-    const medicineId = await addMedicine(app, { repeat });
+    const days = { kind: 'asNeeded', minGapMinutes: null, maxDosesPer24Hours: null };
+    const medicineId = await addMedicine(app, { days });
     await logDose(app.context, { medicineId, doseAmount: 0.1 });
     await logDose(app.context, { medicineId, doseAmount: 0.2 });
 

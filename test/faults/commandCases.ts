@@ -12,7 +12,7 @@ import {
   deleteDoseEventsBefore,
 } from '../../src/commands/doses/deleteDoseHistory';
 import { dismissTravelNotices } from '../../src/commands/doses/dismissTravelNotices';
-import { handleClockTick } from '../../src/commands/doses/handleClockTick';
+import { confirmClock, handleClockTick } from '../../src/commands/doses/handleClockTick';
 import { logDose } from '../../src/commands/doses/logDose';
 import { recordDoses } from '../../src/commands/doses/recordDoses';
 import { refreshDoseEvents } from '../../src/commands/doses/refreshDoseEvents';
@@ -23,10 +23,13 @@ import { capBackoff } from '../../src/commands/lock/capBackoff';
 import { changeLockMode, enableLock } from '../../src/commands/lock/changeLockMode';
 import { changePassword } from '../../src/commands/lock/changePassword';
 import { unlockWithBiometrics, unlockWithPassword } from '../../src/commands/lock/unlockApp';
-import { applyPostdatedEdits } from '../../src/commands/medicines/applyPostdatedEdits';
 import { addRefill, correctSupplyCount } from '../../src/commands/medicines/changeSupplyCount';
 import { deleteMedicine } from '../../src/commands/medicines/deleteMedicine';
-import { saveMedicine } from '../../src/commands/medicines/saveMedicine';
+import {
+  cancelPlannedChange,
+  saveMedicine,
+  submitMedicine,
+} from '../../src/commands/medicines/saveMedicine';
 import { pickPhoto } from '../../src/commands/profile/pickPhoto';
 import { saveProfile } from '../../src/commands/profile/saveProfile';
 import {
@@ -42,10 +45,11 @@ import { requestNotificationPermission } from '../../src/commands/reminders/requ
 import { openSystemSettings } from '../../src/commands/settings/openSystemSettings';
 import { saveSettings } from '../../src/commands/settings/saveSettings';
 import { updateLockState } from '../../src/features/lock/lockStateRepository';
+import { getMedicine } from '../../src/features/medicines/medicineRepository';
 import { buildMedicineDraft } from '../builders/buildMedicineDraft';
 import { buildReading, buildReadingReminder } from '../builders/buildReading';
 import { decryptFile, saveBackupFile, TEST_PASSPHRASE } from '../support/backup';
-import { editMedicine, getDose } from '../support/doses';
+import { editMedicine, getDose, startOn } from '../support/doses';
 import type { TestApp } from '../support/TestApp';
 import { NEW_PASSWORD, SHORT_COURSE, STORED_READING } from './fixture';
 
@@ -92,11 +96,22 @@ export const COMMAND_CASES: CommandCase[] = [
     arrange: app => [getMedicineId(app), { keepsHistory }],
   })),
   {
-    command: applyPostdatedEdits,
+    command: submitMedicine,
+    arrange: () => [buildMedicineDraft({ ...SHORT_COURSE, name: 'Aspirin' })],
+  },
+  {
+    command: cancelPlannedChange,
     async arrange(app) {
-      app.setClock('02-10 07:00');
-      await editMedicine(app, getMedicineId(app), { isActive: false });
-      await editMedicine(app, getMedicineId(app), { times: ['09:00'], endDate: '2027-02-10' });
+      const id = getMedicineId(app);
+      await editMedicine(app, id, { ...SHORT_COURSE, doseAmount: 850 }, startOn('02-03'));
+      return [id, getMedicine(app.database, id).versions[1].id];
+    },
+  },
+  {
+    command: confirmClock,
+    async arrange(app) {
+      app.setClock('02-03 07:00');
+      await editMedicine(app, getMedicineId(app), { ...SHORT_COURSE, times: ['09:00'] });
       await app.openAt('02-02 08:30');
     },
   },

@@ -10,6 +10,7 @@ const COMMANDS_DIRECTORY = path.join(__dirname, '../../src/commands');
 
 /** These run inside the cases of other commands or of a process start, or make no fallible call. */
 const HELPER_NAMES = [
+  'assertClockTrusted',
   'completeErase',
   'createAppStore',
   'createCommandContext',
@@ -23,7 +24,9 @@ const HELPER_NAMES = [
   'reportSyncFailure',
   'resumePendingErase',
   'runBestEffort',
+  'runDatedWrite',
   'runReadingWrite',
+  'runScheduleWrite',
   'runWrite',
   'saveLockState',
   'setDatabaseStatus',

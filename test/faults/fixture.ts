@@ -22,7 +22,7 @@ export const STORED_READING = buildReading();
 export const SHORT_COURSE = {
   times: ['08:00'],
   endDate: '2027-02-03',
-  supply: { remainingUnits: 30, unitsPerDose: 1, refillLeadDays: 7 },
+  supply: { remainingUnits: 30, refillLeadDays: 7 },
 };
 
 /** WebCrypto with one PBKDF2 iteration, since the suite derives thousands of keys. */

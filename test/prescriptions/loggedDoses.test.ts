@@ -10,7 +10,7 @@ beforeEach(async () => {
   app = await TestApp.start();
   medicineId = await addMedicine(app, {
     times: ['08:00'],
-    repeat: { kind: 'weekdays', weekdays: [1] },
+    days: { kind: 'weekdays', weekdays: [1] },
   });
   await app.openAt('02-03 10:00');
 });

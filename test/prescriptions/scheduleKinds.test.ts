@@ -11,7 +11,7 @@ beforeEach(async () => {
 });
 
 it('treats weekday 1 as Monday in a region whose week starts on Sunday', async () => {
-  await addMedicine(app, { times: ['08:00'], repeat: { kind: 'weekdays', weekdays: [1] } });
+  await addMedicine(app, { times: ['08:00'], days: { kind: 'weekdays', weekdays: [1] } });
 
   expect(listAllDoses(app).map(formatDueTime)).toEqual([
     '02-01 08:00',
@@ -24,10 +24,7 @@ it('names the amount of each time in its notification', async () => {
   await addMedicine(app, {
     name: 'Insulin',
     doseUnit: 'unit',
-    doseTimes: [
-      { localTime: '07:30', doseAmount: 18 },
-      { localTime: '19:00', doseAmount: 12 },
-    ],
+    timeAmounts: { '07:30': 18, '19:00': 12 },
   });
 
   const events = await listPending(app, 'dose');
@@ -44,7 +41,7 @@ it('gives each weekday its own amount', async () => {
     doseAmount: [1, 3, 5].includes(weekday) ? 5 : 2.5,
   }));
 
-  await addMedicine(app, { times: ['18:00'], repeat: { kind: 'weekdayAmounts', amounts } });
+  await addMedicine(app, { times: ['18:00'], weekdayAmounts: amounts });
 
   const firstWeek = listAllDoses(app).slice(0, 7);
   expect(firstWeek.map(dose => dose.doseAmount)).toEqual([5, 2.5, 5, 2.5, 5, 2.5, 2.5]);
@@ -54,7 +51,7 @@ describe('a cycle of 21 days on, 7 off', () => {
   beforeEach(() =>
     addMedicine(app, {
       times: ['08:00'],
-      repeat: { kind: 'cycle', onDayCount: 21, offDayCount: 7 },
+      days: { kind: 'cycle', onDayCount: 21, offDayCount: 7 },
     }),
   );
 
@@ -85,7 +82,7 @@ describe('a cycle of 21 days on, 7 off', () => {
 describe('a taper of 40, 30, 20, 10 mg for 3 days each', () => {
   beforeEach(async () => {
     const steps = [40, 30, 20, 10].map(doseAmount => ({ doseAmount, dayCount: 3 }));
-    await addMedicine(app, { times: ['08:00'], repeat: { kind: 'taper', steps } });
+    await addMedicine(app, { times: ['08:00'], steps });
   });
 
   it('steps down on the fourth day', () => {
@@ -102,7 +99,10 @@ describe('a taper of 40, 30, 20, 10 mg for 3 days each', () => {
 });
 
 it('moves a monthly dose on the 31st to the last day of a shorter month', async () => {
-  await addMedicine(app, { times: ['08:00'], repeat: { kind: 'monthly', dayOfMonth: 31 } });
+  await addMedicine(app, {
+    times: ['08:00'],
+    days: { kind: 'monthly', intervalMonths: 1, dayOfMonth: 31 },
+  });
 
   await app.openAt('03-01 12:00');
 
@@ -111,7 +111,7 @@ it('moves a monthly dose on the 31st to the last day of a shorter month', async 
 
 it('schedules no notification for an as-needed medicine', async () => {
   await addMedicine(app, {
-    repeat: { kind: 'asNeeded', minGapMinutes: null, maxDosesPer24Hours: 4 },
+    days: { kind: 'asNeeded', minGapMinutes: null, maxDosesPer24Hours: 4 },
   });
 
   expect(await app.services.reminderScheduler.listPending()).toEqual([]);

@@ -8,7 +8,7 @@ import { addMedicine, editMedicine, getDose, resolveDose, takeDose } from '../su
 import { listDelivered, listPendingTimes } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
 
-const supply = { remainingUnits: 79, unitsPerDose: 1, refillLeadDays: 7 };
+const supply = { remainingUnits: 79, refillLeadDays: 7 };
 
 let app;
 let medicineId;
@@ -52,6 +52,7 @@ describe('the count', () => {
   });
 
   it('is unchanged by deleting history', async () => {
+    app.setClock('02-01 08:00');
     await takeDose(app, '02-01 08:00');
 
     await deleteDoseEvent(app.context, getDose(app, '02-01 08:00').id);
@@ -97,7 +98,7 @@ describe('the run-out date', () => {
   });
 
   it('follows the days of the schedule', async () => {
-    await editMedicine(app, medicineId, { supply, repeat: { kind: 'weekdays', weekdays: [1] } });
+    await editMedicine(app, medicineId, { supply, days: { kind: 'weekdays', weekdays: [1] } });
 
     await correctSupplyCount(app.context, medicineId, 4);
 

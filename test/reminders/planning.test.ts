@@ -36,7 +36,7 @@ describe('content', () => {
     async name => {
       await addMedicine(app, {
         name,
-        supply: { remainingUnits: 30, unitsPerDose: 1, refillLeadDays: 7 },
+        supply: { remainingUnits: 30, refillLeadDays: 7 },
       });
 
       expect((await listPending(app, 'dose'))[0].title).toBe(`${name} 500 mg`);
@@ -51,7 +51,7 @@ describe('content', () => {
   });
 
   it('names no medicine once hidesMedicineNames is on', async () => {
-    await addMedicine(app, { supply: { remainingUnits: 4, unitsPerDose: 1, refillLeadDays: 7 } });
+    await addMedicine(app, { supply: { remainingUnits: 4, refillLeadDays: 7 } });
     await app.advanceTo('02-01 09:30');
 
     await saveSettings(app.context, { hidesMedicineNames: true });
@@ -70,7 +70,7 @@ describe('the renewal notification', () => {
 
   it('is not postponed by a later notification of another medicine', async () => {
     await addMedicine(app);
-    await addMedicine(app, { times: ['06:00'], repeat: { kind: 'interval', intervalDays: 30 } });
+    await addMedicine(app, { times: ['06:00'], days: { kind: 'interval', intervalDays: 30 } });
 
     expect((await listPendingTimes(app, 'dose')).at(-1)).toBe('03-03 06:00');
     expect(await listPendingTimes(app, 'renewal')).toEqual(['02-16 08:00']);
@@ -119,7 +119,7 @@ describe('nine medicines four times a day', () => {
     beforeEach(async () => {
       await saveSettings(app.context, { followUpCount: 3 });
       await addMedicine(app, {
-        supply: { remainingUnits: 120, unitsPerDose: 1, refillLeadDays: 7 },
+        supply: { remainingUnits: 120, refillLeadDays: 7 },
       });
     });
 

@@ -73,7 +73,11 @@ export async function readAllData(app: TestApp): Promise<StoredData> {
   const tables = new Set(listSchemaColumns(app).map(({ table }) => table));
   const rowEntries = [...tables].map(table => {
     const rows = app.database.execute(`SELECT * FROM ${table} ORDER BY rowid`);
-    return [table, rows.map(row => omit(row, 'photoFileName'))] as const;
+    // A restore sets these columns itself.
+    return [
+      table,
+      rows.map(row => omit(row, 'photoFileName', 'fillFromDate', 'lastWriteAt')),
+    ] as const;
   });
   const photoFileName = findProfile(app.database)?.photoFileName;
   return {

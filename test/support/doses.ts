@@ -4,7 +4,17 @@ import type { DoseResolution } from '../../src/features/doses/doseEvent';
 import { listDoseEvents } from '../../src/features/doses/doseEventRepository';
 import { createDoseListItems, type DoseListItem } from '../../src/features/doses/doseListItems';
 import { type HistoryFilter, listHistoryPage } from '../../src/features/doses/history/doseHistory';
+import { planMedicineSave } from '../../src/features/doses/saving/medicineSave';
+import {
+  NO_CHOICES,
+  type SaveChoices,
+  type SavePlan,
+} from '../../src/features/doses/saving/savePlan';
 import { listTodayDoses } from '../../src/features/doses/today/todayDoses';
+import { getMedicine } from '../../src/features/medicines/medicineRepository';
+import { getVersionOnDate } from '../../src/features/medicines/regimen/regimenHistory';
+import type { DoseTime } from '../../src/features/medicines/schedule/schedule';
+import type { LocalTime } from '../../src/shared/time/localTime';
 import { buildMedicineDraft, type MedicineOverrides } from '../builders/buildMedicineDraft';
 import type { ShortDateTime, TestApp } from './TestApp';
 
@@ -17,8 +27,39 @@ export function editMedicine(
   app: TestApp,
   id: string,
   overrides?: MedicineOverrides,
+  choices?: Partial<SaveChoices>,
 ): Promise<string> {
-  return saveMedicine(app.context, buildMedicineDraft({ ...overrides, id }));
+  const draft = buildMedicineDraft({ ...overrides, id });
+  return saveMedicine(app.context, draft, { ...NO_CHOICES, ...choices });
+}
+
+/** What the change sheet would show for the same arguments as `editMedicine`. */
+export function previewEdit(
+  app: TestApp,
+  id: string,
+  overrides?: MedicineOverrides,
+  choices?: Partial<SaveChoices>,
+): SavePlan {
+  const draft = buildMedicineDraft({ ...overrides, id });
+  return planMedicineSave(app.database, draft, { ...NO_CHOICES, ...choices }, app.time);
+}
+
+/** The choice of a start date, given as `MM-DD` in 2027. */
+export function startOn(monthAndDay: string): Pick<SaveChoices, 'start'> {
+  return { start: { localDate: `2027-${monthAndDay}` } };
+}
+
+/** The medicine's present times, each changed as `newTimes` says and keeping its id, as in the editor. */
+export function moveDoseTimes(
+  app: TestApp,
+  id: string,
+  newTimes: Record<LocalTime, LocalTime>,
+): DoseTime[] {
+  const { schedule } = getVersionOnDate(getMedicine(app.database, id), app.time.today);
+  return schedule.doseTimes.map(time => ({
+    ...time,
+    localTime: newTimes[time.localTime] ?? time.localTime,
+  }));
 }
 
 export function listAllDoses(app: TestApp): DoseListItem[] {
@@ -81,4 +122,17 @@ export function failDoseWrites(app: TestApp, statement: 'INSERT' | 'UPDATE' | 'D
     `CREATE TRIGGER fail_write BEFORE ${statement} ON dose_events
      BEGIN SELECT RAISE(ABORT, 'disk full'); END`,
   );
+}
+
+export async function takeDoseOnTime(app: TestApp, dueTime: ShortDateTime): Promise<void> {
+  await app.openAt(dueTime);
+  await takeDose(app, dueTime);
+}
+
+/** One `MM-DD HH:mm amount` for each of the first `maxCount` pending doses. */
+export function describePendingDoses(app: TestApp, maxCount: number): string[] {
+  return listAllDoses(app)
+    .filter(dose => dose.status === 'pending')
+    .slice(0, maxCount)
+    .map(dose => `${formatDueTime(dose)} ${dose.doseAmount}`);
 }

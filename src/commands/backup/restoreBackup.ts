@@ -1,6 +1,6 @@
 import type { Backup } from '../../features/backup/parsePayload';
 import { writeBackupRows } from '../../features/backup/writeBackupRows';
-import { advanceDoseEvents } from '../../features/doses/scheduling/doseRefresh';
+import { advanceRestoredEvents } from '../../features/doses/scheduling/doseRefresh';
 import { getLockState, updateLockState } from '../../features/lock/lockStateRepository';
 import type { DraftPhoto } from '../../features/profile/profileDraft';
 import { findProfile } from '../../features/profile/profileRepository';
@@ -31,7 +31,7 @@ function completeRestore(
     hidesMedicineNames:
       getSettings(database).hidesMedicineNames || getSettings(newDatabase).hidesMedicineNames,
   });
-  advanceDoseEvents(newDatabase, readCurrentTime(services.clock));
+  advanceRestoredEvents(newDatabase, backup.createdAt, readCurrentTime(services.clock));
 }
 
 /** Replaces all data except the lock. If it rejects, the previous rows and photo are unchanged. */

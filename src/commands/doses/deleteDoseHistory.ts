@@ -2,13 +2,13 @@ import { findDoseEvent } from '../../features/doses/doseEventRepository';
 import { deleteEvent, deleteEventsBefore } from '../../features/doses/history/doseDeletion';
 import type { LocalDate } from '../../shared/time/localDate';
 import type { CommandContext } from '../CommandContext';
-import { runWrite } from '../runWrite';
+import { runDatedWrite } from '../runWrite';
 
 export function deleteDoseEvent(context: CommandContext, doseEventId: string): Promise<void> {
-  return runWrite(context, ['doses'], (database, time) => {
+  return runDatedWrite(context, (database, time) => {
     const event = findDoseEvent(database, doseEventId);
     if (event !== null) {
-      deleteEvent(database, event, time.today);
+      deleteEvent(database, event, time);
     }
   });
 }
@@ -18,7 +18,7 @@ export function deleteDoseEventsBefore(
   context: CommandContext,
   beforeDate: LocalDate,
 ): Promise<void> {
-  return runWrite(context, ['doses'], (database, time) =>
+  return runDatedWrite(context, (database, time) =>
     deleteEventsBefore(database, beforeDate, time.today),
   );
 }

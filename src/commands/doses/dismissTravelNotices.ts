@@ -1,9 +1,9 @@
-import { updateRefreshState } from '../../features/doses/scheduling/refreshStateRepository';
+import { updateDoseState } from '../../features/doses/scheduling/doseState';
 import type { CommandContext } from '../CommandContext';
-import { runWrite } from '../runWrite';
+import { runScheduleWrite } from '../runWrite';
 
 export function dismissTravelNotices(context: CommandContext): Promise<void> {
-  return runWrite(context, ['doses'], database =>
-    updateRefreshState(database, { offsetChangedAt: null }),
+  return runScheduleWrite(context, database =>
+    updateDoseState(database, { offsetChangedAt: null }),
   );
 }

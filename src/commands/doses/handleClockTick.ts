@@ -1,8 +1,10 @@
+import { acceptCurrentTime } from '../../features/doses/clock/acceptCurrentTime';
 import { isRefreshCurrent } from '../../features/doses/scheduling/doseRefresh';
 import { invalidateScope } from '../../shared/database/queryCache';
 import { readCurrentTime } from '../../shared/time/currentTime';
 import type { CommandContext } from '../CommandContext';
 import { reportSyncFailure } from '../reminders/syncNotifications';
+import { runScheduleWrite } from '../runWrite';
 import { refreshDoseEvents } from './refreshDoseEvents';
 
 /** Rereads statuses, and refreshes the events if the date or zone has changed. Never rejects. */
@@ -16,4 +18,9 @@ export async function handleClockTick(context: CommandContext): Promise<void> {
   } catch (error) {
     reportSyncFailure(context, error);
   }
+}
+
+/** The user's answer that the date and time are right, although they precede the last write. */
+export function confirmClock(context: CommandContext): Promise<void> {
+  return runScheduleWrite(context, acceptCurrentTime);
 }

@@ -4,7 +4,7 @@ import {
   setDoseResolution,
 } from '../../features/doses/recording/doseResolution';
 import type { CommandContext } from '../CommandContext';
-import { runWrite } from '../runWrite';
+import { runScheduleWrite } from '../runWrite';
 
 export interface DoseChange extends ResolutionChange {
   doseEventId: string;
@@ -15,7 +15,7 @@ export interface DoseChange extends ResolutionChange {
  * exists is left out.
  */
 export function recordDoses(context: CommandContext, changes: DoseChange[]): Promise<DoseChange[]> {
-  return runWrite(context, ['doses'], (database, time) => {
+  return runScheduleWrite(context, (database, time) => {
     const undoChanges: DoseChange[] = [];
     for (const { doseEventId, ...change } of changes) {
       const event = findDoseEvent(database, doseEventId);

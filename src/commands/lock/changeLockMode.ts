@@ -5,7 +5,7 @@ import { createPasswordRecord, storePasswordRecord } from '../../features/lock/p
 import { readLocalization } from '../../features/settings/readLocalization';
 import { updateSettings } from '../../features/settings/settingsRepository';
 import type { CommandContext } from '../CommandContext';
-import { runWrite } from '../runWrite';
+import { runScheduleWrite } from '../runWrite';
 import { deleteUnusedSecrets } from './deleteUnusedSecrets';
 import { saveLockState } from './saveLockState';
 import { verifyPassword } from './verifyPassword';
@@ -42,10 +42,14 @@ export async function enableLock(
   const lockMode = hasToken ? 'biometric' : 'password';
 
   context.store.dispatch(confirmAuthentication());
-  await runWrite(context, ['lock', 'settings', 'doses'], database => {
-    updateLockState(database, { lockMode });
-    updateSettings(database, { hidesMedicineNames });
-  });
+  await runScheduleWrite(
+    context,
+    database => {
+      updateLockState(database, { lockMode });
+      updateSettings(database, { hidesMedicineNames });
+    },
+    ['lock', 'settings'],
+  );
   return lockMode;
 }
 

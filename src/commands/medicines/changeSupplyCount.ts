@@ -6,7 +6,7 @@ import {
 import { roundAmount } from '../../shared/numbers/roundAmount';
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { CommandContext } from '../CommandContext';
-import { runWrite } from '../runWrite';
+import { runDatedWrite } from '../runWrite';
 
 function getSupply(database: Database, medicineId: string): Supply {
   const supply = findSupply(database, medicineId);
@@ -16,20 +16,20 @@ function getSupply(database: Database, medicineId: string): Supply {
   return supply;
 }
 
-// Resetting `refillAlertAt` lets the new count have a refill notification of its own.
+// Resetting `refillNotificationAt` lets the new count have a refill notification of its own.
 
 export function addRefill(
   context: CommandContext,
   medicineId: string,
   addedUnits: number,
 ): Promise<void> {
-  return runWrite(context, ['doses'], database => {
+  return runDatedWrite(context, database => {
     const remainingUnits = roundAmount(getSupply(database, medicineId).remainingUnits + addedUnits);
     updateSupply(database, {
       id: medicineId,
       remainingUnits,
       fullUnits: remainingUnits,
-      refillAlertAt: null,
+      refillNotificationAt: null,
     });
   });
 }
@@ -39,8 +39,13 @@ export function correctSupplyCount(
   medicineId: string,
   remainingUnits: number,
 ): Promise<void> {
-  return runWrite(context, ['doses'], database => {
+  return runDatedWrite(context, database => {
     const fullUnits = Math.max(getSupply(database, medicineId).fullUnits, remainingUnits);
-    updateSupply(database, { id: medicineId, remainingUnits, fullUnits, refillAlertAt: null });
+    updateSupply(database, {
+      id: medicineId,
+      remainingUnits,
+      fullUnits,
+      refillNotificationAt: null,
+    });
   });
 }

@@ -1,22 +1,23 @@
-import { applyMedicineEdit } from '../../features/doses/scheduling/applyMedicineDraft';
+import { applyMedicineChange } from '../../features/doses/scheduling/dosePlanRepository';
 import { deleteMedicineRow, getMedicine } from '../../features/medicines/medicineRepository';
+import { stopRegimen } from '../../features/medicines/regimen/historyEdits';
 import { saveSupply } from '../../features/medicines/supply/supplyRepository';
 import type { CommandContext } from '../CommandContext';
-import { runWrite } from '../runWrite';
+import { runDatedWrite } from '../runWrite';
 
 export function deleteMedicine(
   context: CommandContext,
   medicineId: string,
   { keepsHistory }: { keepsHistory: boolean },
 ): Promise<void> {
-  return runWrite(context, ['doses'], (database, time) => {
+  return runDatedWrite(context, (database, time) => {
     if (!keepsHistory) {
       deleteMedicineRow(database, medicineId);
       return;
     }
-    const previous = getMedicine(database, medicineId);
-    const medicine = { ...previous, isActive: false, deletedAt: time.nowMs };
-    applyMedicineEdit(database, previous, medicine, time);
-    saveSupply(database, medicineId, null);
+    const medicine = getMedicine(database, medicineId);
+    const changes = { ...stopRegimen(medicine, time.today), deletedAt: time.nowMs };
+    applyMedicineChange(database, medicine, changes, time);
+    saveSupply(database, medicineId, null, time.nowMs);
   });
 }

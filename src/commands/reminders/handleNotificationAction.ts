@@ -6,7 +6,7 @@ import { snoozeDose } from '../../features/reminders/snooze';
 import type { ReminderAction } from '../../shared/platform/ReminderScheduler';
 import type { CommandContext } from '../CommandContext';
 import { refreshDoseEvents } from '../doses/refreshDoseEvents';
-import { runWrite } from '../runWrite';
+import { runScheduleWrite } from '../runWrite';
 
 /**
  * Changes no dose that is resolved, deleted or too old, so a repeated action is harmless. Returns
@@ -21,7 +21,7 @@ export async function handleNotificationAction(
     await refreshDoseEvents(context);
     return 'applied';
   }
-  return runWrite(context, ['doses'], (database, time) => {
+  return runScheduleWrite(context, (database, time) => {
     for (const doseEventId of doseEventIds) {
       const event = findDoseEvent(database, doseEventId);
       if (event === null || event.resolution !== null || !isDoseChangeable(event, time.today)) {

@@ -1,8 +1,11 @@
-import { insertRows, updateRow } from '../../shared/database/rows';
+import chunk from 'lodash/chunk';
+
+import { BATCH_ROW_COUNT } from '../../shared/async/progress';
+import { createPlaceholders, insertRows, updateRow } from '../../shared/database/rows';
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { DateRange, LocalDate } from '../../shared/time/localDate';
 import type { DoseEvent } from './doseEvent';
-import { getFirstChangeableDate } from './doseStatus';
+import { getFirstChangeableDate, STATUS_SQL } from './doseStatus';
 
 export function insertDoseEvents(database: Database, events: DoseEvent[]): void {
   insertRows(database, 'dose_events', events);
@@ -15,21 +18,25 @@ export function updateDoseEvent(
   updateRow(database, 'dose_events', changes);
 }
 
-/** Leaves no key behind, so the event can be generated again. */
-export function deleteDoseEventRow(database: Database, doseEventId: string): void {
-  database.execute('DELETE FROM dose_events WHERE id = ?', [doseEventId]);
+/** Leaves no key behind, so the events can be planned again. */
+export function deleteDoseEventRows(database: Database, events: Pick<DoseEvent, 'id'>[]): void {
+  for (const batch of chunk(events, BATCH_ROW_COUNT)) {
+    database.execute(
+      `DELETE FROM dose_events WHERE id IN (${createPlaceholders(batch.length)})`,
+      batch.map(event => event.id),
+    );
+  }
 }
 
-/** Returns `null` for an event that is deleted, or hidden by a taken event for the same dose. */
 export function findDoseEvent(database: Database, doseEventId: string): DoseEvent | null {
-  const sql = 'SELECT * FROM visible_dose_events WHERE id = ?';
+  const sql = 'SELECT * FROM dose_events WHERE id = ?';
   return database.execute<DoseEvent>(sql, [doseEventId])[0] ?? null;
 }
 
 /** Returns the events in chronological order. */
 export function listDoseEvents(database: Database, range: DateRange): DoseEvent[] {
   return database.execute<DoseEvent>(
-    `SELECT * FROM visible_dose_events WHERE localDate BETWEEN ? AND ?
+    `SELECT * FROM dose_events WHERE localDate BETWEEN ? AND ?
      ORDER BY localDate, localTime, medicineName COLLATE NOCASE, id`,
     [range.startDate, range.endDate],
   );
@@ -43,8 +50,8 @@ export function findNextDoseEvent(
   today: LocalDate,
 ): DoseEvent | null {
   const [event] = database.execute<DoseEvent>(
-    `SELECT * FROM visible_dose_events
-     WHERE medicineId = ? AND resolution IS NULL AND localDate >= ? AND scheduledAt > ?
+    `SELECT * FROM dose_events
+     WHERE medicineId = ? AND localDate >= ? AND ${STATUS_SQL.pending}
      ORDER BY localDate, scheduledAt LIMIT 1`,
     [medicineId, getFirstChangeableDate(today), afterMs],
   );

@@ -1,17 +1,19 @@
+import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
+import minBy from 'lodash/minBy';
+import pick from 'lodash/pick';
 import uniq from 'lodash/uniq';
 
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../shared/time/currentTime';
-import type { Dose, Medicine, MedicineAppearance } from '../medicines/medicine';
+import type { Dose } from '../medicines/dose';
+import type { Medicine, MedicineAppearance } from '../medicines/medicine';
 import { listMedicinesByIds } from '../medicines/medicineRepository';
-import {
-  type CyclePosition,
-  getCyclePosition,
-  isWithinCourse,
-  listDosesOnDate,
-} from '../medicines/schedule/scheduledDoses';
+import { listDosesOnDate } from '../medicines/regimen/regimenHistory';
+import { isWithinCourse } from '../medicines/schedule/courseEnd';
+import { type CyclePosition, findCyclePosition } from '../medicines/schedule/doseDays';
 import type { DoseEvent, DoseStatus } from './doseEvent';
+import { getDoseVersion } from './doseGap';
 import { getDoseStatus, isDoseChangeable } from './doseStatus';
 
 /** An event with everything that its row and its sheet display. */
@@ -26,25 +28,19 @@ export interface DoseListItem extends DoseEvent, MedicineAppearance {
 }
 
 function findChangedDose(event: DoseEvent, medicine: Medicine): Dose | null {
-  const { doseUnit } = medicine;
   const dose = listDosesOnDate(medicine, event.localDate).find(
-    ({ doseTime }) => doseTime.id === event.doseTimeId,
+    ({ doseTimeId }) => doseTimeId === event.doseTimeId,
   );
-  if (dose === undefined || (dose.doseAmount === event.doseAmount && doseUnit === event.doseUnit)) {
+  if (dose === undefined) {
     return null;
   }
-  return { doseAmount: dose.doseAmount, doseUnit };
-}
-
-function findCyclePosition(event: DoseEvent, medicine: Medicine): CyclePosition | null {
-  const { repeat, startDate } = medicine.schedule;
-  return repeat.kind === 'cycle' && isWithinCourse(medicine, event.localDate)
-    ? getCyclePosition(repeat, startDate, event.localDate)
-    : null;
+  const currentDose = { doseAmount: dose.doseAmount, doseUnit: dose.version.doseUnit };
+  return isEqual(currentDose, pick(event, 'doseAmount', 'doseUnit')) ? null : currentDose;
 }
 
 function createListItem(event: DoseEvent, medicine: Medicine, time: CurrentTime): DoseListItem {
   const isChangeable = isDoseChangeable(event, time.today);
+  const { schedule } = getDoseVersion(medicine, event);
   return {
     ...event,
     form: medicine.form,
@@ -56,7 +52,9 @@ function createListItem(event: DoseEvent, medicine: Medicine, time: CurrentTime)
     notes: medicine.notes,
     changedDose:
       isChangeable && event.resolution === null ? findChangedDose(event, medicine) : null,
-    cyclePosition: findCyclePosition(event, medicine),
+    cyclePosition: isWithinCourse(schedule, event.localDate)
+      ? findCyclePosition(schedule, event.localDate)
+      : null,
   };
 }
 
@@ -66,7 +64,8 @@ export function createDoseListItems(
   time: CurrentTime,
 ): DoseListItem[] {
   const medicineIds = uniq(events.map(event => event.medicineId));
-  const medicinesById = keyBy(listMedicinesByIds(database, medicineIds), medicine => medicine.id);
+  const fromDate = minBy(events, event => event.localDate)?.localDate ?? time.today;
+  const medicinesById = keyBy(listMedicinesByIds(database, medicineIds, fromDate), 'id');
   return events.flatMap(event => {
     const medicine = medicinesById[event.medicineId];
     return medicine ? [createListItem(event, medicine, time)] : [];

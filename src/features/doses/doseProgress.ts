@@ -1,4 +1,5 @@
 import type { DoseEvent } from './doseEvent';
+import { isCounted } from './doseStatus';
 
 export interface DoseProgress {
   takenCount: number;
@@ -7,7 +8,7 @@ export interface DoseProgress {
 
 /** Leaves out the doses that the user logged outside the schedule. */
 export function getDoseProgress(doses: DoseEvent[]): DoseProgress {
-  const scheduledDoses = doses.filter(dose => dose.kind === 'scheduled');
+  const scheduledDoses = doses.filter(dose => dose.kind === 'scheduled' && isCounted(dose));
   return {
     takenCount: scheduledDoses.filter(dose => dose.resolution === 'taken').length,
     scheduledCount: scheduledDoses.length,

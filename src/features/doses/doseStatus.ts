@@ -11,22 +11,36 @@ export function getMissedCutoffMs(nowMs: number): number {
 }
 
 export function getDoseStatus(event: DoseEvent, nowMs: number): DoseStatus {
-  return event.resolution ?? (event.scheduledAt <= getMissedCutoffMs(nowMs) ? 'missed' : 'pending');
+  if (event.resolution !== null) {
+    return event.resolution;
+  }
+  if (event.isEarlier) {
+    return 'earlier';
+  }
+  return event.scheduledAt <= getMissedCutoffMs(nowMs) ? 'missed' : 'pending';
 }
 
 /** The SQL equivalent of `getDoseStatus`. The parameter of each condition is `getMissedCutoffMs`. */
 export const STATUS_SQL = {
-  missed: '(resolution IS NULL AND scheduledAt <= ?)',
-  pending: '(resolution IS NULL AND scheduledAt > ?)',
+  missed: '(resolution IS NULL AND NOT isEarlier AND scheduledAt <= ?)',
+  pending: '(resolution IS NULL AND NOT isEarlier AND scheduledAt > ?)',
 };
 
-/** Whether the event belongs in History and in its export. */
-export function isDueOrResolved(event: DoseEvent, nowMs: number): boolean {
-  return event.resolution !== null || event.scheduledAt <= nowMs;
+/** A dose that the app never asked for counts in History and adherence only if it was taken. */
+export function isCounted(event: DoseEvent): boolean {
+  return !event.isEarlier || event.resolution === 'taken';
 }
 
-/** The SQL equivalent of `isDueOrResolved`. Its parameter is `nowMs`. */
-export const DUE_OR_RESOLVED_SQL = '(resolution IS NOT NULL OR scheduledAt <= ?)';
+/** The SQL equivalent of `isCounted`. */
+export const COUNTED_SQL = "(NOT isEarlier OR resolution IS 'taken')";
+
+/** Whether the event belongs in History and in its export. */
+export function isInHistory(event: DoseEvent, nowMs: number): boolean {
+  return isCounted(event) && (event.resolution !== null || event.scheduledAt <= nowMs);
+}
+
+/** The SQL equivalent of `isInHistory`. Its parameter is `nowMs`. */
+export const IN_HISTORY_SQL = `(${COUNTED_SQL} AND (resolution IS NOT NULL OR scheduledAt <= ?))`;
 
 /** Taking a dose this early needs a confirmation, since it is probably the wrong row. */
 export function isTooEarlyToTake(event: DoseEvent, nowMs: number): boolean {

@@ -38,7 +38,7 @@ it.each([
 });
 
 it('gives a next dose that is 30 days away', async () => {
-  await addMedicine(app, { repeat: { kind: 'interval', intervalDays: 30 }, times: ['08:00'] });
+  await addMedicine(app, { days: { kind: 'interval', intervalDays: 30 }, times: ['08:00'] });
 
   await takeDose(app, '02-01 08:00');
 

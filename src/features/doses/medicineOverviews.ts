@@ -4,7 +4,8 @@ import type { LocalDate } from '../../shared/time/localDate';
 import type { LocalDateTime } from '../../shared/time/timeZone';
 import type { Medicine } from '../medicines/medicine';
 import { listMedicines } from '../medicines/medicineRepository';
-import { getLastDate } from '../medicines/schedule/scheduledDoses';
+import { findPauseOnDate } from '../medicines/regimen/regimenHistory';
+import { hasCourseEnded } from '../medicines/schedule/courseEnd';
 import { listSupplies, type Supply } from '../medicines/supply/supplyRepository';
 import { findNextDoseEvent } from './doseEventRepository';
 import { getMissedCutoffMs } from './doseStatus';
@@ -32,11 +33,11 @@ function getMedicineStatus(
   hasNextDose: boolean,
   today: LocalDate,
 ): MedicineStatus {
-  const lastDate = getLastDate(medicine);
-  if (lastDate !== null && lastDate < today && !hasNextDose) {
+  const { schedule } = medicine.versions.at(-1) ?? medicine.versions[0];
+  if (hasCourseEnded(schedule, today) && !hasNextDose) {
     return 'finished';
   }
-  return medicine.isActive ? 'active' : 'paused';
+  return findPauseOnDate(medicine, today) === null ? 'active' : 'paused';
 }
 
 function listSupplyOverviews(database: Database, time: CurrentTime): SupplyOverview[] {
@@ -55,7 +56,7 @@ function listSupplyOverviews(database: Database, time: CurrentTime): SupplyOverv
 export function listMedicineOverviews(database: Database, time: CurrentTime): MedicineOverview[] {
   const supplies = listSupplyOverviews(database, time);
   const missedCutoffMs = getMissedCutoffMs(time.nowMs);
-  return listMedicines(database).map(medicine => {
+  return listMedicines(database, time.today).map(medicine => {
     const nextDose = findNextDoseEvent(database, medicine.id, missedCutoffMs, time.today);
     return {
       medicine,

@@ -3,11 +3,11 @@ import sumBy from 'lodash/sumBy';
 
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { DateRange, LocalDate } from '../../shared/time/localDate';
-import type { DoseStatus } from '../doses/doseEvent';
-import { getMissedCutoffMs, STATUS_SQL } from '../doses/doseStatus';
+import type { CountedStatus } from '../doses/doseEvent';
+import { COUNTED_SQL, getMissedCutoffMs, STATUS_SQL } from '../doses/doseStatus';
 
 /** Scheduled doses by status. Doses logged outside the schedule are not counted. */
-export type DoseCounts = Record<DoseStatus, number>;
+export type DoseCounts = Record<CountedStatus, number>;
 
 export type DailyDoseCounts = DoseCounts & { localDate: LocalDate };
 type MedicineDoseCounts = DoseCounts & { medicineId: string };
@@ -26,8 +26,8 @@ function selectDoseCounts<Row>(
        sum(resolution IS 'skipped') AS skipped,
        sum(${STATUS_SQL.missed}) AS missed,
        sum(${STATUS_SQL.pending}) AS pending
-     FROM visible_dose_events
-     WHERE kind = 'scheduled' AND localDate BETWEEN ? AND ?
+     FROM dose_events
+     WHERE kind = 'scheduled' AND ${COUNTED_SQL} AND localDate BETWEEN ? AND ?
      GROUP BY +${groupColumn}`,
     [missedCutoffMs, missedCutoffMs, range.startDate, range.endDate],
   );

@@ -1,12 +1,11 @@
 import type { Localization } from '../../shared/i18n/localization';
-import type { DoseStatus } from '../doses/doseEvent';
-import type { DoseCounts } from './adherence';
-import { getScheduledCount } from './adherence';
+import type { CountedStatus } from '../doses/doseEvent';
+import { type DoseCounts, getScheduledCount } from './adherence';
 
 /** "1 skipped · 2 missed". Omits the statuses whose count is 0. */
 export function describeDoseCounts(
   counts: DoseCounts,
-  statuses: Exclude<DoseStatus, 'taken'>[],
+  statuses: Exclude<CountedStatus, 'taken'>[],
   { t }: Localization,
 ): string {
   return statuses

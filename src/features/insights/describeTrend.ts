@@ -2,7 +2,8 @@ import groupBy from 'lodash/groupBy';
 
 import type { Localization } from '../../shared/i18n/localization';
 import { formatDoseRange } from '../medicines/formatDose';
-import type { MedicineChange } from '../medicines/medicineChanges';
+import { getRegimenDoseRange } from '../medicines/regimen/describeRegimenChange';
+import type { MedicineChange } from '../medicines/regimen/medicineChanges';
 import { formatKindValues } from '../readings/formatReading';
 import { formatLabel } from '../readings/kinds/label';
 import { getAxisDateStyle, type TimeAxis } from './charts/timeAxis';
@@ -32,8 +33,8 @@ export function describeMedicineChanges(
   const { t, formatter } = localization;
   const describeChange = (change: MedicineChange): string =>
     t(`insights:change.${change.kind}`, {
-      name: change.medicineName,
-      dose: formatDoseRange(change, localization),
+      name: change.medicine.name,
+      dose: formatDoseRange(getRegimenDoseRange(change.version), localization),
     });
 
   return Object.entries(groupBy(changes, 'localDate')).map(([localDate, changesOfDay]) =>

@@ -4,7 +4,6 @@ import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../shared/time/currentTime';
 import type { DateRange } from '../../shared/time/localDate';
 import type { Medicine } from '../medicines/medicine';
-import { sortByName } from '../medicines/medicineNames';
 import { listMedicinesByIds } from '../medicines/medicineRepository';
 import {
   countDosesByDay,
@@ -33,7 +32,7 @@ export function readPeriodAdherence(
   range: DateRange,
 ): PeriodAdherence {
   const countsById = keyBy(countDosesByMedicine(database, range, nowMs), 'medicineId');
-  const sortedMedicines = sortByName(listMedicinesByIds(database, Object.keys(countsById)));
+  const sortedMedicines = listMedicinesByIds(database, Object.keys(countsById), range.startDate);
   const medicines = sortedMedicines.flatMap(medicine => {
     const counts = countsById[medicine.id];
     const percent = counts ? getAdherencePercent(counts) : null;

@@ -11,9 +11,6 @@ export function describeViolation(
   const formatLimit =
     context?.key === 'minGapMinutes' ? formatter.formatDuration : formatter.formatNumber;
 
-  if (context?.key === 'endDate') {
-    return t('medicineEditor:error.endBeforeStart');
-  }
   switch (type) {
     case 'string.empty':
       return t('medicineEditor:error.emptyName');

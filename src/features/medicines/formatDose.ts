@@ -1,5 +1,5 @@
 import type { Localization } from '../../shared/i18n/localization';
-import type { Dose } from './medicine';
+import type { Dose } from './dose';
 import type { DoseRange } from './schedule/doseRange';
 
 /** "500 mg", "2 drops". Never rounds. */

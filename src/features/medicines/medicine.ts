@@ -1,7 +1,11 @@
+import pick from 'lodash/pick';
+
 import type { ShapeColor } from '../../shared/theme/shapeColors';
 import type { ShapeName } from '../../shared/theme/shapeNames';
 import type { LocalDate } from '../../shared/time/localDate';
-import type { DoseTimeDraft, Regimen, Schedule } from './schedule/schedule';
+import type { RegimenDraft, RegimenHistory, RegimenVersion } from './regimen/regimen';
+import { findPauseOnDate } from './regimen/regimenHistory';
+import { SCHEDULE_RULE_FIELDS } from './schedule/schedule';
 
 export const MEDICINE_FORMS = [
   'tablet',
@@ -13,17 +17,10 @@ export const MEDICINE_FORMS = [
   'other',
 ] as const;
 
-export const DOSE_UNITS = ['mg', 'mcg', 'g', 'ml', 'iu', 'pill', 'drop', 'puff', 'unit'] as const;
+export const REMINDER_STYLES = ['standard', 'insistent', 'none'] as const;
 
 export type MedicineForm = (typeof MEDICINE_FORMS)[number];
-export type DoseUnit = (typeof DOSE_UNITS)[number];
-
-export interface Dose {
-  doseAmount: number;
-  doseUnit: DoseUnit;
-}
-
-export type RegimenWithUnit = Regimen & Dose;
+export type ReminderStyle = (typeof REMINDER_STYLES)[number];
 
 export interface MedicineAppearance {
   form: MedicineForm;
@@ -31,36 +28,75 @@ export interface MedicineAppearance {
   color: ShapeColor;
 }
 
-/** `doseAmount` applies wherever the schedule gives no amount of its own. */
-interface MedicineDetails extends Dose, MedicineAppearance {
+/** What a medicine is. An edit of these fields applies at once and has no history. */
+export interface MedicineDetails extends MedicineAppearance {
   name: string;
   notes: string;
-  isActive: boolean;
+  reminderStyle: ReminderStyle;
 }
 
-export interface Medicine extends MedicineDetails {
+export const DETAIL_FIELDS = [
+  'name',
+  'form',
+  'shape',
+  'color',
+  'notes',
+  'reminderStyle',
+] as const satisfies (keyof MedicineDetails)[];
+
+/** A row of `medicines`. */
+export interface MedicineRecord extends MedicineDetails {
   id: string;
-  schedule: Schedule;
-  /** The last date, inclusive, up to which dose events have been generated. Never decreases. */
-  generatedThrough: LocalDate;
+  /**
+   * A refresh creates events from this date on. The dates before it are as the last save, restore
+   * or migration left them, so a dose that has no event there was never asked for.
+   */
+  fillFromDate: LocalDate;
   createdAt: number;
-  /** Set on a medicine that was deleted with its history kept. Such a medicine is inactive. */
+  /** Set on a medicine that was deleted with its history kept. */
   deletedAt: number | null;
 }
+
+export interface Medicine extends MedicineRecord, RegimenHistory {}
 
 export interface SupplyDraft {
   /** Ignored if the supply is already tracked, since a dose can be taken while the editor is open. */
   remainingUnits: number;
-  /** The units that one dose of the medicine's `doseAmount` uses; other amounts are prorated. */
-  unitsPerDose: number;
   refillLeadDays: number;
 }
 
 /** The input of `saveMedicine`. */
-export interface MedicineDraft extends MedicineDetails {
+export interface MedicineDraft extends MedicineDetails, RegimenDraft {
   /** `null` creates a medicine. */
   id: string | null;
-  schedule: Schedule<DoseTimeDraft>;
+  /** The version from which the user started. `null` stands for the one in force. */
+  baseVersionId: string | null;
+  /** Whether the draft takes the place of that version, which must then be a planned one. */
+  replacesBaseVersion: boolean;
+  /** A value that differs from the medicine's state today pauses or resumes it. */
+  isActive: boolean;
   /** `null` leaves the supply untracked. */
   supply: SupplyDraft | null;
+}
+
+/** The draft that would save `medicine` unchanged, starting from `version`. */
+export function createUnchangedDraft(
+  medicine: Medicine,
+  version: RegimenVersion,
+  supply: SupplyDraft | null,
+  today: LocalDate,
+): MedicineDraft {
+  return {
+    ...pick(medicine, ['id', ...DETAIL_FIELDS]),
+    ...pick(version, 'strength', 'doseUnit', 'amountPerSupplyUnit'),
+    schedule: {
+      ...pick(version.schedule, SCHEDULE_RULE_FIELDS),
+      startDate: null,
+      firstDoseTime: null,
+    },
+    baseVersionId: version.id,
+    replacesBaseVersion: false,
+    isActive: findPauseOnDate(medicine, today) === null,
+    supply: supply && pick(supply, 'remainingUnits', 'refillLeadDays'),
+  };
 }

@@ -1,85 +1,90 @@
-import { createPlaceholders, insertRow, selectRow, updateRow } from '../../shared/database/rows';
+import { createPlaceholders, insertRow, updateRow } from '../../shared/database/rows';
 import type { Database, SqlValue } from '../../shared/platform/DatabaseDriver';
-import type { Medicine } from './medicine';
+import type { LocalDate } from '../../shared/time/localDate';
+import type { Medicine, MedicineRecord } from './medicine';
 import { sortByName } from './medicineNames';
-import type { Schedule } from './schedule/schedule';
+import {
+  attachRegimenHistories,
+  updateRegimenHistory,
+  WHOLE_HISTORY,
+} from './regimen/regimenRepository';
 
-interface MedicineRow extends Omit<Medicine, 'isActive' | 'schedule'> {
-  isActive: number;
-  /** JSON. */
-  schedule: string;
-}
+// A `fromDate` is the earliest date about which the caller asks the medicines' histories.
 
-function parseMedicineRow(row: MedicineRow): Medicine {
-  return {
-    ...row,
-    isActive: Boolean(row.isActive),
-    schedule: JSON.parse(row.schedule) as Schedule,
-  };
-}
-
-function serializeMedicine(medicine: Medicine): MedicineRow {
-  return {
-    ...medicine,
-    isActive: Number(medicine.isActive),
-    schedule: JSON.stringify(medicine.schedule),
-  };
-}
-
-function selectMedicines(
+function selectRecords(
   database: Database,
   condition: string,
   parameters: SqlValue[] = [],
-): Medicine[] {
-  return database
-    .execute<MedicineRow>(
-      `SELECT * FROM medicines WHERE ${condition} ORDER BY name COLLATE NOCASE, createdAt`,
-      parameters,
-    )
-    .map(parseMedicineRow);
+): MedicineRecord[] {
+  const sql = `SELECT * FROM medicines WHERE ${condition} ORDER BY createdAt, rowid`;
+  return sortByName(database.execute<MedicineRecord>(sql, parameters));
 }
 
-/** Also returns a medicine that was deleted with its history kept. */
-export function getMedicine(database: Database, medicineId: string): Medicine {
-  return parseMedicineRow(
-    selectRow(database, 'SELECT * FROM medicines WHERE id = ?', [medicineId]),
-  );
-}
-
-export function listMedicines(database: Database): Medicine[] {
-  return sortByName(selectMedicines(database, 'deletedAt IS NULL'));
-}
-
-/** Includes medicines whose course has ended or has not started. */
-export function listActiveMedicines(database: Database): Medicine[] {
-  return selectMedicines(database, 'isActive');
-}
-
-/** Includes medicines that were deleted with their history kept. */
-export function listMedicinesByIds(database: Database, medicineIds: string[]): Medicine[] {
-  return selectMedicines(
-    database,
-    `id IN (${createPlaceholders(medicineIds.length)})`,
-    medicineIds,
-  );
+/** The medicines that are not deleted, in order of name. */
+export function listMedicineRecords(database: Database): MedicineRecord[] {
+  return selectRecords(database, 'deletedAt IS NULL');
 }
 
 /** The current medicines, and the deleted ones that still have dose events. */
-export function listMedicinesWithHistory(database: Database): Medicine[] {
+export function listMedicinesWithEvents(database: Database, fromDate: LocalDate): Medicine[] {
   const condition =
     'deletedAt IS NULL OR EXISTS (SELECT 1 FROM dose_events WHERE medicineId = medicines.id)';
-  return sortByName(selectMedicines(database, condition));
+  return attachRegimenHistories(database, selectRecords(database, condition), fromDate);
 }
 
-export function insertMedicine(database: Database, medicine: Medicine): void {
-  insertRow(database, 'medicines', serializeMedicine(medicine));
+/** Includes medicines that are paused, have ended or have not started. */
+export function listMedicines(database: Database, fromDate: LocalDate): Medicine[] {
+  return attachRegimenHistories(database, listMedicineRecords(database), fromDate);
 }
 
-export function updateMedicine(database: Database, medicine: Medicine): void {
-  updateRow(database, 'medicines', serializeMedicine(medicine));
+/** Includes medicines that were deleted with their history kept. */
+export function listAllMedicines(database: Database, fromDate: LocalDate): Medicine[] {
+  return attachRegimenHistories(database, selectRecords(database, 'TRUE'), fromDate);
 }
 
-/** Cascades to the medicine's dose events, supply and changes. */
+/** Includes medicines that were deleted with their history kept. */
+export function listMedicinesByIds(
+  database: Database,
+  medicineIds: string[],
+  fromDate: LocalDate,
+): Medicine[] {
+  const condition = `id IN (${createPlaceholders(medicineIds.length)})`;
+  return attachRegimenHistories(
+    database,
+    selectRecords(database, condition, medicineIds),
+    fromDate,
+  );
+}
+
+/** Also returns a medicine that was deleted with its history kept. */
+export function getMedicine(
+  database: Database,
+  medicineId: string,
+  fromDate = WHOLE_HISTORY,
+): Medicine {
+  const [medicine] = listMedicinesByIds(database, [medicineId], fromDate);
+  if (medicine === undefined) {
+    throw new Error(`No medicine has medicineId ${medicineId}`);
+  }
+  return medicine;
+}
+
+/** `previous` is the stored medicine with its whole history, or `null` if `medicine` is new. */
+export function storeMedicine(
+  database: Database,
+  previous: Medicine | null,
+  medicine: Medicine,
+): void {
+  const { versions, pauses, ...record } = medicine;
+  if (previous === null) {
+    insertRow(database, 'medicines', record);
+  } else {
+    updateRow(database, 'medicines', record);
+  }
+  updateRegimenHistory(database, medicine.id, previous ?? { versions: [], pauses: [] }, medicine);
+}
+
+/** Cascades to the medicine's history, dose events and supply. */
 export function deleteMedicineRow(database: Database, medicineId: string): void {
   database.execute('DELETE FROM medicines WHERE id = ?', [medicineId]);
 }

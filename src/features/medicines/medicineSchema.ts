@@ -5,17 +5,22 @@ import { SHAPE_NAMES } from '../../shared/theme/shapeNames';
 import { MINUTES_PER_HOUR } from '../../shared/time/durations';
 import { WEEKDAYS } from '../../shared/time/localDate';
 import { localDateSchema, localTimeSchema } from '../../shared/time/timeSchemas';
-import { DOSE_UNITS, MEDICINE_FORMS, type MedicineDraft } from './medicine';
-import type { RepeatRule, Schedule } from './schedule/schedule';
+import { DOSE_UNITS } from './dose';
+import { MEDICINE_FORMS, type MedicineDraft, REMINDER_STYLES } from './medicine';
+import type { AmountRule, DayRule } from './schedule/schedule';
 
 /** All bounds are inclusive. */
 export const MEDICINE_LIMITS = {
   nameLength: { min: 1, max: 60 },
+  strengthLength: { min: 0, max: 30 },
   notesLength: { min: 0, max: 200 },
   doseTimeCount: { min: 1, max: 8 },
   intervalDays: { min: 2, max: 30 },
+  intervalWeeks: { min: 1, max: 52 },
+  intervalMonths: { min: 1, max: 12 },
+  courseLength: { min: 1, max: 999 },
   cycleDayCount: { min: 1, max: 365 },
-  taperStepCount: { min: 2, max: 20 },
+  taperStepCount: { min: 1, max: 20 },
   taperStepDayCount: { min: 1, max: 90 },
   dayOfMonth: { min: 1, max: 31 },
   minGapMinutes: { min: 1, max: 72 * MINUTES_PER_HOUR },
@@ -30,64 +35,71 @@ function createIntegerSchema({ min, max }: { min: number; max: number }): Joi.Nu
 export const doseAmountSchema = Joi.number().positive();
 const weekdaySchema = Joi.valid(...WEEKDAYS);
 
-const REPEAT_RULE_FIELDS: Record<RepeatRule['kind'], Joi.SchemaMap> = {
+const DAY_RULE_FIELDS: Record<DayRule['kind'], Joi.SchemaMap> = {
   daily: {},
   weekdays: { weekdays: Joi.array().items(weekdaySchema).min(1).unique() },
   interval: { intervalDays: createIntegerSchema(MEDICINE_LIMITS.intervalDays) },
-  weekdayAmounts: {
-    amounts: Joi.array()
-      .items(Joi.object({ weekday: weekdaySchema, doseAmount: doseAmountSchema }))
-      .min(1)
-      .unique('weekday'),
+  weekly: { intervalWeeks: createIntegerSchema(MEDICINE_LIMITS.intervalWeeks) },
+  monthly: {
+    intervalMonths: createIntegerSchema(MEDICINE_LIMITS.intervalMonths),
+    dayOfMonth: createIntegerSchema(MEDICINE_LIMITS.dayOfMonth),
   },
   cycle: {
     onDayCount: createIntegerSchema(MEDICINE_LIMITS.cycleDayCount),
     offDayCount: createIntegerSchema(MEDICINE_LIMITS.cycleDayCount),
   },
-  taper: {
-    steps: Joi.array()
-      .items(
-        Joi.object({
-          doseAmount: doseAmountSchema,
-          dayCount: createIntegerSchema(MEDICINE_LIMITS.taperStepDayCount),
-        }),
-      )
-      .min(MEDICINE_LIMITS.taperStepCount.min)
-      .max(MEDICINE_LIMITS.taperStepCount.max),
-  },
-  monthly: { dayOfMonth: createIntegerSchema(MEDICINE_LIMITS.dayOfMonth) },
   asNeeded: {
     minGapMinutes: createIntegerSchema(MEDICINE_LIMITS.minGapMinutes).allow(null),
     maxDosesPer24Hours: createIntegerSchema(MEDICINE_LIMITS.maxDosesPer24Hours).allow(null),
   },
 };
 
-const repeatRuleSchema = Joi.alternatives().conditional('.kind', {
-  switch: Object.entries(REPEAT_RULE_FIELDS).map(([kind, fields]) => ({
-    is: kind,
-    then: Joi.object({ kind: Joi.string(), ...fields }),
-  })),
-});
+const AMOUNT_RULE_FIELDS: Record<AmountRule['kind'], Joi.SchemaMap> = {
+  fixed: { doseAmount: doseAmountSchema },
+  byTime: {},
+  byWeekday: {
+    weekdayAmounts: Joi.array()
+      .items(Joi.object({ weekday: weekdaySchema, doseAmount: doseAmountSchema }))
+      .min(1)
+      .unique('weekday'),
+  },
+  steps: {
+    steps: Joi.array()
+      .items(
+        Joi.object({
+          doseAmount: doseAmountSchema,
+          dayCount: createIntegerSchema(MEDICINE_LIMITS.taperStepDayCount).allow(null),
+        }),
+      )
+      .min(MEDICINE_LIMITS.taperStepCount.min)
+      .max(MEDICINE_LIMITS.taperStepCount.max),
+  },
+};
+
+function createRuleSchema(fieldsByKind: Record<string, Joi.SchemaMap>): Joi.Schema {
+  return Joi.alternatives().conditional('.kind', {
+    switch: Object.entries(fieldsByKind).map(([kind, fields]) => ({
+      is: kind,
+      then: Joi.object({ kind: Joi.string(), ...fields }),
+    })),
+  });
+}
 
 const doseTimeSchema = Joi.object({
-  id: Joi.string().optional(),
+  id: Joi.string().allow(null),
   localTime: localTimeSchema,
-  // These kinds set the amount by date, which an amount by time would contradict.
-  doseAmount: Joi.when(Joi.ref('repeat.kind', { ancestor: 3 }), {
-    is: Joi.valid('weekdayAmounts', 'taper'),
-    then: Joi.valid(null),
-    otherwise: doseAmountSchema.allow(null),
+  doseAmount: Joi.when(Joi.ref('amounts.kind', { ancestor: 3 }), {
+    is: 'byTime',
+    then: doseAmountSchema,
+    otherwise: Joi.valid(null),
   }),
 });
 
-const endDateSchema = localDateSchema.allow(null).custom((endDate: string, helpers) => {
-  const [schedule] = helpers.state.ancestors as [Schedule];
-  return endDate < schedule.startDate ? helpers.error('any.invalid') : endDate;
-});
-
-export const scheduleSchema = Joi.object({
-  repeat: repeatRuleSchema,
-  doseTimes: Joi.when('repeat.kind', {
+/** The fields of `ScheduleRules`. */
+export const scheduleRulesSchema = Joi.object({
+  days: createRuleSchema(DAY_RULE_FIELDS),
+  amounts: createRuleSchema(AMOUNT_RULE_FIELDS),
+  doseTimes: Joi.when('days.kind', {
     is: 'asNeeded',
     then: Joi.array().length(0),
     otherwise: Joi.array()
@@ -96,14 +108,12 @@ export const scheduleSchema = Joi.object({
       .max(MEDICINE_LIMITS.doseTimeCount.max)
       .unique('localTime'),
   }),
-  startDate: localDateSchema,
-  // A taper ends with its last step.
-  endDate: Joi.when('repeat.kind', {
-    is: 'taper',
-    then: Joi.valid(null),
-    otherwise: endDateSchema,
-  }),
-}).prefs({ presence: 'required' });
+  endDate: localDateSchema.allow(null),
+  courseLength: Joi.object({
+    unit: Joi.valid('days', 'doses'),
+    count: createIntegerSchema(MEDICINE_LIMITS.courseLength),
+  }).allow(null),
+});
 
 export const supplyCountSchema = Joi.number().min(0);
 export const refillUnitsSchema = Joi.number().positive();
@@ -114,14 +124,20 @@ export const medicineDraftSchema = Joi.object<MedicineDraft>({
   form: Joi.valid(...MEDICINE_FORMS),
   shape: Joi.valid(...SHAPE_NAMES),
   color: Joi.valid(...SHAPE_COLORS),
-  doseAmount: doseAmountSchema,
+  reminderStyle: Joi.valid(...REMINDER_STYLES),
+  strength: Joi.string().trim().allow('').max(MEDICINE_LIMITS.strengthLength.max),
+  amountPerSupplyUnit: Joi.number().positive().allow(null),
   doseUnit: Joi.valid(...DOSE_UNITS),
   notes: Joi.string().trim().allow('').max(MEDICINE_LIMITS.notesLength.max),
   isActive: Joi.boolean(),
-  schedule: scheduleSchema,
+  baseVersionId: Joi.string().allow(null),
+  replacesBaseVersion: Joi.boolean(),
+  schedule: scheduleRulesSchema.keys({
+    startDate: localDateSchema.allow(null),
+    firstDoseTime: localTimeSchema.allow(null),
+  }),
   supply: Joi.object({
     remainingUnits: supplyCountSchema,
-    unitsPerDose: Joi.number().positive(),
     refillLeadDays: createIntegerSchema(MEDICINE_LIMITS.refillLeadDays),
   }).allow(null),
 }).prefs({ presence: 'required', abortEarly: false });

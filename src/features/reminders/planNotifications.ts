@@ -5,9 +5,6 @@ import times from 'lodash/times';
 
 import { MAX_PENDING_COUNT } from '../../shared/platform/ReminderScheduler';
 import { MINUTE_MS } from '../../shared/time/durations';
-import { addDays } from '../../shared/time/localDate';
-import { toInstant } from '../../shared/time/timeZone';
-import { findFirstDose } from '../medicines/schedule/scheduledDoses';
 import {
   createDoseContent,
   createFixedContent,
@@ -88,27 +85,11 @@ function planDoseNotifications(input: PlanInput): PlannedNotification[] {
 
 /** Includes those whose trigger has passed. */
 export function listRefillNotifications(input: PlanInput): PlannedNotification[] {
-  return input.activeMedicines.flatMap(({ id, name }): PlannedNotification[] => {
-    const triggerAt = input.supplies.find(supply => supply.id === id)?.refillAlertAt ?? null;
+  return input.medicines.flatMap(({ id, name }): PlannedNotification[] => {
+    const triggerAt = input.supplies.find(supply => supply.id === id)?.refillNotificationAt ?? null;
     return triggerAt === null
       ? []
       : [{ kind: 'refill', triggerAt, ...createRefillContent({ id, name }, input) }];
-  });
-}
-
-/** For each medicine, the instant of its first dose that has no event yet. */
-function listUngeneratedInstants({ activeMedicines, unresolvedDoses, time }: PlanInput): number[] {
-  const dosesByDate = groupBy(unresolvedDoses, dose => dose.localDate);
-  return activeMedicines.flatMap(medicine => {
-    const firstDose = findFirstDose(
-      medicine,
-      addDays(medicine.generatedThrough, 1),
-      ({ localDate, localTime }) =>
-        !dosesByDate[localDate]?.some(
-          dose => dose.medicineId === medicine.id && dose.localTime === localTime,
-        ),
-    );
-    return firstDose === null ? [] : [toInstant(firstDose, time.timeZone)];
   });
 }
 
@@ -120,7 +101,7 @@ function planRenewal(planned: PlannedNotification[], input: PlanInput): PlannedN
   const unannouncedInstants = input.unresolvedDoses
     .map(dose => dose.scheduledAt)
     .filter(scheduledAt => scheduledAt > input.time.nowMs && !announcedInstants.has(scheduledAt));
-  const triggerAt = min([...unannouncedInstants, ...listUngeneratedInstants(input)]);
+  const triggerAt = min([...unannouncedInstants, ...input.unplannedInstants]);
   if (triggerAt === undefined) {
     return [];
   }

@@ -8,6 +8,8 @@ async function openAndroidPage(page: SystemSettingsPage): Promise<void> {
   switch (page) {
     case 'app':
       return Linking.openSettings();
+    case 'dateAndTime':
+      return Linking.sendIntent('android.settings.DATE_SETTINGS');
     case 'notifications':
       return notifee.openNotificationSettings();
     case 'notificationChannel':

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { DOSE_STATUSES, type DoseStatus } from '../../features/doses/doseEvent';
+import { type CountedStatus, DOSE_STATUSES } from '../../features/doses/doseEvent';
 import type { HistoryFilter } from '../../features/doses/history/doseHistory';
 import { useHistoryMedicines } from '../../features/doses/history/useHistoryMedicines';
 import { formatDoseRange } from '../../features/medicines/formatDose';
+import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
 import { getDoseRange } from '../../features/medicines/schedule/doseRange';
 import { useLocalization } from '../../shared/i18n/localization';
+import { useToday } from '../../shared/time/useClock';
 import { ChipRow } from '../../shared/ui/choices/ChipRow';
 import { FilterChip } from './FilterChip';
 
@@ -17,13 +19,14 @@ interface HistoryFiltersProps {
 export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
-  const medicineOptions = useHistoryMedicines().map(medicine => ({
+  const today = useToday();
+  const medicineOptions = useHistoryMedicines(today).map(medicine => ({
     value: medicine.id,
     label:
       medicine.deletedAt === null
         ? medicine.name
         : t('history:filter.deletedMedicine', { name: medicine.name }),
-    description: formatDoseRange(getDoseRange(medicine), localization),
+    description: formatDoseRange(getDoseRange(getVersionOnDate(medicine, today)), localization),
   }));
   const statusOptions = DOSE_STATUSES.map(status => ({
     value: status,
@@ -38,7 +41,7 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): React
         value={filter.medicineId}
         onChange={medicineId => onChange({ ...filter, medicineId })}
       />
-      <FilterChip<DoseStatus | null>
+      <FilterChip<CountedStatus | null>
         label={t('history:filter.status')}
         options={[{ value: null, label: t('history:filter.anyStatus') }, ...statusOptions]}
         value={filter.status}

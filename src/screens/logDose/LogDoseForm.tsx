@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { getDefaultAmountText } from '../../features/doses/recording/logDoseForm';
 import { formatDoseRange } from '../../features/medicines/formatDose';
 import type { Medicine } from '../../features/medicines/medicine';
+import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
 import { getDoseRange } from '../../features/medicines/schedule/doseRange';
 import { useLocalization } from '../../shared/i18n/localization';
 import { type LocalDateTime, toInstant, toLocalDateTime } from '../../shared/time/timeZone';
@@ -37,13 +38,13 @@ export function LogDoseForm({ medicines, initialMedicine }: LogDoseFormProps): R
   const errors = form.submitCount > 0 ? form.errors : {};
 
   function formatUsualDose(option: Medicine): string {
-    return formatDoseRange(getDoseRange(option), localization);
+    return formatDoseRange(getDoseRange(getVersionOnDate(option, today)), localization);
   }
 
   function changeMedicine(medicineId: string): void {
     const chosenMedicine = medicines.find(({ id }) => id === medicineId) ?? null;
     if (medicineId !== medicine?.id) {
-      const defaultAmountText = getDefaultAmountText(chosenMedicine, localization);
+      const defaultAmountText = getDefaultAmountText(chosenMedicine, today, localization);
       void form.setValues({ medicine: chosenMedicine, amountText: defaultAmountText, takenAt });
     }
   }
@@ -80,7 +81,7 @@ export function LogDoseForm({ medicines, initialMedicine }: LogDoseFormProps): R
           <TextField
             label={t('doses:logForm.amount')}
             hint={t('doses:logForm.usualDose', { dose: formatUsualDose(medicine) })}
-            suffix={t(`medicineEditor:unitName.${medicine.doseUnit}`)}
+            suffix={t(`medicineEditor:unitName.${getVersionOnDate(medicine, today).doseUnit}`)}
             inputMode="decimal"
             enterKeyHint="done"
             selectTextOnFocus
@@ -104,7 +105,7 @@ export function LogDoseForm({ medicines, initialMedicine }: LogDoseFormProps): R
           onChange={localTime => changeTakenAt({ localTime })}
         />
       </Card>
-      {medicine && medicine.schedule.repeat.kind !== 'asNeeded' && (
+      {medicine && getVersionOnDate(medicine, today).schedule.days.kind !== 'asNeeded' && (
         <Notice icon={Info} message={t('doses:logForm.extraNote')} />
       )}
       <DoseWarningSheet {...warningSheetProps} />

@@ -18,7 +18,7 @@ beforeEach(async () => {
 
 describe('on the Thursday after a missed Monday dose', () => {
   beforeEach(async () => {
-    await addMedicine(app, { times: ['08:00'], repeat: { kind: 'weekdays', weekdays: [1] } });
+    await addMedicine(app, { times: ['08:00'], days: { kind: 'weekdays', weekdays: [1] } });
     app.setClock('02-04 12:00');
     await openForm();
   });
@@ -59,8 +59,8 @@ describe('on the Thursday after a missed Monday dose', () => {
 });
 
 it('warns of a dose under the minimum gap', async () => {
-  const repeat = { kind: 'asNeeded', minGapMinutes: 240, maxDosesPer24Hours: null };
-  const medicineId = await addMedicine(app, { repeat });
+  const days = { kind: 'asNeeded', minGapMinutes: 240, maxDosesPer24Hours: null };
+  const medicineId = await addMedicine(app, { days });
   await logDose(app.context, { medicineId, doseAmount: 500 });
   await openForm();
   await pickValue('Time', '05:30');

@@ -11,8 +11,10 @@ import {
 } from '../../features/doses/recording/logDoseForm';
 import { formatDose } from '../../features/medicines/formatDose';
 import type { Medicine } from '../../features/medicines/medicine';
+import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
 import { useLocalization } from '../../shared/i18n/localization';
 import { useServices } from '../../shared/platform/ServicesContext';
+import { useToday } from '../../shared/time/useClock';
 import type { DoseWarningSheetProps } from '../../widgets/doses/DoseWarningSheet';
 import { useDoseWarnings } from '../../widgets/doses/useDoseWarnings';
 import { useUndoToast } from '../../widgets/doses/useUndoToast';
@@ -27,6 +29,7 @@ interface LogDoseFormState {
 
 export function useLogDoseForm(initialMedicine: Medicine | null): LogDoseFormState {
   const { clock, haptics } = useServices();
+  const today = useToday();
   const localization = useLocalization();
   const log = useCommand(logDose);
   const showUndoToast = useUndoToast();
@@ -38,7 +41,10 @@ export function useLogDoseForm(initialMedicine: Medicine | null): LogDoseFormSta
     const result = await log({ medicineId: medicine.id, doseAmount, takenAt });
     setSaveStatus(result.isSuccess ? 'saved' : 'unsaved');
     if (result.isSuccess) {
-      const dose = formatDose({ doseAmount, doseUnit: medicine.doseUnit }, localization);
+      const dose = formatDose(
+        { doseAmount, doseUnit: getVersionOnDate(medicine, today).doseUnit },
+        localization,
+      );
       haptics.playLightImpact();
       showUndoToast(localization.t('doses:logged', { name: medicine.name, dose }), result.value);
     }
@@ -54,7 +60,7 @@ export function useLogDoseForm(initialMedicine: Medicine | null): LogDoseFormSta
   const form = useFormik<LogDoseValues>({
     initialValues: {
       medicine: initialMedicine,
-      amountText: getDefaultAmountText(initialMedicine, localization),
+      amountText: getDefaultAmountText(initialMedicine, today, localization),
       takenAt: clock.getNowMs(),
     },
     validate: values => parseLogDoseValues(values, clock.getNowMs(), localization).errors,

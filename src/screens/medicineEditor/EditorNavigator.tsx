@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { EditorSource } from '../../features/medicines/editor/editorSource';
 import { DiscardChangesGuard } from '../../shared/ui/navigation/DiscardChangesGuard';
+import { RegimenChangeSheet } from '../../widgets/regimenChange/RegimenChangeSheet';
 import { EditorFormContext } from './form/EditorFormContext';
 import type { EditorParamList } from './form/editorSections';
 import { useEditorFormState } from './form/useEditorFormState';
@@ -35,6 +36,7 @@ export function EditorNavigator({ source }: EditorNavigatorProps): ReactNode {
         <Stack.Screen name="asNeeded" component={AsNeededPage} />
         <Stack.Screen name="supply" component={SupplyPage} />
       </Stack.Navigator>
+      {form.changeSheetProps && <RegimenChangeSheet {...form.changeSheetProps} />}
       <DiscardChangesGuard hasChanges={form.hasChanges} isFinished={form.isFinished} />
     </EditorFormContext>
   );

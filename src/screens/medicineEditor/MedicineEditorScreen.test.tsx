@@ -12,13 +12,17 @@ import { addMedicine, takeDose } from '../../../test/support/doses';
 import { enterNewMedicine } from '../../../test/support/enterNewMedicine';
 import { listPendingTimes } from '../../../test/support/notifications';
 import { renderTab, startAppWithProfile } from '../../../test/support/renderApp';
-import { listMedicines } from '../../features/medicines/medicineRepository';
+import { listMedicineRecords, listMedicines } from '../../features/medicines/medicineRepository';
 
 let app;
 
 beforeEach(async () => {
   app = await startAppWithProfile();
 });
+
+function getSavedSchedule() {
+  return listMedicines(app.database, app.time.today)[0].versions[0].schedule;
+}
 
 describe('a new medicine', () => {
   beforeEach(() => enterNewMedicine(app));
@@ -32,7 +36,7 @@ describe('a new medicine', () => {
   it('is saved once after a double tap', async () => {
     await doubleTapButton('Save medicine');
 
-    expect(listMedicines(app.database)).toHaveLength(1);
+    expect(listMedicineRecords(app.database)).toHaveLength(1);
   });
 
   it('starts on the day it is saved when midnight has passed meanwhile', async () => {
@@ -40,7 +44,7 @@ describe('a new medicine', () => {
 
     await pressButton('Save medicine');
 
-    expect(listMedicines(app.database)[0].schedule.startDate).toBe('2027-02-02');
+    expect(getSavedSchedule().startDate).toBe('2027-02-02');
   });
 
   it('keeps a picked start date when midnight has passed meanwhile', async () => {
@@ -49,7 +53,7 @@ describe('a new medicine', () => {
 
     await pressButton('Save medicine');
 
-    expect(listMedicines(app.database)[0].schedule.startDate).toBe('2027-02-01');
+    expect(getSavedSchedule().startDate).toBe('2027-02-01');
   });
 
   describe('with an ambiguous dose, after Save', () => {
@@ -67,7 +71,7 @@ describe('a new medicine', () => {
     });
 
     it('is not stored', () => {
-      expect(listMedicines(app.database)).toEqual([]);
+      expect(listMedicineRecords(app.database)).toEqual([]);
     });
   });
 
@@ -86,7 +90,7 @@ describe('a new medicine', () => {
 
     await pressButton('Save medicine');
 
-    expect(listMedicines(app.database)[0].schedule.repeat.weekdays).toEqual([1, 7]);
+    expect(getSavedSchedule().days.weekdays).toEqual([1, 7]);
   });
 
   it('has its last reminder on its end date', async () => {
@@ -128,7 +132,7 @@ describe('a new medicine', () => {
 
       await pressButton('Save medicine');
 
-      expect(listMedicines(app.database)).toMatchObject([{ name: 'Metformin', doseAmount: 500 }]);
+      expect(getSavedSchedule().amounts).toEqual({ kind: 'fixed', doseAmount: 500 });
     });
   });
 });
@@ -169,6 +173,7 @@ describe('a saved medicine whose morning dose is taken', () => {
     await pressControl('switch', 'Active');
 
     await pressButton('Save medicine');
+    await pressButton('Pause medicine');
 
     expect(await listPendingTimes(app, 'dose')).toEqual([]);
   });

@@ -6,7 +6,7 @@ import { renderTab, startAppWithProfile } from '../../../test/support/renderApp'
 
 beforeEach(async () => {
   const app = await startAppWithProfile();
-  await addMedicine(app, { supply: { remainingUnits: 10, unitsPerDose: 1, refillLeadDays: 7 } });
+  await addMedicine(app, { supply: { remainingUnits: 10, refillLeadDays: 7 } });
   await renderTab(app, 'Medicines');
 });
 

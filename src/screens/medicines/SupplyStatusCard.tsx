@@ -4,9 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SupplyOverview } from '../../features/doses/medicineOverviews';
+import { getUnitsForDose } from '../../features/doses/supply/supplyUsage';
 import { formatDose } from '../../features/medicines/formatDose';
 import type { Medicine } from '../../features/medicines/medicine';
+import { findPauseOnDate, getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
+import { getLargestDose } from '../../features/medicines/schedule/doseRange';
 import { useLocalization } from '../../shared/i18n/localization';
+import { roundAmount } from '../../shared/numbers/roundAmount';
 import { useToday } from '../../shared/time/useClock';
 import { Card } from '../../shared/ui/cards/Card';
 import { ProgressBar } from '../../shared/ui/progress/ProgressBar';
@@ -25,10 +29,13 @@ export function SupplyStatusCard({ medicine, supply }: SupplyStatusCardProps): R
   const localization = useLocalization();
   const { formatNumber, formatRelativeDate } = localization.formatter;
   const today = useToday();
-  const isAsNeeded = medicine.schedule.repeat.kind === 'asNeeded';
+  const version = getVersionOnDate(medicine, today);
+  const dose = getLargestDose(version);
+  const isPaused = findPauseOnDate(medicine, today)?.endDate === null;
+  const isAsNeeded = version.schedule.days.kind === 'asNeeded';
 
   function describeRunOut(): string {
-    if (!medicine.isActive) {
+    if (isPaused) {
       return t('supply.notWhilePaused');
     }
     if (supply.runOutDate !== null) {
@@ -38,7 +45,7 @@ export function SupplyStatusCard({ medicine, supply }: SupplyStatusCardProps): R
   }
 
   function describeRefillAlert(): string {
-    if (!medicine.isActive) {
+    if (isPaused) {
       return t('supply.notWhilePaused');
     }
     return isAsNeeded
@@ -52,8 +59,8 @@ export function SupplyStatusCard({ medicine, supply }: SupplyStatusCardProps): R
         leading={<MedicineShape appearance={medicine} />}
         title={medicine.name}
         subtitle={t('medicines:supplyUsage', {
-          dose: formatDose(medicine, localization),
-          amount: formatNumber(supply.unitsPerDose),
+          dose: formatDose(dose, localization),
+          amount: formatNumber(roundAmount(getUnitsForDose(version, dose))),
         })}
         footer={<ProgressBar {...getSupplyBar(supply, today, localization)} />}
       />

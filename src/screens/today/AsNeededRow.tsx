@@ -4,6 +4,8 @@ import { memo, type ReactNode } from 'react';
 
 import type { AsNeededUsage } from '../../features/doses/recording/asNeededUsage';
 import { formatDose } from '../../features/medicines/formatDose';
+import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
+import { getLargestDose } from '../../features/medicines/schedule/doseRange';
 import { useLocalization } from '../../shared/i18n/localization';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { useToday } from '../../shared/time/useClock';
@@ -26,7 +28,7 @@ export const AsNeededRow = memo(function AsNeededRow({
   const { t, formatter } = localization;
   const navigation = useRootNavigation();
   const today = useToday();
-  const doseText = formatDose(medicine, localization);
+  const doseText = formatDose(getLargestDose(getVersionOnDate(medicine, today)), localization);
   const noteLines = compact([
     maxDoseCount === null
       ? t('today:asNeeded.count', { count: doseCount })

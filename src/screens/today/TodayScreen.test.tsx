@@ -53,7 +53,7 @@ it('keeps a late dose under "From yesterday" when midnight passes on screen', as
 it('shows the day of a cycle', async () => {
   await addMedicine(app, {
     times: ['08:00'],
-    repeat: { kind: 'cycle', onDayCount: 21, offDayCount: 7 },
+    days: { kind: 'cycle', onDayCount: 21, offDayCount: 7 },
   });
   app.setClock('02-05 07:00');
 

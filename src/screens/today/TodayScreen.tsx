@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { useTodayOverview } from '../../features/doses/today/useTodayOverview';
 import { QueryView } from '../../shared/ui/feedback/QueryView';
 import { GradientHeaderScreen } from '../../shared/ui/layout/GradientHeaderScreen';
+import { ClockNotice } from '../../widgets/clock/ClockNotice';
 import { DoseSheet } from '../../widgets/doses/DoseSheet';
 import { DoseWarningSheet } from '../../widgets/doses/DoseWarningSheet';
-import { PostdatedEditNotice } from '../../widgets/medicines/PostdatedEditNotice';
 import { RefillNotices } from '../../widgets/medicines/RefillNotices';
 import { LogReadingShortcut } from '../../widgets/readings/LogReadingShortcut';
 import { FollowUpOffer } from '../../widgets/reminders/FollowUpOffer';
@@ -37,7 +37,7 @@ export function TodayScreen(): ReactNode {
   return (
     <GradientHeaderScreen header={header} scrollRef={highlight.scrollRef}>
       <ReminderBanners />
-      <PostdatedEditNotice />
+      <ClockNotice />
       {overview && <TravelGapNotice notices={overview.travelNotices} />}
       <RefillNotices />
       <FollowUpOffer />

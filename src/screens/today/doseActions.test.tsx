@@ -92,8 +92,8 @@ describe('with an as-needed medicine', () => {
   let medicineId;
 
   beforeEach(async () => {
-    const repeat = { kind: 'asNeeded', minGapMinutes: null, maxDosesPer24Hours: 4 };
-    medicineId = await addMedicine(app, { name: 'Paracetamol', repeat });
+    const days = { kind: 'asNeeded', minGapMinutes: null, maxDosesPer24Hours: 4 };
+    medicineId = await addMedicine(app, { name: 'Paracetamol', days });
   });
 
   it('logs a dose in one tap', async () => {

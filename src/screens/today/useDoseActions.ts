@@ -7,8 +7,11 @@ import type { DoseEvent } from '../../features/doses/doseEvent';
 import { formatMedicineNames } from '../../features/doses/formatMedicineNames';
 import { formatDose } from '../../features/medicines/formatDose';
 import type { Medicine } from '../../features/medicines/medicine';
+import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
+import { getLargestDose } from '../../features/medicines/schedule/doseRange';
 import { useLocalization } from '../../shared/i18n/localization';
 import { useServices } from '../../shared/platform/ServicesContext';
+import { readCurrentTime } from '../../shared/time/currentTime';
 import type { DoseWarningSheetProps } from '../../widgets/doses/DoseWarningSheet';
 import { useDoseWarnings } from '../../widgets/doses/useDoseWarnings';
 import { useUndoToast } from '../../widgets/doses/useUndoToast';
@@ -68,8 +71,10 @@ export function useDoseActions(openDose: DoseActions['openDose']): DoseActionsSt
     }
 
     function logAsNeededDose(medicine: Medicine): Promise<void> {
-      const { id: medicineId, name, doseAmount } = medicine;
-      const message = t('doses:logged', { name, dose: formatDose(medicine, localization) });
+      const { id: medicineId, name } = medicine;
+      const dose = getLargestDose(getVersionOnDate(medicine, readCurrentTime(clock).today));
+      const { doseAmount } = dose;
+      const message = t('doses:logged', { name, dose: formatDose(dose, localization) });
       return confirmIfOverLimit(medicine, clock.getNowMs(), () => {
         haptics.playLightImpact();
         return finishWrite(log({ medicineId, doseAmount }), message);

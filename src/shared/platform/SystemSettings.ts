@@ -1,5 +1,10 @@
 export type SystemSettingsPage =
-  'app' | 'notifications' | 'notificationChannel' | 'exactAlarms' | 'batteryOptimization';
+  | 'app'
+  | 'notifications'
+  | 'notificationChannel'
+  | 'exactAlarms'
+  | 'batteryOptimization'
+  | 'dateAndTime';
 
 export interface SystemSettings {
   /** iOS opens the app's own page for every value. */

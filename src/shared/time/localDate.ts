@@ -26,6 +26,17 @@ export function countDaysBetween(fromDate: LocalDate, toDate: LocalDate): number
   return (Date.parse(toDate) - Date.parse(fromDate)) / DAY_MS;
 }
 
+/** Ignores the day of the month. Negative if `toDate` is in an earlier month than `fromDate`. */
+export function countMonthsBetween(fromDate: LocalDate, toDate: LocalDate): number {
+  const getMonthIndex = (date: LocalDate): number =>
+    12 * Number(date.slice(0, 4)) + Number(date.slice(5, 7));
+  return getMonthIndex(toDate) - getMonthIndex(fromDate);
+}
+
+export function isDateInRange(date: LocalDate, { startDate, endDate }: DateRange): boolean {
+  return date >= startDate && date <= endDate;
+}
+
 export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
   const dayCount = countDaysBetween(startDate, endDate) + 1;
   return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));

@@ -9,6 +9,13 @@ export interface LocalDateTime {
   localTime: LocalTime;
 }
 
+/** Compares wall-clock values, so the result is the same in every zone. */
+export function isBefore(first: LocalDateTime, second: LocalDateTime): boolean {
+  return first.localDate === second.localDate
+    ? first.localTime < second.localTime
+    : first.localDate < second.localDate;
+}
+
 const FIXED_OFFSET_PATTERN = /^GMT[+-]\d\d:?\d\d$/;
 
 /** For a zone that the IANA data lacks: the offset in its name, or else the device's offset. */

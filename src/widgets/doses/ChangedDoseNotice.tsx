@@ -1,8 +1,8 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 
+import type { Dose } from '../../features/medicines/dose';
 import { formatDose } from '../../features/medicines/formatDose';
-import type { Dose } from '../../features/medicines/medicine';
 import { useLocalization } from '../../shared/i18n/localization';
 import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
 import { Notice } from '../../shared/ui/feedback/Notice';

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
+import History from 'lucide-react-native/icons/history';
 import Minus from 'lucide-react-native/icons/minus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,7 @@ const STATUS_APPEARANCE: Record<DoseStatus, { tone: Tone; icon: IconComponent }>
   pending: { tone: 'info', icon: Clock },
   taken: { tone: 'success', icon: Check },
   skipped: { tone: 'neutral', icon: Minus },
+  earlier: { tone: 'neutral', icon: History },
   missed: { tone: 'danger', icon: CircleAlert },
 };
 

@@ -32,7 +32,12 @@ async function checkDoseLimits(
   medicine: Medicine,
   takenAt: number,
 ): Promise<LimitViolation[]> {
-  return listLimitViolations(context.database, medicine, takenAt);
+  return listLimitViolations(
+    context.database,
+    medicine,
+    takenAt,
+    readCurrentTime(context.services.clock).today,
+  );
 }
 
 export function useDoseWarnings(): DoseWarnings {

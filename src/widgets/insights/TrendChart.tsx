@@ -8,7 +8,7 @@ import {
 } from '../../features/insights/charts/trendGeometry';
 import { describeTrend } from '../../features/insights/describeTrend';
 import type { Trend } from '../../features/insights/trend';
-import type { MedicineChange } from '../../features/medicines/medicineChanges';
+import type { MedicineChange } from '../../features/medicines/regimen/medicineChanges';
 import { useLocalization } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { getImageAccessibilityProps } from '../../shared/ui/graphics/getImageAccessibilityProps';

@@ -27,7 +27,7 @@ export function MedicineRow({ overview }: MedicineRowProps): ReactNode {
     <ItemRow
       leading={<MedicineShape appearance={medicine} />}
       title={medicine.name}
-      subtitle={describeFormAndDose(medicine, localization)}
+      subtitle={describeFormAndDose(medicine, today, localization)}
       trailing={<NextDoseLabel overview={overview} />}
       footer={bars.length > 0 && bars.map(bar => <ProgressBar key={bar.label} {...bar} />)}
       onPress={() => navigation.navigate('MedicineEditor', { medicineId: medicine.id })}

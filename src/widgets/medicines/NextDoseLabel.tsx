@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MedicineOverview } from '../../features/doses/medicineOverviews';
-import { getLastDate } from '../../features/medicines/schedule/scheduledDoses';
+import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
+import { getLastDate } from '../../features/medicines/schedule/courseEnd';
 import { useFormatter } from '../../shared/i18n/FormatterContext';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { useToday } from '../../shared/time/useClock';
@@ -25,7 +26,8 @@ export function NextDoseLabel({
   const styles = useStyles();
 
   function getLines(): { caption: string; value?: string } {
-    const lastDate = getLastDate(medicine);
+    const { schedule } = getVersionOnDate(medicine, today);
+    const lastDate = getLastDate(schedule);
     if (status === 'finished' && lastDate !== null) {
       return { caption: t('ended'), value: formatRelativeDate(lastDate, today) };
     }
@@ -34,7 +36,7 @@ export function NextDoseLabel({
       return { caption, value: formatTime(nextDose.localTime) };
     }
     return {
-      caption: t(medicine.schedule.repeat.kind === 'asNeeded' ? 'asNeeded' : 'noMoreDoses'),
+      caption: t(schedule.days.kind === 'asNeeded' ? 'asNeeded' : 'noMoreDoses'),
     };
   }
 

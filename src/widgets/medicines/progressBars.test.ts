@@ -3,7 +3,7 @@ import { buildLocalization } from '../../../test/builders/buildLocalization';
 import { getSupplyBar, listProgressBars } from './progressBars';
 
 const localization = buildLocalization();
-const cycle = { repeat: { kind: 'cycle', onDayCount: 20, offDayCount: 8 } };
+const cycle = { days: { kind: 'cycle', onDayCount: 20, offDayCount: 8 } };
 
 it.each([
   [{}, '2027-02-05', []],

@@ -3,8 +3,9 @@ import type { ComponentProps } from 'react';
 
 import type { MedicineOverview, SupplyOverview } from '../../features/doses/medicineOverviews';
 import type { Medicine } from '../../features/medicines/medicine';
+import { getVersionOnDate, isInUseOnDate } from '../../features/medicines/regimen/regimenHistory';
 import { findCourseProgress } from '../../features/medicines/schedule/course';
-import { getCyclePosition, isWithinCourse } from '../../features/medicines/schedule/scheduledDoses';
+import { findCyclePosition } from '../../features/medicines/schedule/doseDays';
 import type { Localization } from '../../shared/i18n/localization';
 import { countDaysBetween, type LocalDate } from '../../shared/time/localDate';
 import type { ProgressBar } from '../../shared/ui/progress/ProgressBar';
@@ -12,7 +13,7 @@ import type { ProgressBar } from '../../shared/ui/progress/ProgressBar';
 type BarProps = ComponentProps<typeof ProgressBar>;
 
 function findCourseBar(medicine: Medicine, today: LocalDate, { t }: Localization): BarProps | null {
-  const course = findCourseProgress(medicine, today);
+  const course = findCourseProgress(getVersionOnDate(medicine, today).schedule, today);
   return (
     course && {
       label: t('medicineList:progress.course'),
@@ -23,11 +24,11 @@ function findCourseBar(medicine: Medicine, today: LocalDate, { t }: Localization
 }
 
 function findCycleBar(medicine: Medicine, today: LocalDate, { t }: Localization): BarProps | null {
-  const { repeat, startDate } = medicine.schedule;
-  if (repeat.kind !== 'cycle' || !isWithinCourse(medicine, today)) {
+  const position = findCyclePosition(getVersionOnDate(medicine, today).schedule, today);
+  if (position === null || !isInUseOnDate(medicine, today)) {
     return null;
   }
-  const { phase, dayNumber, dayCount } = getCyclePosition(repeat, startDate, today);
+  const { phase, dayNumber, dayCount } = position;
   return {
     label: t(`medicineList:progress.cyclePhase.${phase}`),
     value: t('medicineList:progress.cycleDay', { dayNumber, dayCount }),

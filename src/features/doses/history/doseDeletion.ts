@@ -1,49 +1,39 @@
 import { selectRow } from '../../../shared/database/rows';
 import type { Database, SqlValue } from '../../../shared/platform/DatabaseDriver';
-import { addDays, type LocalDate } from '../../../shared/time/localDate';
+import type { CurrentTime } from '../../../shared/time/currentTime';
+import { getLaterDate, type LocalDate } from '../../../shared/time/localDate';
 import type { DoseEvent } from '../doseEvent';
+import { deleteDoseEventRows } from '../doseEventRepository';
+import { COUNTED_SQL } from '../doseStatus';
+import { setDoseResolution } from '../recording/doseResolution';
+import { getDoseState, updateDoseState } from '../scheduling/doseState';
 
-// A save generates events from today on, and a zone change can move today back by two dates.
-const KEY_RETENTION_DAY_COUNT = 2;
-
-function getFirstRegenerableDate(today: LocalDate): LocalDate {
-  return addDays(today, -KEY_RETENTION_DAY_COUNT);
-}
-
-/** Keeps the key of each deleted event that could otherwise be generated again. */
-function deleteEventsWhere(
-  database: Database,
-  condition: string,
-  parameters: SqlValue[],
-  today: LocalDate,
-): void {
+function insertDeletedKeys(database: Database, condition: string, parameters: SqlValue[]): void {
   database.execute(
-    `INSERT INTO deleted_dose_keys (medicineId, localDate, localTime, doseTimeId)
+    `INSERT OR IGNORE INTO deleted_dose_keys (medicineId, localDate, localTime, doseTimeId)
      SELECT medicineId, localDate, localTime, doseTimeId FROM dose_events
-     WHERE (${condition}) AND kind = 'scheduled' AND localDate >= ?`,
-    [...parameters, getFirstRegenerableDate(today)],
+     WHERE (${condition}) AND kind = 'scheduled'`,
+    parameters,
   );
-  database.execute(`DELETE FROM dose_events WHERE ${condition}`, parameters);
 }
 
-/** Leaves the supply count unchanged. */
-export function deleteEvent(database: Database, event: DoseEvent, today: LocalDate): void {
-  if (event.kind === 'scheduled' && event.resolution === 'taken') {
-    // Includes the events that this one hides, which would otherwise ask for the dose again.
-    const condition = 'localDate = ? AND doseTimeId = ?';
-    deleteEventsWhere(database, condition, [event.localDate, event.doseTimeId], today);
-  } else {
-    deleteEventsWhere(database, 'id = ?', [event.id], today);
+/** A deleted event never comes back, except that a record of an upcoming dose is only undone. */
+export function deleteEvent(database: Database, event: DoseEvent, time: CurrentTime): void {
+  if (event.kind === 'scheduled' && event.scheduledAt > time.nowMs) {
+    setDoseResolution(database, event, { resolution: null }, time);
+    return;
   }
+  insertDeletedKeys(database, 'id = ?', [event.id]);
+  deleteDoseEventRows(database, [event]);
 }
 
 /** `beforeDate` is exclusive. */
 export function countEventsBefore(database: Database, beforeDate: LocalDate): number {
-  const sql = 'SELECT count(*) AS eventCount FROM visible_dose_events WHERE localDate < ?';
+  const sql = `SELECT count(*) AS eventCount FROM dose_events WHERE localDate < ? AND ${COUNTED_SQL}`;
   return selectRow<{ eventCount: number }>(database, sql, [beforeDate]).eventCount;
 }
 
-/** `beforeDate` is exclusive, and at most `today`, so that no coming dose is deleted. */
+/** `beforeDate` is exclusive, and at most `today`, so that no upcoming dose is deleted. */
 export function deleteEventsBefore(
   database: Database,
   beforeDate: LocalDate,
@@ -52,11 +42,16 @@ export function deleteEventsBefore(
   if (beforeDate > today) {
     throw new RangeError(`beforeDate must be at most ${today}, received ${beforeDate}`);
   }
-  deleteEventsWhere(database, 'localDate < ?', [beforeDate], today);
-}
-
-export function pruneDeletedDoseKeys(database: Database, today: LocalDate): void {
-  database.execute('DELETE FROM deleted_dose_keys WHERE localDate < ?', [
-    getFirstRegenerableDate(today),
-  ]);
+  // If the clock is wrongly ahead, the latest records are those of the real today and yesterday.
+  // Their keys keep them from being asked for again once `deletedBeforeDate` is lowered.
+  const recordSql = 'resolution IS NOT NULL AND localDate < ?';
+  insertDeletedKeys(
+    database,
+    `${recordSql} AND localDate >=
+       (SELECT date(max(localDate), '-1 day') FROM dose_events WHERE ${recordSql})`,
+    [beforeDate, beforeDate],
+  );
+  database.execute('DELETE FROM dose_events WHERE localDate < ?', [beforeDate]);
+  const previousDate = getDoseState(database).deletedBeforeDate ?? beforeDate;
+  updateDoseState(database, { deletedBeforeDate: getLaterDate(previousDate, beforeDate) });
 }

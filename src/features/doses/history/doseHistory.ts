@@ -1,12 +1,12 @@
 import type { Database, SqlValue } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import type { LocalDate } from '../../../shared/time/localDate';
-import type { DoseEvent, DoseStatus } from '../doseEvent';
+import type { CountedStatus, DoseEvent } from '../doseEvent';
 import { createDoseListItems, type DoseListItem } from '../doseListItems';
 import {
-  DUE_OR_RESOLVED_SQL,
   getFirstChangeableDate,
   getMissedCutoffMs,
+  IN_HISTORY_SQL,
   STATUS_SQL,
 } from '../doseStatus';
 
@@ -15,7 +15,7 @@ const MIN_PAGE_EVENT_COUNT = 50;
 /** A `null` field matches everything. */
 export interface HistoryFilter {
   medicineId: string | null;
-  status: DoseStatus | null;
+  status: CountedStatus | null;
 }
 
 export interface HistoryPage {
@@ -27,15 +27,15 @@ export interface HistoryPage {
 
 type Condition = [sql: string, ...parameters: SqlValue[]];
 
-function createStatusCondition(status: DoseStatus | null, nowMs: number): Condition {
+function createStatusCondition(status: CountedStatus | null, nowMs: number): Condition {
   const missedCutoffMs = getMissedCutoffMs(nowMs);
   switch (status) {
     case null:
-      return [DUE_OR_RESOLVED_SQL, nowMs];
+      return [IN_HISTORY_SQL, nowMs];
     case 'missed':
       return [STATUS_SQL.missed, missedCutoffMs];
     case 'pending':
-      return [`${STATUS_SQL.pending} AND ${DUE_OR_RESOLVED_SQL}`, missedCutoffMs, nowMs];
+      return [`${STATUS_SQL.pending} AND ${IN_HISTORY_SQL}`, missedCutoffMs, nowMs];
     default:
       return ['resolution = ?', status];
   }
@@ -62,7 +62,7 @@ function createConditions(
 
 function selectEvents(database: Database, conditions: Condition[], orderSql: string): DoseEvent[] {
   return database.execute<DoseEvent>(
-    `SELECT * FROM visible_dose_events WHERE ${conditions.map(([sql]) => sql).join(' AND ')} ${orderSql}`,
+    `SELECT * FROM dose_events WHERE ${conditions.map(([sql]) => sql).join(' AND ')} ${orderSql}`,
     conditions.flatMap(([, ...parameters]) => parameters),
   );
 }

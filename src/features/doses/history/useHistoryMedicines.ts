@@ -1,7 +1,10 @@
 import { useDatabaseValue } from '../../../shared/database/useDatabaseQuery';
+import type { LocalDate } from '../../../shared/time/localDate';
 import type { Medicine } from '../../medicines/medicine';
-import { listMedicinesWithHistory } from '../../medicines/medicineRepository';
+import { listMedicinesWithEvents } from '../../medicines/medicineRepository';
 
-export function useHistoryMedicines(): Medicine[] {
-  return useDatabaseValue(['doses', 'historyMedicines'], listMedicinesWithHistory);
+export function useHistoryMedicines(today: LocalDate): Medicine[] {
+  return useDatabaseValue(['doses', 'historyMedicines', today], database =>
+    listMedicinesWithEvents(database, today),
+  );
 }

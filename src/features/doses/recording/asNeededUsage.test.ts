@@ -9,8 +9,8 @@ const FOUR_TIMES = ['02-01 10:00', '02-01 14:00', '02-01 18:00', '02-01 22:00'];
 
 let app;
 
-async function addTakenMedicine(takenTimes, repeat = REPEAT) {
-  const medicineId = await addMedicine(app, { repeat });
+async function addTakenMedicine(takenTimes, days = REPEAT) {
+  const medicineId = await addMedicine(app, { days });
   for (const takenTime of takenTimes) {
     app.setClock(takenTime);
     await logDose(app.context, { medicineId, doseAmount: 500 });
@@ -38,8 +38,8 @@ describe('listAsNeededUsage', () => {
   });
 
   it('sorts an accented name by its base letter', async () => {
-    await addMedicine(app, { name: 'Zolpidem', repeat: REPEAT });
-    await addMedicine(app, { name: 'Ésoméprazole', repeat: REPEAT });
+    await addMedicine(app, { name: 'Zolpidem', days: REPEAT });
+    await addMedicine(app, { name: 'Ésoméprazole', days: REPEAT });
 
     const usages = listAsNeededUsage(app.database, app.time);
 
@@ -57,8 +57,8 @@ describe('listAsNeededUsage', () => {
 
   it.each([
     ['scheduled', {}],
-    ['paused', { repeat: REPEAT, isActive: false }],
-    ['not started', { repeat: REPEAT, startDate: '2027-02-02' }],
+    ['paused', { days: REPEAT, isActive: false }],
+    ['not started', { days: REPEAT, startDate: '2027-02-02' }],
   ])('leaves out a medicine that is %s', async (_, overrides) => {
     await addMedicine(app, overrides);
 
@@ -72,7 +72,12 @@ describe('listLimitViolations', () => {
     async takenTime => {
       const medicine = await addTakenMedicine(FOUR_TIMES);
 
-      const violations = listLimitViolations(app.database, medicine, app.parseTime(takenTime));
+      const violations = listLimitViolations(
+        app.database,
+        medicine,
+        app.parseTime(takenTime),
+        app.time.today,
+      );
 
       expect(violations).toEqual([{ kind: 'maximum', doseCount: 5, maxDoseCount: 4 }]);
     },
@@ -83,7 +88,12 @@ describe('listLimitViolations', () => {
     async takenTime => {
       const medicine = await addTakenMedicine(['02-01 10:00']);
 
-      const violations = listLimitViolations(app.database, medicine, app.parseTime(takenTime));
+      const violations = listLimitViolations(
+        app.database,
+        medicine,
+        app.parseTime(takenTime),
+        app.time.today,
+      );
 
       expect(violations).toEqual([{ kind: 'gap', gapMinutes: 179, minGapMinutes: 180 }]);
     },
@@ -92,7 +102,12 @@ describe('listLimitViolations', () => {
   it('accepts a dose exactly at both limits', async () => {
     const medicine = await addTakenMedicine(FOUR_TIMES.slice(0, 3));
 
-    const violations = listLimitViolations(app.database, medicine, app.parseTime('02-01 21:00'));
+    const violations = listLimitViolations(
+      app.database,
+      medicine,
+      app.parseTime('02-01 21:00'),
+      app.time.today,
+    );
 
     expect(violations).toEqual([]);
   });
@@ -104,6 +119,6 @@ describe('listLimitViolations', () => {
       maxDosesPer24Hours: null,
     });
 
-    expect(listLimitViolations(app.database, medicine, app.time.nowMs)).toEqual([]);
+    expect(listLimitViolations(app.database, medicine, app.time.nowMs, app.time.today)).toEqual([]);
   });
 });

@@ -1,12 +1,11 @@
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import { DAY_MS, MINUTE_MS } from '../../../shared/time/durations';
-import { addDays } from '../../../shared/time/localDate';
+import { addDays, type LocalDate } from '../../../shared/time/localDate';
 import { type LocalDateTime, toLocalDateTime } from '../../../shared/time/timeZone';
 import type { Medicine } from '../../medicines/medicine';
-import { sortByName } from '../../medicines/medicineNames';
-import { listActiveMedicines } from '../../medicines/medicineRepository';
-import { isWithinCourse } from '../../medicines/schedule/scheduledDoses';
+import { listMedicines } from '../../medicines/medicineRepository';
+import { getVersionOnDate, isInUseOnDate } from '../../medicines/regimen/regimenHistory';
 import { findLastTakenEvent } from '../doseEventRepository';
 
 const WINDOW_MINUTES = DAY_MS / MINUTE_MS;
@@ -57,9 +56,9 @@ function countInWindow(minutes: number[], endMinute: number): number {
 }
 
 export function listAsNeededUsage(database: Database, time: CurrentTime): AsNeededUsage[] {
-  return sortByName(listActiveMedicines(database)).flatMap(medicine => {
-    const { repeat } = medicine.schedule;
-    if (repeat.kind !== 'asNeeded' || !isWithinCourse(medicine, time.today)) {
+  return listMedicines(database, time.today).flatMap(medicine => {
+    const { days } = getVersionOnDate(medicine, time.today).schedule;
+    if (days.kind !== 'asNeeded' || !isInUseOnDate(medicine, time.today)) {
       return [];
     }
     const takenMinutes = listTakenMinutesAround(database, medicine.id, time.nowMs);
@@ -67,7 +66,7 @@ export function listAsNeededUsage(database: Database, time: CurrentTime): AsNeed
     return {
       medicine,
       doseCount: countInWindow(takenMinutes, toEpochMinute(time.nowMs)),
-      maxDoseCount: repeat.maxDosesPer24Hours,
+      maxDoseCount: days.maxDosesPer24Hours,
       lastTaken: lastEvent && toLocalDateTime(lastEvent.actedAt, time.timeZone),
     };
   });
@@ -78,12 +77,13 @@ export function listLimitViolations(
   database: Database,
   medicine: Medicine,
   takenAt: number,
+  today: LocalDate,
 ): LimitViolation[] {
-  const { repeat } = medicine.schedule;
-  if (repeat.kind !== 'asNeeded') {
+  const { days } = getVersionOnDate(medicine, today).schedule;
+  if (days.kind !== 'asNeeded') {
     return [];
   }
-  const { maxDosesPer24Hours: maxDoseCount, minGapMinutes } = repeat;
+  const { maxDosesPer24Hours: maxDoseCount, minGapMinutes } = days;
   const newMinute = toEpochMinute(takenAt);
   const takenMinutes = listTakenMinutesAround(database, medicine.id, takenAt);
   const allMinutes = [...takenMinutes, newMinute];

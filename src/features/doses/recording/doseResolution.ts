@@ -1,14 +1,18 @@
+import { v4 as createUuid } from 'uuid';
+
 import { RefusalError } from '../../../shared/errors/RefusalError';
-import { roundAmount } from '../../../shared/numbers/roundAmount';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import { toLocalDateTime } from '../../../shared/time/timeZone';
 import { getMedicine } from '../../medicines/medicineRepository';
-import { findSupply, getUnitsForDose, updateSupply } from '../../medicines/supply/supplyRepository';
-import type { DoseEvent, DoseResolution } from '../doseEvent';
-import { deleteDoseEventRow, updateDoseEvent } from '../doseEventRepository';
+import { getVersionOnDate } from '../../medicines/regimen/regimenHistory';
+import { type DoseEvent, type DoseResolution, EMPTY_RECORD } from '../doseEvent';
+import { deleteDoseEventRows, insertDoseEvents, updateDoseEvent } from '../doseEventRepository';
 import { isDoseChangeable } from '../doseStatus';
-import { reconcileUndoneEvent } from '../scheduling/doseReconciliation';
+import { advanceLastWriteAt } from '../scheduling/doseState';
+import { createSnapshot } from '../scheduling/planDoseEvents';
+import { getUnresolvedSnapshot } from '../scheduling/undoState';
+import { adjustSupply } from '../supply/supplyUsage';
 
 export interface ResolutionChange {
   /** `null` makes the dose pending or missed again. */
@@ -17,25 +21,14 @@ export interface ResolutionChange {
   actedAt?: number | null;
 }
 
-/** Removes a taken dose from the supply, or returns it. Returns the new `supplyUnitsUsed`. */
-function adjustSupply(database: Database, event: DoseEvent, isTaken: boolean): number {
-  if (isTaken === (event.resolution === 'taken')) {
-    return event.supplyUnitsUsed;
+/** Applies the changes that passed the event by while it was taken or skipped. */
+function restoreUnresolvedEvent(database: Database, event: DoseEvent): void {
+  const snapshot = getUnresolvedSnapshot(event);
+  if (snapshot === null) {
+    deleteDoseEventRows(database, [event]);
+  } else {
+    updateDoseEvent(database, { id: event.id, ...snapshot, undoState: null });
   }
-  const supply = findSupply(database, event.medicineId);
-  if (supply === null) {
-    return 0;
-  }
-  const availableUnits = supply.remainingUnits + event.supplyUnitsUsed;
-  const requiredUnits = isTaken
-    ? getUnitsForDose(getMedicine(database, event.medicineId), supply, event)
-    : 0;
-  const usedUnits = Math.min(requiredUnits, availableUnits);
-  updateSupply(database, {
-    id: supply.id,
-    remainingUnits: roundAmount(availableUnits - usedUnits),
-  });
-  return usedUnits;
 }
 
 /** The one function through which the status of a dose changes. It is idempotent. */
@@ -57,6 +50,7 @@ export function setDoseResolution(
     throw new RefusalError('futureTime');
   }
 
+  advanceLastWriteAt(database, time.nowMs);
   updateDoseEvent(database, {
     id: event.id,
     resolution,
@@ -66,7 +60,7 @@ export function setDoseResolution(
   });
   if (event.kind === 'scheduled') {
     if (resolution === null) {
-      reconcileUndoneEvent(database, event, time);
+      restoreUnresolvedEvent(database, event);
     }
     return;
   }
@@ -75,6 +69,37 @@ export function setDoseResolution(
     const localDateTime = toLocalDateTime(actedAt, time.timeZone);
     updateDoseEvent(database, { id: event.id, scheduledAt: actedAt, ...localDateTime });
   } else {
-    deleteDoseEventRow(database, event.id);
+    deleteDoseEventRows(database, [event]);
   }
+}
+
+export interface LoggedDose {
+  medicineId: string;
+  doseAmount: number;
+  /** Defaults to now. */
+  takenAt?: number;
+}
+
+/** Records a dose outside the schedule, and returns the id of its event. */
+export function insertLoggedDose(
+  database: Database,
+  { medicineId, doseAmount, takenAt }: LoggedDose,
+  time: CurrentTime,
+): string {
+  const actedAt = takenAt ?? time.nowMs;
+  const localDateTime = toLocalDateTime(actedAt, time.timeZone);
+  const medicine = getMedicine(database, medicineId, time.today);
+  const version = getVersionOnDate(medicine, time.today);
+  const event: DoseEvent = {
+    ...createSnapshot(medicine, { ...localDateTime, version, doseAmount }, time.timeZone),
+    ...EMPTY_RECORD,
+    id: createUuid(),
+    medicineId,
+    kind: version.schedule.days.kind === 'asNeeded' ? 'asNeeded' : 'extra',
+    doseTimeId: null,
+    undoState: null,
+  };
+  insertDoseEvents(database, [event]);
+  setDoseResolution(database, event, { resolution: 'taken', actedAt }, time);
+  return event.id;
 }

@@ -1,9 +1,9 @@
+import { buildSavedMedicine } from '../../../../test/builders/buildEditorValues';
 import { buildLocalization } from '../../../../test/builders/buildLocalization';
-import { buildMedicineDraft } from '../../../../test/builders/buildMedicineDraft';
 import { getDefaultAmountText, parseLogDoseValues } from './logDoseForm';
 
 const NOW_MS = Date.parse('2027-02-01T12:00:00Z');
-const VALID_VALUES = { medicine: buildMedicineDraft(), amountText: '500', takenAt: NOW_MS };
+const VALID_VALUES = { medicine: buildSavedMedicine(), amountText: '500', takenAt: NOW_MS };
 const localization = buildLocalization();
 
 it.each(['2.5', '2,5', ' 2.5 '])('reads the amount "%s" as 2.5', amountText => {
@@ -25,12 +25,12 @@ it.each([
 });
 
 it('proposes the amount of a medicine whose dose is constant', () => {
-  expect(getDefaultAmountText(buildMedicineDraft(), localization)).toBe('500');
+  expect(getDefaultAmountText(buildSavedMedicine(), '2027-02-01', localization)).toBe('500');
 });
 
 it('proposes no amount for a taper', () => {
   const steps = [40, 20].map(doseAmount => ({ doseAmount, dayCount: 3 }));
-  const medicine = buildMedicineDraft({ repeat: { kind: 'taper', steps } });
+  const medicine = buildSavedMedicine({ steps });
 
-  expect(getDefaultAmountText(medicine, localization)).toBe('');
+  expect(getDefaultAmountText(medicine, '2027-02-01', localization)).toBe('');
 });

@@ -1,9 +1,11 @@
 import isEmpty from 'lodash/isEmpty';
 
 import type { Localization } from '../../../shared/i18n/localization';
+import type { LocalDate } from '../../../shared/time/localDate';
 import type { Medicine } from '../../medicines/medicine';
 import { doseAmountSchema } from '../../medicines/medicineSchema';
 import { parseAmountText } from '../../medicines/parseAmountText';
+import { getVersionOnDate } from '../../medicines/regimen/regimenHistory';
 import { getDoseRange } from '../../medicines/schedule/doseRange';
 
 export interface LogDoseValues {
@@ -29,12 +31,13 @@ interface ParsedLogDose {
 /** Empty if the amount varies by time or day, since only the user knows which one was taken. */
 export function getDefaultAmountText(
   medicine: Medicine | null,
+  today: LocalDate,
   { formatter }: Localization,
 ): string {
   if (medicine === null) {
     return '';
   }
-  const { minDoseAmount, maxDoseAmount } = getDoseRange(medicine);
+  const { minDoseAmount, maxDoseAmount } = getDoseRange(getVersionOnDate(medicine, today));
   return minDoseAmount === maxDoseAmount ? formatter.formatNumber(minDoseAmount) : '';
 }
 

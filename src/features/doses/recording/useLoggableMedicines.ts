@@ -6,5 +6,7 @@ import { listMedicines } from '../../medicines/medicineRepository';
 
 /** Includes paused and finished medicines, since a dose can be logged for any past day. */
 export function useLoggableMedicines(): UseQueryResult<Medicine[]> {
-  return useDatabaseQuery(['doses', 'loggableMedicines'], listMedicines);
+  return useDatabaseQuery(['doses', 'loggableMedicines'], (database, { today }) =>
+    listMedicines(database, today),
+  );
 }

@@ -1,59 +1,98 @@
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
-import { getEarlierDate, type LocalDate } from '../../../shared/time/localDate';
-import { getUtcOffsetMinutes, toInstant, toLocalDateTime } from '../../../shared/time/timeZone';
-import type { DoseEvent } from '../doseEvent';
-import { updateDoseEvent } from '../doseEventRepository';
-import { pruneDeletedDoseKeys } from '../history/doseDeletion';
-import { generateEventsThroughHorizon } from './doseGeneration';
-import { getRefreshState, updateRefreshState } from './refreshStateRepository';
+import {
+  addDays,
+  countDaysBetween,
+  getEarlierDate,
+  getLaterDate,
+  type LocalDate,
+} from '../../../shared/time/localDate';
+import { getUtcOffsetMinutes } from '../../../shared/time/timeZone';
+import { listMedicines } from '../../medicines/medicineRepository';
+import { getFirstChangeableDate, getMissedCutoffMs } from '../doseStatus';
+import { applyDosePlan, readStoredDoses } from './dosePlanRepository';
+import {
+  advanceLastWriteAt,
+  type DoseState,
+  getDoseState,
+  isClockBehind,
+  updateDoseState,
+} from './doseState';
+import { getHorizonDate, getLastPlannedDate, planDoseEvents } from './planDoseEvents';
 
-function moveUnresolvedEvents(database: Database, fromDate: LocalDate, timeZone: string): void {
-  const events = database.execute<Pick<DoseEvent, 'id' | 'localDate' | 'localTime'>>(
-    'SELECT id, localDate, localTime FROM dose_events WHERE resolution IS NULL AND localDate >= ?',
-    [fromDate],
-  );
-  for (const event of events) {
-    updateDoseEvent(database, { id: event.id, scheduledAt: toInstant(event, timeZone) });
-  }
-}
+const MAX_FILLED_DAY_COUNT = 366;
 
-function applyZoneChange(database: Database, previousZone: string, time: CurrentTime): void {
-  const { nowMs, timeZone, today } = time;
-  const todayInPreviousZone = toLocalDateTime(nowMs, previousZone).localDate;
-  moveUnresolvedEvents(database, getEarlierDate(today, todayInPreviousZone), timeZone);
-  if (getUtcOffsetMinutes(nowMs, previousZone) !== getUtcOffsetMinutes(nowMs, timeZone)) {
-    updateRefreshState(database, { offsetChangedAt: nowMs });
-  }
-}
+/** The date in one zone is at most this far from the date in any other. */
+const MAX_ZONE_SHIFT_DAY_COUNT = 2;
 
-function applyDateChange(database: Database, previousDate: LocalDate, time: CurrentTime): void {
-  if (time.today < previousDate) {
-    // Events that were past at the last zone change are ahead again, with their old instants.
-    moveUnresolvedEvents(database, time.today, time.timeZone);
-  } else {
-    // Pruning by the previous date keeps the keys through a clock that is wrongly set ahead.
-    pruneDeletedDoseKeys(database, previousDate);
-  }
+function isStateCurrent({ localDate, timeZone }: DoseState, time: CurrentTime): boolean {
+  return localDate === time.today && timeZone === time.timeZone;
 }
 
 export function isRefreshCurrent(database: Database, time: CurrentTime): boolean {
-  const { localDate, timeZone } = getRefreshState(database);
-  return localDate === time.today && timeZone === time.timeZone;
+  return isStateCurrent(getDoseState(database), time);
+}
+
+/** The first date on which events can be missing, or can have the instants of another zone. */
+function getFirstOutdatedDate(state: DoseState, { today, timeZone }: CurrentTime): LocalDate {
+  const firstFilledDate = addDays(today, -MAX_FILLED_DAY_COUNT);
+  // A refresh under a clock that was this far ahead did not fill in the dates around today.
+  if (state.localDate === null || countDaysBetween(today, state.localDate) > MAX_FILLED_DAY_COUNT) {
+    return firstFilledDate;
+  }
+  const firstNewDate = getLaterDate(addDays(getHorizonDate(state.localDate), 1), firstFilledDate);
+  return state.timeZone === timeZone && state.localDate < today
+    ? firstNewDate
+    : getEarlierDate(firstNewDate, addDays(today, -MAX_ZONE_SHIFT_DAY_COUNT));
+}
+
+function hasOffsetChanged(state: DoseState, { nowMs, timeZone }: CurrentTime): boolean {
+  const previousOffset = getUtcOffsetMinutes(nowMs, state.timeZone ?? timeZone);
+  return previousOffset !== getUtcOffsetMinutes(nowMs, timeZone);
 }
 
 /** Brings the stored events up to the current date and zone. Writes nothing if neither changed. */
 export function advanceDoseEvents(database: Database, time: CurrentTime): void {
-  if (isRefreshCurrent(database, time)) {
+  const state = getDoseState(database);
+  if (isStateCurrent(state, time)) {
     return;
   }
-  const { localDate, timeZone } = getRefreshState(database);
-  if (timeZone !== null && timeZone !== time.timeZone) {
-    applyZoneChange(database, timeZone, time);
+  const { nowMs, timeZone, today } = time;
+  const firstDate = getFirstOutdatedDate(state, time);
+  const isOffsetNew = hasOffsetChanged(state, time);
+  const isClockTrusted = !isClockBehind(state, nowMs);
+
+  for (const medicine of listMedicines(database, firstDate)) {
+    // A zone to the west can make a dose pending again that was missed at the last change.
+    const firstPlannedDate =
+      isOffsetNew && isClockTrusted
+        ? getEarlierDate(medicine.fillFromDate, getFirstChangeableDate(today))
+        : medicine.fillFromDate;
+    // Under a clock that is wrongly behind, the events after `endDate` are the user's history.
+    const endDate = isClockTrusted ? undefined : getLastPlannedDate(medicine, today);
+    const stored = readStoredDoses(database, medicine.id, firstDate, endDate);
+    const scope = { startDate: getLaterDate(firstDate, firstPlannedDate) };
+    applyDosePlan(database, planDoseEvents(medicine, stored, scope, time));
   }
-  if (localDate !== null && localDate !== time.today) {
-    applyDateChange(database, localDate, time);
-  }
-  generateEventsThroughHorizon(database, time);
-  updateRefreshState(database, { localDate: time.today, timeZone: time.timeZone });
+  const offsetChangedAt = isOffsetNew ? nowMs : state.offsetChangedAt;
+  updateDoseState(database, { localDate: today, timeZone, offsetChangedAt });
+}
+
+/**
+ * Brings a restored database up to date. Nothing is known about the days between `backupCreatedAt`
+ * and yesterday, so they get no events.
+ */
+export function advanceRestoredEvents(
+  database: Database,
+  backupCreatedAt: number,
+  time: CurrentTime,
+): void {
+  const firstDate = getFirstChangeableDate(time.today);
+  database.execute(
+    'DELETE FROM dose_events WHERE resolution IS NULL AND localDate < ? AND scheduledAt > ?',
+    [firstDate, getMissedCutoffMs(backupCreatedAt)],
+  );
+  database.execute('UPDATE medicines SET fillFromDate = max(fillFromDate, ?)', [firstDate]);
+  advanceLastWriteAt(database, time.nowMs);
+  advanceDoseEvents(database, time);
 }

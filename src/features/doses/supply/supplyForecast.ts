@@ -1,17 +1,18 @@
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import { addDays, type LocalDate } from '../../../shared/time/localDate';
-import { toInstant } from '../../../shared/time/timeZone';
 import type { Medicine } from '../../medicines/medicine';
-import { listActiveMedicines } from '../../medicines/medicineRepository';
-import { isWithinCourse, iterateDoses } from '../../medicines/schedule/scheduledDoses';
+import { listMedicinesByIds } from '../../medicines/medicineRepository';
 import {
-  getUnitsForDose,
-  listSupplies,
-  type Supply,
-} from '../../medicines/supply/supplyRepository';
-import { getMissedCutoffMs } from '../doseStatus';
-import { readDoseKeyIndex } from '../scheduling/doseKeys';
+  getVersionOnDate,
+  isInUseOnDate,
+  iterateDoses,
+} from '../../medicines/regimen/regimenHistory';
+import { getLargestDose } from '../../medicines/schedule/doseRange';
+import { listSupplies, type Supply } from '../../medicines/supply/supplyRepository';
+import { readStoredDoses } from '../scheduling/dosePlanRepository';
+import { createAvailableDoseTest } from '../scheduling/planDoseEvents';
+import { getUnitsForDose } from './supplyUsage';
 
 const FORECAST_DAY_COUNT = 365;
 /** An as-needed medicine has no run-out date, so it needs a refill at this many doses. */
@@ -35,20 +36,22 @@ function findRunOutDate(
   database: Database,
   medicine: Medicine,
   supply: Supply,
-  { nowMs, timeZone, today }: CurrentTime,
+  time: CurrentTime,
 ): LocalDate | null {
-  const { isClosed } = readDoseKeyIndex(database, medicine.id, today);
+  const { today } = time;
+  const tomorrow = addDays(today, 1);
+  const stored = readStoredDoses(database, medicine.id, today, tomorrow);
+  const canBeTaken = createAvailableDoseTest(stored, time);
   const lastForecastDate = addDays(today, FORECAST_DAY_COUNT);
-  const { doseUnit } = medicine;
+
   let requiredUnits = 0;
   for (const dose of iterateDoses(medicine, today)) {
     if (dose.localDate > lastForecastDate) {
       break;
     }
-    const isMissed =
-      dose.localDate === today && toInstant(dose, timeZone) <= getMissedCutoffMs(nowMs);
-    if (!isMissed && !isClosed(dose)) {
-      requiredUnits += getUnitsForDose(medicine, supply, { doseAmount: dose.doseAmount, doseUnit });
+    if (dose.localDate > tomorrow || canBeTaken(dose)) {
+      const { version, doseAmount } = dose;
+      requiredUnits += getUnitsForDose(version, { doseAmount, doseUnit: version.doseUnit });
     }
     if (requiredUnits > supply.remainingUnits + UNIT_TOLERANCE) {
       return dose.localDate;
@@ -63,9 +66,11 @@ function forecastSupply(
   supply: Supply,
   time: CurrentTime,
 ): SupplyForecast {
-  if (medicine.schedule.repeat.kind === 'asNeeded') {
-    const isLow = supply.remainingUnits <= AS_NEEDED_REFILL_DOSE_COUNT * supply.unitsPerDose;
-    const refillDate = isLow && isWithinCourse(medicine, time.today) ? time.today : null;
+  const version = getVersionOnDate(medicine, time.today);
+  if (version.schedule.days.kind === 'asNeeded') {
+    const unitsPerDose = getUnitsForDose(version, getLargestDose(version));
+    const isLow = supply.remainingUnits <= AS_NEEDED_REFILL_DOSE_COUNT * unitsPerDose;
+    const refillDate = isLow && isInUseOnDate(medicine, time.today) ? time.today : null;
     return { medicine, supply, runOutDate: null, refillDate };
   }
   const runOutDate = findRunOutDate(database, medicine, supply, time);
@@ -73,10 +78,11 @@ function forecastSupply(
   return { medicine, supply, runOutDate, refillDate };
 }
 
-/** Returns a forecast for each active medicine whose supply is tracked. */
+/** Returns a forecast for each medicine whose supply is tracked. */
 export function listSupplyForecasts(database: Database, time: CurrentTime): SupplyForecast[] {
   const supplies = listSupplies(database);
-  return listActiveMedicines(database).flatMap(medicine => {
+  const medicineIds = supplies.map(supply => supply.id);
+  return listMedicinesByIds(database, medicineIds, time.today).flatMap(medicine => {
     const supply = supplies.find(({ id }) => id === medicine.id);
     return supply ? [forecastSupply(database, medicine, supply, time)] : [];
   });

@@ -14,20 +14,16 @@ function getRefillAlertInstant(refillDate: LocalDate, time: CurrentTime): number
   return alertAt > time.nowMs ? alertAt : getRefillAlertInstant(addDays(localDate, 1), time);
 }
 
-/** Keeps `refillAlertAt` at one notification for each time that a supply becomes low. */
+/** Keeps `refillNotificationAt` at one notification for each time that a supply becomes low. */
 export function updateRefillAlerts(database: Database, time: CurrentTime): void {
-  // A paused medicine gets no notification, so its instant must not pass and count as delivered.
-  database.execute(
-    `UPDATE supplies SET refillAlertAt = NULL
-     WHERE refillAlertAt > ? AND id IN (SELECT id FROM medicines WHERE NOT isActive)`,
-    [time.nowMs],
-  );
   for (const forecast of listSupplyForecasts(database, time)) {
     const { supply, refillDate } = forecast;
-    const hasAlerted = supply.refillAlertAt !== null && supply.refillAlertAt <= time.nowMs;
-    const refillAlertAt = refillDate === null ? null : getRefillAlertInstant(refillDate, time);
-    if (!hasAlerted && refillAlertAt !== supply.refillAlertAt) {
-      updateSupply(database, { id: supply.id, refillAlertAt });
+    const hasAlerted =
+      supply.refillNotificationAt !== null && supply.refillNotificationAt <= time.nowMs;
+    const refillNotificationAt =
+      refillDate === null ? null : getRefillAlertInstant(refillDate, time);
+    if (!hasAlerted && refillNotificationAt !== supply.refillNotificationAt) {
+      updateSupply(database, { id: supply.id, refillNotificationAt });
     }
   }
 }

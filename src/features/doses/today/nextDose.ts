@@ -2,18 +2,18 @@ import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import { MINUTE_MS } from '../../../shared/time/durations';
 import type { LocalDateTime } from '../../../shared/time/timeZone';
-import { listActiveMedicines } from '../../medicines/medicineRepository';
 import type { DoseEvent } from '../doseEvent';
 import { listDoseEvents } from '../doseEventRepository';
 import { createDoseListItems, type DoseListItem } from '../doseListItems';
 import {
+  getDoseStatus,
   getFirstChangeableDate,
   getMissedCutoffMs,
   isTooEarlyToTake,
   STATUS_SQL,
 } from '../doseStatus';
 
-/** The earliest time that has pending doses, except those of paused and deleted medicines. */
+/** The earliest time that has pending doses. */
 export interface NextDose extends LocalDateTime {
   doses: DoseListItem[];
   /** 0 once the doses are due. */
@@ -28,9 +28,8 @@ export function countMinutesUntilDue(event: DoseEvent, nowMs: number): number {
 
 export function findNextDose(database: Database, time: CurrentTime): NextDose | null {
   const [firstEvent] = database.execute<DoseEvent>(
-    `SELECT * FROM visible_dose_events
+    `SELECT * FROM dose_events
      WHERE localDate >= ? AND ${STATUS_SQL.pending}
-       AND (SELECT isActive FROM medicines WHERE medicines.id = medicineId)
      ORDER BY localDate, scheduledAt LIMIT 1`,
     [getFirstChangeableDate(time.today), getMissedCutoffMs(time.nowMs)],
   );
@@ -38,12 +37,8 @@ export function findNextDose(database: Database, time: CurrentTime): NextDose | 
     return null;
   }
   const { localDate, localTime, scheduledAt } = firstEvent;
-  const activeMedicineIds = listActiveMedicines(database).map(medicine => medicine.id);
   const events = listDoseEvents(database, { startDate: localDate, endDate: localDate }).filter(
-    event =>
-      event.resolution === null &&
-      event.scheduledAt === scheduledAt &&
-      activeMedicineIds.includes(event.medicineId),
+    event => getDoseStatus(event, time.nowMs) === 'pending' && event.scheduledAt === scheduledAt,
   );
   return {
     localDate,

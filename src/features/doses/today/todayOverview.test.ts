@@ -87,7 +87,7 @@ describe('nextDose', () => {
   });
 
   it('can be weeks away', async () => {
-    await addMedicine(app, { times: ['08:00'], repeat: { kind: 'interval', intervalDays: 30 } });
+    await addMedicine(app, { times: ['08:00'], days: { kind: 'interval', intervalDays: 30 } });
 
     await takeDose(app, '02-01 08:00');
 

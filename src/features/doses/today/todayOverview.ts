@@ -5,9 +5,10 @@ import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import type { LocalDate } from '../../../shared/time/localDate';
 import type { LocalDateTime } from '../../../shared/time/timeZone';
-import { listMedicines } from '../../medicines/medicineRepository';
+import { listMedicineRecords } from '../../medicines/medicineRepository';
 import type { DoseListItem } from '../doseListItems';
 import { type DoseProgress, getDoseProgress } from '../doseProgress';
+import { isCounted } from '../doseStatus';
 import { type AsNeededUsage, listAsNeededUsage } from '../recording/asNeededUsage';
 import { findNextDose, type NextDose } from './nextDose';
 import { listTodayDoses } from './todayDoses';
@@ -52,7 +53,7 @@ function findDayOutcome(doses: DoseListItem[], today: LocalDate): DayOutcome | n
   if (missedCount > 0) {
     return { kind: 'missed', missedCount };
   }
-  const todayDoses = doses.filter(dose => dose.localDate === today);
+  const todayDoses = doses.filter(dose => dose.localDate === today && isCounted(dose));
   if (todayDoses.length === 0) {
     return null;
   }
@@ -75,6 +76,6 @@ export function readTodayOverview(
     nextDose: findNextDose(database, time),
     asNeededUsage: listAsNeededUsage(database, time),
     travelNotices: listTravelNotices(database, time),
-    hasMedicines: listMedicines(database).length > 0,
+    hasMedicines: listMedicineRecords(database).length > 0,
   };
 }

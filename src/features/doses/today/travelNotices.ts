@@ -1,10 +1,10 @@
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import { DAY_MS, MINUTE_MS } from '../../../shared/time/durations';
-import { listActiveMedicines } from '../../medicines/medicineRepository';
+import { listMedicineRecords } from '../../medicines/medicineRepository';
 import { findLastTakenEvent, findNextDoseEvent } from '../doseEventRepository';
 import { getMissedCutoffMs } from '../doseStatus';
-import { getRefreshState } from '../scheduling/refreshStateRepository';
+import { getDoseState } from '../scheduling/doseState';
 
 const NOTICE_LIFETIME_MS = 2 * DAY_MS;
 /** A shift of some hours is negligible in a longer gap. */
@@ -19,11 +19,11 @@ export interface TravelNotice {
 
 /** A medicine's notice ends once a dose of it is taken in the new zone. */
 export function listTravelNotices(database: Database, time: CurrentTime): TravelNotice[] {
-  const { offsetChangedAt } = getRefreshState(database);
+  const { offsetChangedAt } = getDoseState(database);
   if (offsetChangedAt === null || time.nowMs - offsetChangedAt > NOTICE_LIFETIME_MS) {
     return [];
   }
-  return listActiveMedicines(database).flatMap(({ id, name }) => {
+  return listMedicineRecords(database).flatMap(({ id, name }) => {
     const lastEvent = findLastTakenEvent(database, id);
     const nextEvent = findNextDoseEvent(database, id, getMissedCutoffMs(time.nowMs), time.today);
     if (lastEvent === null || nextEvent === null || lastEvent.actedAt >= offsetChangedAt) {

@@ -6,8 +6,8 @@ import type { CurrentTime } from '../../../shared/time/currentTime';
 import { toLocalDateTime } from '../../../shared/time/timeZone';
 import type { DoseEvent, DoseEventKind, DoseStatus } from '../../doses/doseEvent';
 import { listDoseEvents } from '../../doses/doseEventRepository';
-import { getDoseStatus, isDueOrResolved } from '../../doses/doseStatus';
-import type { DoseUnit } from '../../medicines/medicine';
+import { getDoseStatus, isInHistory } from '../../doses/doseStatus';
+import type { DoseUnit } from '../../medicines/dose';
 import { formatIsoDateTime } from './formatIsoDateTime';
 import type { CsvSource } from './writeCsv';
 
@@ -55,7 +55,7 @@ export function createDoseCsvSource(
     headers: HEADER_KEYS.map(key => t(`backup:csv.header.${key}`)),
     listRows: range =>
       listDoseEvents(database, range)
-        .filter(event => isDueOrResolved(event, nowMs))
+        .filter(event => isInHistory(event, nowMs))
         .map(createRow),
   };
 }

@@ -4,7 +4,7 @@ import type { ChartLabel, Point } from '../../insights/charts/timeAxis';
 import { createTrendGeometry, type TrendGeometry } from '../../insights/charts/trendGeometry';
 import { describeMedicineChanges, describeTrend } from '../../insights/describeTrend';
 import type { Trend } from '../../insights/trend';
-import type { MedicineChange } from '../../medicines/medicineChanges';
+import type { MedicineChange } from '../../medicines/regimen/medicineChanges';
 import { formatNameWithUnit } from '../../readings/formatReading';
 import { formatLabel } from '../../readings/kinds/label';
 import { type Html, html } from './html';

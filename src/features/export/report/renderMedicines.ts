@@ -5,27 +5,27 @@ import type { LocalDate } from '../../../shared/time/localDate';
 import { type DoseCounts, getAdherencePercent, getDueCount } from '../../insights/adherence';
 import { describeDoseCounts } from '../../insights/describeDoseCounts';
 import { formatDose } from '../../medicines/formatDose';
-import type { MedicineChangeKind } from '../../medicines/medicineChanges';
+import type { MedicineChangeKind } from '../../medicines/regimen/medicineChanges';
+import { getLastDate } from '../../medicines/schedule/courseEnd';
 import { describeSchedule } from '../../medicines/schedule/describeSchedule';
-import { getLastDate } from '../../medicines/schedule/scheduledDoses';
 import { type Html, html } from './html';
 import { renderDetail, renderRow, renderTable } from './renderTable';
 import type { LoggedDoseTotal, ReportMedicine } from './reportMedicines';
 
 /** The dates that the schedule's description omits. */
 function describeCourse(
-  { medicine, status, latestChange }: ReportMedicine,
+  { version, status, latestChange }: ReportMedicine,
   { t, formatter }: Localization,
 ): string {
   // A course is recorded as stopped on its last day, when it is still being taken.
   const isLastDay = status === 'current' && latestChange?.kind === 'stopped';
-  const lastDate = getLastDate(medicine);
+  const lastDate = getLastDate(version.schedule);
   const describeDate = (kind: MedicineChangeKind | 'starts' | 'ends', date: LocalDate): string =>
     t(`report:medicines.course.${kind}`, { date: formatter.formatDate(date, 'medium') });
 
   return compact([
     latestChange && !isLastDay && describeDate(latestChange.kind, latestChange.localDate),
-    status === 'upcoming' && describeDate('starts', medicine.schedule.startDate),
+    status === 'upcoming' && describeDate('starts', version.schedule.startDate),
     status !== 'stopped' && lastDate && describeDate('ends', lastDate),
   ]).join(' · ');
 }
@@ -60,7 +60,7 @@ function renderMedicineRow(entry: ReportMedicine, localization: Localization): H
     status !== 'current' && renderDetail(localization.t(`report:medicines.status.${status}`));
   return renderRow([
     html`<strong>${medicine.name}</strong>${statusDetail}`,
-    html`${describeSchedule(medicine, localization)}
+    html`${describeSchedule(entry.version, localization)}
     ${renderDetail(describeCourse(entry, localization))}`,
     renderUse(entry, localization),
   ]);

@@ -7,11 +7,11 @@ import {
   readTrend,
   type Trend,
 } from '../../insights/trend';
-import { listMedicineChanges, type MedicineChange } from '../../medicines/medicineChanges';
+import { listMedicineChanges, type MedicineChange } from '../../medicines/regimen/medicineChanges';
 import { findProfile } from '../../profile/profileRepository';
 import { listReadingKinds } from '../../readings/kinds/kindRepository';
-import { type ReadingKind } from '../../readings/kinds/readingKind';
-import { type ListedReading, type ReadingContext } from '../../readings/reading';
+import type { ReadingKind } from '../../readings/kinds/readingKind';
+import type { ListedReading, ReadingContext } from '../../readings/reading';
 import { listReadings } from '../../readings/readingRepository';
 import { listReportMedicines, type ReportMedicine } from './reportMedicines';
 

@@ -12,10 +12,13 @@ import {
   getDueCount,
   sumDoseCounts,
 } from '../../insights/adherence';
-import type { Dose, Medicine } from '../../medicines/medicine';
-import { listMedicineChanges, type MedicineChange } from '../../medicines/medicineChanges';
-import { listMedicinesWithHistory } from '../../medicines/medicineRepository';
-import { getLastDate } from '../../medicines/schedule/scheduledDoses';
+import type { Dose } from '../../medicines/dose';
+import type { Medicine } from '../../medicines/medicine';
+import { listAllMedicines } from '../../medicines/medicineRepository';
+import { listMedicineChanges, type MedicineChange } from '../../medicines/regimen/medicineChanges';
+import type { RegimenVersion } from '../../medicines/regimen/regimen';
+import { findPauseOnDate, getVersionOnDate } from '../../medicines/regimen/regimenHistory';
+import { hasCourseEnded } from '../../medicines/schedule/courseEnd';
 
 /** The doses of one medicine, kind and unit that were taken outside the schedule. */
 export interface LoggedDoseTotal extends Dose {
@@ -27,6 +30,7 @@ export interface LoggedDoseTotal extends Dose {
 
 export interface ReportMedicine {
   medicine: Medicine;
+  version: RegimenVersion;
   /** As of today, whatever the report's period. */
   status: 'current' | 'upcoming' | 'paused' | 'stopped';
   /** From the start of the period through today, so that it matches the schedule shown. */
@@ -46,13 +50,14 @@ function sumLoggedDoses(database: Database, range: DateRange): LoggedDoseTotal[]
 }
 
 function getReportStatus(medicine: Medicine, today: LocalDate): ReportMedicine['status'] {
-  if (medicine.deletedAt !== null || (getLastDate(medicine) ?? today) < today) {
+  const { schedule } = getVersionOnDate(medicine, today);
+  if (medicine.deletedAt !== null || hasCourseEnded(schedule, today)) {
     return 'stopped';
   }
-  if (!medicine.isActive) {
+  if (findPauseOnDate(medicine, today) !== null) {
     return 'paused';
   }
-  return medicine.schedule.startDate > today ? 'upcoming' : 'current';
+  return schedule.startDate > today ? 'upcoming' : 'current';
 }
 
 /** Lists the current and upcoming medicines, then any other that had a dose in `range`. */
@@ -64,10 +69,11 @@ export function listReportMedicines(
   const countsById = groupBy(countDosesByMedicine(database, range, time.nowMs), 'medicineId');
   const loggedDosesById = groupBy(sumLoggedDoses(database, range), 'medicineId');
   const changes = listMedicineChanges(database, { ...range, endDate: time.today });
-  const entries = listMedicinesWithHistory(database).map(medicine => ({
+  const entries = listAllMedicines(database, time.today).map(medicine => ({
     medicine,
+    version: getVersionOnDate(medicine, time.today),
     status: getReportStatus(medicine, time.today),
-    latestChange: findLast(changes, change => change.medicineId === medicine.id),
+    latestChange: findLast(changes, change => change.medicine.id === medicine.id),
     counts: sumDoseCounts(countsById[medicine.id] ?? []),
     loggedDoses: loggedDosesById[medicine.id] ?? [],
   }));

@@ -1,7 +1,7 @@
 import last from 'lodash/last';
 import uniq from 'lodash/uniq';
 
-import type { MedicineChange } from '../../medicines/medicineChanges';
+import type { MedicineChange } from '../../medicines/regimen/medicineChanges';
 import { type ChartLabel, getBaselineY, getTimeX, type Point, type TimeAxis } from './timeAxis';
 
 export const MARKER_RADIUS = 10;

@@ -1,8 +1,8 @@
 import round from 'lodash/round';
 
-import { type Localization } from '../../../shared/i18n/localization';
-import type { MedicineChange } from '../../medicines/medicineChanges';
-import { type ReadingField } from '../../readings/kinds/readingKind';
+import type { Localization } from '../../../shared/i18n/localization';
+import type { MedicineChange } from '../../medicines/regimen/medicineChanges';
+import type { ReadingField } from '../../readings/kinds/readingKind';
 import { convertToDisplayValue } from '../../readings/kinds/readingUnits';
 import type { Trend } from '../trend';
 import { type ChangeMarker, createChangeMarkers, MARKER_RADIUS } from './changeMarkers';

@@ -1,17 +1,17 @@
 import pick from 'lodash/pick';
 
+import { roundAmount } from '../../../shared/numbers/roundAmount';
 import { MINUTES_PER_HOUR } from '../../../shared/time/durations';
 import { WEEKDAYS } from '../../../shared/time/localDate';
 import type { MedicineDraft, SupplyDraft } from '../medicine';
-import { getDoseRange } from '../schedule/doseRange';
-import type { RepeatRule } from '../schedule/schedule';
+import { listDoseAmounts } from '../schedule/doseRange';
+import type { AmountRule, DayRule, ScheduleDraft } from '../schedule/schedule';
 import {
   DEFAULT_REFILL_LEAD_DAYS,
-  DETAIL_FIELDS,
   type EditorValues,
   hasDoseTimes,
-  hasVaryingAmounts,
   type SavedMedicine,
+  SHARED_FIELDS,
   usesTimeAmounts,
 } from './editorValues';
 
@@ -21,38 +21,24 @@ interface NumberReader {
   readOptionalNumber: (field: string) => number | null;
 }
 
-type ScheduleDraft = MedicineDraft['schedule'];
-
-function createRepeatRule(
+function createDayRule(
   values: EditorValues,
   { readNumber, readOptionalNumber }: NumberReader,
-): RepeatRule {
+): DayRule {
   const kind = values.repeatKind;
   switch (kind) {
     case 'daily':
-      return { kind };
+    case 'weekdayAmounts':
+    case 'taper':
+      return { kind: 'daily' };
     case 'weekdays':
       return { kind, weekdays: values.weekdays };
     case 'interval':
       return { kind, intervalDays: readNumber('intervalDays') };
     case 'monthly':
-      return { kind, dayOfMonth: readNumber('dayOfMonth') };
+      return { kind, intervalMonths: 1, dayOfMonth: readNumber('dayOfMonth') };
     case 'cycle':
       return { kind, onDayCount: readNumber('onDayCount'), offDayCount: readNumber('offDayCount') };
-    case 'weekdayAmounts': {
-      const amounts = WEEKDAYS.map((weekday, index) => ({
-        weekday,
-        doseAmount: readNumber(`weekdayAmounts.${index}`),
-      }));
-      return { kind, amounts: amounts.filter(entry => entry.doseAmount !== 0) };
-    }
-    case 'taper': {
-      const steps = values.steps.map((_, index) => ({
-        doseAmount: readNumber(`steps.${index}.doseAmount`),
-        dayCount: readNumber(`steps.${index}.dayCount`),
-      }));
-      return { kind, steps };
-    }
     case 'asNeeded': {
       const minGapHours = readOptionalNumber('minGapHours');
       return {
@@ -64,40 +50,46 @@ function createRepeatRule(
   }
 }
 
+function createAmountRule(values: EditorValues, { readNumber }: NumberReader): AmountRule {
+  if (values.repeatKind === 'weekdayAmounts') {
+    const amounts = WEEKDAYS.map((weekday, index) => ({
+      weekday,
+      doseAmount: readNumber(`weekdayAmounts.${index}`),
+    }));
+    return { kind: 'byWeekday', weekdayAmounts: amounts.filter(entry => entry.doseAmount !== 0) };
+  }
+  if (values.repeatKind === 'taper') {
+    const steps = values.steps.map((_, index) => ({
+      doseAmount: readNumber(`steps.${index}.doseAmount`),
+      dayCount: readNumber(`steps.${index}.dayCount`),
+    }));
+    return { kind: 'steps', steps };
+  }
+  return usesTimeAmounts(values)
+    ? { kind: 'byTime' }
+    : { kind: 'fixed', doseAmount: readNumber('doseAmount') };
+}
+
 function createSchedule(values: EditorValues, reader: NumberReader): ScheduleDraft {
-  const doseTimes = values.doseTimes.map(({ localTime }, index) => ({
+  const doseTimes = values.doseTimes.map(({ id, localTime }, index) => ({
+    id,
     localTime,
     doseAmount: usesTimeAmounts(values) ? reader.readNumber(`doseTimes.${index}.doseAmount`) : null,
   }));
   return {
-    repeat: createRepeatRule(values, reader),
+    days: createDayRule(values, reader),
+    amounts: createAmountRule(values, reader),
     doseTimes: hasDoseTimes(values) ? doseTimes : [],
     startDate: values.startDate,
+    firstDoseTime: null,
     endDate: values.repeatKind === 'taper' ? null : values.endDate,
+    courseLength: null,
   };
-}
-
-/**
- * With varying amounts, `doseAmount` is only the amount that `unitsPerDose` refers to. The saved
- * one stays while a supply is counted against it or it is within the range of the doses.
- */
-function getReferenceAmount(
-  { doseUnit }: EditorValues,
-  schedule: ScheduleDraft,
-  saved: SavedMedicine | null,
-): number {
-  const { minDoseAmount, maxDoseAmount } = getDoseRange({ schedule, doseUnit, doseAmount: NaN });
-  if (saved === null || saved.doseUnit !== doseUnit) {
-    return maxDoseAmount;
-  }
-  const isInRange = saved.doseAmount >= minDoseAmount && saved.doseAmount <= maxDoseAmount;
-  return isInRange || saved.supply !== null ? saved.doseAmount : maxDoseAmount;
 }
 
 function createSupply(values: EditorValues, { readNumber }: NumberReader): SupplyDraft {
   return {
     remainingUnits: readNumber('remainingUnits'),
-    unitsPerDose: readNumber('unitsPerDose'),
     refillLeadDays: hasDoseTimes(values) ? readNumber('refillLeadDays') : DEFAULT_REFILL_LEAD_DAYS,
   };
 }
@@ -110,11 +102,13 @@ export function createDraft(
 ): MedicineDraft {
   const schedule = createSchedule(values, reader);
   return {
-    ...pick(values, DETAIL_FIELDS),
+    ...pick(values, SHARED_FIELDS),
     id: saved?.id ?? null,
-    doseAmount: hasVaryingAmounts(values)
-      ? getReferenceAmount(values, schedule, saved)
-      : reader.readNumber('doseAmount'),
+    baseVersionId: saved?.version.id ?? null,
+    replacesBaseVersion: false,
+    amountPerSupplyUnit: values.isSupplyTracked
+      ? roundAmount(Math.max(...listDoseAmounts(schedule)) / reader.readNumber('unitsPerDose'))
+      : null,
     schedule,
     supply: values.isSupplyTracked ? createSupply(values, reader) : null,
   };

@@ -1,6 +1,7 @@
 import { buildEditorValues, buildSavedMedicine } from '../../../../test/builders/buildEditorValues';
 import {
   applyTimePreset,
+  getStartDate,
   selectRepeatKind,
   setDoseTime,
   setIsSupplyTracked,
@@ -12,8 +13,8 @@ const TODAY = '2027-02-01';
 describe('dose times', () => {
   const values = buildEditorValues({
     doseTimes: [
-      { localTime: '08:00', doseAmount: '18' },
-      { localTime: '19:00', doseAmount: '12' },
+      { id: null, localTime: '08:00', doseAmount: '18' },
+      { id: null, localTime: '19:00', doseAmount: '12' },
     ],
   });
 
@@ -23,16 +24,24 @@ describe('dose times', () => {
 
   it('get no amount from a preset', () => {
     expect(applyTimePreset(values, 'threeTimes').doseTimes).toEqual([
-      { localTime: '08:00', doseAmount: '18' },
-      { localTime: '14:00', doseAmount: '' },
-      { localTime: '20:00', doseAmount: '' },
+      { id: null, localTime: '08:00', doseAmount: '18' },
+      { id: null, localTime: '14:00', doseAmount: '' },
+      { id: null, localTime: '20:00', doseAmount: '' },
     ]);
+  });
+
+  it('keep their ids when they move', () => {
+    const savedValues = createSavedValues(buildSavedMedicine(), TODAY);
+
+    const { doseTimes } = setDoseTime(savedValues, 0, '10:30');
+
+    expect(doseTimes[0].id).toBe(savedValues.doseTimes[0].id);
   });
 
   it('keep their amounts when a move changes their order', () => {
     expect(setDoseTime(values, 0, '22:00').doseTimes).toEqual([
-      { localTime: '19:00', doseAmount: '12' },
-      { localTime: '22:00', doseAmount: '18' },
+      { id: null, localTime: '19:00', doseAmount: '12' },
+      { id: null, localTime: '22:00', doseAmount: '18' },
     ]);
   });
 });
@@ -42,7 +51,7 @@ describe('the start date of a medicine taken since November', () => {
   const values = createSavedValues(saved, TODAY);
 
   function selectKind(currentValues, kind) {
-    return { ...currentValues, ...selectRepeatKind(currentValues, kind, saved, TODAY) };
+    return { ...currentValues, ...selectRepeatKind(currentValues, kind) };
   }
 
   it.each([
@@ -50,19 +59,19 @@ describe('the start date of a medicine taken since November', () => {
     ['cycle', '2027-02-01'],
     ['weekdays', '2026-11-01'],
   ])('after choosing %s is %s', (kind, expectedDate) => {
-    expect(selectKind(values, kind).startDate).toBe(expectedDate);
+    expect(getStartDate(selectKind(values, kind), saved, TODAY)).toBe(expectedDate);
   });
 
   it('is restored when the saved kind is chosen again', () => {
     const taperValues = selectKind(values, 'taper');
 
-    expect(selectKind(taperValues, 'daily').startDate).toBe('2026-11-01');
+    expect(getStartDate(selectKind(taperValues, 'daily'), saved, TODAY)).toBe('2026-11-01');
   });
 
   it('stays as the user picked it', () => {
-    expect(selectKind({ ...values, startDate: '2027-01-29' }, 'taper').startDate).toBe(
-      '2027-01-29',
-    );
+    expect(
+      getStartDate(selectKind({ ...values, startDate: '2027-01-29' }, 'taper'), saved, TODAY),
+    ).toBe('2027-01-29');
   });
 });
 

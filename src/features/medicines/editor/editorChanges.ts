@@ -2,8 +2,7 @@ import sortBy from 'lodash/sortBy';
 
 import { getLaterDate, type LocalDate } from '../../../shared/time/localDate';
 import type { LocalTime } from '../../../shared/time/localTime';
-import type { DoseUnit } from '../medicine';
-import type { Schedule } from '../schedule/schedule';
+import type { DoseUnit } from '../dose';
 import {
   type DoseTimeInput,
   type EditorValues,
@@ -34,21 +33,25 @@ export function applyTimePreset({ doseTimes }: EditorValues, preset: TimePreset)
     return {};
   }
   return {
-    doseTimes: presetTimes.map(localTime => ({
-      localTime,
-      doseAmount: doseTimes.find(doseTime => doseTime.localTime === localTime)?.doseAmount ?? '',
-    })),
+    doseTimes: presetTimes.map(
+      localTime =>
+        doseTimes.find(doseTime => doseTime.localTime === localTime) ?? {
+          id: null,
+          localTime,
+          doseAmount: '',
+        },
+    ),
   };
 }
 
-/** An `index` past the end adds a time. A moved time keeps its amount. */
+/** An `index` past the end adds a time. A moved time keeps its id and its amount. */
 export function setDoseTime(
   values: EditorValues,
   index: number,
   localTime: LocalTime,
 ): EditorChanges {
   const doseTimes: DoseTimeInput[] = [...values.doseTimes];
-  doseTimes[index] = { localTime, doseAmount: doseTimes[index]?.doseAmount ?? '' };
+  doseTimes[index] = { id: null, doseAmount: '', ...doseTimes[index], localTime };
   return { doseTimes: sortBy(doseTimes, doseTime => doseTime.localTime) };
 }
 
@@ -57,9 +60,9 @@ function fillBlankAmount(amount: NumberInput, values: EditorValues): NumberInput
 }
 
 export function setHasTimeAmounts(values: EditorValues, hasTimeAmounts: boolean): EditorChanges {
-  const doseTimes = values.doseTimes.map(({ localTime, doseAmount }) => ({
-    localTime,
-    doseAmount: fillBlankAmount(doseAmount, values),
+  const doseTimes = values.doseTimes.map(doseTime => ({
+    ...doseTime,
+    doseAmount: fillBlankAmount(doseTime.doseAmount, values),
   }));
   return { hasTimeAmounts, doseTimes };
 }
@@ -78,33 +81,28 @@ function prefillAmounts(values: EditorValues, repeatKind: RepeatKind): EditorCha
   return {};
 }
 
-/**
- * A cycle or a taper that replaces another schedule begins today. Counted from the old start date,
- * it would skip its first days or already be over.
- */
-function getDefaultStartDate(
-  { startDate, repeat }: Schedule,
-  repeatKind: RepeatKind,
-  today: LocalDate,
-): LocalDate {
-  const countsDays = repeatKind === 'cycle' || repeatKind === 'taper';
-  return countsDays && repeatKind !== repeat.kind ? getLaterDate(startDate, today) : startDate;
-}
-
-/** Keeps a start date that the user has picked. */
-export function selectRepeatKind(
-  values: EditorValues,
-  repeatKind: RepeatKind,
+/** The start date to display. A cycle or a taper that replaces another schedule begins today. */
+export function getStartDate(
+  { startDate, repeatKind }: EditorValues,
   saved: SavedMedicine | null,
   today: LocalDate,
-): EditorChanges {
-  const changes = { repeatKind, ...prefillAmounts(values, repeatKind) };
-  const hasDefaultStartDate =
-    saved !== null &&
-    values.startDate === getDefaultStartDate(saved.schedule, values.repeatKind, today);
-  return hasDefaultStartDate
-    ? { ...changes, startDate: getDefaultStartDate(saved.schedule, repeatKind, today) }
-    : changes;
+): LocalDate {
+  if (startDate !== null || saved === null) {
+    return startDate ?? today;
+  }
+  const { schedule } = saved.version;
+  const newStartDate = getLaterDate(schedule.startDate, today);
+  if (repeatKind === 'taper') {
+    return schedule.stepsStart?.localDate ?? newStartDate;
+  }
+  if (repeatKind === 'cycle') {
+    return (schedule.days.kind === 'cycle' ? schedule.anchorDate : null) ?? newStartDate;
+  }
+  return schedule.startDate;
+}
+
+export function selectRepeatKind(values: EditorValues, repeatKind: RepeatKind): EditorChanges {
+  return { repeatKind, ...prefillAmounts(values, repeatKind) };
 }
 
 /** The steps of a taper usually last equally long, so the new one copies the last day count. */

@@ -4,7 +4,8 @@ import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { ShapeColor } from '../../../shared/theme/shapeColors';
 import { SHAPE_NAMES } from '../../../shared/theme/shapeNames';
 import type { CurrentTime } from '../../../shared/time/currentTime';
-import { getMedicine, listMedicines } from '../medicineRepository';
+import { getMedicine, listMedicineRecords } from '../medicineRepository';
+import { getVersionOnDate } from '../regimen/regimenHistory';
 import { findSupply } from '../supply/supplyRepository';
 import {
   createBlankValues,
@@ -46,11 +47,13 @@ export function readEditorSource(
   { today }: CurrentTime,
   medicineId: string | null,
 ): EditorSource {
-  const otherMedicines = listMedicines(database).filter(({ id }) => id !== medicineId);
+  const otherMedicines = listMedicineRecords(database).filter(({ id }) => id !== medicineId);
   const otherMedicineNames = otherMedicines.map(medicine => medicine.name);
   if (medicineId !== null) {
+    const medicine = getMedicine(database, medicineId, today);
     const saved = {
-      ...getMedicine(database, medicineId),
+      ...medicine,
+      version: getVersionOnDate(medicine, today),
       supply: findSupply(database, medicineId),
     };
     return { saved, initialValues: createSavedValues(saved, today), otherMedicineNames };

@@ -1,6 +1,7 @@
 import pick from 'lodash/pick';
 import round from 'lodash/round';
 
+import { roundAmount } from '../../../shared/numbers/roundAmount';
 import { MINUTES_PER_HOUR } from '../../../shared/time/durations';
 import {
   getDayOfMonth,
@@ -9,40 +10,45 @@ import {
   WEEKDAYS,
 } from '../../../shared/time/localDate';
 import type { LocalTime } from '../../../shared/time/localTime';
-import type { Medicine, MedicineAppearance, SupplyDraft } from '../medicine';
-import type { RepeatRule } from '../schedule/schedule';
+import {
+  DETAIL_FIELDS,
+  type Medicine,
+  type MedicineAppearance,
+  type MedicineDraft,
+  type SupplyDraft,
+} from '../medicine';
+import type { RegimenVersion } from '../regimen/regimen';
+import { findPauseOnDate } from '../regimen/regimenHistory';
+import { getDoseRange } from '../schedule/doseRange';
+import type { AmountRule, DayRule, DoseTimeDraft } from '../schedule/schedule';
 
 /** Typed text, or a stored number that the user has not edited and that is therefore not parsed. */
 export type NumberInput = string | number;
 
-export type RepeatKind = RepeatRule['kind'];
+export type RepeatKind = Exclude<DayRule['kind'], 'weekly'> | 'weekdayAmounts' | 'taper';
 
 export interface DoseTimeInput {
+  id: DoseTimeDraft['id'];
   localTime: LocalTime;
   doseAmount: NumberInput;
 }
 
 export interface SavedMedicine extends Medicine {
+  /** The version on which the editor was opened. */
+  version: RegimenVersion;
   supply: SupplyDraft | null;
 }
 
 /** The fields that the editor and a draft hold in the same form. */
-export const DETAIL_FIELDS = [
-  'name',
-  'form',
-  'shape',
-  'color',
-  'doseUnit',
-  'notes',
-  'isActive',
-] as const;
+export const SHARED_FIELDS = [...DETAIL_FIELDS, 'strength', 'doseUnit', 'isActive'] as const;
 
 /** Holds the fields of every repeat kind, so that switching between kinds loses no input. */
-export interface EditorValues extends Pick<Medicine, (typeof DETAIL_FIELDS)[number]> {
+export interface EditorValues extends Pick<MedicineDraft, (typeof SHARED_FIELDS)[number]> {
   doseAmount: NumberInput;
   doseTimes: DoseTimeInput[];
   hasTimeAmounts: boolean;
-  startDate: LocalDate;
+  /** `null` until the user picks one. */
+  startDate: LocalDate | null;
   endDate: LocalDate | null;
   repeatKind: RepeatKind;
   weekdays: Weekday[];
@@ -97,11 +103,13 @@ export function createBlankValues(
     color,
     doseAmount: '',
     doseUnit: 'mg',
+    strength: '',
     notes: '',
+    reminderStyle: 'standard',
     isActive: true,
-    doseTimes: [{ localTime: '08:00', doseAmount: '' }],
+    doseTimes: [{ id: null, localTime: '08:00', doseAmount: '' }],
     hasTimeAmounts: false,
-    startDate: today,
+    startDate: null,
     endDate: null,
     repeatKind: 'daily',
     weekdays: [],
@@ -123,46 +131,68 @@ export function createBlankValues(
   };
 }
 
-function getRepeatValues(repeat: RepeatRule): Partial<EditorValues> {
-  if (repeat.kind === 'weekdayAmounts') {
-    const weekdayAmounts = WEEKDAYS.map(
-      weekday => repeat.amounts.find(entry => entry.weekday === weekday)?.doseAmount ?? 0,
-    );
-    return { repeatKind: repeat.kind, weekdayAmounts };
-  }
-  if (repeat.kind === 'asNeeded') {
-    const { minGapMinutes, maxDosesPer24Hours } = repeat;
+function getDayValues(days: DayRule): Partial<EditorValues> {
+  if (days.kind === 'asNeeded') {
+    const { minGapMinutes, maxDosesPer24Hours } = days;
     return {
-      repeatKind: repeat.kind,
+      repeatKind: days.kind,
       minGapHours:
         minGapMinutes === null ? '' : round(minGapMinutes / MINUTES_PER_HOUR, HOUR_FRACTION_DIGITS),
       maxDosesPer24Hours: maxDosesPer24Hours ?? '',
     };
   }
-  const { kind, ...fields } = repeat;
+  if (days.kind === 'weekly') {
+    return { repeatKind: 'interval', intervalDays: days.intervalWeeks * WEEKDAYS.length };
+  }
+  const { kind, ...fields } = days;
   return { repeatKind: kind, ...fields };
 }
 
+function getAmountValues(amounts: AmountRule): Partial<EditorValues> {
+  switch (amounts.kind) {
+    case 'fixed':
+      return { doseAmount: amounts.doseAmount };
+    case 'byTime':
+      return { hasTimeAmounts: true };
+    case 'byWeekday': {
+      const weekdayAmounts = WEEKDAYS.map(
+        weekday => amounts.weekdayAmounts.find(entry => entry.weekday === weekday)?.doseAmount ?? 0,
+      );
+      return { repeatKind: 'weekdayAmounts', weekdayAmounts };
+    }
+    case 'steps': {
+      const steps = amounts.steps.map(step => ({ ...step, dayCount: step.dayCount ?? '' }));
+      return { repeatKind: 'taper', steps };
+    }
+  }
+}
+
+export function getSavedUnitsPerDose({ version }: SavedMedicine): NumberInput {
+  const { amountPerSupplyUnit } = version;
+  return amountPerSupplyUnit === null
+    ? ''
+    : roundAmount(getDoseRange(version).maxDoseAmount / amountPerSupplyUnit);
+}
+
 export function createSavedValues(medicine: SavedMedicine, today: LocalDate): EditorValues {
-  const { doseAmount, schedule, supply } = medicine;
-  const hasTimeAmounts = schedule.doseTimes.some(doseTime => doseTime.doseAmount !== null);
+  const { version, supply } = medicine;
+  const { schedule } = version;
   const doseTimes = schedule.doseTimes.map(doseTime => ({
-    localTime: doseTime.localTime,
-    doseAmount: hasTimeAmounts ? (doseTime.doseAmount ?? doseAmount) : '',
+    ...doseTime,
+    doseAmount: doseTime.doseAmount ?? '',
   }));
   const blankValues = createBlankValues(medicine, today);
-  const values = {
+  return {
     ...blankValues,
     ...pick(medicine, DETAIL_FIELDS),
-    ...getRepeatValues(schedule.repeat),
-    ...pick(supply, 'remainingUnits', 'unitsPerDose', 'refillLeadDays'),
-    doseAmount,
+    ...pick(version, 'strength', 'doseUnit'),
+    ...getDayValues(schedule.days),
+    ...getAmountValues(schedule.amounts),
+    ...pick(supply, 'remainingUnits', 'refillLeadDays'),
+    unitsPerDose: getSavedUnitsPerDose(medicine),
     doseTimes: doseTimes.length > 0 ? doseTimes : blankValues.doseTimes,
-    hasTimeAmounts,
-    startDate: schedule.startDate,
     endDate: schedule.endDate,
+    isActive: findPauseOnDate(medicine, today) === null,
     isSupplyTracked: supply !== null,
   };
-  // With varying amounts `doseAmount` is no prescribed dose, so a return to one dose asks for it.
-  return hasVaryingAmounts(values) ? { ...values, doseAmount: '' } : values;
 }

@@ -1,6 +1,6 @@
 import { buildEditorValues, buildSavedMedicine } from '../../../../test/builders/buildEditorValues';
 import { buildLocalization } from '../../../../test/builders/buildLocalization';
-import { buildMedicineDraft } from '../../../../test/builders/buildMedicineDraft';
+import { createUnchangedDraft } from '../medicine';
 import { createSavedValues } from './editorValues';
 import { parseEditorValues } from './parseEditorValues';
 
@@ -12,20 +12,24 @@ const LOCALES = [
   { language: 'pt', region: 'BR' },
   { language: 'ru', region: 'RU' },
 ];
-const SUPPLY = { remainingUnits: 30, unitsPerDose: 1, refillLeadDays: 7 };
 
 function buildSteps(...amounts) {
   return amounts.map(doseAmount => ({ doseAmount, dayCount: 3 }));
 }
 
 function parseNewMedicine(overrides, locale) {
-  return parseEditorValues(buildEditorValues(overrides), null, buildLocalization(locale));
+  return parseEditorValues(
+    buildEditorValues(overrides),
+    null,
+    '2027-02-01',
+    buildLocalization(locale),
+  );
 }
 
 function parseEdit(savedOverrides, changes) {
   const saved = buildSavedMedicine(savedOverrides);
   const values = { ...createSavedValues(saved, '2027-02-10'), ...changes };
-  return parseEditorValues(values, saved, buildLocalization());
+  return parseEditorValues(values, saved, '2027-02-10', buildLocalization());
 }
 
 describe.each(LOCALES)('a dose typed in $language', locale => {
@@ -35,7 +39,9 @@ describe.each(LOCALES)('a dose typed in $language', locale => {
     ['0,075', 0.075],
     ['.5', 0.5],
   ])('reads %s as %d', (doseAmount, expectedAmount) => {
-    expect(parseNewMedicine({ doseAmount }, locale).draft.doseAmount).toBe(expectedAmount);
+    expect(parseNewMedicine({ doseAmount }, locale).draft.schedule.amounts.doseAmount).toBe(
+      expectedAmount,
+    );
   });
 
   it.each([
@@ -61,7 +67,7 @@ it.each([
   ['3.125', { language: 'en', region: 'US' }],
   ['3,125', { language: 'fr', region: 'FR' }],
 ])('does not round the dose %s in %j', (doseAmount, locale) => {
-  expect(parseNewMedicine({ doseAmount }, locale).draft.doseAmount).toBe(3.125);
+  expect(parseNewMedicine({ doseAmount }, locale).draft.schedule.amounts.doseAmount).toBe(3.125);
 });
 
 it.each([
@@ -84,12 +90,12 @@ it.each([
   [
     'doseTimes',
     'The same time is listed twice. Change or remove one',
-    { doseTimes: ['08:00', '08:00'].map(localTime => ({ localTime, doseAmount: '' })) },
+    { doseTimes: ['08:00', '08:00'].map(localTime => ({ id: null, localTime, doseAmount: '' })) },
   ],
   [
     'doseTimes.0.doseAmount',
     'Enter more than 0',
-    { hasTimeAmounts: true, doseTimes: [{ localTime: '08:00', doseAmount: '0' }] },
+    { hasTimeAmounts: true, doseTimes: [{ id: null, localTime: '08:00', doseAmount: '0' }] },
   ],
   [
     'weekdayAmounts.2',
@@ -114,7 +120,7 @@ it('reads a weekday amount of 0 as a day without a dose', () => {
 
   const { draft } = parseNewMedicine({ repeatKind: 'weekdayAmounts', weekdayAmounts });
 
-  expect(draft.schedule.repeat.amounts).toEqual([
+  expect(draft.schedule.amounts.weekdayAmounts).toEqual([
     { weekday: 1, doseAmount: 5 },
     { weekday: 3, doseAmount: 2.5 },
   ]);
@@ -132,52 +138,37 @@ it.each([
 it.each([
   { doseAmount: 0.0000005 },
   { startDate: '2026-01-01', endDate: '2026-02-01', isActive: false, notes: 'With food' },
-  { repeat: { kind: 'weekdays', weekdays: [1, 7] } },
-  { repeat: { kind: 'interval', intervalDays: 3 } },
-  { repeat: { kind: 'monthly', dayOfMonth: 31 } },
-  { repeat: { kind: 'cycle', onDayCount: 24, offDayCount: 4 } },
-  { repeat: { kind: 'asNeeded', minGapMinutes: 100, maxDosesPer24Hours: null } },
-  { repeat: { kind: 'taper', steps: buildSteps(40, 20) }, doseAmount: 20 },
-  { repeat: { kind: 'weekdayAmounts', amounts: [{ weekday: 7, doseAmount: 500 }] } },
-  { doseTimes: [{ localTime: '07:00', doseAmount: 500 }] },
-  { supply: { remainingUnits: 9.5, unitsPerDose: 1 / 3, refillLeadDays: 14 } },
+  { days: { kind: 'weekdays', weekdays: [1, 7] } },
+  { days: { kind: 'interval', intervalDays: 3 } },
+  { days: { kind: 'monthly', intervalMonths: 1, dayOfMonth: 31 } },
+  { days: { kind: 'cycle', onDayCount: 24, offDayCount: 4 } },
+  { days: { kind: 'asNeeded', minGapMinutes: 100, maxDosesPer24Hours: null } },
+  { steps: buildSteps(40, 20) },
+  { weekdayAmounts: [{ weekday: 7, doseAmount: 500 }] },
+  { timeAmounts: { '07:00': 500 } },
+  { amountPerSupplyUnit: 1000, supply: { remainingUnits: 9.5, refillLeadDays: 14 } },
 ])('returns the unedited medicine %j unchanged', overrides => {
-  const { draft, errors } = parseEdit(overrides, {});
+  const saved = buildSavedMedicine(overrides);
+  const values = createSavedValues(saved, '2027-02-10');
+
+  const { draft, errors } = parseEditorValues(values, saved, '2027-02-10', buildLocalization());
 
   expect({ draft, errors }).toEqual({
-    draft: buildMedicineDraft({ ...overrides, id: 'medicine-1' }),
+    draft: createUnchangedDraft(saved, saved.version, saved.supply, '2027-02-10'),
     errors: {},
   });
 });
 
-describe('the reference amount of varying doses', () => {
-  const taper = { repeatKind: 'taper', steps: buildSteps('40', '20') };
-
-  it('is the largest dose of a new medicine', () => {
-    expect(parseNewMedicine(taper).draft.doseAmount).toBe(40);
-  });
-
-  it('replaces a saved dose that is no longer taken', () => {
-    expect(parseEdit({ doseAmount: 5 }, taper).draft.doseAmount).toBe(40);
-  });
-
-  it('stays the saved dose while a supply is counted against it', () => {
-    expect(parseEdit({ doseAmount: 5, supply: SUPPLY }, taper).draft.doseAmount).toBe(5);
-  });
-
-  it('is not offered as the dose after a return to a single amount', () => {
-    const saved = { doseAmount: 5, repeat: { kind: 'taper', steps: buildSteps(40, 20) } };
-
-    expect(parseEdit(saved, { repeatKind: 'daily' }).errors).toEqual({
-      doseAmount: 'Enter a number',
-    });
+it('asks for the dose after a return from steps to a single amount', () => {
+  expect(parseEdit({ steps: buildSteps(40, 20) }, { repeatKind: 'daily' }).errors).toEqual({
+    doseAmount: 'Enter a number',
   });
 });
 
 it('gives an as-needed medicine a time when it becomes daily', () => {
-  const repeat = { kind: 'asNeeded', minGapMinutes: null, maxDosesPer24Hours: null };
+  const days = { kind: 'asNeeded', minGapMinutes: null, maxDosesPer24Hours: null };
 
-  const { draft } = parseEdit({ repeat }, { repeatKind: 'daily' });
+  const { draft } = parseEdit({ days }, { repeatKind: 'daily' });
 
-  expect(draft.schedule.doseTimes).toEqual([{ localTime: '08:00', doseAmount: null }]);
+  expect(draft.schedule.doseTimes).toEqual([{ id: null, localTime: '08:00', doseAmount: null }]);
 });

@@ -7,16 +7,13 @@ import {
   describeDecimalError,
   parseDecimal,
 } from '../../../shared/numbers/parseDecimal';
+import type { LocalDate } from '../../../shared/time/localDate';
 import { describeViolation } from '../describeViolation';
 import type { MedicineDraft } from '../medicine';
 import { medicineDraftSchema } from '../medicineSchema';
 import { createDraft } from './createDraft';
-import {
-  type EditorValues,
-  hasVaryingAmounts,
-  type NumberInput,
-  type SavedMedicine,
-} from './editorValues';
+import { getStartDate } from './editorChanges';
+import type { EditorValues, NumberInput, SavedMedicine } from './editorValues';
 
 /** Messages by path in `EditorValues`, such as `steps.0.doseAmount`. */
 export type EditorErrors = Record<string, string>;
@@ -29,12 +26,11 @@ interface ParsedEditorValues {
   isRegimenValid: boolean;
 }
 
-const CONTAINER_KEYS: unknown[] = ['schedule', 'repeat', 'supply'];
-const REGIMEN_KEYS: unknown[] = ['doseAmount', 'schedule'];
+const CONTAINER_KEYS: unknown[] = ['schedule', 'days', 'amounts', 'supply'];
 const INTEGER_FIELD_PATTERN =
   /^(intervalDays|dayOfMonth|onDayCount|offDayCount|steps\.\d+\.dayCount|maxDosesPer24Hours|refillLeadDays)$/;
 const RENAMED_FIELDS: Record<string, keyof EditorValues> = {
-  amounts: 'weekdayAmounts',
+  amountPerSupplyUnit: 'unitsPerDose',
   minGapMinutes: 'minGapHours',
 };
 
@@ -49,6 +45,7 @@ function getViolatedField({ path, type }: ValidationErrorItem): string {
 export function parseEditorValues(
   values: EditorValues,
   saved: SavedMedicine | null,
+  today: LocalDate,
   localization: Localization,
 ): ParsedEditorValues {
   const errors: EditorErrors = {};
@@ -81,11 +78,14 @@ export function parseEditorValues(
   for (const violation of violations) {
     const field = getViolatedField(violation);
     const isUnparsed = Number.isNaN(violation.context?.value);
-    const isDerived = field === 'doseAmount' && hasVaryingAmounts(values);
-    if (!isUnparsed && !isDerived) {
+    if (!isUnparsed) {
       errors[field] ??= describeViolation(violation, localization);
     }
   }
-  const isRegimenValid = !violations.some(({ path }) => REGIMEN_KEYS.includes(path[0]));
+  const { endDate } = draft.schedule;
+  if (endDate !== null && endDate < getStartDate(values, saved, today)) {
+    errors.endDate = localization.t('medicineEditor:error.endBeforeStart');
+  }
+  const isRegimenValid = !errors.endDate && !violations.some(({ path }) => path[0] === 'schedule');
   return { draft, errors, isRegimenValid };
 }

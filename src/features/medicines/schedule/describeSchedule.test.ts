@@ -5,37 +5,38 @@ import { describeSchedule } from './describeSchedule';
 const localization = buildLocalization();
 
 it.each([
-  [{ kind: 'daily' }, 'Every day: 500 mg at 8:00 AM'],
-  [{ kind: 'weekdays', weekdays: [5, 1] }, 'Mon, Fri: 500 mg at 8:00 AM'],
-  [{ kind: 'interval', intervalDays: 3 }, 'Every 3 days: 500 mg at 8:00 AM'],
-  [{ kind: 'monthly', dayOfMonth: 31 }, 'Day 31 of each month: 500 mg at 8:00 AM'],
-  [{ kind: 'cycle', onDayCount: 21, offDayCount: 1 }, '21 days on, 1 day off: 500 mg at 8:00 AM'],
+  [{ days: { kind: 'daily' } }, 'Every day: 500 mg at 8:00 AM'],
+  [{ days: { kind: 'weekdays', weekdays: [5, 1] } }, 'Mon, Fri: 500 mg at 8:00 AM'],
+  [{ days: { kind: 'interval', intervalDays: 3 } }, 'Every 3 days: 500 mg at 8:00 AM'],
+  [
+    { days: { kind: 'monthly', intervalMonths: 1, dayOfMonth: 31 } },
+    'Day 31 of each month: 500 mg at 8:00 AM',
+  ],
+  [{ days: { kind: 'weekly', intervalWeeks: 12 } }, 'Every 12 weeks: 500 mg at 8:00 AM'],
+  [
+    { days: { kind: 'cycle', onDayCount: 21, offDayCount: 1 } },
+    '21 days on, 1 day off: 500 mg at 8:00 AM',
+  ],
   [
     {
-      kind: 'weekdayAmounts',
-      amounts: [5, 2.5, 5].map((doseAmount, index) => ({ weekday: index + 1, doseAmount })),
+      weekdayAmounts: [5, 2.5, 5].map((doseAmount, index) => ({ weekday: index + 1, doseAmount })),
     },
     'Mon, Wed: 5 mg at 8:00 AM; Tue: 2.5 mg at 8:00 AM',
   ],
   [
-    { kind: 'taper', steps: [40, 30, 20].map(doseAmount => ({ doseAmount, dayCount: 3 })) },
+    { steps: [40, 30, 20].map(doseAmount => ({ doseAmount, dayCount: 3 })) },
     'Every day at 8:00 AM: 40 mg for 3 days, then 30 mg for 3 days, then 20 mg for 3 days',
   ],
-])('describes %j', (repeat, expectedText) => {
-  const draft = buildMedicineDraft({ repeat, times: ['08:00'] });
+])('describes %j', (overrides, expectedText) => {
+  const draft = buildMedicineDraft({ ...overrides, times: ['08:00'] });
 
   expect(describeSchedule(draft, localization)).toBe(expectedText);
 });
 
 it('states the amount of each time', () => {
   const draft = buildMedicineDraft({
-    doseAmount: 18,
     doseUnit: 'unit',
-    doseTimes: [
-      { localTime: '07:00', doseAmount: null },
-      { localTime: '13:00', doseAmount: 18 },
-      { localTime: '19:00', doseAmount: 12 },
-    ],
+    timeAmounts: { '07:00': 18, '13:00': 18, '19:00': 12 },
   });
 
   expect(describeSchedule(draft, localization)).toBe(
@@ -48,7 +49,7 @@ it.each([
   [240, 4, '500 mg as needed, at least 4 h apart, at most 4 doses in 24 h'],
 ])('states the as-needed limits %s, %s', (minGapMinutes, maxDosesPer24Hours, expectedText) => {
   const draft = buildMedicineDraft({
-    repeat: { kind: 'asNeeded', minGapMinutes, maxDosesPer24Hours },
+    days: { kind: 'asNeeded', minGapMinutes, maxDosesPer24Hours },
   });
 
   expect(describeSchedule(draft, localization)).toBe(expectedText);

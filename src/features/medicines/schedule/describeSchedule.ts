@@ -1,10 +1,19 @@
+import lowerFirst from 'lodash/lowerFirst';
 import uniq from 'lodash/uniq';
 
 import type { Localization } from '../../../shared/i18n/localization';
-import type { Weekday } from '../../../shared/time/localDate';
-import { formatDose } from '../formatDose';
-import type { Dose, RegimenWithUnit } from '../medicine';
-import type { AsNeededRule, DoseTimeDraft, TaperStep, WeekdayAmount } from './schedule';
+import { type Weekday, WEEKDAYS } from '../../../shared/time/localDate';
+import type { DoseUnit } from '../dose';
+import { formatDose, formatDoseRange } from '../formatDose';
+import type { RegimenRules } from '../regimen/regimen';
+import { getDoseRange } from './doseRange';
+import type {
+  AsNeededRule,
+  DoseTimeDraft,
+  ScheduleRules,
+  TaperStep,
+  WeekdayAmount,
+} from './schedule';
 
 function formatList(items: string[], { t }: Localization): string {
   if (items.length < 2) {
@@ -16,7 +25,7 @@ function formatList(items: string[], { t }: Localization): string {
   });
 }
 
-function formatTimes(doseTimes: DoseTimeDraft[], localization: Localization): string {
+export function formatTimes(doseTimes: DoseTimeDraft[], localization: Localization): string {
   const times = doseTimes.map(({ localTime }) => localization.formatter.formatTime(localTime));
   return formatList(times, localization);
 }
@@ -28,15 +37,87 @@ function formatWeekdays(weekdays: Weekday[], { formatter }: Localization): strin
     .join(', ');
 }
 
-function describeDaysWithDoses(
-  days: string,
-  medicine: RegimenWithUnit,
+/** "Every day", "Mon, Thu", "Every 14 days". */
+export function describeDays({ days, amounts }: ScheduleRules, localization: Localization): string {
+  const { t } = localization;
+  switch (days.kind) {
+    case 'daily':
+      return amounts.kind === 'byWeekday' && amounts.weekdayAmounts.length < WEEKDAYS.length
+        ? formatWeekdays(
+            amounts.weekdayAmounts.map(entry => entry.weekday),
+            localization,
+          )
+        : t('medicines:schedule.daily');
+    case 'weekdays':
+      return formatWeekdays(days.weekdays, localization);
+    case 'interval':
+      return t('medicines:schedule.interval', { count: days.intervalDays });
+    case 'weekly':
+      return days.intervalWeeks === 1
+        ? t('medicines:schedule.weekly')
+        : t('medicines:schedule.weekInterval', { count: days.intervalWeeks });
+    case 'monthly':
+      return days.intervalMonths === 1
+        ? t('medicines:schedule.monthly', { day: days.dayOfMonth })
+        : t('medicines:schedule.monthInterval', {
+            count: days.intervalMonths,
+            day: days.dayOfMonth,
+          });
+    case 'cycle':
+      return t('medicines:schedule.cycle', {
+        onDays: t('units:dayCount', { count: days.onDayCount }),
+        offDays: t('units:dayCount', { count: days.offDayCount }),
+      });
+    case 'asNeeded':
+      return t('medicines:frequency.asNeeded');
+  }
+}
+
+function describeTimesPerDay(timeCount: number, { t }: Localization): string {
+  if (timeCount > 2) {
+    return t('medicines:frequency.times', { count: timeCount });
+  }
+  return t(timeCount === 1 ? 'medicines:frequency.once' : 'medicines:frequency.twice');
+}
+
+/** How often, for the middle of a sentence: "twice a day", "every 14 days", "as needed". */
+export function describeFrequency(schedule: ScheduleRules, localization: Localization): string {
+  const { days, amounts, doseTimes } = schedule;
+  const daysText = describeDays(schedule, localization);
+  const timesText = describeTimesPerDay(doseTimes.length, localization);
+  if (daysText === localization.t('medicines:schedule.daily')) {
+    return timesText;
+  }
+  const startsWithWeekday = days.kind === 'weekdays' || amounts.kind === 'byWeekday';
+  const inlineDaysText = startsWithWeekday ? daysText : lowerFirst(daysText);
+  return doseTimes.length > 1 ? `${inlineDaysText}, ${timesText}` : inlineDaysText;
+}
+
+/** "40 mg for 3 days, then 20 mg for 3 days". */
+export function describeSteps(
+  steps: TaperStep[],
+  doseUnit: DoseUnit,
   localization: Localization,
 ): string {
   const { t } = localization;
-  const { doseUnit, schedule } = medicine;
-  const getAmount = (doseTime: DoseTimeDraft): number => doseTime.doseAmount ?? medicine.doseAmount;
+  const stepTexts = steps.map(({ doseAmount, dayCount }) => {
+    const dose = formatDose({ doseAmount, doseUnit }, localization);
+    return dayCount === null ? dose : t('medicines:schedule.taperStep', { dose, count: dayCount });
+  });
+  return stepTexts.reduce((text, nextStep) =>
+    t('medicines:schedule.taperSequence', { steps: text, nextStep }),
+  );
+}
 
+/** `amountOfDay` applies to the times that have no amount of their own. */
+function describeDaysWithDoses(
+  days: string,
+  amountOfDay: number,
+  { doseUnit, schedule }: RegimenRules,
+  localization: Localization,
+): string {
+  const { t } = localization;
+  const getAmount = (doseTime: DoseTimeDraft): number => doseTime.doseAmount ?? amountOfDay;
   const doses = uniq(schedule.doseTimes.map(getAmount)).map(doseAmount => {
     const doseTimes = schedule.doseTimes.filter(doseTime => getAmount(doseTime) === doseAmount);
     return t('medicines:schedule.doseAtTimes', {
@@ -49,7 +130,7 @@ function describeDaysWithDoses(
 
 function describeWeekdayAmounts(
   amounts: WeekdayAmount[],
-  medicine: RegimenWithUnit,
+  regimen: RegimenRules,
   localization: Localization,
 ): string {
   const groups = uniq(amounts.map(entry => entry.doseAmount)).map(doseAmount => {
@@ -57,34 +138,17 @@ function describeWeekdayAmounts(
       .filter(entry => entry.doseAmount === doseAmount)
       .map(entry => entry.weekday);
     const days = formatWeekdays(weekdays, localization);
-    return describeDaysWithDoses(days, { ...medicine, doseAmount }, localization);
+    return describeDaysWithDoses(days, doseAmount, regimen, localization);
   });
   return groups.join('; ');
 }
 
-function describeTaper(
-  steps: TaperStep[],
-  { doseUnit, schedule }: RegimenWithUnit,
-  localization: Localization,
+function describeAsNeeded(
+  rule: AsNeededRule,
+  dose: string,
+  { t, formatter }: Localization,
 ): string {
-  const { t } = localization;
-  const stepTexts = steps.map(({ doseAmount, dayCount }) =>
-    t('medicines:schedule.taperStep', {
-      dose: formatDose({ doseAmount, doseUnit }, localization),
-      count: dayCount,
-    }),
-  );
-  return t('medicines:schedule.taper', {
-    times: formatTimes(schedule.doseTimes, localization),
-    steps: stepTexts.reduce((text, nextStep) =>
-      t('medicines:schedule.taperSequence', { steps: text, nextStep }),
-    ),
-  });
-}
-
-function describeAsNeeded(rule: AsNeededRule, dose: Dose, localization: Localization): string {
-  const { t, formatter } = localization;
-  const clauses = [t('medicines:schedule.asNeeded', { dose: formatDose(dose, localization) })];
+  const clauses = [t('medicines:schedule.asNeeded', { dose })];
   if (rule.minGapMinutes !== null) {
     const duration = formatter.formatDuration(rule.minGapMinutes);
     clauses.push(t('medicines:schedule.minGap', { duration }));
@@ -99,32 +163,22 @@ function describeAsNeeded(rule: AsNeededRule, dose: Dose, localization: Localiza
  * States the days, the times and every amount, but not the start and end dates:
  * "Every day: 500 mg at 8:00 AM and 8:00 PM".
  */
-export function describeSchedule(medicine: RegimenWithUnit, localization: Localization): string {
-  const { t } = localization;
-  const { repeat } = medicine.schedule;
-  const appendDoses = (days: string): string => describeDaysWithDoses(days, medicine, localization);
-
-  switch (repeat.kind) {
-    case 'daily':
-      return appendDoses(t('medicines:schedule.daily'));
-    case 'weekdays':
-      return appendDoses(formatWeekdays(repeat.weekdays, localization));
-    case 'interval':
-      return appendDoses(t('medicines:schedule.interval', { count: repeat.intervalDays }));
-    case 'monthly':
-      return appendDoses(t('medicines:schedule.monthly', { day: repeat.dayOfMonth }));
-    case 'cycle':
-      return appendDoses(
-        t('medicines:schedule.cycle', {
-          onDays: t('units:dayCount', { count: repeat.onDayCount }),
-          offDays: t('units:dayCount', { count: repeat.offDayCount }),
-        }),
-      );
-    case 'weekdayAmounts':
-      return describeWeekdayAmounts(repeat.amounts, medicine, localization);
-    case 'taper':
-      return describeTaper(repeat.steps, medicine, localization);
-    case 'asNeeded':
-      return describeAsNeeded(repeat, medicine, localization);
+export function describeSchedule(regimen: RegimenRules, localization: Localization): string {
+  const { days, amounts, doseTimes } = regimen.schedule;
+  const doseRange = getDoseRange(regimen);
+  if (days.kind === 'asNeeded') {
+    return describeAsNeeded(days, formatDoseRange(doseRange, localization), localization);
   }
+  if (amounts.kind === 'byWeekday') {
+    return describeWeekdayAmounts(amounts.weekdayAmounts, regimen, localization);
+  }
+  const daysText = describeDays(regimen.schedule, localization);
+  if (amounts.kind === 'steps') {
+    return localization.t('medicines:schedule.taper', {
+      days: daysText,
+      times: formatTimes(doseTimes, localization),
+      steps: describeSteps(amounts.steps, regimen.doseUnit, localization),
+    });
+  }
+  return describeDaysWithDoses(daysText, doseRange.maxDoseAmount, regimen, localization);
 }

@@ -1,5 +1,6 @@
-import type { DoseUnit } from '../medicine';
-import type { Regimen } from './schedule';
+import type { Dose, DoseUnit } from '../dose';
+import type { RegimenRules } from '../regimen/regimen';
+import type { ScheduleRules } from './schedule';
 
 /** The smallest and the largest single dose of a regimen. */
 export interface DoseRange {
@@ -8,28 +9,24 @@ export interface DoseRange {
   doseUnit: DoseUnit;
 }
 
-/** The amounts in effect, which include `doseAmount` only where the schedule has none of its own. */
-export function listDoseAmounts({
-  doseAmount,
-  schedule: { repeat, doseTimes },
-}: Regimen): number[] {
-  if (repeat.kind === 'asNeeded') {
-    return [doseAmount];
+export function listDoseAmounts({ amounts, doseTimes }: ScheduleRules): number[] {
+  switch (amounts.kind) {
+    case 'fixed':
+      return [amounts.doseAmount];
+    case 'byTime':
+      return doseTimes.flatMap(doseTime => doseTime.doseAmount ?? []);
+    case 'byWeekday':
+      return amounts.weekdayAmounts.map(entry => entry.doseAmount);
+    case 'steps':
+      return amounts.steps.map(step => step.doseAmount);
   }
-  if (repeat.kind === 'taper') {
-    return repeat.steps.map(step => step.doseAmount);
-  }
-  if (repeat.kind === 'weekdayAmounts') {
-    return repeat.amounts.map(entry => entry.doseAmount);
-  }
-  return doseTimes.map(doseTime => doseTime.doseAmount ?? doseAmount);
 }
 
-export function getDoseRange(regimen: Regimen & { doseUnit: DoseUnit }): DoseRange {
-  const amounts = listDoseAmounts(regimen);
-  return {
-    minDoseAmount: Math.min(...amounts),
-    maxDoseAmount: Math.max(...amounts),
-    doseUnit: regimen.doseUnit,
-  };
+export function getDoseRange({ schedule, doseUnit }: RegimenRules): DoseRange {
+  const amounts = listDoseAmounts(schedule);
+  return { minDoseAmount: Math.min(...amounts), maxDoseAmount: Math.max(...amounts), doseUnit };
+}
+
+export function getLargestDose({ schedule, doseUnit }: RegimenRules): Dose {
+  return { doseAmount: Math.max(...listDoseAmounts(schedule)), doseUnit };
 }

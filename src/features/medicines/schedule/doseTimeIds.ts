@@ -1,32 +1,107 @@
+import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+import uniqBy from 'lodash/uniqBy';
 import { v4 as createUuid } from 'uuid';
 
+import { MINUTES_PER_HOUR } from '../../../shared/time/durations';
 import { getMinuteOfDay, type LocalTime } from '../../../shared/time/localTime';
 import type { DoseTime, DoseTimeDraft } from './schedule';
 
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+const MAX_MIDNIGHT_MOVE_MINUTES = 4 * MINUTES_PER_HOUR;
+
+export type PreviousTime = Pick<DoseTime, 'id' | 'localTime'>;
+
+/** The dose that was at `previous.localTime` is now at `localTime`. */
+interface TimeMove {
+  previous: PreviousTime;
+  localTime: LocalTime;
+}
+
+/** Both lists are in chronological order, and hold only the times that are not paired yet. */
+type PairingRule = (previousTimes: PreviousTime[], localTimes: LocalTime[]) => TimeMove[];
+
+function getDistanceWithinDay({ previous, localTime }: TimeMove): number {
+  return Math.abs(getMinuteOfDay(localTime) - getMinuteOfDay(previous.localTime));
+}
+
+function getShortestDistance(move: TimeMove): number {
+  return Math.min(getDistanceWithinDay(move), MINUTES_PER_DAY - getDistanceWithinDay(move));
+}
+
+/** Such a move puts the dose on another date, so the time is no longer the same dose of the day. */
+function crossesMidnight(move: TimeMove): boolean {
+  return MINUTES_PER_DAY - getDistanceWithinDay(move) <= MAX_MIDNIGHT_MOVE_MINUTES;
+}
+
+function listPossibleMoves(previousTimes: PreviousTime[], localTimes: LocalTime[]): TimeMove[] {
+  return previousTimes.flatMap(previous => localTimes.map(localTime => ({ previous, localTime })));
+}
+
+/** Pairs times on both sides of midnight that are each other's nearest. */
+const pairAcrossMidnight: PairingRule = (previousTimes, localTimes) => {
+  const moves = listPossibleMoves(previousTimes, localTimes);
+  return moves.filter(crossesMidnight).filter(move => {
+    const alternatives = moves.filter(
+      other => other.previous === move.previous || other.localTime === move.localTime,
+    );
+    return minBy(alternatives, getShortestDistance) === move;
+  });
+};
+
+/** Pairs as many times as possible, in order, with the least total movement. Earlier wins a tie. */
+const pairInOrder: PairingRule = (previousTimes, localTimes) => {
+  const [previous, ...laterPreviousTimes] = previousTimes;
+  const [localTime, ...laterLocalTimes] = localTimes;
+  if (previous === undefined || localTime === undefined) {
+    return [];
+  }
+  const withFirst = [{ previous, localTime }, ...pairInOrder(laterPreviousTimes, laterLocalTimes)];
+  if (previousTimes.length === localTimes.length) {
+    return withFirst;
+  }
+  const withoutFirst =
+    previousTimes.length > localTimes.length
+      ? pairInOrder(laterPreviousTimes, localTimes)
+      : pairInOrder(previousTimes, laterLocalTimes);
+  return sumBy(withFirst, getDistanceWithinDay) <= sumBy(withoutFirst, getDistanceWithinDay)
+    ? withFirst
+    : withoutFirst;
+};
+
 /**
- * Gives each edited time the id of a previous one, closest pairs first, so that an unchanged time
- * keeps its id and a moved time is still the same dose of the day. Returns chronological order.
+ * Gives each time the id of the previous time that it continues, or else a new id. Where an id
+ * repeats in `previousTimes`, its first entry counts. Returns chronological order.
  */
 export function assignDoseTimeIds(
   drafts: DoseTimeDraft[],
-  previousTimes: Pick<DoseTime, 'id' | 'localTime'>[],
+  previousTimes: PreviousTime[],
 ): DoseTime[] {
   const sortedDrafts = sortBy(drafts, draft => draft.localTime);
-  const pairs = previousTimes.flatMap(previous =>
-    sortedDrafts.map(({ localTime }) => ({
-      id: previous.id,
-      localTime,
-      distanceMinutes: Math.abs(getMinuteOfDay(localTime) - getMinuteOfDay(previous.localTime)),
-    })),
-  );
+  const draftIdByTime = new Map(drafts.map(({ localTime, id }) => [localTime, id]));
 
+  // Precedes `pairCarriedIds`, so that moving 08:00 away and adding 08:00 again leaves it unchanged.
+  const pairUnchangedTimes: PairingRule = (...times) =>
+    listPossibleMoves(...times).filter(
+      ({ previous, localTime }) =>
+        draftIdByTime.get(localTime) === null && previous.localTime === localTime,
+    );
+  const pairCarriedIds: PairingRule = (...times) =>
+    listPossibleMoves(...times).filter(
+      ({ previous, localTime }) => draftIdByTime.get(localTime) === previous.id,
+    );
+
+  const unpairedPreviousTimes = new Set(sortBy(uniqBy(previousTimes, 'id'), 'localTime'));
+  const unpairedLocalTimes = new Set(sortedDrafts.map(draft => draft.localTime));
   const idByTime = new Map<LocalTime, string>();
-  const assignedIds = new Set<string>();
-  for (const { id, localTime } of sortBy(pairs, pair => pair.distanceMinutes)) {
-    if (!idByTime.has(localTime) && !assignedIds.has(id)) {
-      idByTime.set(localTime, id);
-      assignedIds.add(id);
+  for (const pairTimes of [pairUnchangedTimes, pairCarriedIds, pairAcrossMidnight, pairInOrder]) {
+    for (const move of pairTimes([...unpairedPreviousTimes], [...unpairedLocalTimes])) {
+      if (unpairedPreviousTimes.has(move.previous) && unpairedLocalTimes.has(move.localTime)) {
+        unpairedPreviousTimes.delete(move.previous);
+        unpairedLocalTimes.delete(move.localTime);
+        idByTime.set(move.localTime, crossesMidnight(move) ? createUuid() : move.previous.id);
+      }
     }
   }
   return sortedDrafts.map(draft => ({

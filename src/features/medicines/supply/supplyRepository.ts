@@ -1,21 +1,17 @@
 import { insertRow, updateRow } from '../../../shared/database/rows';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
-import type { Dose, Medicine, SupplyDraft } from '../medicine';
+import type { SupplyDraft } from '../medicine';
 
 /** Counted in the user's own units, such as tablets, whatever the dose unit is. */
 export interface Supply extends SupplyDraft {
   /** The id of the medicine. */
   id: string;
+  /** When the user last counted the supply. */
+  countedAt: number;
   /** The count after the last refill, which a full progress bar stands for. */
   fullUnits: number;
   /** When the refill notification is or was due; `null` if no refill is forecast. */
-  refillAlertAt: number | null;
-}
-
-export function getUnitsForDose(medicine: Medicine, supply: Supply, dose: Dose): number {
-  // An event from before a change of unit has no ratio to the current amount.
-  const ratio = dose.doseUnit === medicine.doseUnit ? dose.doseAmount / medicine.doseAmount : 1;
-  return supply.unitsPerDose * ratio;
+  refillNotificationAt: number | null;
 }
 
 export function findSupply(database: Database, medicineId: string): Supply | null {
@@ -38,13 +34,18 @@ export function saveSupply(
   database: Database,
   medicineId: string,
   draft: SupplyDraft | null,
+  nowMs: number,
 ): void {
   if (draft === null) {
     database.execute('DELETE FROM supplies WHERE id = ?', [medicineId]);
   } else if (findSupply(database, medicineId) === null) {
-    insertRow(database, 'supplies', { id: medicineId, ...draft, fullUnits: draft.remainingUnits });
+    insertRow(database, 'supplies', {
+      id: medicineId,
+      ...draft,
+      fullUnits: draft.remainingUnits,
+      countedAt: nowMs,
+    });
   } else {
-    const { unitsPerDose, refillLeadDays } = draft;
-    updateSupply(database, { id: medicineId, unitsPerDose, refillLeadDays });
+    updateSupply(database, { id: medicineId, refillLeadDays: draft.refillLeadDays });
   }
 }

@@ -2,8 +2,9 @@ import { getIn, useFormik } from 'formik';
 import pickBy from 'lodash/pickBy';
 import { useState } from 'react';
 
-import { saveMedicine } from '../../../commands/medicines/saveMedicine';
+import { submitMedicine } from '../../../commands/medicines/saveMedicine';
 import { useCommand } from '../../../commands/useCommand';
+import { getStartDate } from '../../../features/medicines/editor/editorChanges';
 import type { EditorSource } from '../../../features/medicines/editor/editorSource';
 import type { EditorValues } from '../../../features/medicines/editor/editorValues';
 import {
@@ -12,12 +13,16 @@ import {
 } from '../../../features/medicines/editor/parseEditorValues';
 import type { MedicineDraft } from '../../../features/medicines/medicine';
 import { useLocalization } from '../../../shared/i18n/localization';
+import type { LocalDate } from '../../../shared/time/localDate';
 import { useToday } from '../../../shared/time/useClock';
 import { showToast } from '../../../shared/ui/toasts/showToast';
+import type { RegimenChangeSheetProps } from '../../../widgets/regimenChange/RegimenChangeSheet';
 import { type EditorSection, isFieldInSection } from './editorSections';
 
 export interface EditorForm extends Omit<EditorSource, 'initialValues'> {
   values: EditorValues;
+  /** The picked start date, or else the one that applies without a choice. */
+  startDate: LocalDate;
   /** `null` while the dose or the schedule is invalid. Its other fields can still be invalid. */
   draft: MedicineDraft | null;
   /** The errors to display. */
@@ -33,6 +38,8 @@ export interface EditorForm extends Omit<EditorSource, 'initialValues'> {
   /** True once the medicine is saved or deleted. */
   isFinished: boolean;
   finish: () => void;
+  /** Set while the user has to confirm the save. */
+  changeSheetProps: RegimenChangeSheetProps | null;
 }
 
 /** A picked value is complete at once, so its error does not wait for Save as typed text does. */
@@ -42,21 +49,23 @@ export function useEditorFormState(latestSource: EditorSource): EditorForm {
   // The source is read again after each write, including this form's own.
   const [{ saved, initialValues, otherMedicineNames }] = useState(latestSource);
   const [isFinished, setIsFinished] = useState(false);
-  const [startsToday, setStartsToday] = useState(saved === null);
+  const [unconfirmedDraft, setUnconfirmedDraft] = useState<MedicineDraft | null>(null);
   const today = useToday();
   const localization = useLocalization();
-  const save = useCommand(saveMedicine);
+  const submitDraft = useCommand(submitMedicine);
 
-  // Otherwise a taper that is entered across midnight would begin with its second day.
-  function applyDefaultStartDate(formValues: EditorValues): EditorValues {
-    return startsToday ? { ...formValues, startDate: today } : formValues;
+  function handleSaved({ name }: MedicineDraft): void {
+    showToast({ message: localization.t('medicineEditor:saved', { name: name.trim() }) });
+    setIsFinished(true);
   }
 
   async function saveValues(formValues: EditorValues): Promise<void> {
-    const { draft } = parseEditorValues(applyDefaultStartDate(formValues), saved, localization);
-    if ((await save(draft)).isSuccess) {
-      showToast({ message: localization.t('medicineEditor:saved', { name: draft.name.trim() }) });
-      setIsFinished(true);
+    const { draft } = parseEditorValues(formValues, saved, today, localization);
+    const result = await submitDraft(draft);
+    if (result.isSuccess && result.value === 'saved') {
+      handleSaved(draft);
+    } else if (result.isSuccess) {
+      setUnconfirmedDraft(draft);
     }
   }
 
@@ -66,14 +75,11 @@ export function useEditorFormState(latestSource: EditorSource): EditorForm {
     validateOnBlur: false,
     onSubmit: saveValues,
   });
-  const values = applyDefaultStartDate(formik.values);
+  const { values } = formik;
   // Validates during render instead of through Formik, since the preview needs the draft as well.
-  const { draft, errors, isRegimenValid } = parseEditorValues(values, saved, localization);
+  const { draft, errors, isRegimenValid } = parseEditorValues(values, saved, today, localization);
 
   function changeValues(changes: Partial<EditorValues>): void {
-    if (changes.startDate !== undefined) {
-      setStartsToday(false);
-    }
     void formik.setValues(formValues => ({ ...formValues, ...changes }));
   }
 
@@ -100,6 +106,7 @@ export function useEditorFormState(latestSource: EditorSource): EditorForm {
     saved,
     otherMedicineNames,
     values,
+    startDate: getStartDate(values, saved, today),
     draft: isRegimenValid ? draft : null,
     errors: pickBy(errors, (_, field) => isErrorVisible(field)),
     changeValues,
@@ -110,5 +117,10 @@ export function useEditorFormState(latestSource: EditorSource): EditorForm {
     hasChanges: formik.dirty,
     isFinished,
     finish: () => setIsFinished(true),
+    changeSheetProps: unconfirmedDraft && {
+      draft: unconfirmedDraft,
+      onClose: () => setUnconfirmedDraft(null),
+      onSaved: () => handleSaved(unconfirmedDraft),
+    },
   };
 }

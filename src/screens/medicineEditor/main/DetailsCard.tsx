@@ -2,7 +2,8 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DOSE_UNITS, MEDICINE_FORMS } from '../../../features/medicines/medicine';
+import { DOSE_UNITS } from '../../../features/medicines/dose';
+import { MEDICINE_FORMS } from '../../../features/medicines/medicine';
 import { isSameName } from '../../../features/medicines/medicineNames';
 import { Card } from '../../../shared/ui/cards/Card';
 import { ChoiceChips } from '../../../shared/ui/choices/ChoiceChips';

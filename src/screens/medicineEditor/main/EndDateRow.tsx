@@ -2,7 +2,9 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getLastDate } from '../../../features/medicines/schedule/scheduledDoses';
+import { useSavePlan } from '../../../features/doses/saving/medicineSave';
+import { getSavedVersion } from '../../../features/doses/saving/savePlan';
+import { getLastDate } from '../../../features/medicines/schedule/courseEnd';
 import { useFormatter } from '../../../shared/i18n/FormatterContext';
 import { useToday } from '../../../shared/time/useClock';
 import { DateRow } from '../../../shared/ui/pickers/DateRow';
@@ -12,12 +14,13 @@ import { ErrorAnchor } from '../form/ErrorAnchor';
 
 export function EndDateRow(): ReactNode {
   const { t } = useTranslation('medicineEditor');
-  const { values, draft, errors, changeValues } = useEditorForm();
+  const { values, startDate, draft, errors, changeValues } = useEditorForm();
   const { formatRelativeDate } = useFormatter();
   const today = useToday();
+  const plan = useSavePlan(draft);
 
   if (values.repeatKind === 'taper') {
-    const lastDate = draft && getLastDate(draft);
+    const lastDate = plan && getLastDate(getSavedVersion(plan).schedule);
     const value = lastDate ? formatRelativeDate(lastDate, today) : t('taper.endsWithLastStep');
     return <ListRow icon={CalendarX} title={t('ends')} value={value} />;
   }
@@ -28,7 +31,7 @@ export function EndDateRow(): ReactNode {
         title={t('ends')}
         placeholder={t('noEndDate')}
         value={values.endDate}
-        minimumDate={values.startDate}
+        minimumDate={startDate}
         onChange={endDate => changeValues({ endDate })}
         onClear={() => changeValues({ endDate: null })}
         error={errors.endDate}

@@ -18,12 +18,15 @@ export function OptionsCard(): ReactNode {
     allowsTimeAmounts(values) && (values.doseTimes.length > 1 || values.hasTimeAmounts);
 
   function describeSupply(): string {
-    if (!draft?.supply?.unitsPerDose) {
+    if (!draft?.amountPerSupplyUnit) {
       return t(values.isSupplyTracked ? 'supply.tracked' : 'supply.notTracked');
     }
     return t('medicines:supplyUsage', {
-      dose: formatDose(draft, localization),
-      amount: localization.formatter.formatNumber(draft.supply.unitsPerDose),
+      dose: formatDose(
+        { doseAmount: draft.amountPerSupplyUnit, doseUnit: draft.doseUnit },
+        localization,
+      ),
+      amount: localization.formatter.formatNumber(1),
     });
   }
 

@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectRepeatKind } from '../../../features/medicines/editor/editorChanges';
-import { useToday } from '../../../shared/time/useClock';
 import { SegmentedControl } from '../../../shared/ui/choices/SegmentedControl';
 import { ChoiceSheet } from '../../../shared/ui/sheets/ChoiceSheet';
 import { useEditorForm } from '../form/EditorFormContext';
@@ -18,8 +17,7 @@ const SEGMENTS = ['daily', 'weekdays', 'interval', 'more'] as const;
 
 export function RepeatControl(): ReactNode {
   const { t } = useTranslation('medicineEditor');
-  const { saved, values, changeValues } = useEditorForm();
-  const today = useToday();
+  const { values, changeValues } = useEditorForm();
   const navigation = useEditorNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -27,12 +25,12 @@ export function RepeatControl(): ReactNode {
     if (segment === 'more') {
       setIsSheetOpen(true);
     } else {
-      changeValues(selectRepeatKind(values, segment, saved, today));
+      changeValues(selectRepeatKind(values, segment));
     }
   }
 
   function openAdvancedKind(kind: AdvancedKind): void {
-    changeValues(selectRepeatKind(values, kind, saved, today));
+    changeValues(selectRepeatKind(values, kind));
     navigation.navigate(kind);
   }
 

@@ -20,7 +20,7 @@ import { WeekdaysField } from './WeekdaysField';
 
 export function ScheduleCard(): ReactNode {
   const { t } = useTranslation('medicineEditor');
-  const { values, draft, changeValues } = useEditorForm();
+  const { values, startDate, draft, changeValues } = useEditorForm();
   const localization = useLocalization();
   const styles = useStyles();
   const { repeatKind } = values;
@@ -51,7 +51,7 @@ export function ScheduleCard(): ReactNode {
           )}
           <DateRow
             title={t('starts')}
-            value={values.startDate}
+            value={startDate}
             onChange={startDate => changeValues({ startDate })}
           />
           <EndDateRow />

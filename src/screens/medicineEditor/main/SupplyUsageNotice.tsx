@@ -1,7 +1,10 @@
+import isEqual from 'lodash/isEqual';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getSavedUnitsPerDose } from '../../../features/medicines/editor/editorValues';
 import { formatDose } from '../../../features/medicines/formatDose';
+import { getLargestDose } from '../../../features/medicines/schedule/doseRange';
 import { useLocalization } from '../../../shared/i18n/localization';
 import { Notice } from '../../../shared/ui/feedback/Notice';
 import { useEditorForm } from '../form/EditorFormContext';
@@ -10,15 +13,15 @@ import { SECTION_ICONS, useEditorNavigation } from '../form/editorSections';
 /** Only the user knows whether a new dose means more tablets or stronger ones. */
 export function SupplyUsageNotice(): ReactNode {
   const { t } = useTranslation('medicineEditor');
-  const { saved, draft } = useEditorForm();
+  const { saved, values, draft } = useEditorForm();
   const localization = useLocalization();
   const navigation = useEditorNavigation();
 
   if (!saved?.supply || !draft?.supply) {
     return null;
   }
-  const isDoseChanged = draft.doseAmount !== saved.doseAmount || draft.doseUnit !== saved.doseUnit;
-  if (!isDoseChanged || draft.supply.unitsPerDose !== saved.supply.unitsPerDose) {
+  const isDoseChanged = !isEqual(getLargestDose(draft), getLargestDose(saved.version));
+  if (!isDoseChanged || values.unitsPerDose !== getSavedUnitsPerDose(saved)) {
     return null;
   }
   return (
@@ -26,8 +29,8 @@ export function SupplyUsageNotice(): ReactNode {
       tone="warning"
       icon={SECTION_ICONS.supply}
       message={t('supply.doseChanged', {
-        dose: formatDose(draft, localization),
-        amount: localization.formatter.formatNumber(saved.supply.unitsPerDose),
+        dose: formatDose(getLargestDose(draft), localization),
+        amount: localization.formatter.formatNumber(Number(values.unitsPerDose)),
       })}
       actions={[{ label: t('supply.review'), onPress: () => navigation.navigate('supply') }]}
     />

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { PreviewedDose } from '../../../features/doses/scheduling/dosePreview';
+import type { DoseSnapshot } from '../../../features/doses/doseEvent';
 import { formatDose } from '../../../features/medicines/formatDose';
-import type { DoseUnit } from '../../../features/medicines/medicine';
 import { useLocalization } from '../../../shared/i18n/localization';
 import { createStyleHook } from '../../../shared/theme/createStyleHook';
 import type { LocalDate } from '../../../shared/time/localDate';
@@ -11,11 +10,10 @@ import { Text } from '../../../shared/ui/text/Text';
 
 interface ComingDayRowProps {
   date: LocalDate;
-  doses: PreviewedDose[];
-  doseUnit: DoseUnit;
+  doses: DoseSnapshot[];
 }
 
-export function ComingDayRow({ date, doses, doseUnit }: ComingDayRowProps): ReactNode {
+export function ComingDayRow({ date, doses }: ComingDayRowProps): ReactNode {
   const localization = useLocalization();
   const { formatDate, formatTime } = localization.formatter;
   const styles = useStyles();
@@ -24,7 +22,7 @@ export function ComingDayRow({ date, doses, doseUnit }: ComingDayRowProps): Reac
     <View accessible role="group" style={styles.row}>
       <Text>{formatDate(date, 'shortWeekdayMonthDay')}</Text>
       <View style={styles.doses}>
-        {doses.map(({ localTime, doseAmount }) => (
+        {doses.map(({ localTime, doseAmount, doseUnit }) => (
           <View key={localTime} style={styles.dose}>
             <Text variant="detail" color="textSecondary">
               {formatTime(localTime)}

@@ -2,7 +2,8 @@ import groupBy from 'lodash/groupBy';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDosePreview } from '../../../features/doses/scheduling/useDosePreview';
+import { useSavePlan } from '../../../features/doses/saving/medicineSave';
+import { listUpcomingDoses } from '../../../features/doses/saving/savePlan';
 import { Button } from '../../../shared/ui/buttons/Button';
 import { GroupCard } from '../../../shared/ui/cards/GroupCard';
 import { useEditorForm } from '../form/EditorFormContext';
@@ -20,7 +21,8 @@ export function ComingDoses({ initialDayCount = 7 }: ComingDosesProps): ReactNod
   const { t } = useTranslation('medicineEditor');
   const { draft } = useEditorForm();
   const [dayCount, setDayCount] = useState(initialDayCount);
-  const preview = useDosePreview(draft, dayCount);
+  const plan = useSavePlan(draft);
+  const preview = plan && listUpcomingDoses(plan, dayCount);
 
   if (draft === null || preview === null || preview.doses.length === 0) {
     return null;
@@ -29,7 +31,7 @@ export function ComingDoses({ initialDayCount = 7 }: ComingDosesProps): ReactNod
   return (
     <GroupCard title={t('preview.title')} hasDividers>
       {Object.entries(dosesByDate).map(([date, doses]) => (
-        <ComingDayRow key={date} date={date} doses={doses} doseUnit={draft.doseUnit} />
+        <ComingDayRow key={date} date={date} doses={doses} />
       ))}
       {preview.hasMoreDoses && (
         <Button

@@ -3,7 +3,8 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDosePreview } from '../../../features/doses/scheduling/useDosePreview';
+import { useSavePlan } from '../../../features/doses/saving/medicineSave';
+import { listUpcomingDoses } from '../../../features/doses/saving/savePlan';
 import { describeSchedule } from '../../../features/medicines/schedule/describeSchedule';
 import { getReminderState } from '../../../features/reminders/reminderState';
 import { useReminderStatus } from '../../../features/reminders/reminderStatusSlice';
@@ -25,7 +26,8 @@ export function ScheduleSummary(): ReactNode {
   const { saved, values, draft } = useEditorForm();
   const localization = useLocalization();
   const today = useToday();
-  const preview = useDosePreview(draft, 1);
+  const plan = useSavePlan(draft);
+  const preview = plan && listUpcomingDoses(plan, 1);
   const areRemindersOff = getReminderState(useReminderStatus()) === 'off';
 
   function summarizeReminders(): ReminderSummary | null {

@@ -12,25 +12,24 @@ import { useEditorForm } from '../form/EditorFormContext';
 /** The start date, for the kinds that count their days from it. */
 export function FirstDayCard(): ReactNode {
   const { t } = useTranslation('medicineEditor');
-  const { saved, values, changeValues } = useEditorForm();
+  const { values, startDate, changeValues } = useEditorForm();
   const { formatInlineRelativeDate } = useFormatter();
   const today = useToday();
-  const isNewKind = values.repeatKind !== saved?.schedule.repeat.kind;
 
   return (
     <>
       <Card variant="list">
         <DateRow
           title={t('firstDay.title')}
-          value={values.startDate}
+          value={startDate}
           onChange={startDate => changeValues({ startDate })}
         />
       </Card>
-      {isNewKind && values.startDate < today && (
+      {values.startDate !== null && startDate < today && (
         <Notice
           icon={CalendarClock}
           message={t('firstDay.isPast', {
-            date: formatInlineRelativeDate(values.startDate, today),
+            date: formatInlineRelativeDate(startDate, today),
           })}
         />
       )}

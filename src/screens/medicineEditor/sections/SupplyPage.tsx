@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { setIsSupplyTracked } from '../../../features/medicines/editor/editorChanges';
 import { hasDoseTimes } from '../../../features/medicines/editor/editorValues';
 import { formatDose } from '../../../features/medicines/formatDose';
+import { getLargestDose } from '../../../features/medicines/schedule/doseRange';
 import { useLocalization } from '../../../shared/i18n/localization';
 import { Card } from '../../../shared/ui/cards/Card';
 import { SwitchRow } from '../../../shared/ui/rows/SwitchRow';
@@ -19,7 +20,7 @@ export function SupplyPage(): ReactNode {
   const localization = useLocalization();
   const hasRunOutDate = hasDoseTimes(values);
   const unitsPerDoseLabel = draft
-    ? t('supply.unitsPerAmount', { dose: formatDose(draft, localization) })
+    ? t('supply.unitsPerAmount', { dose: formatDose(getLargestDose(draft), localization) })
     : t('supply.unitsPerDose');
 
   return (

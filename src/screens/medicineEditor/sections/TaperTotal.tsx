@@ -2,6 +2,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSavePlan } from '../../../features/doses/saving/medicineSave';
+import { getSavedVersion } from '../../../features/doses/saving/savePlan';
 import { formatDose } from '../../../features/medicines/formatDose';
 import { findCourseTotal } from '../../../features/medicines/schedule/course';
 import { useLocalization } from '../../../shared/i18n/localization';
@@ -15,7 +17,8 @@ export function TaperTotal(): ReactNode {
   const { draft } = useEditorForm();
   const localization = useLocalization();
   const today = useToday();
-  const total = draft && findCourseTotal(draft);
+  const plan = useSavePlan(draft);
+  const total = plan && findCourseTotal(getSavedVersion(plan));
 
   if (total === null) {
     return null;

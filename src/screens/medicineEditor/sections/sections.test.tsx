@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl } from '../../../../test/support/controls';
 import { enterNewMedicine } from '../../../../test/support/enterNewMedicine';
 import { startAppWithProfile } from '../../../../test/support/renderApp';
-import { listMedicines } from '../../../features/medicines/medicineRepository';
+import { listMedicineRecords } from '../../../features/medicines/medicineRepository';
 import { listSupplies } from '../../../features/medicines/supply/supplyRepository';
 
 let app;
@@ -25,7 +25,7 @@ async function saveFromSection() {
 
 it.each([
   ['Cycle', 'Days off', '4', { kind: 'cycle', onDayCount: 21, offDayCount: 4 }],
-  ['Monthly', 'Day of the month', '31', { kind: 'monthly', dayOfMonth: 31 }],
+  ['Monthly', 'Day of the month', '31', { kind: 'monthly', intervalMonths: 1, dayOfMonth: 31 }],
   [
     'As needed',
     'Minimum gap between doses',
@@ -44,7 +44,7 @@ it.each([
 
   await saveFromSection();
 
-  expect(listMedicines(app.database)[0].schedule.repeat).toEqual(expectedRepeat);
+  expect(listMedicineRecords(app.database)[0].schedule.repeat).toEqual(expectedRepeat);
 });
 
 it('saves an amount for each time', async () => {
@@ -55,7 +55,7 @@ it('saves an amount for each time', async () => {
 
   await saveFromSection();
 
-  expect(listMedicines(app.database)[0].schedule.doseTimes).toMatchObject([
+  expect(listMedicineRecords(app.database)[0].schedule.doseTimes).toMatchObject([
     { localTime: '08:00', doseAmount: 500 },
     { localTime: '20:00', doseAmount: 250 },
   ]);
@@ -69,9 +69,7 @@ it('starts tracking a supply', async () => {
 
   await saveFromSection();
 
-  expect(listSupplies(app.database)).toMatchObject([
-    { remainingUnits: 60, unitsPerDose: 0.5, refillLeadDays: 7 },
-  ]);
+  expect(listSupplies(app.database)).toMatchObject([{ remainingUnits: 60, refillLeadDays: 7 }]);
 });
 
 describe('a section with an invalid field', () => {

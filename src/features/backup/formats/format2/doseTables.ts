@@ -1,10 +1,19 @@
+import Joi from 'joi';
+import mapValues from 'lodash/mapValues';
+
 import type { SqlRow } from '../../../../shared/platform/DatabaseDriver';
 import { SHAPE_COLORS } from '../../../../shared/theme/shapeColors';
 import { SHAPE_NAMES } from '../../../../shared/theme/shapeNames';
-import { DOSE_EVENT_KINDS, DOSE_RESOLUTIONS } from '../../../doses/doseEvent';
-import { DOSE_UNITS, MEDICINE_FORMS } from '../../../medicines/medicine';
-import { MEDICINE_CHANGE_KINDS } from '../../../medicines/medicineChanges';
-import { MEDICINE_LIMITS, scheduleSchema } from '../../../medicines/medicineSchema';
+import { localDateSchema, localTimeSchema } from '../../../../shared/time/timeSchemas';
+import {
+  DOSE_EVENT_KINDS,
+  DOSE_RESOLUTIONS,
+  type DoseSnapshot,
+  SKIP_REASONS,
+} from '../../../doses/doseEvent';
+import { DOSE_UNITS } from '../../../medicines/dose';
+import { MEDICINE_FORMS, REMINDER_STYLES } from '../../../medicines/medicine';
+import { scheduleRulesSchema } from '../../../medicines/medicineSchema';
 import type { BackupTable } from '../BackupTable';
 import {
   allowNull,
@@ -18,18 +27,42 @@ import {
   isNonEmptyText,
   isNonNegative,
   isPositive,
+  isPositiveInteger,
   isSingleRowId,
   isText,
   isTimeZone,
+  toJoiSchema,
+  type ValueCheck,
 } from '../valueChecks';
 
 const isDoseUnit = createEnumCheck(DOSE_UNITS);
-const isScheduleJson = createJsonCheck(scheduleSchema);
-const { refillLeadDays } = MEDICINE_LIMITS;
+const localDateTimeSchema = Joi.object({ localDate: localDateSchema, localTime: localTimeSchema });
+const isScheduleJson = createJsonCheck(
+  scheduleRulesSchema.keys({
+    startDate: localDateSchema,
+    anchorDate: localDateSchema.allow(null),
+    stepsStart: localDateTimeSchema.allow(null),
+    countStart: localDateTimeSchema.allow(null),
+  }),
+);
+const isPosition = createIntegerCheck(0, Number.MAX_SAFE_INTEGER);
 
-function isMedicineConsistent(row: SqlRow): boolean {
-  return !row.isActive || row.deletedAt === null;
-}
+const SNAPSHOT_COLUMNS: Record<keyof DoseSnapshot, ValueCheck> = {
+  versionId: allowNull(isNonEmptyText),
+  localDate: isLocalDate,
+  localTime: isLocalTime,
+  scheduledAt: isInstant,
+  medicineName: isNonEmptyText,
+  strength: isText,
+  doseAmount: isPositive,
+  doseUnit: isDoseUnit,
+  isEarlier: isFlag,
+  snoozedUntil: allowNull(isInstant),
+};
+
+const isUndoStateJson = createJsonCheck(
+  Joi.object({ snapshot: Joi.object(mapValues(SNAPSHOT_COLUMNS, toJoiSchema)).allow(null) }),
+);
 
 function isDoseEventConsistent(row: SqlRow): boolean {
   const isResolved = row.resolution !== null;
@@ -43,19 +76,15 @@ function isDoseEventConsistent(row: SqlRow): boolean {
 export const DOSE_TABLES: readonly BackupTable[] = [
   {
     name: 'medicines',
-    isRowConsistent: isMedicineConsistent,
     columns: {
       id: isNonEmptyText,
       name: isNonEmptyText,
       form: createEnumCheck(MEDICINE_FORMS),
       shape: createEnumCheck(SHAPE_NAMES),
       color: createEnumCheck(SHAPE_COLORS),
-      doseAmount: isPositive,
-      doseUnit: isDoseUnit,
       notes: isText,
-      isActive: isFlag,
-      schedule: isScheduleJson,
-      generatedThrough: isLocalDate,
+      reminderStyle: createEnumCheck(REMINDER_STYLES),
+      fillFromDate: isLocalDate,
       createdAt: isInstant,
       deletedAt: allowNull(isInstant),
     },
@@ -64,20 +93,48 @@ export const DOSE_TABLES: readonly BackupTable[] = [
     name: 'supplies',
     columns: {
       id: isNonEmptyText,
-      remainingUnits: isNonNegative,
-      fullUnits: isNonNegative,
-      unitsPerDose: isPositive,
-      refillLeadDays: createIntegerCheck(refillLeadDays.min, refillLeadDays.max),
-      refillAlertAt: allowNull(isInstant),
+      remainingUnits: Number.isFinite,
+      countedAt: isInstant,
+      fullUnits: Number.isFinite,
+      refillLeadDays: isPositiveInteger,
+      refillNotificationAt: allowNull(isInstant),
     },
   },
   {
-    name: 'medicine_changes',
+    name: 'regimen_versions',
     columns: {
       id: isNonEmptyText,
       medicineId: isNonEmptyText,
-      kind: createEnumCheck(MEDICINE_CHANGE_KINDS),
-      localDate: isLocalDate,
+      position: isPosition,
+      effectiveDate: isLocalDate,
+      savedAt: isInstant,
+      firstDoseDate: allowNull(isLocalDate),
+      firstDoseTime: allowNull(isLocalTime),
+      pauseId: allowNull(isNonEmptyText),
+      strength: isText,
+      doseUnit: isDoseUnit,
+      amountPerSupplyUnit: allowNull(isPositive),
+      schedule: isScheduleJson,
+    },
+  },
+  {
+    name: 'medicine_pauses',
+    columns: {
+      id: isNonEmptyText,
+      medicineId: isNonEmptyText,
+      startDate: isLocalDate,
+      endDate: allowNull(isLocalDate),
+      savedAt: isInstant,
+    },
+  },
+  {
+    name: 'amount_only_versions',
+    columns: {
+      id: isNonEmptyText,
+      medicineId: isNonEmptyText,
+      position: isPosition,
+      effectiveDate: isLocalDate,
+      endDate: allowNull(isLocalDate),
       minDoseAmount: isPositive,
       maxDoseAmount: isPositive,
       doseUnit: isDoseUnit,
@@ -91,17 +148,15 @@ export const DOSE_TABLES: readonly BackupTable[] = [
       medicineId: isNonEmptyText,
       kind: createEnumCheck(DOSE_EVENT_KINDS),
       doseTimeId: allowNull(isNonEmptyText),
-      localDate: isLocalDate,
-      localTime: isLocalTime,
-      scheduledAt: isInstant,
-      medicineName: isNonEmptyText,
-      doseAmount: isPositive,
-      doseUnit: isDoseUnit,
+      ...SNAPSHOT_COLUMNS,
       resolution: allowNull(createEnumCheck(DOSE_RESOLUTIONS)),
       actedAt: allowNull(isInstant),
       actedTimeZone: allowNull(isTimeZone),
-      snoozedUntil: allowNull(isInstant),
+      takenAmount: allowNull(isPositive),
+      skipReason: allowNull(createEnumCheck(SKIP_REASONS)),
+      note: isText,
       supplyUnitsUsed: isNonNegative,
+      undoState: allowNull(isUndoStateJson),
     },
   },
   {
@@ -114,13 +169,15 @@ export const DOSE_TABLES: readonly BackupTable[] = [
     },
   },
   {
-    name: 'dose_refresh_state',
+    name: 'dose_state',
     hasSingleRow: true,
     columns: {
       id: isSingleRowId,
       localDate: allowNull(isLocalDate),
       timeZone: allowNull(isTimeZone),
       offsetChangedAt: allowNull(isInstant),
+      lastWriteAt: allowNull(isInstant),
+      deletedBeforeDate: allowNull(isLocalDate),
     },
   },
 ];

@@ -1,4 +1,5 @@
 import backup from './backup.json';
+import clock from './clock.json';
 import common from './common.json';
 import doses from './doses.json';
 import errors from './errors.json';
@@ -12,6 +13,7 @@ import navigation from './navigation.json';
 import notifications from './notifications.json';
 import profile from './profile.json';
 import readings from './readings.json';
+import regimenChange from './regimenChange.json';
 import report from './report.json';
 import settings from './settings.json';
 import today from './today.json';
@@ -19,6 +21,7 @@ import units from './units.json';
 
 export const es = {
   backup,
+  clock,
   common,
   doses,
   errors,
@@ -32,6 +35,7 @@ export const es = {
   notifications,
   profile,
   readings,
+  regimenChange,
   report,
   settings,
   today,

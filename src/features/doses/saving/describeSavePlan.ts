@@ -1,0 +1,146 @@
+import compact from 'lodash/compact';
+
+import type { Localization } from '../../../shared/i18n/localization';
+import { preventLineBreaks } from '../../../shared/i18n/preventLineBreaks';
+import { DAY_MS, MINUTE_MS } from '../../../shared/time/durations';
+import { countDaysBetween, type LocalDate } from '../../../shared/time/localDate';
+import { type LocalDateTime, toLocalDateTime } from '../../../shared/time/timeZone';
+import type { Dose } from '../../medicines/dose';
+import { formatDose } from '../../medicines/formatDose';
+import { getResumeDate } from '../../medicines/regimen/historyEdits';
+import { findPauseOnDate, listPlannedVersions } from '../../medicines/regimen/regimenHistory';
+import { getLastDate, hasCourseEnded } from '../../medicines/schedule/courseEnd';
+import { describeSchedule } from '../../medicines/schedule/describeSchedule';
+import type { DoseSnapshot } from '../doseEvent';
+import { isInHistory } from '../doseStatus';
+import { getSavedVersion, type SavePlan } from './savePlan';
+import { findFirstDoseFrom, findLastDoseBefore } from './saveQuestions';
+
+/** From this length on, a gap is given in days. */
+const MIN_GAP_IN_DAYS_MS = 2 * DAY_MS;
+
+/** "today", "tomorrow" or "Mon, Feb 8": a change is easier to check with its weekday. */
+export function formatPlanDate(
+  date: LocalDate,
+  today: LocalDate,
+  { formatter }: Localization,
+): string {
+  const dayCount = Math.abs(countDaysBetween(today, date));
+  const isSameYear = date.slice(0, 4) === today.slice(0, 4);
+  return dayCount > 1 && isSameYear
+    ? formatter.formatDate(date, 'shortWeekdayMonthDay')
+    : formatter.formatInlineRelativeDate(date, today);
+}
+
+/** "tomorrow, 8:00 AM (20 mg)". */
+export function describePlannedDose(
+  dose: LocalDateTime & Dose,
+  today: LocalDate,
+  localization: Localization,
+): string {
+  return localization.t('regimenChange:doseAt', {
+    date: formatPlanDate(dose.localDate, today, localization),
+    time: preventLineBreaks(localization.formatter.formatTime(dose.localTime)),
+    dose: preventLineBreaks(formatDose(dose, localization)),
+  });
+}
+
+export function formatGap(gapMs: number, { t, formatter }: Localization): string {
+  return gapMs >= MIN_GAP_IN_DAYS_MS
+    ? t('units:dayCount', { count: Math.round(gapMs / DAY_MS) })
+    : formatter.formatDuration(Math.max(gapMs, 0) / MINUTE_MS);
+}
+
+export function getSaveTitle(plan: SavePlan, localization: Localization): string {
+  const { t } = localization;
+  if (plan.kind !== 'postpone') {
+    const hasChoice = plan.dateBounds !== null || plan.kind === 'end';
+    return t(`regimenChange:title.${hasChoice ? plan.kind : 'immediate'}`);
+  }
+  const pause = findPauseOnDate(plan.medicine, plan.time.today);
+  const startDate = (pause && getResumeDate(pause)) ?? getSavedVersion(plan).schedule.startDate;
+  return t(pause ? 'regimenChange:title.pauseUntil' : 'regimenChange:title.startLater', {
+    date: formatPlanDate(startDate, plan.time.today, localization),
+  });
+}
+
+function describeLastTaken(
+  { lastTakenEvent, time }: SavePlan,
+  localization: Localization,
+): string[] {
+  if (lastTakenEvent === null) {
+    return [];
+  }
+  const { actedAt, actedTimeZone, takenAmount, doseAmount, doseUnit } = lastTakenEvent;
+  const takenDose = {
+    ...toLocalDateTime(actedAt, actedTimeZone ?? time.timeZone),
+    doseAmount: takenAmount ?? doseAmount,
+    doseUnit,
+  };
+  const dose = describePlannedDose(takenDose, time.today, localization);
+  return [localization.t('regimenChange:summary.lastTaken', { dose })];
+}
+
+function describeEnd(plan: SavePlan, localization: Localization): string[] {
+  const lastDate = getLastDate(getSavedVersion(plan).schedule);
+  if (lastDate === null) {
+    return plan.kind === 'end' ? [localization.t('regimenChange:summary.noEnd')] : [];
+  }
+  const date = formatPlanDate(lastDate, plan.time.today, localization);
+  return [localization.t('regimenChange:summary.lastDay', { date })];
+}
+
+function describeMissingDose(plan: SavePlan, { t }: Localization): string {
+  if (plan.medicine.pauses.some(pause => pause.endDate === null)) {
+    return t('regimenChange:summary.untilResumed');
+  }
+  return getSavedVersion(plan).schedule.days.kind === 'asNeeded'
+    ? t('medicineEditor:summary.asNeeded')
+    : t('regimenChange:summary.noDoses');
+}
+
+function describeNextDoses(plan: SavePlan, localization: Localization): string[] {
+  const { t } = localization;
+  const { kind, changeDate, time } = plan;
+  const describeDose = (dose: DoseSnapshot): { dose: string } => ({
+    dose: describePlannedDose(dose, time.today, localization),
+  });
+  const lastDose = findLastDoseBefore(plan, changeDate);
+  const firstDose = findFirstDoseFrom(plan, changeDate);
+  const firstDoseKeys = { change: 'firstNew', pause: 'firstAfterPause' } as const;
+  const firstDoseKey = kind === 'change' || kind === 'pause' ? firstDoseKeys[kind] : 'next';
+  return compact([
+    lastDose && t('regimenChange:summary.lastBefore', describeDose(lastDose)),
+    firstDose
+      ? t(`regimenChange:summary.${firstDoseKey}`, describeDose(firstDose))
+      : describeMissingDose(plan, localization),
+  ]);
+}
+
+/** The versions that stay planned after the change, as they will be with it carried into them. */
+function describePlannedVersions(plan: SavePlan, localization: Localization): string[] {
+  const { medicine, changeDate, time } = plan;
+  return listPlannedVersions(medicine, changeDate)
+    .filter(version => !hasCourseEnded(version.schedule, version.effectiveDate))
+    .map(version =>
+      localization.t('regimenChange:summary.planned', {
+        date: formatPlanDate(version.effectiveDate, time.today, localization),
+        schedule: compact([version.strength, describeSchedule(version, localization)]).join(' · '),
+      }),
+    );
+}
+
+/** One sentence for each thing that the user should check before saving, in the order of time. */
+export function describeSavePlan(plan: SavePlan, localization: Localization): string[] {
+  if (!plan.isComplete) {
+    return describeLastTaken(plan, localization);
+  }
+  return [describeLastTaken, describeNextDoses, describePlannedVersions, describeEnd].flatMap(
+    describePart => describePart(plan, localization),
+  );
+}
+
+/** The doses that History lists now and would no longer list after the save. */
+export function countRemovedDoses({ dosePlan, time }: SavePlan): number {
+  return dosePlan.deletions.filter(event => isInHistory(event, time.nowMs)).length;
+}

@@ -1,0 +1,249 @@
+import pick from 'lodash/pick';
+import { v4 as createUuid } from 'uuid';
+
+import { listWhile } from '../../../shared/collections/iterables';
+import type { CurrentTime } from '../../../shared/time/currentTime';
+import { addDays, getLaterDate, type LocalDate } from '../../../shared/time/localDate';
+import type { LocalDateTime } from '../../../shared/time/timeZone';
+import type { Medicine, MedicineDraft } from '../../medicines/medicine';
+import { changeRegimen } from '../../medicines/regimen/changeRegimen';
+import {
+  addPause,
+  endEarlierVersions,
+  removePause,
+  replaceVersion,
+} from '../../medicines/regimen/historyEdits';
+import type { Pause, RegimenHistory, RegimenVersion } from '../../medicines/regimen/regimen';
+import {
+  findPauseOnDate,
+  getVersionOnDate,
+  iterateDoses,
+} from '../../medicines/regimen/regimenHistory';
+import { hasCourseEnded } from '../../medicines/schedule/courseEnd';
+import type { DoseKey } from '../../medicines/schedule/doseDays';
+import { resolveSchedule } from '../../medicines/schedule/resolveSchedule';
+import {
+  type DoseTime,
+  SCHEDULE_RULE_FIELDS,
+  type TaperStep,
+} from '../../medicines/schedule/schedule';
+import type { SaveIntent } from './saveIntent';
+
+/** Everything that an edit of a saved medicine depends on, apart from the user's choices. */
+export interface EditContext {
+  medicine: Medicine;
+  draft: MedicineDraft;
+  intent: SaveIntent;
+  /** The draft's times, with their ids. */
+  doseTimes: DoseTime[];
+  /** Whether a dose was taken, skipped, missed or deleted under the version in force. */
+  isVersionUsed: boolean;
+  hasTakenDose: boolean;
+  /** The date of the last scheduled dose that was taken. */
+  lastTakenDate: LocalDate | null;
+  canBeTaken: (dose: DoseKey) => boolean;
+  time: CurrentTime;
+}
+
+export interface HistoryEdit {
+  /** The first date of a change that starts now: yesterday while a dose of it can be pending. */
+  nowDate: LocalDate;
+  /** When the change, the pause or the resumption starts. Only a pause can precede `nowDate`. */
+  startDate: LocalDate;
+  /** The first date after a new pause, or `null` if that has no end. */
+  resumeDate: LocalDate | null;
+  firstDose: LocalDateTime | null;
+  /** The steps with which a taper continues after the pause. */
+  remainingSteps: TaperStep[] | null;
+}
+
+export interface EditedHistory {
+  history: RegimenHistory;
+  /** The pause that the edit adds or ends. */
+  pause: Pause | null;
+  /** The date from which the draft's regimen applies. */
+  changeDate: LocalDate;
+}
+
+function createPause(context: EditContext, edit: HistoryEdit): Pause | null {
+  const { medicine, intent, hasTakenDose, time } = context;
+  const createNewPause = (resumeDate: LocalDate | null): Pause => ({
+    id: createUuid(),
+    startDate: edit.startDate,
+    endDate: resumeDate && addDays(resumeDate, -1),
+    savedAt: time.nowMs,
+  });
+  const currentPause = findPauseOnDate(medicine, time.today);
+  if (intent.kind === 'resume' && currentPause !== null) {
+    return { ...currentPause, endDate: addDays(edit.startDate, -1), savedAt: time.nowMs };
+  }
+  if (intent.kind === 'postpone' && hasTakenDose) {
+    return createNewPause(intent.pickedStartDate);
+  }
+  return intent.kind === 'pause' ? createNewPause(edit.resumeDate) : null;
+}
+
+function findLastDoseDate(context: EditContext, changeDate: LocalDate): LocalDate | null {
+  const { medicine, lastTakenDate, canBeTaken, time } = context;
+  const doses = listWhile(iterateDoses(medicine, time.today), dose => dose.localDate < changeDate);
+  return doses.filter(canBeTaken).at(-1)?.localDate ?? lastTakenDate;
+}
+
+function findReplacedVersion(
+  history: RegimenHistory,
+  { intent, isVersionUsed, time }: EditContext,
+  changeDate: LocalDate,
+): RegimenVersion | null {
+  if (intent.replacesBaseVersion) {
+    return history.versions.find(({ id }) => id === intent.baseVersion.id) ?? null;
+  }
+  const version = getVersionOnDate(history, changeDate);
+  const isCorrection =
+    changeDate <= time.today ? !isVersionUsed : version.effectiveDate >= changeDate;
+  return isCorrection || version.effectiveDate > changeDate ? version : null;
+}
+
+/** Keeps the version in force from ending before a planned change that has a later end. */
+function extendUntilChange(
+  history: RegimenHistory,
+  changeDate: LocalDate,
+  today: LocalDate,
+): RegimenHistory {
+  const endDate = addDays(changeDate, -1);
+  const version = getVersionOnDate(history, endDate);
+  if (hasCourseEnded(version.schedule, today) || !hasCourseEnded(version.schedule, endDate)) {
+    return history;
+  }
+  const schedule = { ...version.schedule, endDate, courseLength: null, countStart: null };
+  return replaceVersion(history, version, [{ ...version, schedule }]);
+}
+
+function applyDraftRegimen(
+  history: RegimenHistory,
+  context: EditContext,
+  { firstDose }: HistoryEdit,
+  { changeDate, pause }: Omit<EditedHistory, 'history'>,
+): RegimenHistory {
+  const { draft, intent, doseTimes, canBeTaken, time } = context;
+  const { baseVersion } = intent;
+  // A planned version that moves to another date counts its days anew, as when it was first planned.
+  const isMoved = intent.replacesBaseVersion && changeDate !== baseVersion.effectiveDate;
+  const previousVersion = isMoved
+    ? getVersionOnDate(history, addDays(baseVersion.effectiveDate, -1))
+    : baseVersion;
+  // The date chosen in the sheet overrides a start date that does not lie in the past.
+  const followsChangeDate =
+    ['change', 'resume'].includes(intent.kind) && (intent.pickedStartDate ?? '') >= time.today;
+  const pickedStartDate = followsChangeDate ? changeDate : intent.pickedStartDate;
+  const { firstDoseTime } = draft.schedule;
+  const draftFirstDose =
+    firstDoseTime === null
+      ? null
+      : {
+          localDate: pickedStartDate ?? getLaterDate(changeDate, time.today),
+          localTime: firstDoseTime,
+        };
+
+  const change = {
+    rules: { ...draft, schedule: { ...draft.schedule, doseTimes } },
+    baseVersion,
+    replacedVersion: findReplacedVersion(history, context, changeDate),
+    pauseId: intent.kind === 'postpone' ? (pause?.id ?? null) : null,
+    previous: previousVersion.schedule,
+    pickedStartDate,
+    changeDate,
+    lastDoseDate: findLastDoseDate(context, changeDate),
+    firstDose: firstDose ?? draftFirstDose,
+    canBeTaken,
+  };
+  const changedHistory = changeRegimen(history, change, time);
+  return intent.hasEndEdit
+    ? extendUntilChange(changedHistory, changeDate, time.today)
+    : changedHistory;
+}
+
+/** Writes the draft's end and supply unit into the existing version. */
+function amendVersion(history: RegimenHistory, context: EditContext): RegimenHistory {
+  const { draft, intent, canBeTaken, time } = context;
+  const changeDate = getLaterDate(time.today, intent.baseVersion.effectiveDate);
+  const version = getVersionOnDate(history, changeDate);
+  if (!intent.hasEndEdit && draft.amountPerSupplyUnit === intent.baseVersion.amountPerSupplyUnit) {
+    return history;
+  }
+  const end = pick(
+    intent.hasEndEdit ? draft.schedule : version.schedule,
+    'endDate',
+    'courseLength',
+  );
+  const { countStart } = resolveSchedule(
+    { ...pick(version.schedule, SCHEDULE_RULE_FIELDS), ...end },
+    {
+      previous: version.schedule,
+      pickedStartDate: null,
+      changeDate,
+      lastDoseDate: null,
+      firstDose: version.firstDose,
+      canBeTaken,
+    },
+  );
+  const schedule = { ...version.schedule, ...end, countStart };
+  return replaceVersion(history, version, [
+    { ...version, amountPerSupplyUnit: draft.amountPerSupplyUnit, schedule },
+  ]);
+}
+
+function continueTaper(
+  history: RegimenHistory,
+  { canBeTaken, time }: EditContext,
+  pause: Pause & { endDate: LocalDate },
+  steps: TaperStep[],
+): RegimenHistory {
+  const changeDate = addDays(pause.endDate, 1);
+  const baseVersion = getVersionOnDate(history, changeDate);
+  const { schedule } = baseVersion;
+  const change = {
+    rules: {
+      ...baseVersion,
+      schedule: { ...schedule, amounts: { kind: 'steps' as const, steps } },
+    },
+    baseVersion,
+    replacedVersion: null,
+    pauseId: pause.id,
+    previous: { ...schedule, stepsStart: null },
+    pickedStartDate: null,
+    changeDate,
+    lastDoseDate: null,
+    firstDose: null,
+    canBeTaken,
+  };
+  return changeRegimen(history, change, time);
+}
+
+/** Applies the draft to the medicine's versions and pauses. */
+export function editHistory(context: EditContext, edit: HistoryEdit): EditedHistory {
+  const { medicine, draft, intent, time } = context;
+  let history: RegimenHistory = pick(medicine, 'versions', 'pauses');
+
+  const pause = createPause(context, edit);
+  if (pause !== null) {
+    history = addPause(removePause(history, pause, time.today), pause, time.today);
+  }
+
+  const changeDate =
+    intent.kind === 'postpone' && pause?.endDate
+      ? addDays(pause.endDate, 1)
+      : getLaterDate(edit.startDate, edit.nowDate);
+  history = intent.changesRegimen
+    ? applyDraftRegimen(history, context, edit, { changeDate, pause })
+    : amendVersion(history, context);
+
+  const { endDate } = draft.schedule;
+  if (intent.hasEndEdit && endDate !== null) {
+    history = endEarlierVersions(history, getVersionOnDate(history, changeDate), endDate);
+  }
+  if (pause?.endDate && edit.remainingSteps !== null) {
+    const endedPause = { ...pause, endDate: pause.endDate };
+    history = continueTaper(history, context, endedPause, edit.remainingSteps);
+  }
+  return { history, pause, changeDate };
+}

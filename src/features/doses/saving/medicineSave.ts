@@ -1,0 +1,50 @@
+import { useDatabaseQuery } from '../../../shared/database/useDatabaseQuery';
+import { RefusalError } from '../../../shared/errors/RefusalError';
+import type { Database } from '../../../shared/platform/DatabaseDriver';
+import type { CurrentTime } from '../../../shared/time/currentTime';
+import type { MedicineDraft } from '../../medicines/medicine';
+import { getMedicine, storeMedicine } from '../../medicines/medicineRepository';
+import { parseMedicineDraft } from '../../medicines/medicineSchema';
+import { saveSupply } from '../../medicines/supply/supplyRepository';
+import { applyDosePlan } from '../scheduling/dosePlanRepository';
+import { planCreation } from './planCreation';
+import { planEdit } from './planEdit';
+import { NO_CHOICES, type SaveChoices, type SavePlan } from './savePlan';
+
+/** Works out what saving `draft` would do. Its regimen must be valid. Writes nothing. */
+export function planMedicineSave(
+  database: Database,
+  draft: MedicineDraft,
+  choices: SaveChoices,
+  time: CurrentTime,
+): SavePlan {
+  return draft.id === null
+    ? planCreation(draft, time)
+    : planEdit(database, getMedicine(database, draft.id), draft, choices, time);
+}
+
+/** `null` without a draft, and until the first plan is read. */
+export function useSavePlan(draft: MedicineDraft | null, choices = NO_CHOICES): SavePlan | null {
+  const { data } = useDatabaseQuery(
+    ['doses', 'savePlan', draft, choices],
+    (database, time) => draft && planMedicineSave(database, draft, choices, time),
+  );
+  return data ?? null;
+}
+
+/** Creates, edits, pauses or resumes a medicine together with its events, and returns its id. */
+export function applyMedicineDraft(
+  database: Database,
+  draft: MedicineDraft,
+  choices: SaveChoices,
+  time: CurrentTime,
+): string {
+  const plan = planMedicineSave(database, parseMedicineDraft(draft), choices, time);
+  if (!plan.isComplete) {
+    throw new RefusalError('choiceRequired');
+  }
+  storeMedicine(database, plan.previous, plan.medicine);
+  applyDosePlan(database, plan.dosePlan);
+  saveSupply(database, plan.medicine.id, draft.supply, time.nowMs);
+  return plan.medicine.id;
+}

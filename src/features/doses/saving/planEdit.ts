@@ -1,0 +1,142 @@
+import compact from 'lodash/compact';
+import min from 'lodash/min';
+import pick from 'lodash/pick';
+
+import type { Database } from '../../../shared/platform/DatabaseDriver';
+import type { CurrentTime } from '../../../shared/time/currentTime';
+import { addDays, clampDate, type DateRange, type LocalDate } from '../../../shared/time/localDate';
+import { toLocalDateTime } from '../../../shared/time/timeZone';
+import { DETAIL_FIELDS, type Medicine, type MedicineDraft } from '../../medicines/medicine';
+import { removePause } from '../../medicines/regimen/historyEdits';
+import { findPauseOnDate, getVersionOnDate } from '../../medicines/regimen/regimenHistory';
+import { getFirstChangeableDate, getMissedCutoffMs } from '../doseStatus';
+import { getFillFromDateAfterChange, readStoredDoses } from '../scheduling/dosePlanRepository';
+import type { StoredDoses } from '../scheduling/planDoseEvents';
+import { type EditContext, type EditedHistory, editHistory, type HistoryEdit } from './editHistory';
+import { readEditContext } from './readEditContext';
+import { createSaveResult, type SaveChoices, type SavePlan, type SaveResult } from './savePlan';
+import { findFirstDoseQuestion, findFirstPausedDose, findStepOptions } from './saveQuestions';
+
+type EditResult = SaveResult & Omit<EditedHistory, 'history'> & { edit: HistoryEdit };
+
+/** Returns `null` for now. */
+function getStartDate({ intent, time }: EditContext, { start }: SaveChoices): LocalDate | null {
+  const { dateBounds, defaultDate } = intent;
+  const chosenDate = start === 'now' ? time.today : start?.localDate;
+  const startDate =
+    dateBounds && chosenDate
+      ? clampDate(chosenDate, dateBounds.minimumDate, dateBounds.maximumDate)
+      : defaultDate;
+  return startDate === time.today ? null : startDate;
+}
+
+/** The dates up to today that an end or a pause in the past covers. */
+function listClearedRanges(
+  { draft, intent, time }: EditContext,
+  startDate: LocalDate | null,
+  resumeDate: LocalDate | null,
+): DateRange[] {
+  const { today } = time;
+  const { endDate } = draft.schedule;
+  const ranges: DateRange[] = [];
+  if (intent.hasEndEdit && endDate !== null && endDate < today) {
+    ranges.push({ startDate: addDays(endDate, 1), endDate: today });
+  }
+  if (intent.kind === 'pause' && startDate !== null && startDate < today) {
+    ranges.push({ startDate, endDate: resumeDate === null ? today : addDays(resumeDate, -1) });
+  }
+  return ranges;
+}
+
+/** Shortly after midnight, a change that starts now can also concern a dose of yesterday. */
+function canIncludeYesterday({ medicine, intent, time }: EditContext): boolean {
+  const { localDate } = toLocalDateTime(getMissedCutoffMs(time.nowMs), time.timeZone);
+  return (
+    localDate < time.today &&
+    intent.pickedStartDate !== time.today &&
+    getVersionOnDate(medicine, time.today).effectiveDate < time.today
+  );
+}
+
+function changesYesterday({ dosePlan, time }: SaveResult): boolean {
+  const { inserts, updates, deletions } = dosePlan;
+  return [...inserts, ...updates, ...deletions].some(event => event.localDate < time.today);
+}
+
+/** A pause that is over, and in which no dose fell, leaves no trace. */
+function dropEmptyPause(result: EditResult, stored: StoredDoses): Medicine {
+  const { medicine, pause, time } = result;
+  const isOver = pause !== null && (pause.endDate ?? time.today) < time.today;
+  return isOver && findFirstPausedDose(result, stored, pause) === null
+    ? { ...medicine, ...removePause(medicine, pause, time.today) }
+    : medicine;
+}
+
+/** Works out what saving `draft` over `previous` would do, and what the user must be asked. */
+export function planEdit(
+  database: Database,
+  previous: Medicine,
+  draft: MedicineDraft,
+  choices: SaveChoices,
+  time: CurrentTime,
+): SavePlan {
+  const context = readEditContext(database, previous, draft, time);
+  const { intent } = context;
+  const yesterday = getFirstChangeableDate(time.today);
+  const startDate = getStartDate(context, choices);
+  const resumeDate =
+    (choices.resumeDate ?? '') > (startDate ?? time.today) ? choices.resumeDate : null;
+  const clearedRanges = listClearedRanges(context, startDate, resumeDate);
+  const affectedRanges = compact([findPauseOnDate(previous, time.today), ...clearedRanges]);
+  const firstDate = min([yesterday, ...affectedRanges.map(range => range.startDate)]) ?? yesterday;
+  const stored = readStoredDoses(database, previous.id, firstDate);
+
+  function evaluateEdit(edit: HistoryEdit): EditResult {
+    const { history, ...details } = editHistory(context, edit);
+    const fillFromDate = getFillFromDateAfterChange(time.today);
+    const medicine = { ...previous, ...pick(draft, DETAIL_FIELDS), ...history, fillFromDate };
+    const scope = { startDate: yesterday, clearedRanges };
+    return { ...createSaveResult(medicine, stored, scope, time), ...details, edit };
+  }
+
+  function evaluateFrom(nowDate: LocalDate): EditResult {
+    const dates = { nowDate, startDate: startDate ?? nowDate, resumeDate };
+    return evaluateEdit({ ...dates, firstDose: null, remainingSteps: null });
+  }
+
+  const fromYesterday =
+    startDate === null && canIncludeYesterday(context) && evaluateFrom(yesterday);
+  let result =
+    fromYesterday && changesYesterday(fromYesterday) ? fromYesterday : evaluateFrom(time.today);
+
+  const stepOptions = result.pause && findStepOptions(result, stored, result.pause);
+  const remainingSteps =
+    choices.stepIndex === null ? undefined : stepOptions?.[choices.stepIndex]?.steps;
+  if (remainingSteps) {
+    result = evaluateEdit({ ...result.edit, remainingSteps });
+  }
+
+  const firstDoseQuestion =
+    intent.changesRegimen && intent.kind !== 'immediate'
+      ? findFirstDoseQuestion(result, stored, result.changeDate)
+      : null;
+  if (firstDoseQuestion && choices.firstDose === 'following') {
+    const firstDose = pick(firstDoseQuestion.following, 'localDate', 'localTime');
+    result = evaluateEdit({ ...result.edit, firstDose });
+  }
+
+  return {
+    ...pick(result, 'dosePlan', 'events', 'time', 'changeDate'),
+    ...pick(intent, 'kind', 'dateBounds'),
+    medicine: intent.kind === 'resume' ? dropEmptyPause(result, stored) : result.medicine,
+    previous,
+    startDate,
+    resumeDate,
+    lastTakenEvent: stored.lastTakenEvent,
+    firstDoseQuestion,
+    stepOptions,
+    isComplete:
+      (stepOptions === null || remainingSteps !== undefined) &&
+      (firstDoseQuestion === null || choices.firstDose !== null),
+  };
+}

@@ -1,0 +1,81 @@
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
+
+import type { DoseTime } from '../schedule/schedule';
+import type { Regimen } from './regimen';
+
+/** Returns the regimen from which the field that `getField` reads is taken. */
+type SourcePicker = (getField: (regimen: Regimen) => unknown) => Regimen;
+
+function findAmountAtTime({ schedule }: Regimen, doseTimeId: string): number | null {
+  const doseTime = schedule.doseTimes.find(({ id }) => id === doseTimeId);
+  return doseTime && schedule.amounts.kind === 'fixed'
+    ? schedule.amounts.doseAmount
+    : (doseTime?.doseAmount ?? null);
+}
+
+function mergeDoseTimes(doseSource: Regimen, pickSource: SourcePicker): DoseTime[] {
+  const timeSource = pickSource(({ schedule }) =>
+    schedule.doseTimes.map(({ id, localTime }) => [id, localTime]),
+  );
+  if (doseSource.schedule.amounts.kind !== 'byTime') {
+    return timeSource.schedule.doseTimes.map(doseTime => ({ ...doseTime, doseAmount: null }));
+  }
+  return timeSource.schedule.doseTimes.map(doseTime => {
+    const getAmount = (regimen: Regimen): number | null => findAmountAtTime(regimen, doseTime.id);
+    const doseAmount = [pickSource(getAmount), doseSource, timeSource]
+      .filter(regimen => regimen.doseUnit === doseSource.doseUnit)
+      .map(getAmount)
+      .find(amount => amount !== null);
+    return { ...doseTime, doseAmount: doseAmount ?? null };
+  });
+}
+
+function isConsistent({ schedule: { days, amounts, doseTimes } }: Regimen): boolean {
+  if (days.kind === 'asNeeded') {
+    return doseTimes.length === 0 && amounts.kind === 'fixed';
+  }
+  return (
+    doseTimes.length > 0 &&
+    (amounts.kind !== 'byTime' || doseTimes.every(({ doseAmount }) => doseAmount !== null))
+  );
+}
+
+/**
+ * `own` and `changed` were both derived from `base`. Returns `own`, with the value of `changed` in
+ * each field that `own` left as it was. If those fields contradict each other, returns `own`.
+ */
+export function carryChange<Own extends Regimen>(own: Own, base: Regimen, changed: Regimen): Own {
+  const pickSource: SourcePicker = getField =>
+    isEqual(getField(own), getField(base)) ? changed : own;
+
+  function pickFields<Field extends keyof Regimen['schedule']>(
+    ...fields: Field[]
+  ): Pick<Regimen['schedule'], Field> {
+    return pick(pickSource(({ schedule }) => pick(schedule, fields)).schedule, fields);
+  }
+
+  // An amount has no meaning in another unit, so the two always come from one regimen.
+  const doseSource = pickSource(({ doseUnit, schedule }) => [
+    doseUnit,
+    schedule.amounts,
+    schedule.stepsStart,
+    schedule.doseTimes.flatMap(doseTime => doseTime.doseAmount ?? []),
+  ]);
+  const supplySource = pickSource(regimen => regimen.amountPerSupplyUnit);
+  const merged = {
+    ...own,
+    strength: pickSource(regimen => regimen.strength).strength,
+    doseUnit: doseSource.doseUnit,
+    amountPerSupplyUnit: (supplySource.doseUnit === doseSource.doseUnit ? supplySource : doseSource)
+      .amountPerSupplyUnit,
+    schedule: {
+      ...pick(doseSource.schedule, 'amounts', 'stepsStart'),
+      ...pickFields('days', 'anchorDate'),
+      ...pickFields('startDate'),
+      ...pickFields('endDate', 'courseLength', 'countStart'),
+      doseTimes: mergeDoseTimes(doseSource, pickSource),
+    },
+  };
+  return isConsistent(merged) ? merged : own;
+}

@@ -1,0 +1,67 @@
+import findLast from 'lodash/findLast';
+
+import { addDays, getLaterDate, type LocalDate } from '../../../shared/time/localDate';
+import { isBefore } from '../../../shared/time/timeZone';
+import { hasCourseEnded, isWithinCourse } from '../schedule/courseEnd';
+import { findDoseDay } from '../schedule/doseDays';
+import { listScheduledDoses, type ScheduledDose } from '../schedule/scheduledDoses';
+import type { Pause, RegimenHistory, RegimenVersion } from './regimen';
+
+export interface RegimenDose extends ScheduledDose {
+  version: RegimenVersion;
+}
+
+/** The version in force on `date`. Before the medicine's start, it is the first version. */
+export function getVersionOnDate({ versions }: RegimenHistory, date: LocalDate): RegimenVersion {
+  return findLast(versions, version => version.effectiveDate <= date) ?? versions[0];
+}
+
+/** The versions that follow the one in force on `today`. */
+export function listPlannedVersions(history: RegimenHistory, today: LocalDate): RegimenVersion[] {
+  return history.versions.slice(1).filter(version => version.effectiveDate > today);
+}
+
+export function findPauseOnDate({ pauses }: RegimenHistory, date: LocalDate): Pause | null {
+  return pauses.find(pause => pause.startDate <= date && date <= (pause.endDate ?? date)) ?? null;
+}
+
+/** Whether the medicine has started, has not ended and is not paused on `date`. */
+export function isInUseOnDate(history: RegimenHistory, date: LocalDate): boolean {
+  const { effectiveDate, schedule } = getVersionOnDate(history, date);
+  return (
+    effectiveDate <= date &&
+    isWithinCourse(schedule, date) &&
+    findPauseOnDate(history, date) === null
+  );
+}
+
+/** The one definition of which doses a medicine has on a date. */
+export function listDosesOnDate(history: RegimenHistory, date: LocalDate): RegimenDose[] {
+  const version = getVersionOnDate(history, date);
+  if (date < version.effectiveDate || findPauseOnDate(history, date) !== null) {
+    return [];
+  }
+  const { firstDose, schedule } = version;
+  return listScheduledDoses(schedule, date)
+    .filter(dose => firstDose === null || !isBefore(dose, firstDose))
+    .map(dose => ({ ...dose, version }));
+}
+
+/** Yields the doses from `fromDate` on, endlessly if the medicine has no end. */
+export function* iterateDoses(
+  history: RegimenHistory,
+  fromDate: LocalDate,
+): Generator<RegimenDose, void> {
+  const openPause = history.pauses.find(pause => pause.endDate === null);
+  for (const [index, { effectiveDate, schedule }] of history.versions.entries()) {
+    const stopDates = [history.versions[index + 1]?.effectiveDate, openPause?.startDate];
+    const isOver = (date: LocalDate): boolean =>
+      hasCourseEnded(schedule, date) || stopDates.some(stopDate => stopDate && date >= stopDate);
+
+    let date = findDoseDay(schedule, getLaterDate(fromDate, effectiveDate), 1);
+    while (date !== null && !isOver(date)) {
+      yield* listDosesOnDate(history, date);
+      date = findDoseDay(schedule, addDays(date, 1), 1);
+    }
+  }
+}

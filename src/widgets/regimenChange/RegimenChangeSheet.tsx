@@ -1,0 +1,160 @@
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { saveMedicine } from '../../commands/medicines/saveMedicine';
+import { useCommand } from '../../commands/useCommand';
+import {
+  countRemovedDoses,
+  describeSavePlan,
+  getSaveTitle,
+} from '../../features/doses/saving/describeSavePlan';
+import { useSavePlan } from '../../features/doses/saving/medicineSave';
+import type { SaveKind } from '../../features/doses/saving/saveIntent';
+import {
+  getSavedVersion,
+  NO_CHOICES,
+  type SaveChoices,
+  type SavePlan,
+} from '../../features/doses/saving/savePlan';
+import type { Medicine, MedicineDraft } from '../../features/medicines/medicine';
+import type { RegimenVersion } from '../../features/medicines/regimen/regimen';
+import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
+import { useLocalization } from '../../shared/i18n/localization';
+import { createStyleHook } from '../../shared/theme/createStyleHook';
+import { addDays } from '../../shared/time/localDate';
+import { Notice } from '../../shared/ui/feedback/Notice';
+import { Icon } from '../../shared/ui/icons/Icon';
+import { DateRow } from '../../shared/ui/pickers/DateRow';
+import { ConfirmSheet } from '../../shared/ui/sheets/ConfirmSheet';
+import { Text } from '../../shared/ui/text/Text';
+import { RegimenComparison } from './RegimenComparison';
+import { SaveQuestions } from './SaveQuestions';
+import { StartChips } from './StartChips';
+
+export interface RegimenChangeSheetProps {
+  /** A valid draft of a saved medicine. */
+  draft: MedicineDraft;
+  onClose: () => void;
+  onSaved: () => void;
+}
+
+const SAVE_LABEL_KEYS = {
+  immediate: 'save.change',
+  change: 'save.change',
+  end: 'save.change',
+  postpone: 'save.change',
+  pause: 'save.pause',
+  resume: 'save.resume',
+} as const satisfies Record<SaveKind, string>;
+
+/** The version that the draft's regimen follows, or that it corrects. */
+function getPreviousVersion(plan: SavePlan, previous: Medicine): RegimenVersion {
+  return plan.startDate === null || plan.changeDate <= plan.time.today
+    ? getVersionOnDate(previous, plan.time.today)
+    : getVersionOnDate(plan.medicine, addDays(plan.changeDate, -1));
+}
+
+/** Asks when a change, a pause or a resumption starts, shows what it will do, and saves it. */
+export function RegimenChangeSheet({
+  draft,
+  onClose,
+  onSaved,
+}: RegimenChangeSheetProps): ReactNode {
+  const { t } = useTranslation(['regimenChange', 'common']);
+  const localization = useLocalization();
+  const styles = useStyles();
+  const saveDraft = useCommand(saveMedicine);
+  const [choices, setChoices] = useState(NO_CHOICES);
+  const plan = useSavePlan(draft, choices);
+
+  // The answers concern particular doses, so other dates need new answers.
+  function changeDates(dates: Pick<SaveChoices, 'start' | 'resumeDate'>): void {
+    setChoices({ ...NO_CHOICES, ...dates });
+  }
+
+  async function saveChange(): Promise<void> {
+    if ((await saveDraft(draft, choices)).isSuccess) {
+      onSaved();
+    }
+  }
+
+  if (!plan?.previous) {
+    return null;
+  }
+  const { today } = plan.time;
+  const title = getSaveTitle(plan, localization);
+  const removedDoseCount = countRemovedDoses(plan);
+  const saveLabel = t(plan.isComplete ? SAVE_LABEL_KEYS[plan.kind] : 'save.incomplete');
+  return (
+    <ConfirmSheet
+      isOpen
+      onClose={onClose}
+      title={title}
+      actions={[{ label: saveLabel, isDisabled: !plan.isComplete, onPress: saveChange }]}
+      cancelLabel={t('common:discardChanges.keepEditing')}
+    >
+      {plan.stepOptions === null && (
+        <RegimenComparison
+          previous={getPreviousVersion(plan, plan.previous)}
+          next={getSavedVersion(plan)}
+          startsNow={plan.changeDate <= today}
+        />
+      )}
+      {plan.dateBounds && (
+        <StartChips
+          label={title}
+          startDate={plan.startDate}
+          bounds={plan.dateBounds}
+          today={today}
+          onChange={start => changeDates({ start, resumeDate: choices.resumeDate })}
+        />
+      )}
+      {plan.kind === 'pause' && (
+        <View style={styles.inset}>
+          <DateRow
+            icon={CalendarCheck}
+            title={t('resumeDate')}
+            placeholder={t('noResumeDate')}
+            value={plan.resumeDate}
+            minimumDate={addDays(plan.startDate ?? today, 1)}
+            onChange={resumeDate => changeDates({ start: choices.start, resumeDate })}
+            onClear={() => changeDates({ start: choices.start, resumeDate: null })}
+          />
+        </View>
+      )}
+      <SaveQuestions
+        plan={plan}
+        choices={choices}
+        onChange={answer => setChoices({ ...choices, ...answer })}
+      />
+      {removedDoseCount > 0 && (
+        <Notice
+          tone="warning"
+          icon={Trash}
+          message={t('removedDoses', { count: removedDoseCount })}
+        />
+      )}
+      <View aria-live="polite" style={[styles.summary, styles.inset]}>
+        <Icon icon={Bell} color="accent" size={20} />
+        <View style={styles.sentences}>
+          {describeSavePlan(plan, localization).map(sentence => (
+            <Text key={sentence} variant="detail">
+              {sentence}
+            </Text>
+          ))}
+        </View>
+      </View>
+    </ConfirmSheet>
+  );
+}
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  inset: { paddingHorizontal: spacing.xs },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  sentences: { flex: 1, gap: 2 },
+}));
