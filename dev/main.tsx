@@ -8,6 +8,7 @@ import { StartupError } from './controls/StartupError';
 import { SystemUi } from './controls/SystemUi';
 import { applyScreenDimensions } from './device/applyScreenDimensions';
 import { applyTextScale } from './device/applyTextScale';
+import { cancelClicksAfterDrags } from './device/cancelClicksAfterDrags';
 import { createSimulator } from './device/createSimulator';
 import { getElement } from './getElement';
 import { parseLaunchOptions } from './launchOptions';
@@ -29,6 +30,7 @@ async function startPreview(): Promise<void> {
 
   applyScreenDimensions(getElement('screen'));
   applyTextScale(simulator.state.textScale);
+  cancelClicksAfterDrags(getElement('app'));
   appRoot.render(<App runtime={runtime} />);
   createRoot(getElement('system-ui')).render(<SystemUi simulator={simulator} />);
   createRoot(getElement('control-panel')).render(<ControlPanel simulator={simulator} />);

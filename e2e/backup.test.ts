@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
+import { TEST_PASSPHRASE } from '../dev/scenarios/testPassword';
 import { expect, test } from './support/fixtures';
-
-const PASSPHRASE = 'café on the corner';
 
 async function openBackupScreen(app) {
   await app.openTab('settings');
@@ -23,8 +22,8 @@ async function exportCsv(app, rowName) {
 
 async function saveBackup(app) {
   await app.pressButton('Create backup');
-  await app.fillField('Passphrase', PASSPHRASE);
-  await app.fillField('Repeat passphrase', PASSPHRASE);
+  await app.fillField('Passphrase', TEST_PASSPHRASE);
+  await app.fillField('Repeat passphrase', TEST_PASSPHRASE);
   const backupPath = await downloadFile(app, 'Save backup');
   await app.page.getByRole('heading', { name: 'Backup and export' }).waitFor();
   return backupPath;
@@ -40,7 +39,7 @@ async function eraseAllData(app) {
 
 async function restoreBackup(app, backupPath) {
   await app.chooseFile('Choose file', backupPath);
-  await app.fillField('Passphrase', PASSPHRASE);
+  await app.fillField('Passphrase', TEST_PASSPHRASE);
   await app.pressButton('Open backup');
   await app.pressButton('Restore this backup');
 }
@@ -72,16 +71,4 @@ test('data restored from Settings survives a restart', async ({ app, page, previ
 
   await app.openTab('settings');
   await expect(page.getByRole('button', { name: 'Zoë O’Neil' })).toBeVisible();
-});
-
-test('the dose history downloads as CSV', async ({ app }) => {
-  const csv = await exportCsv(app, 'Dose history');
-
-  expect(csv).toMatch(/^2027-01-31,Metformin,\d+,mg,Scheduled,\w+,2027-01-31T08:00:00-05:00,/m);
-});
-
-test('the readings download as CSV', async ({ app }) => {
-  const csv = await exportCsv(app, 'Readings');
-
-  expect(csv).toMatch(/^2027-01-\d\d,2027-01-\d\dT[\d:]+-05:00,Blood pressure,\d+,\d+,/m);
 });

@@ -1,27 +1,53 @@
+import { AppDriver, TAB_NAMES } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 
-test.beforeEach(async ({ page, preview }) => {
-  await preview.open({ scenario: 'demo' });
-  await page.getByRole('tab', { name: 'Settings' }).tap();
-  await page.getByRole('button', { name: 'Language' }).tap();
+const UNTRANSLATED_NAMES = /Doselight|CSV|PDF|HbA1c/g;
+
+/** The Latin words in the texts and screen-reader labels of all mounted screens. */
+async function listLatinWords(page) {
+  const texts = await page
+    .locator('#app *')
+    .evaluateAll(elements =>
+      elements.flatMap(element => [
+        element.textContent,
+        element.getAttribute('aria-label'),
+        element.getAttribute('placeholder'),
+      ]),
+    );
+  return [
+    ...new Set(
+      texts
+        .join(' ')
+        .replace(UNTRANSLATED_NAMES, '')
+        .match(/[a-z]+/gi),
+    ),
+  ];
+}
+
+// The user's own texts are Cyrillic, and each tab is mounted before the language changes.
+test.beforeEach(async ({ app, page, preview }) => {
+  await preview.open();
+  await app.completeOnboarding('Анна');
+  await app.pressButton('Add medicine');
+  await app.fillField('Name', 'Метформин');
+  await app.fillField('Dose', '1');
+  await app.pressButton('Save medicine');
+  await app.openTab('health');
+  await app.pressButton('Log reading');
+  await page.getByLabel('Systolic, mmHg').pressSequentially('1187652');
+  await app.pressButton('Save reading');
+  for (const tabName of TAB_NAMES) {
+    await app.openTab(tabName);
+  }
 });
 
-test('translates the tabs without a restart', async ({ page }) => {
-  await page.getByRole('radio', { name: 'Русский' }).tap();
+test('leaves no English text on any tab after a switch to Russian', async ({ app, page }) => {
+  await app.pressRow('Language');
 
-  await expect(page.getByRole('tab')).toHaveText([
-    'Сегодня',
-    'Лекарства',
-    'Здоровье',
-    'Динамика',
-    'Настройки',
-  ]);
-});
+  await app.selectOption('Русский');
 
-test('translates a screen that was mounted before the change', async ({ page }) => {
-  await page.getByRole('radio', { name: 'Español' }).tap();
-
-  await page.getByRole('tab', { name: 'Hoy' }).tap();
-
-  await expect(page.getByText(/^Próxima dosis/)).toBeVisible();
+  for (const tabName of TAB_NAMES) {
+    await new AppDriver(page, 'ru').openTab(tabName);
+    await expect.poll(() => listLatinWords(page)).toEqual([]);
+  }
 });

@@ -48,7 +48,7 @@ test.describe('in Settings', () => {
     await expect(app.getButton(app.t('common:cancel'))).toBeInViewport(FULLY_VISIBLE);
   });
 
-  test.skip('the tab labels grow as far as they fit', async ({ page, preview }) => {
+  test('the tab labels grow as far as they fit', async ({ page, preview }) => {
     await preview.open({ scenario: 'demo', textScale: 2 });
 
     await expect(page.getByRole('tab').getByText('Today')).toHaveCSS('font-size', /^1[34]/);

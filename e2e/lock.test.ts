@@ -28,14 +28,6 @@ test('blocks the input for 30 s after 5 incorrect passwords', async ({ app, page
   await expect(page.getByRole('timer')).toHaveText(/^Try again in (30|2\d) s$/);
 });
 
-test('keeps the block through a restart', async ({ app, page, preview }) => {
-  await app.failUnlockAttempts(5);
-
-  await preview.restart();
-
-  await expect(getPasswordField(page)).not.toBeEditable();
-});
-
 test('opens the previous screen by biometrics after 61 s in the background', async ({
   app,
   page,
@@ -87,18 +79,4 @@ test.describe('when the app locks over an open sheet', () => {
 
     await expect(page.getByRole('radio', { name: 'Dark' })).toBeInViewport();
   });
-});
-
-test('erases all data from the lock screen after two confirmations', async ({
-  app,
-  page,
-  preview,
-}) => {
-  await app.pressButton('Forgot password?');
-  await app.pressButton('Erase all data');
-
-  await app.pressButton('Erase everything');
-
-  await expect(page.getByLabel('Your name')).toBeEmpty();
-  expect(await preview.device.listPendingNotifications()).toEqual([]);
 });

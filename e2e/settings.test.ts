@@ -1,7 +1,19 @@
+import { TAB_NAMES } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 
 const PHOTO_PATH = 'android/app/src/main/res/mipmap-xxxhdpi/ic_launcher.png';
-const DARK_THEME_TEXT_COLOR = 'rgb(244, 243, 252)';
+const DARK_BACKGROUND = 'rgb(18, 16, 43)';
+const DARK_SURFACE = 'rgb(32, 29, 67)';
+
+/** The color of the topmost opaque view at the start edge, just above the tab bar. */
+function getScreenBackground(page) {
+  return page.getByRole('tablist').evaluate(tabBar =>
+    document
+      .elementsFromPoint(1, tabBar.getBoundingClientRect().top - 2)
+      .map(element => getComputedStyle(element).backgroundColor)
+      .find(color => color.startsWith('rgb(')),
+  );
+}
 
 function getProfileButton(app) {
   return app.getButton('Profile, Alex Rivera');
@@ -22,15 +34,16 @@ test.beforeEach(async ({ app, preview }) => {
   await app.openTab('settings');
 });
 
-test('turns dark on a light phone when Dark is chosen', async ({ page }) => {
-  await page.getByRole('button', { name: 'Theme' }).tap();
+test('turns every tab dark on a light phone when Dark is chosen', async ({ app, page }) => {
+  await app.pressRow('Theme');
 
-  await page.getByRole('radio', { name: 'Dark' }).tap();
+  await app.selectOption('Dark');
 
-  await expect(page.getByRole('heading', { name: 'Settings' })).toHaveCSS(
-    'color',
-    DARK_THEME_TEXT_COLOR,
-  );
+  await expect(page.getByRole('tablist')).toHaveCSS('background-color', DARK_SURFACE);
+  for (const tabName of TAB_NAMES) {
+    await app.openTab(tabName);
+    await expect.poll(() => getScreenBackground(page)).toBe(DARK_BACKGROUND);
+  }
 });
 
 test('keeps the picked photo after a restart', async ({ app, preview }) => {

@@ -1,3 +1,6 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
 // A layer may import the layers after it.
 const LAYERS = ['app', 'screens', 'widgets', 'commands', 'features', 'shared'];
 
@@ -25,12 +28,16 @@ const layerZones = LAYERS.map((layer, index) => ({
   message: `Imports run one way: ${LAYERS.join(' → ')}. Only index.js imports src/native.`,
 }));
 
-const featureZones = Object.entries(FEATURE_DEPENDENCIES).map(([feature, dependencies]) => ({
-  target: `src/features/${feature}`,
-  from: 'src/features',
-  except: [feature, ...dependencies],
-  message: `Features that ${feature} may import: ${dependencies.join(', ') || 'none'}.`,
-}));
+// A directory that FEATURE_DEPENDENCIES does not list may import no other feature.
+const featureZones = readdirSync(path.join(import.meta.dirname, '../src/features')).map(feature => {
+  const dependencies = FEATURE_DEPENDENCIES[feature] ?? [];
+  return {
+    target: `src/features/${feature}`,
+    from: 'src/features',
+    except: [feature, ...dependencies],
+    message: `Features that ${feature} may import: ${dependencies.join(', ') || 'none'}.`,
+  };
+});
 
 /** The `zones` option of import/no-restricted-paths. */
 export const IMPORT_ZONES = [

@@ -1,5 +1,12 @@
 import type { ForwardRefRenderFunction } from 'react';
-import { StyleSheet, Text, TextInput, type TextProps, type TextStyle } from 'react-native';
+import {
+  Dimensions,
+  StyleSheet,
+  Text,
+  TextInput,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 
 interface ForwardRefComponent {
   render: ForwardRefRenderFunction<unknown, TextProps>;
@@ -16,6 +23,15 @@ function getScaledStyle(props: TextProps, textScale: number): TextStyle {
   };
 }
 
+/** react-native-web reports a `fontScale` of 1, in a new object after each resize. */
+function reportFontScale(textScale: number): void {
+  const setFontScale = (): void => {
+    Dimensions.get('window').fontScale = textScale;
+  };
+  setFontScale();
+  Dimensions.addEventListener('change', setFontScale);
+}
+
 /**
  * Simulates the phone's text size setting, which react-native-web lacks. It drops the font scaling
  * props before they reach the DOM, so CSS cannot do this, and the render functions are wrapped.
@@ -24,6 +40,7 @@ export function applyTextScale(textScale: number): void {
   if (textScale === 1) {
     return;
   }
+  reportFontScale(textScale);
   for (const component of [Text, TextInput] as unknown as ForwardRefComponent[]) {
     const { render } = component;
     component.render = (props, ref) =>

@@ -65,6 +65,34 @@ body {
   outline: none;
 }
 
+/* Gives react-native-web's Switch (a track, a thumb and an input) the look that it has on iOS. */
+#app div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > :nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  > :nth-child(2) {
+    top: 2px;
+    left: 2px;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 0 !important;
+    background: #fff !important;
+  }
+
+  &:has(:checked) > :nth-child(2) {
+    left: 22px;
+  }
+
+  > input {
+    display: none;
+  }
+}
+
 :where(#system-ui, .system-dialog, .control-panel) :where(button, input, select) {
   border: 0;
   background: none;

@@ -1,7 +1,7 @@
+import { TEST_PASSPHRASE } from '../../dev/scenarios/testPassword';
 import type { ScreenFlow } from './ScreenFlow';
 
 const BACKUP_PATH = 'test/backup/fixtures/format-1.doselight';
-const PASSPHRASE = 'café on the corner';
 
 export const BACKUP_FLOWS: ScreenFlow[] = [
   {
@@ -24,8 +24,8 @@ export const BACKUP_FLOWS: ScreenFlow[] = [
       await app.fillField(t('backup:passphrase'), 'short');
       await app.pressButton(t('backup:create.save'));
       await capture('invalid passphrase');
-      await app.fillField(t('backup:passphrase'), PASSPHRASE);
-      await app.fillField(t('backup:create.confirmation'), PASSPHRASE);
+      await app.fillField(t('backup:passphrase'), TEST_PASSPHRASE);
+      await app.fillField(t('backup:create.confirmation'), TEST_PASSPHRASE);
       await device.setFault('fileDelay');
       await app.pressButton(t('backup:create.save'));
       await capture('create progress');
@@ -48,7 +48,7 @@ export const BACKUP_FLOWS: ScreenFlow[] = [
       await app.pressButton(t('backup:restore.open'));
       await app.waitForText(t('backup:passphraseError.wrong'));
       await capture('incorrect passphrase');
-      await app.fillField(t('backup:passphrase'), PASSPHRASE);
+      await app.fillField(t('backup:passphrase'), TEST_PASSPHRASE);
       await app.pressButton(t('backup:restore.open'));
       await app.waitForText(t('backup:summary.title'));
       await capture('review');

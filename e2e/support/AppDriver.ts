@@ -6,7 +6,9 @@ import type { Language } from '../../src/shared/i18n/languages';
 import type { Localization } from '../../src/shared/i18n/localization';
 import { swipeElement } from './swipeElement';
 
-type TabName = 'today' | 'medicines' | 'health' | 'insights' | 'settings';
+export const TAB_NAMES = ['today', 'medicines', 'health', 'insights', 'settings'] as const;
+
+type TabName = (typeof TAB_NAMES)[number];
 
 /** Operates the app in any language. Of two controls with one name, the later one is on top. */
 export class AppDriver {
@@ -96,8 +98,8 @@ export class AppDriver {
     }
   }
 
-  async completeOnboarding(): Promise<void> {
-    await this.fillField(this.t('profile:name.label'), 'Alex Rivera');
+  async completeOnboarding(name = 'Alex Rivera'): Promise<void> {
+    await this.fillField(this.t('profile:name.label'), name);
     await this.pressButton(this.t('profile:onboarding.continue'));
   }
 }

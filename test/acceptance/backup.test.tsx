@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { TEST_PASSPHRASE } from '../../dev/scenarios/testPassword';
 import { findProfile } from '../../src/features/profile/profileRepository';
-import { TEST_PASSPHRASE } from '../support/backup';
 import { chooseBackupFile, submitPassphrase, waitForProgressEnd } from '../support/backupScreens';
 import { fillField, pressButton } from '../support/controls';
 import { addMedicine, takeDose } from '../support/doses';

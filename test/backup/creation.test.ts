@@ -1,12 +1,13 @@
 import noop from 'lodash/noop';
 import once from 'lodash/once';
 
+import { TEST_PASSPHRASE } from '../../dev/scenarios/testPassword';
 import { createBackup } from '../../src/commands/backup/createBackup';
 import { encryptPayload } from '../../src/features/backup/backupFile';
 import { listSupplies } from '../../src/features/medicines/supply/supplyRepository';
 import { findProfile } from '../../src/features/profile/profileRepository';
 import { getSettings, updateSettings } from '../../src/features/settings/settingsRepository';
-import { getLastSavedFile, restoreFile, saveBackupFile, TEST_PASSPHRASE } from '../support/backup';
+import { getLastSavedFile, restoreFile, saveBackupFile } from '../support/backup';
 import { addMedicine, takeDose } from '../support/doses';
 import { startAppWithProfile } from '../support/renderApp';
 

@@ -1,12 +1,13 @@
 import noop from 'lodash/noop';
 
+import { TEST_PASSPHRASE } from '../../dev/scenarios/testPassword';
 import { restoreBackup } from '../../src/commands/backup/restoreBackup';
 import { decryptPayload } from '../../src/features/backup/backupFile';
 import { getBackupTables } from '../../src/features/backup/formats/backupFormats';
 import { parsePayload } from '../../src/features/backup/parsePayload';
 import { encodeUtf8 } from '../../src/shared/text/encodeUtf8';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { readFormat1File, TEST_PASSPHRASE } from '../support/backup';
+import { readFormat1File } from '../support/backup';
 import { TestApp } from '../support/TestApp';
 
 const SCHEDULE = {

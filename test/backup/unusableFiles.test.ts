@@ -1,10 +1,11 @@
 import noop from 'lodash/noop';
 
+import { TEST_PASSPHRASE } from '../../dev/scenarios/testPassword';
 import { decryptBackup } from '../../src/commands/backup/decryptBackup';
 import { pickBackupFile } from '../../src/commands/backup/pickBackupFile';
 import { encryptPayload } from '../../src/features/backup/backupFile';
 import { encodeUtf8 } from '../../src/shared/text/encodeUtf8';
-import { readFormat1File, TEST_PASSPHRASE } from '../support/backup';
+import { readFormat1File } from '../support/backup';
 import { TestApp } from '../support/TestApp';
 
 const VALID_BYTES = readFormat1File().bytes;

@@ -1,6 +1,10 @@
 import noop from 'lodash/noop';
 
-import { TEST_PASSWORD } from '../../dev/scenarios/testPassword';
+import {
+  NEW_TEST_PASSWORD,
+  TEST_PASSPHRASE,
+  TEST_PASSWORD,
+} from '../../dev/scenarios/testPassword';
 import { createBackup } from '../../src/commands/backup/createBackup';
 import { decryptBackup } from '../../src/commands/backup/decryptBackup';
 import { pickBackupFile } from '../../src/commands/backup/pickBackupFile';
@@ -48,10 +52,10 @@ import { updateLockState } from '../../src/features/lock/lockStateRepository';
 import { getMedicine } from '../../src/features/medicines/medicineRepository';
 import { buildMedicineDraft } from '../builders/buildMedicineDraft';
 import { buildReading, buildReadingReminder } from '../builders/buildReading';
-import { decryptFile, saveBackupFile, TEST_PASSPHRASE } from '../support/backup';
+import { decryptFile, saveBackupFile } from '../support/backup';
 import { editMedicine, getDose, startOn } from '../support/doses';
 import type { TestApp } from '../support/TestApp';
-import { NEW_PASSWORD, SHORT_COURSE, STORED_READING } from './fixture';
+import { SHORT_COURSE, STORED_READING } from './fixture';
 
 export interface CommandCase {
   command: (context: CommandContext, ...commandArguments: never[]) => Promise<unknown>;
@@ -161,7 +165,7 @@ export const COMMAND_CASES: CommandCase[] = [
     command: enableLock,
     async arrange(app) {
       await changeLockMode(app.context, 'off', TEST_PASSWORD);
-      return [{ lockMode: 'biometric', password: NEW_PASSWORD, hidesMedicineNames: true }];
+      return [{ lockMode: 'biometric', password: NEW_TEST_PASSWORD, hidesMedicineNames: true }];
     },
   },
   { command: changeLockMode, variant: 'off', arrange: () => ['off', TEST_PASSWORD] },
@@ -175,7 +179,7 @@ export const COMMAND_CASES: CommandCase[] = [
   },
   {
     command: changePassword,
-    arrange: () => [{ currentPassword: TEST_PASSWORD, newPassword: NEW_PASSWORD }],
+    arrange: () => [{ currentPassword: TEST_PASSWORD, newPassword: NEW_TEST_PASSWORD }],
   },
   { command: unlockWithPassword, arrange: () => [TEST_PASSWORD] },
   { command: unlockWithBiometrics, variant: 'success', arrange: () => [PROMPT] },

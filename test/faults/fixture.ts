@@ -6,15 +6,13 @@ import { TEST_PASSWORD } from '../../dev/scenarios/testPassword';
 import { enableLock } from '../../src/commands/lock/changeLockMode';
 import { saveProfile } from '../../src/commands/profile/saveProfile';
 import { insertReading } from '../../src/features/readings/readingRepository';
-import type { CryptoProvider } from '../../src/shared/platform/CryptoProvider';
 import { buildReading } from '../builders/buildReading';
 import { createFakeServicesFromState } from '../fakes/createFakeServices';
+import { createFastCrypto } from '../fakes/CryptoProvider';
 import { createFakeDatabaseDriver, type DatabaseFiles } from '../fakes/DatabaseDriver';
 import { createDeviceState, type DeviceState } from '../fakes/DeviceState';
 import { addMedicine } from '../support/doses';
 import { TestApp } from '../support/TestApp';
-
-export const NEW_PASSWORD = 'replacement';
 
 export const STORED_READING = buildReading();
 
@@ -24,21 +22,6 @@ export const SHORT_COURSE = {
   endDate: '2027-02-03',
   supply: { remainingUnits: 30, refillLeadDays: 7 },
 };
-
-/** WebCrypto with one PBKDF2 iteration, since the suite derives thousands of keys. */
-function createFastCrypto(): CryptoProvider {
-  const { subtle } = crypto;
-  return {
-    getRandomValues: array => crypto.getRandomValues(array),
-    subtle: {
-      importKey: subtle.importKey.bind(subtle),
-      encrypt: subtle.encrypt.bind(subtle),
-      decrypt: subtle.decrypt.bind(subtle),
-      deriveBits: (algorithm, key, bitLength) =>
-        subtle.deriveBits({ ...algorithm, iterations: 1 }, key, bitLength),
-    },
-  };
-}
 
 function startApp(state: DeviceState, databaseFiles: DatabaseFiles): Promise<TestApp> {
   return TestApp.startWithServices({

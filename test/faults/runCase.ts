@@ -1,7 +1,7 @@
 import omit from 'lodash/omit';
 import sortBy from 'lodash/sortBy';
 
-import { TEST_PASSWORD } from '../../dev/scenarios/testPassword';
+import { NEW_TEST_PASSWORD, TEST_PASSWORD } from '../../dev/scenarios/testPassword';
 import { getLockState } from '../../src/features/lock/lockStateRepository';
 import { isPasswordCorrect } from '../../src/features/lock/passwordRecord';
 import { FLAG_NAMES } from '../../src/shared/platform/FlagStore';
@@ -9,7 +9,7 @@ import { readAllData } from '../support/backup';
 import { listDelivered } from '../support/notifications';
 import type { TestApp } from '../support/TestApp';
 import type { CommandCase } from './commandCases';
-import { NEW_PASSWORD, runOnFixtureDevice } from './fixture';
+import { runOnFixtureDevice } from './fixture';
 import { type Fault, injectFault } from './injectFault';
 
 const UUID_PATTERN = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
@@ -27,7 +27,7 @@ async function checkPasswords({ services }: TestApp) {
   return (
     record && {
       acceptsTestPassword: await isPasswordCorrect(services.crypto, TEST_PASSWORD, record),
-      acceptsNewPassword: await isPasswordCorrect(services.crypto, NEW_PASSWORD, record),
+      acceptsNewPassword: await isPasswordCorrect(services.crypto, NEW_TEST_PASSWORD, record),
     }
   );
 }

@@ -1,4 +1,4 @@
-import { TEST_PASSWORD } from '../../dev/scenarios/testPassword';
+import { NEW_TEST_PASSWORD, TEST_PASSWORD } from '../../dev/scenarios/testPassword';
 import { changeLockMode } from '../../src/commands/lock/changeLockMode';
 import { changePassword } from '../../src/commands/lock/changePassword';
 import { unlockWithBiometrics, unlockWithPassword } from '../../src/commands/lock/unlockApp';
@@ -126,7 +126,8 @@ describe.each([
   ['enabling biometrics', password => changeLockMode(app.context, 'biometric', password)],
   [
     'changing the password',
-    currentPassword => changePassword(app.context, { currentPassword, newPassword: 'replacement' }),
+    currentPassword =>
+      changePassword(app.context, { currentPassword, newPassword: NEW_TEST_PASSWORD }),
   ],
 ])('%s', (_description, runCommand) => {
   it('refuses an incorrect password', async () => {

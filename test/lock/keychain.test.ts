@@ -1,6 +1,6 @@
 import { pbkdf2Sync } from 'node:crypto';
 
-import { TEST_PASSWORD } from '../../dev/scenarios/testPassword';
+import { NEW_TEST_PASSWORD, TEST_PASSWORD } from '../../dev/scenarios/testPassword';
 import { changeLockMode, enableLock } from '../../src/commands/lock/changeLockMode';
 import { changePassword } from '../../src/commands/lock/changePassword';
 import { unlockWithPassword } from '../../src/commands/lock/unlockApp';
@@ -10,7 +10,7 @@ import { startLockedApp } from '../support/lock';
 import { TestApp } from '../support/TestApp';
 
 const OPTIONS = { lockMode: 'password', password: TEST_PASSWORD, hidesMedicineNames: false };
-const CHANGE = { currentPassword: TEST_PASSWORD, newPassword: 'replacement' };
+const CHANGE = { currentPassword: TEST_PASSWORD, newPassword: NEW_TEST_PASSWORD };
 
 let app;
 

@@ -1,9 +1,10 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import { TEST_PASSWORD } from '../../dev/scenarios/testPassword';
+import { NEW_TEST_PASSWORD, TEST_PASSWORD } from '../../dev/scenarios/testPassword';
 import { unlockWithPassword } from '../../src/commands/lock/unlockApp';
 import { verifyPassword } from '../../src/commands/lock/verifyPassword';
 import { getSettings } from '../../src/features/settings/settingsRepository';
+import { createFastCrypto } from '../fakes/CryptoProvider';
 import { pressControl } from '../support/controls';
 import { startLockedApp, submitPasswordForm } from '../support/lock';
 import { renderApp, startAppWithProfile } from '../support/renderApp';
@@ -31,6 +32,7 @@ describe('with the lock off', () => {
 
   beforeEach(async () => {
     app = await startAppWithProfile();
+    app.services.crypto = createFastCrypto();
   });
 
   it.each(['Password', 'Password and Face ID'])('turns on the mode "%s"', async name => {
@@ -98,12 +100,12 @@ describe('with the password lock on', () => {
     await submitPasswordForm(
       {
         'Current password': TEST_PASSWORD,
-        'New password': 'replacement',
-        'Repeat new password': 'replacement',
+        'New password': NEW_TEST_PASSWORD,
+        'Repeat new password': NEW_TEST_PASSWORD,
       },
       'Save password',
     );
 
-    expect(await act(() => verifyPassword(app.context, 'replacement'))).toBe('success');
+    expect(await act(() => verifyPassword(app.context, NEW_TEST_PASSWORD))).toBe('success');
   });
 });

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { Dimensions, StyleSheet, type ViewStyle } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
-import { LargeTextProvider } from '../../src/shared/ui/layout/LargeTextProvider';
+import { LargeTextProvider } from '../../src/shared/ui/layout/useIsTextLarge';
 import { ItemRow } from '../../src/shared/ui/rows/ItemRow';
 import { pressControl } from '../support/controls';
 import { addMedicine } from '../support/doses';
@@ -46,15 +46,13 @@ it.each(['Today', 'Medicines', 'Health', 'Insights', 'Settings'])(
 
 // Yoga grows such a child to the height of the whole row, which displaces the row's later lines.
 it('grows nothing vertically inside the wrapping items of an ItemRow with large text', () => {
+  Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 2 } });
+
   renderComponent(
     <LargeTextProvider>
       <ItemRow leading={null} title="Metformin" />
     </LargeTextProvider>,
   );
-
-  fireEvent(screen.getByText(/^\s*$/, { includeHiddenElements: true }), 'layout', {
-    nativeEvent: { layout: { width: 320, height: 44 } },
-  });
 
   const childStyles = listWrappingItems().flatMap(listHostChildren).map(getStyle);
   expect(childStyles).not.toHaveLength(0);

@@ -4,6 +4,7 @@ import path from 'node:path';
 import noop from 'lodash/noop';
 import omit from 'lodash/omit';
 
+import { TEST_PASSPHRASE } from '../../dev/scenarios/testPassword';
 import { createBackup } from '../../src/commands/backup/createBackup';
 import { decryptBackup } from '../../src/commands/backup/decryptBackup';
 import { restoreBackup } from '../../src/commands/backup/restoreBackup';
@@ -25,8 +26,6 @@ interface StoredData {
   photo: string | null;
   photoFileCount: number;
 }
-
-export const TEST_PASSPHRASE = 'café on the corner';
 
 /** Holds the data of `startAppWithEveryField`, saved on 2027-02-01 at 09:05 in New York. */
 export function readFormat1File(): FileContents {

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { readFormat1File, TEST_PASSPHRASE } from './backup';
+import { TEST_PASSPHRASE } from '../../dev/scenarios/testPassword';
+import { readFormat1File } from './backup';
 import { fillField, pressButton } from './controls';
 import type { TestApp } from './TestApp';
 

@@ -5,12 +5,13 @@ import { enableLock } from '../../src/commands/lock/changeLockMode';
 import { saveLockState } from '../../src/commands/lock/saveLockState';
 import { unlockWithPassword } from '../../src/commands/lock/unlockApp';
 import { SECOND_MS } from '../../src/shared/time/durations';
+import { createFastCrypto } from '../fakes/CryptoProvider';
 import type { DeviceOptions } from '../fakes/DeviceState';
 import { fillField } from './controls';
 import { startAppWithProfile } from './renderApp';
 import type { TestApp } from './TestApp';
 
-/** The key derivation runs with its real iteration count, which is slow on a busy machine. */
+/** A key derivation with the real iteration count is slow on a busy machine. */
 const DERIVATION_TIMEOUT_MS = 20_000;
 
 /** Starts a new process on a device whose lock is on, with `TEST_PASSWORD`. */
@@ -19,6 +20,7 @@ export async function startLockedApp(
   options?: DeviceOptions,
 ): Promise<TestApp> {
   const app = await startAppWithProfile(options);
+  app.services.crypto = createFastCrypto();
   await enableLock(app.context, { lockMode, password: TEST_PASSWORD, hidesMedicineNames: false });
   await app.restartProcess();
   return app;

@@ -14,7 +14,7 @@ import type { ChoiceOption } from '../../shared/ui/choices/ChoiceProps';
 import { RadioList } from '../../shared/ui/choices/RadioList';
 import { Notice } from '../../shared/ui/feedback/Notice';
 import { FormScreen } from '../../shared/ui/layout/FormScreen';
-import { BIOMETRY_ICONS } from '../../widgets/lock/biometryIcons';
+import { BIOMETRY_ICONS } from '../../widgets/lock/BiometricUnlock';
 
 export function LockSettingsScreen({ navigation }: RootScreenProps<'LockSettings'>): ReactNode {
   const { t } = useTranslation('lock');

@@ -1,4 +1,7 @@
+import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import Info from 'lucide-react-native/icons/info';
+import ScanEye from 'lucide-react-native/icons/scan-eye';
+import ScanFace from 'lucide-react-native/icons/scan-face';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,12 +9,20 @@ import { unlockWithBiometrics } from '../../commands/lock/unlockApp';
 import { useCommand } from '../../commands/useCommand';
 import { useBiometryType } from '../../features/lock/useBiometryType';
 import { useLockMode } from '../../features/lock/useLockMode';
-import type { BiometricResult } from '../../shared/platform/Biometrics';
+import type { BiometricResult, BiometryType } from '../../shared/platform/Biometrics';
 import { useServices } from '../../shared/platform/ServicesContext';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { Button } from '../../shared/ui/buttons/Button';
 import { Notice } from '../../shared/ui/feedback/Notice';
-import { BIOMETRY_ICONS } from './biometryIcons';
+import type { IconComponent } from '../../shared/ui/icons/Icon';
+
+export const BIOMETRY_ICONS: Record<BiometryType, IconComponent> = {
+  faceId: ScanFace,
+  touchId: FingerprintPattern,
+  fingerprint: FingerprintPattern,
+  face: ScanFace,
+  iris: ScanEye,
+};
 
 /** In the biometric mode, prompts once by itself and then on each press of its button. */
 export function BiometricUnlock(): ReactNode {

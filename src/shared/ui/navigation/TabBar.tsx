@@ -6,6 +6,7 @@ import { createStyleHook } from '../../theme/createStyleHook';
 import type { IconComponent } from '../icons/Icon';
 import { useColumnLayout } from '../layout/useColumnLayout';
 import { TAB_PADDING, TabBarItem } from './TabBarItem';
+import { useTabLabelScale } from './useTabLabelScale';
 
 interface TabBarProps extends BottomTabBarProps {
   /** Each tab's icon, by route name. Its label is the screen's `title` option. */
@@ -15,6 +16,11 @@ interface TabBarProps extends BottomTabBarProps {
 export function TabBar({ state, descriptors, navigation, insets, icons }: TabBarProps): ReactNode {
   const styles = useStyles();
   const columns = useColumnLayout(state.routes.length, TAB_PADDING);
+  const tabs = state.routes.map(route => ({
+    route,
+    label: descriptors[route.key]?.options.title ?? route.name,
+  }));
+  const labelScale = useTabLabelScale(tabs.map(tab => tab.label));
 
   function selectTab(route: (typeof state.routes)[number], isSelected: boolean): void {
     const event = navigation.emit({
@@ -34,14 +40,18 @@ export function TabBar({ state, descriptors, navigation, insets, icons }: TabBar
       onLayout={columns.measureRow}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
-      {state.routes.map((route, index) => (
+      {tabs.map(({ route, label }, index) => (
         <TabBarItem
           key={route.key}
-          label={descriptors[route.key]?.options.title ?? route.name}
+          label={label}
           icon={icons[route.name]}
           isSelected={index === state.index}
+          maxLabelScale={labelScale.maxScale}
           minWidth={columns.minWidth}
-          onLabelLayout={event => columns.measureLabel(index, event)}
+          onLabelLayout={event => {
+            columns.measureLabel(index, event);
+            labelScale.measureLabel(label, event);
+          }}
           onPress={() => selectTab(route, index === state.index)}
         />
       ))}

@@ -18,6 +18,7 @@ interface TabBarItemProps {
   label: string;
   icon: IconComponent | undefined;
   isSelected: boolean;
+  maxLabelScale: number;
   minWidth: DimensionValue;
   onLabelLayout: (event: LayoutChangeEvent) => void;
   onPress: () => void;
@@ -27,6 +28,7 @@ export function TabBarItem({
   label,
   icon: Glyph,
   isSelected,
+  maxLabelScale,
   minWidth,
   onLabelLayout,
   onPress,
@@ -68,10 +70,11 @@ export function TabBarItem({
           </View>
         )}
         <Text
+          // A translation of the same width would not be measured without a new key.
+          key={label}
           variant="tabLabel"
           color={isSelected ? 'accent' : 'textSecondary'}
-          // Five larger labels do not fit in 320 points. A long press enlarges one on iOS.
-          maxFontSizeMultiplier={1}
+          maxFontSizeMultiplier={maxLabelScale}
           onLayout={onLabelLayout}
           isCentered
         >

@@ -1,12 +1,14 @@
-import { type ReactNode, useContext } from 'react';
-import { View } from 'react-native';
+import { createContext, type ReactNode, useContext } from 'react';
+import { type AccessibilityProps, View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
 import { type PressHandler, Touchable } from '../buttons/Touchable';
 import { SurfaceContext } from '../cards/SurfaceContext';
 import { useIsTextLarge } from '../layout/useIsTextLarge';
 import { Text } from '../text/Text';
-import { SwipeRowContext } from './SwipeRowContext';
+
+/** Screen readers offer actions only on the focused element, so a wrapper hands them to its row. */
+export const RowActionsContext = createContext<AccessibilityProps>({});
 
 interface ItemRowProps {
   /** A `GradientShape` of the default size. */
@@ -39,13 +41,13 @@ export function ItemRow({
   onPress,
   accessibilityLabel,
 }: ItemRowProps): ReactNode {
-  const swipeRow = useContext(SwipeRowContext);
+  const actionProps = useContext(RowActionsContext);
   const isInPaddedCard = useContext(SurfaceContext);
   const isTextLarge = useIsTextLarge();
   const styles = useStyles();
   const footerStyle = [styles.footer, !isTextLarge && styles.indented];
   const mainProps = {
-    ...swipeRow?.accessibilityProps,
+    ...actionProps,
     'aria-label': accessibilityLabel,
     style: [styles.main, !isTextLarge && styles.mainInline],
   };
@@ -80,10 +82,7 @@ export function ItemRow({
     <View style={!isInPaddedCard && styles.padded}>
       <View style={!isTextLarge && styles.line}>
         {onPress ? (
-          <Touchable
-            {...mainProps}
-            onPress={() => (swipeRow?.hasDragged() ? undefined : onPress())}
-          >
+          <Touchable {...mainProps} onPress={onPress}>
             {content}
           </Touchable>
         ) : (

@@ -1,13 +1,13 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useLayoutEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { type AccessibilityProps, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { createStyleHook } from '../../theme/createStyleHook';
 import { IconButton } from '../buttons/IconButton';
 import type { PressHandler } from '../buttons/Touchable';
-import { type SwipeRow, SwipeRowContext } from './SwipeRowContext';
+import { RowActionsContext } from './ItemRow';
 
 const DELETE_BUTTON_WIDTH = 72;
 
@@ -29,28 +29,11 @@ export function SwipeToDeleteRow({
 }: SwipeToDeleteRowProps): ReactNode {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const hasDraggedRef = useRef(false);
   const [isRevealed, setIsRevealed] = useRecyclingState(false, [itemKey]);
 
   useLayoutEffect(() => {
     swipeableRef.current?.reset();
-    hasDraggedRef.current = false;
   }, [itemKey]);
-
-  function handleTouchStart(): boolean {
-    hasDraggedRef.current = false;
-    return false;
-  }
-
-  function handleDragStart(): void {
-    hasDraggedRef.current = true;
-    setIsRevealed(true);
-  }
-
-  function handleClose(): void {
-    hasDraggedRef.current = false;
-    setIsRevealed(false);
-  }
 
   function handleDeletePress(): unknown {
     swipeableRef.current?.close();
@@ -74,16 +57,13 @@ export function SwipeToDeleteRow({
     );
   }
 
-  const swipeRow: SwipeRow = {
-    accessibilityProps: {
-      accessibilityActions: [{ name: 'delete', label: deleteLabel }],
-      onAccessibilityAction: event => {
-        if (event.nativeEvent.actionName === 'delete') {
-          onDelete();
-        }
-      },
+  const actionProps: AccessibilityProps = {
+    accessibilityActions: [{ name: 'delete', label: deleteLabel }],
+    onAccessibilityAction: event => {
+      if (event.nativeEvent.actionName === 'delete') {
+        onDelete();
+      }
     },
-    hasDragged: () => hasDraggedRef.current,
   };
 
   return (
@@ -91,11 +71,11 @@ export function SwipeToDeleteRow({
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderDeleteAction}
-      onSwipeableOpenStartDrag={handleDragStart}
-      onSwipeableClose={handleClose}
+      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+      onSwipeableClose={() => setIsRevealed(false)}
     >
-      <View onStartShouldSetResponderCapture={handleTouchStart} style={styles.content}>
-        <SwipeRowContext value={swipeRow}>{children}</SwipeRowContext>
+      <View style={styles.content}>
+        <RowActionsContext value={actionProps}>{children}</RowActionsContext>
       </View>
     </Swipeable>
   );

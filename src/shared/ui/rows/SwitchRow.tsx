@@ -1,16 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Switch, View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
-import { motion } from '../../theme/tokens';
+import { useTheme } from '../../theme/ThemeProvider';
 import { Touchable } from '../buttons/Touchable';
 import { useIsTextLarge } from '../layout/useIsTextLarge';
 import { RowContent, type RowContentProps } from './RowContent';
-
-const THUMB_SIZE = 24;
-const THUMB_TRAVEL = 20;
-const TRACK_PADDING = 3;
 
 interface SwitchRowProps extends Pick<RowContentProps, 'title' | 'icon' | 'description'> {
   value: boolean;
@@ -21,15 +16,18 @@ interface SwitchRowProps extends Pick<RowContentProps, 'title' | 'icon' | 'descr
 export function SwitchRow({ value, onChange, ...contentProps }: SwitchRowProps): ReactNode {
   const isTextLarge = useIsTextLarge();
   const styles = useStyles();
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: motion.shortDurationMs }) },
-    ],
-  }));
+  const { colors } = useTheme();
 
-  const track = (
-    <View style={[styles.track, value && styles.checkedTrack]}>
-      <Animated.View style={[styles.thumb, thumbStyle]} />
+  // The row handles the press, since a Switch that takes touches would bypass the touch guard.
+  const indicator = (
+    <View aria-hidden style={styles.indicator}>
+      <Switch
+        value={value}
+        focusable={false}
+        trackColor={{ false: colors.iconMuted, true: colors.accent }}
+        ios_backgroundColor={colors.iconMuted}
+        thumbColor={colors.onGradient}
+      />
     </View>
   );
 
@@ -39,31 +37,17 @@ export function SwitchRow({ value, onChange, ...contentProps }: SwitchRowProps):
       aria-label={contentProps.title}
       accessibilityHint={contentProps.description}
       aria-checked={value}
-
       onPress={() => onChange(!value)}
     >
       {isTextLarge ? (
-        <RowContent {...contentProps} trailing={track} />
+        <RowContent {...contentProps} trailing={indicator} />
       ) : (
-        <RowContent {...contentProps} indicator={track} />
+        <RowContent {...contentProps} indicator={indicator} />
       )}
     </Touchable>
   );
 }
 
-const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
-  track: {
-    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
-    marginVertical: spacing.xs,
-    padding: TRACK_PADDING,
-    borderRadius: radius.full,
-    backgroundColor: colors.iconMuted,
-  },
-  checkedTrack: { backgroundColor: colors.accent },
-  thumb: {
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
-    borderRadius: radius.full,
-    backgroundColor: colors.surface,
-  },
+const useStyles = createStyleHook(({ spacing }) => ({
+  indicator: { alignItems: 'flex-start', marginVertical: spacing.xs, pointerEvents: 'none' },
 }));

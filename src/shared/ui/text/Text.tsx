@@ -6,6 +6,7 @@ import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/ThemeProvider';
 import { LARGE_TEXT_METRICS, type TextVariant } from '../../theme/typography';
 import { useIsTextLarge } from '../layout/useIsTextLarge';
+import { insertSoftHyphens } from './insertSoftHyphens';
 
 interface TextProps extends NativeTextProps {
   /** Defaults to `body`. */
@@ -20,6 +21,7 @@ export function Text({
   color = 'textPrimary',
   isCentered = false,
   style,
+  children,
   ...textProps
 }: TextProps): ReactNode {
   const { colors, typography } = useTheme();
@@ -29,6 +31,7 @@ export function Text({
 
   return (
     <NativeText
+      android_hyphenationFrequency={isTextLarge ? 'normal' : undefined}
       {...textProps}
       style={[
         styles.wrapping,
@@ -38,7 +41,9 @@ export function Text({
         isCentered && styles.centered,
         style,
       ]}
-    />
+    >
+      {isTextLarge && typeof children === 'string' ? insertSoftHyphens(children) : children}
+    </NativeText>
   );
 }
 
