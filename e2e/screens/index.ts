@@ -3,6 +3,7 @@ import { ERROR_FLOWS } from './errors';
 import { FIRST_LAUNCH_FLOWS } from './firstLaunch';
 import { HEALTH_FLOWS } from './health';
 import { LOCK_FLOWS } from './lock';
+import { MANAGE_READINGS_FLOWS } from './manageReadings';
 import { MEDICINE_EDITOR_FLOWS } from './medicineEditor';
 import { MEDICINE_FLOWS } from './medicines';
 import { SETTINGS_FLOWS } from './settings';
@@ -15,6 +16,7 @@ export const SCREEN_FLOWS = [
   ...MEDICINE_FLOWS,
   ...MEDICINE_EDITOR_FLOWS,
   ...HEALTH_FLOWS,
+  ...MANAGE_READINGS_FLOWS,
   ...SETTINGS_FLOWS,
   ...LOCK_FLOWS,
   ...BACKUP_FLOWS,

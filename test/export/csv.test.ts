@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 
 import { logDose } from '../../src/commands/doses/logDose';
 import { exportCsv } from '../../src/commands/export/exportCsv';
+import { upsertUserKind } from '../../src/features/readings/kinds/kindRepository';
 import { updateSettings } from '../../src/features/settings/settingsRepository';
 import { addDays } from '../../src/shared/time/localDate';
 import { getLastSavedFile } from '../support/backup';
@@ -119,6 +120,24 @@ describe('readings CSV', () => {
       '2027-02-01,2027-02-01T06:31:00-05:00,Blood pressure,120,80,68,,,,,,,Normal,',
       '2027-02-01,2027-02-01T06:32:00-05:00,Blood sugar,,,,130,,,,,Fasting,High,',
     ]);
+  });
+
+  it('appends two columns for the readings of added kinds', async () => {
+    const app = await startAppWithReadings([{ kindId: 'temperature', value1: 37.24 }]);
+    upsertUserKind(app.database, { id: 'waist', type: 'custom', name: '=Waist', unit: 'cm' });
+    insertReadings(app, { kindId: 'waist', value1: 91.5, localTime: '06:31' });
+
+    expect(await exportLines(app, 'readings')).toEqual([
+      expect.stringMatching(/,Range,Note,Value,Unit$/),
+      '2027-02-01,2027-02-01T06:30:00-05:00,Temperature,,,,,,,,,,,,37.2,°C',
+      `2027-02-01,2027-02-01T06:31:00-05:00,"'=Waist",,,,,,,,,,,,91.5,cm`,
+    ]);
+  });
+
+  it('writes a pulse of its own into the pulse column', async () => {
+    const app = await startAppWithReadings([{ kindId: 'pulse', value1: 91 }]);
+
+    expect(await exportColumn(app, 'readings', 'Pulse (bpm)')).toEqual(['91']);
   });
 
   it("converts to the user's unit", async () => {

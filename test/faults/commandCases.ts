@@ -37,6 +37,12 @@ import {
 import { pickPhoto } from '../../src/commands/profile/pickPhoto';
 import { saveProfile } from '../../src/commands/profile/saveProfile';
 import {
+  deleteUserKind,
+  saveTargetRanges,
+  saveUserKind,
+  setKindEnabled,
+} from '../../src/commands/readings/changeReadingKinds';
+import {
   deleteReadingReminder,
   saveReadingReminder,
 } from '../../src/commands/readings/changeReadingReminders';
@@ -74,6 +80,7 @@ const NEW_PROFILE = {
   allergies: '',
   photo: { kind: 'picked', jpegBase64: '/9j/BBBB' },
 };
+const SYMPTOM = { id: 'headache', type: 'symptom', name: 'Headache', unit: '' };
 const PROMPT = { title: 'Unlock', cancelLabel: 'Cancel' };
 const REPORT_RANGE = { startDate: '2027-02-01', endDate: '2027-02-02' };
 
@@ -140,6 +147,19 @@ export const COMMAND_CASES: CommandCase[] = [
   },
 
   { command: saveReading, arrange: () => [buildReading({ kindId: 'weight' })] },
+  { command: setKindEnabled, arrange: () => ['temperature', true] },
+  { command: saveUserKind, arrange: () => [SYMPTOM] },
+  {
+    command: deleteUserKind,
+    async arrange(app) {
+      await saveUserKind(app.context, SYMPTOM);
+      return [SYMPTOM.id];
+    },
+  },
+  {
+    command: saveTargetRanges,
+    arrange: () => ['inr', [{ valueColumn: 'value1', context: null, minValue: 2, maxValue: 3 }]],
+  },
   { command: saveReadingReminder, arrange: () => [buildReadingReminder()] },
   {
     command: deleteReadingReminder,

@@ -5,6 +5,11 @@ import { useProfile } from '../../features/profile/useProfile';
 import { BackupAndExportScreen } from '../../screens/backup/BackupAndExportScreen';
 import { CreateBackupScreen } from '../../screens/backup/CreateBackupScreen';
 import { RestoreBackupScreen } from '../../screens/backup/RestoreBackupScreen';
+import { ManageReadingsScreen } from '../../screens/health/manage/ManageReadingsScreen';
+import { ReadingKindsScreen } from '../../screens/health/manage/ReadingKindsScreen';
+import { ReadingReminderScreen } from '../../screens/health/manage/ReadingReminderScreen';
+import { TargetRangeScreen } from '../../screens/health/manage/TargetRangeScreen';
+import { UserKindScreen } from '../../screens/health/manage/UserKindScreen';
 import { HistoryScreen } from '../../screens/history/HistoryScreen';
 import { ChangeLockModeScreen } from '../../screens/lock/ChangeLockModeScreen';
 import { ChangePasswordScreen } from '../../screens/lock/ChangePasswordScreen';
@@ -37,6 +42,11 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="History" component={HistoryScreen} />
           <Stack.Screen name="LogDose" component={LogDoseScreen} />
           <Stack.Screen name="ReadingEditor" component={ReadingEditorScreen} />
+          <Stack.Screen name="ManageReadings" component={ManageReadingsScreen} />
+          <Stack.Screen name="ReadingKinds" component={ReadingKindsScreen} />
+          <Stack.Screen name="UserKind" component={UserKindScreen} />
+          <Stack.Screen name="TargetRange" component={TargetRangeScreen} />
+          <Stack.Screen name="ReadingReminder" component={ReadingReminderScreen} />
           <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
           <Stack.Screen name="ReminderSettings" component={ReminderSettingsScreen} />
           <Stack.Screen name="LockSettings" component={LockSettingsScreen} />

@@ -7,11 +7,13 @@ import {
   type ProfileDraft,
 } from '../../features/profile/profileDraft';
 import { findProfile, replaceProfile } from '../../features/profile/profileRepository';
+import { updateSettings } from '../../features/settings/settingsRepository';
+import { getRegionalUnits } from '../../features/settings/units';
 import type { CommandContext } from '../CommandContext';
 import { replacePhoto } from '../files/replacePhoto';
 import { runWrite } from '../runWrite';
 
-/** Creates or updates the profile. */
+/** Creates or updates the profile. Creating it also sets the units of the phone's region. */
 export async function saveProfile(context: CommandContext, draft: ProfileDraft): Promise<void> {
   const nameError = findNameError(draft.name);
   if (nameError !== null) {
@@ -21,8 +23,12 @@ export async function saveProfile(context: CommandContext, draft: ProfileDraft):
     throw new RangeError(`draft.allergies must have at most ${MAX_ALLERGIES_LENGTH} characters`);
   }
   await replacePhoto(context, draft.photo, photoFileName =>
-    runWrite(context, ['profile'], (database, time) => {
-      const { id, createdAt } = findProfile(database) ?? {
+    runWrite(context, ['profile', 'settings', 'readings'], (database, time) => {
+      const profile = findProfile(database);
+      if (profile === null) {
+        updateSettings(database, getRegionalUnits(context.services.locale.getRegion()));
+      }
+      const { id, createdAt } = profile ?? {
         id: createUuid(),
         createdAt: time.nowMs,
       };

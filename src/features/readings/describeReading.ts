@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 
 import type { Localization } from '../../shared/i18n/localization';
+import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
 import {
   formatChange,
   formatFieldNumber,
@@ -46,10 +47,12 @@ export function listReadingDetails(
     const value = reading[field.column];
     return (
       value !== null &&
-      t('readings:fieldDetail.normal', {
-        field: formatLabel(field.name, localization),
-        value: formatFieldNumber(field, value, localization),
-      })
+      preventLineBreaks(
+        t('readings:fieldDetail.normal', {
+          field: formatLabel(field.name, localization),
+          value: formatFieldNumber(field, value, localization),
+        }),
+      )
     );
   });
   return compact([

@@ -1,11 +1,11 @@
 import compact from 'lodash/compact';
 
 import type { Localization } from '../../shared/i18n/localization';
-import { appendUnit, formatFieldNumber } from './formatReading';
+import { appendUnit, formatFieldNumber, formatFieldNumbers, formatReading } from './formatReading';
 import { formatLabel } from './kinds/label';
 import { listFields, type ReadingField, type ReadingKind } from './kinds/readingKind';
 import type { ListedReading, Reading, ReadingContext } from './reading';
-import { findThresholds } from './readingFlag';
+import { findThresholds, getFieldFlag, getReadingFlag } from './readingFlag';
 
 /** "Systolic" or "Fasting": what tells one of a kind's thresholds from the others. */
 export function formatThresholdsName(
@@ -45,6 +45,30 @@ export function describeThresholds(
         });
       }),
     );
+}
+
+/** "Why 150/95 mmHg shows as high". If only the pulse is flagged, the question is about that. */
+export function formatFlagQuestion(
+  kind: ReadingKind,
+  reading: ListedReading,
+  localization: Localization,
+): string {
+  const { t } = localization;
+  const flag = getReadingFlag(kind, reading) ?? 'normal';
+  for (const field of flag === 'normal' ? kind.optionalFields : []) {
+    const fieldFlag = getFieldFlag(kind, field, reading);
+    if (fieldFlag === 'low' || fieldFlag === 'high') {
+      const value = appendUnit(
+        formatFieldNumbers([field], reading, localization),
+        field.unit,
+        localization,
+      );
+      return t(`readings:thresholds.title.${fieldFlag}`, { value });
+    }
+  }
+  return t(`readings:thresholds.title.${flag}`, {
+    value: formatReading(kind, reading, localization),
+  });
 }
 
 /** How the thresholds of `kind` apply to `reading`, and whose they are. */

@@ -35,11 +35,13 @@ function getFlagBounds({ isInteger, unit }: ReadingField, thresholds: Thresholds
 
   /** The lower (-1) or upper (1) end of the stored values that are shown like `threshold`. */
   function getRoundingBoundary(threshold: number, direction: -1 | 1): number {
+    const shownThreshold = roundToDisplayValue(threshold, unit);
     if (isInteger) {
-      return threshold + direction / 2;
+      // Sleep is shown to the minute, although its thresholds are shown in hours.
+      return convertToStoredValue(shownThreshold, unit) + direction / 2;
     }
     const offset = (direction * 10 ** -unit.fractionDigits) / 2 - CONVERSION_TOLERANCE;
-    return convertToStoredValue(roundToDisplayValue(threshold, unit) + offset, unit);
+    return convertToStoredValue(shownThreshold + offset, unit);
   }
 
   return {

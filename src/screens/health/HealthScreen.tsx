@@ -1,60 +1,79 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 
+import { useReadingKinds } from '../../features/readings/kinds/kindRepository';
+import { filterReadings, useReadingListState } from '../../features/readings/readingListSlice';
 import { useReadingPages } from '../../features/readings/readingPages';
 import { useRootNavigation } from '../../shared/navigation/routes';
-import { FloatingAddButton } from '../../shared/ui/buttons/FloatingAddButton';
+import { Button } from '../../shared/ui/buttons/Button';
+import { IconButton } from '../../shared/ui/buttons/IconButton';
 import { ChoiceChips } from '../../shared/ui/choices/ChoiceChips';
-import { EmptyState } from '../../shared/ui/feedback/EmptyState';
 import { QueryView } from '../../shared/ui/feedback/QueryView';
-import { ScreenScrollView } from '../../shared/ui/layout/ScreenScrollView';
 import { TabScreen } from '../../shared/ui/layout/TabScreen';
 import { useKindOptions } from '../../widgets/readings/choiceOptions';
-import { getKindAppearance } from '../../widgets/readings/kindAppearance';
+import { EmptyReadingList } from './EmptyReadingList';
 import { ReadingList } from './ReadingList';
+import { ReadingTiles } from './ReadingTiles';
 
 export function HealthScreen(): ReactNode {
   const { t } = useTranslation(['readings', 'navigation']);
   const navigation = useRootNavigation();
-  const categoryOptions = useKindOptions();
-  const [category, setCategory] = useState<string | null>(null);
-  const query = useReadingPages(category);
+  const dispatch = useDispatch();
+  const kindOptions = useKindOptions();
+  const listState = useReadingListState();
+  // The filter can name a kind that has since been disabled or deleted.
+  const kind = useReadingKinds().find(({ id, isEnabled }) => isEnabled && id === listState.kindId);
+  const kindId = kind?.id ?? null;
+  const query = useReadingPages(kindId);
 
   function openEditor(): void {
-    navigation.navigate('ReadingEditor', { kindId: category ?? undefined });
+    navigation.navigate('ReadingEditor', { kindId: kind?.id });
   }
 
-  const categoryChips = (
-    <ChoiceChips<string | null>
-      label={t('categoryLabel')}
-      options={[{ value: null, label: t('all') }, ...categoryOptions]}
-      value={category}
-      onChange={setCategory}
-    />
-  );
-
   return (
-    <TabScreen title={t('navigation:health')} toolbar={categoryChips}>
+    <TabScreen
+      title={t('navigation:health')}
+      actions={
+        <>
+          <Button
+            variant="surface"
+            isCompact
+            icon={SlidersHorizontal}
+            label={t('manage.title')}
+            onPress={() => navigation.navigate('ManageReadings')}
+          />
+          <IconButton
+            variant="primary"
+            icon={Plus}
+            accessibilityLabel={t('logReading')}
+            onPress={openEditor}
+          />
+        </>
+      }
+      toolbar={
+        <ChoiceChips<string | null>
+          label={t('categoryLabel')}
+          options={[{ value: null, label: t('all') }, ...kindOptions]}
+          value={kindId}
+          onChange={value => dispatch(filterReadings(value))}
+        />
+      }
+    >
       <QueryView query={query}>
         {({ pages }) =>
           pages.some(page => page.readings.length > 0) ? (
-            <>
-              <ReadingList
-                key={category}
-                pages={pages}
-                onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
-              />
-              <FloatingAddButton accessibilityLabel={t('logReading')} onPress={openEditor} />
-            </>
+            <ReadingList
+              // A new key resets the scroll position.
+              key={`${kindId} ${listState.revealedReadingId}`}
+              header={kind ? null : <ReadingTiles />}
+              pages={pages}
+              onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+            />
           ) : (
-            <ScreenScrollView>
-              <EmptyState
-                {...getKindAppearance({ type: 'bp' })}
-                title={t('empty.all')}
-                action={{ icon: Plus, label: t('logReading'), onPress: openEditor }}
-              />
-            </ScreenScrollView>
+            <EmptyReadingList kind={kind} onLogPress={openEditor} />
           )
         }
       </QueryView>

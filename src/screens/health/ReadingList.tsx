@@ -13,14 +13,15 @@ import { ReadingRow } from '../../widgets/readings/ReadingRow';
 import { ThresholdsSheet } from '../../widgets/readings/ThresholdsSheet';
 
 interface ReadingListProps {
+  header: ReactElement | null;
   pages: ReadingPage[];
   onEndReached: () => void;
 }
 
-export function ReadingList({ pages, onEndReached }: ReadingListProps): ReactNode {
+export function ReadingList({ header, pages, onEndReached }: ReadingListProps): ReactNode {
   const formatter = useFormatter();
   const today = useToday();
-  const contentPadding = useContentPadding({ hasAddButton: true });
+  const contentPadding = useContentPadding();
   const [explainedReading, setExplainedReading] = useState<ListedReading | null>(null);
   const readings = useMemo(() => pages.flatMap(page => page.readings), [pages]);
 
@@ -49,8 +50,7 @@ export function ReadingList({ pages, onEndReached }: ReadingListProps): ReactNod
   return (
     <>
       <FlashList
-        // A new latest reading resets the scroll position, so that it is in view after its save.
-        key={readings[0]?.id}
+        ListHeaderComponent={header}
         data={readings}
         renderItem={renderReading}
         keyExtractor={reading => reading.id}

@@ -1,6 +1,5 @@
-import isEmpty from 'lodash/isEmpty';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { readEditorData } from '../../features/readings/form/readEditorData';
@@ -15,7 +14,6 @@ import { Card } from '../../shared/ui/cards/Card';
 import { ChoiceChips } from '../../shared/ui/choices/ChoiceChips';
 import { TextField } from '../../shared/ui/fields/TextField';
 import { FormScreen } from '../../shared/ui/layout/FormScreen';
-import type { ScreenScrollViewRef } from '../../shared/ui/layout/ScreenScrollView';
 import { DiscardChangesGuard } from '../../shared/ui/navigation/DiscardChangesGuard';
 import { useKindOptions } from '../../widgets/readings/choiceOptions';
 import { useDeleteReading } from '../../widgets/readings/useDeleteReading';
@@ -31,7 +29,6 @@ export function ReadingEditorScreen({
   const localization = useLocalization();
   const database = useDatabase();
   const kindOptions = useKindOptions();
-  const scrollRef = useRef<ScreenScrollViewRef>(null);
   const deleteWithUndo = useDeleteReading();
   const [isFinished, setIsFinished] = useState(false);
   // Read once, so that the screen does not change while it closes after a save or a deletion.
@@ -42,18 +39,8 @@ export function ReadingEditorScreen({
   const isNew = original === null;
   const latestReading = latestReadings[kind.id];
 
-  async function handleSave(): Promise<void> {
-    const { dateTime: dateTimeError, ...valueErrors } = await form.submitForm();
-    if (!isEmpty(valueErrors)) {
-      scrollRef.current?.scrollTo({ y: 0 });
-    } else if (dateTimeError) {
-      scrollRef.current?.scrollToEnd();
-    }
-  }
-
   return (
     <FormScreen
-      scrollRef={scrollRef}
       title={isNew ? t('editor.newTitle') : formatLabel(kind.name, localization)}
       action={
         !isNew && (
@@ -76,7 +63,15 @@ export function ReadingEditorScreen({
           />
         )
       }
-      footer={<Button label={t('editor.save')} isDisabled={isFinished} onPress={handleSave} />}
+      // The key makes it a new control, so that a double tap does not save the next kind's form too.
+      footer={
+        <Button
+          key={kind.id}
+          label={t('editor.save')}
+          isDisabled={isFinished}
+          onPress={form.submitForm}
+        />
+      }
     >
       <Card>
         <KindFields key={kind.id} form={form} autoFocus={isNew} />

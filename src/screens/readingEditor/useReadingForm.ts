@@ -45,8 +45,7 @@ export interface ReadingForm {
   changeValues: (changes: Partial<ReadingFormValues>) => void;
   changeKind: (kindId: string) => void;
   markTouched: (column: ValueColumn) => void;
-  /** Resolves with the errors that prevented the save. */
-  submitForm: () => Promise<ReadingFormErrors>;
+  submitForm: () => Promise<void>;
 }
 
 interface EditorState {
@@ -155,10 +154,6 @@ export function useReadingForm(
       })),
     changeKind: kindId => formik.resetForm({ values: { ...state, kindId } }),
     markTouched: column => void formik.setFieldTouched(column),
-    async submitForm() {
-      const submissionErrors = validateSubmission(state);
-      await formik.submitForm();
-      return submissionErrors;
-    },
+    submitForm: formik.submitForm,
   };
 }

@@ -51,6 +51,8 @@ export interface Formatter {
   /** Like `formatRelativeDate`, for the middle of a sentence. */
   formatInlineRelativeDate: (date: LocalDate, today: LocalDate) => string;
   formatWeekday: (weekday: Weekday, style: WeekdayStyle) => string;
+  /** "Mon, Wed, Fri", starting with the region's first weekday. */
+  formatWeekdays: (weekdays: readonly Weekday[]) => string;
   /** "18 min", "10 h" or "5 h 40 min". */
   formatDuration: (minuteCount: number) => string;
 }
@@ -68,6 +70,10 @@ export function createFormatter(i18n: I18n, locale: FormatterLocale): Formatter 
   const t = i18n.getFixedT(language, 'units');
   const localeTag = `${language}-${region}`;
   const firstWeekday = getFirstWeekday(region);
+  const orderedWeekdays = [
+    ...WEEKDAYS.slice(firstWeekday - 1),
+    ...WEEKDAYS.slice(0, firstWeekday - 1),
+  ];
   const { momentLocale, weekdaySeparator, ...patterns } = getDateLocale(language, region);
   const datePatterns: Record<DateStyle, string> = {
     ...patterns,
@@ -131,7 +137,7 @@ export function createFormatter(i18n: I18n, locale: FormatterLocale): Formatter 
     language,
     localeTag,
     decimalSeparator: formatNumber(1.5).charAt(1),
-    orderedWeekdays: [...WEEKDAYS.slice(firstWeekday - 1), ...WEEKDAYS.slice(0, firstWeekday - 1)],
+    orderedWeekdays,
     formatNumber,
     formatPercent: percent => percentFormat.format(percent / 100),
     formatTime: time =>
@@ -140,6 +146,11 @@ export function createFormatter(i18n: I18n, locale: FormatterLocale): Formatter 
     formatRelativeDate: (date, today) => formatDay(date, today, 'day'),
     formatInlineRelativeDate: (date, today) => formatDay(date, today, 'inlineDay'),
     formatWeekday,
+    formatWeekdays: weekdays =>
+      orderedWeekdays
+        .filter(weekday => weekdays.includes(weekday))
+        .map(weekday => formatWeekday(weekday, 'short'))
+        .join(', '),
     formatDuration,
   };
 }

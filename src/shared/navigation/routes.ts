@@ -8,7 +8,8 @@ export type TabParamList = {
   Today: undefined;
   Medicines: undefined;
   Health: undefined;
-  Insights: undefined;
+  /** With `kindId` it shows the chart of that kind. */
+  Insights: { kindId?: string } | undefined;
   Settings: undefined;
 };
 
@@ -23,6 +24,13 @@ export type RootStackParamList = {
   LogDose: { medicineId: string } | undefined;
   /** Without `readingId` it creates a reading, of `kindId` or else of the last kind used. */
   ReadingEditor: { readingId?: string; kindId?: string } | undefined;
+  ManageReadings: undefined;
+  ReadingKinds: undefined;
+  /** Without `kindId` it creates a kind. */
+  UserKind: { type: 'symptom' | 'custom'; kindId?: string };
+  TargetRange: { kindId: string };
+  /** Without `reminderId` it creates a reminder. */
+  ReadingReminder: { reminderId: string } | undefined;
   ProfileEditor: undefined;
   ReminderSettings: undefined;
   LockSettings: undefined;

@@ -12,6 +12,7 @@ import { formatLabel } from '../../features/readings/kinds/label';
 import { getKind } from '../../features/readings/kinds/readingKind';
 import type { ListedReading } from '../../features/readings/reading';
 import { useLocalization } from '../../shared/i18n/localization';
+import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { Touchable } from '../../shared/ui/buttons/Touchable';
@@ -62,7 +63,7 @@ export function ReadingRow({ reading, onFlagPress }: ReadingRowProps): ReactNode
             </Text>
           </Text>
         }
-        subtitle={`${kindName} · ${time}`}
+        subtitle={`${kindName} · ${kind.type === 'sleep' ? time : preventLineBreaks(time)}`}
         note={note}
         accessibilityLabel={compact([kindName, valueText, time, ...details, note]).join(', ')}
         onPress={() => navigation.navigate('ReadingEditor', { readingId: id })}

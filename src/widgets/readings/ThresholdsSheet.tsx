@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { describeThresholds, explainFlag } from '../../features/readings/describeThresholds';
-import { formatReading } from '../../features/readings/formatReading';
+import {
+  describeThresholds,
+  explainFlag,
+  formatFlagQuestion,
+} from '../../features/readings/describeThresholds';
 import { useReadingKinds } from '../../features/readings/kinds/kindRepository';
 import { getKind } from '../../features/readings/kinds/readingKind';
 import type { ListedReading } from '../../features/readings/reading';
-import { getReadingFlag } from '../../features/readings/readingFlag';
 import { useLocalization } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { Button } from '../../shared/ui/buttons/Button';
@@ -40,10 +42,9 @@ export function ThresholdsSheet({ reading, onClose }: ThresholdsSheetProps): Rea
     <BottomSheet
       isOpen
       onClose={onClose}
-      title={t(`readings:thresholds.title.${getReadingFlag(kind, reading) ?? 'normal'}`, {
-        value: formatReading(kind, reading, localization),
-      })}
+      title={formatFlagQuestion(kind, reading, localization)}
       message={explainFlag(kind, reading, localization)}
+      footer={<Button label={t('common:done')} onPress={onClose} />}
     >
       {rows.map(({ flag, lines }) => (
         <View key={flag} accessible role="group" style={styles.row}>
@@ -52,7 +53,6 @@ export function ThresholdsSheet({ reading, onClose }: ThresholdsSheetProps): Rea
         </View>
       ))}
       <NoAdviceNote />
-      <Button label={t('common:done')} onPress={onClose} />
     </BottomSheet>
   );
 }

@@ -10,7 +10,14 @@ import {
 } from '../../settings/units';
 import { READING_CONTEXTS, type ReadingContext, type ValueColumn } from '../reading';
 import type { Label } from './label';
-import type { ReadingField, ReadingKind, ReadingKindType, Thresholds } from './readingKind';
+import {
+  isDefaultKindType,
+  isUserKindType,
+  type ReadingField,
+  type ReadingKind,
+  type ReadingKindType,
+  type Thresholds,
+} from './readingKind';
 import { createCustomUnit, READING_UNITS, type UnitId } from './readingUnits';
 
 /** A row of `reading_kinds`. `name` and `unit` are the user's text, and empty where not used. */
@@ -106,7 +113,7 @@ const KIND_DEFINITIONS: Record<ReadingKindType, KindDefinition> = {
 };
 
 function getKindName({ type, name }: ReadingKindRow): Label {
-  return type === 'symptom' || type === 'custom' ? { text: name } : { key: `kind.${type}` };
+  return isUserKindType(type) ? { text: name } : { key: `kind.${type}` };
 }
 
 function createField(
@@ -146,6 +153,17 @@ function convertToThresholds({
   };
 }
 
+/** Without bounds, a default kind's readings are all normal, and any other kind's have no flag. */
+function resolveThresholds(type: ReadingKindType, targetRanges: TargetRange[]): Thresholds[] {
+  return unionBy(
+    targetRanges.map(convertToThresholds),
+    listDefaultThresholds(type),
+    ({ column, context }) => `${column} ${context}`,
+  ).filter(
+    ({ lowBelow, highAbove }) => isDefaultKindType(type) || (lowBelow ?? highAbove) !== undefined,
+  );
+}
+
 export function createReadingKind(
   row: ReadingKindRow,
   units: UnitSettings,
@@ -166,11 +184,7 @@ export function createReadingKind(
     fields: [resolveField(firstField), ...otherFields.map(resolveField)],
     optionalFields: optionalFields.map(resolveField),
     contexts,
-    thresholds: unionBy(
-      targetRanges.map(convertToThresholds),
-      listDefaultThresholds(row.type),
-      ({ column, context }) => `${column} ${context}`,
-    ),
+    thresholds: resolveThresholds(row.type, targetRanges),
     hasTargetRange: targetRanges.length > 0,
     isDailyTotal,
   };

@@ -76,3 +76,8 @@ export function replaceTargetRanges(
     ranges.map(range => ({ kindId, ...range })),
   );
 }
+
+/** Also deletes the kind's target ranges and reminders. Leaves a built-in kind alone. */
+export function deleteKindRow(database: Database, kindId: string): void {
+  database.execute('DELETE FROM reading_kinds WHERE id = ? AND id != type', [kindId]);
+}

@@ -10,7 +10,7 @@ export const BUILT_IN_KIND_IDS = [...DEFAULT_KIND_IDS, ...OPTIONAL_KIND_IDS] as 
 /** The types of the kinds that the user names. Their ids are UUIDs. */
 export const USER_KIND_TYPES = ['symptom', 'custom'] as const;
 
-export type BuiltInKindId = (typeof BUILT_IN_KIND_IDS)[number];
+type BuiltInKindId = (typeof BUILT_IN_KIND_IDS)[number];
 export type UserKindType = (typeof USER_KIND_TYPES)[number];
 export type ReadingKindType = BuiltInKindId | UserKindType;
 
@@ -61,6 +61,16 @@ export interface ReadingKind {
   hasTargetRange: boolean;
   /** True if the flag, chart and statistics use each day's sum of `value1`, as for sleep. */
   isDailyTotal: boolean;
+}
+
+export function isDefaultKindType(
+  type: ReadingKindType,
+): type is (typeof DEFAULT_KIND_IDS)[number] {
+  return DEFAULT_KIND_IDS.some(id => id === type);
+}
+
+export function isUserKindType(type: ReadingKindType): type is UserKindType {
+  return USER_KIND_TYPES.some(userType => userType === type);
 }
 
 /** The required fields, then the optional ones. */

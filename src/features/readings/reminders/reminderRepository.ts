@@ -1,7 +1,6 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import Joi from 'joi';
 
-import { useDatabaseQuery } from '../../../shared/database/useDatabaseQuery';
+import { useDatabaseValue } from '../../../shared/database/useDatabaseQuery';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import { type LocalDate, type Weekday, WEEKDAYS } from '../../../shared/time/localDate';
 import type { LocalTime } from '../../../shared/time/localTime';
@@ -36,13 +35,9 @@ export const reminderSchema = Joi.object<ReadingReminder>({
   endDate: localDateSchema.allow(null),
 }).prefs({ presence: 'required', convert: false });
 
-/** In the order of their kinds, then of their first times. */
+/** In the order of their first times. */
 export function listReadingReminders(database: Database): ReadingReminder[] {
-  const rows = database.execute<ReminderRow>(
-    `SELECT reminder.* FROM reading_reminders AS reminder
-     JOIN reading_kinds AS kind ON kind.id = reminder.kindId
-     ORDER BY kind.position, reminder.times`,
-  );
+  const rows = database.execute<ReminderRow>('SELECT * FROM reading_reminders ORDER BY times');
   return rows.map(row => ({
     ...row,
     times: JSON.parse(row.times) as LocalTime[],
@@ -50,8 +45,8 @@ export function listReadingReminders(database: Database): ReadingReminder[] {
   }));
 }
 
-export function useReadingReminders(): UseQueryResult<ReadingReminder[]> {
-  return useDatabaseQuery(['readings', 'reminders'], listReadingReminders);
+export function useReadingReminders(): ReadingReminder[] {
+  return useDatabaseValue(['readings', 'reminders'], listReadingReminders);
 }
 
 export function hasReadingReminders(database: Database): boolean {

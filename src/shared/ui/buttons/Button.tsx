@@ -71,7 +71,12 @@ export function Button({
       {variant === 'primary' && <GradientFill gradient="button" direction="horizontal" />}
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!isLoading && !isTextLarge && icon && (
-        <Icon icon={icon} color={color} size={20} strokeWidth={2} />
+        <Icon
+          icon={icon}
+          color={variant === 'surface' ? 'accent' : color}
+          size={20}
+          strokeWidth={2}
+        />
       )}
       <Text variant={isTextLarge ? 'labelStrong' : 'bodyStrong'} color={color} isCentered>
         {label}

@@ -5,6 +5,7 @@ import type { ColorName } from '../../theme/colors';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/ThemeProvider';
 import { DISABLED_OPACITY } from '../../theme/tokens';
+import { GradientFill } from '../graphics/GradientFill';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { BUTTON_COLORS, type ButtonVariant } from './buttonVariants';
 import { type PressHandler, Touchable } from './Touchable';
@@ -14,7 +15,7 @@ interface IconButtonProps {
   accessibilityLabel: string;
   onPress: PressHandler;
   /** Defaults to `text`, which has no background. */
-  variant?: Exclude<ButtonVariant, 'primary'>;
+  variant?: ButtonVariant;
   /** Overrides the variant's icon color. */
   color?: ColorName;
   iconSize?: number;
@@ -49,6 +50,7 @@ export function IconButton({
         style,
       ]}
     >
+      {variant === 'primary' && <GradientFill gradient="button" />}
       <Icon icon={icon} color={color} size={iconSize} strokeWidth={2} />
     </Touchable>
   );
@@ -61,6 +63,7 @@ const useStyles = createStyleHook(({ radius, sizes }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.full,
+    overflow: 'hidden',
   },
   disabled: { opacity: DISABLED_OPACITY },
 }));
