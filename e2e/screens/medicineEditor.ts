@@ -20,7 +20,7 @@ export const MEDICINE_EDITOR_FLOWS: ScreenFlow[] = [
       await capture('blank');
       await app.pressButton(t('medicineEditor:save'));
       await capture('missing values');
-      await app.pressButton(t('medicineEditor:appearance.title'));
+      await app.pressButton(t('medicineEditor:appearance.open'));
       await capture('appearance', 'sheet');
       await app.closeSheet();
       await app.pressRow(t('medicineEditor:unit'));

@@ -41,6 +41,11 @@ async function addRegimenHistory(app: TestApp): Promise<void> {
 /** Ends in New York at 09:05, after a morning in Chicago. */
 async function addDoses(app: TestApp): Promise<void> {
   await addMedicine(app, {
+    form: 'capsule',
+    pillShape: 'capsule',
+    primaryColor: 'green',
+    secondaryColor: 'yellow',
+    purpose: 'diabetes',
     notes: 'With food\n"Не натощак" 💊',
     supply: { remainingUnits: 30, refillLeadDays: 7 },
   });

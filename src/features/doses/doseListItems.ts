@@ -7,7 +7,7 @@ import uniq from 'lodash/uniq';
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../shared/time/currentTime';
 import type { Dose } from '../medicines/dose';
-import type { Medicine, MedicineAppearance } from '../medicines/medicine';
+import { APPEARANCE_FIELDS, type Medicine, type MedicineAppearance } from '../medicines/medicine';
 import { listMedicinesByIds } from '../medicines/medicineRepository';
 import { listDosesOnDate } from '../medicines/regimen/regimenHistory';
 import { isWithinCourse } from '../medicines/schedule/courseEnd';
@@ -43,9 +43,7 @@ function createListItem(event: DoseEvent, medicine: Medicine, time: CurrentTime)
   const { schedule } = getDoseVersion(medicine, event);
   return {
     ...event,
-    form: medicine.form,
-    shape: medicine.shape,
-    color: medicine.color,
+    ...pick(medicine, APPEARANCE_FIELDS),
     status: getDoseStatus(event, time.nowMs),
     isChangeable,
     isMedicineDeleted: medicine.deletedAt !== null,

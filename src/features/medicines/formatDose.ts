@@ -1,13 +1,39 @@
 import type { Localization } from '../../shared/i18n/localization';
-import type { Dose } from './dose';
+import { formatFraction } from '../../shared/numbers/parseAmount';
+import { roundAmount } from '../../shared/numbers/roundAmount';
+import { type Dose, type DoseUnit, PILL_UNITS } from './dose';
 import type { DoseRange } from './schedule/doseRange';
 
-/** "500 mg", "2 drops". Never rounds. */
-export function formatDose({ doseAmount, doseUnit }: Dose, { t, formatter }: Localization): string {
-  return t(`units:dose.${doseUnit}`, {
-    count: doseAmount,
-    amount: formatter.formatNumber(doseAmount),
-  });
+/** The units whose parts a label gives as fractions, not as decimals. */
+const DIVISIBLE_UNITS = [...PILL_UNITS, 'patch'] as const;
+
+/** "tablets", for a field or a column heading. */
+export function formatUnitName(doseUnit: DoseUnit, { t }: Localization): string {
+  return t(`units:unitName.${doseUnit}`);
+}
+
+/** "1½" for tablets, "1.5" for mg. Never rounds, so a third is "⅓" in every unit. */
+export function formatDoseAmount(
+  { doseAmount, doseUnit }: Dose,
+  { formatter }: Localization,
+): string {
+  const prefersFraction =
+    DIVISIBLE_UNITS.some(unit => unit === doseUnit) || roundAmount(doseAmount) !== doseAmount;
+  return (
+    (prefersFraction ? formatFraction(doseAmount) : null) ?? formatter.formatNumber(doseAmount)
+  );
+}
+
+/** "500 mg", "2 drops", "1½ tablets". */
+export function formatDose(dose: Dose, localization: Localization): string {
+  const { doseAmount, doseUnit } = dose;
+  const amount = formatDoseAmount(dose, localization);
+  const divisibleUnit = DIVISIBLE_UNITS.find(unit => unit === doseUnit);
+
+  // Plural rules apply to decimals: "0.5 tablets", but "½ tablet".
+  return divisibleUnit && doseAmount < 1 && formatFraction(doseAmount) !== null
+    ? localization.t(`units:doseFraction.${divisibleUnit}`, { amount })
+    : localization.t(`units:dose.${doseUnit}`, { count: doseAmount, amount });
 }
 
 /** "12–18 units", or "500 mg" if the amount does not vary. */
@@ -16,5 +42,5 @@ export function formatDoseRange(range: DoseRange, localization: Localization): s
   const maxDoseText = formatDose({ doseAmount: maxDoseAmount, doseUnit }, localization);
   return minDoseAmount === maxDoseAmount
     ? maxDoseText
-    : `${localization.formatter.formatNumber(minDoseAmount)}–${maxDoseText}`;
+    : `${formatDoseAmount({ doseAmount: minDoseAmount, doseUnit }, localization)}–${maxDoseText}`;
 }

@@ -1,5 +1,11 @@
 import pick from 'lodash/pick';
 
+import {
+  type Drawing,
+  type DrawingColor,
+  FORM_DRAWINGS,
+  type PillShape,
+} from '../../shared/theme/drawings';
 import type { ShapeColor } from '../../shared/theme/shapeColors';
 import type { ShapeName } from '../../shared/theme/shapeNames';
 import type { LocalDate } from '../../shared/time/localDate';
@@ -14,6 +20,9 @@ export const MEDICINE_FORMS = [
   'injection',
   'drops',
   'inhaler',
+  'patch',
+  'cream',
+  'spray',
   'other',
 ] as const;
 
@@ -24,23 +33,52 @@ export type ReminderStyle = (typeof REMINDER_STYLES)[number];
 
 export interface MedicineAppearance {
   form: MedicineForm;
+  /** The background of the badge, together with `color`. */
   shape: ShapeName;
   color: ShapeColor;
+  /** `null`, here and in the two colors below, follows the drawing of `form`. */
+  pillShape: PillShape | null;
+  primaryColor: DrawingColor | null;
+  secondaryColor: DrawingColor | null;
+}
+
+export const APPEARANCE_FIELDS = [
+  'form',
+  'shape',
+  'color',
+  'pillShape',
+  'primaryColor',
+  'secondaryColor',
+] as const satisfies (keyof MedicineAppearance)[];
+
+export function isPillForm(form: MedicineForm): form is 'tablet' | 'capsule' {
+  return form === 'tablet' || form === 'capsule';
+}
+
+export function getDrawing(appearance: MedicineAppearance): Drawing {
+  const { form, pillShape, primaryColor, secondaryColor } = appearance;
+  const formDrawing = FORM_DRAWINGS[form];
+  return {
+    name: (isPillForm(form) ? pillShape : null) ?? formDrawing.name,
+    primaryColor: primaryColor ?? formDrawing.primaryColor,
+    secondaryColor: secondaryColor ?? formDrawing.secondaryColor,
+  };
 }
 
 /** What a medicine is. An edit of these fields applies at once and has no history. */
 export interface MedicineDetails extends MedicineAppearance {
   name: string;
   notes: string;
+  /** What it is taken for, such as "blood pressure". Empty if not given. */
+  purpose: string;
   reminderStyle: ReminderStyle;
 }
 
 export const DETAIL_FIELDS = [
   'name',
-  'form',
-  'shape',
-  'color',
+  ...APPEARANCE_FIELDS,
   'notes',
+  'purpose',
   'reminderStyle',
 ] as const satisfies (keyof MedicineDetails)[];
 

@@ -1,5 +1,6 @@
 import Joi from 'joi';
 
+import { DRAWING_COLORS, PILL_SHAPES } from '../../shared/theme/drawings';
 import { SHAPE_COLORS } from '../../shared/theme/shapeColors';
 import { SHAPE_NAMES } from '../../shared/theme/shapeNames';
 import { MINUTES_PER_HOUR } from '../../shared/time/durations';
@@ -14,6 +15,7 @@ export const MEDICINE_LIMITS = {
   nameLength: { min: 1, max: 60 },
   strengthLength: { min: 0, max: 30 },
   notesLength: { min: 0, max: 200 },
+  purposeLength: { min: 0, max: 60 },
   doseTimeCount: { min: 1, max: 8 },
   intervalDays: { min: 2, max: 30 },
   intervalWeeks: { min: 1, max: 52 },
@@ -124,6 +126,10 @@ export const medicineDraftSchema = Joi.object<MedicineDraft>({
   form: Joi.valid(...MEDICINE_FORMS),
   shape: Joi.valid(...SHAPE_NAMES),
   color: Joi.valid(...SHAPE_COLORS),
+  pillShape: Joi.valid(...PILL_SHAPES, null),
+  primaryColor: Joi.valid(...DRAWING_COLORS, null),
+  secondaryColor: Joi.valid(...DRAWING_COLORS, null),
+  purpose: Joi.string().trim().allow('').max(MEDICINE_LIMITS.purposeLength.max),
   reminderStyle: Joi.valid(...REMINDER_STYLES),
   strength: Joi.string().trim().allow('').max(MEDICINE_LIMITS.strengthLength.max),
   amountPerSupplyUnit: Joi.number().positive().allow(null),

@@ -19,7 +19,6 @@ import { DiscardChangesGuard } from '../../shared/ui/navigation/DiscardChangesGu
 import { DateRow } from '../../shared/ui/pickers/DateRow';
 import { TimeRow } from '../../shared/ui/pickers/TimeRow';
 import { DoseWarningSheet } from '../../widgets/doses/DoseWarningSheet';
-import { MEDICINE_FORM_ICONS } from '../../widgets/medicines/medicineFormIcons';
 import { useLogDoseForm } from './useLogDoseForm';
 
 interface LogDoseFormProps {
@@ -70,7 +69,6 @@ export function LogDoseForm({ medicines, initialMedicine }: LogDoseFormProps): R
           options={medicines.map(option => ({
             value: option.id,
             label: option.name,
-            icon: MEDICINE_FORM_ICONS[option.form],
             description: formatUsualDose(option),
           }))}
           value={medicine?.id ?? null}
@@ -81,7 +79,7 @@ export function LogDoseForm({ medicines, initialMedicine }: LogDoseFormProps): R
           <TextField
             label={t('doses:logForm.amount')}
             hint={t('doses:logForm.usualDose', { dose: formatUsualDose(medicine) })}
-            suffix={t(`medicineEditor:unitName.${getVersionOnDate(medicine, today).doseUnit}`)}
+            suffix={t(`units:unitName.${getVersionOnDate(medicine, today).doseUnit}`)}
             inputMode="decimal"
             enterKeyHint="done"
             selectTextOnFocus

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { MedicineAppearance } from '../../features/medicines/medicine';
-import { FORM_DRAWINGS } from '../../shared/theme/drawings';
+import { getDrawing, type MedicineAppearance } from '../../features/medicines/medicine';
 import { DrawingGroup } from '../../shared/ui/graphics/drawings/DrawingGroup';
 import { GradientShape } from '../../shared/ui/graphics/GradientShape';
 
@@ -16,7 +15,7 @@ interface MedicineShapeProps {
 export function MedicineShape({ appearance, size }: MedicineShapeProps): ReactNode {
   return (
     <GradientShape shape={appearance.shape} color={appearance.color} size={size}>
-      <DrawingGroup drawing={FORM_DRAWINGS[appearance.form]} scale={DRAWING_SCALE} />
+      <DrawingGroup drawing={getDrawing(appearance)} scale={DRAWING_SCALE} />
     </GradientShape>
   );
 }

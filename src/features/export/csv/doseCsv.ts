@@ -28,7 +28,7 @@ export function createDoseCsvSource(
   { t }: Localization,
 ): CsvSource {
   // One i18next lookup costs more than the rest of a row.
-  const getUnitLabel = memoize((unit: DoseUnit) => t(`medicineEditor:unitName.${unit}`));
+  const getUnitLabel = memoize((unit: DoseUnit) => t(`units:unitName.${unit}`));
   const getStatusLabel = memoize((status: DoseStatus) => t(`doses:status.${status}`));
   const getKindLabel = memoize((kind: DoseEventKind) =>
     kind === 'scheduled' ? t('backup:csv.scheduled') : t(`doses:kind.${kind}`),

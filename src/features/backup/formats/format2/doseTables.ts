@@ -2,6 +2,7 @@ import Joi from 'joi';
 import mapValues from 'lodash/mapValues';
 
 import type { SqlRow } from '../../../../shared/platform/DatabaseDriver';
+import { DRAWING_COLORS, PILL_SHAPES } from '../../../../shared/theme/drawings';
 import { SHAPE_COLORS } from '../../../../shared/theme/shapeColors';
 import { SHAPE_NAMES } from '../../../../shared/theme/shapeNames';
 import { localDateSchema, localTimeSchema } from '../../../../shared/time/timeSchemas';
@@ -82,7 +83,11 @@ export const DOSE_TABLES: readonly BackupTable[] = [
       form: createEnumCheck(MEDICINE_FORMS),
       shape: createEnumCheck(SHAPE_NAMES),
       color: createEnumCheck(SHAPE_COLORS),
+      pillShape: allowNull(createEnumCheck(PILL_SHAPES)),
+      primaryColor: allowNull(createEnumCheck(DRAWING_COLORS)),
+      secondaryColor: allowNull(createEnumCheck(DRAWING_COLORS)),
       notes: isText,
+      purpose: isText,
       reminderStyle: createEnumCheck(REMINDER_STYLES),
       fillFromDate: isLocalDate,
       createdAt: isInstant,

@@ -1,18 +1,23 @@
 import isEqual from 'lodash/isEqual';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MedicineAppearance } from '../../../features/medicines/medicine';
 import { createStyleHook } from '../../../shared/theme/createStyleHook';
+import { SHAPE_COLORS } from '../../../shared/theme/shapeColors';
+import { SHAPE_NAMES } from '../../../shared/theme/shapeNames';
+import { Button } from '../../../shared/ui/buttons/Button';
 import { Touchable } from '../../../shared/ui/buttons/Touchable';
 import type { ChoiceProps } from '../../../shared/ui/choices/ChoiceProps';
 import { Field } from '../../../shared/ui/fields/Field';
-import { MedicineShape } from '../../../widgets/medicines/MedicineShape';
+import { BottomSheet } from '../../../shared/ui/sheets/BottomSheet';
+import { MedicineShape } from '../MedicineShape';
 
 const ROW_COUNT = 2;
 
 /** Shows each option as the medicine would look with it. */
-export function AppearanceOptions({
+function BackgroundOptions({
   label,
   options,
   value,
@@ -44,6 +49,51 @@ export function AppearanceOptions({
         })}
       </View>
     </Field>
+  );
+}
+
+export interface AppearanceSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  value: MedicineAppearance;
+  onChange: (appearance: MedicineAppearance) => void;
+}
+
+/** Chooses the gradient shape behind a medicine's drawing. */
+export function BackgroundSheet({
+  isOpen,
+  onClose,
+  value,
+  onChange,
+}: AppearanceSheetProps): ReactNode {
+  const { t } = useTranslation(['medicineEditor', 'common']);
+
+  return (
+    <BottomSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('appearance.background')}
+      footer={<Button label={t('common:done')} onPress={onClose} />}
+    >
+      <BackgroundOptions
+        label={t('appearance.shape')}
+        options={SHAPE_NAMES.map(shape => ({
+          value: { ...value, shape },
+          label: t(`appearance.shapeName.${shape}`),
+        }))}
+        value={value}
+        onChange={onChange}
+      />
+      <BackgroundOptions
+        label={t('appearance.color')}
+        options={SHAPE_COLORS.map(color => ({
+          value: { ...value, color },
+          label: t(`appearance.colorName.${color}`),
+        }))}
+        value={value}
+        onChange={onChange}
+      />
+    </BottomSheet>
   );
 }
 
