@@ -6,6 +6,7 @@ import { LOCK_FLOWS } from './lock';
 import { MANAGE_READINGS_FLOWS } from './manageReadings';
 import { MEDICINE_EDITOR_FLOWS } from './medicineEditor';
 import { MEDICINE_FLOWS } from './medicines';
+import { REGIMEN_CHANGE_FLOWS } from './regimenChange';
 import { SETTINGS_FLOWS } from './settings';
 import { TODAY_FLOWS } from './today';
 
@@ -15,6 +16,7 @@ export const SCREEN_FLOWS = [
   ...TODAY_FLOWS,
   ...MEDICINE_FLOWS,
   ...MEDICINE_EDITOR_FLOWS,
+  ...REGIMEN_CHANGE_FLOWS,
   ...HEALTH_FLOWS,
   ...MANAGE_READINGS_FLOWS,
   ...SETTINGS_FLOWS,

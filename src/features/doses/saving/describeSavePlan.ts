@@ -83,7 +83,7 @@ function describeLastTaken(
 
 function describeEnd(plan: SavePlan, localization: Localization): string[] {
   const lastDate = getLastDate(getSavedVersion(plan).schedule);
-  if (lastDate === null) {
+  if (lastDate === null || (plan.kind === 'pause' && plan.resumeDate === null)) {
     return plan.kind === 'end' ? [localization.t('regimenChange:summary.noEnd')] : [];
   }
   const date = formatPlanDate(lastDate, plan.time.today, localization);
@@ -110,7 +110,7 @@ function describeNextDoses(plan: SavePlan, localization: Localization): string[]
   const firstDoseKeys = { change: 'firstNew', pause: 'firstAfterPause' } as const;
   const firstDoseKey = kind === 'change' || kind === 'pause' ? firstDoseKeys[kind] : 'next';
   return compact([
-    lastDose && t('regimenChange:summary.lastBefore', describeDose(lastDose)),
+    lastDose && t('regimenChange:summary.lastBefore', { date: formatPlanDate(lastDose.localDate, time.today, localization) }),
     firstDose
       ? t(`regimenChange:summary.${firstDoseKey}`, describeDose(firstDose))
       : describeMissingDose(plan, localization),

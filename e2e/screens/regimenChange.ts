@@ -1,0 +1,61 @@
+import type { ScreenFlow } from './ScreenFlow';
+
+export const REGIMEN_CHANGE_FLOWS: ScreenFlow[] = [
+  {
+    name: 'change sheet',
+    async run({ app, t, capture }) {
+      const saveDraft = (): Promise<void> => app.pressButton(t('medicineEditor:save'));
+      await app.openTab('medicines');
+
+      await app.pressRow('Lisinopril');
+      await app.fillField(t('medicineEditor:dose'), '2');
+      await saveDraft();
+      await capture('now', 'sheet');
+      await app.selectOption(t('regimenChange:otherDate'));
+      await app.pickDateTime('2027-01-11');
+      await capture('from a date', 'sheet');
+      await app.pressButton(t('common:discardChanges.keepEditing'));
+
+      await app.pressRow(t('medicineEditor:ends'));
+      await app.pickDateTime('2026-12-01');
+      await saveDraft();
+      await capture('end in the past', 'sheet');
+    },
+  },
+  {
+    name: 'pause sheet',
+    async run({ app, t, capture, device }) {
+      const saveDraft = (): Promise<void> => app.pressButton(t('medicineEditor:save'));
+      await app.openTab('medicines');
+
+      await app.pressRow('Prednisone');
+      await app.toggleSwitch(t('medicineEditor:active'));
+      await saveDraft();
+      await capture('pause', 'sheet');
+      await app.pressButton(t('regimenChange:save.pause'));
+
+      await device.setTime('2027-01-12T09:00:00-05:00');
+      await app.pressRow('Prednisone');
+      await app.toggleSwitch(t('medicineEditor:active'));
+      await saveDraft();
+      await capture('resume a taper', 'sheet');
+    },
+  },
+  {
+    name: 'later start',
+    async run({ app, t, capture }) {
+      await app.openTab('medicines');
+      await app.pressRow('Lisinopril');
+      await app.pressRow(t('medicineEditor:starts'));
+      await app.pickDateTime('2027-01-10');
+      await app.pressButton(t('medicineEditor:save'));
+      await capture('pause until then', 'sheet');
+      await app.pressButton(t('common:discardChanges.keepEditing'));
+
+      await app.selectOption(t('medicineEditor:repeat.interval'));
+      await app.fillField(t('medicineEditor:repeat.intervalLabel'), '7');
+      await app.pressButton(t('medicineEditor:save'));
+      await capture('first dose too close', 'sheet');
+    },
+  },
+];
