@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { confirmPicker, fillField, pressButton, pressControl } from '../../../test/support/controls';
+import {
+  confirmPicker,
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../test/support/controls';
 import { addMedicine, describePendingDoses, takeDoseOnTime } from '../../../test/support/doses';
 import { renderTab, startAppWithProfile } from '../../../test/support/renderApp';
 
@@ -41,7 +46,9 @@ describe('saving a new amount on Thursday', () => {
     });
 
     it('names the first new dose', async () => {
-      expect(await screen.findByText('First new dose: Mon, Feb 8, 8:00 AM (850 mg).')).toBeOnTheScreen();
+      expect(
+        await screen.findByText('First new dose: Mon, Feb 8, 8:00 AM (850 mg).'),
+      ).toBeOnTheScreen();
     });
 
     it('starts the change on that date', async () => {

@@ -110,7 +110,10 @@ function describeNextDoses(plan: SavePlan, localization: Localization): string[]
   const firstDoseKeys = { change: 'firstNew', pause: 'firstAfterPause' } as const;
   const firstDoseKey = kind === 'change' || kind === 'pause' ? firstDoseKeys[kind] : 'next';
   return compact([
-    lastDose && t('regimenChange:summary.lastBefore', { date: formatPlanDate(lastDose.localDate, time.today, localization) }),
+    lastDose &&
+      t('regimenChange:summary.lastBefore', {
+        date: formatPlanDate(lastDose.localDate, time.today, localization),
+      }),
     firstDose
       ? t(`regimenChange:summary.${firstDoseKey}`, describeDose(firstDose))
       : describeMissingDose(plan, localization),
