@@ -2,6 +2,7 @@ import { BACKUP_FLOWS } from './backup';
 import { ERROR_FLOWS } from './errors';
 import { FIRST_LAUNCH_FLOWS } from './firstLaunch';
 import { HEALTH_FLOWS } from './health';
+import { INSIGHTS_FLOWS } from './insights';
 import { LOCK_FLOWS } from './lock';
 import { MANAGE_READINGS_FLOWS } from './manageReadings';
 import { MEDICINE_EDITOR_FLOWS } from './medicineEditor';
@@ -19,6 +20,7 @@ export const SCREEN_FLOWS = [
   ...REGIMEN_CHANGE_FLOWS,
   ...HEALTH_FLOWS,
   ...MANAGE_READINGS_FLOWS,
+  ...INSIGHTS_FLOWS,
   ...SETTINGS_FLOWS,
   ...LOCK_FLOWS,
   ...BACKUP_FLOWS,

@@ -1,11 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { logDose } from '../../src/commands/doses/logDose';
 import { saveReading } from '../../src/commands/readings/saveReading';
 import { addDays } from '../../src/shared/time/localDate';
 import { buildReading } from '../builders/buildReading';
 import { pickValue, pressButton, pressControl } from '../support/controls';
-import { addMedicine, takeDose } from '../support/doses';
+import { addMedicine, editMedicine, takeDose } from '../support/doses';
 import { pressLastDelivered } from '../support/notifications';
+import { getPrintedText } from '../support/printedDocument';
 import { insertReadings } from '../support/readings';
 import { renderTab, startAppWithProfile } from '../support/renderApp';
 
@@ -89,7 +91,88 @@ it('includes a reading that is saved while it is open', async () => {
 
   await act(() => saveReading(app.context, buildReading({ id: null, value1: 140, value2: 90 })));
 
-  expect(await screen.findByLabelText('Average, 130/85')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Average, 130/85 mmHg')).toBeOnTheScreen();
+});
+
+it('puts adherence before the empty state while there is no reading', async () => {
+  await openInsights('By category');
+  await screen.findByText('Adherence');
+
+  const [firstText] = screen.getAllByText(/^(Adherence|Not enough data.*)$/);
+
+  expect(firstText).toHaveTextContent('Adherence');
+});
+
+it('shows the use of a medicine that is taken as needed', async () => {
+  const days = { kind: 'asNeeded', minGapMinutes: null, maxDosesPer24Hours: null };
+  await logDose(app.context, { medicineId: await addMedicine(app, { days }), doseAmount: 250 });
+
+  await openInsights('By category');
+
+  expect(await screen.findByText('250 mg in all, on 1 day')).toBeOnTheScreen();
+});
+
+describe('with readings in each of the last two weeks', () => {
+  beforeEach(async () => {
+    insertReadings(app, {}, {}, { localDate: '2027-01-20', value1: 150 });
+    await openInsights('By category');
+  });
+
+  it("shows the previous week's average", async () => {
+    expect(await screen.findByText('Previous 7 days: 150/80 mmHg (1 reading)')).toBeOnTheScreen();
+  });
+
+  it('pages back to the previous week', async () => {
+    await pressButton('Previous period');
+
+    expect(await screen.findByText('Average · Jan 19 – Jan 25')).toBeOnTheScreen();
+  });
+
+  it('pages back no further than the first reading', async () => {
+    await pressButton('Previous period');
+
+    expect(
+      await screen.findByRole('button', { name: 'Previous period', disabled: true }),
+    ).toBeOnTheScreen();
+  });
+
+  it('does not page past today', async () => {
+    expect(await screen.findByRole('button', { name: 'Next period' })).toBeDisabled();
+  });
+
+  it('gives the share of normal readings for 1 year', async () => {
+    await pressControl('radio', '1 year');
+
+    expect(await screen.findByText('2 of 3 readings were normal')).toBeOnTheScreen();
+  });
+});
+
+describe('with medicine changes on four days', () => {
+  beforeEach(async () => {
+    const medicineId = await addMedicine(app);
+    for (const day of [2, 3, 4]) {
+      await app.openAt(`02-0${day} 07:00`);
+      await editMedicine(app, medicineId, { doseAmount: 100 * day });
+    }
+    await app.openAt('02-07 07:00');
+    [150, 140, 130, 180, 130, 120, 110].forEach((value1, index) =>
+      insertReadings(app, { value1, localDate: addDays('2027-02-01', index) }),
+    );
+    await openInsights('By category');
+  });
+
+  it.each(['14 days before, 140/80, 3 readings', '3 days after, 120/80, 3 readings'])(
+    'shows %s',
+    async label => {
+      expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+    },
+  );
+
+  it('shows the oldest change on request', async () => {
+    await pressButton('Show earlier changes (1)');
+
+    expect(await screen.findByText('Metformin started, 500 mg')).toBeOnTheScreen();
+  });
 });
 
 it('lists the readings of the day chosen in the week strip', async () => {
@@ -104,6 +187,10 @@ describe("the doctor's report", () => {
   async function openReport() {
     await openInsights();
     await pressButton('Doctor’s report');
+  }
+
+  function getReportText() {
+    return getPrintedText(app.services.pdfExporter.savedDocuments[0].html);
   }
 
   it.each([
@@ -124,7 +211,17 @@ describe("the doctor's report", () => {
 
     await pressButton('Save PDF');
 
-    expect(app.services.pdfExporter.savedDocuments[0].html).toContain('Dec 1, 2026 – Dec 1, 2026');
+    expect(getReportText()).toContain('Period: Dec 1, 2026 Medicines');
+  });
+
+  it('ends on the date of a reading from before a flight west across midnight', async () => {
+    app.setClock('02-01 12:00');
+    insertReadings(app, { localDate: '2027-02-02', localTime: '00:30', timeZone: 'Asia/Tokyo' });
+    await openReport();
+
+    await pressButton('Save PDF');
+
+    expect(getReportText()).toContain('Jan 4, 2027 – Feb 2, 2027');
   });
 
   it('confirms nothing after a cancelled save dialog', async () => {

@@ -1,9 +1,11 @@
+import { readReportData } from '../../src/features/export/report/reportData';
 import { readDayDoses } from '../../src/features/insights/dayDoses';
 import { readPeriodAdherence } from '../../src/features/insights/periodAdherence';
-import { readTrend } from '../../src/features/insights/trend';
+import { readPeriodReadings } from '../../src/features/insights/periodReadings';
 import { listReadingPage } from '../../src/features/readings/readingPages';
 import { getRangeEndingOn, WEEKDAYS } from '../../src/shared/time/localDate';
-import { buildReading, buildReadingKind } from '../builders/buildReading';
+import { buildReading } from '../builders/buildReading';
+import { insertReadings } from '../support/readings';
 import { TestApp } from '../support/TestApp';
 
 const range = getRangeEndingOn('2027-02-01', 30);
@@ -14,12 +16,12 @@ it.each([
   ['a later page of one kind', database => listReadingPage(database, 'bp', buildReading())],
   ['a day', (database, time) => readDayDoses(database, time, time.today, WEEKDAYS)],
   ['adherence', (database, time) => readPeriodAdherence(database, time, range)],
-  [
-    'a trend',
-    database => readTrend(database, { kind: buildReadingKind('sugar'), range, context: 'random' }),
-  ],
+  ['a trend', (database, time) => readPeriodReadings(database, time, { kindId: 'sugar' })],
+  ['the report', (database, time) => readReportData(database, time, { range })],
 ])('reads %s through date ranges of an index', async (_, readData) => {
-  const { database, time } = await TestApp.start();
+  const app = await TestApp.start();
+  const { database, time } = app;
+  insertReadings(app, {}, { kindId: 'sugar' }, { kindId: 'sleep' });
   const execute = jest.fn((sql, parameters) => database.execute(sql, parameters));
 
   readData({ execute }, time);

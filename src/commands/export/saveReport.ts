@@ -1,3 +1,4 @@
+import { createPageContext } from '../../features/export/document/pages';
 import { renderReport } from '../../features/export/report/renderReport';
 import { readReportData, type ReportOptions } from '../../features/export/report/reportData';
 import { getSettings } from '../../features/settings/settingsRepository';
@@ -17,7 +18,7 @@ export async function saveReport(
   const data = readReportData(database, readCurrentTime(services.clock), options);
   return services.pdfExporter.savePdf({
     fileName: `doselight-report-${data.today}.pdf`,
-    html: renderReport(data, localization),
+    html: renderReport(data, createPageContext(paperSize, localization)),
     paperSize,
   });
 }

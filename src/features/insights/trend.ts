@@ -1,91 +1,74 @@
-import { selectRow } from '../../shared/database/rows';
-import type { Database, SqlValue } from '../../shared/platform/DatabaseDriver';
-import type { DateRange } from '../../shared/time/localDate';
-import type { LocalTime } from '../../shared/time/localTime';
-import { listFields, type ReadingKind } from '../readings/kinds/readingKind';
+import maxBy from 'lodash/maxBy';
+
+import type { Database } from '../../shared/platform/DatabaseDriver';
+import { countDays, type DateRange, WEEKDAYS } from '../../shared/time/localDate';
+import type { ReadingContext } from '../readings/reading';
+import { countFlags, type FlagCounts, listSubsets, type ReadingSubset } from './breakdown';
 import {
-  EMPTY_READING_VALUES,
-  type Reading,
-  type ReadingContext,
-  type ReadingValues,
-} from '../readings/reading';
+  findStatistics,
+  listGroupStatistics,
+  type ReadingFilter,
+  type ReadingStatistics,
+} from './readingStatistics';
 
-export const PERIOD_DAY_COUNTS = [7, 30, 90];
-export const MIN_TREND_READING_COUNT = 2;
+export const MIN_CHART_READING_COUNT = 2;
+const MAX_SAMPLE_POINT_COUNT = 60;
+const MAX_DAILY_POINT_COUNT = 92;
 
-/** `endTime` is exclusive. A window that ends before it starts spans midnight. */
-interface TimeWindow {
-  startTime: LocalTime;
-  endTime: LocalTime;
-}
-
-export interface ReadingFilter {
-  kind: ReadingKind;
-  range: DateRange;
-  context?: ReadingContext | null;
-  timeWindow?: TimeWindow;
-}
-
-export const STATISTIC_NAMES = ['average', 'min', 'max'] as const;
-
-/** Each field is aggregated on its own, so the two pressures of `min` can be of two readings. */
-export interface ReadingStatistics extends Record<(typeof STATISTIC_NAMES)[number], ReadingValues> {
-  count: ReadingValues;
-}
+/** What one point of a chart stands for. */
+type Resolution = 'sample' | 'day' | 'week';
 
 export interface Trend extends ReadingFilter {
-  /** In order of local date and time. */
-  readings: Reading[];
   statistics: ReadingStatistics;
+  resolution: Resolution;
+  /** In chronological order. */
+  points: ReadingStatistics[];
+  flagCounts: FlagCounts | null;
+  subsets: ReadingSubset[];
 }
 
-function createCondition({
-  kind,
-  range,
-  context,
-  timeWindow,
-}: ReadingFilter): [sql: string, parameters: SqlValue[]] {
-  const conditions = ['kindId = ?', 'localDate BETWEEN ? AND ?'];
-  const parameters = [kind.id, range.startDate, range.endDate];
-  if (context) {
-    conditions.push('context = ?');
-    parameters.push(context);
+function selectResolution(sampleCount: number, range: DateRange): Resolution {
+  if (sampleCount <= MAX_SAMPLE_POINT_COUNT) {
+    return 'sample';
   }
-  if (timeWindow) {
-    const { startTime, endTime } = timeWindow;
-    conditions.push(`(localTime >= ? ${startTime < endTime ? 'AND' : 'OR'} localTime < ?)`);
-    parameters.push(startTime, endTime);
-  }
-  return [conditions.join(' AND '), parameters];
+  return countDays(range) <= MAX_DAILY_POINT_COUNT ? 'day' : 'week';
 }
 
-export function readStatistics(database: Database, filter: ReadingFilter): ReadingStatistics {
-  const [condition, parameters] = createCondition(filter);
-
-  function aggregateFields(sqlFunction: string): ReadingValues {
-    const columns = listFields(filter.kind).map(
-      ({ column }) => `${sqlFunction}(${column}) AS ${column}`,
-    );
-    const sql = `SELECT ${columns.join(', ')} FROM readings WHERE ${condition}`;
-    return {
-      ...EMPTY_READING_VALUES,
-      ...selectRow<Partial<ReadingValues>>(database, sql, parameters),
-    };
+function createPointKeySql(resolution: Resolution, { range }: ReadingFilter): string {
+  switch (resolution) {
+    case 'sample':
+      return 'id';
+    case 'day':
+      return 'localDate';
+    case 'week':
+      // Weeks count back from `range.endDate`, so that only the oldest can be incomplete.
+      return `CAST(julianday('${range.endDate}') - julianday(localDate) AS INTEGER) / ${WEEKDAYS.length}`;
   }
+}
 
+/** Returns `null` if no reading matches `filter`. */
+export function findTrend(database: Database, filter: ReadingFilter): Trend | null {
+  const statistics = findStatistics(database, filter);
+  if (statistics === null) {
+    return null;
+  }
+  const resolution = selectResolution(statistics.sampleCount, filter.range);
   return {
-    count: aggregateFields('count'),
-    average: aggregateFields('avg'),
-    min: aggregateFields('min'),
-    max: aggregateFields('max'),
+    ...filter,
+    statistics,
+    resolution,
+    points: listGroupStatistics(database, filter, createPointKeySql(resolution, filter)),
+    flagCounts: countFlags(database, filter),
+    subsets: listSubsets(database, filter),
   };
 }
 
-export function readTrend(database: Database, filter: ReadingFilter): Trend {
-  const [condition, parameters] = createCondition(filter);
-  const readings = database.execute<Reading>(
-    `SELECT * FROM readings WHERE ${condition} ORDER BY localDate, localTime, measuredAt`,
-    parameters,
-  );
-  return { ...filter, readings, statistics: readStatistics(database, filter) };
+export function hasChart({ statistics }: Trend): boolean {
+  return statistics.readingCount >= MIN_CHART_READING_COUNT;
+}
+
+/** Thresholds differ by context, and a chart shades those of the context with most readings. */
+export function findShadedContext({ subsets }: Trend): ReadingContext | null {
+  const largestSubset = maxBy(subsets, subset => subset.statistics.sampleCount);
+  return largestSubset && 'context' in largestSubset ? largestSubset.context : null;
 }

@@ -1,82 +1,152 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactNode, useMemo } from 'react';
 
-import { usePeriodAdherence } from '../../features/insights/usePeriodAdherence';
-import { useTrend } from '../../features/insights/useTrend';
-import { useReadingKinds } from '../../features/readings/kinds/kindRepository';
-import { selectEnabledKind } from '../../features/readings/kinds/readingKind';
+import { useChangeDays } from '../../features/insights/changeDays';
+import { formatPeriod } from '../../features/insights/describeTrend';
+import { usePeriodAdherence } from '../../features/insights/periodAdherence';
+import {
+  type PeriodReadings,
+  type TrendSelection,
+  usePeriodReadings,
+} from '../../features/insights/periodReadings';
+import { hasChart } from '../../features/insights/trend';
 import type { ReadingContext } from '../../features/readings/reading';
-import { getRangeEndingOn } from '../../shared/time/localDate';
-import { useToday } from '../../shared/time/useClock';
+import { useLocalization } from '../../shared/i18n/localization';
+import { isDateInRange } from '../../shared/time/localDate';
 import { Card } from '../../shared/ui/cards/Card';
 import { ChoiceChips } from '../../shared/ui/choices/ChoiceChips';
-import { SegmentedControl } from '../../shared/ui/choices/SegmentedControl';
+import { ErrorState } from '../../shared/ui/feedback/ErrorState';
 import { QueryView } from '../../shared/ui/feedback/QueryView';
+import { Text } from '../../shared/ui/text/Text';
 import { AdherenceCard } from '../../widgets/insights/AdherenceCard';
-import { MedicineAdherenceCard } from '../../widgets/insights/MedicineAdherenceCard';
-import { usePeriodOptions } from '../../widgets/insights/usePeriodOptions';
+import { AsNeededCard } from '../../widgets/insights/AsNeededCard';
+import { BreakdownCard } from '../../widgets/insights/BreakdownCard';
+import { ChangeList } from '../../widgets/insights/ChangeList';
+import { NotEnoughData } from '../../widgets/insights/NotEnoughData';
+import {
+  PeriodLengthControl,
+  type PeriodNavigation,
+  PeriodPager,
+} from '../../widgets/insights/PeriodControls';
+import { TrendCard } from '../../widgets/insights/TrendCard';
 import { useContextOptions, useKindOptions } from '../../widgets/readings/choiceOptions';
-import { TrendSection } from './TrendSection';
-
-export interface TrendSelection {
-  kindId: string;
-  dayCount: number;
-  /** `null` matches every context. */
-  context: ReadingContext | null;
-}
 
 interface CategoryInsightsProps {
   selection: TrendSelection;
-  onChange: (selection: TrendSelection) => void;
+  /** Receives the changed fields of `selection`. */
+  onChange: (changes: TrendSelection) => void;
 }
 
 export function CategoryInsights({ selection, onChange }: CategoryInsightsProps): ReactNode {
-  const { t } = useTranslation(['insights', 'readings']);
-  const kindOptions = useKindOptions();
-  const periodOptions = usePeriodOptions();
-  const contextOptions = useContextOptions();
-  const { kindId, dayCount } = selection;
-  const kind = selectEnabledKind(useReadingKinds(), kindId);
-  const context = kind.contexts.length > 0 ? selection.context : null;
-  const range = getRangeEndingOn(useToday(), dayCount);
-  const trendQuery = useTrend({ kind, range, context });
-  const adherenceQuery = usePeriodAdherence(range);
+  const readingsQuery = usePeriodReadings(selection);
+  return (
+    <QueryView query={readingsQuery}>
+      {readings => <PeriodSections readings={readings} onChange={onChange} />}
+    </QueryView>
+  );
+}
 
+interface PeriodSectionsProps extends Pick<CategoryInsightsProps, 'onChange'> {
+  readings: PeriodReadings;
+}
+
+function PeriodSections({ readings, onChange }: PeriodSectionsProps): ReactNode {
+  const localization = useLocalization();
+  const { t } = localization;
+  const kindOptions = useKindOptions();
+  const contextOptions = useContextOptions();
+  const { kind, context = null, period, latestDate } = readings;
+  const adherenceQuery = usePeriodAdherence(readings.range);
+  const navigation: PeriodNavigation = {
+    period,
+    latestDate,
+    hasEarlierData: readings.hasEarlierReading || adherenceQuery.data?.hasEarlierDose === true,
+    onChange: nextPeriod => onChange({ period: nextPeriod }),
+  };
+
+  const kindChips = (
+    <ChoiceChips
+      label={t('readings:categoryLabel')}
+      options={kindOptions}
+      value={kind.id}
+      onChange={kindId => onChange({ kindId, context: null })}
+    />
+  );
+  const doseCards = (
+    <QueryView query={adherenceQuery}>
+      {adherence => (
+        <>
+          <AdherenceCard adherence={adherence} />
+          {adherence.asNeededUses.length > 0 && <AsNeededCard uses={adherence.asNeededUses} />}
+        </>
+      )}
+    </QueryView>
+  );
+
+  if (!readings.hasAnyReading) {
+    return (
+      <>
+        <Card>
+          <PeriodPager {...navigation}>
+            <Text variant="bodyStrong" aria-live="polite">
+              {formatPeriod(period, latestDate, localization)}
+            </Text>
+          </PeriodPager>
+          <PeriodLengthControl
+            dayCount={period.dayCount}
+            onChange={dayCount => navigation.onChange({ ...period, dayCount })}
+          />
+        </Card>
+        {doseCards}
+        {kindChips}
+        <Card>
+          <NotEnoughData kind={kind} />
+        </Card>
+      </>
+    );
+  }
   return (
     <>
-      <ChoiceChips
-        label={t('readings:categoryLabel')}
-        options={kindOptions}
-        value={kind.id}
-        onChange={value => onChange({ ...selection, kindId: value, context: null })}
-      />
-      <Card>
-        <SegmentedControl
-          label={t('period')}
-          options={periodOptions}
-          value={dayCount}
-          onChange={value => onChange({ ...selection, dayCount: value })}
+      {kindChips}
+      {kind.contexts.length > 0 && (
+        <ChoiceChips<ReadingContext | null>
+          label={t('readings:contextLabel')}
+          options={[{ value: null, label: t('readings:all') }, ...contextOptions]}
+          value={context}
+          onChange={value => onChange({ context: value })}
         />
-        {kind.contexts.length > 0 && (
-          <ChoiceChips<ReadingContext | null>
-            label={t('readings:contextLabel')}
-            options={[{ value: null, label: t('readings:all') }, ...contextOptions]}
-            value={context}
-            onChange={value => onChange({ ...selection, context: value })}
-          />
-        )}
-        <QueryView query={trendQuery}>{trend => <TrendSection trend={trend} />}</QueryView>
-      </Card>
-      <QueryView query={adherenceQuery}>
-        {adherence => (
-          <>
-            <AdherenceCard adherence={adherence} />
-            {adherence.medicines.length > 0 && (
-              <MedicineAdherenceCard medicines={adherence.medicines} />
-            )}
-          </>
-        )}
-      </QueryView>
+      )}
+      <ReadingCards readings={readings} navigation={navigation} />
+      {doseCards}
+    </>
+  );
+}
+
+interface ReadingCardsProps {
+  readings: PeriodReadings;
+  navigation: PeriodNavigation;
+}
+
+function ReadingCards({ readings, navigation }: ReadingCardsProps): ReactNode {
+  const { range, trend } = readings;
+  const changesQuery = useChangeDays(range);
+  // For one frame after a change of `range`, `changesQuery.data` is that of the previous one.
+  const changeDays = useMemo(
+    () => (changesQuery.data ?? []).filter(day => isDateInRange(day.localDate, range)),
+    [changesQuery.data, range],
+  );
+
+  if (changesQuery.isError) {
+    return <ErrorState onRetry={() => changesQuery.refetch()} />;
+  }
+  return (
+    <>
+      <TrendCard readings={readings} changeDays={changeDays} navigation={navigation} />
+      {trend !== null && hasChart(trend) && (
+        <>
+          <ChangeList key={range.startDate} changeDays={changeDays} readings={readings} />
+          <BreakdownCard trend={trend} />
+        </>
+      )}
     </>
   );
 }

@@ -1,39 +1,60 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import FileText from 'lucide-react-native/icons/file-text';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRootNavigation } from '../../shared/navigation/routes';
+import type { TrendSelection } from '../../features/insights/periodReadings';
+import { type TabParamList, useRootNavigation } from '../../shared/navigation/routes';
 import type { LocalDate } from '../../shared/time/localDate';
 import { useToday } from '../../shared/time/useClock';
-import { IconButton } from '../../shared/ui/buttons/IconButton';
+import { Button } from '../../shared/ui/buttons/Button';
 import { SegmentedControl } from '../../shared/ui/choices/SegmentedControl';
-import { ScreenScrollView } from '../../shared/ui/layout/ScreenScrollView';
+import {
+  ScreenScrollView,
+  type ScreenScrollViewRef,
+} from '../../shared/ui/layout/ScreenScrollView';
 import { TabScreen } from '../../shared/ui/layout/TabScreen';
 import { NoAdviceNote } from '../../widgets/readings/NoAdviceNote';
-import { CategoryInsights, type TrendSelection } from './CategoryInsights';
+import { CategoryInsights } from './CategoryInsights';
 import { DayInsights } from './DayInsights';
 
 const VIEWS = ['day', 'category'] as const;
-const INITIAL_SELECTION: TrendSelection = { kindId: 'bp', dayCount: 7, context: null };
 
-export function InsightsScreen(): ReactNode {
+export function InsightsScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParamList, 'Insights'>): ReactNode {
   const { t } = useTranslation(['insights', 'navigation', 'report']);
-  const navigation = useRootNavigation();
+  const rootNavigation = useRootNavigation();
   const today = useToday();
   const [view, setView] = useState<(typeof VIEWS)[number]>('day');
   // `null` follows today across midnight.
   const [pastDate, setPastDate] = useState<LocalDate | null>(null);
-  const [selection, setSelection] = useState(INITIAL_SELECTION);
+  const [selection, setSelection] = useState<TrendSelection>({});
+  const scrollRef = useRef<ScreenScrollViewRef>(null);
+
+  const requestedKindId = route.params?.kindId;
+  useLayoutEffect(() => {
+    if (requestedKindId !== undefined) {
+      setView('category');
+      setSelection({ kindId: requestedKindId });
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+      // Clearing `kindId` lets a later request for the same kind run this effect again.
+      navigation.setParams({ kindId: undefined });
+    }
+  }, [requestedKindId, navigation]);
 
   return (
     <TabScreen
       title={t('navigation:insights')}
       actions={
-        <IconButton
+        <Button
           icon={FileText}
           variant="surface"
+          isCompact
+          label={t('report:shortTitle')}
           accessibilityLabel={t('report:title')}
-          onPress={() => navigation.navigate('DoctorReport')}
+          onPress={() => rootNavigation.navigate('DoctorReport')}
         />
       }
       toolbar={
@@ -45,14 +66,17 @@ export function InsightsScreen(): ReactNode {
         />
       }
     >
-      <ScreenScrollView key={view}>
+      <ScreenScrollView key={view} scrollRef={scrollRef}>
         {view === 'day' ? (
           <DayInsights
             date={pastDate ?? today}
             onDateChange={date => setPastDate(date === today ? null : date)}
           />
         ) : (
-          <CategoryInsights selection={selection} onChange={setSelection} />
+          <CategoryInsights
+            selection={selection}
+            onChange={changes => setSelection({ ...selection, ...changes })}
+          />
         )}
         <NoAdviceNote />
       </ScreenScrollView>

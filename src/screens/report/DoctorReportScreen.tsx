@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { saveReport } from '../../commands/export/saveReport';
 import { useCommand } from '../../commands/useCommand';
-import { getDefaultPaperSize } from '../../features/export/report/paperSize';
+import { getDefaultPaperSize } from '../../features/export/document/paperSize';
+import { useLatestDate } from '../../features/insights/period';
 import type { PaperSize } from '../../shared/platform/PdfExporter';
 import { useServices } from '../../shared/platform/ServicesContext';
 import { getRangeEndingOn } from '../../shared/time/localDate';
-import { useToday } from '../../shared/time/useClock';
 import { Button } from '../../shared/ui/buttons/Button';
 import { Card } from '../../shared/ui/cards/Card';
 import { SegmentedControl } from '../../shared/ui/choices/SegmentedControl';
@@ -27,17 +27,17 @@ const PAPER_SIZES: PaperSize[] = ['A4', 'Letter'];
 export function DoctorReportScreen(): ReactNode {
   const { t } = useTranslation('report');
   const { locale } = useServices();
-  const today = useToday();
-  const save = useCommand(saveReport);
+  const latestDate = useLatestDate();
+  const runSaveReport = useCommand(saveReport);
   const [period, setPeriod] = useState<ReportPeriod>(DEFAULT_DAY_COUNT);
   const [includesReadingsTable, setIncludesReadingsTable] = useState(false);
   const [paperSize, setPaperSize] = useState(() => getDefaultPaperSize(locale.getRegion()));
   const [isSaving, setIsSaving] = useState(false);
-  const range = typeof period === 'number' ? getRangeEndingOn(today, period) : period;
+  const range = typeof period === 'number' ? getRangeEndingOn(latestDate, period) : period;
 
   async function handleSave(): Promise<void> {
     setIsSaving(true);
-    const result = await save({ range, includesReadingsTable }, paperSize);
+    const result = await runSaveReport({ range, includesReadingsTable }, paperSize);
     setIsSaving(false);
     if (result.isSuccess && result.value === 'saved') {
       showToast({ message: t('screen.saved') });
@@ -63,7 +63,7 @@ export function DoctorReportScreen(): ReactNode {
         description={t('screen.contents')}
       />
       <CloudDriveNotice />
-      <PeriodCard period={period} range={range} onChange={setPeriod} />
+      <PeriodCard period={period} range={range} latestDate={latestDate} onChange={setPeriod} />
       <Card>
         <SwitchRow
           icon={Table}

@@ -2,13 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createStyleHook } from '../../shared/theme/createStyleHook';
-import { type DateRange, getEarlierDate, getLaterDate } from '../../shared/time/localDate';
-import { useToday } from '../../shared/time/useClock';
+import {
+  type DateRange,
+  getEarlierDate,
+  getLaterDate,
+  type LocalDate,
+} from '../../shared/time/localDate';
 import { Card } from '../../shared/ui/cards/Card';
 import { DividedList } from '../../shared/ui/cards/DividedList';
-import { SegmentedControl } from '../../shared/ui/choices/SegmentedControl';
 import { DateRow } from '../../shared/ui/pickers/DateRow';
-import { usePeriodOptions } from '../../widgets/insights/usePeriodOptions';
+import { PeriodLengthControl } from '../../widgets/insights/PeriodControls';
 
 /** A number of days that end today, or chosen dates. */
 export type ReportPeriod = number | DateRange;
@@ -17,28 +20,25 @@ interface PeriodCardProps {
   period: ReportPeriod;
   /** The dates that `period` stands for. */
   range: DateRange;
+  latestDate: LocalDate;
   onChange: (period: ReportPeriod) => void;
 }
 
-export function PeriodCard({ period, range, onChange }: PeriodCardProps): ReactNode {
-  const { t } = useTranslation(['report', 'insights']);
-  const periodOptions = usePeriodOptions();
-  const today = useToday();
+export function PeriodCard({ period, range, latestDate, onChange }: PeriodCardProps): ReactNode {
+  const { t } = useTranslation('report');
   const styles = useStyles();
 
   return (
     <Card style={styles.card}>
-      <SegmentedControl
-        label={t('insights:period')}
-        options={periodOptions}
-        value={typeof period === 'number' ? period : null}
+      <PeriodLengthControl
+        dayCount={typeof period === 'number' ? period : null}
         onChange={onChange}
       />
       <DividedList>
         <DateRow
           title={t('screen.startDate')}
           value={range.startDate}
-          maximumDate={today}
+          maximumDate={latestDate}
           onChange={startDate =>
             onChange({ startDate, endDate: getLaterDate(startDate, range.endDate) })
           }
@@ -46,7 +46,7 @@ export function PeriodCard({ period, range, onChange }: PeriodCardProps): ReactN
         <DateRow
           title={t('screen.endDate')}
           value={range.endDate}
-          maximumDate={today}
+          maximumDate={latestDate}
           onChange={endDate =>
             onChange({ startDate: getEarlierDate(range.startDate, endDate), endDate })
           }

@@ -7,6 +7,7 @@ import { MINUTES_PER_HOUR } from '../time/durations';
 import {
   addDays,
   countDaysBetween,
+  isSameYear,
   type LocalDate,
   type Weekday,
   WEEKDAYS,
@@ -29,6 +30,8 @@ export type DateStyle =
   | 'shortMonthDay' // Jan 8
   | 'weekdayMonthDay' // Friday, January 8
   | 'shortWeekdayMonthDay' // Fri, Jan 8
+  | 'shortMonth' // Jan
+  | 'shortMonthYear' // Jan 2027
   | 'monthYear'; // January 2027
 
 export type WeekdayStyle = 'long' | 'short' | 'narrow';
@@ -77,6 +80,8 @@ export function createFormatter(i18n: I18n, locale: FormatterLocale): Formatter 
   const { momentLocale, weekdaySeparator, ...patterns } = getDateLocale(language, region);
   const datePatterns: Record<DateStyle, string> = {
     ...patterns,
+    shortMonth: 'MMM',
+    shortMonthYear: 'MMM YYYY',
     weekdayMonthDay: `dddd${weekdaySeparator}${patterns.monthDay}`,
     shortWeekdayMonthDay: `ddd${weekdaySeparator}${patterns.shortMonthDay}`,
   };
@@ -111,8 +116,7 @@ export function createFormatter(i18n: I18n, locale: FormatterLocale): Formatter 
     if (relativeDayKey) {
       return t(`${keyPrefix}.${relativeDayKey}`);
     }
-    const isSameYear = date.slice(0, 4) === today.slice(0, 4);
-    return formatDate(date, isSameYear ? 'shortMonthDay' : 'medium');
+    return formatDate(date, isSameYear(date, today) ? 'shortMonthDay' : 'medium');
   }
 
   function formatWeekday(weekday: Weekday, style: WeekdayStyle): string {

@@ -22,6 +22,8 @@ export const lightColors = {
   dangerSubtle: '#FEE9E9',
   chartPrimary: '#7A3FD8',
   chartSecondary: '#238EEB',
+  chartLow: '#E67300',
+  chartHigh: '#EF5555',
   /** Toasts and chart tooltips. */
   inverseSurface: '#1D1A49',
   onInverseSurface: '#FFFFFF',
@@ -60,6 +62,8 @@ export const darkColors: Record<ColorName, string> = {
   dangerSubtle: '#482446',
   chartPrimary: '#BC9AFF',
   chartSecondary: '#6DB8FF',
+  chartLow: '#FFB866',
+  chartHigh: '#FF8585',
   inverseSurface: '#F4F3FC',
   onInverseSurface: '#1D1A49',
   inverseAccent: '#0E66BA',

@@ -42,6 +42,11 @@ export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
   return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
 }
 
+/** Counts both bounds. */
+export function countDays({ startDate, endDate }: DateRange): number {
+  return countDaysBetween(startDate, endDate) + 1;
+}
+
 export function getRangeEndingOn(endDate: LocalDate, dayCount: number): DateRange {
   return { startDate: addDays(endDate, 1 - dayCount), endDate };
 }
@@ -57,6 +62,10 @@ export function getDayOfMonth(date: LocalDate): number {
 
 export function isLastDayOfMonth(date: LocalDate): boolean {
   return getDayOfMonth(addDays(date, 1)) === 1;
+}
+
+export function isSameYear(first: LocalDate, second: LocalDate): boolean {
+  return first.slice(0, 4) === second.slice(0, 4);
 }
 
 export function getEarlierDate(first: LocalDate, second: LocalDate): LocalDate {

@@ -8,9 +8,9 @@ import { useFormatter } from '../../shared/i18n/FormatterContext';
 import { useTheme } from '../../shared/theme/ThemeProvider';
 import { getImageAccessibilityProps } from '../../shared/ui/graphics/getImageAccessibilityProps';
 import { ChartLabels } from './ChartLabels';
-import { useChartWidth } from './useChartWidth';
+import { useChartFrame } from './useChartFrame';
 
-const CHART_HEIGHT = 96;
+const CHART_HEIGHT = 88;
 const MAX_CORNER_RADIUS = 10;
 /** Distinguishes a day without doses from one on which none was taken. */
 const NO_DOSES_HEIGHT = 4;
@@ -23,10 +23,10 @@ interface AdherenceBarsProps {
 export function AdherenceBars({ adherence, accessibilityLabel }: AdherenceBarsProps): ReactNode {
   const formatter = useFormatter();
   const { colors } = useTheme();
-  const [width, handleLayout] = useChartWidth();
-  const { bars, barWidth, barHeight, dayLabels } = createAdherenceGeometry(
+  const [frame, handleLayout] = useChartFrame(CHART_HEIGHT);
+  const { bars, barWidth, barHeight, timeLabels } = createAdherenceGeometry(
     adherence,
-    { width, height: CHART_HEIGHT },
+    frame,
     formatter,
   );
 
@@ -46,14 +46,14 @@ export function AdherenceBars({ adherence, accessibilityLabel }: AdherenceBarsPr
 
   return (
     <View {...getImageAccessibilityProps(accessibilityLabel)} onLayout={handleLayout}>
-      <Svg width={width} height={CHART_HEIGHT}>
+      <Svg width={frame.width} height={frame.height}>
         {bars.map(({ x, filledHeight }) => (
           <G key={x}>
             {renderBar(x, filledHeight === null ? NO_DOSES_HEIGHT : barHeight, colors.track)}
             {filledHeight ? renderBar(x, filledHeight, colors.chartSecondary) : null}
           </G>
         ))}
-        <ChartLabels labels={dayLabels} />
+        <ChartLabels labels={timeLabels} fontSize={frame.fontSize} />
       </Svg>
     </View>
   );

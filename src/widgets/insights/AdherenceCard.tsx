@@ -2,14 +2,24 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getAdherencePercent, getDueCount, sumDoseCounts } from '../../features/insights/adherence';
+import {
+  type DoseCounts,
+  getAdherencePercent,
+  getDueCount,
+  sumDoseCounts,
+} from '../../features/insights/adherence';
 import { hasWeeklyBars } from '../../features/insights/charts/adherenceGeometry';
 import type { PeriodAdherence } from '../../features/insights/periodAdherence';
 import { useFormatter } from '../../shared/i18n/FormatterContext';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { Card } from '../../shared/ui/cards/Card';
+import { DividedList } from '../../shared/ui/cards/DividedList';
+import { ItemRow } from '../../shared/ui/rows/ItemRow';
 import { Text } from '../../shared/ui/text/Text';
+import { MedicineName } from '../medicines/MedicineName';
+import { MedicineShape } from '../medicines/MedicineShape';
 import { AdherenceBars } from './AdherenceBars';
+import { ChartNote } from './ChartLegend';
 
 interface AdherenceCardProps {
   adherence: PeriodAdherence;
@@ -19,53 +29,65 @@ export function AdherenceCard({ adherence }: AdherenceCardProps): ReactNode {
   const { t } = useTranslation('insights');
   const { formatPercent } = useFormatter();
   const styles = useStyles();
-  const counts = sumDoseCounts(adherence.days);
-  const percent = getAdherencePercent(counts);
-  const summary = t('dosesTaken', { taken: counts.taken, count: getDueCount(counts) });
+  const totalCounts = sumDoseCounts(adherence.days);
+  const totalPercent = getAdherencePercent(totalCounts);
+  const describeCounts = (counts: DoseCounts): string =>
+    t('dosesTaken', { taken: counts.taken, count: getDueCount(counts) });
 
   return (
     <Card>
       <View style={styles.header}>
-        <View style={styles.titleLine}>
-          <Text role="heading" variant="heading">
+        <View style={styles.titles}>
+          <Text role="heading" variant="bodyStrong">
             {t('adherence.title')}
           </Text>
-          {percent !== null && (
-            <Text variant="heading" color="accent">
-              {formatPercent(percent)}
-            </Text>
-          )}
+          <Text variant="detail" color="textSecondary">
+            {totalPercent === null ? t('noDosesYet') : describeCounts(totalCounts)}
+          </Text>
         </View>
-        <Text variant="detail" color="textSecondary">
-          {percent === null ? t('noDosesYet') : summary}
-        </Text>
+        {totalPercent !== null && (
+          <Text variant="title" color="accent">
+            {formatPercent(totalPercent)}
+          </Text>
+        )}
       </View>
-      {percent !== null && (
-        <>
+      {totalPercent !== null && (
+        <View style={styles.body}>
           <AdherenceBars
             adherence={adherence}
             accessibilityLabel={t('adherence.chartSummary', {
-              percent: formatPercent(percent),
-              summary,
+              percent: formatPercent(totalPercent),
+              summary: describeCounts(totalCounts),
             })}
           />
-          {hasWeeklyBars(adherence.range) && (
-            <Text variant="detail" color="textSecondary" isCentered>
-              {t('adherence.weeklyBars')}
-            </Text>
-          )}
-        </>
+          {hasWeeklyBars(adherence.range) && <ChartNote text={t('adherence.weeklyBars')} />}
+          <DividedList>
+            {adherence.medicines.map(({ medicine, counts, percent }) => (
+              <ItemRow
+                key={medicine.id}
+                leading={<MedicineShape appearance={medicine} />}
+                title={<MedicineName name={medicine.name} strength={medicine.strength} />}
+                subtitle={describeCounts(counts)}
+                trailing={<Text variant="bodyStrong">{formatPercent(percent)}</Text>}
+              />
+            ))}
+          </DividedList>
+        </View>
       )}
     </Card>
   );
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  header: { paddingHorizontal: spacing.xs },
-  titleLine: {
+  header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
+    paddingHorizontal: spacing.xs,
   },
+  titles: { maxWidth: '100%' },
+  // The last row has vertical padding of its own.
+  body: { marginBottom: -spacing.sm },
 }));

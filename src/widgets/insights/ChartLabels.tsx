@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { Text as SvgText } from 'react-native-svg';
 
-import { AXIS_FONT, type ChartLabel } from '../../features/insights/charts/timeAxis';
+import type { ChartLabel } from '../../features/insights/charts/chartFrame';
 import type { ColorName } from '../../shared/theme/colors';
 import { useTheme } from '../../shared/theme/ThemeProvider';
 
 interface ChartLabelsProps {
   labels: ChartLabel[];
+  fontSize: number;
   /** Defaults to `middle`. */
   anchor?: 'middle' | 'end';
   /** Defaults to `textSecondary`. */
@@ -15,19 +16,20 @@ interface ChartLabelsProps {
 
 export function ChartLabels({
   labels,
+  fontSize,
   anchor = 'middle',
   color = 'textSecondary',
 }: ChartLabelsProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, typography } = useTheme();
   return labels.map(({ x, y, text }) => (
     <SvgText
-      key={text}
+      key={`${x} ${y}`}
       x={x}
       y={y}
       textAnchor={anchor}
       fill={colors[color]}
-      fontFamily={AXIS_FONT.fontFamily}
-      fontSize={AXIS_FONT.fontSize}
+      fontFamily={typography.caption.fontFamily}
+      fontSize={fontSize}
     >
       {text}
     </SvgText>

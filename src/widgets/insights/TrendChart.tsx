@@ -1,87 +1,114 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import type { ChangeDay } from '../../features/insights/changeDays';
 import {
   createTrendGeometry,
   findNearestIndex,
 } from '../../features/insights/charts/trendGeometry';
-import { describeTrend } from '../../features/insights/describeTrend';
+import {
+  describePoint,
+  describeResolution,
+  describeShading,
+  describeTrend,
+} from '../../features/insights/describeTrend';
+import type { ReadingStatistics } from '../../features/insights/readingStatistics';
 import type { Trend } from '../../features/insights/trend';
-import type { MedicineChange } from '../../features/medicines/regimen/medicineChanges';
+import { formatLabel } from '../../features/readings/kinds/label';
 import { useLocalization } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { getImageAccessibilityProps } from '../../shared/ui/graphics/getImageAccessibilityProps';
-import { ChangeLegend } from './ChangeLegend';
-import { ReadingTooltip } from './ReadingTooltip';
-import { StatisticTiles } from './StatisticTiles';
+import { ChartLegend, ChartNote } from './ChartLegend';
+import { PointTooltip } from './PointTooltip';
 import { TrendCursor } from './TrendCursor';
-import { TrendLegend } from './TrendLegend';
-import { TrendPlot } from './TrendPlot';
-import { useChartWidth } from './useChartWidth';
+import { getLineColor, TrendPlot } from './TrendPlot';
+import { useChartFrame } from './useChartFrame';
 
-const CHART_HEIGHT = 190;
+const CHART_HEIGHT = 236;
 
 interface TrendChartProps {
-  /** Must have a reading. */
   trend: Trend;
-  changes: MedicineChange[];
+  changeDays: ChangeDay[];
 }
 
-/** The line chart with its legends and statistics. It selects the latest reading until touched. */
-export function TrendChart({ trend, changes }: TrendChartProps): ReactNode {
+/** A touch selects the nearest point, and a second touch on that point clears the selection. */
+export function TrendChart({ trend, changeDays }: TrendChartProps): ReactNode {
   const localization = useLocalization();
   const styles = useStyles();
-  const [width, handleLayout] = useChartWidth();
-  const [touchedId, setTouchedId] = useState<string>();
+  const [frame, handleLayout] = useChartFrame(CHART_HEIGHT);
+  const [touchedPoint, setTouchedPoint] = useState<ReadingStatistics>();
+  const pointBeforeTouch = useRef(touchedPoint);
   const geometry = useMemo(
-    () => createTrendGeometry(trend, changes, { width, height: CHART_HEIGHT }, localization),
-    [trend, changes, width, localization],
+    () => createTrendGeometry(trend, changeDays, frame, localization),
+    [trend, changeDays, frame, localization],
   );
 
-  const { readings } = trend;
-  const touchedIndex = readings.findIndex(reading => reading.id === touchedId);
-  const selectedIndex = touchedIndex === -1 ? readings.length - 1 : touchedIndex;
-  const selectedReading = readings[selectedIndex];
-  const selectedPoints = geometry.lines.flatMap(line => line.points[selectedIndex] ?? []);
-  const selectedX = selectedPoints[0]?.x ?? 0;
+  const { lines, axis } = geometry;
+  // Without a selection `selectedIndex` is -1, for which `at` gives the cursor the last point.
+  const selectedIndex = trend.points.findIndex(point => point === touchedPoint);
+  const selectedPoint = trend.points[selectedIndex];
+  const cursorPoints = lines.flatMap(line => line.points.at(selectedIndex) ?? []);
+  const cursorX = cursorPoints[0]?.x ?? 0;
+  const legendEntries = lines.map(({ field }, index) => ({
+    color: getLineColor(index),
+    label: formatLabel(field.name, localization),
+  }));
 
-  function selectNearestReading(event: GestureResponderEvent): void {
-    setTouchedId(readings[findNearestIndex(geometry, event.nativeEvent.locationX)]?.id);
+  function selectNearestPoint(event: GestureResponderEvent): void {
+    setTouchedPoint(trend.points[findNearestIndex(geometry, event.nativeEvent.locationX)]);
+  }
+
+  function handleTouchStart(event: GestureResponderEvent): void {
+    pointBeforeTouch.current = touchedPoint;
+    selectNearestPoint(event);
+  }
+
+  function handleTouchEnd(): void {
+    setTouchedPoint(point => (point === pointBeforeTouch.current ? undefined : point));
   }
 
   return (
-    <>
+    <View style={styles.chart}>
       <View>
-        {selectedReading && (
-          <ReadingTooltip
-            kind={trend.kind}
-            reading={selectedReading}
-            position={selectedX / width}
-          />
-        )}
         <View
           {...getImageAccessibilityProps(describeTrend(trend, localization))}
           onLayout={handleLayout}
           onStartShouldSetResponder={() => true}
-          onResponderGrant={selectNearestReading}
-          onResponderMove={selectNearestReading}
+          onResponderGrant={handleTouchStart}
+          onResponderMove={selectNearestPoint}
+          onResponderRelease={handleTouchEnd}
+          // The scroll view has taken the touch, which therefore was not meant to select a point.
+          onResponderTerminate={() => setTouchedPoint(pointBeforeTouch.current)}
           style={styles.touchArea}
         >
-          <Svg width={width} height={CHART_HEIGHT}>
+          <Svg width={frame.width} height={frame.height}>
             <TrendPlot geometry={geometry} />
-            <TrendCursor x={selectedX} height={geometry.axis.y} points={selectedPoints} />
+            <TrendCursor
+              points={cursorPoints}
+              lineEnd={selectedPoint ? { x: cursorX, y: axis.y } : null}
+            />
           </Svg>
         </View>
-        <TrendLegend kind={trend.kind} />
+        {selectedPoint && (
+          <PointTooltip
+            text={describePoint(trend.kind, selectedPoint, localization)}
+            position={cursorX / frame.width}
+          />
+        )}
       </View>
-      <StatisticTiles trend={trend} />
-      {geometry.markers.length > 0 && <ChangeLegend geometry={geometry} />}
-    </>
+      <ChartLegend entries={lines.length > 1 ? legendEntries : []} isCentered>
+        {lines.some(line => line.normalBand) && (
+          <ChartNote text={describeShading(trend, localization)} />
+        )}
+        <ChartNote text={describeResolution(trend, localization)} />
+      </ChartLegend>
+    </View>
   );
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  // With box-only, locationX is relative to this view and not to the shape under the finger.
-  touchArea: { pointerEvents: 'box-only', marginVertical: spacing.xs },
+  chart: { gap: spacing.xs },
+  // With `box-only`, `locationX` is relative to this view and not to the touched SVG element.
+  touchArea: { pointerEvents: 'box-only' },
 }));

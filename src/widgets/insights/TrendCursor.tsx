@@ -1,25 +1,31 @@
 import type { ReactNode } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
-import type { Point } from '../../features/insights/charts/timeAxis';
+import type { Point } from '../../features/insights/charts/chartFrame';
 import { useTheme } from '../../shared/theme/ThemeProvider';
-import { getLineColor } from './getLineColor';
+import { getLineColor } from './TrendPlot';
 
-const POINT_RADIUS = 6.5;
+const POINT_RADIUS = 6;
 
 interface TrendCursorProps {
-  x: number;
-  height: number;
-  /** The selected reading's point on each line. */
+  /** The highlighted point of each line. */
   points: Point[];
+  /** The lower end of a line from the chart's top edge. Without it, only `points` are drawn. */
+  lineEnd: Point | null;
 }
 
-export function TrendCursor({ x, height, points }: TrendCursorProps): ReactNode {
+export function TrendCursor({ points, lineEnd }: TrendCursorProps): ReactNode {
   const { colors } = useTheme();
   return (
     <>
-      <Path d={`M${x} 0V${height}`} stroke={colors.iconMuted} strokeDasharray={[3, 4]} />
-      {points.map(({ y }, lineIndex) => (
+      {lineEnd && (
+        <Path
+          d={`M${lineEnd.x} 0V${lineEnd.y}`}
+          stroke={colors.iconMuted}
+          strokeDasharray={[3, 4]}
+        />
+      )}
+      {points.map(({ x, y }, lineIndex) => (
         <Circle
           key={lineIndex}
           cx={x}

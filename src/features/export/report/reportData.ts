@@ -1,67 +1,44 @@
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import type { DateRange, LocalDate } from '../../../shared/time/localDate';
-import {
-  type ReadingStatistics,
-  readStatistics,
-  readTrend,
-  type Trend,
-} from '../../insights/trend';
-import { listMedicineChanges, type MedicineChange } from '../../medicines/regimen/medicineChanges';
-import { findProfile } from '../../profile/profileRepository';
+import { type ChangeComparison, findChangeComparison } from '../../insights/changeComparison';
+import { type ChangeDay, listChangeDays } from '../../insights/changeDays';
+import { readLatestDate } from '../../insights/period';
+import { findTrend, type Trend } from '../../insights/trend';
 import { listReadingKinds } from '../../readings/kinds/kindRepository';
 import type { ReadingKind } from '../../readings/kinds/readingKind';
-import type { ListedReading, ReadingContext } from '../../readings/reading';
+import type { ListedReading } from '../../readings/reading';
 import { listReadings } from '../../readings/readingRepository';
-import { listReportMedicines, type ReportMedicine } from './reportMedicines';
-
-const DAY_PARTS = [
-  { name: 'morning', startTime: '04:00', endTime: '12:00' },
-  { name: 'evening', startTime: '17:00', endTime: '04:00' },
-] as const;
+import { type Patient, readPatient } from '../document/patient';
+import {
+  countDoseDays,
+  type DoseDayCounts,
+  listReportMedicines,
+  type ReportMedicine,
+} from './reportMedicines';
 
 export interface ReportOptions {
   range: DateRange;
   includesReadingsTable: boolean;
 }
 
-/** The statistics of a part of a category's readings. */
-export type ReadingSubset = { statistics: ReadingStatistics } & (
-  { dayPart: (typeof DAY_PARTS)[number] } | { context: ReadingContext }
-);
-
 export interface ReportTrend extends Trend {
-  subsets: ReadingSubset[];
+  /** For the days of medicine changes that have enough readings on both sides. */
+  comparisons: (ChangeComparison & { day: ChangeDay })[];
 }
 
 export interface ReportData {
-  profileName: string;
+  patient: Patient;
   today: LocalDate;
   range: DateRange;
   medicines: ReportMedicine[];
-  changes: MedicineChange[];
-  /** The categories with a reading in the period. */
-  trends: ReportTrend[];
-  /** Empty unless the table was requested. */
-  tableReadings: ListedReading[];
+  doseDays: DoseDayCounts;
+  changeDays: ChangeDay[];
   kinds: ReadingKind[];
-}
-
-function listSubsets(database: Database, { kind, range }: Trend): ReadingSubset[] {
-  switch (kind.type) {
-    case 'bp':
-      return DAY_PARTS.map(dayPart => ({
-        dayPart,
-        statistics: readStatistics(database, { kind, range, timeWindow: dayPart }),
-      }));
-    case 'sugar':
-      return kind.contexts.map(context => ({
-        context,
-        statistics: readStatistics(database, { kind, range, context }),
-      }));
-    default:
-      return [];
-  }
+  /** For the kinds with a reading in `range`, enabled or not. */
+  trends: ReportTrend[];
+  /** Empty without `includesReadingsTable`. */
+  tableReadings: ListedReading[];
 }
 
 export function readReportData(
@@ -70,17 +47,30 @@ export function readReportData(
   { range, includesReadingsTable }: ReportOptions,
 ): ReportData {
   const kinds = listReadingKinds(database);
+  const changeDays = listChangeDays(database, range);
+  const latestDate = readLatestDate(database, time);
+  const listComparisons = (kind: ReadingKind): ReportTrend['comparisons'] =>
+    changeDays.flatMap(day => {
+      const comparison = findChangeComparison(database, {
+        kind,
+        latestDate,
+        changeDate: day.localDate,
+      });
+      return comparison ? { ...comparison, day } : [];
+    });
+
   return {
-    kinds,
-    profileName: findProfile(database)?.name ?? '',
+    patient: readPatient(database),
     today: time.today,
     range,
     medicines: listReportMedicines(database, time, range),
-    changes: listMedicineChanges(database, range),
-    trends: kinds
-      .map(kind => readTrend(database, { kind, range }))
-      .filter(trend => trend.readings.length > 0)
-      .map(trend => ({ ...trend, subsets: listSubsets(database, trend) })),
+    doseDays: countDoseDays(database, time, range),
+    changeDays,
+    kinds,
+    trends: kinds.flatMap(kind => {
+      const trend = findTrend(database, { kind, range });
+      return trend ? { ...trend, comparisons: listComparisons(kind) } : [];
+    }),
     tableReadings: includesReadingsTable ? listReadings(database, range) : [],
   };
 }

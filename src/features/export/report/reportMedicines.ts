@@ -1,88 +1,128 @@
-import findLast from 'lodash/findLast';
 import groupBy from 'lodash/groupBy';
-import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
 
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
-import type { DateRange, LocalDate } from '../../../shared/time/localDate';
-import type { DoseEventKind } from '../../doses/doseEvent';
+import { addDays, type DateRange, listDates, type LocalDate } from '../../../shared/time/localDate';
+import type { SkipReason } from '../../doses/doseEvent';
 import {
+  countDosesByDay,
   countDosesByMedicine,
   type DoseCounts,
   getDueCount,
   sumDoseCounts,
 } from '../../insights/adherence';
-import type { Dose } from '../../medicines/dose';
+import { type LoggedDoseTotal, sumLoggedDoses } from '../../insights/loggedDoses';
 import type { Medicine } from '../../medicines/medicine';
 import { listAllMedicines } from '../../medicines/medicineRepository';
-import { listMedicineChanges, type MedicineChange } from '../../medicines/regimen/medicineChanges';
-import type { RegimenVersion } from '../../medicines/regimen/regimen';
-import { findPauseOnDate, getVersionOnDate } from '../../medicines/regimen/regimenHistory';
+import {
+  listAmountOnlyVersions,
+  listMedicineChanges,
+  type MedicineChange,
+} from '../../medicines/regimen/medicineChanges';
+import { getVersionOnDate } from '../../medicines/regimen/regimenHistory';
 import { hasCourseEnded } from '../../medicines/schedule/courseEnd';
+import { listRegimenSpans, type RegimenSpan } from './regimenSpans';
 
-/** The doses of one medicine, kind and unit that were taken outside the schedule. */
-export interface LoggedDoseTotal extends Dose {
+export interface SkipReasonCount {
   medicineId: string;
-  kind: Exclude<DoseEventKind, 'scheduled'>;
+  skipReason: SkipReason;
   doseCount: number;
-  dayCount: number;
 }
 
 export interface ReportMedicine {
   medicine: Medicine;
-  version: RegimenVersion;
-  /** As of today, whatever the report's period. */
-  status: 'current' | 'upcoming' | 'paused' | 'stopped';
-  /** From the start of the period through today, so that it matches the schedule shown. */
-  latestChange: MedicineChange | undefined;
+  spans: RegimenSpan[];
+  /** At the end of the period. */
+  status: 'current' | 'paused' | 'stopped';
+  /** The first change from the period's end through today, which makes the last span outdated. */
+  laterChange: MedicineChange | undefined;
   counts: DoseCounts;
+  skipReasons: SkipReasonCount[];
   loggedDoses: LoggedDoseTotal[];
 }
 
-function sumLoggedDoses(database: Database, range: DateRange): LoggedDoseTotal[] {
-  return database.execute<LoggedDoseTotal>(
-    `SELECT medicineId, kind, doseUnit, round(sum(doseAmount), 6) AS doseAmount,
-       count(*) AS doseCount, count(DISTINCT localDate) AS dayCount
-     FROM dose_events WHERE kind <> 'scheduled' AND localDate BETWEEN ? AND ?
-     GROUP BY kind, medicineId, doseUnit`,
+export interface DoseDayCounts {
+  /** The days on which a scheduled dose was due. */
+  dueDayCount: number;
+  /** Those of them that are over, without a record of any dose, scheduled or not. */
+  unrecordedDayCount: number;
+}
+
+function countSkipReasons(database: Database, range: DateRange): SkipReasonCount[] {
+  return database.execute<SkipReasonCount>(
+    `SELECT medicineId, skipReason, count(*) AS doseCount FROM dose_events
+     WHERE resolution = 'skipped' AND localDate BETWEEN ? AND ? AND skipReason IS NOT NULL
+     GROUP BY skipReason, medicineId ORDER BY doseCount DESC, skipReason`,
     [range.startDate, range.endDate],
   );
 }
 
-function getReportStatus(medicine: Medicine, today: LocalDate): ReportMedicine['status'] {
-  const { schedule } = getVersionOnDate(medicine, today);
-  if (medicine.deletedAt !== null || hasCourseEnded(schedule, today)) {
-    return 'stopped';
-  }
-  if (findPauseOnDate(medicine, today) !== null) {
-    return 'paused';
-  }
-  return schedule.startDate > today ? 'upcoming' : 'current';
+export function countDoseDays(
+  database: Database,
+  time: CurrentTime,
+  range: DateRange,
+): DoseDayCounts {
+  const dueDays = countDosesByDay(database, range, time.nowMs).filter(day => getDueCount(day) > 0);
+  const recordedRows = database.execute<{ localDate: LocalDate }>(
+    `SELECT DISTINCT localDate FROM dose_events
+     WHERE resolution IN ('taken', 'skipped') AND localDate BETWEEN ? AND ?`,
+    [range.startDate, range.endDate],
+  );
+  const recordedDates = new Set(recordedRows.map(row => row.localDate));
+  const unrecordedDays = dueDays.filter(
+    day => day.pending === 0 && !recordedDates.has(day.localDate),
+  );
+  return { dueDayCount: dueDays.length, unrecordedDayCount: unrecordedDays.length };
 }
 
-/** Lists the current and upcoming medicines, then any other that had a dose in `range`. */
+function getReportStatus(
+  medicine: Medicine,
+  spans: RegimenSpan[],
+  endDate: LocalDate,
+): ReportMedicine['status'] {
+  const lastSpan = spans.at(-1);
+  const nextDate = addDays(endDate, 1);
+  // A deletion makes its date the course's last one, although no dose follows it.
+  const isDeleted =
+    medicine.deletedAt !== null &&
+    hasCourseEnded(getVersionOnDate(medicine, nextDate).schedule, nextDate);
+  if (lastSpan?.endDate !== null || isDeleted) {
+    return 'stopped';
+  }
+  return lastSpan.isPaused ? 'paused' : 'current';
+}
+
+function wasInUse({ spans, counts, loggedDoses }: ReportMedicine): boolean {
+  return spans.some(span => !span.isPaused) || getDueCount(counts) > 0 || loggedDoses.length > 0;
+}
+
+/** The medicines that were in use in `range`: first those that still were at its end. */
 export function listReportMedicines(
   database: Database,
   time: CurrentTime,
   range: DateRange,
 ): ReportMedicine[] {
+  const dates = listDates(range);
   const countsById = groupBy(countDosesByMedicine(database, range, time.nowMs), 'medicineId');
+  const skipReasonsById = groupBy(countSkipReasons(database, range), 'medicineId');
   const loggedDosesById = groupBy(sumLoggedDoses(database, range), 'medicineId');
-  const changes = listMedicineChanges(database, { ...range, endDate: time.today });
-  const entries = listAllMedicines(database, time.today).map(medicine => ({
-    medicine,
-    version: getVersionOnDate(medicine, time.today),
-    status: getReportStatus(medicine, time.today),
-    latestChange: findLast(changes, change => change.medicine.id === medicine.id),
-    counts: sumDoseCounts(countsById[medicine.id] ?? []),
-    loggedDoses: loggedDosesById[medicine.id] ?? [],
-  }));
-  const [active, inactive] = partition(
-    entries,
-    ({ status }) => status === 'current' || status === 'upcoming',
-  );
-  return [
-    ...active,
-    ...inactive.filter(entry => getDueCount(entry.counts) > 0 || entry.loggedDoses.length > 0),
-  ];
+  const laterChanges = listMedicineChanges(database, {
+    startDate: addDays(range.endDate, 1),
+    endDate: time.today,
+  });
+  const entries = listAllMedicines(database, range.startDate).map(medicine => {
+    const amountOnlyVersions = listAmountOnlyVersions(database, medicine, range.startDate);
+    const spans = listRegimenSpans(medicine, amountOnlyVersions, dates);
+    return {
+      medicine,
+      spans,
+      status: getReportStatus(medicine, spans, range.endDate),
+      laterChange: laterChanges.find(change => change.medicine.id === medicine.id),
+      counts: sumDoseCounts(countsById[medicine.id] ?? []),
+      skipReasons: skipReasonsById[medicine.id] ?? [],
+      loggedDoses: loggedDosesById[medicine.id] ?? [],
+    };
+  });
+  return sortBy(entries.filter(wasInUse), entry => entry.status !== 'current');
 }

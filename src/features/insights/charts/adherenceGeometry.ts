@@ -1,15 +1,12 @@
 import chunk from 'lodash/chunk';
+import keyBy from 'lodash/keyBy';
 
 import type { Formatter } from '../../../shared/i18n/createFormatter';
-import {
-  countDaysBetween,
-  type DateRange,
-  listDates,
-  WEEKDAYS,
-} from '../../../shared/time/localDate';
+import { countDays, type DateRange, listDates, WEEKDAYS } from '../../../shared/time/localDate';
 import { getAdherencePercent, sumDoseCounts } from '../adherence';
 import type { PeriodAdherence } from '../periodAdherence';
-import { type ChartLabel, createDayLabels, TIME_AXIS_HEIGHT } from './timeAxis';
+import type { ChartFrame, ChartLabel } from './chartFrame';
+import { createTimeAxis, createTimeLabels } from './timeAxis';
 
 const MAX_DAILY_BAR_COUNT = 31;
 const BAR_WIDTH_RATIO = 0.62;
@@ -26,36 +23,37 @@ interface AdherenceGeometry {
   barWidth: number;
   /** The height of 100%. */
   barHeight: number;
-  dayLabels: ChartLabel[];
+  timeLabels: ChartLabel[];
 }
 
 /** Longer periods get one bar a week, since daily bars would be too thin to read. */
-export function hasWeeklyBars({ startDate, endDate }: DateRange): boolean {
-  return countDaysBetween(startDate, endDate) >= MAX_DAILY_BAR_COUNT;
+export function hasWeeklyBars(range: DateRange): boolean {
+  return countDays(range) > MAX_DAILY_BAR_COUNT;
 }
 
 export function createAdherenceGeometry(
   { range, days }: PeriodAdherence,
-  { width, height }: { width: number; height: number },
+  frame: ChartFrame,
   formatter: Formatter,
 ): AdherenceGeometry {
-  const axis = { range, startX: 0, endX: width, y: height - TIME_AXIS_HEIGHT };
-  // Weeks count back from the last day, so that only the oldest can be incomplete.
+  const axis = createTimeAxis(range, frame);
+  const daysByDate = keyBy(days, day => day.localDate);
+  // Weeks count back from `range.endDate`, so that only the oldest can be incomplete.
   const dateGroups = chunk(
     listDates(range).reverse(),
     hasWeeklyBars(range) ? WEEKDAYS.length : 1,
   ).reverse();
-  const slotWidth = width / dateGroups.length;
+  const slotWidth = frame.width / dateGroups.length;
   const barWidth = BAR_WIDTH_RATIO * slotWidth;
 
   const bars = dateGroups.map((dates, index) => {
     const percent = getAdherencePercent(
-      sumDoseCounts(days.filter(day => dates.includes(day.localDate))),
+      sumDoseCounts(dates.flatMap(date => daysByDate[date] ?? [])),
     );
     return {
       x: (index + 0.5) * slotWidth - barWidth / 2,
       filledHeight: percent === null ? null : (axis.y * percent) / 100,
     };
   });
-  return { bars, barWidth, barHeight: axis.y, dayLabels: createDayLabels(axis, formatter) };
+  return { bars, barWidth, barHeight: axis.y, timeLabels: createTimeLabels(axis, formatter) };
 }

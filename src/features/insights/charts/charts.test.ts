@@ -6,35 +6,43 @@ import { LANGUAGES } from '../../../shared/i18n/languages';
 import { addDays, getRangeEndingOn } from '../../../shared/time/localDate';
 import { createAdherenceGeometry } from './adherenceGeometry';
 import { createChangeMarkers } from './changeMarkers';
-import { createDayLabels, estimateLabelWidth, TIME_AXIS_HEIGHT } from './timeAxis';
+import { estimateLabelWidth } from './chartFrame';
+import { createTimeLabels } from './timeAxis';
 
 const { formatter } = buildLocalization();
 
 function buildAxis(dayCount, endX = 334, endDate = '2027-03-15') {
-  return { range: getRangeEndingOn(endDate, dayCount), startX: 34, endX, y: 160 };
+  return { range: getRangeEndingOn(endDate, dayCount), startX: 34, endX, y: 160, fontSize: 13 };
 }
 
-describe('createDayLabels', () => {
+describe('createTimeLabels', () => {
   it('names each day of a week', () => {
-    const labels = createDayLabels(buildAxis(7), formatter);
+    const labels = createTimeLabels(buildAxis(7), formatter);
 
     expect(labels.map(label => label.text).join(' ')).toBe('Tue Wed Thu Fri Sat Sun Mon');
+  });
+
+  it('names the months of a year', () => {
+    const labels = createTimeLabels(buildAxis(365), formatter);
+
+    expect(labels.map(label => label.text).join(' ')).toBe('Apr Jun Aug Oct Dec Feb');
   });
 
   it.each(LANGUAGES)('keeps the labels apart inside any chart in %s', language => {
     const localization = buildLocalization({ language });
     const property = fc.property(
-      fc.oneof(fc.constantFrom(7, 30, 90), fc.integer({ min: 1, max: 800 })),
+      fc.oneof(fc.constantFrom(7, 30, 90, 365), fc.integer({ min: 1, max: 800 })),
       fc.integer({ min: 250, max: 700 }),
       fc.nat(365),
-      (dayCount, width, dayOffset) => {
-        const axis = buildAxis(dayCount, width, addDays('2027-01-01', dayOffset));
+      fc.integer({ min: 11, max: 18 }),
+      (dayCount, width, dayOffset, fontSize) => {
+        const axis = { ...buildAxis(dayCount, width, addDays('2027-01-01', dayOffset)), fontSize };
 
-        const labels = createDayLabels(axis, localization.formatter);
+        const labels = createTimeLabels(axis, localization.formatter);
 
         const edges = labels.flatMap(({ x, text }) => [
-          x - estimateLabelWidth(text) / 2,
-          x + estimateLabelWidth(text) / 2,
+          x - estimateLabelWidth(text, fontSize) / 2,
+          x + estimateLabelWidth(text, fontSize) / 2,
         ]);
         expect(edges).not.toEqual([]);
         expect(sortBy([0, ...edges, width])).toEqual([0, ...edges, width]);
@@ -45,12 +53,39 @@ describe('createDayLabels', () => {
   });
 });
 
-it('gives one marker to medicine changes whose badges would overlap', () => {
-  const changes = ['2027-01-05', '2027-03-14', '2027-03-15'].map(localDate => ({ localDate }));
+describe('createChangeMarkers', () => {
+  function createMarkers(dates, name = 'Aspirin') {
+    const version = { schedule: null, minDoseAmount: 1, maxDoseAmount: 1, doseUnit: 'mg' };
+    const changes = [{ kind: 'paused', medicine: { name }, version, previousVersion: null }];
+    const days = dates.map((localDate, index) => ({ ordinal: index + 1, localDate, changes }));
+    return createChangeMarkers(days, buildAxis(90), buildLocalization());
+  }
 
-  const markers = createChangeMarkers(changes, buildAxis(90));
+  it.each([
+    ['Aspirin', 'Aspirin paused'],
+    ['Acetylsalicylic acid with delayed release', 'Mar 14'],
+  ])('labels the only change, of %s, as %s', (name, expectedText) => {
+    expect(createMarkers(['2027-03-14'], name)).toMatchObject([{ label: { text: expectedText } }]);
+  });
 
-  expect(markers.map(marker => marker.changes.length)).toEqual([1, 2]);
+  it('gives one marker to changes whose badges would overlap', () => {
+    const markers = createMarkers(['2027-01-05', '2027-03-14', '2027-03-15']);
+
+    expect(markers.map(marker => marker.label.text)).toEqual(['1', '2–3']);
+  });
+
+  it('keeps the badges of any dates apart inside the chart', () => {
+    const property = fc.property(fc.uniqueArray(fc.nat(89), { maxLength: 60 }), dayOffsets => {
+      const markers = createMarkers(
+        sortBy(dayOffsets.map(offset => addDays('2027-03-15', -offset))),
+      );
+
+      const edges = [0, ...markers.flatMap(({ badge }) => [badge.x, badge.x + badge.width]), 335];
+      expect(sortBy(edges)).toEqual(edges);
+    });
+
+    fc.assert(property, { seed: 1 });
+  });
 });
 
 describe('createAdherenceGeometry', () => {
@@ -62,7 +97,7 @@ describe('createAdherenceGeometry', () => {
     const adherence = { range: buildAxis(dayCount).range, days };
     const { bars } = createAdherenceGeometry(
       adherence,
-      { width: 334, height: 100 + TIME_AXIS_HEIGHT },
+      { width: 334, height: 126, fontSize: 13 },
       formatter,
     );
     return bars.map(bar => bar.filledHeight);

@@ -1,36 +1,26 @@
 import round from 'lodash/round';
 
-import type { DateStyle, Formatter } from '../../../shared/i18n/createFormatter';
-import { typography } from '../../../shared/theme/typography';
+import type { Formatter } from '../../../shared/i18n/createFormatter';
 import { DAY_MS, MINUTE_MS } from '../../../shared/time/durations';
 import {
-  addDays,
+  countDays,
   countDaysBetween,
   type DateRange,
+  getDayOfMonth,
   getWeekday,
+  listDates,
   type LocalDate,
   WEEKDAYS,
 } from '../../../shared/time/localDate';
 import { getMinuteOfDay, type LocalTime } from '../../../shared/time/localTime';
+import { type ChartFrame, type ChartLabel, estimateLabelWidth, getBaselineY } from './chartFrame';
 
-export const AXIS_FONT = typography.caption;
-export const TIME_AXIS_HEIGHT = 26;
-
-// Pure code cannot measure text. This width is above the average of Latin and Cyrillic dates.
-const CHARACTER_WIDTH = 0.64 * AXIS_FONT.fontSize;
+const LABEL_ROW_HEIGHT_EM = 2;
 const MIN_LABEL_GAP = 7;
-const DAYS_PER_WEEK = WEEKDAYS.length;
-const DAYS_PER_YEAR = 365;
-
-export interface Point {
-  x: number;
-  y: number;
-}
-
-/** `y` is the baseline. */
-export interface ChartLabel extends Point {
-  text: string;
-}
+const MAX_DAY_COUNT_WITH_DAY_LABELS = 120;
+const MAX_DAY_COUNT_WITHOUT_YEARS = 366;
+const MIDDLE_DAY_OF_MONTH = 15;
+const MIN_DAYS_PER_MONTH = 28;
 
 /** Maps the start of `range` to `startX`, and the end of its last day to `endX`. */
 export interface TimeAxis {
@@ -38,23 +28,26 @@ export interface TimeAxis {
   startX: number;
   endX: number;
   y: number;
+  fontSize: number;
 }
 
-export function estimateLabelWidth(text: string): number {
-  return text.length * CHARACTER_WIDTH;
+/** The dates that can have a label, at least `minDayGap` apart. */
+interface LabelScale {
+  dates: LocalDate[];
+  minDayGap: number;
+  formatText: (date: LocalDate) => string;
 }
 
-/** The baseline that centers digits vertically on `centerY`. */
-export function getBaselineY(centerY: number): number {
-  return centerY + 0.35 * AXIS_FONT.fontSize;
+/** An axis over the whole width of `frame`, with room for its labels below it. */
+export function createTimeAxis(
+  range: DateRange,
+  { width, height, fontSize }: ChartFrame,
+): TimeAxis {
+  return { range, startX: 0, endX: width, y: height - LABEL_ROW_HEIGHT_EM * fontSize, fontSize };
 }
 
-function countAxisDays({ range }: TimeAxis): number {
-  return countDaysBetween(range.startDate, range.endDate) + 1;
-}
-
-function getDayWidth(axis: TimeAxis): number {
-  return (axis.endX - axis.startX) / countAxisDays(axis);
+export function getDayWidth(axis: TimeAxis): number {
+  return (axis.endX - axis.startX) / countDays(axis.range);
 }
 
 export function getTimeX(axis: TimeAxis, date: LocalDate, time: LocalTime = '12:00'): number {
@@ -63,42 +56,36 @@ export function getTimeX(axis: TimeAxis, date: LocalDate, time: LocalTime = '12:
   return round(axis.startX + dayOffset * getDayWidth(axis), 1);
 }
 
-export function getAxisDateStyle(axis: TimeAxis): DateStyle {
-  return countAxisDays(axis) > DAYS_PER_YEAR ? 'medium' : 'shortMonthDay';
-}
-
-function formatDayLabel(date: LocalDate, axis: TimeAxis, formatter: Formatter): string {
-  return countAxisDays(axis) <= DAYS_PER_WEEK
-    ? formatter.formatWeekday(getWeekday(date), 'short')
-    : formatter.formatDate(date, getAxisDateStyle(axis));
-}
-
-/** Labels every `dayStep`th day, counting back from the last day whose label is not clipped. */
-function listDayLabels(axis: TimeAxis, dayStep: number, formatter: Formatter): ChartLabel[] {
-  const labels: ChartLabel[] = [];
-  let date = axis.range.endDate;
-  while (date >= axis.range.startDate) {
-    const text = formatDayLabel(date, axis, formatter);
-    const x = getTimeX(axis, date);
-    const halfWidth = estimateLabelWidth(text) / 2;
-    if (x >= halfWidth && x + halfWidth <= axis.endX) {
-      labels.unshift({ x, y: getBaselineY(axis.y + 0.65 * TIME_AXIS_HEIGHT), text });
-    }
-    date = addDays(date, labels.length === 0 ? -1 : -dayStep);
+function selectLabelScale(range: DateRange, formatter: Formatter): LabelScale {
+  const dates = listDates(range);
+  if (dates.length > MAX_DAY_COUNT_WITH_DAY_LABELS) {
+    const style = dates.length > MAX_DAY_COUNT_WITHOUT_YEARS ? 'shortMonthYear' : 'shortMonth';
+    return {
+      dates: dates.filter(date => getDayOfMonth(date) === MIDDLE_DAY_OF_MONTH),
+      minDayGap: MIN_DAYS_PER_MONTH,
+      formatText: date => formatter.formatDate(date, style),
+    };
   }
-  return labels;
+  return {
+    dates,
+    minDayGap: 1,
+    formatText: date =>
+      dates.length <= WEEKDAYS.length
+        ? formatter.formatWeekday(getWeekday(date), 'short')
+        : formatter.formatDate(date, 'shortMonthDay'),
+  };
 }
 
-/** Centered labels that neither overlap nor leave the chart. Long steps are whole weeks. */
-export function createDayLabels(axis: TimeAxis, formatter: Formatter): ChartLabel[] {
-  const dayCount = countAxisDays(axis);
-  // Weekly samples include a two-digit day of each month, and so the widest label.
-  const samples = listDayLabels(axis, dayCount > 4 * DAYS_PER_WEEK ? DAYS_PER_WEEK : 1, formatter);
-  const labelWidth = Math.max(0, ...samples.map(({ text }) => estimateLabelWidth(text)));
-  const minDayStep = Math.ceil((labelWidth + MIN_LABEL_GAP) / getDayWidth(axis));
-  const dayStep =
-    minDayStep < DAYS_PER_WEEK / 2
-      ? minDayStep
-      : Math.ceil(minDayStep / DAYS_PER_WEEK) * DAYS_PER_WEEK;
-  return listDayLabels(axis, dayStep, formatter);
+/** Centered, evenly spaced labels that neither overlap nor leave the chart. */
+export function createTimeLabels(axis: TimeAxis, formatter: Formatter): ChartLabel[] {
+  const { fontSize } = axis;
+  const { dates, minDayGap, formatText } = selectLabelScale(axis.range, formatter);
+  const y = getBaselineY(axis.y + 0.65 * LABEL_ROW_HEIGHT_EM * fontSize, fontSize);
+  const getWidth = ({ text }: ChartLabel): number => estimateLabelWidth(text, fontSize);
+  const labels = dates
+    .map(date => ({ x: getTimeX(axis, date), y, text: formatText(date) }))
+    .filter(label => label.x >= getWidth(label) / 2 && label.x + getWidth(label) / 2 <= axis.endX);
+  const maxWidth = Math.max(0, ...labels.map(getWidth));
+  const step = Math.ceil((maxWidth + MIN_LABEL_GAP) / (minDayGap * getDayWidth(axis)));
+  return labels.filter((_, index) => (labels.length - 1 - index) % step === 0);
 }

@@ -1,35 +1,46 @@
 import round from 'lodash/round';
 
 import type { Localization } from '../../../shared/i18n/localization';
-import type { MedicineChange } from '../../medicines/regimen/medicineChanges';
+import { WEEKDAYS } from '../../../shared/time/localDate';
 import type { ReadingField } from '../../readings/kinds/readingKind';
-import { convertToDisplayValue } from '../../readings/kinds/readingUnits';
+import type { ReadingValues } from '../../readings/reading';
+import type { ChangeDay } from '../changeDays';
+import type { ReadingStatistics } from '../readingStatistics';
 import type { Trend } from '../trend';
-import { type ChangeMarker, createChangeMarkers, MARKER_RADIUS } from './changeMarkers';
+import { type ChangeMarker, createChangeMarkers, getMarkerRowHeight } from './changeMarkers';
 import {
+  type ChartFrame,
   type ChartLabel,
-  createDayLabels,
   estimateLabelWidth,
   getBaselineY,
-  getTimeX,
   type Point,
-  TIME_AXIS_HEIGHT,
-  type TimeAxis,
-} from './timeAxis';
-import { createValueTicks } from './valueTicks';
+} from './chartFrame';
+import { createTimeAxis, createTimeLabels, getDayWidth, getTimeX, type TimeAxis } from './timeAxis';
+import {
+  createValueAxis,
+  getDisplayValue,
+  getNormalRange,
+  listBounds,
+  type ValueAxis,
+} from './valueAxis';
 
 const VALUE_LABEL_GAP = 8;
-const TOP_PADDING = 10;
 /** Room for a point at the very end of the last day. */
 const END_PADDING = 7;
 const MAX_SPARSE_POINT_COUNT = 16;
-const MAX_MARKED_POINT_COUNT = 45;
+const MAX_MARKED_POINT_COUNT = 31;
+const SPREAD_WIDTH_RATIO = 0.65;
+const MAX_SPREAD_WIDTH = 8;
 
-interface TrendLine {
+export interface TrendLine {
   field: ReadingField;
-  /** One for each reading. */
+  /** One for each point of the trend. */
   points: Point[];
   path: string;
+  /** A bar from each average's minimum to its maximum. `null` if each point is one sample. */
+  spreadPath: string | null;
+  /** `null` if the field has no thresholds. */
+  normalBand: { areaPath: string; boundsPath: string } | null;
 }
 
 /** All that a renderer needs, in SVG coordinates. */
@@ -38,12 +49,11 @@ export interface TrendGeometry {
   /** Anchored at their end. */
   valueLabels: ChartLabel[];
   /** Anchored at their middle. */
-  dayLabels: ChartLabel[];
+  timeLabels: ChartLabel[];
   gridPath: string;
   lines: TrendLine[];
-  /** Between two lines, or under a single one. */
-  areaPath: string;
   lineWidth: number;
+  spreadWidth: number;
   /** 0 if there are too many points to draw. */
   pointRadius: number;
   markers: ChangeMarker[];
@@ -53,87 +63,106 @@ function createPath(points: Point[]): string {
   return `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`;
 }
 
+function createHorizontalLines(ys: number[], axis: TimeAxis): string {
+  return ys.map(y => `M${axis.startX} ${y}H${axis.endX}`).join('');
+}
+
 function getLineStyle(pointCount: number): Pick<TrendGeometry, 'lineWidth' | 'pointRadius'> {
   if (pointCount <= MAX_SPARSE_POINT_COUNT) {
     return { lineWidth: 2.4, pointRadius: 4.2 };
   }
-  return pointCount <= MAX_MARKED_POINT_COUNT
-    ? { lineWidth: 1.8, pointRadius: 2.6 }
-    : { lineWidth: 1.5, pointRadius: 0 };
+  return { lineWidth: 2, pointRadius: pointCount <= MAX_MARKED_POINT_COUNT ? 2.6 : 0 };
 }
 
-function createTrendTicks({ kind: { fields }, statistics }: Trend): number[] {
-  const { unit } = fields[0];
-  const { minChartSpan, fractionDigits } = unit;
-  const extremes = fields
-    .flatMap(({ column }) => [statistics.min[column], statistics.max[column]])
-    .filter(value => value !== null);
-  const min = convertToDisplayValue(Math.min(...extremes), unit);
-  const max = convertToDisplayValue(Math.max(...extremes), unit);
-  const padding = Math.max(0, minChartSpan - (max - min)) / 2;
-  const upperLimit = convertToDisplayValue(fields[0].max, unit);
-  return createValueTicks(
-    Math.max(0, min - padding),
-    Math.min(upperLimit, max + padding),
-    fractionDigits === 0,
-  );
+/** A single reading lies at its time, and a total or an average in the middle of its days. */
+function getPointX(point: ReadingStatistics, { kind, resolution }: Trend, axis: TimeAxis): number {
+  return resolution === 'sample' && !kind.isDailyTotal
+    ? getTimeX(axis, point.startDate, point.localTime)
+    : round((getTimeX(axis, point.startDate) + getTimeX(axis, point.endDate)) / 2, 1);
 }
 
-function createAreaPath([upperLine, lowerLine]: TrendLine[], axis: TimeAxis): string {
-  const upperPoints = upperLine?.points ?? [];
-  const lowerPoints = lowerLine?.points ?? upperPoints.map(({ x }) => ({ x, y: axis.y }));
-  return `${createPath([...upperPoints, ...[...lowerPoints].reverse()])}Z`;
+function createNormalBand(
+  trend: Trend,
+  field: ReadingField,
+  axis: TimeAxis,
+  { min, max, getY }: ValueAxis,
+): TrendLine['normalBand'] {
+  const normalRange = getNormalRange(trend, field);
+  const bounds = listBounds(normalRange);
+  if (bounds.length === 0) {
+    return null;
+  }
+  const { low = min, high = max } = normalRange;
+  return {
+    areaPath: `M${axis.startX} ${getY(high)}H${axis.endX}V${getY(low)}H${axis.startX}Z`,
+    boundsPath: createHorizontalLines(bounds.map(getY), axis),
+  };
 }
 
-/** `trend` must have a reading. */
+function createLine(
+  trend: Trend,
+  field: ReadingField,
+  axis: TimeAxis,
+  valueAxis: ValueAxis,
+): TrendLine {
+  const getY = (values: ReadingValues): number => valueAxis.getY(getDisplayValue(values, field));
+  const points = trend.points.map(point => ({
+    x: getPointX(point, trend, axis),
+    y: getY(point.average),
+  }));
+  const spreadBars = trend.points
+    .filter(point => point.sampleCount > 1)
+    .map(point => `M${getPointX(point, trend, axis)} ${getY(point.min)}V${getY(point.max)}`);
+  return {
+    field,
+    points,
+    path: createPath(points),
+    spreadPath: spreadBars.length > 0 ? spreadBars.join('') : null,
+    normalBand: createNormalBand(trend, field, axis, valueAxis),
+  };
+}
+
 export function createTrendGeometry(
   trend: Trend,
-  changes: MedicineChange[],
-  { width, height }: { width: number; height: number },
-  { formatter }: Localization,
+  changeDays: ChangeDay[],
+  frame: ChartFrame,
+  localization: Localization,
 ): TrendGeometry {
-  const { unit } = trend.kind.fields[0];
-  const ticks = createTrendTicks(trend);
-  const labelEndX = Math.max(
-    ...ticks.map(tick => estimateLabelWidth(formatter.formatNumber(tick))),
+  const { formatter } = localization;
+  const { fontSize } = frame;
+  const fullAxis = createTimeAxis(trend.range, frame);
+  const topY = changeDays.length > 0 ? getMarkerRowHeight(fontSize) : fontSize;
+  const valueAxis = createValueAxis(trend, { topY, bottomY: fullAxis.y, fontSize });
+  const ticks = valueAxis.labelValues.map(value => ({
+    y: valueAxis.getY(value),
+    text: formatter.formatNumber(value),
+  }));
+  const labelEndX = Math.ceil(
+    Math.max(...ticks.map(({ text }) => estimateLabelWidth(text, fontSize))),
   );
-  const axis: TimeAxis = {
-    range: trend.range,
+  const axis = {
+    ...fullAxis,
     startX: labelEndX + VALUE_LABEL_GAP,
-    endX: width - END_PADDING,
-    y: height - TIME_AXIS_HEIGHT,
+    endX: frame.width - END_PADDING,
   };
-  const topY = TOP_PADDING + (changes.length > 0 ? 2 * MARKER_RADIUS : 0);
-  const minTick = Math.min(...ticks);
-  const heightPerUnit = (axis.y - topY) / (Math.max(...ticks) - minTick);
-  const getY = (value: number): number => round(axis.y - (value - minTick) * heightPerUnit, 1);
-
-  const lines = trend.kind.fields.map(field => {
-    const points = trend.readings.flatMap(({ localDate, localTime, [field.column]: value }) =>
-      value === null
-        ? []
-        : { x: getTimeX(axis, localDate, localTime), y: getY(convertToDisplayValue(value, unit)) },
-    );
-    return { field, points, path: createPath(points) };
-  });
+  const daysPerPoint = trend.resolution === 'week' ? WEEKDAYS.length : 1;
 
   return {
     axis,
-    valueLabels: ticks.map(tick => ({
-      x: labelEndX,
-      y: getBaselineY(getY(tick)),
-      text: formatter.formatNumber(tick),
-    })),
-    dayLabels: createDayLabels(axis, formatter),
-    gridPath: ticks.map(tick => `M${axis.startX} ${getY(tick)}H${axis.endX}`).join(''),
-    lines,
-    areaPath: createAreaPath(lines, axis),
-    ...getLineStyle(trend.readings.length),
-    markers: createChangeMarkers(changes, axis),
+    valueLabels: ticks.map(({ y, text }) => ({ x: labelEndX, y: getBaselineY(y, fontSize), text })),
+    timeLabels: createTimeLabels(axis, formatter),
+    gridPath: createHorizontalLines(
+      ticks.map(({ y }) => y),
+      axis,
+    ),
+    lines: trend.kind.fields.map(field => createLine(trend, field, axis, valueAxis)),
+    ...getLineStyle(trend.points.length),
+    spreadWidth: Math.min(MAX_SPREAD_WIDTH, SPREAD_WIDTH_RATIO * daysPerPoint * getDayWidth(axis)),
+    markers: createChangeMarkers(changeDays, axis, localization),
   };
 }
 
-/** The index of the reading that is horizontally nearest to `x`. */
+/** The index of the point that is horizontally nearest to `x`. */
 export function findNearestIndex({ lines }: TrendGeometry, x: number): number {
   const distances = (lines[0]?.points ?? []).map(point => Math.abs(point.x - x));
   return distances.indexOf(Math.min(...distances));

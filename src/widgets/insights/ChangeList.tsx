@@ -1,0 +1,44 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ChangeDay } from '../../features/insights/changeDays';
+import type { PeriodReadings } from '../../features/insights/periodReadings';
+import { Button } from '../../shared/ui/buttons/Button';
+import { ChangeCard } from './ChangeCard';
+
+const COLLAPSED_CARD_COUNT = 3;
+
+interface ChangeListProps {
+  changeDays: ChangeDay[];
+  readings: PeriodReadings;
+}
+
+/** The latest changes first. The older ones are collapsed behind a button. */
+export function ChangeList({ changeDays, readings }: ChangeListProps): ReactNode {
+  const { t } = useTranslation('insights');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleDays = changeDays.slice(isExpanded ? 0 : -COLLAPSED_CARD_COUNT).reverse();
+  const hiddenCount = changeDays.length - visibleDays.length;
+
+  return (
+    <>
+      {visibleDays.map(day => (
+        <ChangeCard
+          key={day.localDate}
+          day={day}
+          readings={readings}
+          isNumbered={changeDays.length > 1}
+        />
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          variant="surface"
+          color="accent"
+          isCompact
+          label={t('change.showEarlier', { hiddenCount })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import { findChangeComparison } from '../../src/features/insights/changeComparison';
+import { describeChangeDay, listChangeDays } from '../../src/features/insights/changeDays';
+import { addDays } from '../../src/shared/time/localDate';
+import { buildLocalization } from '../builders/buildLocalization';
+import { buildReadingKind } from '../builders/buildReading';
+import { addMedicine, editMedicine } from '../support/doses';
+import { insertReadings } from '../support/readings';
+import { TestApp } from '../support/TestApp';
+
+let app;
+
+beforeEach(async () => {
+  app = await TestApp.start();
+});
+
+describe('the markers of 25 mg once a day', () => {
+  const REGIMEN = { name: 'Metoprolol', doseAmount: 25, times: ['08:00'] };
+  let medicineId;
+
+  beforeEach(async () => {
+    medicineId = await addMedicine(app, REGIMEN);
+    await app.openAt('02-03 07:00');
+  });
+
+  function describeMarkers() {
+    const days = listChangeDays(app.database, { startDate: '2027-02-02', endDate: app.time.today });
+    return days.map(day => describeChangeDay(day, buildLocalization()).replace(/\s/g, ' '));
+  }
+
+  it.each([
+    [{ times: ['09:00'] }, []],
+    [{ times: ['08:00', '20:00'] }, ['Metoprolol once → twice a day']],
+    [{ doseAmount: 50 }, ['Metoprolol 25 → 50 mg']],
+    [{ isActive: false }, ['Metoprolol paused']],
+  ])('after the edit %j are %j', async (changes, expectedTexts) => {
+    await editMedicine(app, medicineId, { ...REGIMEN, ...changes });
+
+    expect(describeMarkers()).toEqual(expectedTexts);
+  });
+
+  it('give both amounts of a medicine that is resumed with another dose', async () => {
+    await editMedicine(app, medicineId, { ...REGIMEN, isActive: false });
+    await app.openAt('02-06 07:00');
+
+    await editMedicine(app, medicineId, { ...REGIMEN, doseAmount: 50 });
+
+    expect(describeMarkers()).toEqual(['Metoprolol paused', 'Metoprolol resumed, 25 → 50 mg']);
+  });
+});
+
+describe('the averages around a change', () => {
+  const changeDate = '2027-01-10';
+
+  function insertAtOffsets(dayOffsets, overrides) {
+    insertReadings(
+      app,
+      ...dayOffsets.map(offset => ({ ...overrides, localDate: addDays(changeDate, offset) })),
+    );
+  }
+
+  function compareReadings({ type = 'bp', latestDate = '2027-02-01' } = {}) {
+    return findChangeComparison(app.database, {
+      kind: buildReadingKind(type),
+      changeDate,
+      latestDate,
+    });
+  }
+
+  it("cover 14 days on each side of the change's own", () => {
+    insertAtOffsets([-14, -7, -1], { value1: 140 });
+    insertAtOffsets([1, 7, 14], { value1: 130 });
+    insertAtOffsets([-15, 0, 15], { value1: 200 });
+
+    expect(compareReadings()).toMatchObject({
+      before: { dayCount: 14, sampleCount: 3, average: { value1: 140 } },
+      after: { dayCount: 14, sampleCount: 3, average: { value1: 130 } },
+    });
+  });
+
+  it.each([[[-2, -1, 1, 2, 3]], [[-3, -2, -1, 1, 2]]])(
+    'are absent with readings on days %j',
+    dayOffsets => {
+      insertAtOffsets(dayOffsets);
+
+      expect(compareReadings()).toBeNull();
+    },
+  );
+
+  it('count only the days that have passed since a recent change', () => {
+    insertAtOffsets([-3, -2, -1, 1, 2, 3]);
+
+    expect(compareReadings({ latestDate: '2027-01-15' }).after.dayCount).toBe(5);
+  });
+
+  it("use each day's total of sleep", () => {
+    insertAtOffsets([-3, -2, -1, 1, 1, 2, 2, 3, 3], { kindId: 'sleep', value1: 240 });
+
+    expect(compareReadings({ type: 'sleep' }).after.average.value1).toBe(480);
+  });
+});
