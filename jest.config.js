@@ -4,6 +4,7 @@ process.env.TZ = 'Pacific/Chatham';
 const UNTRANSPILED_PACKAGES = [
   '@?react-native[^/]*',
   '@bam.tech',
+  '@exodus',
   '@gorhom',
   '@notifee',
   '@react-navigation',

@@ -3,6 +3,7 @@ import { ERROR_FLOWS } from './errors';
 import { FIRST_LAUNCH_FLOWS } from './firstLaunch';
 import { HEALTH_FLOWS } from './health';
 import { INSIGHTS_FLOWS } from './insights';
+import { IMPORT_FLOWS } from './import';
 import { LOCK_FLOWS } from './lock';
 import { MANAGE_READINGS_FLOWS } from './manageReadings';
 import { MEDICINE_EDITOR_FLOWS } from './medicineEditor';
@@ -24,5 +25,6 @@ export const SCREEN_FLOWS = [
   ...SETTINGS_FLOWS,
   ...LOCK_FLOWS,
   ...BACKUP_FLOWS,
+  ...IMPORT_FLOWS,
   ...ERROR_FLOWS,
 ];

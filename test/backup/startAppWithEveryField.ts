@@ -76,6 +76,7 @@ function addReadings({ database }: TestApp): void {
     { valueColumn: 'value1', context: 'fasting', minValue: 80, maxValue: 130 },
   ]);
   upsertReadingReminder(database, buildReadingReminder({ endDate: '2027-01-31' }));
+  database.execute("INSERT INTO reading_imports VALUES ('import', 'waist.csv', 1801479600000)");
   setLastReadingKindId(database, 'sleep');
 }
 

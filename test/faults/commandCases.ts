@@ -23,6 +23,11 @@ import { refreshDoseEvents } from '../../src/commands/doses/refreshDoseEvents';
 import { eraseAllData } from '../../src/commands/erase/eraseAllData';
 import { exportCsv } from '../../src/commands/export/exportCsv';
 import { saveReport } from '../../src/commands/export/saveReport';
+import {
+  importReadings,
+  pickImportFile,
+  undoImport,
+} from '../../src/commands/import/importReadings';
 import { capBackoff } from '../../src/commands/lock/capBackoff';
 import { changeLockMode, enableLock } from '../../src/commands/lock/changeLockMode';
 import { changePassword } from '../../src/commands/lock/changePassword';
@@ -60,6 +65,7 @@ import { buildMedicineDraft } from '../builders/buildMedicineDraft';
 import { buildReading, buildReadingReminder } from '../builders/buildReading';
 import { decryptFile, saveBackupFile } from '../support/backup';
 import { editMedicine, getDose, startOn } from '../support/doses';
+import { buildFile, importFile, planFile } from '../support/import';
 import type { TestApp } from '../support/TestApp';
 import { SHORT_COURSE, STORED_READING } from './fixture';
 
@@ -81,6 +87,7 @@ const NEW_PROFILE = {
   photo: { kind: 'picked', jpegBase64: '/9j/BBBB' },
 };
 const SYMPTOM = { id: 'headache', type: 'symptom', name: 'Headache', unit: '' };
+const IMPORT_LINES = ['Date,BP,Pulse', '2027-01-20,120/80,60', '2027-01-21,,64'];
 const PROMPT = { title: 'Unlock', cancelLabel: 'Cancel' };
 const REPORT_RANGE = { startDate: '2027-02-01', endDate: '2027-02-02' };
 
@@ -228,6 +235,15 @@ export const COMMAND_CASES: CommandCase[] = [
     optionalPaths: ['rows.settings[0].lastBackupAt'],
     arrange: () => [TEST_PASSPHRASE, noop],
   },
+  {
+    command: pickImportFile,
+    arrange(app) {
+      app.services.fileDialogs.setNextFile(buildFile(IMPORT_LINES));
+      return [noop];
+    },
+  },
+  { command: importReadings, arrange: async app => [await planFile(app, IMPORT_LINES), noop] },
+  { command: undoImport, arrange: async app => [(await importFile(app, IMPORT_LINES)).id] },
   {
     command: pickBackupFile,
     arrange: async app => app.services.fileDialogs.setNextFile(await saveBackupFile(app)),

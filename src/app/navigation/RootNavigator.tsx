@@ -11,6 +11,7 @@ import { ReadingReminderScreen } from '../../screens/health/manage/ReadingRemind
 import { TargetRangeScreen } from '../../screens/health/manage/TargetRangeScreen';
 import { UserKindScreen } from '../../screens/health/manage/UserKindScreen';
 import { HistoryScreen } from '../../screens/history/HistoryScreen';
+import { ImportReadingsScreen } from '../../screens/import/ImportReadingsScreen';
 import { ChangeLockModeScreen } from '../../screens/lock/ChangeLockModeScreen';
 import { ChangePasswordScreen } from '../../screens/lock/ChangePasswordScreen';
 import { LockSettingsScreen } from '../../screens/lock/LockSettingsScreen';
@@ -55,6 +56,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="BackupAndExport" component={BackupAndExportScreen} />
+          <Stack.Screen name="ImportReadings" component={ImportReadingsScreen} />
           <Stack.Screen name="CreateBackup" component={CreateBackupScreen} />
           <Stack.Screen name="DoctorReport" component={DoctorReportScreen} />
         </>

@@ -5,11 +5,13 @@ import { exportCsv } from '../../commands/export/exportCsv';
 import { useCommand } from '../../commands/useCommand';
 import type { CsvKind } from '../../features/export/csv/csvAvailability';
 import { useRootNavigation } from '../../shared/navigation/routes';
+import { Card } from '../../shared/ui/cards/Card';
 import { GroupCard } from '../../shared/ui/cards/GroupCard';
 import { FormScreen } from '../../shared/ui/layout/FormScreen';
 import { showToast } from '../../shared/ui/toasts/showToast';
 import { ProgressCard } from '../../widgets/export/ProgressCard';
 import { useProgress } from '../../widgets/export/useProgress';
+import { ImportReadingsRow } from '../../widgets/import/ImportReadingsRow';
 import { BackupCard } from './BackupCard';
 import { CsvExportRow } from './CsvExportRow';
 import { ExportRow } from './ExportRow';
@@ -43,6 +45,9 @@ export function BackupAndExportScreen(): ReactNode {
         <CsvExportRow kind="doses" isDisabled={isExporting} onConfirm={saveCsv} />
         <CsvExportRow kind="readings" isDisabled={isExporting} onConfirm={saveCsv} />
       </GroupCard>
+      <Card variant="list">
+        <ImportReadingsRow isDisabled={isExporting} />
+      </Card>
     </FormScreen>
   );
 }

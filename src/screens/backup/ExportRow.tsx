@@ -11,7 +11,7 @@ import { Text } from '../../shared/ui/text/Text';
 import { type FileKind, FileShape } from '../../widgets/export/FileShape';
 
 interface ExportRowProps {
-  kind: Exclude<FileKind, 'backup'>;
+  kind: Exclude<FileKind, 'backup' | 'import'>;
   /** Disables the row, and gives the reason in place of the summary. */
   isEmpty?: boolean;
   isDisabled: boolean;

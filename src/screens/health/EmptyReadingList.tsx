@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { formatLabel } from '../../features/readings/kinds/label';
 import { isDefaultKindType, type ReadingKind } from '../../features/readings/kinds/readingKind';
 import { type Localization, useLocalization } from '../../shared/i18n/localization';
+import { useRootNavigation } from '../../shared/navigation/routes';
 import { EmptyState } from '../../shared/ui/feedback/EmptyState';
 import { ScreenScrollView } from '../../shared/ui/layout/ScreenScrollView';
 import { getKindAppearance } from '../../widgets/readings/kindAppearance';
@@ -23,12 +24,17 @@ function formatTitle({ type, name }: ReadingKind, localization: Localization): s
 export function EmptyReadingList({ kind, onLogPress }: EmptyReadingListProps): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
+  const navigation = useRootNavigation();
   return (
     <ScreenScrollView>
       <EmptyState
         {...getKindAppearance(kind ?? { type: 'bp' })}
         title={kind ? formatTitle(kind, localization) : t('readings:empty.all')}
         action={{ icon: Plus, label: t('readings:empty.action'), onPress: onLogPress }}
+        secondaryAction={{
+          label: t('import:title'),
+          onPress: () => navigation.navigate('ImportReadings'),
+        }}
       />
     </ScreenScrollView>
   );

@@ -40,6 +40,7 @@ export type RootStackParamList = {
   About: undefined;
   BackupAndExport: undefined;
   CreateBackup: undefined;
+  ImportReadings: undefined;
   RestoreBackup: undefined;
   DoctorReport: undefined;
 };

@@ -1,4 +1,5 @@
 import FileLock from 'lucide-react-native/icons/file-lock';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Pill from 'lucide-react-native/icons/pill';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
@@ -11,6 +12,7 @@ const FILE_APPEARANCES = {
   report: { shape: 'square', color: 'blue', icon: Stethoscope },
   doses: { shape: 'hexagon', color: 'teal', icon: Pill },
   readings: { shape: 'circle', color: 'red', icon: HeartPulse },
+  import: { shape: 'square', color: 'teal', icon: FileSpreadsheet },
 } as const;
 
 export type FileKind = keyof typeof FILE_APPEARANCES;

@@ -6,6 +6,7 @@ import { useRootNavigation } from '../../../shared/navigation/routes';
 import { Card } from '../../../shared/ui/cards/Card';
 import { FormScreen } from '../../../shared/ui/layout/FormScreen';
 import { ListRow } from '../../../shared/ui/rows/ListRow';
+import { ImportReadingsRow } from '../../../widgets/import/ImportReadingsRow';
 import { NoAdviceNote } from '../../../widgets/readings/NoAdviceNote';
 import { UnitsRow } from '../../../widgets/readings/UnitsRow';
 import { RemindersCard } from './RemindersCard';
@@ -25,6 +26,7 @@ export function ManageReadingsScreen(): ReactNode {
           onPress={() => navigation.navigate('ReadingKinds')}
         />
         <UnitsRow />
+        <ImportReadingsRow />
       </Card>
       <RemindersCard />
       <TargetRangesCard />

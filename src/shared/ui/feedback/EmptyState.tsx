@@ -19,6 +19,8 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   action?: Action & { icon?: IconComponent };
+  /** A text button under `action`. */
+  secondaryAction?: Action;
 }
 
 /** Centers itself in the free space. It does not scroll: put it in a scroll view or a list. */
@@ -28,6 +30,7 @@ export function EmptyState({
   title,
   message,
   action,
+  secondaryAction,
 }: EmptyStateProps): ReactNode {
   const isTextLarge = useIsTextLarge();
   const styles = useStyles();
@@ -45,7 +48,12 @@ export function EmptyState({
           </Text>
         ) : null}
       </View>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.buttons}>
+          <Button {...action} />
+          {secondaryAction && <Button variant="text" {...secondaryAction} />}
+        </View>
+      )}
     </View>
   );
 }
@@ -61,4 +69,5 @@ const useStyles = createStyleHook(({ spacing }) => ({
   },
   narrowPadding: { paddingHorizontal: spacing.md },
   texts: { gap: spacing.sm },
+  buttons: { gap: spacing.sm },
 }));

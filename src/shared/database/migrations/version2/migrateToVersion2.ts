@@ -2,6 +2,7 @@ import { combineMigrations, type Migration } from '../Migration';
 import { migrateDoseEvents } from './migrateDoseEvents';
 import { migrateMedicineDetails } from './migrateMedicineDetails';
 import { migrateProfile } from './migrateProfile';
+import { migrateImports } from './migrateImports';
 import { migrateReadings } from './migrateReadings';
 import { migrateRegimens } from './migrateRegimens';
 
@@ -11,6 +12,7 @@ const STEPS: Migration[] = [
   migrateDoseEvents,
   migrateMedicineDetails,
   migrateReadings,
+  migrateImports,
   migrateProfile,
 ];
 

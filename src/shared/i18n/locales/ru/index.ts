@@ -4,6 +4,7 @@ import common from './common.json';
 import doses from './doses.json';
 import errors from './errors.json';
 import history from './history.json';
+import importCatalog from './import.json';
 import insights from './insights.json';
 import lock from './lock.json';
 import medicineEditor from './medicineEditor.json';
@@ -26,6 +27,7 @@ export const ru = {
   doses,
   errors,
   history,
+  import: importCatalog,
   insights,
   lock,
   medicineEditor,

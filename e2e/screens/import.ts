@@ -1,0 +1,53 @@
+import { AMBIGUOUS_LINES, chooseImportFile, DIARY_LINES, openImport } from '../support/importFiles';
+import type { ScreenFlow } from './ScreenFlow';
+
+export const IMPORT_FLOWS: ScreenFlow[] = [
+  {
+    name: 'import',
+    async run({ app, t, capture }) {
+      await openImport(app);
+      await capture('choose file');
+      await chooseImportFile(app, DIARY_LINES);
+      await app.waitForText(t('import:leftOut.title'));
+      await capture('review');
+      await app.pressRow(t('import:leftOut.unreadable', { count: 1 }));
+      await capture('rows left out', 'sheet');
+      await app.closeSheet();
+      await app.pressRow('MAP');
+      await capture('column role', 'sheet');
+      await app.closeSheet();
+      await app.pressButton(t('import:confirm', { count: 3 }));
+      await capture('imported', 'toast');
+
+      await openImport(app);
+      await capture('imported files');
+      await app.pressButton(t('import:undo.actionFor', { fileName: 'diary.csv' }));
+      await capture('undo', 'sheet');
+      await app.closeSheet();
+      await chooseImportFile(app, DIARY_LINES);
+      await app.waitForText(t('import:warning.nothingNew.title'));
+      await capture('nothing new');
+    },
+  },
+  {
+    name: 'import problems',
+    async run({ app, t, capture }) {
+      await openImport(app);
+      await chooseImportFile(app, ['PK\x03\x04'], 'diary.xlsx');
+      await app.waitForText(t('import:fileProblem.workbook.title'));
+      await capture('workbook');
+      await chooseImportFile(app, AMBIGUOUS_LINES);
+      await app.waitForText(t('import:question.dateOrder'));
+      await capture('questions');
+      await chooseImportFile(app, ['14/12/2026,142,88']);
+      await app.waitForText(t('import:warning.noValueColumn.title'));
+      await capture('no headers');
+
+      // The dialog is left open, which holds the progress card.
+      const chooserPromise = app.page.waitForEvent('filechooser');
+      await app.pressButton(t('import:chooseAnother'));
+      await chooserPromise;
+      await capture('progress');
+    },
+  },
+];

@@ -1,0 +1,158 @@
+import once from 'lodash/once';
+
+import type { ReadingContext } from '../../readings/reading';
+import {
+  DAY_PART_WORDS,
+  type DayPart,
+  MARKER_WORDS,
+  MEAL_WORDS,
+  type Subject,
+  SUBJECT_WORDS,
+  UNIT_WORDS,
+  type UnitName,
+} from './vocabulary';
+
+/** The meaning of a header, or of a cell that holds words, such as "After lunch" or "mg/dL". */
+export interface LabelMeaning {
+  subjects: Subject[];
+  unit: UnitName | null;
+  dayPart: DayPart | null;
+  context: ReadingContext | null;
+  isBedtime: boolean;
+  isUtc: boolean;
+  /** True for an average, a target, a birth date and the like. */
+  isDerived: boolean;
+  /** False if a word outside brackets is not in the vocabulary. */
+  isFullyKnown: boolean;
+}
+
+interface Term {
+  subject?: Subject;
+  unit?: UnitName;
+  dayPart?: DayPart;
+  marker?: keyof typeof MARKER_WORDS | 'unknown';
+}
+
+const MAX_PHRASE_TOKEN_COUNT = 4;
+const MIN_COMPOUND_PART_LENGTH = 2;
+/** Longer text is a sentence, and only its start is examined. */
+const MAX_LABEL_LENGTH = 80;
+const TOKEN_PATTERN = /[a-z\u00df-\u1fff\u3040-\uffff]+|\d+/g;
+const BRACKET_PATTERN = /[([].*?[)\]]/g;
+
+/** Lower case, without accents, and with compatibility characters such as `℃` spelled out. */
+export function normalizeText(text: string): string {
+  return text
+    .replace(/º/g, '°')
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .trim();
+}
+
+function splitTokens(normalizedText: string): string[] {
+  const spelledText = normalizedText
+    .replace(/%/g, ' percent ')
+    .replace(/\/ ?(min|мин)/g, ' per min');
+  return spelledText.match(TOKEN_PATTERN) ?? [];
+}
+
+function listEntries<Key extends string>(
+  wordLists: Record<Key, string>,
+  createTerm: (key: Key) => Term,
+): [string, Term][] {
+  return (Object.keys(wordLists) as Key[]).flatMap(key =>
+    normalizeText(wordLists[key])
+      .split(',')
+      .map((phrase): [string, Term] => [splitTokens(phrase).join(''), createTerm(key)]),
+  );
+}
+
+const getTermsByPhrase = once(
+  () =>
+    new Map([
+      ...listEntries(MARKER_WORDS, marker => ({ marker })),
+      ...listEntries(MEAL_WORDS, dayPart => ({ dayPart, marker: 'meal' })),
+      ...listEntries(DAY_PART_WORDS, dayPart => ({ dayPart })),
+      ...listEntries(UNIT_WORDS, unit => ({ unit })),
+      ...listEntries(SUBJECT_WORDS, subject => ({ subject })),
+    ]),
+);
+
+/** Splits "bgvalue" or "blutzuckerwert" into known words. Returns `null` if a part is unknown. */
+function splitCompound(word: string): Term[] | null {
+  if (word === '') {
+    return [];
+  }
+  for (let length = word.length; length >= MIN_COMPOUND_PART_LENGTH; length--) {
+    const term = getTermsByPhrase().get(word.slice(0, length));
+    const otherTerms = term && splitCompound(word.slice(length));
+    if (term && otherTerms) {
+      return [term, ...otherTerms];
+    }
+  }
+  return null;
+}
+
+/** The longest phrase wins, so that "pulse pressure" is neither a pulse nor a pressure. */
+function listTerms(tokens: string[]): Term[] {
+  const [firstToken, ...otherTokens] = tokens;
+  if (firstToken === undefined) {
+    return [];
+  }
+  for (let count = Math.min(tokens.length, MAX_PHRASE_TOKEN_COUNT); count > 0; count--) {
+    const term = getTermsByPhrase().get(tokens.slice(0, count).join(''));
+    if (term) {
+      return [term, ...listTerms(tokens.slice(count))];
+    }
+  }
+  const terms = /^\d/.test(firstToken) ? [] : splitCompound(firstToken);
+  return [...(terms ?? [{ marker: 'unknown' }]), ...listTerms(otherTokens)];
+}
+
+function findContext(markers: Term['marker'][]): ReadingContext | null {
+  if (markers.includes('fasting')) {
+    return 'fasting';
+  }
+  // "After" alone refers to a meal, but "after exercise" does not.
+  if (markers.includes('unknown') && !markers.includes('meal')) {
+    return null;
+  }
+  if (markers.includes('before') === markers.includes('after')) {
+    return null;
+  }
+  return markers.includes('before') ? 'before_meal' : 'after_meal';
+}
+
+/** Returns `null` for a header that offers a choice, such as "AM/PM". */
+function findDayPart(terms: Term[]): DayPart | null {
+  const dayParts = new Set(terms.flatMap(term => term.dayPart ?? []));
+  // "am" is also a preposition, as in the German "am Abend".
+  if (dayParts.size > 1 && !dayParts.has('pm')) {
+    dayParts.delete('am');
+  }
+  const [dayPart = null, otherDayPart] = dayParts;
+  return otherDayPart ? null : dayPart;
+}
+
+export function parseLabel(text: string): LabelMeaning {
+  const normalizedText = normalizeText(text.slice(0, MAX_LABEL_LENGTH));
+  const mainTerms = listTerms(splitTokens(normalizedText.replace(BRACKET_PATTERN, ' ')));
+  const bracketTerms = listTerms(splitTokens(normalizedText.match(BRACKET_PATTERN)?.join() ?? ''));
+  const terms = [...mainTerms, ...bracketTerms.filter(({ marker }) => marker !== 'unknown')];
+  const markers = terms.map(term => term.marker);
+  const isBedtime = markers.includes('bedtime');
+  const context = findContext(markers);
+  const unit = terms.flatMap(term => term.unit ?? []).pop() ?? null;
+  return {
+    subjects: [...new Set(terms.flatMap(term => term.subject ?? []))],
+    // The hours of "2 h after lunch" are not the unit of its values.
+    unit: context && (unit === 'hours' || unit === 'minutes') ? null : unit,
+    dayPart: isBedtime ? 'night' : findDayPart(terms),
+    context,
+    isBedtime,
+    isUtc: markers.includes('utc'),
+    isDerived: markers.includes('derived'),
+    isFullyKnown: !markers.includes('unknown'),
+  };
+}

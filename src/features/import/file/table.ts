@@ -1,0 +1,81 @@
+import type { UserKind } from '../../readings/kinds/kindRepository';
+import { type LabelMeaning, parseLabel } from '../cells/parseLabel';
+import { isBlankCell } from '../cells/parseQuantity';
+import { hasDate, parseTimestamp } from '../cells/parseTimestamp';
+
+export interface Row {
+  /** As a spreadsheet numbers it: from 1, with empty rows counted. */
+  number: number;
+  /** Trimmed. */
+  cells: string[];
+  /** True if a cell lies beyond the headers, as when `74,6` has no quotes between commas. */
+  hasExtraCells?: boolean;
+}
+
+export interface Column {
+  /** Unique within the file. */
+  id: string;
+  index: number;
+  header: string;
+  meaning: LabelMeaning;
+  /** The meaning of a header above `header` that spans several columns, such as "Morning". */
+  groupMeaning: LabelMeaning;
+  /** Cells that are not blank, from all parts of the table. */
+  samples: string[];
+  /** Set where Doselight's own export names a kind that the user defined. */
+  userKind?: Omit<UserKind, 'id'>;
+}
+
+export interface Table {
+  /** The nearest line of text above the header, or an empty string. */
+  title: string;
+  columns: Column[];
+  rows: Row[];
+  /** True for Doselight's own readings CSV, whose numbers never have a thousands separator. */
+  isOwnExport: boolean;
+}
+
+const MAX_SAMPLE_COUNT = 40;
+
+export function getCell(row: Row, column: Pick<Column, 'index'> | undefined): string {
+  return column === undefined ? '' : (row.cells[column.index] ?? '');
+}
+
+/** Exports put an apostrophe before text that a spreadsheet would take for a formula. */
+export function removeFormulaEscape(cell: string): string {
+  return cell.replace(/^'(?=\s*[=+\-@])/, '');
+}
+
+/** Takes the first filled cell of each of `MAX_SAMPLE_COUNT` equal parts of `rows`. */
+function listSamples(rows: Row[], index: number): string[] {
+  const partLength = Math.ceil(rows.length / MAX_SAMPLE_COUNT);
+  const samples: string[] = [];
+  for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
+    const cell = rows[rowIndex]?.cells[index];
+    if (cell && !isBlankCell(cell)) {
+      samples.push(cell);
+      rowIndex += partLength - 1 - (rowIndex % partLength);
+    }
+  }
+  return samples;
+}
+
+export function createColumn(rows: Row[], index: number, header: string, groupHeader = ''): Column {
+  return {
+    id: `${rows[0]?.number}:${index}`,
+    index,
+    header,
+    meaning: parseLabel(header),
+    groupMeaning: parseLabel(groupHeader),
+    samples: listSamples(rows, index),
+  };
+}
+
+/** True if at least half of the samples pass, so that a typo or a totals row changes nothing. */
+export function hasMostly({ samples }: Column, isMatch: (cell: string) => boolean): boolean {
+  return samples.length > 0 && samples.filter(isMatch).length * 2 >= samples.length;
+}
+
+export function hasDates(column: Column): boolean {
+  return hasMostly(column, cell => hasDate(parseTimestamp(cell)));
+}

@@ -1,0 +1,61 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { insertRow, insertRows } from '../../shared/database/rows';
+import { useDatabaseQuery } from '../../shared/database/useDatabaseQuery';
+import type { Database } from '../../shared/platform/DatabaseDriver';
+import type { CurrentTime } from '../../shared/time/currentTime';
+import { type LocalDateTime, toLocalDateTime } from '../../shared/time/timeZone';
+import type { Reading } from '../readings/reading';
+
+interface ImportRow {
+  id: string;
+  fileName: string;
+  importedAt: number;
+}
+
+export interface PastImport extends ImportRow, LocalDateTime {
+  /** Of those that the user has not deleted since. At least 1. */
+  readingCount: number;
+}
+
+/** Readings wait in a temporary table, so that one statement can add them all. */
+export function createStagingTable(database: Database): void {
+  dropStagingTable(database);
+  database.execute('CREATE TEMP TABLE staged_readings AS SELECT * FROM readings LIMIT 0');
+}
+
+export function dropStagingTable(database: Database): void {
+  database.execute('DROP TABLE IF EXISTS temp.staged_readings');
+}
+
+export function stageReadings(database: Database, readings: Reading[]): void {
+  insertRows(database, 'staged_readings', readings);
+}
+
+/** Does nothing if `row.id` is already stored. */
+export function insertStagedImport(database: Database, row: ImportRow): void {
+  if (database.execute('SELECT 1 FROM reading_imports WHERE id = ?', [row.id]).length === 0) {
+    insertRow(database, 'reading_imports', row);
+    database.execute('INSERT INTO readings SELECT * FROM staged_readings');
+  }
+}
+
+export function deleteImport(database: Database, importId: string): void {
+  database.execute('DELETE FROM readings WHERE importId = ?', [importId]);
+  database.execute('DELETE FROM reading_imports WHERE id = ?', [importId]);
+}
+
+/** Newest first. */
+export function listPastImports(database: Database, { timeZone }: CurrentTime): PastImport[] {
+  return database
+    .execute<ImportRow & Pick<PastImport, 'readingCount'>>(
+      `SELECT *, (SELECT count(*) FROM readings WHERE importId = reading_imports.id) AS readingCount
+       FROM reading_imports ORDER BY importedAt DESC, rowid DESC`,
+    )
+    .filter(({ readingCount }) => readingCount > 0)
+    .map(row => ({ ...row, ...toLocalDateTime(row.importedAt, timeZone) }));
+}
+
+export function usePastImports(): UseQueryResult<PastImport[]> {
+  return useDatabaseQuery(['readings', 'pastImports'], listPastImports);
+}

@@ -1,0 +1,53 @@
+import groupBy from 'lodash/groupBy';
+
+import type { SkippedEntry } from './importPlan';
+
+const GROUP_NAMES = ['duplicate', 'unreadable', 'noReading'] as const;
+
+/** Consecutive rows that are left out for the reason of `firstEntry`. */
+export interface RowRange {
+  firstEntry: SkippedEntry;
+  lastRowNumber: number;
+}
+
+export interface SkippedGroup {
+  name: (typeof GROUP_NAMES)[number];
+  /** Of rows. */
+  count: number;
+  ranges: RowRange[];
+}
+
+export function countRows(entries: SkippedEntry[]): number {
+  return new Set(entries.map(entry => entry.rowNumber)).size;
+}
+
+function listRanges(entries: SkippedEntry[]): RowRange[] {
+  const ranges: RowRange[] = [];
+  for (const entry of entries) {
+    const range = ranges[ranges.length - 1];
+    const hasDetails = 'text' in entry || 'field' in entry;
+    if (
+      !hasDetails &&
+      range?.firstEntry.reason === entry.reason &&
+      entry.rowNumber <= range.lastRowNumber + 1
+    ) {
+      range.lastRowNumber = entry.rowNumber;
+    } else {
+      ranges.push({ firstEntry: entry, lastRowNumber: entry.rowNumber });
+    }
+  }
+  return ranges;
+}
+
+/** `entries` must be in the order of their rows. Returns no empty group. */
+export function groupSkippedEntries(entries: SkippedEntry[]): SkippedGroup[] {
+  const entriesByName = groupBy(entries, ({ reason }) =>
+    reason === 'duplicate' || reason === 'noReading' ? reason : 'unreadable',
+  );
+  return GROUP_NAMES.flatMap(name => {
+    const groupEntries = entriesByName[name];
+    return groupEntries
+      ? { name, count: countRows(groupEntries), ranges: listRanges(groupEntries) }
+      : [];
+  });
+}

@@ -1,0 +1,162 @@
+import groupBy from 'lodash/groupBy';
+import maxBy from 'lodash/maxBy';
+import memoize from 'lodash/memoize';
+import minBy from 'lodash/minBy';
+import { v4 as createUuid } from 'uuid';
+
+import type { ProgressListener } from '../../../shared/async/progress';
+import type { Database } from '../../../shared/platform/DatabaseDriver';
+import type { CurrentTime } from '../../../shared/time/currentTime';
+import { getKind, type ReadingKind } from '../../readings/kinds/readingKind';
+import { parseLabel } from '../cells/parseLabel';
+import { parseTimeCell, parseTimestamp } from '../cells/parseTimestamp';
+import { assignColumns, type AssignedTable } from '../columns/assignColumns';
+import type { ImportFile } from '../file/readImportFile';
+import { forEachInBatches, scaleProgress } from '../forEachInBatches';
+import { readRow } from '../rows/readRow';
+import type { RowContext } from '../rows/RowContext';
+import { findConflicts } from './findConflicts';
+import type {
+  Assumption,
+  FileReading,
+  ImportChoices,
+  ImportPlan,
+  KindSummary,
+  SkippedEntry,
+} from './importPlan';
+import { settleDateOrder } from './settleDateOrder';
+import { settleUnits } from './settleUnits';
+
+type Questions = Pick<
+  ImportPlan,
+  'dateOrder' | 'dateOrderQuestion' | 'unitQuestions' | 'columnUnits'
+>;
+type FileContext = Pick<
+  RowContext,
+  'time' | 'dateOrder' | 'pulseKind' | 'columnUnits' | 'assumptions'
+>;
+
+async function settleQuestions(
+  tables: AssignedTable[],
+  choices: ImportChoices,
+  onProgress: ProgressListener,
+): Promise<Questions> {
+  const order = await settleDateOrder(tables, scaleProgress(onProgress, 0, 0.5));
+  const sources = tables.flatMap(({ groups, rows }) => groups.map(group => ({ group, rows })));
+  const units = await settleUnits(sources, choices, () => onProgress(0.5));
+  if (order === null || typeof order === 'string') {
+    return { ...units, dateOrder: order, dateOrderQuestion: null };
+  }
+  const answer = order.orders.find(candidate => candidate === choices.dateOrder);
+  return { ...units, dateOrder: answer ?? null, dateOrderQuestion: order };
+}
+
+function findBlocker(
+  tables: AssignedTable[],
+  { dateOrder, dateOrderQuestion, unitQuestions }: Questions,
+  { unitNames }: ImportChoices,
+): ImportPlan['blocker'] {
+  const groups = tables.flatMap(table => table.groups);
+  if (groups.length === 0) {
+    return 'noValueColumn';
+  }
+  if (!groups.some(group => group.date)) {
+    return 'noDateColumn';
+  }
+  const isAnswered =
+    (dateOrderQuestion === null || dateOrder !== null) &&
+    unitQuestions.every(({ kind, units }) => units.some(({ name }) => name === unitNames[kind.id]));
+  return isAnswered ? null : 'unansweredQuestion';
+}
+
+/** A table without a value column, such as one of steps, has no row to leave out. */
+async function readTables(
+  tables: AssignedTable[],
+  fileContext: FileContext,
+  onProgress: ProgressListener,
+): Promise<Pick<ImportPlan, 'readings' | 'skippedEntries'>> {
+  const readings: FileReading[] = [];
+  const skippedEntries: SkippedEntry[] = [];
+  const importedTables = tables.filter(({ groups }) => groups.length > 0);
+  for (const [index, { rows, groups, isOwnExport }] of importedTables.entries()) {
+    const context: RowContext = {
+      ...fileContext,
+      isOwnExport,
+      previousDateCells: new Map(),
+      parseLabel: memoize(parseLabel),
+      parseDateCell: memoize(parseTimestamp),
+      parseTimeCell: memoize(parseTimeCell),
+    };
+    const onTableProgress: ProgressListener = progress =>
+      onProgress((index + progress) / importedTables.length);
+    await forEachInBatches(rows, onTableProgress, row => {
+      const result = readRow(row, groups, context);
+      readings.push(...result.readings);
+      skippedEntries.push(
+        ...result.problems.map(problem => ({ ...problem, rowNumber: row.number })),
+      );
+    });
+  }
+  return { readings, skippedEntries };
+}
+
+function summarizeKinds(readings: FileReading[], kinds: ReadingKind[]): KindSummary[] {
+  const readingsByKind = groupBy(readings, reading => reading.kindId);
+  return kinds.flatMap(kind => {
+    const kindReadings = readingsByKind[kind.id] ?? [];
+    const firstReading = minBy(kindReadings, reading => reading.measuredAt);
+    const lastReading = maxBy(kindReadings, reading => reading.measuredAt);
+    return firstReading && lastReading
+      ? { kind, count: kindReadings.length, firstReading, lastReading }
+      : [];
+  });
+}
+
+/** Works out what importing `file` would store. It writes nothing. */
+export async function planImport(
+  database: Database,
+  time: CurrentTime,
+  file: ImportFile,
+  choices: ImportChoices,
+  onProgress: ProgressListener,
+): Promise<ImportPlan> {
+  const { tables, kinds, newKinds } = assignColumns(database, file, choices);
+  const questions = await settleQuestions(tables, choices, scaleProgress(onProgress, 0, 0.2));
+  const blocker = findBlocker(tables, questions, choices);
+
+  const assumptions = new Set<Assumption>();
+  const fileContext: FileContext = {
+    time,
+    assumptions,
+    dateOrder: questions.dateOrder ?? 'dayFirst',
+    columnUnits: questions.columnUnits,
+    pulseKind: getKind(kinds, 'pulse'),
+  };
+  const { readings: fileReadings, skippedEntries } = await readTables(
+    blocker === null ? tables : [],
+    fileContext,
+    scaleProgress(onProgress, 0.2, 0.8),
+  );
+  const conflicts = await findConflicts(
+    database,
+    fileReadings,
+    kinds,
+    scaleProgress(onProgress, 0.8, 1),
+  );
+  conflicts.forEach((reason, { rowNumber }) => skippedEntries.push({ reason, rowNumber }));
+  const readings = fileReadings.filter(reading => !conflicts.has(reading));
+  const defaultTimeNames = new Set(readings.flatMap(reading => reading.defaultTimeName ?? []));
+
+  return {
+    ...questions,
+    id: createUuid(),
+    fileName: file.fileName,
+    tables,
+    blocker,
+    readings,
+    kindSummaries: summarizeKinds(readings, kinds),
+    newKinds,
+    skippedEntries: skippedEntries.sort((first, second) => first.rowNumber - second.rowNumber),
+    assumptions: readings.length === 0 ? [] : [...defaultTimeNames, ...assumptions],
+  };
+}

@@ -1,0 +1,163 @@
+import compact from 'lodash/compact';
+import isEqual from 'lodash/isEqual';
+import partition from 'lodash/partition';
+import uniqWith from 'lodash/uniqWith';
+
+import { listFields, type ReadingField, type ReadingKind } from '../../readings/kinds/readingKind';
+import { MAX_NOTE_LENGTH, type ReadingContext } from '../../readings/reading';
+import { isBlankCell, splitPressure } from '../cells/parseQuantity';
+import type { ColumnGroup } from '../columns/groupColumns';
+import { getCell, removeFormulaEscape, type Row } from '../file/table';
+import { type FileReading, isProblem, type RowProblem } from '../plan/importPlan';
+import { readSleep } from './readSleep';
+import { readTime, rememberDate, type RowTime } from './readTime';
+import { parseValue, readMainValue, type ValueResult } from './readValue';
+import type { RowContext } from './RowContext';
+
+/** The values of one reading, in the order of `VALUE_COLUMNS`. */
+interface Measurement {
+  kind: ReadingKind;
+  values: (number | null)[];
+  /** Set for sleep, whose columns give its time. */
+  time?: RowTime;
+}
+
+type MeasurementResult = Measurement | RowProblem | null;
+
+interface RowResult {
+  readings: FileReading[];
+  problems: RowProblem[];
+}
+
+/** Returns the systolic, diastolic and pulse texts. */
+function getPressureTexts(row: Row, { main, diastolic, pulse }: ColumnGroup): string[] {
+  const pulseCell = getCell(row, pulse);
+  if (main.role !== 'kind:bp') {
+    return [main.role === 'systolic' ? getCell(row, main) : '', getCell(row, diastolic), pulseCell];
+  }
+  const [systolicText = '', diastolicText = '', ...otherTexts] = splitPressure(getCell(row, main));
+  return [systolicText, diastolicText, pulseCell || otherTexts.join('/')];
+}
+
+/** A pressure is kept without an invalid pulse, but the pulse of an invalid pressure is left out. */
+function readPressure(row: Row, group: ColumnGroup, context: RowContext): MeasurementResult[] {
+  const { kind, main } = group;
+  const texts = getPressureTexts(row, group);
+  const fields = listFields(kind);
+  const parseField = (field: ReadingField, index: number): ValueResult =>
+    parseValue(texts[index] ?? '', field, field.unit, context);
+  const [systolic = null, diastolic = null, pulse = null] = fields.map(parseField);
+
+  if (systolic === null && diastolic === null) {
+    return [typeof pulse === 'number' ? { kind: context.pulseKind, values: [pulse] } : pulse];
+  }
+  if (main.role === 'kind:bp' && texts[1] === '') {
+    return [{ reason: 'invalidPressure', text: getCell(row, main) }];
+  }
+  if (isProblem(systolic) || isProblem(diastolic)) {
+    return [systolic, diastolic].filter(isProblem);
+  }
+  if (systolic === null || diastolic === null) {
+    return [
+      {
+        reason: 'missingValue',
+        field: { key: systolic === null ? 'field.systolic' : 'field.diastolic' },
+      },
+    ];
+  }
+  if (systolic <= diastolic) {
+    return [{ reason: 'invertedPressure', text: `${systolic}/${diastolic}` }];
+  }
+  return isProblem(pulse)
+    ? [{ kind, values: [systolic, diastolic] }, pulse]
+    : [{ kind, values: [systolic, diastolic, pulse] }];
+}
+
+function readMeasurements(row: Row, group: ColumnGroup, context: RowContext): MeasurementResult[] {
+  const { kind } = group;
+  if (kind.id === 'bp') {
+    return readPressure(row, group, context);
+  }
+  if (kind.id === 'sleep') {
+    const sleep = readSleep(row, group, context);
+    return [
+      sleep === null || isProblem(sleep)
+        ? sleep
+        : { kind, values: [sleep.minuteCount], time: sleep.end },
+    ];
+  }
+  const value = readMainValue(row, group, context);
+  return [typeof value === 'number' ? { kind, values: [value] } : value];
+}
+
+function readContext(
+  row: Row,
+  { context, main }: ColumnGroup,
+  { parseLabel }: RowContext,
+): ReadingContext {
+  return (
+    parseLabel(getCell(row, context)).context ??
+    main.meaning.context ??
+    main.groupMeaning.context ??
+    'random'
+  );
+}
+
+function readNote(
+  row: Row,
+  { notes }: ColumnGroup,
+  { assumptions, isOwnExport }: RowContext,
+): string {
+  const cells = notes.map(column => getCell(row, column));
+  const filledCells = cells.filter(cell => (isOwnExport ? cell !== '' : !isBlankCell(cell)));
+  const note = filledCells.map(cell => removeFormulaEscape(cell).normalize()).join('; ');
+  if (note.length <= MAX_NOTE_LENGTH) {
+    return note;
+  }
+  assumptions.add('shortenedNote');
+  // A cut must not leave the first half of a surrogate pair.
+  return `${note.slice(0, MAX_NOTE_LENGTH - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+}
+
+function createReading(
+  row: Row,
+  group: ColumnGroup,
+  measurement: Measurement,
+  context: RowContext,
+): FileReading | RowProblem {
+  const { kind, values, time = readTime(row, group, group.time, context) } = measurement;
+  if (isProblem(time)) {
+    return time;
+  }
+  if (time.measuredAt > context.time.nowMs) {
+    return { reason: 'future' };
+  }
+  return {
+    ...time,
+    rowNumber: row.number,
+    kindId: kind.id,
+    value1: values[0] ?? null,
+    value2: values[1] ?? null,
+    value3: values[2] ?? null,
+    context: kind.contexts.length > 0 ? readContext(row, group, context) : null,
+    note: readNote(row, group, context),
+  };
+}
+
+/** Returns at least one reading or problem. Rows must be read in their order. */
+export function readRow(row: Row, groups: ColumnGroup[], context: RowContext): RowResult {
+  groups.forEach(group => rememberDate(row, group, context));
+  if (row.hasExtraCells) {
+    return { readings: [], problems: [{ reason: 'extraCells' }] };
+  }
+  const results = groups.flatMap(group =>
+    compact(readMeasurements(row, group, context)).map(result =>
+      isProblem(result) ? result : createReading(row, group, result, context),
+    ),
+  );
+  const [problems, readings] = partition(results, isProblem);
+  return {
+    readings,
+    problems: results.length === 0 ? [{ reason: 'noReading' }] : uniqWith(problems, isEqual),
+  };
+}

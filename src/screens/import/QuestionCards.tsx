@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { shortenCell } from '../../features/import/describeImport';
+import type { ImportChoices, ImportPlan } from '../../features/import/plan/importPlan';
+import { formatLabel } from '../../features/readings/kinds/label';
+import { useLocalization } from '../../shared/i18n/localization';
+import { createStyleHook } from '../../shared/theme/createStyleHook';
+import { Card } from '../../shared/ui/cards/Card';
+import type { ChoiceProps } from '../../shared/ui/choices/ChoiceProps';
+import { RadioList } from '../../shared/ui/choices/RadioList';
+import { Text } from '../../shared/ui/text/Text';
+
+interface QuestionCardProps<Value> extends ChoiceProps<Value> {
+  hint: string;
+}
+
+interface QuestionCardsProps {
+  plan: ImportPlan;
+  choices: ImportChoices;
+  onChange: (changes: Partial<ImportChoices>) => void;
+}
+
+function QuestionCard<Value extends string>({
+  hint,
+  ...choiceProps
+}: QuestionCardProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.texts}>
+        <Text role="heading" variant="heading">
+          {choiceProps.label}
+        </Text>
+        <Text variant="detail" color="textSecondary">
+          {hint}
+        </Text>
+      </View>
+      <RadioList {...choiceProps} />
+    </Card>
+  );
+}
+
+/** Asks what the file does not settle. No answer is preselected. */
+export function QuestionCards({ plan, choices, onChange }: QuestionCardsProps): ReactNode {
+  const localization = useLocalization();
+  const { t, formatter } = localization;
+  const { dateOrderQuestion, unitQuestions } = plan;
+
+  return (
+    <>
+      {dateOrderQuestion && (
+        <QuestionCard
+          label={t('import:question.dateOrder')}
+          hint={t('import:question.dateOrderHint', {
+            text: shortenCell(dateOrderQuestion.exampleText),
+          })}
+          options={dateOrderQuestion.orders.map(order => {
+            const date = dateOrderQuestion.exampleDates[order];
+            return {
+              value: order,
+              label: t(`import:dateOrder.${order}`),
+              description: date
+                ? formatter.formatDate(date, 'long')
+                : t('import:question.noSuchDate'),
+            };
+          })}
+          value={choices.dateOrder ?? null}
+          onChange={dateOrder => onChange({ dateOrder })}
+        />
+      )}
+      {unitQuestions.map(({ kind, exampleText, units }) => (
+        <QuestionCard
+          key={kind.id}
+          label={t('import:question.unit', { kind: formatLabel(kind.name, localization) })}
+          hint={t('import:question.unitHint', { text: shortenCell(exampleText) })}
+          options={units.map(({ name, label }) => ({
+            value: name,
+            label: formatLabel(label, localization),
+          }))}
+          value={choices.unitNames[kind.id] ?? null}
+          onChange={unitName =>
+            onChange({ unitNames: { ...choices.unitNames, [kind.id]: unitName } })
+          }
+        />
+      ))}
+    </>
+  );
+}
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  card: { gap: spacing.xs, paddingBottom: spacing.xs },
+  texts: { gap: 2, paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
+}));
