@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import type { ScreenFlow } from './ScreenFlow';
 
 export const ERROR_FLOWS: ScreenFlow[] = [
@@ -59,6 +61,20 @@ export const ERROR_FLOWS: ScreenFlow[] = [
       await app.pressButton(t('common:retry'));
       await app.waitForText(t('errors:recovery.retryFailed'));
       await capture('failed retry');
+    },
+  },
+  {
+    name: 'upgrade',
+    launchOptions: { now: '2027-03-10T08:20:00-05:00' },
+    async run({ app, t, capture, device, loadDatabase }) {
+      await device.setFault('migrationError');
+      await loadDatabase(await readFile('test/migration/fixtures/schema-1.sqlite'));
+      await app.waitForText(t('errors:migration.title'));
+      await capture('failed migration');
+      await device.setFault('migrationDelay');
+      await app.pressButton(t('common:retry'));
+      await app.waitForText(t('backup:migration.title'));
+      await capture('migration progress');
     },
   },
 ];

@@ -22,14 +22,17 @@ export function readDatabaseFile({ databaseDriver }: FakeServices): Uint8Array {
   return connection.export();
 }
 
-/** Overwrites the root page of `table`, or else the file's header, and restarts the process. */
-export async function damageDatabase(app: TestApp, table?: string): Promise<void> {
+/** Overwrites the root page of `table`, or else the page that holds the file's header. */
+export async function overwritePage(services: FakeServices, table?: string): Promise<void> {
+  const database = await services.databaseDriver.open(0);
   const sql = 'SELECT rootpage FROM sqlite_schema WHERE name = ?';
-  const pageNumber = table
-    ? selectRow<{ rootpage: number }>(app.database, sql, [table]).rootpage
-    : 1;
-  const bytes = readDatabaseFile(app.services);
+  const pageNumber = table ? selectRow<{ rootpage: number }>(database, sql, [table]).rootpage : 1;
+  const bytes = readDatabaseFile(services);
   bytes.fill(0xff, (pageNumber - 1) * PAGE_SIZE_BYTES, pageNumber * PAGE_SIZE_BYTES);
-  await writeDatabaseFile(app.services, bytes);
+  await writeDatabaseFile(services, bytes);
+}
+
+export async function damageDatabase(app: TestApp, table?: string): Promise<void> {
+  await overwritePage(app.services, table);
   await app.restartProcess();
 }

@@ -32,7 +32,6 @@ export async function openRecoveryFile({ database, services }: CommandContext): 
       const previousTables = listTables(connection);
       const previousLockState = previousTables.length > 0 ? getLockState(connection) : {};
       dropTables(connection, previousTables);
-      connection.execute('DROP VIEW IF EXISTS visible_dose_events');
       createSchema(connection, readCurrentTime(services.clock));
       dropTables(connection, difference(listTables(connection), RECOVERY_TABLES));
       updateLockState(connection, {

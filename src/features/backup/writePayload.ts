@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 
 import { BATCH_ROW_COUNT, type ProgressListener } from '../../shared/async/progress';
-import { SCHEMA_VERSION } from '../../shared/database/migrations/migrateDatabase';
+import { getSchemaVersion } from '../../shared/database/migrations/migrateDatabase';
 import type { Database, SqlRow } from '../../shared/platform/DatabaseDriver';
 import { countRows, encodeSnapshot, type TextChunk } from '../export/snapshot';
 import { getBackupTables } from './formats/backupFormats';
@@ -36,7 +36,7 @@ function* iterateRowBatches(
 }
 
 function* iterateLines(database: Database, manifest: BackupManifest): Generator<TextChunk, void> {
-  const tables = getBackupTables(SCHEMA_VERSION);
+  const tables = getBackupTables(getSchemaVersion(database));
   const totalRowCount = sumBy(tables, table => countRows(database, table.name));
   let rowCount = 0;
   yield { text: `${JSON.stringify(manifest)}\n`, progress: 0 };

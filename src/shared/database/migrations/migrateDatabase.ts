@@ -18,6 +18,10 @@ const MIGRATIONS: readonly Migration[] = [migrateToVersion1, migrateToVersion2];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
+export function getSchemaVersion(database: Database): number {
+  return selectRow<{ user_version: number }>(database, 'PRAGMA user_version').user_version;
+}
+
 /** Brings an empty file to `schemaVersion`. Call it inside `runInSchemaTransaction`. */
 export function createSchema(
   database: Database,
@@ -50,10 +54,7 @@ export async function migrateDatabase(
   time: CurrentTime,
   onProgress: ProgressListener,
 ): Promise<void> {
-  const { user_version: schemaVersion } = selectRow<{ user_version: number }>(
-    database,
-    'PRAGMA user_version',
-  );
+  const schemaVersion = getSchemaVersion(database);
   if (schemaVersion > SCHEMA_VERSION) {
     throw new NewerSchemaError(schemaVersion, SCHEMA_VERSION);
   }

@@ -65,6 +65,8 @@ function replayLog(rows: ChangeLogRow[], today: LocalDate): Omit<ConvertedLog, '
     const openVersion = findOpenPeriod(versions);
     switch (kind) {
       case 'started':
+        // A paused version does not resume when its medicine is activated with a later start.
+        closeOpenPeriod(versions, editDate);
         closeOpenPeriod(pauses, previousDate);
         versions.push({ ...version, startDate: row.localDate });
         break;
@@ -92,6 +94,27 @@ function replayLog(rows: ChangeLogRow[], today: LocalDate): Omit<ConvertedLog, '
   return { earlierVersions: versions, pauses };
 }
 
+/** The log has no row for a pause that began before or after the course. */
+function getUnloggedPauseDate(
+  lastVersion: Period | undefined,
+  state: FinalState,
+  today: LocalDate,
+): LocalDate {
+  const date = lastVersion
+    ? addDays(lastVersion.endDate ?? today, 1)
+    : addDays(state.startDate, -1);
+  return getEarlierDate(date, today);
+}
+
+/** False after an edit that the log omits, as it does each one of a medicine that is not in use. */
+function isFinalSchedule(version: Period & Amounts, state: FinalState): boolean {
+  return (
+    isEqual(getAmounts(version), getAmounts(state)) &&
+    state.startDate <= version.startDate &&
+    !(state.isPaused && version.endDate !== null)
+  );
+}
+
 /** `rows` are the medicine's own, in the order in which they happened. */
 export function convertChangeLog(
   rows: ChangeLogRow[],
@@ -99,17 +122,16 @@ export function convertChangeLog(
   today: LocalDate,
 ): ConvertedLog {
   const { earlierVersions, pauses } = replayLog(rows, today);
+  const lastVersion = earlierVersions.at(-1);
   if (!state.isPaused && !state.isDeleted) {
     closeOpenPeriod(pauses, addDays(today, -1));
   } else if (!findOpenPeriod(pauses) && (state.isPaused || rows.length === 0)) {
-    // Without any row the medicine was never in use, so its pause precedes its start.
-    const startDate = rows.length === 0 ? addDays(state.startDate, -1) : today;
-    pauses.push({ id: state.id, startDate: getEarlierDate(startDate, today), endDate: null });
+    const startDate = getUnloggedPauseDate(lastVersion, state, today);
+    pauses.push({ id: state.id, startDate, endDate: null });
   }
 
   let effectiveDate = rows.length === 0 ? state.startDate : getLaterDate(today, state.startDate);
-  const lastVersion = earlierVersions.at(-1);
-  if (lastVersion && isEqual(getAmounts(lastVersion), getAmounts(state))) {
+  if (lastVersion && isFinalSchedule(lastVersion, state)) {
     earlierVersions.pop();
     effectiveDate = getEarlierDate(lastVersion.startDate, effectiveDate);
   }
