@@ -43,4 +43,5 @@ export async function writeBackupRows(
       onProgress(insertShare + (1 - insertShare) * progress),
     );
   });
+  await reportProgress(onProgress, 1);
 }

@@ -1,3 +1,5 @@
+import sumBy from 'lodash/sumBy';
+
 import type { Database } from '../../platform/DatabaseDriver';
 import type { CurrentTime } from '../../time/currentTime';
 
@@ -7,13 +9,21 @@ import type { CurrentTime } from '../../time/currentTime';
  */
 export type Migration = (database: Database, time: CurrentTime) => Generator<number, void>;
 
-/** Runs `steps` in order, each with an equal share of the progress. */
-export function combineMigrations(steps: readonly Migration[]): Migration {
+/** Runs `steps` in order. Each has a share of the progress by its weight, which defaults to 1. */
+export function combineMigrations(
+  steps: readonly Migration[],
+  weights: ReadonlyMap<Migration, number> = new Map(),
+): Migration {
+  const getWeight = (step: Migration): number => weights.get(step) ?? 1;
+  const totalWeight = sumBy(steps, getWeight);
+
   return function* runSteps(database, time) {
-    for (const [index, runStep] of steps.entries()) {
+    let completedWeight = 0;
+    for (const runStep of steps) {
       for (const progress of runStep(database, time)) {
-        yield (index + progress) / steps.length;
+        yield (completedWeight + progress * getWeight(runStep)) / totalWeight;
       }
+      completedWeight += getWeight(runStep);
     }
   };
 }

@@ -1,8 +1,8 @@
 import { combineMigrations, type Migration } from '../Migration';
 import { migrateDoseEvents } from './migrateDoseEvents';
+import { migrateImports } from './migrateImports';
 import { migrateMedicineDetails } from './migrateMedicineDetails';
 import { migrateProfile } from './migrateProfile';
-import { migrateImports } from './migrateImports';
 import { migrateReadings } from './migrateReadings';
 import { migrateRegimens } from './migrateRegimens';
 
@@ -16,4 +16,10 @@ const STEPS: Migration[] = [
   migrateProfile,
 ];
 
-export const migrateToVersion2 = combineMigrations(STEPS);
+/** These steps copy years of rows. */
+const PROGRESS_WEIGHTS = new Map([
+  [migrateDoseEvents, 70],
+  [migrateReadings, 20],
+]);
+
+export const migrateToVersion2 = combineMigrations(STEPS, PROGRESS_WEIGHTS);
