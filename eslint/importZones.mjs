@@ -11,7 +11,7 @@ const CORE_FEATURE_DEPENDENCIES = {
   medicines: ['settings'],
   readings: ['settings'],
   doses: ['medicines', 'settings'],
-  reminders: ['doses', 'medicines', 'settings'],
+  reminders: ['doses', 'medicines', 'readings', 'settings'],
   insights: ['doses', 'medicines', 'readings', 'settings'],
 };
 

@@ -6,6 +6,7 @@ import {
   isClockBehind,
 } from '../features/doses/scheduling/doseState';
 import { updateRefillAlerts } from '../features/doses/supply/updateRefillAlerts';
+import { runWithCatchUps } from '../features/reminders/snooze';
 import { invalidateScope, type QueryScope } from '../shared/database/queryCache';
 import { runInTransaction } from '../shared/database/runInTransaction';
 import { RefusalError } from '../shared/errors/RefusalError';
@@ -50,7 +51,7 @@ export async function runScheduleWrite<Result>(
 ): Promise<Result> {
   const result = await commitWrite(context, [...otherScopes, 'doses'], (database, time) => {
     advanceDoseEvents(database, time);
-    const writeResult = write(database, time);
+    const writeResult = runWithCatchUps(database, time, () => write(database, time));
     updateRefillAlerts(database, time);
     return writeResult;
   });

@@ -4,6 +4,7 @@ import { clockQuestionSlice } from '../features/doses/clock/clockQuestion';
 import { highlightSlice } from '../features/doses/highlightSlice';
 import { authenticationSlice } from '../features/lock/authenticationSlice';
 import { readingListSlice } from '../features/readings/readingListSlice';
+import { readingRequestSlice } from '../features/reminders/readingRequestSlice';
 import { reminderStatusSlice } from '../features/reminders/reminderStatusSlice';
 import { databaseStatusSlice } from './database/databaseStatusSlice';
 import { eraseStatusSlice } from './erase/eraseStatusSlice';
@@ -15,6 +16,7 @@ const rootReducer = combineSlices(
   clockQuestionSlice,
   highlightSlice,
   readingListSlice,
+  readingRequestSlice,
   reminderStatusSlice,
 );
 

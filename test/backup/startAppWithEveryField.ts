@@ -64,6 +64,14 @@ async function addDoses(app: TestApp): Promise<void> {
   await app.open();
 }
 
+async function addReminderState(app: TestApp): Promise<void> {
+  for (const areNotificationsAllowed of [false, true]) {
+    app.services.reminderPermissions.setStatus({ areNotificationsAllowed });
+    await app.open();
+  }
+  app.database.execute('UPDATE dose_events SET catchUpAt = snoozedUntil');
+}
+
 function addReadings({ database }: TestApp): void {
   insertReading(database, buildReading({ value3: 68, note: 'After a walk' }));
   insertReading(database, buildReading({ kindId: 'sugar', value1: 230.6048 }));
@@ -90,6 +98,7 @@ export async function startAppWithEveryField(): Promise<TestApp> {
     photo: { kind: 'picked', jpegBase64: JPEG_BASE64 },
   });
   await addDoses(app);
+  await addReminderState(app);
   addReadings(app);
   await saveSettings(app.context, {
     language: 'en',

@@ -148,12 +148,14 @@ export function createFakeReminderScheduler(
   }
 
   async function pressAction(notificationId: string, type: ReminderActionType): Promise<void> {
-    const { doseEventIds } = getDelivered(notificationId);
+    const { kind, doseEventIds, subjectIds } = getDelivered(notificationId);
     if (type !== 'open' && doseEventIds.length === 0) {
       throw new Error(`type must be open for an event without doseEventIds, received ${type}`);
     }
     removeDelivered(notificationId);
-    await Promise.all(actionHandlers.emit({ type, notificationId, doseEventIds }));
+    await Promise.all(
+      actionHandlers.emit({ type, notificationId, kind, doseEventIds, subjectIds }),
+    );
   }
 
   return {

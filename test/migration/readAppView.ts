@@ -36,6 +36,12 @@ function listHistory({ database, time }: TestApp) {
   return doses;
 }
 
+/** Version 1.0 planned a single renewal. */
+function omitRepeatedRenewals(events) {
+  const firstRenewal = events.find(event => event.kind === 'renewal');
+  return events.filter(event => event.kind !== 'renewal' || event === firstRenewal);
+}
+
 function readAdherence({ database, time }: TestApp) {
   const range = { ...ALL_DATES, endDate: time.today };
   const { days, medicines } = readPeriodAdherence(database, time, range);
@@ -73,6 +79,6 @@ export async function readAppView(app: TestApp) {
       ...pick(getRegimenDoseRange(change.version), 'minDoseAmount', 'maxDoseAmount', 'doseUnit'),
     })),
     readings: listAllReadings(app),
-    pendingNotifications: await services.reminderScheduler.listPending(),
+    pendingNotifications: omitRepeatedRenewals(await services.reminderScheduler.listPending()),
   };
 }

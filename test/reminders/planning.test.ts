@@ -1,6 +1,6 @@
 import { SCENARIOS, seedDatabase } from '../../dev/scenarios/seedScenario';
 import { saveSettings } from '../../src/commands/settings/saveSettings';
-import { addMedicine } from '../support/doses';
+import { addMedicine, editMedicine, takeDose } from '../support/doses';
 import { listDelivered, listPending, listPendingTimes } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
 
@@ -44,6 +44,75 @@ describe('content', () => {
     },
   );
 
+  it('states the strength, dose and note of a single dose', async () => {
+    await addMedicine(app, {
+      strength: '500 mg',
+      doseAmount: 2,
+      doseUnit: 'pill',
+      notes: 'With food',
+    });
+
+    expect((await listPending(app, 'dose'))[0]).toMatchObject({
+      title: 'Metformin 500 mg · 2 pills',
+      body: 'With food\nDue Mon, Feb 1 at 8:00 AM',
+    });
+  });
+
+  it('keeps a note of several lines on the line of its dose', async () => {
+    await addMedicine(app, { name: 'Aspirin', doseAmount: 75, notes: 'With food\nDo not crush' });
+    await addMedicine(app);
+
+    expect((await listPending(app, 'dose'))[0].body).toBe(
+      'Aspirin 75 mg · With food · Do not crush\nMetformin 500 mg\nDue Mon, Feb 1 at 8:00 AM',
+    );
+  });
+
+  it.each([
+    [{ name: 'Glucophage' }, 'Glucophage 500 mg'],
+    [{ doseAmount: 0.125 }, 'Metformin 0.125 mg'],
+  ])('carries the edit %j into the most distant notification', async (changes, expectedTitle) => {
+    await editMedicine(app, await addMedicine(app), changes);
+
+    expect((await listPending(app, 'dose')).at(-1).title).toBe(expectedTitle);
+  });
+
+  it.each([
+    ['02-01 13:59', 'Due Mon, Feb 1 at 8:00 PM'],
+    ['02-01 14:00', 'Last taken 6 h before this alert (usually 12 h)\nDue Mon, Feb 1 at 8:00 PM'],
+  ])(
+    'says whether the 20:00 dose is too close to one taken at %s',
+    async (takenTime, expectedBody) => {
+      await addMedicine(app);
+      await app.advanceTo(takenTime);
+
+      await takeDose(app, '02-01 08:00');
+
+      expect((await listPending(app, 'dose'))[0].body).toBe(expectedBody);
+    },
+  );
+
+  it('says that another dose was taken since a notification was displayed', async () => {
+    await addMedicine(app);
+    await app.advanceTo('02-01 20:05');
+
+    await takeDose(app, '02-01 20:00');
+
+    expect(await listDelivered(app)).toMatchObject([
+      { body: 'Another dose was taken Mon, Feb 1 at 8:05 PM\nDue Mon, Feb 1 at 8:00 AM' },
+    ]);
+  });
+
+  it('states no strength or note once hidesMedicineNames is on', async () => {
+    await addMedicine(app, { strength: '500 mg', notes: 'For diabetes' });
+
+    await saveSettings(app.context, { hidesMedicineNames: true });
+
+    expect((await listPending(app, 'dose'))[0]).toMatchObject({
+      title: '1 dose to take',
+      body: 'Due Mon, Feb 1 at 8:00 AM',
+    });
+  });
+
   it('keeps the amount after a right-to-left name', async () => {
     await addMedicine(app, { name: 'أملوديبين', doseAmount: 5 });
 
@@ -65,7 +134,24 @@ describe('the renewal notification', () => {
   it('is due at the first dose beyond the horizon', async () => {
     await addMedicine(app);
 
-    expect(await listPendingTimes(app, 'renewal')).toEqual(['02-16 08:00']);
+    expect((await listPendingTimes(app, 'renewal'))[0]).toBe('02-16 08:00');
+  });
+
+  it('repeats 1 day later, then 7 days later', async () => {
+    await addMedicine(app);
+
+    expect((await listPendingTimes(app, 'renewal')).slice(1)).toEqual([
+      '02-17 08:00',
+      '02-23 08:00',
+    ]);
+  });
+
+  it('does not claim a due dose when it repeats', async () => {
+    await addMedicine(app);
+
+    expect((await listPending(app, 'renewal'))[1].body).toBe(
+      'Your reminders have run out. Open the app to set the next ones.',
+    );
   });
 
   it('is not postponed by a later notification of another medicine', async () => {
@@ -73,7 +159,7 @@ describe('the renewal notification', () => {
     await addMedicine(app, { times: ['06:00'], days: { kind: 'interval', intervalDays: 30 } });
 
     expect((await listPendingTimes(app, 'dose')).at(-1)).toBe('03-03 06:00');
-    expect(await listPendingTimes(app, 'renewal')).toEqual(['02-16 08:00']);
+    expect((await listPendingTimes(app, 'renewal'))[0]).toBe('02-16 08:00');
   });
 
   it('is absent when every remaining dose has a notification', async () => {
@@ -89,6 +175,14 @@ describe('the renewal notification', () => {
 
     expect(await listDelivered(app)).toEqual([]);
   });
+});
+
+it('covers 3.6 days of twelve daily times with five follow-ups', async () => {
+  await saveSettings(app.context, { followUpCount: 5 });
+  await addMedicine(app, { times: ['08:00', '10:00', '12:00', '16:00', '18:00', '22:00'] });
+  await addMedicine(app, { times: ['09:00', '11:00', '13:00', '17:00', '19:00', '21:00'] });
+
+  expect((await listPendingTimes(app, 'dose')).at(-1)).toBe('02-04 22:00');
 });
 
 describe('nine medicines four times a day', () => {
@@ -111,7 +205,7 @@ describe('nine medicines four times a day', () => {
     });
 
     it('has its renewal at the first dose without a notification', async () => {
-      expect(await listPendingTimes(app, 'renewal')).toEqual(['02-13 08:00']);
+      expect((await listPendingTimes(app, 'renewal'))[0]).toBe('02-13 08:00');
     });
   });
 

@@ -4,10 +4,9 @@ import ChartPie from 'lucide-react-native/icons/chart-pie';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Pill from 'lucide-react-native/icons/pill';
 import Settings from 'lucide-react-native/icons/settings';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDoseHighlight } from '../../features/doses/highlightSlice';
 import { HealthScreen } from '../../screens/health/HealthScreen';
 import { InsightsScreen } from '../../screens/insights/InsightsScreen';
 import { MedicinesScreen } from '../../screens/medicines/MedicinesScreen';
@@ -15,6 +14,7 @@ import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import { TodayScreen } from '../../screens/today/TodayScreen';
 import type { RootScreenProps, TabParamList } from '../../shared/navigation/routes';
 import { TabBar } from '../../shared/ui/navigation/TabBar';
+import { useNotificationNavigation } from './useNotificationNavigation';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -32,14 +32,7 @@ function renderTabBar(props: BottomTabBarProps): ReactNode {
 
 export function TabNavigator({ navigation }: RootScreenProps<'Tabs'>): ReactNode {
   const { t } = useTranslation('navigation');
-  const highlight = useDoseHighlight();
-
-  // A tapped notification leads to Today. An editor with unsaved changes asks first.
-  useEffect(() => {
-    if (highlight !== null) {
-      navigation.popTo('Tabs', { screen: 'Today' });
-    }
-  }, [highlight, navigation]);
+  useNotificationNavigation(navigation);
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>

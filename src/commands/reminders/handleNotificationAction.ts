@@ -2,6 +2,7 @@ import { findDoseEvent } from '../../features/doses/doseEventRepository';
 import { isDoseChangeable } from '../../features/doses/doseStatus';
 import { highlightDoses } from '../../features/doses/highlightSlice';
 import { setDoseResolution } from '../../features/doses/recording/doseResolution';
+import { setRequestedKindId } from '../../features/reminders/readingRequestSlice';
 import { snoozeDose } from '../../features/reminders/snooze';
 import type { ReminderAction } from '../../shared/platform/ReminderScheduler';
 import type { CommandContext } from '../CommandContext';
@@ -14,10 +15,12 @@ import { runScheduleWrite } from '../runWrite';
  */
 export async function handleNotificationAction(
   context: CommandContext,
-  { type, doseEventIds }: ReminderAction,
+  { type, kind, doseEventIds, subjectIds }: ReminderAction,
 ): Promise<'applied' | 'stale'> {
   if (type === 'open') {
-    context.store.dispatch(highlightDoses(doseEventIds));
+    context.store.dispatch(
+      kind === 'reading' ? setRequestedKindId(subjectIds[0] ?? null) : highlightDoses(doseEventIds),
+    );
     await refreshDoseEvents(context);
     return 'applied';
   }

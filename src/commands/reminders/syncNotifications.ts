@@ -2,15 +2,20 @@ import takeWhile from 'lodash/takeWhile';
 
 import { diffNotifications, type SchedulerCall } from '../../features/reminders/diffNotifications';
 import { classifyEvents, listDueEvents } from '../../features/reminders/dueNotifications';
+import { updateAllowedSince } from '../../features/reminders/missedReminder';
 import { getReminderLabels } from '../../features/reminders/notificationContent';
 import { readPlanInput } from '../../features/reminders/planInput';
 import type { PlannedNotification } from '../../features/reminders/plannedNotification';
 import { planNotifications } from '../../features/reminders/planNotifications';
+import { isDeliveryAllowed } from '../../features/reminders/reminderState';
 import { updateReminderStatus } from '../../features/reminders/reminderStatusSlice';
+import { invalidateScope } from '../../shared/database/queryCache';
 import type { PlatformServices } from '../../shared/platform/PlatformServices';
+import type { ReminderPermissionStatus } from '../../shared/platform/ReminderPermissions';
 import { MAX_PENDING_COUNT } from '../../shared/platform/ReminderScheduler';
 import { readCurrentTime } from '../../shared/time/currentTime';
 import type { CommandContext } from '../CommandContext';
+import { runBestEffort } from '../runBestEffort';
 
 // Android can end a headless process at any moment, and starts a task for each trigger that is
 // created. The nearest few suffice there, since each delivery runs another sync.
@@ -40,9 +45,19 @@ function getScheduledUntil(plan: PlannedNotification[]): number | null {
   return beforeRenewal.filter(({ kind }) => kind === 'dose').pop()?.triggerAt ?? null;
 }
 
+async function storeAllowedSince(
+  { database, queryClient, services }: CommandContext,
+  permissions: ReminderPermissionStatus,
+): Promise<void> {
+  if (updateAllowedSince(database, isDeliveryAllowed(permissions), services.clock.getNowMs())) {
+    await invalidateScope(queryClient, 'doses');
+  }
+}
+
 async function runSync(context: CommandContext): Promise<void> {
   const { database, notificationSync, services, store } = context;
   const permissions = await services.reminderPermissions.getStatus();
+  await runBestEffort(context, 'storeAllowedSince', () => storeAllowedSince(context, permissions));
   store.dispatch(updateReminderStatus({ permissions }));
   const pending = await services.reminderScheduler.listPending();
   const delivered = await services.reminderScheduler.listDelivered();
@@ -65,7 +80,10 @@ async function runSync(context: CommandContext): Promise<void> {
 
   const listed = classifyEvents(pending, delivered, input);
   const dueEvents = listDueEvents(listed, input);
-  const plan = planNotifications(input);
+  const plan = planNotifications(
+    input,
+    dueEvents.flatMap(event => event.doseEventIds),
+  );
   const { areNotificationsAllowed } = permissions;
   const isComplete = await runSchedulerCalls(
     services,

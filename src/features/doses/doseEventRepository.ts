@@ -60,15 +60,27 @@ export function findNextDoseEvent(
 
 export type TakenDoseEvent = DoseEvent & { actedAt: number };
 
-export function findLastTakenEvent(database: Database, medicineId: string): TakenDoseEvent | null {
+/** The part of a query that follows its column list. `medicineIdSql` is an SQL expression. */
+function createLastTakenSql(medicineIdSql: string): string {
   // A dose of the day before can have been taken later than any dose of the last day.
-  const [event] = database.execute<TakenDoseEvent>(
-    `SELECT * FROM dose_events
-     WHERE medicineId = ? AND resolution = 'taken' AND localDate >= date(
-       (SELECT max(localDate) FROM dose_events WHERE medicineId = ? AND resolution = 'taken'),
-       '-1 day')
-     ORDER BY actedAt DESC LIMIT 1`,
-    [medicineId, medicineId],
+  return `FROM dose_events
+    WHERE medicineId = ${medicineIdSql} AND resolution = 'taken' AND localDate >= date(
+      (SELECT max(localDate) FROM dose_events
+       WHERE medicineId = ${medicineIdSql} AND resolution = 'taken'),
+      '-1 day')
+    ORDER BY actedAt DESC LIMIT 1`;
+}
+
+export function findLastTakenEvent(database: Database, medicineId: string): TakenDoseEvent | null {
+  const sql = `SELECT * ${createLastTakenSql('?')}`;
+  return database.execute<TakenDoseEvent>(sql, [medicineId, medicineId])[0] ?? null;
+}
+
+/** The `actedAt` of `findLastTakenEvent` for each medicine that is not deleted, by its id. */
+export function getLastTakenInstants(database: Database): Map<string, number | null> {
+  const rows = database.execute<{ id: string; actedAt: number | null }>(
+    `SELECT id, (SELECT actedAt ${createLastTakenSql('medicines.id')}) AS actedAt
+     FROM medicines WHERE deletedAt IS NULL`,
   );
-  return event ?? null;
+  return new Map(rows.map(({ id, actedAt }) => [id, actedAt]));
 }

@@ -27,7 +27,10 @@ export interface DoseListItem extends DoseEvent, MedicineAppearance {
   cyclePosition: CyclePosition | null;
 }
 
-function findChangedDose(event: DoseEvent, medicine: Medicine): Dose | null {
+export function findChangedDose(
+  event: Pick<DoseEvent, 'localDate' | 'doseTimeId' | keyof Dose>,
+  medicine: Medicine,
+): Dose | null {
   const dose = listDosesOnDate(medicine, event.localDate).find(
     ({ doseTimeId }) => doseTimeId === event.doseTimeId,
   );

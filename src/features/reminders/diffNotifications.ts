@@ -1,6 +1,5 @@
 import compact from 'lodash/compact';
 import differenceBy from 'lodash/differenceBy';
-import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import zip from 'lodash/zip';
@@ -10,6 +9,7 @@ import type { ListedEvents } from './dueNotifications';
 import {
   createReminderEvent,
   getNotificationKey,
+  isSameNotification,
   type PlannedNotification,
 } from './plannedNotification';
 
@@ -82,8 +82,11 @@ export function diffNotifications({
   const listedEventsById = new Map(
     [...delivered, ...overdue, ...upcoming].map(event => [event.id, event]),
   );
-  const isListed = (event: ReminderEvent): boolean =>
-    isEqual(event, listedEventsById.get(event.id));
+
+  function isListed(event: ReminderEvent): boolean {
+    const listedEvent = listedEventsById.get(event.id);
+    return listedEvent !== undefined && isSameNotification(event, listedEvent);
+  }
 
   if (!areNotificationsAllowed) {
     // An outdated notification cannot be replaced now, but would fire once permission is granted.

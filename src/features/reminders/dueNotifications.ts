@@ -2,10 +2,11 @@ import differenceBy from 'lodash/differenceBy';
 import partition from 'lodash/partition';
 
 import type { ReminderEvent } from '../../shared/platform/ReminderScheduler';
-import { createDoseContent, hasDoses } from './notificationContent';
-import type { PlanInput, UnresolvedDose } from './planInput';
+import { createDoseContent, hasDoses } from './doseContent';
+import type { PlanInput } from './planInput';
 import { createReminderEvent, getNotificationKey, sortByTrigger } from './plannedNotification';
-import { listRefillNotifications } from './planNotifications';
+import { listReadingNotifications, listRefillNotifications } from './planNotifications';
+import type { UnresolvedDose } from './unresolvedDoses';
 
 /** Some Android versions drop each new notification of an app that displays 25. */
 const MAX_DISPLAYED_COUNT = 20;
@@ -30,13 +31,18 @@ export function classifyEvents(
   delivered: ReminderEvent[],
   input: PlanInput,
 ): ListedEvents {
-  const dueDoseIds = new Set(listDueDoses(input).map(dose => dose.id));
+  const { nowMs } = input.time;
+  // A dose that an edit has made due waits for its `catchUpAt`.
+  const dueDoseIds = new Set(
+    listDueDoses(input)
+      .filter(dose => (dose.catchUpAt ?? 0) <= nowMs)
+      .map(dose => dose.id),
+  );
   const [overdue, upcoming] = partition(
     // Android lists a trigger as pending for a moment after it has displayed it.
     differenceBy(pending, delivered, event => event.id),
     ({ kind, triggerAt, doseEventIds }) =>
-      triggerAt <= input.time.nowMs ||
-      (kind === 'dose' && doseEventIds.some(id => dueDoseIds.has(id))),
+      triggerAt <= nowMs || (kind === 'dose' && doseEventIds.some(id => dueDoseIds.has(id))),
   );
   return { delivered, overdue, upcoming };
 }
@@ -52,11 +58,13 @@ function updateDueEvent(
     // An edit can give `namedDoses` different times, and a notification states one.
     const doses = namedDoses.filter(dose => dose.scheduledAt === namedDoses[0]?.scheduledAt);
     const triggerAt = Math.min(event.triggerAt, input.time.nowMs);
-    return hasDoses(doses) ? { ...event, triggerAt, ...createDoseContent(doses, input) } : null;
+    return hasDoses(doses)
+      ? { ...event, triggerAt, ...createDoseContent(doses, triggerAt, input) }
+      : null;
   }
-  if (event.kind === 'refill') {
-    const current = listRefillNotifications(input).find(
-      refill => getNotificationKey(refill) === getNotificationKey(event),
+  if (event.kind === 'reading' || event.kind === 'refill') {
+    const current = [...listReadingNotifications(input), ...listRefillNotifications(input)].find(
+      notification => getNotificationKey(notification) === getNotificationKey(event),
     );
     const isDue = current !== undefined && current.triggerAt <= input.time.nowMs;
     return isDue ? createReminderEvent(current, event.id) : null;

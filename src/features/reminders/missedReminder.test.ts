@@ -37,3 +37,26 @@ it.each(['taken', 'skipped'])('ignores a %s dose', async resolution => {
 
   expect(hasMissedReminder(app.database, app.time)).toBe(false);
 });
+
+it.each(['none', 'insistent'])('ignores a medicine with the style %s', async reminderStyle => {
+  await addMedicine(app, { reminderStyle });
+
+  await app.openAt('02-01 14:00');
+
+  expect(hasMissedReminder(app.database, app.time)).toBe(false);
+});
+
+it.each([
+  ['02-01 14:00', false],
+  ['02-01 22:00', true],
+])('at %s returns %s if notifications were off until 14:00', async (dateTime, expected) => {
+  app.services.reminderPermissions.setStatus({ areNotificationsAllowed: false });
+  await addMedicine(app);
+  await app.advanceTo('02-01 14:00');
+  app.services.reminderPermissions.setStatus({ areNotificationsAllowed: true });
+  await app.open();
+
+  await app.openAt(dateTime);
+
+  expect(hasMissedReminder(app.database, app.time)).toBe(expected);
+});

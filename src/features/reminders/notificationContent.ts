@@ -3,39 +3,36 @@ import { memoizeText } from '../../shared/i18n/memoizeText';
 import type { ReminderLabels } from '../../shared/platform/ReminderScheduler';
 import { isolateDirection } from '../../shared/text/isolateDirection';
 import type { LocalDateTime } from '../../shared/time/timeZone';
-import { formatDose } from '../medicines/formatDose';
 import type { Medicine } from '../medicines/medicine';
-import type { PlanInput, UnresolvedDose } from './planInput';
+import { formatLabel } from '../readings/kinds/label';
+import type { ReadingOccurrence } from '../readings/reminders/readingOccurrences';
+import type { PlanInput } from './planInput';
 import type { NotificationContent } from './plannedNotification';
 import { SNOOZE_MINUTES } from './snooze';
 
-/** Doses that share one notification. */
-export type NotificationDoses = [UnresolvedDose, ...UnresolvedDose[]];
+export type FixedContentKind = 'test' | 'actionFailure' | 'staleAction' | 'syncFailure';
 
-export type FixedContentKind = 'renewal' | 'test' | 'actionFailure' | 'staleAction' | 'syncFailure';
+/** The date is absolute, since a notification can stay on screen past midnight. */
+export function formatDateAndTime(
+  { localDate, localTime }: LocalDateTime,
+  { formatter }: Localization,
+): { date: string; time: string } {
+  return {
+    date: formatter.formatDate(localDate, 'shortWeekdayMonthDay'),
+    time: formatter.formatTime(localTime),
+  };
+}
 
-type ContentInput = Pick<PlanInput, 'settings' | 'localization'>;
-
-const formatCachedDose = memoizeText(formatDose, dose => `${dose.doseAmount} ${dose.doseUnit}`);
-
-const formatCountTitle = memoizeText<number>(
-  (count, { t }) => t('notifications:dose.countTitle', { count }),
+const formatNamedReadingTitle = memoizeText<string>(
+  (name, { t }) => t('notifications:reading.title', { name: isolateDirection(name) }),
   String,
 );
 
-// The date is absolute, since a notification can stay on screen past midnight.
-const formatDueLine = memoizeText<LocalDateTime>(
-  ({ localDate, localTime }, { t, formatter }) =>
-    t('notifications:dose.due', {
-      date: formatter.formatDate(localDate, 'shortWeekdayMonthDay'),
-      time: formatter.formatTime(localTime),
-    }),
+const formatReadingBody = memoizeText<LocalDateTime>(
+  (occurrence, localization) =>
+    localization.t('notifications:reading.due', formatDateAndTime(occurrence, localization)),
   ({ localDate, localTime }) => `${localDate} ${localTime}`,
 );
-
-export function hasDoses(doses: UnresolvedDose[]): doses is NotificationDoses {
-  return doses.length > 0;
-}
 
 export function getReminderLabels({ t }: Localization): ReminderLabels {
   return {
@@ -47,51 +44,50 @@ export function getReminderLabels({ t }: Localization): ReminderLabels {
   };
 }
 
-export function createDoseContent(
-  doses: NotificationDoses,
-  { settings, localization }: ContentInput,
+function createPlainContent(
+  title: string,
+  body: string,
+  subjectIds: string[] = [],
 ): NotificationContent {
-  const [firstDose] = doses;
-  const fields = { doseEventIds: doses.map(dose => dose.id), subjectIds: [], isInsistent: false };
-  const dueLine = formatDueLine(firstDose, localization);
-  const describeDose = (dose: UnresolvedDose): string =>
-    `${isolateDirection(dose.medicineName)} ${formatCachedDose(dose, localization)}`;
+  return { title, body, subjectIds, doseEventIds: [], isInsistent: false };
+}
 
-  if (doses.length === 1 && !settings.hidesMedicineNames) {
-    return { title: describeDose(firstDose), body: dueLine, ...fields };
-  }
-  const doseLines = settings.hidesMedicineNames ? [] : doses.map(describeDose);
-  return {
-    title: formatCountTitle(doses.length, localization),
-    body: [...doseLines, dueLine].join('\n'),
-    ...fields,
-  };
+/** The name of a kind, such as a symptom, is as private as that of a medicine. */
+export function formatReadingTitle(
+  { kind }: ReadingOccurrence,
+  { settings, localization }: PlanInput,
+): string {
+  return settings.hidesMedicineNames
+    ? localization.t('notifications:reading.titleWithoutName')
+    : formatNamedReadingTitle(formatLabel(kind.name, localization), localization);
+}
+
+export function createReadingContent(
+  occurrence: ReadingOccurrence,
+  input: PlanInput,
+): NotificationContent {
+  const body = formatReadingBody(occurrence, input.localization);
+  return createPlainContent(formatReadingTitle(occurrence, input), body, [occurrence.kind.id]);
 }
 
 export function createRefillContent(
-  { id, name }: Pick<Medicine, 'id' | 'name'>,
-  { settings, localization: { t } }: ContentInput,
+  { id, name }: Medicine,
+  { settings, localization: { t } }: PlanInput,
 ): NotificationContent {
-  return {
-    title: settings.hidesMedicineNames
-      ? t('notifications:refill.titleWithoutName')
-      : t('notifications:refill.title', { name: isolateDirection(name) }),
-    body: t('notifications:refill.body'),
-    doseEventIds: [],
-    subjectIds: [id],
-    isInsistent: false,
-  };
+  const title = settings.hidesMedicineNames
+    ? t('notifications:refill.titleWithoutName')
+    : t('notifications:refill.title', { name: isolateDirection(name) });
+  return createPlainContent(title, t('notifications:refill.body'), [id]);
+}
+
+export function createRenewalContent(isDoseDue: boolean, { t }: Localization): NotificationContent {
+  const body = t(isDoseDue ? 'notifications:renewal.body' : 'notifications:renewal.stoppedBody');
+  return createPlainContent(t('notifications:renewal.title'), body);
 }
 
 export function createFixedContent(
   kind: FixedContentKind,
   { t }: Localization,
 ): NotificationContent {
-  return {
-    title: t(`notifications:${kind}.title`),
-    body: t(`notifications:${kind}.body`),
-    doseEventIds: [],
-    subjectIds: [],
-    isInsistent: false,
-  };
+  return createPlainContent(t(`notifications:${kind}.title`), t(`notifications:${kind}.body`));
 }

@@ -1,123 +1,116 @@
-import groupBy from 'lodash/groupBy';
 import min from 'lodash/min';
-import sortBy from 'lodash/sortBy';
-import times from 'lodash/times';
 
 import { MAX_PENDING_COUNT } from '../../shared/platform/ReminderScheduler';
-import { MINUTE_MS } from '../../shared/time/durations';
+import { addDays } from '../../shared/time/localDate';
+import { toInstant, toLocalDateTime } from '../../shared/time/timeZone';
+import { getHorizonDate } from '../doses/scheduling/planDoseEvents';
 import {
-  createDoseContent,
-  createFixedContent,
+  createReadingContent,
   createRefillContent,
-  hasDoses,
-  type NotificationDoses,
+  createRenewalContent,
 } from './notificationContent';
-import type { PlanInput, UnresolvedDose } from './planInput';
+import { planDoseNotifications } from './planDoseNotifications';
+import type { PlanInput } from './planInput';
 import { type PlannedNotification, sortByTrigger } from './plannedNotification';
 
-const MAX_DOSE_NOTIFICATION_COUNT = 60;
-const FOLLOW_UP_DOSE_TIME_COUNT = 3;
-
-interface DoseTrigger {
-  kind: 'dose' | 'snooze' | 'followUp';
-  triggerAt: number;
-  doses: NotificationDoses;
-}
-
-function groupDoses(
-  doses: UnresolvedDose[],
-  getKey: (dose: UnresolvedDose) => unknown,
-): NotificationDoses[] {
-  const groups = Object.values(groupBy(doses, getKey)).filter(hasDoses);
-  return sortBy(groups, ([firstDose]) => firstDose.scheduledAt);
-}
-
-function listDueTriggers(doseGroups: NotificationDoses[], nowMs: number): DoseTrigger[] {
-  return doseGroups
-    .map((doses): DoseTrigger => ({ kind: 'dose', triggerAt: doses[0].scheduledAt, doses }))
-    .filter(trigger => trigger.triggerAt > nowMs);
-}
-
-function listSnoozeTriggers({ unresolvedDoses, time }: PlanInput): DoseTrigger[] {
-  // A change of zone or clock can make a snoozed dose future again; its own notification suffices.
-  const dueDoses = unresolvedDoses.filter(dose => dose.scheduledAt <= time.nowMs);
-  return groupDoses(dueDoses, dose => `${dose.scheduledAt} ${dose.snoozedUntil}`)
-    .map((doses): DoseTrigger => ({ kind: 'snooze', triggerAt: doses[0].snoozedUntil ?? 0, doses }))
-    .filter(trigger => trigger.triggerAt > time.nowMs);
-}
-
-function listFollowUpsOfGroup(
-  group: NotificationDoses,
-  { settings, time }: PlanInput,
-): DoseTrigger[] {
-  const intervalMs = settings.followUpIntervalMinutes * MINUTE_MS;
-  return times(settings.followUpCount, index => group[0].scheduledAt + (index + 1) * intervalMs)
-    .filter(triggerAt => triggerAt > time.nowMs)
-    .flatMap((triggerAt): DoseTrigger[] => {
-      const doses = group.filter(dose => (dose.snoozedUntil ?? 0) < triggerAt);
-      return hasDoses(doses) ? [{ kind: 'followUp', triggerAt, doses }] : [];
-    });
-}
-
-function listFollowUpTriggers(doseGroups: NotificationDoses[], input: PlanInput): DoseTrigger[] {
-  return doseGroups
-    .map(group => listFollowUpsOfGroup(group, input))
-    .filter(triggers => triggers.length > 0)
-    .slice(0, FOLLOW_UP_DOSE_TIME_COUNT)
-    .flat();
-}
-
-function planDoseNotifications(input: PlanInput): PlannedNotification[] {
-  const doseGroups = groupDoses(input.unresolvedDoses, dose => dose.scheduledAt);
-  const nearestTriggers = sortByTrigger([
-    ...listDueTriggers(doseGroups, input.time.nowMs),
-    ...listSnoozeTriggers(input),
-  ]).slice(0, MAX_DOSE_NOTIFICATION_COUNT);
-
-  return [...nearestTriggers, ...listFollowUpTriggers(doseGroups, input)].map(
-    ({ kind, triggerAt, doses }) => ({
-      kind,
-      triggerAt,
-      ...createDoseContent(doses, input),
-    }),
-  );
-}
+const RENEWAL_REPEAT_DAY_COUNTS = [1, 7];
 
 /** Includes those whose trigger has passed. */
 export function listRefillNotifications(input: PlanInput): PlannedNotification[] {
-  return input.medicines.flatMap(({ id, name }): PlannedNotification[] => {
-    const triggerAt = input.supplies.find(supply => supply.id === id)?.refillNotificationAt ?? null;
-    return triggerAt === null
+  return input.supplies.flatMap(({ id, refillNotificationAt }): PlannedNotification[] => {
+    const medicine = input.medicinesById[id];
+    return medicine === undefined || refillNotificationAt === null
       ? []
-      : [{ kind: 'refill', triggerAt, ...createRefillContent({ id, name }, input) }];
+      : [
+          {
+            kind: 'refill',
+            triggerAt: refillNotificationAt,
+            ...createRefillContent(medicine, input),
+          },
+        ];
   });
 }
 
-/** Asks the user to open the app at the earliest coming dose that `planned` does not announce. */
-function planRenewal(planned: PlannedNotification[], input: PlanInput): PlannedNotification[] {
-  const announcedInstants = new Set(
-    planned.filter(({ kind }) => kind === 'dose').map(({ triggerAt }) => triggerAt),
-  );
-  const unannouncedInstants = input.unresolvedDoses
-    .map(dose => dose.scheduledAt)
-    .filter(scheduledAt => scheduledAt > input.time.nowMs && !announcedInstants.has(scheduledAt));
-  const triggerAt = min([...unannouncedInstants, ...input.unplannedInstants]);
-  if (triggerAt === undefined) {
+/** Includes those whose trigger has passed, and those at the time of a dose. */
+export function listReadingNotifications(input: PlanInput): PlannedNotification[] {
+  return input.readingOccurrences.map(occurrence => ({
+    kind: 'reading',
+    triggerAt: occurrence.scheduledAt,
+    ...createReadingContent(occurrence, input),
+  }));
+}
+
+function listDoseInstants(notifications: PlannedNotification[]): number[] {
+  return notifications.filter(({ kind }) => kind === 'dose').map(({ triggerAt }) => triggerAt);
+}
+
+/** The instant of the earliest upcoming dose that has no notification in `planned`. */
+function findFirstOmittedDoseInstant(
+  planned: PlannedNotification[],
+  input: PlanInput,
+): number | undefined {
+  const lastPlannedAt = listDoseInstants(planned).at(-1) ?? input.time.nowMs;
+  const omittedDose = input.unresolvedDoses.find(dose => dose.scheduledAt > lastPlannedAt);
+  return min([omittedDose?.scheduledAt, ...input.unplannedInstants]);
+}
+
+/** The first renewal is at the earliest dose, or one of `readings`, that `planned` omits. */
+function listRenewals(
+  planned: PlannedNotification[],
+  readings: PlannedNotification[],
+  input: PlanInput,
+): PlannedNotification[] {
+  const { timeZone } = input.time;
+  const omittedDoseAt = findFirstOmittedDoseInstant(planned, input);
+  const omittedReading = readings.find(reading => !planned.includes(reading));
+  const firstTriggerAt = min([omittedDoseAt, omittedReading?.triggerAt]);
+  if (firstTriggerAt === undefined) {
     return [];
   }
-  const content = createFixedContent('renewal', input.localization);
-  return [{ kind: 'renewal', triggerAt, ...content }];
+  const { localDate, localTime } = toLocalDateTime(firstTriggerAt, timeZone);
+  const repeatInstants = RENEWAL_REPEAT_DAY_COUNTS.map(dayCount =>
+    toInstant({ localDate: addDays(localDate, dayCount), localTime }, timeZone),
+  );
+  return [firstTriggerAt, ...repeatInstants].map(triggerAt => ({
+    kind: 'renewal',
+    triggerAt,
+    ...createRenewalContent(triggerAt === omittedDoseAt, input.localization),
+  }));
 }
 
 /** Lists every notification that should be pending, nearest first. Pure. */
-export function planNotifications(input: PlanInput): PlannedNotification[] {
-  const refills = sortByTrigger(listRefillNotifications(input)).filter(
-    refill => refill.triggerAt > input.time.nowMs,
+export function planNotifications(
+  input: PlanInput,
+  displayedDoseIds: string[],
+): PlannedNotification[] {
+  const { nowMs, timeZone, today } = input.time;
+  const horizonEndAt = toInstant(
+    { localDate: addDays(getHorizonDate(today), 1), localTime: '00:00' },
+    timeZone,
   );
-  const nearestRefills = refills.slice(0, 1);
-  // The nearest refill and the renewal each have a reserved slot; the rest compete by time.
-  const freeSlotCount = MAX_PENDING_COUNT - nearestRefills.length - 1;
-  const candidates = sortByTrigger([...planDoseNotifications(input), ...refills.slice(1)]);
-  const planned = [...nearestRefills, ...candidates.slice(0, freeSlotCount)];
-  return sortByTrigger([...planned, ...planRenewal(planned, input)]);
+  const doseNotifications = planDoseNotifications(input, displayedDoseIds);
+  // A reading at the time of a dose is a line in that notification.
+  const doseInstants = new Set(listDoseInstants(doseNotifications));
+  const readings = listReadingNotifications(input).filter(
+    ({ triggerAt }) => triggerAt > nowMs && !doseInstants.has(triggerAt),
+  );
+  const refills = sortByTrigger(listRefillNotifications(input)).filter(
+    ({ triggerAt }) => triggerAt > nowMs,
+  );
+
+  // The nearest refill and the first renewal each have a reserved slot; the rest compete by time.
+  const freeSlotCount = MAX_PENDING_COUNT - Math.min(refills.length, 1) - 1;
+  const selectNearest = (candidates: PlannedNotification[]): PlannedNotification[] =>
+    sortByTrigger(candidates).slice(0, freeSlotCount);
+  const planned = selectNearest([
+    ...doseNotifications,
+    ...readings.filter(({ triggerAt }) => triggerAt < horizonEndAt),
+    ...refills.slice(1),
+  ]);
+  const renewals = listRenewals(planned, readings, input);
+  return sortByTrigger([
+    ...selectNearest([...planned, ...renewals.slice(1)]),
+    ...refills.slice(0, 1),
+    ...renewals.slice(0, 1),
+  ]);
 }

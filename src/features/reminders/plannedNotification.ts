@@ -15,6 +15,22 @@ export function getNotificationKey(notification: PlannedNotification): string {
     : [kind, triggerAt, ...doseEventIds, ...subjectIds].join(' ');
 }
 
+/** Several times faster than lodash's `isEqual`, and each sync compares 64 notifications. */
+export function isSameNotification(
+  first: PlannedNotification,
+  second: PlannedNotification,
+): boolean {
+  return (
+    first.kind === second.kind &&
+    first.triggerAt === second.triggerAt &&
+    first.title === second.title &&
+    first.body === second.body &&
+    first.isInsistent === second.isInsistent &&
+    first.doseEventIds.join() === second.doseEventIds.join() &&
+    first.subjectIds.join() === second.subjectIds.join()
+  );
+}
+
 /** A new id is random, never derived, since Android can apply a cancel after a later create. */
 export function createReminderEvent(
   notification: PlannedNotification,

@@ -1,14 +1,22 @@
+import type { ReminderPermissionStatus } from '../../shared/platform/ReminderPermissions';
 import type { ReminderStatus } from './reminderStatusSlice';
 
 /** `degraded` notifications are allowed, but may arrive late or be incomplete. */
 export type ReminderState = 'on' | 'degraded' | 'off';
+
+export function isDeliveryAllowed({
+  areNotificationsAllowed,
+  isChannelAllowed,
+}: ReminderPermissionStatus): boolean {
+  return areNotificationsAllowed && isChannelAllowed !== false;
+}
 
 /** Returns `null` until the first sync has reported. */
 export function getReminderState({
   permissions,
   hasSyncFailed,
 }: ReminderStatus): ReminderState | null {
-  if (permissions?.areNotificationsAllowed === false || permissions?.isChannelAllowed === false) {
+  if (permissions !== null && !isDeliveryAllowed(permissions)) {
     return 'off';
   }
   if (hasSyncFailed || permissions?.areExactAlarmsAllowed === false) {

@@ -45,7 +45,8 @@ export function createNotificationEventSource(
   ): Promise<void> {
     const event = readReminderEvent(notification);
     if (event) {
-      const action = { type, notificationId: event.id, doseEventIds: event.doseEventIds };
+      const { id, kind, doseEventIds, subjectIds } = event;
+      const action = { type, notificationId: id, kind, doseEventIds, subjectIds };
       await Promise.all([...actionHandlers].map(handler => handler(action)));
     }
   }

@@ -43,12 +43,24 @@ it.each([
   expect(app.services.systemSettings.openedPages).toEqual([expectedPage]);
 });
 
-it('displays a test reminder', async () => {
+it.each([
+  ['Send a test reminder', false],
+  ['Test an insistent alert', true],
+])('displays a test reminder on "%s"', async (buttonName, isInsistent) => {
   const app = await renderReminderSettings();
 
-  await pressButton('Send a test reminder');
+  await pressButton(buttonName);
 
-  expect((await getLastDelivered(app)).title).toBe('Test reminder');
+  expect(await getLastDelivered(app)).toMatchObject({ title: 'Test reminder', isInsistent });
+});
+
+it.each([
+  ['ios', /mute switch still silences it/],
+  ['android', /for up to 5 minutes/],
+])('says what an insistent alert does on %s', async (platform, expectedText) => {
+  await renderReminderSettings({ platform });
+
+  expect(screen.getByText(expectedText)).toBeVisible();
 });
 
 it('disables the test reminder while the channel is blocked', async () => {

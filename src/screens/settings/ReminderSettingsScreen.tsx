@@ -12,6 +12,7 @@ import { StackScreen } from '../../shared/ui/layout/StackScreen';
 import { SwitchRow } from '../../shared/ui/rows/SwitchRow';
 import { SyncFailureNotice } from '../../widgets/reminders/SyncFailureNotice';
 import { FollowUpCard } from './reminders/FollowUpCard';
+import { InsistentCard } from './reminders/InsistentCard';
 import { PermissionsCard } from './reminders/PermissionsCard';
 import { ReminderSummaryCard } from './reminders/ReminderSummaryCard';
 
@@ -19,7 +20,7 @@ export function ReminderSettingsScreen(): ReactNode {
   const { t } = useTranslation('settings');
   const { hasSyncFailed, permissions } = useReminderStatus();
   const settings = useSettings();
-  const save = useCommand(saveSettings);
+  const saveChanges = useCommand(saveSettings);
 
   return (
     <StackScreen title={t('reminders.title')}>
@@ -28,13 +29,14 @@ export function ReminderSettingsScreen(): ReactNode {
         <ReminderSummaryCard />
         {permissions && <PermissionsCard permissions={permissions} />}
         <FollowUpCard />
+        <InsistentCard />
         <Card variant="list">
           <SwitchRow
             icon={EyeOff}
             title={t('reminders.hideNames.title')}
             description={t('reminders.hideNames.description')}
             value={settings.hidesMedicineNames}
-            onChange={hidesMedicineNames => save({ hidesMedicineNames })}
+            onChange={hidesMedicineNames => saveChanges({ hidesMedicineNames })}
           />
         </Card>
       </ScreenScrollView>

@@ -8,6 +8,7 @@ export type NotificationKind =
   | 'dose'
   | 'snooze'
   | 'followUp'
+  | 'reading'
   | 'refill'
   | 'renewal'
   | 'test'
@@ -26,7 +27,7 @@ export interface ReminderEvent {
   body: string;
   /** Empty unless the notification reminds of doses. Only those have action buttons. */
   doseEventIds: string[];
-  /** The medicine of a `refill`, or the dose events of an `actionFailure`. Otherwise empty. */
+  /** The kind of a `reading`, the medicine of a `refill`, or the doses of an `actionFailure`. */
   subjectIds: string[];
   /** Plays the long sound, on Android on the alarm stream. */
   isInsistent: boolean;
@@ -34,10 +35,12 @@ export interface ReminderEvent {
 
 export type ReminderActionType = 'taken' | 'snooze' | 'open';
 
-export interface ReminderAction {
+export interface ReminderAction extends Pick<
+  ReminderEvent,
+  'kind' | 'doseEventIds' | 'subjectIds'
+> {
   type: ReminderActionType;
   notificationId: string;
-  doseEventIds: string[];
 }
 
 export interface ReminderLabels {

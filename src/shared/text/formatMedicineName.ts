@@ -1,3 +1,5 @@
+import { isolateDirection } from './isolateDirection';
+
 export interface NameWithStrength {
   name: string;
   /** Empty if the medicine has none. */
@@ -6,5 +8,6 @@ export interface NameWithStrength {
 
 /** "Metformin 500 mg", for plain text such as a notification or an accessibility label. */
 export function formatMedicineName({ name, strength }: NameWithStrength): string {
-  return strength === '' ? name : `${name} ${strength}`;
+  const isolatedName = isolateDirection(name);
+  return strength === '' ? isolatedName : `${isolatedName} ${isolateDirection(strength)}`;
 }

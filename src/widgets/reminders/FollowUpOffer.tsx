@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { saveSettings } from '../../commands/settings/saveSettings';
 import { useCommand } from '../../commands/useCommand';
+import { useHasMissedReminder } from '../../features/reminders/missedReminder';
 import { getReminderState } from '../../features/reminders/reminderState';
 import { useReminderStatus } from '../../features/reminders/reminderStatusSlice';
-import { useHasMissedReminder } from '../../features/reminders/useHasMissedReminder';
 import { DEFAULT_FOLLOW_UP_COUNT } from '../../features/settings/settings';
 import { useSettings } from '../../features/settings/useSettings';
 import { useFormatter } from '../../shared/i18n/FormatterContext';
@@ -20,10 +20,10 @@ export function FollowUpOffer(): ReactNode {
   const { followUpCount, followUpIntervalMinutes, hasOfferedFollowUps } = useSettings();
   const reminderState = getReminderState(useReminderStatus());
   const hasMissedReminder = useHasMissedReminder();
-  const save = useCommand(saveSettings);
+  const saveChanges = useCommand(saveSettings);
 
   async function acceptOffer(): Promise<void> {
-    const result = await save({
+    const result = await saveChanges({
       followUpCount: DEFAULT_FOLLOW_UP_COUNT,
       hasOfferedFollowUps: true,
     });
@@ -44,7 +44,10 @@ export function FollowUpOffer(): ReactNode {
         interval: formatDuration(followUpIntervalMinutes),
       })}
       actions={[
-        { label: t('followUpOffer.decline'), onPress: () => save({ hasOfferedFollowUps: true }) },
+        {
+          label: t('followUpOffer.decline'),
+          onPress: () => saveChanges({ hasOfferedFollowUps: true }),
+        },
         { label: t('followUpOffer.accept'), onPress: acceptOffer },
       ]}
     />

@@ -31,7 +31,15 @@ describe.each(PLATFORMS)('notification events on %s', platform => {
       await context[emitterName]({ type, detail: { notification, pressAction: { id } } });
 
       expect(handleAction.mock.calls).toEqual([
-        [{ type: expectedType, notificationId: 'notification-1', doseEventIds: ['dose-1'] }],
+        [
+          {
+            type: expectedType,
+            notificationId: 'notification-1',
+            kind: 'dose',
+            doseEventIds: ['dose-1'],
+            subjectIds: [],
+          },
+        ],
       ]);
     });
 

@@ -1,11 +1,8 @@
-import { findFirst } from '../../../shared/collections/iterables';
-import { selectRow } from '../../../shared/database/rows';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
-import { addDays, getLaterDate, type LocalDate } from '../../../shared/time/localDate';
+import { addDays, type LocalDate } from '../../../shared/time/localDate';
 import type { Medicine } from '../../medicines/medicine';
 import { storeMedicine } from '../../medicines/medicineRepository';
-import { iterateDoses, type RegimenDose } from '../../medicines/regimen/regimenHistory';
 import type { DoseKey } from '../../medicines/schedule/doseDays';
 import type { ScheduledEvent } from '../doseEvent';
 import {
@@ -16,12 +13,7 @@ import {
 } from '../doseEventRepository';
 import { getFirstChangeableDate } from '../doseStatus';
 import { getDoseState } from './doseState';
-import {
-  type DosePlan,
-  getLastPlannedDate,
-  planDoseEvents,
-  type StoredDoses,
-} from './planDoseEvents';
+import { type DosePlan, planDoseEvents, type StoredDoses } from './planDoseEvents';
 
 const MAX_DATE: LocalDate = '9999-12-31';
 
@@ -76,18 +68,4 @@ export function applyMedicineChange(
   const stored = readStoredDoses(database, medicine.id, startDate);
   storeMedicine(database, previous, medicine);
   applyDosePlan(database, planDoseEvents(medicine, stored, { startDate, isNewMedicine }, time));
-}
-
-/** The medicine's first dose after today for which no event has been created yet. */
-export function findFirstUnplannedDose(
-  database: Database,
-  medicine: Medicine,
-  today: LocalDate,
-): RegimenDose | null {
-  const { lastDate } = selectRow<{ lastDate: LocalDate | null }>(
-    database,
-    'SELECT max(localDate) AS lastDate FROM dose_events WHERE medicineId = ? AND localDate <= ?',
-    [medicine.id, getLastPlannedDate(medicine, today)],
-  );
-  return findFirst(iterateDoses(medicine, addDays(getLaterDate(lastDate ?? today, today), 1)));
 }

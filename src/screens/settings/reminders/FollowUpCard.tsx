@@ -24,13 +24,13 @@ export function FollowUpCard(): ReactNode {
   const { t } = useTranslation('settings');
   const { formatDuration } = useFormatter();
   const { followUpCount, followUpIntervalMinutes } = useSettings();
-  const save = useCommand(saveSettings);
+  const saveChanges = useCommand(saveSettings);
   const isEnabled = followUpCount > 0;
   const formatCount = (count: number): string => t('followUps.times', { count });
 
   function setEnabled(shouldEnable: boolean): Promise<unknown> {
     // A user who has made this choice needs no offer on Today.
-    return save({
+    return saveChanges({
       followUpCount: shouldEnable ? DEFAULT_FOLLOW_UP_COUNT : 0,
       hasOfferedFollowUps: true,
     });
@@ -54,7 +54,7 @@ export function FollowUpCard(): ReactNode {
             label: formatDuration(value),
           }))}
           value={followUpIntervalMinutes}
-          onChange={value => save({ followUpIntervalMinutes: value })}
+          onChange={value => saveChanges({ followUpIntervalMinutes: value })}
         />
       )}
       {isEnabled && (
@@ -63,7 +63,7 @@ export function FollowUpCard(): ReactNode {
           label={t('followUps.count')}
           options={FOLLOW_UP_COUNTS.map(value => ({ value, label: formatCount(value) }))}
           value={followUpCount}
-          onChange={value => save({ followUpCount: value })}
+          onChange={value => saveChanges({ followUpCount: value })}
         />
       )}
     </Card>

@@ -4,8 +4,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { sendTestReminder } from '../../../commands/reminders/displayNotification';
-import { useCommand } from '../../../commands/useCommand';
 import { getReminderState, type ReminderState } from '../../../features/reminders/reminderState';
 import { useReminderStatus } from '../../../features/reminders/reminderStatusSlice';
 import { useFormatter } from '../../../shared/i18n/FormatterContext';
@@ -13,13 +11,12 @@ import { createStyleHook } from '../../../shared/theme/createStyleHook';
 import type { ShapeColor } from '../../../shared/theme/shapeColors';
 import { toLocalDateTime } from '../../../shared/time/timeZone';
 import { useTimeZone } from '../../../shared/time/useClock';
-import { Button } from '../../../shared/ui/buttons/Button';
 import { Card } from '../../../shared/ui/cards/Card';
 import { Skeleton } from '../../../shared/ui/feedback/Skeleton';
 import { GradientShape } from '../../../shared/ui/graphics/GradientShape';
 import type { IconComponent } from '../../../shared/ui/icons/Icon';
 import { ItemRow } from '../../../shared/ui/rows/ItemRow';
-import { showToast } from '../../../shared/ui/toasts/showToast';
+import { TestReminderButton } from './TestReminderButton';
 
 const STATE_GRAPHICS: Record<ReminderState, { color: ShapeColor; icon: IconComponent }> = {
   on: { color: 'green', icon: BellRing },
@@ -33,7 +30,6 @@ export function ReminderSummaryCard(): ReactNode {
   const timeZone = useTimeZone();
   const status = useReminderStatus();
   const styles = useStyles();
-  const sendTest = useCommand(sendTestReminder);
   const state = getReminderState(status);
 
   function describeCoverage(): string {
@@ -47,17 +43,6 @@ export function ReminderSummaryCard(): ReactNode {
     return t('reminders.coverage.until', { date: formatDate(localDate, 'long') });
   }
 
-  async function handleTestPress(): Promise<void> {
-    const result = await sendTest('standard');
-    if (result.isSuccess) {
-      showToast(
-        result.value === 'scheduled'
-          ? { message: t('reminders.test.sent') }
-          : { tone: 'danger', message: t('banners.off') },
-      );
-    }
-  }
-
   if (state === null) {
     return <Skeleton />;
   }
@@ -68,13 +53,7 @@ export function ReminderSummaryCard(): ReactNode {
         title={t(`reminders.summary.${state}`)}
         subtitle={describeCoverage()}
       />
-      <Button
-        variant="tinted"
-        label={t('reminders.test.send')}
-        isCompact
-        isDisabled={state === 'off'}
-        onPress={handleTestPress}
-      />
+      <TestReminderButton reminderStyle="standard" />
     </Card>
   );
 }

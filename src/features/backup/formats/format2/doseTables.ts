@@ -162,6 +162,7 @@ export const DOSE_TABLES: readonly BackupTable[] = [
       note: isText,
       supplyUnitsUsed: isNonNegative,
       undoState: allowNull(isUndoStateJson),
+      catchUpAt: allowNull(isInstant),
     },
   },
   {

@@ -51,6 +51,7 @@ export const PROFILE_TABLES: readonly BackupTable[] = [
       followUpCount: createIntegerCheck(0, MAX_FOLLOW_UP_COUNT),
       followUpIntervalMinutes: createEnumCheck(FOLLOW_UP_INTERVALS_MINUTES),
       hasOfferedFollowUps: isFlag,
+      notificationsAllowedSince: allowNull(isInstant),
     },
   },
 ];

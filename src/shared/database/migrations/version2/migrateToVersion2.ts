@@ -5,6 +5,7 @@ import { migrateMedicineDetails } from './migrateMedicineDetails';
 import { migrateProfile } from './migrateProfile';
 import { migrateReadings } from './migrateReadings';
 import { migrateRegimens } from './migrateRegimens';
+import { migrateReminders } from './migrateReminders';
 
 /** One step for each area. */
 const STEPS: Migration[] = [
@@ -14,6 +15,7 @@ const STEPS: Migration[] = [
   migrateReadings,
   migrateImports,
   migrateProfile,
+  migrateReminders,
 ];
 
 /** These steps copy years of rows. */
