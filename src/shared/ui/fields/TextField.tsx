@@ -70,7 +70,7 @@ export function TextField({
           isInvalid && boxStyles.invalid,
         ]}
       >
-        {icon && <Icon icon={icon} color="textSecondary" size={20} />}
+        {icon && !isTextLarge && <Icon icon={icon} color="textSecondary" size={20} />}
         <TextInput
           aria-label={inputProps.accessibilityLabel ?? label}
           accessibilityHint={error ?? hint ?? suffix}
