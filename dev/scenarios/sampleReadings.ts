@@ -81,3 +81,18 @@ export const FIVE_DAILY_READINGS: SampleReading[] = [
   { localTime: '07:15', createValues: createPressure },
   { localTime: '21:00', createValues: createOxygen },
 ].map(sample => ({ ...sample, intervalDays: 1 }));
+
+export const SAMPLE_SYMPTOM_ID = 'sample-symptom';
+
+export const ADDED_KIND_READINGS: SampleReading[] = [
+  {
+    localTime: '09:00',
+    intervalDays: 2,
+    createValues: ({ addNoise }) => ({ kindId: 'peakFlow', value1: round(addNoise(410, 70), -1) }),
+  },
+  {
+    localTime: '19:00',
+    intervalDays: 3,
+    createValues: ({ addNoise }) => ({ kindId: SAMPLE_SYMPTOM_ID, value1: round(addNoise(3, 3)) }),
+  },
+];

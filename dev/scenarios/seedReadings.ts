@@ -1,3 +1,5 @@
+import { upsertReadingReminder } from '../../src/features/readings/reminders/reminderRepository';
+import { enableKind, replaceTargetRanges, upsertUserKind } from '../../src/features/readings/kinds/kindRepository';
 import { createReadingTime } from '../../src/features/readings/reading';
 import { insertReading } from '../../src/features/readings/readingRepository';
 import type { Database } from '../../src/shared/platform/DatabaseDriver';
@@ -5,12 +7,13 @@ import type { CurrentTime } from '../../src/shared/time/currentTime';
 import { MINUTE_MS } from '../../src/shared/time/durations';
 import { addDays } from '../../src/shared/time/localDate';
 import { toInstant } from '../../src/shared/time/timeZone';
-import { buildReading } from '../../test/builders/buildReading';
+import { buildReading, buildReadingReminder } from '../../test/builders/buildReading';
 import { createRandom } from './createRandom';
-import type { SampleReading } from './sampleReadings';
+import { ADDED_KIND_READINGS, SAMPLE_SYMPTOM_ID, type SampleReading } from './sampleReadings';
 
 const MAX_DELAY_STEP_COUNT = 5;
 const DELAY_STEP_MS = 5 * MINUTE_MS;
+const ADDED_KIND_DAY_COUNT = 30;
 
 /** Runs from today backwards, so that a day's readings do not depend on `historyDayCount`. */
 export function seedReadings(
@@ -37,4 +40,13 @@ export function seedReadings(
       }
     }
   }
+}
+
+export function seedAddedKinds(database: Database, symptomName: string, time: CurrentTime): void {
+  upsertUserKind(database, { id: SAMPLE_SYMPTOM_ID, type: 'symptom', name: symptomName, unit: '' });
+  enableKind(database, 'peakFlow', 'US');
+  replaceTargetRanges(database, 'peakFlow', [{ valueColumn: 'value1', context: null, minValue: 380, maxValue: null }]);
+  upsertReadingReminder(database, buildReadingReminder({ times: ['08:00', '20:00'] }));
+  upsertReadingReminder(database, buildReadingReminder({ kindId: SAMPLE_SYMPTOM_ID, times: ['19:00'] }));
+  seedReadings(database, ADDED_KIND_READINGS, ADDED_KIND_DAY_COUNT, time);
 }

@@ -15,7 +15,7 @@ import {
 } from './regimens';
 import { DEMO_READINGS, FIVE_DAILY_READINGS, type SampleReading } from './sampleReadings';
 import { seedDoseHistory } from './seedDoseHistory';
-import { seedReadings } from './seedReadings';
+import { seedAddedKinds, seedReadings } from './seedReadings';
 import { TEST_PASSWORD } from './testPassword';
 
 export const SCENARIO_NAMES = [
@@ -36,17 +36,20 @@ export interface Scenario {
   profileName?: string;
   medicines: SampleMedicine[];
   readings?: SampleReading[];
+  /** Adds a symptom of this name, a peak flow with a target range, and reading reminders. */
+  symptomName?: string;
   /** The days of history before today. */
   historyDayCount: number;
 }
 
 export const SCENARIOS = {
   demo: { medicines: DEMO_MEDICINES, readings: DEMO_READINGS, historyDayCount: 90 },
-  everyStatus: { medicines: EVERY_STATUS_MEDICINES, readings: DEMO_READINGS, historyDayCount: 90 },
+  everyStatus: { medicines: EVERY_STATUS_MEDICINES, readings: DEMO_READINGS, symptomName: 'Knee pain', historyDayCount: 90 },
   longNames: {
     profileName: LONG_PROFILE_NAME,
     medicines: LONG_NAME_MEDICINES,
     readings: DEMO_READINGS,
+ symptomName: 'Stiffness of the left shoulder',
     historyDayCount: 90,
   },
   polypharmacy: { medicines: POLYPHARMACY_MEDICINES, readings: DEMO_READINGS, historyDayCount: 30 },
@@ -78,6 +81,9 @@ export async function seedDatabase(context: CommandContext, scenario: Scenario):
       updateSettings(database, { hasOfferedFollowUps: scenario.historyDayCount > 0 });
       seedDoseHistory(database, scenario.medicines, scenario.historyDayCount, time);
       seedReadings(database, scenario.readings ?? [], scenario.historyDayCount, time);
+      if (scenario.symptomName) {
+ seedAddedKinds(database, scenario.symptomName, time);
+ }
     },
     ['profile', 'readings', 'settings'],
   );

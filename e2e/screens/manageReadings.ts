@@ -61,8 +61,10 @@ export const MANAGE_READINGS_FLOWS: ScreenFlow[] = [
   },
   {
     name: 'reading reminder',
+    launchOptions: { scenario: 'demo' },
     async run({ app, t, capture }) {
       await openManage(app);
+      await capture('none');
       await app.pressButton(t('readings:reminder.add'));
       await app.pressButton(t('readings:reminder.addTime'));
       await app.pickDateTime('20:00');
@@ -70,7 +72,6 @@ export const MANAGE_READINGS_FLOWS: ScreenFlow[] = [
       await app.pickDateTime('2027-01-15');
       await capture('editor');
       await app.pressButton(t('readings:manage.save'));
-      await capture('manage');
       await app.goBack();
       await app.openTab('today');
       await capture('today');

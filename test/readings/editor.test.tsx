@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { fillField, pickValue, pressButton, pressControl } from '../support/controls';
 import { insertReadings, listAllReadings } from '../support/readings';
@@ -86,4 +87,13 @@ it('names the overlap when one night is saved twice', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(
     'This overlaps sleep that is already saved: 11:00 PM – 6:30 AM',
   );
+});
+
+it('announces no overlap with the sleep that it has just saved', async () => {
+  await openNewReading('Sleep');
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  await pressButton('Save reading');
+
+  expect(announce).not.toHaveBeenCalledWith(expect.stringContaining('overlaps'));
 });

@@ -1,3 +1,4 @@
+import { getDoseState, isClockBehind } from '../../src/features/doses/scheduling/doseState';
 import range from 'lodash/range';
 
 import { undoDeleteReading } from '../../src/commands/readings/deleteReading';
@@ -44,6 +45,14 @@ describe('saveReading', () => {
     await saveReading(app.context, buildReading({ id: 'a', note: 'Tired' }));
 
     expect(listAllReadings(app)).toMatchObject([{ id: 'a', note: 'Tired' }]);
+  });
+
+  it('makes a clock that is set back afterwards detectable', async () => {
+    await saveReading(app.context, buildReading({ id: null }));
+
+    app.setClock('01-20 08:00');
+
+    expect(isClockBehind(getDoseState(app.database), app.time.nowMs)).toBe(true);
   });
 
   it('names an invalid field without its value', async () => {

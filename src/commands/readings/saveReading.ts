@@ -1,3 +1,4 @@
+import { advanceLastWriteAt } from '../../features/doses/scheduling/doseState';
 import { v4 as createUuid } from 'uuid';
 
 import { listReadingKinds } from '../../features/readings/kinds/kindRepository';
@@ -28,6 +29,7 @@ export async function saveReading(context: CommandContext, draft: ReadingDraft):
     if (findNewSleepOverlap(database, reading, original) !== null) {
       throw new RefusalError('sleepOverlap');
     }
+    advanceLastWriteAt(database, nowMs);
     if (original === null) {
       insertReading(database, reading);
       setLastReadingKindId(database, reading.kindId);

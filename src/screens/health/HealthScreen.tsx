@@ -1,3 +1,4 @@
+import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
@@ -28,6 +29,12 @@ export function HealthScreen(): ReactNode {
   const kind = useReadingKinds().find(({ id, isEnabled }) => isEnabled && id === listState.kindId);
   const kindId = kind?.id ?? null;
   const query = useReadingPages(kindId);
+  const isTextLarge = useIsTextLarge();
+  const manageButtonProps = {
+    variant: 'surface',
+    icon: SlidersHorizontal,
+    onPress: () => navigation.navigate('ManageReadings'),
+  } as const;
 
   function openEditor(): void {
     navigation.navigate('ReadingEditor', { kindId: kind?.id });
@@ -38,13 +45,11 @@ export function HealthScreen(): ReactNode {
       title={t('navigation:health')}
       actions={
         <>
-          <Button
-            variant="surface"
-            isCompact
-            icon={SlidersHorizontal}
-            label={t('manage.title')}
-            onPress={() => navigation.navigate('ManageReadings')}
-          />
+          {isTextLarge ? (
+<IconButton {...manageButtonProps} accessibilityLabel={t('manage.title')} />
+) : (
+<Button {...manageButtonProps} isCompact label={t('manage.title')} />
+)}
           <IconButton
             variant="primary"
             icon={Plus}

@@ -126,7 +126,9 @@ export function useReadingForm(
     },
   });
 
-  const { values: state, submitCount } = formik;
+  const state = formik.values;
+  // False after a successful save, when a sleep would overlap the row that was just stored for it.
+  const wasRefused = !formik.isValid;
   const kind = getKind(kinds, state.kindId);
   const values = getValues(state);
   const { draft, errors } = parseState(state);
@@ -139,7 +141,7 @@ export function useReadingForm(
     kind,
     values,
     draft,
-    errors: submitCount > 0 ? validateSubmission(state) : omit(errors, unfinishedColumns),
+    errors: wasRefused ? validateSubmission(state) : omit(errors, unfinishedColumns),
     hasChanges:
       original === null
         ? findUnsavedKind(state.changedForms) !== undefined

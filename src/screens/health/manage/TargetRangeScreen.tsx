@@ -28,7 +28,6 @@ import { FormScreen } from '../../../shared/ui/layout/FormScreen';
 import { WrappingRow } from '../../../shared/ui/layout/WrappingRow';
 import { DiscardChangesGuard } from '../../../shared/ui/navigation/DiscardChangesGuard';
 import { Text } from '../../../shared/ui/text/Text';
-import { NoAdviceNote } from '../../../widgets/readings/NoAdviceNote';
 
 export function TargetRangeScreen({ route }: RootScreenProps<'TargetRange'>): ReactNode {
   const localization = useLocalization();
@@ -102,15 +101,13 @@ export function TargetRangeScreen({ route }: RootScreenProps<'TargetRange'>): Re
 
   return (
     <FormScreen
-      title={formatLabel(kind.name, localization)}
+      title={t('readings:target.title', { kind: formatLabel(kind.name, localization) })}
       footer={
         <Button label={t('readings:manage.save')} isDisabled={isFinished} onPress={submitForm} />
       }
     >
-      <Text color="textSecondary" style={styles.text}>
-        {t('readings:target.explanation')}
-      </Text>
       {inputs.map(renderRange)}
+<Text variant="detail" color="textSecondary" style={styles.text}>{t('readings:target.explanation')}</Text>
       {!isEqual(inputs, defaultInputs) && (
         <Button
           variant="text"
@@ -118,7 +115,6 @@ export function TargetRangeScreen({ route }: RootScreenProps<'TargetRange'>): Re
           onPress={() => setInputs(defaultInputs)}
         />
       )}
-      <NoAdviceNote />
       <DiscardChangesGuard hasChanges={!isEqual(inputs, savedInputs)} isFinished={isFinished} />
     </FormScreen>
   );

@@ -93,7 +93,10 @@ export function* migrateReadings(database: Database): Generator<number, void> {
   );
   for (let rowId = 0; rowId < maxRowId; rowId += COPY_BATCH_ROW_COUNT) {
     yield rowId / maxRowId;
-    database.execute(COPY_READINGS_SQL, [rowId, rowId + COPY_BATCH_ROW_COUNT]);
+    const rowIdBounds = [rowId, rowId + COPY_BATCH_ROW_COUNT];
+    database.execute(COPY_READINGS_SQL, rowIdBounds);
+    // With secure_delete, dropping the full table would overwrite all its pages in one statement.
+    database.execute('DELETE FROM version1_readings WHERE rowid > ? AND rowid <= ?', rowIdBounds);
   }
   database.execute('DROP TABLE version1_readings');
   yield 1;
