@@ -1,7 +1,11 @@
-import { upsertReadingReminder } from '../../src/features/readings/reminders/reminderRepository';
-import { enableKind, replaceTargetRanges, upsertUserKind } from '../../src/features/readings/kinds/kindRepository';
+import {
+  enableKind,
+  replaceTargetRanges,
+  upsertUserKind,
+} from '../../src/features/readings/kinds/kindRepository';
 import { createReadingTime } from '../../src/features/readings/reading';
 import { insertReading } from '../../src/features/readings/readingRepository';
+import { upsertReadingReminder } from '../../src/features/readings/reminders/reminderRepository';
 import type { Database } from '../../src/shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../src/shared/time/currentTime';
 import { MINUTE_MS } from '../../src/shared/time/durations';
@@ -45,8 +49,13 @@ export function seedReadings(
 export function seedAddedKinds(database: Database, symptomName: string, time: CurrentTime): void {
   upsertUserKind(database, { id: SAMPLE_SYMPTOM_ID, type: 'symptom', name: symptomName, unit: '' });
   enableKind(database, 'peakFlow', 'US');
-  replaceTargetRanges(database, 'peakFlow', [{ valueColumn: 'value1', context: null, minValue: 380, maxValue: null }]);
+  replaceTargetRanges(database, 'peakFlow', [
+    { valueColumn: 'value1', context: null, minValue: 380, maxValue: null },
+  ]);
   upsertReadingReminder(database, buildReadingReminder({ times: ['08:00', '20:00'] }));
-  upsertReadingReminder(database, buildReadingReminder({ kindId: SAMPLE_SYMPTOM_ID, times: ['19:00'] }));
+  upsertReadingReminder(
+    database,
+    buildReadingReminder({ kindId: SAMPLE_SYMPTOM_ID, times: ['19:00'] }),
+  );
   seedReadings(database, ADDED_KIND_READINGS, ADDED_KIND_DAY_COUNT, time);
 }

@@ -44,12 +44,17 @@ export interface Scenario {
 
 export const SCENARIOS = {
   demo: { medicines: DEMO_MEDICINES, readings: DEMO_READINGS, historyDayCount: 90 },
-  everyStatus: { medicines: EVERY_STATUS_MEDICINES, readings: DEMO_READINGS, symptomName: 'Knee pain', historyDayCount: 90 },
+  everyStatus: {
+    medicines: EVERY_STATUS_MEDICINES,
+    readings: DEMO_READINGS,
+    symptomName: 'Knee pain',
+    historyDayCount: 90,
+  },
   longNames: {
     profileName: LONG_PROFILE_NAME,
     medicines: LONG_NAME_MEDICINES,
     readings: DEMO_READINGS,
- symptomName: 'Stiffness of the left shoulder',
+    symptomName: 'Stiffness of the left shoulder',
     historyDayCount: 90,
   },
   polypharmacy: { medicines: POLYPHARMACY_MEDICINES, readings: DEMO_READINGS, historyDayCount: 30 },
@@ -82,8 +87,8 @@ export async function seedDatabase(context: CommandContext, scenario: Scenario):
       seedDoseHistory(database, scenario.medicines, scenario.historyDayCount, time);
       seedReadings(database, scenario.readings ?? [], scenario.historyDayCount, time);
       if (scenario.symptomName) {
- seedAddedKinds(database, scenario.symptomName, time);
- }
+        seedAddedKinds(database, scenario.symptomName, time);
+      }
     },
     ['profile', 'readings', 'settings'],
   );

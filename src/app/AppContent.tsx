@@ -1,7 +1,7 @@
 import { type ReactNode, useLayoutEffect } from 'react';
 
 import { useEraseStatus } from '../commands/erase/eraseStatusSlice';
-import { useSettings } from '../features/settings/useSettings';
+import { useSettings } from '../features/settings/settingsRepository';
 import { EraseProgressScreen } from '../screens/lock/EraseProgressScreen';
 import { useServices } from '../shared/platform/ServicesContext';
 import { ErrorBoundary } from './ErrorBoundary';

@@ -1,8 +1,8 @@
-import { getDoseState, isClockBehind } from '../../src/features/doses/scheduling/doseState';
 import range from 'lodash/range';
 
 import { undoDeleteReading } from '../../src/commands/readings/deleteReading';
 import { saveReading } from '../../src/commands/readings/saveReading';
+import { getDoseState, isClockBehind } from '../../src/features/doses/scheduling/doseState';
 import { describeFlags, listReadingDetails } from '../../src/features/readings/describeReading';
 import { listReadingPage } from '../../src/features/readings/readingPages';
 import { getLastReadingKindId } from '../../src/features/readings/readingRepository';

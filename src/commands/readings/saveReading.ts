@@ -1,6 +1,6 @@
-import { advanceLastWriteAt } from '../../features/doses/scheduling/doseState';
 import { v4 as createUuid } from 'uuid';
 
+import { advanceLastWriteAt } from '../../features/doses/scheduling/doseState';
 import { listReadingKinds } from '../../features/readings/kinds/kindRepository';
 import { getKind } from '../../features/readings/kinds/readingKind';
 import type { ReadingDraft } from '../../features/readings/reading';

@@ -4,7 +4,7 @@ import {
   getReminderLabels,
 } from '../../features/reminders/notificationContent';
 import { createReminderEvent } from '../../features/reminders/plannedNotification';
-import { readLocalization } from '../../features/settings/readLocalization';
+import { readLocalization } from '../../features/settings/settingsRepository';
 import type { Localization } from '../../shared/i18n/localization';
 import type { PlatformServices } from '../../shared/platform/PlatformServices';
 import type { ReminderEvent, ScheduleResult } from '../../shared/platform/ReminderScheduler';

@@ -19,7 +19,11 @@ it.each([
 });
 
 it('names a high pulse in plain text', () => {
-  const text = formatReadingDetail(buildReadingKind('bp'), buildReading({ value3: 190 }), localization);
+  const text = formatReadingDetail(
+    buildReadingKind('bp'),
+    buildReading({ value3: 190 }),
+    localization,
+  );
 
   expect(text).toBe('Pulse 190 (high)');
 });

@@ -31,8 +31,13 @@ export function formatFieldNumber(
 ): string {
   const displayValue = roundToDisplayValue(storedValue, unit);
   // A custom unit shows a typed value in full. A mean would fill all its decimals: "91.533 cm".
-  const isCustomMean = unit.id === 'custom' && displayValue !== convertToDisplayValue(storedValue, unit);
-  return formatDisplayValue(isCustomMean ? roundMean(storedValue) : displayValue, unit, localization);
+  const isCustomMean =
+    unit.id === 'custom' && displayValue !== convertToDisplayValue(storedValue, unit);
+  return formatDisplayValue(
+    isCustomMean ? roundMean(storedValue) : displayValue,
+    unit,
+    localization,
+  );
 }
 
 /** "−0.3", "+1.0" or "±0.0": the difference between the two numbers as they are shown. */

@@ -13,7 +13,7 @@ import {
   type ValueColumn,
 } from './reading';
 
-export type FieldValueResult =
+type FieldValueResult =
   | { status: 'valid'; storedValue: number }
   | { status: 'notInteger' }
   /** `min` and `max` are the limits as shown in the field's unit. */

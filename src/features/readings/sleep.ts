@@ -33,7 +33,7 @@ export function countSleepMinutes(startTime: LocalTime, end: ReadingTime): numbe
 }
 
 /** Another stored sleep that shares at least a minute with `reading`. `null` for other kinds. */
-export function findOverlappingSleep(database: Database, reading: ReadingDraft): Reading | null {
+function findOverlappingSleep(database: Database, reading: ReadingDraft): Reading | null {
   const start = findSleepStart(reading);
   if (start === null) {
     return null;

@@ -6,7 +6,7 @@ import { restoreBackup } from '../../commands/backup/restoreBackup';
 import { useCommand, useCommandContext } from '../../commands/useCommand';
 import type { Backup } from '../../features/backup/parsePayload';
 import { useProfile } from '../../features/profile/useProfile';
-import { readLocalization } from '../../features/settings/readLocalization';
+import { readLocalization } from '../../features/settings/settingsRepository';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { Button } from '../../shared/ui/buttons/Button';
 import { Notice } from '../../shared/ui/feedback/Notice';

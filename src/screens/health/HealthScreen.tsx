@@ -1,4 +1,3 @@
-import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
@@ -14,6 +13,7 @@ import { IconButton } from '../../shared/ui/buttons/IconButton';
 import { ChoiceChips } from '../../shared/ui/choices/ChoiceChips';
 import { QueryView } from '../../shared/ui/feedback/QueryView';
 import { TabScreen } from '../../shared/ui/layout/TabScreen';
+import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import { useKindOptions } from '../../widgets/readings/choiceOptions';
 import { EmptyReadingList } from './EmptyReadingList';
 import { ReadingList } from './ReadingList';
@@ -46,10 +46,10 @@ export function HealthScreen(): ReactNode {
       actions={
         <>
           {isTextLarge ? (
-<IconButton {...manageButtonProps} accessibilityLabel={t('manage.title')} />
-) : (
-<Button {...manageButtonProps} isCompact label={t('manage.title')} />
-)}
+            <IconButton {...manageButtonProps} accessibilityLabel={t('manage.title')} />
+          ) : (
+            <Button {...manageButtonProps} isCompact label={t('manage.title')} />
+          )}
           <IconButton
             variant="primary"
             icon={Plus}

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { enableLock } from '../../commands/lock/changeLockMode';
-import { useSettings } from '../../features/settings/useSettings';
+import { useSettings } from '../../features/settings/settingsRepository';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { Card } from '../../shared/ui/cards/Card';
 import { Notice } from '../../shared/ui/feedback/Notice';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { saveSettings } from '../../commands/settings/saveSettings';
 import { useCommand } from '../../commands/useCommand';
-import { useSettings } from '../../features/settings/useSettings';
+import { useSettings } from '../../features/settings/settingsRepository';
 import { LANGUAGES, NATIVE_LANGUAGE_NAMES } from '../../shared/i18n/languages';
 import { getLocalization } from '../../shared/i18n/localization';
 import { useServices } from '../../shared/platform/ServicesContext';

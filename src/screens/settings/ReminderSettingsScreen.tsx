@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { saveSettings } from '../../commands/settings/saveSettings';
 import { useCommand } from '../../commands/useCommand';
 import { useReminderStatus } from '../../features/reminders/reminderStatusSlice';
-import { useSettings } from '../../features/settings/useSettings';
+import { useSettings } from '../../features/settings/settingsRepository';
 import { Card } from '../../shared/ui/cards/Card';
 import { ScreenScrollView } from '../../shared/ui/layout/ScreenScrollView';
 import { StackScreen } from '../../shared/ui/layout/StackScreen';

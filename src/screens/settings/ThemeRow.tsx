@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { saveSettings } from '../../commands/settings/saveSettings';
 import { useCommand } from '../../commands/useCommand';
 import { THEME_PREFERENCES } from '../../features/settings/settings';
-import { useSettings } from '../../features/settings/useSettings';
+import { useSettings } from '../../features/settings/settingsRepository';
 import type { ThemePreference } from '../../shared/platform/AppearanceSource';
 import type { IconComponent } from '../../shared/ui/icons/Icon';
 import { ChoiceRow } from './ChoiceRow';

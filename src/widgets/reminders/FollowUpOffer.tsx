@@ -8,7 +8,7 @@ import { useHasMissedReminder } from '../../features/reminders/missedReminder';
 import { getReminderState } from '../../features/reminders/reminderState';
 import { useReminderStatus } from '../../features/reminders/reminderStatusSlice';
 import { DEFAULT_FOLLOW_UP_COUNT } from '../../features/settings/settings';
-import { useSettings } from '../../features/settings/useSettings';
+import { useSettings } from '../../features/settings/settingsRepository';
 import { useFormatter } from '../../shared/i18n/FormatterContext';
 import { Notice } from '../../shared/ui/feedback/Notice';
 import { showToast } from '../../shared/ui/toasts/showToast';

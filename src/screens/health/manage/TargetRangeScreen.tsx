@@ -107,7 +107,9 @@ export function TargetRangeScreen({ route }: RootScreenProps<'TargetRange'>): Re
       }
     >
       {inputs.map(renderRange)}
-<Text variant="detail" color="textSecondary" style={styles.text}>{t('readings:target.explanation')}</Text>
+      <Text variant="detail" color="textSecondary" style={styles.text}>
+        {t('readings:target.explanation')}
+      </Text>
       {!isEqual(inputs, defaultInputs) && (
         <Button
           variant="text"

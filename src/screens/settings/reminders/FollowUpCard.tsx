@@ -12,7 +12,7 @@ import {
   FOLLOW_UP_INTERVALS_MINUTES,
   MAX_FOLLOW_UP_COUNT,
 } from '../../../features/settings/settings';
-import { useSettings } from '../../../features/settings/useSettings';
+import { useSettings } from '../../../features/settings/settingsRepository';
 import { useFormatter } from '../../../shared/i18n/FormatterContext';
 import { Card } from '../../../shared/ui/cards/Card';
 import { SwitchRow } from '../../../shared/ui/rows/SwitchRow';
