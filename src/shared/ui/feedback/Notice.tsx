@@ -2,7 +2,6 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/ThemeProvider';
 import { type Tone, TONE_COLORS } from '../../theme/tones';
@@ -14,6 +13,7 @@ import { Icon, type IconComponent } from '../icons/Icon';
 import { useIsTextLarge } from '../layout/useIsTextLarge';
 import { WrappingRow } from '../layout/WrappingRow';
 import { Text } from '../text/Text';
+import { useStackedNotice, NoticeStackToggle } from './NoticeStack';
 
 interface NoticeProps {
   /** Defaults to `info`. */
@@ -38,9 +38,14 @@ export function Notice({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isTextLarge = useIsTextLarge();
+  const { isHidden, toggleProps } = useStackedNotice();
   const styles = useStyles();
   const { foreground, background } = TONE_COLORS[tone];
   const hasActions = actions.length > 0;
+
+  if (isHidden) {
+    return null;
+  }
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
@@ -75,6 +80,7 @@ export function Notice({
           </WrappingRow>
         </View>
       )}
+      {toggleProps && <NoticeStackToggle {...toggleProps} />}
     </View>
   );
 }

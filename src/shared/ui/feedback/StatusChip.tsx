@@ -12,6 +12,8 @@ interface StatusChipProps {
   tone: Tone;
   icon: IconComponent;
   label: string;
+  /** As tall as a line of text, for a chip between lines. */
+  isCompact?: boolean;
   /** Makes the chip a button. In an `ItemRow` it is then the `control`, not `trailing`. */
   onPress?: PressHandler;
   /** Replaces `label` for screen readers while the chip is a button. */
@@ -22,6 +24,7 @@ export function StatusChip({
   tone,
   icon,
   label,
+  isCompact = false,
   onPress,
   accessibilityLabel,
 }: StatusChipProps): ReactNode {
@@ -30,7 +33,9 @@ export function StatusChip({
   const { foreground, background } = TONE_COLORS[tone];
 
   const chip = (
-    <View style={[styles.chip, { backgroundColor: colors[background] }]}>
+    <View
+      style={[styles.chip, isCompact && styles.compact, { backgroundColor: colors[background] }]}
+    >
       <Icon icon={icon} color={foreground} size={14} strokeWidth={2.4} />
       <Text variant="captionStrong" color={foreground}>
         {label}
@@ -59,5 +64,6 @@ const useStyles = createStyleHook(({ radius, sizes, spacing }) => ({
     paddingVertical: 5,
     borderRadius: radius.control,
   },
+  compact: { paddingStart: 6, paddingEnd: spacing.sm, paddingVertical: 1 },
   target: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: spacing.sm },
 }));

@@ -20,9 +20,30 @@ export function GradientHeaderScreen({
   header,
   ...scrollViewProps
 }: GradientHeaderScreenProps): ReactNode {
-  const insets = useSafeAreaInsets();
   const styles = useStyles();
   const [isScrolled, setIsScrolled] = useState(false);
+
+  return (
+    <View style={styles.screen}>
+      <ScreenScrollView
+        {...scrollViewProps}
+        header={<GradientHeader>{header}</GradientHeader>}
+        bounces={false}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+      />
+      <GradientStatusBar isScrolled={isScrolled} />
+    </View>
+  );
+}
+
+interface GradientStatusBarProps {
+  isScrolled: boolean;
+}
+
+/** The last child of a screen whose scrolling content starts with a `GradientHeader`. */
+export function GradientStatusBar({ isScrolled }: GradientStatusBarProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
 
   // The light status bar text needs a dark backing once the header has scrolled away.
   const backingStyle = useAnimatedStyle(() => ({
@@ -30,20 +51,10 @@ export function GradientHeaderScreen({
   }));
 
   return (
-    <View style={styles.screen}>
+    <Animated.View style={[styles.statusBarBacking, { height: insets.top }, backingStyle]}>
       <ScreenStatusBar isOverGradient />
-
-      <ScreenScrollView
-        {...scrollViewProps}
-        header={<GradientHeader>{header}</GradientHeader>}
-        bounces={false}
-        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
-      />
-
-      <Animated.View style={[styles.statusBarBacking, { height: insets.top }, backingStyle]}>
-        <GradientFill gradient="header" direction="horizontal" />
-      </Animated.View>
-    </View>
+      <GradientFill gradient="header" direction="horizontal" />
+    </Animated.View>
   );
 }
 
