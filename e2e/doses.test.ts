@@ -35,7 +35,7 @@ test.describe('for a new user who has added Metformin', () => {
     await preview.device.setTime('2027-02-01T08:00:00-05:00');
 
     await page.getByRole('article').getByRole('button', { name: 'Taken', exact: true }).click();
-    await expect(app.getButton('Metformin, 500 mg, 8:00 AM, Taken')).toBeVisible();
+    await expect(app.getButton('Metformin, 500 mg, 8:00 AM, Taken, at 8:00 AM')).toBeVisible();
     await preview.restart();
     await openHistory(app);
 

@@ -64,7 +64,7 @@ for (const intervalMs of [170, 290]) {
 
       await doubleTap(app.getButton('Undo'));
 
-      await expect(page.getByLabel('Today’s doses: 0 of 36 taken')).toBeVisible();
+      await expect(page.getByText('0 of 36 taken')).toBeVisible();
     });
 
     test('on Save store one reading', async ({ app, page }) => {
@@ -83,7 +83,7 @@ for (const intervalMs of [170, 290]) {
 
       await tapInSequence(takenButtons.nth(1), takenButtons.nth(0), intervalMs);
 
-      await expect(page.getByLabel('Today’s doses: 2 of 36 taken')).toBeVisible();
+      await expect(page.getByText('2 of 36 taken')).toBeVisible();
     });
 
     test('on an arrow step back two weeks', async ({ app, page }) => {

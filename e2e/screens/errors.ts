@@ -6,7 +6,7 @@ export const ERROR_FLOWS: ScreenFlow[] = [
   {
     name: 'recoverable errors',
     async run({ app, t, capture, device }) {
-      await app.waitForText(t('today:asNeeded.title'));
+      await app.waitForText(t('today:logDose'));
       await device.setFault('schedulerError');
       await device.setAppState('background');
       await device.setAppState('active');

@@ -4,26 +4,71 @@ export const TODAY_FLOWS: ScreenFlow[] = [
   {
     name: 'today',
     async run({ app, t, capture }) {
-      await app.waitForText(t('today:asNeeded.title'));
+      await app.waitForText(t('today:logDose'));
       await capture('full');
-      await app.pressRow('Lisinopril');
+
+      await app.pressRow('Prednisone');
+      await capture('pending dose', 'sheet');
+      await app.selectOption(t('doses:status.skipped'));
+      await app.page.getByRole('checkbox', { name: t('doses:skipReason.ranOut') }).click();
+      await capture('skipped dose', 'sheet');
+      await app.selectOption(t('doses:status.taken'));
+      await app.pressRow(t('doses:details.amount'));
+      await app.fillField(t('doses:details.amount'), '1.5');
+      await app.fillField(t('doses:details.note'), 'After lunch');
+      await capture('dose details');
+      await app.pressButton(t('doses:details.save'));
       await capture('taken dose', 'sheet');
       await app.closeSheet();
-      await app.pressRow('Estradiol');
-      await capture('pending dose', 'sheet');
+
+      await app.pressRow(t('today:take'));
+      await capture('dose taken', 'toast');
+    },
+  },
+  {
+    name: 'today on a long day',
+    launchOptions: { scenario: 'polypharmacy', now: '2027-01-08T15:00:00-05:00' },
+    async run({ app, t, capture, device }) {
+      await app.waitForText(t('today:logDose'));
+      await device.setAppState('background');
+      await device.setTime('2027-01-08T20:00:00-05:00');
+      await device.setAppState('active');
+      await app.waitForText(t('today:nextDose.dueNow'));
+      await capture('evening', 'list');
+
+      await app.page.getByRole('button', { expanded: false }).last().click();
+      await app.pressRow(t('doses:takeAll.label'));
+      await capture('when taken', 'sheet');
+      await app.pressButton(t('doses:when.justNow'));
+      await capture('group taken', 'toast');
+      await app.page.getByRole('button', { expanded: true }).click();
+      await app.pressRow('Apixaban');
+      await capture('due dose', 'sheet');
+      await app.pressRow(t('doses:sheet.remindAt'));
+      await app.pickDateTime('21:30');
       await app.selectOption(t('doses:status.taken'));
-      await app.waitForText(t('doses:earlyWarning.title'));
-      await capture('early dose warning', 'sheet');
+      await app.waitForText(t('doses:gapWarning.title'));
+      await capture('short gap question', 'sheet');
       await app.closeSheet();
       await app.closeSheet();
-      await app.pressRow(t('today:nextDose.takeAllLabel', { names: '' }));
-      await capture('doses taken', 'toast');
+      await capture('short gaps', 'list');
+    },
+  },
+  {
+    name: 'calendar',
+    async run({ app, t, capture }) {
+      await app.pressButton(t('doses:calendar.title'));
+      await capture('today');
+      await app.page.getByRole('radio').nth(11).click();
+      await capture('planned day');
+      await app.pressButton(t('doses:calendar.previousMonth'));
+      await capture('past month');
     },
   },
   {
     name: 'today over time',
     async run({ app, t, capture, device }) {
-      await app.waitForText(t('today:asNeeded.title'));
+      await app.waitForText(t('today:logDose'));
       await device.setTime('2027-01-08T13:01:00-05:00');
       const [reminder] = (await device.listDeliveredNotifications()).slice(-1);
       await device.pressNotificationAction(reminder?.id ?? '', 'open');
@@ -33,7 +78,7 @@ export const TODAY_FLOWS: ScreenFlow[] = [
       await device.setAppState('background');
       await device.setTime('2027-01-08T15:30:00-05:00');
       await device.setAppState('active');
-      await app.waitForText(t('doses:status.missed'));
+      await app.page.getByText(t('today:fromReminder')).first().waitFor({ state: 'detached' });
       await capture('missed doses');
       await device.setTimeZone('Atlantic/Azores');
       await app.waitForText(t('today:travel.title'));
@@ -62,8 +107,23 @@ export const TODAY_FLOWS: ScreenFlow[] = [
       await app.pressButton(t('settings:followUpOffer.decline'));
       await app.pressRow('Metformin');
       await app.selectOption(t('doses:status.taken'));
-      await app.closeSheet();
+      await app.pressButton(t('doses:when.onTime'));
+      await app.waitForText(t('doses:sheet.takenAt'));
+      await app.pressButton(t('common:done'));
       await capture('all done');
+
+      await device.setTime('2027-01-10T04:00:00-05:00');
+      await app.waitForText(t('today:fromYesterday'));
+      await capture('from yesterday');
+      await app.pressRow(t('today:skip'));
+      await capture('early skip question', 'sheet');
+      await app.closeSheet();
+      await app.pressRow(t('today:fromYesterday'));
+      await app.pressRow(t('today:take'));
+      await app.pressButton(t('doses:when.otherTime'));
+      await app.waitForText(t('doses:logForm.date'));
+      await capture('another time', 'sheet');
+      await app.closeSheet();
 
       await device.setTime('2027-01-01T10:30:00-05:00');
       await app.waitForText(t('clock:title'));
@@ -75,13 +135,25 @@ export const TODAY_FLOWS: ScreenFlow[] = [
   {
     name: 'log a dose',
     async run({ app, t, capture }) {
-      await app.pressButton(t('today:logOtherDose'));
+      async function selectMedicine(name: string): Promise<void> {
+        await app.page.getByRole('radio', { name }).click();
+        await app.page.getByRole('dialog').waitFor({ state: 'detached' });
+      }
+
+      async function openFormFor(medicineName: string): Promise<void> {
+        await app.pressButton(t('today:logDose'));
+        await app.pressRow(t('doses:logForm.medicine'));
+        await selectMedicine(medicineName);
+      }
+
+      await app.pressButton(t('today:logDose'));
       await app.pressButton(t('doses:logForm.save'));
       await capture('missing medicine');
       await app.pressRow(t('doses:logForm.medicine'));
       await capture('medicines', 'sheet');
-      await app.page.getByRole('radio', { name: 'Metformin' }).click();
-      await app.page.getByRole('dialog').waitFor({ state: 'detached' });
+      await selectMedicine('Prednisone');
+      await capture('scheduled dose');
+      await app.selectOption(t('doses:logForm.extraDose'));
       await capture('extra dose');
       await app.fillField(t('doses:logForm.amount'), '0');
       await app.pressRow(t('doses:logForm.time'));
@@ -90,10 +162,10 @@ export const TODAY_FLOWS: ScreenFlow[] = [
       await app.goBack();
       await app.pressButton(t('common:discardChanges.discard'));
 
-      await app.pressRow('Paracetamol');
+      await openFormFor('Paracetamol');
       await app.pressButton(t('doses:logForm.save'));
       await capture('logged', 'toast');
-      await app.pressRow('Paracetamol');
+      await openFormFor('Paracetamol');
       await app.pressButton(t('doses:logForm.save'));
       await capture('limit warning', 'sheet');
     },

@@ -1,5 +1,5 @@
 import { dismissTravelNotices } from '../../src/commands/doses/dismissTravelNotices';
-import { listTravelNotices } from '../../src/features/doses/today/travelNotices';
+import { readTodayOverview } from '../../src/features/doses/today/todayOverview';
 import {
   addMedicine,
   describeToday,
@@ -148,7 +148,7 @@ describe('the travel notice after a 21:00 dose was taken in New York', () => {
   it('gives the time from the last dose to the next', async () => {
     await openInTimeZone('Asia/Tokyo');
 
-    expect(listTravelNotices(app.database, app.time)).toMatchObject([
+    expect(readTodayOverview(app.database, app.time).travelNotices).toMatchObject([
       { medicineName: 'Metformin', gapMinutes: 600 },
     ]);
   });
@@ -156,7 +156,7 @@ describe('the travel notice after a 21:00 dose was taken in New York', () => {
   it('is absent in a zone with the same offset', async () => {
     await openInTimeZone('America/Toronto');
 
-    expect(listTravelNotices(app.database, app.time)).toEqual([]);
+    expect(readTodayOverview(app.database, app.time).travelNotices).toEqual([]);
   });
 
   it('ends when the next dose is taken', async () => {
@@ -164,7 +164,7 @@ describe('the travel notice after a 21:00 dose was taken in New York', () => {
 
     await takeDose(app, '02-11 21:00');
 
-    expect(listTravelNotices(app.database, app.time)).toEqual([]);
+    expect(readTodayOverview(app.database, app.time).travelNotices).toEqual([]);
   });
 
   it('ends when dismissed', async () => {
@@ -172,6 +172,6 @@ describe('the travel notice after a 21:00 dose was taken in New York', () => {
 
     await dismissTravelNotices(app.context);
 
-    expect(listTravelNotices(app.database, app.time)).toEqual([]);
+    expect(readTodayOverview(app.database, app.time).travelNotices).toEqual([]);
   });
 });

@@ -2,12 +2,13 @@ import noop from 'lodash/noop';
 import Papa from 'papaparse';
 
 import { logDose } from '../../src/commands/doses/logDose';
+import { recordDoses } from '../../src/commands/doses/recordDoses';
 import { exportCsv } from '../../src/commands/export/exportCsv';
 import { upsertUserKind } from '../../src/features/readings/kinds/kindRepository';
 import { updateSettings } from '../../src/features/settings/settingsRepository';
 import { addDays } from '../../src/shared/time/localDate';
 import { getLastSavedFile } from '../support/backup';
-import { addMedicine, editMedicine, resolveDose, takeDose } from '../support/doses';
+import { addMedicine, editMedicine, getDose, resolveDose, takeDose } from '../support/doses';
 import { insertReadings } from '../support/readings';
 import { TestApp } from '../support/TestApp';
 
@@ -53,12 +54,25 @@ describe('dose history CSV', () => {
     await resolveDose(app, '02-02 20:00', 'skipped');
 
     expect(await exportLines(app, 'doses')).toEqual([
-      'Date,Medicine,Amount,Unit,Type,Status,Due at,Taken or skipped at',
-      '2027-02-01,Metformin,500,mg,Scheduled,Taken,2027-02-01T08:00:00-05:00,2027-02-01T08:04:00-05:00',
-      '2027-02-01,Metformin,500,mg,Scheduled,Missed,2027-02-01T20:00:00-05:00,',
-      '2027-02-02,Metformin,500,mg,Scheduled,Pending,2027-02-02T08:00:00-05:00,',
-      '2027-02-02,Metformin,500,mg,Scheduled,Skipped,2027-02-02T20:00:00-05:00,2027-02-02T09:00:00-05:00',
+      'Date,Medicine,Amount,Unit,Type,Status,Due at,Taken or skipped at,Strength,Amount taken,Reason for skipping,Note,Reminder moved to',
+      '2027-02-01,Metformin,500,mg,Scheduled,Taken,2027-02-01T08:00:00-05:00,2027-02-01T08:04:00-05:00,,500,,,',
+      '2027-02-01,Metformin,500,mg,Scheduled,Missed,2027-02-01T20:00:00-05:00,,,,,,',
+      '2027-02-02,Metformin,500,mg,Scheduled,Pending,2027-02-02T08:00:00-05:00,,,,,,',
+      '2027-02-02,Metformin,500,mg,Scheduled,Skipped,2027-02-02T20:00:00-05:00,2027-02-02T09:00:00-05:00,,,,,',
     ]);
+  });
+
+  it.each([
+    [{ resolution: 'taken', takenAmount: 1.5, note: 'Left thigh' }, ',250 mg,1.5,,Left thigh,'],
+    [{ resolution: 'skipped', skipReason: 'ranOut' }, ',250 mg,,Ran out,,'],
+  ])('appends the record %j', async (change, expectedCells) => {
+    const app = await TestApp.start();
+    await addMedicine(app, { strength: '250 mg' });
+    await recordDoses(app.context, [{ doseEventId: getDose(app, '02-01 08:00').id, ...change }]);
+
+    const [, line] = await exportLines(app, 'doses');
+
+    expect(line.split('07:00:00-05:00')[1]).toBe(expectedCells);
   });
 
   it('gives an as-needed dose no due time', async () => {
@@ -70,7 +84,9 @@ describe('dose history CSV', () => {
 
     const [, line] = await exportLines(app, 'doses');
 
-    expect(line).toBe('2027-02-01,Metformin,0.075,mg,As needed,Taken,,2027-02-01T07:00:00-05:00');
+    expect(line).toBe(
+      '2027-02-01,Metformin,0.075,mg,As needed,Taken,,2027-02-01T07:00:00-05:00,,0.075,,,',
+    );
   });
 
   it('lists a dose once after it was moved to a later time', async () => {

@@ -14,11 +14,12 @@ import { reopenDatabase } from '../../src/commands/database/openDatabase';
 import {
   deleteDoseEvent,
   deleteDoseEventsBefore,
+  restoreDoseEvent,
 } from '../../src/commands/doses/deleteDoseHistory';
 import { dismissTravelNotices } from '../../src/commands/doses/dismissTravelNotices';
 import { confirmClock, handleClockTick } from '../../src/commands/doses/handleClockTick';
 import { logDose } from '../../src/commands/doses/logDose';
-import { recordDoses } from '../../src/commands/doses/recordDoses';
+import { recordDoses, snoozeDoseUntil } from '../../src/commands/doses/recordDoses';
 import { refreshDoseEvents } from '../../src/commands/doses/refreshDoseEvents';
 import { eraseAllData } from '../../src/commands/erase/eraseAllData';
 import { exportCsv } from '../../src/commands/export/exportCsv';
@@ -142,6 +143,11 @@ export const COMMAND_CASES: CommandCase[] = [
   },
   { command: logDose, arrange: app => [{ medicineId: getMedicineId(app), doseAmount: 250 }] },
   { command: deleteDoseEvent, arrange: app => [getDueDose(app).id] },
+  {
+    command: restoreDoseEvent,
+    arrange: async app => [await deleteDoseEvent(app.context, getDueDose(app).id)],
+  },
+  { command: snoozeDoseUntil, arrange: app => [getDueDose(app).id, '23:00'] },
   { command: deleteDoseEventsBefore, arrange: () => ['2027-02-02'] },
   { command: refreshDoseEvents, arrange: changeTimeZone },
   { command: handleClockTick, arrange: changeTimeZone },

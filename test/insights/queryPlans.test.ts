@@ -1,9 +1,10 @@
+import { readTodayOverview } from '../../src/features/doses/today/todayOverview';
 import { readReportData } from '../../src/features/export/report/reportData';
 import { readDayDoses } from '../../src/features/insights/dayDoses';
 import { readPeriodAdherence } from '../../src/features/insights/periodAdherence';
 import { readPeriodReadings } from '../../src/features/insights/periodReadings';
 import { listReadingPage } from '../../src/features/readings/readingPages';
-import { getRangeEndingOn, WEEKDAYS } from '../../src/shared/time/localDate';
+import { getRangeEndingOn } from '../../src/shared/time/localDate';
 import { buildReading } from '../builders/buildReading';
 import { insertReadings } from '../support/readings';
 import { TestApp } from '../support/TestApp';
@@ -14,7 +15,8 @@ const LARGE_TABLE_PATTERN = /^(SCAN|SEARCH) (readings?|dose_events|event|other)\
 it.each([
   ['a later page of all readings', database => listReadingPage(database, null, buildReading())],
   ['a later page of one kind', database => listReadingPage(database, 'bp', buildReading())],
-  ['a day', (database, time) => readDayDoses(database, time, time.today, WEEKDAYS)],
+  ['a day', (database, time) => readDayDoses(database, time, time.today)],
+  ['Today', readTodayOverview],
   ['adherence', (database, time) => readPeriodAdherence(database, time, range)],
   ['a trend', (database, time) => readPeriodReadings(database, time, { kindId: 'sugar' })],
   ['the report', (database, time) => readReportData(database, time, { range })],

@@ -55,6 +55,7 @@ describe('the count', () => {
     app.setClock('02-01 08:00');
     await takeDose(app, '02-01 08:00');
 
+    await app.openAt('02-03 07:00');
     await deleteDoseEvent(app.context, getDose(app, '02-01 08:00').id);
 
     expect(getRemainingUnits()).toBe(78);

@@ -10,7 +10,7 @@ import {
   type SaveChoices,
   type SavePlan,
 } from '../../src/features/doses/saving/savePlan';
-import { listTodayDoses } from '../../src/features/doses/today/todayDoses';
+import { listTodayEvents } from '../../src/features/doses/today/todayDoses';
 import { getMedicine } from '../../src/features/medicines/medicineRepository';
 import { getVersionOnDate } from '../../src/features/medicines/regimen/regimenHistory';
 import type { DoseTime } from '../../src/features/medicines/schedule/schedule';
@@ -101,9 +101,16 @@ export function takeDose(
   return resolveDose(app, dueTime, 'taken', medicineName);
 }
 
-/** One `HH:mm status` for each row of Today. */
+/** One `HH:mm status` for each dose on Today, except those of a collapsed "From yesterday". */
 export function describeToday(app: TestApp): string[] {
-  return listTodayDoses(app.database, app.time).map(dose => `${dose.localTime} ${dose.status}`);
+  const { database, time } = app;
+  const doses = createDoseListItems(database, listTodayEvents(database, time), time);
+  const isYesterdayOpen = doses.some(
+    dose => dose.localDate < time.today && dose.status === 'pending',
+  );
+  return doses
+    .filter(dose => isYesterdayOpen || dose.localDate >= time.today)
+    .map(dose => `${dose.localTime} ${dose.status}`);
 }
 
 /** One `MM-DD HH:mm status` for each row of the first History page. */

@@ -5,6 +5,7 @@ import { useProfile } from '../../features/profile/useProfile';
 import { BackupAndExportScreen } from '../../screens/backup/BackupAndExportScreen';
 import { CreateBackupScreen } from '../../screens/backup/CreateBackupScreen';
 import { RestoreBackupScreen } from '../../screens/backup/RestoreBackupScreen';
+import { CalendarScreen } from '../../screens/calendar/CalendarScreen';
 import { ManageReadingsScreen } from '../../screens/health/manage/ManageReadingsScreen';
 import { ReadingKindsScreen } from '../../screens/health/manage/ReadingKindsScreen';
 import { ReadingReminderScreen } from '../../screens/health/manage/ReadingReminderScreen';
@@ -16,6 +17,7 @@ import { ChangeLockModeScreen } from '../../screens/lock/ChangeLockModeScreen';
 import { ChangePasswordScreen } from '../../screens/lock/ChangePasswordScreen';
 import { LockSettingsScreen } from '../../screens/lock/LockSettingsScreen';
 import { SetPasswordScreen } from '../../screens/lock/SetPasswordScreen';
+import { DoseRecordEditorScreen } from '../../screens/logDose/DoseRecordEditorScreen';
 import { LogDoseScreen } from '../../screens/logDose/LogDoseScreen';
 import { MedicineEditorScreen } from '../../screens/medicineEditor/MedicineEditorScreen';
 import { SupplyScreen } from '../../screens/medicines/SupplyScreen';
@@ -41,6 +43,8 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="MedicineEditor" component={MedicineEditorScreen} />
           <Stack.Screen name="Supply" component={SupplyScreen} />
           <Stack.Screen name="History" component={HistoryScreen} />
+          <Stack.Screen name="Calendar" component={CalendarScreen} />
+          <Stack.Screen name="DoseRecordEditor" component={DoseRecordEditorScreen} />
           <Stack.Screen name="LogDose" component={LogDoseScreen} />
           <Stack.Screen name="ReadingEditor" component={ReadingEditorScreen} />
           <Stack.Screen name="ManageReadings" component={ManageReadingsScreen} />

@@ -1,16 +1,27 @@
 import { findDoseEvent } from '../../features/doses/doseEventRepository';
-import { deleteEvent, deleteEventsBefore } from '../../features/doses/history/doseDeletion';
+import {
+  deleteEvent,
+  deleteEventsBefore,
+  type DoseDeletion,
+  restoreEvent,
+} from '../../features/doses/history/doseDeletion';
 import type { LocalDate } from '../../shared/time/localDate';
 import type { CommandContext } from '../CommandContext';
-import { runDatedWrite } from '../runWrite';
+import { runDatedWrite, runScheduleWrite } from '../runWrite';
 
-export function deleteDoseEvent(context: CommandContext, doseEventId: string): Promise<void> {
+/** Returns what `restoreDoseEvent` needs, or `null` if the event no longer exists. */
+export function deleteDoseEvent(
+  context: CommandContext,
+  doseEventId: string,
+): Promise<DoseDeletion | null> {
   return runDatedWrite(context, (database, time) => {
     const event = findDoseEvent(database, doseEventId);
-    if (event !== null) {
-      deleteEvent(database, event, time);
-    }
+    return event && deleteEvent(database, event, time);
   });
+}
+
+export function restoreDoseEvent(context: CommandContext, deletion: DoseDeletion): Promise<void> {
+  return runScheduleWrite(context, database => restoreEvent(database, deletion));
 }
 
 /** `beforeDate` is exclusive, and at most today. */

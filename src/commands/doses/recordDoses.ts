@@ -1,8 +1,13 @@
-import { findDoseEvent } from '../../features/doses/doseEventRepository';
+import pick from 'lodash/pick';
+
+import { findDoseEvent, updateDoseEvent } from '../../features/doses/doseEventRepository';
+import { getSnoozeInstant } from '../../features/doses/recording/doseDetails';
 import {
+  RECORD_FIELDS,
   type ResolutionChange,
   setDoseResolution,
 } from '../../features/doses/recording/doseResolution';
+import type { LocalTime } from '../../shared/time/localTime';
 import type { CommandContext } from '../CommandContext';
 import { runScheduleWrite } from '../runWrite';
 
@@ -21,9 +26,20 @@ export function recordDoses(context: CommandContext, changes: DoseChange[]): Pro
       const event = findDoseEvent(database, doseEventId);
       if (event !== null) {
         setDoseResolution(database, event, change, time);
-        undoChanges.push({ doseEventId, resolution: event.resolution, actedAt: event.actedAt });
+        undoChanges.push({ doseEventId, ...pick(event, RECORD_FIELDS) });
       }
     }
     return undoChanges;
   });
+}
+
+/** Repeats the notification of an unresolved dose at the next occurrence of `localTime`. */
+export function snoozeDoseUntil(
+  context: CommandContext,
+  doseEventId: string,
+  localTime: LocalTime,
+): Promise<void> {
+  return runScheduleWrite(context, (database, time) =>
+    updateDoseEvent(database, { id: doseEventId, snoozedUntil: getSnoozeInstant(localTime, time) }),
+  );
 }

@@ -82,3 +82,8 @@ export interface DoseEvent extends DoseSnapshot, DoseRecord {
 }
 
 export type ScheduledEvent = DoseEvent & { doseTimeId: string };
+
+/** The dose that was taken, or else the one that is asked for. */
+export function getTakenDose({ takenAmount, doseAmount, doseUnit }: DoseEvent): Dose {
+  return { doseAmount: takenAmount ?? doseAmount, doseUnit };
+}

@@ -3,9 +3,15 @@ import chunk from 'lodash/chunk';
 import { BATCH_ROW_COUNT } from '../../shared/async/progress';
 import { createPlaceholders, insertRows, updateRow } from '../../shared/database/rows';
 import type { Database } from '../../shared/platform/DatabaseDriver';
-import type { DateRange, LocalDate } from '../../shared/time/localDate';
+import { addDays, type DateRange, type LocalDate } from '../../shared/time/localDate';
+import { toLocalDateTime } from '../../shared/time/timeZone';
 import type { DoseEvent } from './doseEvent';
 import { getFirstChangeableDate, STATUS_SQL } from './doseStatus';
+
+export const CHRONOLOGICAL_ORDER_SQL = 'localDate, localTime, medicineName COLLATE NOCASE, id';
+
+/** How far `localDate` can lie from the UTC date of `actedAt`: a day late, plus the zone's offset. */
+const MAX_ACTED_DAY_OFFSET = 2;
 
 export function insertDoseEvents(database: Database, events: DoseEvent[]): void {
   insertRows(database, 'dose_events', events);
@@ -37,7 +43,7 @@ export function findDoseEvent(database: Database, doseEventId: string): DoseEven
 export function listDoseEvents(database: Database, range: DateRange): DoseEvent[] {
   return database.execute<DoseEvent>(
     `SELECT * FROM dose_events WHERE localDate BETWEEN ? AND ?
-     ORDER BY localDate, localTime, medicineName COLLATE NOCASE, id`,
+     ORDER BY ${CHRONOLOGICAL_ORDER_SQL}`,
     [range.startDate, range.endDate],
   );
 }
@@ -83,4 +89,22 @@ export function getLastTakenInstants(database: Database): Map<string, number | n
      FROM medicines WHERE deletedAt IS NULL`,
   );
   return new Map(rows.map(({ id, actedAt }) => [id, actedAt]));
+}
+
+/** The medicine's doses taken from `startMs` through `endMs`, in order of `actedAt`. */
+export function listTakenEvents(
+  database: Database,
+  medicineId: string,
+  startMs: number,
+  endMs: number,
+): TakenDoseEvent[] {
+  const startDate = addDays(toLocalDateTime(startMs, 'UTC').localDate, -MAX_ACTED_DAY_OFFSET);
+  const endDate = addDays(toLocalDateTime(endMs, 'UTC').localDate, MAX_ACTED_DAY_OFFSET);
+  return database.execute<TakenDoseEvent>(
+    `SELECT * FROM dose_events
+     WHERE medicineId = ? AND resolution = 'taken' AND localDate BETWEEN ? AND ?
+       AND actedAt BETWEEN ? AND ?
+     ORDER BY actedAt`,
+    [medicineId, startDate, endDate, startMs, endMs],
+  );
 }

@@ -1,5 +1,6 @@
 import findLast from 'lodash/findLast';
 
+import { countMinutesBetween, MINUTE_MS } from '../../shared/time/durations';
 import { addDays } from '../../shared/time/localDate';
 import { type LocalDateTime, toInstant } from '../../shared/time/timeZone';
 import type { RegimenHistory, RegimenVersion } from '../medicines/regimen/regimen';
@@ -41,4 +42,21 @@ export function findUsualGapMs(
 /** `gapMs` lies between two doses, and `usualGapMs` is that of the later one. */
 export function isTooClose(gapMs: number, usualGapMs: number | null): boolean {
   return usualGapMs !== null && gapMs <= usualGapMs / 2;
+}
+
+export interface DoseGap {
+  gapMinutes: number;
+  usualGapMinutes: number;
+}
+
+/** The gap between two doses, in either order. Returns `null` unless they are too close. */
+export function findTooCloseGap(
+  firstMs: number,
+  secondMs: number,
+  usualGapMs: number | null,
+): DoseGap | null {
+  const gapMinutes = Math.abs(countMinutesBetween(firstMs, secondMs));
+  return usualGapMs !== null && isTooClose(gapMinutes * MINUTE_MS, usualGapMs)
+    ? { gapMinutes, usualGapMinutes: usualGapMs / MINUTE_MS }
+    : null;
 }

@@ -6,6 +6,8 @@ import uniq from 'lodash/uniq';
 
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../shared/time/currentTime';
+import type { LocalTime } from '../../shared/time/localTime';
+import { toLocalDateTime } from '../../shared/time/timeZone';
 import type { Dose } from '../medicines/dose';
 import { APPEARANCE_FIELDS, type Medicine, type MedicineAppearance } from '../medicines/medicine';
 import { listMedicinesByIds } from '../medicines/medicineRepository';
@@ -21,7 +23,10 @@ export interface DoseListItem extends DoseEvent, MedicineAppearance {
   status: DoseStatus;
   isChangeable: boolean;
   isMedicineDeleted: boolean;
+  hasReminders: boolean;
   notes: string;
+  /** When a snoozed notification is still to come, in the current zone. */
+  snoozeTime: LocalTime | null;
   /** The medicine's present dose, if it differs from that of an event that can still be taken. */
   changedDose: Dose | null;
   cyclePosition: CyclePosition | null;
@@ -41,7 +46,20 @@ export function findChangedDose(
   return isEqual(currentDose, pick(event, 'doseAmount', 'doseUnit')) ? null : currentDose;
 }
 
-function createListItem(event: DoseEvent, medicine: Medicine, time: CurrentTime): DoseListItem {
+function findSnoozeTime(
+  { resolution, snoozedUntil }: DoseEvent,
+  { nowMs, timeZone }: CurrentTime,
+): LocalTime | null {
+  return resolution === null && snoozedUntil !== null && snoozedUntil > nowMs
+    ? toLocalDateTime(snoozedUntil, timeZone).localTime
+    : null;
+}
+
+export function createDoseListItem(
+  event: DoseEvent,
+  medicine: Medicine,
+  time: CurrentTime,
+): DoseListItem {
   const isChangeable = isDoseChangeable(event, time.today);
   const { schedule } = getDoseVersion(medicine, event);
   return {
@@ -50,7 +68,9 @@ function createListItem(event: DoseEvent, medicine: Medicine, time: CurrentTime)
     status: getDoseStatus(event, time.nowMs),
     isChangeable,
     isMedicineDeleted: medicine.deletedAt !== null,
+    hasReminders: medicine.deletedAt === null && medicine.reminderStyle !== 'none',
     notes: medicine.notes,
+    snoozeTime: findSnoozeTime(event, time),
     changedDose:
       isChangeable && event.resolution === null ? findChangedDose(event, medicine) : null,
     cyclePosition: isWithinCourse(schedule, event.localDate)
@@ -69,6 +89,6 @@ export function createDoseListItems(
   const medicinesById = keyBy(listMedicinesByIds(database, medicineIds, fromDate), 'id');
   return events.flatMap(event => {
     const medicine = medicinesById[event.medicineId];
-    return medicine ? [createListItem(event, medicine, time)] : [];
+    return medicine ? [createDoseListItem(event, medicine, time)] : [];
   });
 }

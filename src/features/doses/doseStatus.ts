@@ -42,9 +42,14 @@ export function isInHistory(event: DoseEvent, nowMs: number): boolean {
 /** The SQL equivalent of `isInHistory`. Its parameter is `nowMs`. */
 export const IN_HISTORY_SQL = `(${COUNTED_SQL} AND (resolution IS NOT NULL OR scheduledAt <= ?))`;
 
+/** An event with `scheduledAt` after the returned instant is too early to take. */
+export function getEarlyCutoffMs(nowMs: number): number {
+  return nowMs + EARLY_THRESHOLD_MS;
+}
+
 /** Taking a dose this early needs a confirmation, since it is probably the wrong row. */
 export function isTooEarlyToTake(event: DoseEvent, nowMs: number): boolean {
-  return event.scheduledAt - nowMs > EARLY_THRESHOLD_MS;
+  return event.scheduledAt > getEarlyCutoffMs(nowMs);
 }
 
 /** A scheduled dose can be changed until the end of the day after its `localDate`. */

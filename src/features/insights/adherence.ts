@@ -68,6 +68,11 @@ export function getScheduledCount(counts: DoseCounts): number {
   return getDueCount(counts) + counts.pending;
 }
 
+/** Taken ÷ scheduled, from 0 to 1, which every ring draws. */
+export function getTakenShare(counts: DoseCounts): number {
+  return counts.taken === 0 ? 0 : counts.taken / getScheduledCount(counts);
+}
+
 /** A whole number that is 0 or 100 only when exact, or `null` if no dose has been due. */
 export function getAdherencePercent(counts: DoseCounts): number | null {
   const dueCount = getDueCount(counts);

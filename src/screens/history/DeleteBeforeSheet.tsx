@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { deleteDoseEventsBefore } from '../../commands/doses/deleteDoseHistory';
 import { useCommand } from '../../commands/useCommand';
-import { useEventCountBefore } from '../../features/doses/history/useEventCountBefore';
+import { useEventCountBefore } from '../../features/doses/history/doseDeletion';
 import { useFormatter } from '../../shared/i18n/FormatterContext';
 import type { LocalDate } from '../../shared/time/localDate';
 import { useToday } from '../../shared/time/useClock';

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatMedicineNames } from '../../features/doses/describeDose';
 import type { HistoryDoseItem } from '../../features/doses/history/historyItems';
 import { useFormatter } from '../../shared/i18n/FormatterContext';
 import { GroupRow } from '../../shared/ui/cards/GroupRow';
@@ -26,12 +27,12 @@ export const HistoryDoseRow = memo(function HistoryDoseRow({
       <SwipeToDeleteRow
         itemKey={dose.id}
         deleteLabel={t('deleteLabel', {
-          name: dose.medicineName,
+          name: formatMedicineNames([dose]),
           time: formatTime(dose.localTime),
         })}
         onDelete={() => deleteDose(dose.id)}
       >
-        <DoseRow dose={dose} onPress={onPress} />
+        <DoseRow dose={dose} onPress={() => onPress(dose.id)} />
       </SwipeToDeleteRow>
     </GroupRow>
   );

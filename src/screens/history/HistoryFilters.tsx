@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { type CountedStatus, DOSE_STATUSES } from '../../features/doses/doseEvent';
-import type { HistoryFilter } from '../../features/doses/history/doseHistory';
-import { useHistoryMedicines } from '../../features/doses/history/useHistoryMedicines';
+import { type HistoryFilter, useHistoryMedicines } from '../../features/doses/history/doseHistory';
 import { formatDoseRange } from '../../features/medicines/formatDose';
 import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
 import { getDoseRange } from '../../features/medicines/schedule/doseRange';

@@ -1,8 +1,10 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { HistoryItem } from '../../features/doses/history/historyItems';
 import { useContentPadding } from '../../shared/ui/layout/useContentPadding';
+import type { DoseActions } from '../../widgets/doses/useDoseActions';
 import { HistoryDayHeader } from './HistoryDayHeader';
 import { HistoryDoseRow } from './HistoryDoseRow';
 
@@ -10,6 +12,7 @@ interface HistoryListProps {
   items: HistoryItem[];
   isStatusFiltered: boolean;
   onOpenDose: (doseEventId: string) => void;
+  onTakeAll: DoseActions['takeDoses'];
   onEndReached: () => void;
 }
 
@@ -17,15 +20,21 @@ export function HistoryList({
   items,
   isStatusFiltered,
   onOpenDose,
+  onTakeAll,
   onEndReached,
 }: HistoryListProps): ReactNode {
-  const contentPadding = useContentPadding();
+  const { paddingHorizontal, paddingBottom } = useContentPadding();
 
+  // Each item has the gutter, since the sticky header is rendered outside the content container.
   function renderItem({ item }: ListRenderItemInfo<HistoryItem>): ReactElement {
-    return item.type === 'day' ? (
-      <HistoryDayHeader day={item} isStatusFiltered={isStatusFiltered} />
-    ) : (
-      <HistoryDoseRow item={item} onPress={onOpenDose} />
+    return (
+      <View style={{ paddingHorizontal }}>
+        {item.type === 'day' ? (
+          <HistoryDayHeader day={item} isStatusFiltered={isStatusFiltered} onTakeAll={onTakeAll} />
+        ) : (
+          <HistoryDoseRow item={item} onPress={onOpenDose} />
+        )}
+      </View>
     );
   }
 
@@ -35,11 +44,13 @@ export function HistoryList({
       renderItem={renderItem}
       keyExtractor={item => (item.type === 'day' ? item.localDate : item.dose.id)}
       getItemType={item => item.type}
+      stickyHeaderIndices={items.flatMap((item, index) => (item.type === 'day' ? index : []))}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
       // A list whose filter has changed must start at its top, not at the day it showed before.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={contentPadding}
+      // Without `paddingTop`, a sticky copy would cover the first header before any scrolling.
+      contentContainerStyle={{ paddingTop: 1, paddingBottom }}
     />
   );
 }

@@ -6,14 +6,16 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { HistoryFilter } from '../../features/doses/history/doseHistory';
-import { useHistoryItems } from '../../features/doses/history/useHistoryItems';
+import { useHistoryItems } from '../../features/doses/history/historyItems';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { IconButton } from '../../shared/ui/buttons/IconButton';
 import { EmptyState } from '../../shared/ui/feedback/EmptyState';
 import { QueryView } from '../../shared/ui/feedback/QueryView';
 import { ScreenScrollView } from '../../shared/ui/layout/ScreenScrollView';
 import { StackScreen } from '../../shared/ui/layout/StackScreen';
+import { DoseQuestionSheet } from '../../widgets/doses/DoseQuestionSheet';
 import { DoseSheet } from '../../widgets/doses/DoseSheet';
+import { useDoseActions } from '../../widgets/doses/useDoseActions';
 import { DeleteBeforeSheet } from './DeleteBeforeSheet';
 import { HistoryFilters } from './HistoryFilters';
 import { HistoryList } from './HistoryList';
@@ -26,6 +28,7 @@ export function HistoryScreen({ navigation }: RootScreenProps<'History'>): React
   const [openDoseId, setOpenDoseId] = useState<string | null>(null);
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   const query = useHistoryItems(filter);
+  const { actions, questionProps } = useDoseActions({ offersUndo: true });
   // The previous filter's items stay out of the new list: FlashList throws if its data shrinks
   // before the first layout.
   const hasItems = query.isSuccess && !query.isPlaceholderData && query.data.length > 0;
@@ -70,6 +73,7 @@ export function HistoryScreen({ navigation }: RootScreenProps<'History'>): React
           items={query.data}
           isStatusFiltered={filter.status !== null}
           onOpenDose={setOpenDoseId}
+          onTakeAll={actions.takeDoses}
           onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
         />
       ) : (
@@ -82,6 +86,7 @@ export function HistoryScreen({ navigation }: RootScreenProps<'History'>): React
         onClose={() => setOpenDoseId(null)}
         canDeleteScheduledDose
       />
+      <DoseQuestionSheet {...questionProps} />
       {isDeleteSheetOpen && <DeleteBeforeSheet onClose={() => setIsDeleteSheetOpen(false)} />}
     </StackScreen>
   );

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { useDayDoses } from '../../features/insights/useDayDoses';
+import { useDayDoses } from '../../features/insights/dayDoses';
 import { useDayReadings } from '../../features/insights/useDayReadings';
 import type { LocalDate } from '../../shared/time/localDate';
 import { QueryView } from '../../shared/ui/feedback/QueryView';
-import { DayDosesCard } from '../../widgets/insights/DayDosesCard';
+import { DayDosesCard } from '../../widgets/doses/DayDosesCard';
 import { DayReadingsCard } from '../../widgets/insights/DayReadingsCard';
 import { DaySummaryCard } from '../../widgets/insights/DaySummaryCard';
 import { WeekStrip } from '../../widgets/insights/WeekStrip';
@@ -15,6 +16,7 @@ interface DayInsightsProps {
 }
 
 export function DayInsights({ date, onDateChange }: DayInsightsProps): ReactNode {
+  const { t } = useTranslation('insights');
   const dosesQuery = useDayDoses(date);
   const readingsQuery = useDayReadings(date);
 
@@ -22,12 +24,18 @@ export function DayInsights({ date, onDateChange }: DayInsightsProps): ReactNode
     <QueryView query={dosesQuery}>
       {day => (
         <>
-          <WeekStrip week={day.week} date={day.date} onChange={onDateChange} />
+          <WeekStrip date={day.date} onChange={onDateChange} />
           <DaySummaryCard date={day.date} counts={day.counts} />
           <QueryView query={readingsQuery}>
             {readings => <DayReadingsCard readings={readings} />}
           </QueryView>
-          <DayDosesCard doses={day.doses} />
+          {day.doses.length > 0 && (
+            <DayDosesCard
+              day={day}
+              title={t('day.doses')}
+              subtitle={t('day.itemCount', { count: day.doses.length })}
+            />
+          )}
         </>
       )}
     </QueryView>

@@ -1,56 +1,74 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 
-import { getDefaultAmountText } from '../../features/doses/recording/logDoseForm';
-import { formatDoseRange } from '../../features/medicines/formatDose';
-import type { Medicine } from '../../features/medicines/medicine';
+import {
+  EXTRA_DOSE_CHOICE,
+  type LogDoseSource,
+  type LogDoseValues,
+} from '../../features/doses/recording/logDoseForm';
+import { formatDoseRange, formatUnitName } from '../../features/medicines/formatDose';
 import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
 import { getDoseRange } from '../../features/medicines/schedule/doseRange';
 import { useLocalization } from '../../shared/i18n/localization';
-import { type LocalDateTime, toInstant, toLocalDateTime } from '../../shared/time/timeZone';
-import { useTimeZone, useToday } from '../../shared/time/useClock';
+import { formatMedicineName } from '../../shared/text/formatMedicineName';
+import { useToday } from '../../shared/time/useClock';
 import { Button } from '../../shared/ui/buttons/Button';
 import { Card } from '../../shared/ui/cards/Card';
+import { RadioList } from '../../shared/ui/choices/RadioList';
 import { Notice } from '../../shared/ui/feedback/Notice';
+import { Field } from '../../shared/ui/fields/Field';
 import { SelectField } from '../../shared/ui/fields/SelectField';
 import { TextField } from '../../shared/ui/fields/TextField';
 import { ScreenScrollView } from '../../shared/ui/layout/ScreenScrollView';
 import { DiscardChangesGuard } from '../../shared/ui/navigation/DiscardChangesGuard';
 import { DateRow } from '../../shared/ui/pickers/DateRow';
 import { TimeRow } from '../../shared/ui/pickers/TimeRow';
-import { DoseWarningSheet } from '../../widgets/doses/DoseWarningSheet';
+import { DoseQuestionSheet } from '../../widgets/doses/DoseQuestionSheet';
 import { useLogDoseForm } from './useLogDoseForm';
 
 interface LogDoseFormProps {
-  medicines: Medicine[];
-  initialMedicine: Medicine | null;
+  source: LogDoseSource;
+  initialMedicineId: string | null;
 }
 
-export function LogDoseForm({ medicines, initialMedicine }: LogDoseFormProps): ReactNode {
+export function LogDoseForm({ source, initialMedicineId }: LogDoseFormProps): ReactNode {
   const localization = useLocalization();
-  const { t } = localization;
+  const { t, formatter } = localization;
   const today = useToday();
-  const timeZone = useTimeZone();
-  const { form, saveStatus, warningSheetProps } = useLogDoseForm(initialMedicine);
-  const { medicine, amountText, takenAt } = form.values;
-  const taken = toLocalDateTime(takenAt, timeZone);
+  const { form, entry, saveStatus, questionProps } = useLogDoseForm(source, initialMedicineId);
+
+  const { medicine, usualDose, taken, nearbyEvents, event } = entry;
   const errors = form.submitCount > 0 ? form.errors : {};
 
-  function formatUsualDose(option: Medicine): string {
-    return formatDoseRange(getDoseRange(getVersionOnDate(option, today)), localization);
+  function changeValues(changes: Partial<LogDoseValues>): void {
+    void form.setValues({ ...form.values, ...changes });
   }
 
   function changeMedicine(medicineId: string): void {
-    const chosenMedicine = medicines.find(({ id }) => id === medicineId) ?? null;
     if (medicineId !== medicine?.id) {
-      const defaultAmountText = getDefaultAmountText(chosenMedicine, today, localization);
-      void form.setValues({ medicine: chosenMedicine, amountText: defaultAmountText, takenAt });
+      changeValues({ medicineId, amountText: null, doseChoice: null });
     }
   }
 
-  function changeTakenAt(changes: Partial<LocalDateTime>): void {
-    void form.setFieldValue('takenAt', toInstant({ ...taken, ...changes }, timeZone));
-  }
+  const medicineOptions = source.medicines.map(option => {
+    const version = getVersionOnDate(option, today);
+    return {
+      value: option.id,
+      label: formatMedicineName({ name: option.name, strength: version.strength }),
+      description: formatDoseRange(getDoseRange(version), localization),
+    };
+  });
+
+  const doseOptions = [
+    ...nearbyEvents.map(option => ({
+      value: option.id,
+      label: t('doses:logForm.scheduledDose', {
+        day: formatter.formatInlineRelativeDate(option.localDate, today),
+        time: formatter.formatTime(option.localTime),
+      }),
+    })),
+    { value: EXTRA_DOSE_CHOICE, label: t('doses:logForm.extraDose') },
+  ];
 
   // The button stays busy while the screen closes, since every press would log another dose.
   const footer = (
@@ -66,26 +84,22 @@ export function LogDoseForm({ medicines, initialMedicine }: LogDoseFormProps): R
       <Card>
         <SelectField
           label={t('doses:logForm.medicine')}
-          options={medicines.map(option => ({
-            value: option.id,
-            label: option.name,
-            description: formatUsualDose(option),
-          }))}
+          options={medicineOptions}
           value={medicine?.id ?? null}
-          error={errors.medicine}
+          error={errors.medicineId}
           onChange={changeMedicine}
         />
-        {medicine && (
+        {usualDose && (
           <TextField
             label={t('doses:logForm.amount')}
-            hint={t('doses:logForm.usualDose', { dose: formatUsualDose(medicine) })}
-            suffix={t(`units:unitName.${getVersionOnDate(medicine, today).doseUnit}`)}
+            hint={t('doses:logForm.usualDose', { dose: formatDoseRange(usualDose, localization) })}
+            suffix={formatUnitName(usualDose.doseUnit, localization)}
             inputMode="decimal"
             enterKeyHint="done"
             selectTextOnFocus
-            value={amountText}
+            value={entry.amountText}
             error={errors.amountText}
-            onChangeText={form.handleChange('amountText')}
+            onChangeText={amountText => changeValues({ amountText })}
           />
         )}
       </Card>
@@ -94,19 +108,32 @@ export function LogDoseForm({ medicines, initialMedicine }: LogDoseFormProps): R
           title={t('doses:logForm.date')}
           value={taken.localDate}
           maximumDate={today}
-          onChange={localDate => changeTakenAt({ localDate })}
+          onChange={localDate => changeValues({ localDate })}
         />
         <TimeRow
           title={t('doses:logForm.time')}
           value={taken.localTime}
-          error={errors.takenAt}
-          onChange={localTime => changeTakenAt({ localTime })}
+          error={errors.localTime}
+          // With a picked time, the date must stop following the clock too.
+          onChange={localTime => changeValues({ localDate: taken.localDate, localTime })}
         />
       </Card>
-      {medicine && getVersionOnDate(medicine, today).schedule.days.kind !== 'asNeeded' && (
+      {nearbyEvents.length > 0 && (
+        <Card>
+          <Field label={t('doses:logForm.whichDose')}>
+            <RadioList
+              label={t('doses:logForm.whichDose')}
+              options={doseOptions}
+              value={event?.id ?? EXTRA_DOSE_CHOICE}
+              onChange={doseChoice => changeValues({ doseChoice })}
+            />
+          </Field>
+        </Card>
+      )}
+      {entry.isExtraDose && saveStatus === 'unsaved' && (
         <Notice icon={Info} message={t('doses:logForm.extraNote')} />
       )}
-      <DoseWarningSheet {...warningSheetProps} />
+      <DoseQuestionSheet {...questionProps} />
       <DiscardChangesGuard hasChanges={form.dirty} isFinished={saveStatus === 'saved'} />
     </ScreenScrollView>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLoggableMedicines } from '../../features/doses/recording/useLoggableMedicines';
+import { useLogDoseSource } from '../../features/doses/recording/logDoseForm';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { QueryView } from '../../shared/ui/feedback/QueryView';
 import { ScreenScrollView } from '../../shared/ui/layout/ScreenScrollView';
@@ -11,17 +11,18 @@ import { LogDoseForm } from './LogDoseForm';
 
 export function LogDoseScreen({ route }: RootScreenProps<'LogDose'>): ReactNode {
   const { t } = useTranslation('doses');
-  const query = useLoggableMedicines();
-  const medicines = query.data ?? [];
-  const initialMedicine =
-    medicines.length === 1
-      ? medicines[0]
-      : medicines.find(({ id }) => id === route.params?.medicineId);
+  const query = useLogDoseSource();
+
+  const source = query.data;
+  const onlyMedicine = source?.medicines.length === 1 ? source.medicines[0] : undefined;
 
   return (
     <StackScreen title={t('logForm.title')}>
-      {medicines.length > 0 ? (
-        <LogDoseForm medicines={medicines} initialMedicine={initialMedicine ?? null} />
+      {source && source.medicines.length > 0 ? (
+        <LogDoseForm
+          source={source}
+          initialMedicineId={route.params?.medicineId ?? onlyMedicine?.id ?? null}
+        />
       ) : (
         <ScreenScrollView>
           <QueryView query={query}>

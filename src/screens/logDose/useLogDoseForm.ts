@@ -2,70 +2,103 @@ import { type FormikProps, useFormik } from 'formik';
 import { useState } from 'react';
 
 import { logDose } from '../../commands/doses/logDose';
+import { recordDoses } from '../../commands/doses/recordDoses';
 import { useCommand } from '../../commands/useCommand';
+import { findIntakeWarning, findLimitWarning } from '../../features/doses/recording/doseWarnings';
 import {
-  getDefaultAmountText,
+  DEFAULT_LOG_DOSE_VALUES,
+  type LogDoseEntry,
+  type LogDoseSource,
   type LogDoseValues,
-  parseLogDoseValues,
+  type ParsedLogDose,
+  parseLogDoseEntry,
+  resolveLogDoseEntry,
   type ValidLogDose,
 } from '../../features/doses/recording/logDoseForm';
 import { formatDose } from '../../features/medicines/formatDose';
-import type { Medicine } from '../../features/medicines/medicine';
-import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
 import { useLocalization } from '../../shared/i18n/localization';
 import { useServices } from '../../shared/platform/ServicesContext';
-import { useToday } from '../../shared/time/useClock';
-import type { DoseWarningSheetProps } from '../../widgets/doses/DoseWarningSheet';
-import { useDoseWarnings } from '../../widgets/doses/useDoseWarnings';
-import { useUndoToast } from '../../widgets/doses/useUndoToast';
+import { readCurrentTime } from '../../shared/time/currentTime';
+import { useCurrentMinuteMs, useTimeZone, useToday } from '../../shared/time/useClock';
+import {
+  type DoseQuestionSheetProps,
+  useDoseQuestions,
+} from '../../widgets/doses/DoseQuestionSheet';
+import { useUndoToast } from '../../widgets/doses/useDoseActions';
 
 type SaveStatus = 'unsaved' | 'saving' | 'saved';
 
 interface LogDoseFormState {
   form: FormikProps<LogDoseValues>;
+  /** What the form shows: its values, with the defaults of the current minute. */
+  entry: LogDoseEntry;
   saveStatus: SaveStatus;
-  warningSheetProps: DoseWarningSheetProps;
+  questionProps: DoseQuestionSheetProps;
 }
 
-export function useLogDoseForm(initialMedicine: Medicine | null): LogDoseFormState {
+export function useLogDoseForm(
+  source: LogDoseSource,
+  initialMedicineId: string | null,
+): LogDoseFormState {
   const { clock, haptics } = useServices();
-  const today = useToday();
   const localization = useLocalization();
-  const log = useCommand(logDose);
+  const runLogDose = useCommand(logDose);
+  const runRecordDoses = useCommand(recordDoses);
   const showUndoToast = useUndoToast();
-  const { confirmIfOverLimit, warningSheetProps } = useDoseWarnings();
+  const { confirmWarning, questionProps } = useDoseQuestions();
+  const time = { nowMs: useCurrentMinuteMs(), timeZone: useTimeZone(), today: useToday() };
   const [saveStatus, setSaveStatus] = useState<SaveStatus>('unsaved');
 
-  async function saveDose({ medicine, doseAmount, takenAt }: ValidLogDose): Promise<void> {
+  function parseValues(values: LogDoseValues): ParsedLogDose {
+    const currentTime = readCurrentTime(clock);
+    const entry = resolveLogDoseEntry(source, values, currentTime, localization);
+    return parseLogDoseEntry(entry, currentTime, localization);
+  }
+
+  async function saveDose({ medicine, event, takenAt, ...dose }: ValidLogDose): Promise<void> {
+    const { doseAmount } = dose;
     setSaveStatus('saving');
-    const result = await log({ medicineId: medicine.id, doseAmount, takenAt });
+    const result =
+      event === null
+        ? await runLogDose({ medicineId: medicine.id, doseAmount, takenAt })
+        : await runRecordDoses([
+            {
+              doseEventId: event.id,
+              resolution: 'taken',
+              actedAt: takenAt,
+              takenAmount: doseAmount,
+            },
+          ]);
     setSaveStatus(result.isSuccess ? 'saved' : 'unsaved');
+
     if (result.isSuccess) {
-      const dose = formatDose(
-        { doseAmount, doseUnit: getVersionOnDate(medicine, today).doseUnit },
-        localization,
-      );
+      const values = { name: medicine.name, dose: formatDose(dose, localization) };
       haptics.playLightImpact();
-      showUndoToast(localization.t('doses:logged', { name: medicine.name, dose }), result.value);
+      showUndoToast(localization.t('doses:logged', values), result.value);
     }
   }
 
   async function submitValues(values: LogDoseValues): Promise<void> {
-    const { dose } = parseLogDoseValues(values, clock.getNowMs(), localization);
-    if (dose !== null) {
-      await confirmIfOverLimit(dose.medicine, dose.takenAt, () => saveDose(dose));
+    const { dose } = parseValues(values);
+    if (dose === null) {
+      return;
     }
+    const { medicine, event, doseAmount, takenAt } = dose;
+    await confirmWarning(
+      context =>
+        event === null
+          ? findLimitWarning(context, { medicineId: medicine.id, doseAmount, takenAt })
+          : findIntakeWarning(context, [{ event, takenAt }]),
+      () => saveDose(dose),
+    );
   }
 
   const form = useFormik<LogDoseValues>({
-    initialValues: {
-      medicine: initialMedicine,
-      amountText: getDefaultAmountText(initialMedicine, today, localization),
-      takenAt: clock.getNowMs(),
-    },
-    validate: values => parseLogDoseValues(values, clock.getNowMs(), localization).errors,
+    initialValues: { ...DEFAULT_LOG_DOSE_VALUES, medicineId: initialMedicineId },
+    validate: values => parseValues(values).errors,
     onSubmit: submitValues,
   });
 
-  return { form, saveStatus, warningSheetProps };
+  const entry = resolveLogDoseEntry(source, form.values, time, localization);
+  return { form, entry, saveStatus, questionProps };
 }

@@ -1,18 +1,54 @@
 import compact from 'lodash/compact';
-import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 
-import type { AsNeededUsage } from '../../features/doses/recording/asNeededUsage';
+import { formatDayAndTime, formatGapMinutes } from '../../features/doses/describeDose';
+import { type AsNeededUsage, USAGE_DAY_COUNT } from '../../features/doses/recording/asNeededUsage';
 import { formatDose } from '../../features/medicines/formatDose';
-import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
-import { getLargestDose } from '../../features/medicines/schedule/doseRange';
-import { useLocalization } from '../../shared/i18n/localization';
+import { type Localization, useLocalization } from '../../shared/i18n/localization';
+import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
 import { useRootNavigation } from '../../shared/navigation/routes';
+import { formatMedicineName } from '../../shared/text/formatMedicineName';
+import type { LocalDate } from '../../shared/time/localDate';
+import type { LocalDateTime } from '../../shared/time/timeZone';
 import { useToday } from '../../shared/time/useClock';
 import { Button } from '../../shared/ui/buttons/Button';
 import { ItemRow } from '../../shared/ui/rows/ItemRow';
+import type { DoseActions } from '../../widgets/doses/useDoseActions';
+import { MedicineName } from '../../widgets/medicines/MedicineName';
 import { MedicineShape } from '../../widgets/medicines/MedicineShape';
-import type { DoseActions } from './useDoseActions';
+
+function listUsageLines(
+  { doseCount, limits, lastTaken, gapEnd, usedDayCount }: AsNeededUsage,
+  today: LocalDate,
+  localization: Localization,
+): string[] {
+  const { t, formatter } = localization;
+
+  function formatInstant(dateTime: LocalDateTime): string {
+    const { day, time } = formatDayAndTime(dateTime, today, localization);
+    const unbrokenTime = preventLineBreaks(time);
+    return dateTime.localDate === today
+      ? unbrokenTime
+      : t('doses:dayAndTime', { day, time: unbrokenTime });
+  }
+
+  const amount = formatter.formatNumber(doseCount);
+  const countText =
+    limits.maxDosesPer24Hours === null
+      ? t('today:asNeeded.count', { count: doseCount, amount })
+      : t('today:asNeeded.countOfMaximum', { amount, maximum: limits.maxDosesPer24Hours });
+  const lastTakenText = lastTaken && t('today:asNeeded.last', { time: formatInstant(lastTaken) });
+
+  return compact([
+    compact([countText, lastTakenText]).join(' · '),
+    gapEnd &&
+      t('today:asNeeded.gapEnd', {
+        gap: formatGapMinutes(limits.minGapMinutes ?? 0, localization),
+        time: formatInstant(gapEnd),
+      }),
+    usedDayCount > 0 && t('today:asNeeded.usedDays', { usedDayCount, dayCount: USAGE_DAY_COUNT }),
+  ]);
+}
 
 interface AsNeededRowProps {
   usage: AsNeededUsage;
@@ -21,41 +57,32 @@ interface AsNeededRowProps {
 
 /** The button logs the usual dose now. The row opens the form, for another time or amount. */
 export const AsNeededRow = memo(function AsNeededRow({
-  usage: { medicine, doseCount, maxDoseCount, lastTaken },
+  usage,
   onLog,
 }: AsNeededRowProps): ReactNode {
   const localization = useLocalization();
-  const { t, formatter } = localization;
+  const { t } = localization;
   const navigation = useRootNavigation();
   const today = useToday();
-  const doseText = formatDose(getLargestDose(getVersionOnDate(medicine, today)), localization);
-  const noteLines = compact([
-    maxDoseCount === null
-      ? t('today:asNeeded.count', { count: doseCount })
-      : t('today:asNeeded.countOfMaximum', { doseCount, maxDoseCount }),
-    lastTaken &&
-      t('today:asNeeded.lastTaken', {
-        day: formatter.formatInlineRelativeDate(lastTaken.localDate, today),
-        time: formatter.formatTime(lastTaken.localTime),
-      }),
-    medicine.notes,
-  ]);
+
+  const { medicine, strength, usualDose } = usage;
+  const name = formatMedicineName({ name: medicine.name, strength });
+  const doseText = formatDose(usualDose, localization);
 
   return (
     <ItemRow
       leading={<MedicineShape appearance={medicine} />}
-      title={medicine.name}
-      subtitle={doseText}
-      note={noteLines.join('\n')}
+      title={<MedicineName name={medicine.name} strength={strength} />}
+      subtitle={compact([doseText, medicine.notes]).join(' · ')}
+      note={listUsageLines(usage, today, localization).join('\n')}
       onPress={() => navigation.navigate('LogDose', { medicineId: medicine.id })}
-      footer={
+      control={
         <Button
           variant="tinted"
           isCompact
-          icon={Plus}
           label={t('today:asNeeded.log')}
-          accessibilityLabel={t('today:asNeeded.logLabel', { name: medicine.name, dose: doseText })}
-          onPress={() => onLog(medicine)}
+          accessibilityLabel={t('today:asNeeded.logLabel', { name, dose: doseText })}
+          onPress={() => onLog(usage)}
         />
       }
     />

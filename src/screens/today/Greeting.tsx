@@ -1,19 +1,20 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { DoseProgress } from '../../features/doses/doseProgress';
 import { useProfile } from '../../features/profile/useProfile';
-import { useFormatter } from '../../shared/i18n/FormatterContext';
+import { useLocalization } from '../../shared/i18n/localization';
+import { useRootNavigation } from '../../shared/navigation/routes';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { useToday } from '../../shared/time/useClock';
+import { IconButton } from '../../shared/ui/buttons/IconButton';
 import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
-import { ProgressRing } from '../../shared/ui/progress/ProgressRing';
 import { Text } from '../../shared/ui/text/Text';
 import { ProfileAvatar } from '../../widgets/profile/ProfileAvatar';
 import { getGreetingName } from './getGreetingName';
 
-/** Between the avatar and the ring, a larger greeting would break inside a word. */
+/** Between the avatar and the calendar button, a larger greeting would break inside a word. */
 const MAX_INLINE_SCALE = 1.15;
 
 interface GreetingProps {
@@ -21,25 +22,30 @@ interface GreetingProps {
 }
 
 export function Greeting({ progress }: GreetingProps): ReactNode {
-  const { t } = useTranslation('today');
-  const { formatDate } = useFormatter();
+  const { t, formatter } = useLocalization();
+  const navigation = useRootNavigation();
   const today = useToday();
   const profile = useProfile();
   const isTextLarge = useIsTextLarge();
   const styles = useStyles();
 
+  const details =
+    progress && progress.scheduledCount > 0
+      ? [formatter.formatDate(today, 'shortWeekdayMonthDay'), t('doses:progress', { ...progress })]
+      : [formatter.formatDate(today, 'weekdayMonthDay')];
+
   const texts = (
     <View style={!isTextLarge && styles.inlineTexts}>
-      <Text variant="label" color="onGradient">
-        {formatDate(today, 'weekdayMonthDay')}
-      </Text>
       <Text
         role="heading"
         variant="headline"
         maxFontSizeMultiplier={isTextLarge ? undefined : MAX_INLINE_SCALE}
         color="onGradient"
       >
-        {t('greeting', { name: getGreetingName(profile?.name ?? '') })}
+        {t('today:greeting', { name: getGreetingName(profile?.name ?? '') })}
+      </Text>
+      <Text variant="label" color="onGradient">
+        {details.join(isTextLarge ? '\n' : ' · ')}
       </Text>
     </View>
   );
@@ -49,15 +55,12 @@ export function Greeting({ progress }: GreetingProps): ReactNode {
       <View style={styles.row}>
         <ProfileAvatar isOnGradient />
         {!isTextLarge && texts}
-        {progress && progress.scheduledCount > 0 && (
-          <ProgressRing
-            size="medium"
-            color="onGradient"
-            progress={progress.takenCount / progress.scheduledCount}
-            label={`${progress.takenCount}/${progress.scheduledCount}`}
-            accessibilityLabel={t('progress', { ...progress })}
-          />
-        )}
+        <IconButton
+          icon={CalendarDays}
+          variant="onGradientTranslucent"
+          accessibilityLabel={t('doses:calendar.title')}
+          onPress={() => navigation.navigate('Calendar', { date: today })}
+        />
       </View>
       {isTextLarge && texts}
     </>

@@ -1,35 +1,60 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { TodayOverview } from '../../features/doses/today/todayOverview';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
-import { DayOutcomeLine } from './DayOutcomeLine';
-import { NextDoseSummary } from './NextDoseSummary';
-import type { DoseActions } from './useDoseActions';
+import type { Action } from '../../shared/ui/buttons/Action';
+import { Button } from '../../shared/ui/buttons/Button';
+import { type PressHandler, Touchable } from '../../shared/ui/buttons/Touchable';
+import { Icon, type IconComponent } from '../../shared/ui/icons/Icon';
+import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
+import { Text } from '../../shared/ui/text/Text';
 
 interface HeaderCardProps {
-  overview: TodayOverview;
-  onTake: DoseActions['takeDoses'];
+  /** Decorative, and left out at large text. */
+  leading: ReactNode;
+  title: string;
+  subtitle: string | null;
+  /** Makes the whole card a button. */
+  link?: { icon: IconComponent; onPress: PressHandler };
+  /** A button inside a card that has no `link`. */
+  action?: Action;
 }
 
-export function HeaderCard({
-  overview: { nextDose, outcome },
-  onTake,
-}: HeaderCardProps): ReactNode {
+/** The translucent card on Today's gradient. */
+export function HeaderCard({ leading, title, subtitle, link, action }: HeaderCardProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const styles = useStyles();
 
-  if (nextDose === null && outcome === null) {
-    return null;
-  }
-  return (
+  const content = (
+    <View style={styles.content}>
+      {!isTextLarge && leading}
+      <View style={styles.texts}>
+        <Text variant="bodyStrong" color="onGradient">
+          {title}
+        </Text>
+        {subtitle !== null && (
+          <Text variant="detail" color="onGradient">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {link && <Icon icon={link.icon} color="onGradient" strokeWidth={2} />}
+    </View>
+  );
+
+  return link ? (
+    <Touchable onPress={link.onPress} style={[styles.card, styles.linkCard]}>
+      {content}
+    </Touchable>
+  ) : (
     <View style={styles.card}>
-      {outcome && <DayOutcomeLine outcome={outcome} />}
-      {outcome && nextDose && <View style={styles.divider} />}
-      {nextDose && (
-        <NextDoseSummary
-          nextDose={nextDose}
-          isSecondary={outcome !== null}
-          onTake={() => onTake(nextDose.doses)}
+      {content}
+      {action && (
+        <Button
+          {...action}
+          variant="onGradient"
+          isCompact
+          style={[styles.button, isTextLarge && styles.stackedButton]}
         />
       )}
     </View>
@@ -38,11 +63,21 @@ export function HeaderCard({
 
 const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
   card: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 14,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    gap: spacing.sm,
+    minHeight: 60,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radius.card,
     backgroundColor: colors.gradientOverlay,
   },
-  divider: { height: 1, backgroundColor: colors.gradientTrack },
+  linkCard: { paddingEnd: spacing.lg },
+  // The content takes almost all free space, so the button grows only on a line of its own.
+  content: { flexGrow: 100, flexBasis: 170, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  texts: { flex: 1 },
+  button: { flexGrow: 1, minWidth: 78 },
+  stackedButton: { width: '100%' },
 }));

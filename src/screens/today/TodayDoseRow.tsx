@@ -1,63 +1,66 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import Check from 'lucide-react-native/icons/check';
-import { memo, type ReactNode, type Ref } from 'react';
+import { memo, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Animated, {
+  interpolate,
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
-import type { DoseListItem } from '../../features/doses/doseListItems';
-import { useFormatter } from '../../shared/i18n/FormatterContext';
+import type { TodayDose } from '../../features/doses/today/todayDoses';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
-import { Button } from '../../shared/ui/buttons/Button';
+import { motion } from '../../shared/theme/tokens';
 import { Icon } from '../../shared/ui/icons/Icon';
-import { WrappingRow } from '../../shared/ui/layout/WrappingRow';
 import { Text } from '../../shared/ui/text/Text';
-import { ChangedDoseNotice } from '../../widgets/doses/ChangedDoseNotice';
 import { DoseRow } from '../../widgets/doses/DoseRow';
-import type { DoseActions } from './useDoseActions';
+import { DoseStatusChip } from '../../widgets/doses/DoseStatusChip';
+import { UnresolvedDoseRow } from './UnresolvedDoseRow';
+import type { TodayActions } from './useTodayActions';
 
 interface TodayDoseRowProps {
-  ref?: Ref<View>;
-  dose: DoseListItem;
+  dose: TodayDose;
+  isDueTimeImplied: boolean;
   isHighlighted: boolean;
-  actions: DoseActions;
+  actions: TodayActions;
+}
+
+/** Runs from 0 to 1 when `dose` becomes taken, but not when the list recycles the row. */
+function useTakenTransition({ id, status }: TodayDose): SharedValue<number> {
+  const progress = useSharedValue(1);
+  const previousRef = useRef({ id, status });
+
+  useLayoutEffect(() => {
+    const previous = previousRef.current;
+    previousRef.current = { id, status };
+    if (previous.id === id && previous.status !== 'taken' && status === 'taken') {
+      progress.set(0);
+      progress.set(withTiming(1, { duration: motion.longDurationMs }));
+    }
+  }, [id, progress, status]);
+
+  return progress;
 }
 
 export const TodayDoseRow = memo(function TodayDoseRow({
-  ref,
   dose,
+  isDueTimeImplied,
   isHighlighted,
   actions,
 }: TodayDoseRowProps): ReactNode {
   const { t } = useTranslation('today');
-  const { formatTime } = useFormatter();
   const styles = useStyles();
-  const labelValues = { name: dose.medicineName, time: formatTime(dose.localTime) };
-
-  const footer = dose.resolution === null && (
-    <>
-      {dose.changedDose && <ChangedDoseNotice changedDose={dose.changedDose} />}
-      <WrappingRow>
-        <Button
-          variant="muted"
-          isCompact
-          label={t('skip')}
-          accessibilityLabel={t('skipLabel', labelValues)}
-          onPress={() => actions.skipDose(dose)}
-        />
-        <Button
-          variant="tinted"
-          isCompact
-          icon={Check}
-          label={t('take')}
-          accessibilityLabel={t('takeLabel', labelValues)}
-          onPress={() => actions.takeDoses([dose])}
-        />
-      </WrappingRow>
-    </>
-  );
+  const progress = useTakenTransition(dose);
+  const tintStyle = useAnimatedStyle(() => ({ opacity: 1 - progress.get() }));
+  const chipStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: interpolate(progress.get(), [0, 0.7, 1], [0.6, 1.1, 1]) }],
+  }));
 
   return (
-    <View ref={ref} collapsable={false}>
+    <View>
+      <Animated.View style={[styles.takenTint, tintStyle]} />
       {isHighlighted && (
         <>
           <View style={styles.outline} />
@@ -69,12 +72,27 @@ export const TodayDoseRow = memo(function TodayDoseRow({
           </View>
         </>
       )}
-      <DoseRow dose={dose} onPress={actions.openDose} showsInstructions footer={footer} />
+      {dose.resolution === null ? (
+        <UnresolvedDoseRow dose={dose} actions={actions} />
+      ) : (
+        <DoseRow
+          dose={dose}
+          isDueTimeImplied={isDueTimeImplied}
+          chip={
+            <Animated.View style={[styles.chip, chipStyle]}>
+              <DoseStatusChip status={dose.status} />
+            </Animated.View>
+          }
+          onPress={() => actions.openDose(dose)}
+        />
+      )}
     </View>
   );
 });
 
 const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
+  takenTint: { position: 'absolute', inset: 0, backgroundColor: colors.successSubtle },
+  chip: { maxWidth: '100%' },
   outline: {
     position: 'absolute',
     top: 1,

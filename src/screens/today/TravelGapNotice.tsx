@@ -1,12 +1,12 @@
+import uniqBy from 'lodash/uniqBy';
 import Plane from 'lucide-react-native/icons/plane';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { dismissTravelNotices } from '../../commands/doses/dismissTravelNotices';
 import { useCommand } from '../../commands/useCommand';
+import { formatDoseGap } from '../../features/doses/describeDose';
 import type { TravelNotice } from '../../features/doses/today/travelNotices';
-import { useFormatter } from '../../shared/i18n/FormatterContext';
-import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
+import { useLocalization } from '../../shared/i18n/localization';
 import { Notice } from '../../shared/ui/feedback/Notice';
 
 interface TravelGapNoticeProps {
@@ -14,23 +14,31 @@ interface TravelGapNoticeProps {
 }
 
 export function TravelGapNotice({ notices }: TravelGapNoticeProps): ReactNode {
-  const { t } = useTranslation('today');
-  const { formatDuration } = useFormatter();
+  const localization = useLocalization();
+  const { t } = localization;
   const dismissNotices = useCommand(dismissTravelNotices);
 
   if (notices.length === 0) {
     return null;
   }
-  const lines = notices.map(({ medicineName, gapMinutes }) =>
-    t('travel.gap', {
-      name: medicineName,
-      duration: preventLineBreaks(formatDuration(gapMinutes)),
+
+  // Medicines with the same gaps share a line.
+  const getGapKey = (notice: TravelNotice): string =>
+    `${notice.gapMinutes} ${notice.usualGapMinutes}`;
+  const lines = uniqBy(notices, getGapKey).map(notice =>
+    t('today:travel.gap', {
+      name: notices
+        .filter(other => getGapKey(other) === getGapKey(notice))
+        .map(other => other.medicineName)
+        .join(', '),
+      ...formatDoseGap(notice, localization),
     }),
   );
+
   return (
     <Notice
       icon={Plane}
-      title={t('travel.title')}
+      title={t('today:travel.title')}
       message={lines.join('\n\n')}
       onDismiss={dismissNotices}
     />

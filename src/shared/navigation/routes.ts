@@ -4,6 +4,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { LocalDate } from '../time/localDate';
+
 export type TabParamList = {
   Today: undefined;
   Medicines: undefined;
@@ -20,6 +22,8 @@ export type RootStackParamList = {
   MedicineEditor: { medicineId: string } | undefined;
   Supply: { medicineId: string };
   History: undefined;
+  Calendar: { date: LocalDate };
+  DoseRecordEditor: { doseEventId: string; focusedField: 'amount' | 'note' };
   /** Without `medicineId` the user chooses the medicine. */
   LogDose: { medicineId: string } | undefined;
   /** Without `readingId` it creates a reading, of `kindId` or else of the last kind used. */

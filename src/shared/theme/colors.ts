@@ -34,6 +34,9 @@ export const lightColors = {
   /** Translucent cards and buttons on the gradient. */
   gradientOverlay: 'rgba(29, 26, 73, 0.3)',
   gradientTrack: 'rgba(255, 255, 255, 0.28)',
+  /** A ring and its track on `onGradient`. */
+  gradientAccent: '#4F62E2',
+  gradientInverseTrack: '#E8E7F2',
   backdrop: 'rgba(29, 26, 73, 0.6)',
   shadow: 'rgba(61, 44, 160, 0.28)',
 };
@@ -71,6 +74,8 @@ export const darkColors: Record<ColorName, string> = {
   onGradientInverse: '#1D1A49',
   gradientOverlay: 'rgba(18, 16, 43, 0.32)',
   gradientTrack: 'rgba(255, 255, 255, 0.28)',
+  gradientAccent: '#4F62E2',
+  gradientInverseTrack: '#E8E7F2',
   backdrop: 'rgba(5, 4, 16, 0.7)',
   shadow: 'rgba(0, 0, 0, 0.4)',
 };

@@ -17,6 +17,7 @@ export const typography = {
   detail: { fontFamily: REGULAR, fontSize: 14, lineHeight: 19 },
   captionStrong: { fontFamily: SEMI_BOLD, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: MEDIUM, fontSize: 13, lineHeight: 18 },
+  buttonCaption: { fontFamily: SEMI_BOLD, fontSize: 12, lineHeight: 16 },
   tabLabel: { fontFamily: SEMI_BOLD, fontSize: 11, lineHeight: 14 },
 };
 

@@ -51,6 +51,18 @@ export function getRangeEndingOn(endDate: LocalDate, dayCount: number): DateRang
   return { startDate: addDays(endDate, 1 - dayCount), endDate };
 }
 
+/** `orderedWeekdays` starts with the first day of the week. */
+export function getWeekRange(date: LocalDate, orderedWeekdays: Weekday[]): DateRange {
+  const startDate = addDays(date, -orderedWeekdays.indexOf(getWeekday(date)));
+  return { startDate, endDate: addDays(startDate, orderedWeekdays.length - 1) };
+}
+
+export function getMonthRange(date: LocalDate): DateRange {
+  const startDate = addDays(date, 1 - getDayOfMonth(date));
+  const dateInNextMonth = addDays(startDate, 31);
+  return { startDate, endDate: addDays(dateInNextMonth, -getDayOfMonth(dateInNextMonth)) };
+}
+
 export function getWeekday(date: LocalDate): Weekday {
   const sundayBasedIndex = new Date(date).getUTCDay();
   return (sundayBasedIndex === 0 ? 7 : sundayBasedIndex) as Weekday;

@@ -11,7 +11,7 @@ import type { Tone } from '../../shared/theme/tones';
 import { StatusChip } from '../../shared/ui/feedback/StatusChip';
 import type { IconComponent } from '../../shared/ui/icons/Icon';
 
-const STATUS_APPEARANCE: Record<DoseStatus, { tone: Tone; icon: IconComponent }> = {
+export const STATUS_APPEARANCE: Record<DoseStatus, { tone: Tone; icon: IconComponent }> = {
   pending: { tone: 'info', icon: Clock },
   taken: { tone: 'success', icon: Check },
   skipped: { tone: 'neutral', icon: Minus },
@@ -21,10 +21,17 @@ const STATUS_APPEARANCE: Record<DoseStatus, { tone: Tone; icon: IconComponent }>
 
 interface DoseStatusChipProps {
   status: DoseStatus;
+  isCompact?: boolean;
 }
 
-export function DoseStatusChip({ status }: DoseStatusChipProps): ReactNode {
+export function DoseStatusChip({ status, isCompact }: DoseStatusChipProps): ReactNode {
   const { t } = useTranslation('doses');
 
-  return <StatusChip {...STATUS_APPEARANCE[status]} label={t(`status.${status}`)} />;
+  return (
+    <StatusChip
+      {...STATUS_APPEARANCE[status]}
+      isCompact={isCompact}
+      label={t(`status.${status}`)}
+    />
+  );
 }

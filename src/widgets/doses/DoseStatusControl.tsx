@@ -3,31 +3,45 @@ import { useTranslation } from 'react-i18next';
 
 import { recordDoses } from '../../commands/doses/recordDoses';
 import { useCommand } from '../../commands/useCommand';
-import type { DoseEvent, DoseResolution } from '../../features/doses/doseEvent';
-import { useServices } from '../../shared/platform/ServicesContext';
+import {
+  type DoseEvent,
+  type DoseResolution,
+  SKIP_REASONS,
+  type SkipReason,
+} from '../../features/doses/doseEvent';
+import { Chip } from '../../shared/ui/choices/Chip';
+import { ChipRow } from '../../shared/ui/choices/ChipRow';
 import { SegmentedControl } from '../../shared/ui/choices/SegmentedControl';
-import { DoseWarningSheet } from './DoseWarningSheet';
-import { useDoseWarnings } from './useDoseWarnings';
+import { Field } from '../../shared/ui/fields/Field';
+import { DoseQuestionSheet } from './DoseQuestionSheet';
+import { useDoseActions } from './useDoseActions';
 
 interface DoseStatusControlProps {
   dose: DoseEvent;
 }
 
+/** The status of a changeable scheduled dose, with the optional reason for a skip. */
 export function DoseStatusControl({ dose }: DoseStatusControlProps): ReactNode {
   const { t } = useTranslation('doses');
-  const { haptics } = useServices();
-  const record = useCommand(recordDoses);
-  const { confirmIfEarly, warningSheetProps } = useDoseWarnings();
+  const runRecordDoses = useCommand(recordDoses);
+  const { actions, questionProps } = useDoseActions({ offersUndo: false });
 
-  async function changeResolution(resolution: DoseResolution | null): Promise<unknown> {
-    const changes = [{ doseEventId: dose.id, resolution }];
-    if (resolution === 'taken' && dose.resolution !== 'taken') {
-      return confirmIfEarly([dose], () => {
-        haptics.playLightImpact();
-        return record(changes);
-      });
+  function changeResolution(resolution: DoseResolution | null): unknown {
+    switch (resolution) {
+      case dose.resolution:
+        return undefined;
+      case 'taken':
+        return actions.takeDoses([dose]);
+      case 'skipped':
+        return actions.skipDose(dose);
+      default:
+        return runRecordDoses([{ doseEventId: dose.id, resolution: null }]);
     }
-    return record(changes);
+  }
+
+  function toggleSkipReason(reason: SkipReason): Promise<unknown> {
+    const skipReason = reason === dose.skipReason ? null : reason;
+    return runRecordDoses([{ doseEventId: dose.id, resolution: 'skipped', skipReason }]);
   }
 
   return (
@@ -42,7 +56,22 @@ export function DoseStatusControl({ dose }: DoseStatusControlProps): ReactNode {
         value={dose.resolution}
         onChange={changeResolution}
       />
-      <DoseWarningSheet {...warningSheetProps} />
+      {dose.resolution === 'skipped' && (
+        <Field label={t('sheet.skipReason')}>
+          <ChipRow>
+            {SKIP_REASONS.map(reason => (
+              <Chip
+                key={reason}
+                role="checkbox"
+                label={t(`skipReason.${reason}`)}
+                isSelected={reason === dose.skipReason}
+                onPress={() => toggleSkipReason(reason)}
+              />
+            ))}
+          </ChipRow>
+        </Field>
+      )}
+      <DoseQuestionSheet {...questionProps} />
     </>
   );
 }

@@ -2,7 +2,12 @@ import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { type DoseCounts, getAdherencePercent } from '../../features/insights/adherence';
+import {
+  type DoseCounts,
+  getAdherencePercent,
+  getScheduledCount,
+  getTakenShare,
+} from '../../features/insights/adherence';
 import {
   describeDayProgress,
   describeDoseCounts,
@@ -27,16 +32,16 @@ export function DaySummaryCard({ date, counts }: DaySummaryCardProps): ReactNode
   const styles = useStyles();
   const percent = getAdherencePercent(counts);
   const percentText = percent === null ? '–' : formatter.formatPercent(percent);
-  const isDayOpen = counts.pending > 0;
+  const hasPendingDoses = counts.pending > 0;
   const adherenceText =
     percent === null
       ? t('insights:day.noAdherenceYet')
-      : t(isDayOpen ? 'insights:day.adherenceSoFar' : 'insights:day.adherence', {
+      : t(hasPendingDoses ? 'insights:day.adherenceSoFar' : 'insights:day.adherence', {
           percent: percentText,
         });
   const details = compact([
     describeDoseCounts(counts, ['skipped', 'missed', 'pending'], localization),
-    isDayOpen && adherenceText,
+    hasPendingDoses && adherenceText,
   ]);
 
   return (
@@ -44,8 +49,9 @@ export function DaySummaryCard({ date, counts }: DaySummaryCardProps): ReactNode
       <ProgressRing
         size="large"
         color="chartPrimary"
-        progress={(percent ?? 0) / 100}
-        label={percentText}
+        progress={getTakenShare(counts)}
+        // Adherence leaves out pending doses, so with any of them it would differ from the ring.
+        label={hasPendingDoses ? `${counts.taken}/${getScheduledCount(counts)}` : percentText}
         accessibilityLabel={adherenceText}
       />
       <View accessible role="group" style={styles.texts}>

@@ -1,6 +1,9 @@
+import { useDatabaseValue } from '../../../shared/database/useDatabaseQuery';
 import type { Database, SqlValue } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import type { LocalDate } from '../../../shared/time/localDate';
+import type { Medicine } from '../../medicines/medicine';
+import { listMedicinesWithEvents } from '../../medicines/medicineRepository';
 import type { CountedStatus, DoseEvent } from '../doseEvent';
 import { createDoseListItems, type DoseListItem } from '../doseListItems';
 import {
@@ -87,4 +90,10 @@ export function listHistoryPage(
     'ORDER BY localDate DESC, localTime DESC, medicineName COLLATE NOCASE, id',
   );
   return { doses: createDoseListItems(database, events, time), nextBeforeDate: firstDate };
+}
+
+export function useHistoryMedicines(today: LocalDate): Medicine[] {
+  return useDatabaseValue(['doses', 'historyMedicines', today], database =>
+    listMedicinesWithEvents(database, today),
+  );
 }

@@ -2,7 +2,8 @@ import { addMedicine } from '../../../../test/support/doses';
 import { TestApp } from '../../../../test/support/TestApp';
 import { logDose } from '../../../commands/doses/logDose';
 import { getMedicine } from '../../medicines/medicineRepository';
-import { listAsNeededUsage, listLimitViolations } from './asNeededUsage';
+import { readTodayOverview } from '../today/todayOverview';
+import { listLimitViolations } from './asNeededUsage';
 
 const REPEAT = { kind: 'asNeeded', minGapMinutes: 180, maxDosesPer24Hours: 4 };
 const FOUR_TIMES = ['02-01 10:00', '02-01 14:00', '02-01 18:00', '02-01 22:00'];
@@ -22,7 +23,7 @@ beforeEach(async () => {
   app = await TestApp.start();
 });
 
-describe('listAsNeededUsage', () => {
+describe('findAsNeededUsage', () => {
   it.each([
     ['02-02 02:00', 4],
     ['02-02 09:59', 4],
@@ -32,16 +33,40 @@ describe('listAsNeededUsage', () => {
     await addTakenMedicine(FOUR_TIMES);
     app.setClock(now);
 
-    const [usage] = listAsNeededUsage(app.database, app.time);
+    const [usage] = readTodayOverview(app.database, app.time).asNeededUsage;
 
     expect(usage.doseCount).toBe(expectedCount);
+  });
+
+  it.each([
+    ['02-02 00:59', { localDate: '2027-02-02', localTime: '01:00' }],
+    ['02-02 01:00', null],
+  ])('gives the end of the gap at %s as %j', async (now, expectedGapEnd) => {
+    await addTakenMedicine(FOUR_TIMES);
+    app.setClock(now);
+
+    const [usage] = readTodayOverview(app.database, app.time).asNeededUsage;
+
+    expect(usage.gapEnd).toEqual(expectedGapEnd);
+  });
+
+  it.each([
+    ['03-02 12:00', 2],
+    ['03-03 12:00', 1],
+  ])('counts the days of use among the 30 up to %s', async (now, expectedDayCount) => {
+    await addTakenMedicine([...FOUR_TIMES, '02-20 09:00']);
+    app.setClock(now);
+
+    const [usage] = readTodayOverview(app.database, app.time).asNeededUsage;
+
+    expect(usage.usedDayCount).toBe(expectedDayCount);
   });
 
   it('sorts an accented name by its base letter', async () => {
     await addMedicine(app, { name: 'Zolpidem', days: REPEAT });
     await addMedicine(app, { name: 'Ésoméprazole', days: REPEAT });
 
-    const usages = listAsNeededUsage(app.database, app.time);
+    const usages = readTodayOverview(app.database, app.time).asNeededUsage;
 
     expect(usages.map(({ medicine }) => medicine.name)).toEqual(['Ésoméprazole', 'Zolpidem']);
   });
@@ -50,7 +75,7 @@ describe('listAsNeededUsage', () => {
     await addTakenMedicine(FOUR_TIMES);
     app.setClock('03-01 12:00');
 
-    const [usage] = listAsNeededUsage(app.database, app.time);
+    const [usage] = readTodayOverview(app.database, app.time).asNeededUsage;
 
     expect(usage.lastTaken).toEqual({ localDate: '2027-02-01', localTime: '22:00' });
   });
@@ -62,22 +87,30 @@ describe('listAsNeededUsage', () => {
   ])('leaves out a medicine that is %s', async (_, overrides) => {
     await addMedicine(app, overrides);
 
-    expect(listAsNeededUsage(app.database, app.time)).toEqual([]);
+    expect(readTodayOverview(app.database, app.time).asNeededUsage).toEqual([]);
   });
 });
 
 describe('listLimitViolations', () => {
+  function listViolations({ id, versions: [version] }, takenAt, doseAmount = 500) {
+    const intake = { id: null, takenAt, doseAmount, doseUnit: 'mg', strength: '' };
+    return listLimitViolations(app.database, id, version, intake);
+  }
+
+  it('counts five times the usual amount as five doses', async () => {
+    const medicine = await addTakenMedicine([]);
+
+    const violations = listViolations(medicine, app.time.nowMs, 2500);
+
+    expect(violations).toEqual([{ kind: 'maximum', doseCount: 5, maxDoseCount: 4 }]);
+  });
+
   it.each(['02-02 02:00', '02-01 06:00'])(
     'reports a fifth dose within 24 hours at %s',
     async takenTime => {
       const medicine = await addTakenMedicine(FOUR_TIMES);
 
-      const violations = listLimitViolations(
-        app.database,
-        medicine,
-        app.parseTime(takenTime),
-        app.time.today,
-      );
+      const violations = listViolations(medicine, app.parseTime(takenTime));
 
       expect(violations).toEqual([{ kind: 'maximum', doseCount: 5, maxDoseCount: 4 }]);
     },
@@ -88,12 +121,7 @@ describe('listLimitViolations', () => {
     async takenTime => {
       const medicine = await addTakenMedicine(['02-01 10:00']);
 
-      const violations = listLimitViolations(
-        app.database,
-        medicine,
-        app.parseTime(takenTime),
-        app.time.today,
-      );
+      const violations = listViolations(medicine, app.parseTime(takenTime));
 
       expect(violations).toEqual([{ kind: 'gap', gapMinutes: 179, minGapMinutes: 180 }]);
     },
@@ -102,12 +130,7 @@ describe('listLimitViolations', () => {
   it('accepts a dose exactly at both limits', async () => {
     const medicine = await addTakenMedicine(FOUR_TIMES.slice(0, 3));
 
-    const violations = listLimitViolations(
-      app.database,
-      medicine,
-      app.parseTime('02-01 21:00'),
-      app.time.today,
-    );
+    const violations = listViolations(medicine, app.parseTime('02-01 21:00'));
 
     expect(violations).toEqual([]);
   });
@@ -119,6 +142,6 @@ describe('listLimitViolations', () => {
       maxDosesPer24Hours: null,
     });
 
-    expect(listLimitViolations(app.database, medicine, app.time.nowMs, app.time.today)).toEqual([]);
+    expect(listViolations(medicine, app.time.nowMs)).toEqual([]);
   });
 });

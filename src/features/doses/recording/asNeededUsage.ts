@@ -1,98 +1,155 @@
+import round from 'lodash/round';
+import sumBy from 'lodash/sumBy';
+
+import { selectRow } from '../../../shared/database/rows';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
-import { DAY_MS, MINUTE_MS } from '../../../shared/time/durations';
-import { addDays, type LocalDate } from '../../../shared/time/localDate';
+import { DAY_MS, MINUTE_MS, toEpochMinute } from '../../../shared/time/durations';
+import { getRangeEndingOn, type LocalDate } from '../../../shared/time/localDate';
 import { type LocalDateTime, toLocalDateTime } from '../../../shared/time/timeZone';
+import type { Dose } from '../../medicines/dose';
 import type { Medicine } from '../../medicines/medicine';
-import { listMedicines } from '../../medicines/medicineRepository';
+import type { RegimenVersion } from '../../medicines/regimen/regimen';
 import { getVersionOnDate, isInUseOnDate } from '../../medicines/regimen/regimenHistory';
-import { findLastTakenEvent } from '../doseEventRepository';
+import { getDoseRange } from '../../medicines/schedule/doseRange';
+import type { AsNeededRule } from '../../medicines/schedule/schedule';
+import { getTakenDose } from '../doseEvent';
+import { findLastTakenEvent, listTakenEvents, type TakenDoseEvent } from '../doseEventRepository';
 
 const WINDOW_MINUTES = DAY_MS / MINUTE_MS;
-// The 24-hour window, a scheduled dose taken a day late, and the offset of any zone from UTC.
-const SEARCH_DAY_COUNT = 3;
+
+/** The period of `usedDayCount`, which ends today. */
+export const USAGE_DAY_COUNT = 30;
 
 export interface AsNeededUsage {
   medicine: Medicine;
-  /** The doses taken in the last 24 hours. */
+  strength: string;
+  usualDose: Dose;
+  limits: AsNeededRule;
+  /** The amount taken in the last 24 hours, in usual doses. */
   doseCount: number;
-  maxDoseCount: number | null;
-  /** In the current zone, so that it can be compared with the phone's clock. */
+  /** In the current zone, like `gapEnd`, so that it can be compared with the phone's clock. */
   lastTaken: LocalDateTime | null;
+  /** `null` unless the user's minimum gap is still running. */
+  gapEnd: LocalDateTime | null;
+  usedDayCount: number;
 }
 
 export type LimitViolation =
   | { kind: 'maximum'; doseCount: number; maxDoseCount: number }
   | { kind: 'gap'; gapMinutes: number; minGapMinutes: number };
 
-/** Limits are compared in whole minutes, the precision in which the user sees times. */
-function toEpochMinute(instantMs: number): number {
-  return Math.floor(instantMs / MINUTE_MS);
+interface CountedDose {
+  /** Limits are compared in whole minutes, the precision in which the user sees times. */
+  epochMinute: number;
+  /** In usual doses. */
+  doseCount: number;
 }
 
-/** Includes at least every dose taken within 24 hours of `instantMs`, as epoch minutes. */
-function listTakenMinutesAround(
-  database: Database,
-  medicineId: string,
-  instantMs: number,
-): number[] {
-  const { localDate } = toLocalDateTime(instantMs, 'UTC');
-  return database
-    .execute<{ actedAt: number }>(
-      `SELECT actedAt FROM dose_events
-       WHERE medicineId = ? AND resolution = 'taken' AND localDate BETWEEN ? AND ?`,
-      [medicineId, addDays(localDate, -SEARCH_DAY_COUNT), addDays(localDate, SEARCH_DAY_COUNT)],
-    )
-    .map(({ actedAt }) => toEpochMinute(actedAt));
+function getUsualDose(version: RegimenVersion): Dose {
+  return { doseAmount: getDoseRange(version).maxDoseAmount, doseUnit: version.doseUnit };
+}
+
+/** An amount in another unit or strength than that of `version` counts as one dose. */
+function countDose(intake: LimitedIntake, version: RegimenVersion): CountedDose {
+  const isComparable = intake.doseUnit === version.doseUnit && intake.strength === version.strength;
+  return {
+    epochMinute: toEpochMinute(intake.takenAt),
+    doseCount: isComparable ? intake.doseAmount / getUsualDose(version).doseAmount : 1,
+  };
+}
+
+function countEvent(event: TakenDoseEvent, version: RegimenVersion): CountedDose {
+  return countDose({ ...event, ...getTakenDose(event), takenAt: event.actedAt }, version);
 }
 
 /** The window of 24 hours includes `endMinute` and excludes its start. */
-function isInWindow(minute: number, endMinute: number): boolean {
-  return minute > endMinute - WINDOW_MINUTES && minute <= endMinute;
+function isInWindow({ epochMinute }: CountedDose, endMinute: number): boolean {
+  return epochMinute > endMinute - WINDOW_MINUTES && epochMinute <= endMinute;
 }
 
-function countInWindow(minutes: number[], endMinute: number): number {
-  return minutes.filter(minute => isInWindow(minute, endMinute)).length;
+function countInWindow(doses: CountedDose[], endMinute: number): number {
+  const dosesInWindow = doses.filter(dose => isInWindow(dose, endMinute));
+  return round(sumBy(dosesInWindow, 'doseCount'), 2);
 }
 
-export function listAsNeededUsage(database: Database, time: CurrentTime): AsNeededUsage[] {
-  return listMedicines(database, time.today).flatMap(medicine => {
-    const { days } = getVersionOnDate(medicine, time.today).schedule;
-    if (days.kind !== 'asNeeded' || !isInUseOnDate(medicine, time.today)) {
-      return [];
-    }
-    const takenMinutes = listTakenMinutesAround(database, medicine.id, time.nowMs);
-    const lastEvent = findLastTakenEvent(database, medicine.id);
-    return {
-      medicine,
-      doseCount: countInWindow(takenMinutes, toEpochMinute(time.nowMs)),
-      maxDoseCount: days.maxDosesPer24Hours,
-      lastTaken: lastEvent && toLocalDateTime(lastEvent.actedAt, time.timeZone),
-    };
-  });
+function countUsedDays(database: Database, medicineId: string, today: LocalDate): number {
+  const { startDate, endDate } = getRangeEndingOn(today, USAGE_DAY_COUNT);
+  return selectRow<{ dayCount: number }>(
+    database,
+    `SELECT count(DISTINCT localDate) AS dayCount FROM dose_events
+     WHERE medicineId = ? AND resolution = 'taken' AND localDate BETWEEN ? AND ?`,
+    [medicineId, startDate, endDate],
+  ).dayCount;
 }
 
-/** The limits that a further dose would exceed. `takenAt` can be past, so later doses count too. */
-export function listLimitViolations(
+/** Returns `null` unless `medicine` is taken as needed and is in use today. */
+export function findAsNeededUsage(
   database: Database,
   medicine: Medicine,
-  takenAt: number,
-  today: LocalDate,
+  { nowMs, timeZone, today }: CurrentTime,
+): AsNeededUsage | null {
+  const version = getVersionOnDate(medicine, today);
+  const limits = version.schedule.days;
+  if (limits.kind !== 'asNeeded' || !isInUseOnDate(medicine, today)) {
+    return null;
+  }
+
+  const recentDoses = listTakenEvents(database, medicine.id, nowMs - DAY_MS, nowMs).map(event =>
+    countEvent(event, version),
+  );
+  const lastEvent = findLastTakenEvent(database, medicine.id);
+  const gapEndMs =
+    lastEvent &&
+    limits.minGapMinutes &&
+    (toEpochMinute(lastEvent.actedAt) + limits.minGapMinutes) * MINUTE_MS;
+  return {
+    medicine,
+    strength: version.strength,
+    usualDose: getUsualDose(version),
+    limits,
+    doseCount: countInWindow(recentDoses, toEpochMinute(nowMs)),
+    lastTaken: lastEvent && toLocalDateTime(lastEvent.actedAt, timeZone),
+    gapEnd: gapEndMs && gapEndMs > nowMs ? toLocalDateTime(gapEndMs, timeZone) : null,
+    usedDayCount: countUsedDays(database, medicine.id, today),
+  };
+}
+
+interface LimitedIntake extends Dose {
+  /** The event that this intake replaces, or `null` for a further dose. */
+  id: string | null;
+  strength: string;
+  takenAt: number;
+}
+
+/** The limits that `intake` would exceed. It can lie in the past, so later doses count too. */
+export function listLimitViolations(
+  database: Database,
+  medicineId: string,
+  version: RegimenVersion,
+  intake: LimitedIntake,
 ): LimitViolation[] {
-  const { days } = getVersionOnDate(medicine, today).schedule;
-  if (days.kind !== 'asNeeded') {
+  const limits = version.schedule.days;
+  if (limits.kind !== 'asNeeded') {
     return [];
   }
-  const { maxDosesPer24Hours: maxDoseCount, minGapMinutes } = days;
-  const newMinute = toEpochMinute(takenAt);
-  const takenMinutes = listTakenMinutesAround(database, medicine.id, takenAt);
-  const allMinutes = [...takenMinutes, newMinute];
+
+  const { maxDosesPer24Hours: maxDoseCount, minGapMinutes } = limits;
+  const { takenAt } = intake;
+  const rangeMs = Math.max(WINDOW_MINUTES, minGapMinutes ?? 0) * MINUTE_MS;
+  const otherDoses = listTakenEvents(database, medicineId, takenAt - rangeMs, takenAt + rangeMs)
+    .filter(event => event.id !== intake.id)
+    .map(event => countEvent(event, version));
+  const newDose = countDose(intake, version);
+  const allDoses = [...otherDoses, newDose];
   const doseCount = Math.max(
-    ...allMinutes
-      .filter(endMinute => isInWindow(newMinute, endMinute))
-      .map(endMinute => countInWindow(allMinutes, endMinute)),
+    ...allDoses
+      .filter(({ epochMinute }) => isInWindow(newDose, epochMinute))
+      .map(({ epochMinute }) => countInWindow(allDoses, epochMinute)),
   );
-  const gapMinutes = Math.min(...takenMinutes.map(minute => Math.abs(minute - newMinute)));
+  const gapMinutes = Math.min(
+    ...otherDoses.map(({ epochMinute }) => Math.abs(epochMinute - newDose.epochMinute)),
+  );
 
   const violations: LimitViolation[] = [];
   if (maxDoseCount !== null && doseCount > maxDoseCount) {

@@ -1,3 +1,4 @@
+import isMatch from 'lodash/isMatch';
 import { v4 as createUuid } from 'uuid';
 
 import { RefusalError } from '../../../shared/errors/RefusalError';
@@ -6,7 +7,7 @@ import type { CurrentTime } from '../../../shared/time/currentTime';
 import { toLocalDateTime } from '../../../shared/time/timeZone';
 import { getMedicine } from '../../medicines/medicineRepository';
 import { getVersionOnDate } from '../../medicines/regimen/regimenHistory';
-import { type DoseEvent, type DoseResolution, EMPTY_RECORD } from '../doseEvent';
+import { type DoseEvent, type DoseRecord, type DoseResolution, EMPTY_RECORD } from '../doseEvent';
 import { deleteDoseEventRows, insertDoseEvents, updateDoseEvent } from '../doseEventRepository';
 import { isDoseChangeable } from '../doseStatus';
 import { advanceLastWriteAt } from '../scheduling/doseState';
@@ -14,11 +15,38 @@ import { createSnapshot } from '../scheduling/planDoseEvents';
 import { getUnresolvedSnapshot } from '../scheduling/undoState';
 import { adjustSupply } from '../supply/supplyUsage';
 
-export interface ResolutionChange {
+export const RECORD_FIELDS = [
+  'resolution',
+  'actedAt',
+  'actedTimeZone',
+  'takenAmount',
+  'skipReason',
+  'note',
+] as const satisfies (keyof DoseRecord)[];
+
+type UserRecord = Pick<DoseRecord, (typeof RECORD_FIELDS)[number]>;
+
+/**
+ * An omitted field keeps its value while `resolution` is unchanged. Otherwise the record starts
+ * anew, now and in the current zone, and keeps only its `note`.
+ */
+export interface ResolutionChange extends Partial<UserRecord> {
   /** `null` makes the dose pending or missed again. */
   resolution: DoseResolution | null;
-  /** Defaults to the stored instant if `resolution` is unchanged, and to now otherwise. */
-  actedAt?: number | null;
+}
+
+function createRecord(event: DoseEvent, change: ResolutionChange, time: CurrentTime): UserRecord {
+  const { resolution, note = event.note } = change;
+  const previous = resolution === event.resolution ? event : EMPTY_RECORD;
+  const { takenAmount = previous.takenAmount, skipReason = previous.skipReason } = change;
+  return {
+    resolution,
+    actedAt: resolution && (change.actedAt ?? previous.actedAt ?? time.nowMs),
+    actedTimeZone: resolution && (change.actedTimeZone ?? previous.actedTimeZone ?? time.timeZone),
+    takenAmount: resolution === 'taken' && takenAmount !== event.doseAmount ? takenAmount : null,
+    skipReason: resolution === 'skipped' ? skipReason : null,
+    note,
+  };
 }
 
 /** Applies the changes that passed the event by while it was taken or skipped. */
@@ -31,32 +59,30 @@ function restoreUnresolvedEvent(database: Database, event: DoseEvent): void {
   }
 }
 
-/** The one function through which the status of a dose changes. It is idempotent. */
+/** The one function through which the record of a dose changes. It is idempotent. */
 export function setDoseResolution(
   database: Database,
   event: DoseEvent,
   change: ResolutionChange,
   time: CurrentTime,
 ): void {
-  const { resolution } = change;
-  if (resolution === event.resolution && (change.actedAt ?? event.actedAt) === event.actedAt) {
+  const record = createRecord(event, change, time);
+  const { resolution, actedAt, actedTimeZone, takenAmount } = record;
+  if (isMatch(event, record)) {
     return;
   }
   if (!isDoseChangeable(event, time.today)) {
     throw new RefusalError('doseNoLongerChangeable');
   }
-  const actedAt = change.actedAt ?? time.nowMs;
-  if (actedAt > time.nowMs) {
+  if (actedAt !== null && actedAt !== event.actedAt && actedAt > time.nowMs) {
     throw new RefusalError('futureTime');
   }
 
   advanceLastWriteAt(database, time.nowMs);
   updateDoseEvent(database, {
     id: event.id,
-    resolution,
-    actedAt: resolution === null ? null : actedAt,
-    actedTimeZone: resolution === null ? null : time.timeZone,
-    supplyUnitsUsed: adjustSupply(database, event, resolution === 'taken'),
+    ...record,
+    supplyUnitsUsed: adjustSupply(database, event, record),
   });
   if (event.kind === 'scheduled') {
     if (resolution === null) {
@@ -64,10 +90,15 @@ export function setDoseResolution(
     }
     return;
   }
-  // A logged dose has no schedule behind it: it exists only as taken, at the time it was taken.
-  if (resolution === 'taken') {
-    const localDateTime = toLocalDateTime(actedAt, time.timeZone);
-    updateDoseEvent(database, { id: event.id, scheduledAt: actedAt, ...localDateTime });
+  // A logged dose has no schedule: it exists only as taken, with the time and amount taken.
+  if (resolution === 'taken' && actedAt !== null) {
+    updateDoseEvent(database, {
+      id: event.id,
+      ...toLocalDateTime(actedAt, actedTimeZone ?? time.timeZone),
+      scheduledAt: actedAt,
+      doseAmount: takenAmount ?? event.doseAmount,
+      takenAmount: null,
+    });
   } else {
     deleteDoseEventRows(database, [event]);
   }

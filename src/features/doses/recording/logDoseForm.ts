@@ -1,63 +1,176 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import compact from 'lodash/compact';
+import findLast from 'lodash/findLast';
 import isEmpty from 'lodash/isEmpty';
+import sortBy from 'lodash/sortBy';
 
+import { useDatabaseQuery } from '../../../shared/database/useDatabaseQuery';
 import type { Localization } from '../../../shared/i18n/localization';
-import type { LocalDate } from '../../../shared/time/localDate';
+import type { Database } from '../../../shared/platform/DatabaseDriver';
+import type { CurrentTime } from '../../../shared/time/currentTime';
+import { HOUR_MS } from '../../../shared/time/durations';
+import { addDays, type LocalDate } from '../../../shared/time/localDate';
+import type { LocalTime } from '../../../shared/time/localTime';
+import { type LocalDateTime, toInstant, toLocalDateTime } from '../../../shared/time/timeZone';
+import type { Dose } from '../../medicines/dose';
+import { formatDoseAmount } from '../../medicines/formatDose';
 import type { Medicine } from '../../medicines/medicine';
-import { doseAmountSchema } from '../../medicines/medicineSchema';
-import { parseAmountText } from '../../medicines/parseAmountText';
+import { listMedicines } from '../../medicines/medicineRepository';
+import { parseDoseAmount } from '../../medicines/parseAmountText';
 import { getVersionOnDate } from '../../medicines/regimen/regimenHistory';
-import { getDoseRange } from '../../medicines/schedule/doseRange';
+import { type DoseRange, getDoseRange } from '../../medicines/schedule/doseRange';
+import type { DoseEvent } from '../doseEvent';
+import { listDoseEvents } from '../doseEventRepository';
+import { getFirstChangeableDate } from '../doseStatus';
 
+/** A dose that is due later than this after the logged time is not offered. */
+const MAX_UPCOMING_DISTANCE_MS = 6 * HOUR_MS;
+
+export const EXTRA_DOSE_CHOICE = 'extra';
+
+export interface LogDoseSource {
+  /** Includes paused and finished medicines, since a dose can be logged for any past day. */
+  medicines: Medicine[];
+  /** The scheduled events from yesterday through tomorrow, in chronological order. */
+  events: DoseEvent[];
+}
+
+export function readLogDoseSource(database: Database, { today }: CurrentTime): LogDoseSource {
+  const range = { startDate: getFirstChangeableDate(today), endDate: addDays(today, 1) };
+  return {
+    medicines: listMedicines(database, today),
+    events: listDoseEvents(database, range).filter(event => event.kind === 'scheduled'),
+  };
+}
+
+export function useLogDoseSource(): UseQueryResult<LogDoseSource> {
+  return useDatabaseQuery(['doses', 'logDoseSource'], readLogDoseSource);
+}
+
+/** A field is `null` until the user sets it. Until then, it follows its default. */
 export interface LogDoseValues {
+  medicineId: string | null;
+  amountText: string | null;
+  localDate: LocalDate | null;
+  localTime: LocalTime | null;
+  /** The id of a scheduled event, or `EXTRA_DOSE_CHOICE`. */
+  doseChoice: string | null;
+}
+
+export const DEFAULT_LOG_DOSE_VALUES: LogDoseValues = {
+  medicineId: null,
+  amountText: null,
+  localDate: null,
+  localTime: null,
+  doseChoice: null,
+};
+
+export interface LogDoseEntry {
   medicine: Medicine | null;
+  usualDose: DoseRange | null;
   amountText: string;
-  takenAt: number;
+  taken: LocalDateTime;
+  /** `undefined` while neither date nor time is picked. It stands for the instant of the write. */
+  takenAt: number | undefined;
+  /** The unresolved doses that this can be, with the likeliest first. */
+  nearbyEvents: DoseEvent[];
+  /** The scheduled dose that this is, or `null` for a dose of its own. */
+  event: DoseEvent | null;
+  /** True for a dose of its own, unless the medicine is taken as needed. */
+  isExtraDose: boolean;
 }
 
-type LogDoseErrors = Partial<Record<keyof LogDoseValues, string>>;
-
-export interface ValidLogDose {
-  medicine: Medicine;
-  doseAmount: number;
-  takenAt: number;
-}
-
-interface ParsedLogDose {
-  /** `null` if there is any error. */
-  dose: ValidLogDose | null;
-  errors: LogDoseErrors;
+/**
+ * Considers the two doses around `takenAt`. One that isn't due yet comes last: choosing it by
+ * mistake would cancel its notification.
+ */
+function listNearbyEvents(events: DoseEvent[], takenAt: number, nowMs: number): DoseEvent[] {
+  const previousEvent = findLast(events, event => event.scheduledAt <= takenAt);
+  const nextEvent = events.find(
+    ({ scheduledAt }) => scheduledAt > takenAt && scheduledAt - takenAt <= MAX_UPCOMING_DISTANCE_MS,
+  );
+  return sortBy(
+    compact([previousEvent, nextEvent]).filter(event => event.resolution === null),
+    event => event.scheduledAt > nowMs,
+    event => Math.abs(event.scheduledAt - takenAt),
+  );
 }
 
 /** Empty if the amount varies by time or day, since only the user knows which one was taken. */
-export function getDefaultAmountText(
-  medicine: Medicine | null,
-  today: LocalDate,
-  { formatter }: Localization,
-): string {
-  if (medicine === null) {
-    return '';
-  }
-  const { minDoseAmount, maxDoseAmount } = getDoseRange(getVersionOnDate(medicine, today));
-  return minDoseAmount === maxDoseAmount ? formatter.formatNumber(minDoseAmount) : '';
+function getDefaultAmountText(usualDose: DoseRange | null, localization: Localization): string {
+  return usualDose && usualDose.minDoseAmount === usualDose.maxDoseAmount
+    ? formatDoseAmount({ ...usualDose, doseAmount: usualDose.maxDoseAmount }, localization)
+    : '';
 }
 
-export function parseLogDoseValues(
-  { medicine, amountText, takenAt }: LogDoseValues,
-  nowMs: number,
+export function resolveLogDoseEntry(
+  source: LogDoseSource,
+  values: LogDoseValues,
+  { nowMs, timeZone, today }: CurrentTime,
+  localization: Localization,
+): LogDoseEntry {
+  const medicine = source.medicines.find(({ id }) => id === values.medicineId) ?? null;
+  const version = medicine && getVersionOnDate(medicine, today);
+
+  const now = toLocalDateTime(nowMs, timeZone);
+  const taken = {
+    localDate: values.localDate ?? now.localDate,
+    localTime: values.localTime ?? now.localTime,
+  };
+  const takenAt = (values.localDate ?? values.localTime) ? toInstant(taken, timeZone) : undefined;
+
+  const events = source.events.filter(event => event.medicineId === medicine?.id);
+  const nearbyEvents = listNearbyEvents(events, takenAt ?? nowMs, nowMs);
+  const chosenEvent = nearbyEvents.find(({ id }) => id === values.doseChoice) ?? nearbyEvents[0];
+  const event = values.doseChoice === EXTRA_DOSE_CHOICE ? null : (chosenEvent ?? null);
+
+  const usualDose = event
+    ? { minDoseAmount: event.doseAmount, maxDoseAmount: event.doseAmount, doseUnit: event.doseUnit }
+    : version && getDoseRange(version);
+  return {
+    medicine,
+    usualDose,
+    amountText: values.amountText ?? getDefaultAmountText(usualDose, localization),
+    taken,
+    takenAt,
+    nearbyEvents,
+    event,
+    isExtraDose: event === null && version !== null && version.schedule.days.kind !== 'asNeeded',
+  };
+}
+
+export interface ValidLogDose extends Dose, Pick<LogDoseEntry, 'event' | 'takenAt'> {
+  medicine: Medicine;
+}
+
+export interface ParsedLogDose {
+  /** `null` if there is any error. */
+  dose: ValidLogDose | null;
+  errors: Partial<Record<keyof LogDoseValues, string>>;
+}
+
+export function parseLogDoseEntry(
+  { medicine, usualDose, amountText, takenAt, event }: LogDoseEntry,
+  { nowMs }: CurrentTime,
   localization: Localization,
 ): ParsedLogDose {
   const { t } = localization;
-  const amount = parseAmountText(amountText, doseAmountSchema, localization);
-  const errors: LogDoseErrors = {};
-  if (medicine === null) {
-    errors.medicine = t('doses:logForm.error.medicineRequired');
+  const errors: ParsedLogDose['errors'] = {};
+  if (takenAt !== undefined && takenAt > nowMs) {
+    errors.localTime = t('errors:refusal.futureTime');
   }
+  if (medicine === null || usualDose === null) {
+    return {
+      dose: null,
+      errors: { ...errors, medicineId: t('doses:logForm.error.medicineRequired') },
+    };
+  }
+
+  const { doseUnit } = usualDose;
+  const amount = parseDoseAmount(amountText, doseUnit, localization);
   if (amount.value === null) {
-    errors.amountText = amount.error;
+    return { dose: null, errors: { ...errors, amountText: amount.error } };
   }
-  if (takenAt > nowMs) {
-    errors.takenAt = t('errors:refusal.futureTime');
-  }
-  const isValid = medicine !== null && amount.value !== null && isEmpty(errors);
-  return { dose: isValid ? { medicine, doseAmount: amount.value, takenAt } : null, errors };
+  const dose = { medicine, event, takenAt, doseAmount: amount.value, doseUnit };
+  return { dose: isEmpty(errors) ? dose : null, errors };
 }

@@ -1,34 +1,68 @@
-import type { CurrentTime } from '../../../shared/time/currentTime';
+import isEqual from 'lodash/isEqual';
+
 import { HOUR_MS } from '../../../shared/time/durations';
 import { addDays } from '../../../shared/time/localDate';
 import type { LocalTime } from '../../../shared/time/localTime';
-import { toInstant } from '../../../shared/time/timeZone';
-import type { TakenDoseEvent } from '../doseEventRepository';
+import { type LocalDateTime, toInstant, toLocalDateTime } from '../../../shared/time/timeZone';
+import { type DoseEvent, EMPTY_RECORD } from '../doseEvent';
+import { getMissedCutoffMs } from '../doseStatus';
 
-const MAX_DISTANCE_MS = 6 * HOUR_MS;
+const MAX_MIDNIGHT_SHIFT_MS = 6 * HOUR_MS;
 
-function isNear(instantMs: number, referenceMs: number): boolean {
-  return Math.abs(instantMs - referenceMs) <= MAX_DISTANCE_MS;
+/** The date and time that the user is editing, on the wall clock of `timeZone`. */
+export interface TakenTimeDraft extends LocalDateTime {
+  timeZone: string;
+  initialMs: number;
+  isDatePicked: boolean;
+}
+
+/** In the zone in which the record was made. Returns `null` unless the dose is taken. */
+export function findTakenDateTime({
+  resolution,
+  actedAt,
+  actedTimeZone,
+}: DoseEvent): LocalDateTime | null {
+  return resolution === 'taken' && actedAt !== null && actedTimeZone !== null
+    ? toLocalDateTime(actedAt, actedTimeZone)
+    : null;
+}
+
+/** Whether Taken has to ask when, because "now" is unlikely to be the answer. */
+export function needsTakenTime(event: DoseEvent, nowMs: number): boolean {
+  return event.isEarlier === 1 || event.scheduledAt <= getMissedCutoffMs(nowMs);
+}
+
+/** Starts at the time taken, in the zone of that record, or else at the due time. */
+export function createTakenTimeDraft(event: DoseEvent, currentTimeZone: string): TakenTimeDraft {
+  const record = event.resolution === 'taken' ? event : EMPTY_RECORD;
+  const initialMs = record.actedAt ?? event.scheduledAt;
+  const timeZone = record.actedTimeZone ?? currentTimeZone;
+  return { ...toLocalDateTime(initialMs, timeZone), timeZone, initialMs, isDatePicked: false };
+}
+
+/** An unchanged draft keeps its seconds, and its side of a repeated hour. */
+export function getDraftInstant(draft: TakenTimeDraft): number {
+  const { localDate, localTime, initialMs, timeZone } = draft;
+  return isEqual({ localDate, localTime }, toLocalDateTime(initialMs, timeZone))
+    ? initialMs
+    : toInstant(draft, timeZone);
 }
 
 /**
- * A time picker returns no date. Chooses the occurrence of `localTime` that is near the due time,
- * or else a past one near the recorded time, or else the one on the dose's own date. The result can
- * be in the future, so that a mistyped time is refused instead of being moved back by a day.
+ * Keeps the draft's date, unless the user hasn't picked it and `localTime` lies in the past just
+ * across midnight from `initialMs`: 00:10 corrected to 23:45 means the evening before.
  */
-export function resolveTakenAt(
-  dose: Pick<TakenDoseEvent, 'localDate' | 'scheduledAt' | 'actedAt'>,
+export function pickDraftTime(
+  draft: TakenTimeDraft,
   localTime: LocalTime,
-  time: CurrentTime,
-): number {
-  function getOccurrence(dayOffset: number): number {
-    return toInstant({ localDate: addDays(dose.localDate, dayOffset), localTime }, time.timeZone);
-  }
-
-  const occurrences = [-1, 0, 1].map(getOccurrence);
-  return (
-    occurrences.find(instantMs => isNear(instantMs, dose.scheduledAt)) ??
-    occurrences.find(instantMs => instantMs <= time.nowMs && isNear(instantMs, dose.actedAt)) ??
-    getOccurrence(0)
-  );
+  nowMs: number,
+): TakenTimeDraft {
+  const nearbyDate = [-1, 1]
+    .map(dayOffset => addDays(draft.localDate, dayOffset))
+    .find(localDate => {
+      const instantMs = toInstant({ localDate, localTime }, draft.timeZone);
+      return instantMs <= nowMs && Math.abs(instantMs - draft.initialMs) <= MAX_MIDNIGHT_SHIFT_MS;
+    });
+  const localDate = draft.isDatePicked ? draft.localDate : (nearbyDate ?? draft.localDate);
+  return { ...draft, localDate, localTime };
 }

@@ -4,7 +4,7 @@ import { type Dose, isCountedUnit } from '../../medicines/dose';
 import { getMedicine } from '../../medicines/medicineRepository';
 import type { RegimenRules } from '../../medicines/regimen/regimen';
 import { findSupply, updateSupply } from '../../medicines/supply/supplyRepository';
-import type { DoseEvent } from '../doseEvent';
+import { type DoseEvent, type DoseRecord, getTakenDose } from '../doseEvent';
 import { getDoseVersion } from '../doseGap';
 
 /** The units of the supply that `dose` uses under `regimen`. */
@@ -16,8 +16,13 @@ export function getUnitsForDose(regimen: RegimenRules, { doseAmount, doseUnit }:
 }
 
 /** Removes a taken dose from the supply, or returns it. Returns the new `supplyUnitsUsed`. */
-export function adjustSupply(database: Database, event: DoseEvent, isTaken: boolean): number {
-  if (isTaken === (event.resolution === 'taken')) {
+export function adjustSupply(
+  database: Database,
+  event: DoseEvent,
+  record: Pick<DoseRecord, 'resolution' | 'actedAt' | 'takenAmount'>,
+): number {
+  const isTaken = record.resolution === 'taken';
+  if (isTaken === (event.resolution === 'taken') && record.takenAmount === event.takenAmount) {
     return event.supplyUnitsUsed;
   }
   const supply = findSupply(database, event.medicineId);
@@ -26,10 +31,16 @@ export function adjustSupply(database: Database, event: DoseEvent, isTaken: bool
   }
   const version = getDoseVersion(getMedicine(database, event.medicineId, event.localDate), event);
   const availableUnits = supply.remainingUnits + event.supplyUnitsUsed;
-  const usedUnits = Math.min(isTaken ? getUnitsForDose(version, event) : 0, availableUnits);
+  const takenDose = getTakenDose({ ...event, ...record });
+  const usedUnits = Math.min(isTaken ? getUnitsForDose(version, takenDose) : 0, availableUnits);
   updateSupply(database, {
     id: supply.id,
     remainingUnits: roundAmount(availableUnits - usedUnits),
   });
   return usedUnits;
+}
+
+/** Whether undoing or deleting `event` would raise the count of its supply. */
+export function isReturnableToSupply(database: Database, event: DoseEvent): boolean {
+  return event.supplyUnitsUsed > 0 && findSupply(database, event.medicineId) !== null;
 }

@@ -1,50 +1,55 @@
+import minBy from 'lodash/minBy';
+
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
-import { MINUTE_MS } from '../../../shared/time/durations';
 import type { LocalDateTime } from '../../../shared/time/timeZone';
 import type { DoseEvent } from '../doseEvent';
-import { listDoseEvents } from '../doseEventRepository';
+import { CHRONOLOGICAL_ORDER_SQL } from '../doseEventRepository';
 import { createDoseListItems, type DoseListItem } from '../doseListItems';
-import {
-  getDoseStatus,
-  getFirstChangeableDate,
-  getMissedCutoffMs,
-  isTooEarlyToTake,
-  STATUS_SQL,
-} from '../doseStatus';
+import { getMissedCutoffMs, STATUS_SQL } from '../doseStatus';
 
 /** The earliest time that has pending doses. */
 export interface NextDose extends LocalDateTime {
   doses: DoseListItem[];
-  /** 0 once the doses are due. */
-  minutesUntilDue: number;
-  /** False on a later date, unless that is just after midnight and close enough to take now. */
-  canBeTaken: boolean;
+  scheduledAt: number;
+  /** Whether Today lists the doses, so that they can be taken there. */
+  isListed: boolean;
 }
 
-export function countMinutesUntilDue(event: DoseEvent, nowMs: number): number {
-  return Math.max(Math.ceil((event.scheduledAt - nowMs) / MINUTE_MS), 0);
-}
-
-export function findNextDose(database: Database, time: CurrentTime): NextDose | null {
-  const [firstEvent] = database.execute<DoseEvent>(
+function listFirstEventsAfterToday(database: Database, { nowMs, today }: CurrentTime): DoseEvent[] {
+  const missedCutoffMs = getMissedCutoffMs(nowMs);
+  return database.execute<DoseEvent>(
     `SELECT * FROM dose_events
-     WHERE localDate >= ? AND ${STATUS_SQL.pending}
-     ORDER BY localDate, scheduledAt LIMIT 1`,
-    [getFirstChangeableDate(time.today), getMissedCutoffMs(time.nowMs)],
+     WHERE ${STATUS_SQL.pending} AND (localDate, scheduledAt) = (
+       SELECT localDate, scheduledAt FROM dose_events WHERE localDate > ? AND ${STATUS_SQL.pending}
+       ORDER BY localDate, scheduledAt LIMIT 1)
+     ORDER BY ${CHRONOLOGICAL_ORDER_SQL}`,
+    [missedCutoffMs, today, missedCutoffMs],
   );
-  if (firstEvent === undefined) {
+}
+
+/** `listedDoses` are the doses that Today shows. */
+export function findNextDose(
+  database: Database,
+  listedDoses: DoseListItem[],
+  time: CurrentTime,
+): NextDose | null {
+  const pendingDoses = listedDoses.filter(dose => dose.status === 'pending');
+  const isListed = pendingDoses.length > 0;
+  const candidates = isListed
+    ? pendingDoses
+    : createDoseListItems(database, listFirstEventsAfterToday(database, time), time);
+
+  const firstDose = minBy(candidates, 'scheduledAt');
+  if (firstDose === undefined) {
     return null;
   }
-  const { localDate, localTime, scheduledAt } = firstEvent;
-  const events = listDoseEvents(database, { startDate: localDate, endDate: localDate }).filter(
-    event => getDoseStatus(event, time.nowMs) === 'pending' && event.scheduledAt === scheduledAt,
-  );
+  const { localDate, localTime, scheduledAt } = firstDose;
   return {
     localDate,
     localTime,
-    doses: createDoseListItems(database, events, time),
-    minutesUntilDue: countMinutesUntilDue(firstEvent, time.nowMs),
-    canBeTaken: localDate <= time.today || !isTooEarlyToTake(firstEvent, time.nowMs),
+    doses: candidates.filter(dose => dose.scheduledAt === scheduledAt),
+    scheduledAt,
+    isListed,
   };
 }

@@ -1,3 +1,7 @@
+import range from 'lodash/range';
+import sumBy from 'lodash/sumBy';
+
+import { seedDatabase } from '../../../../dev/scenarios/seedScenario';
 import { addMedicine, editMedicine, resolveDose, takeDose } from '../../../../test/support/doses';
 import { TestApp } from '../../../../test/support/TestApp';
 import { logDose } from '../../../commands/doses/logDose';
@@ -45,9 +49,9 @@ describe('progress', () => {
 
 describe('nextDose', () => {
   it.each([
-    ['02-01 07:42', { localTime: '08:00', minutesUntilDue: 18 }],
-    ['02-01 09:59', { localTime: '08:00', minutesUntilDue: 0 }],
-    ['02-01 10:00', { localTime: '20:00', minutesUntilDue: 600 }],
+    ['02-01 07:42', { localTime: '08:00' }],
+    ['02-01 09:59', { localTime: '08:00' }],
+    ['02-01 10:00', { localTime: '20:00' }],
     ['02-01 22:00', { localDate: '2027-02-02', localTime: '08:00' }],
   ])('is the earliest pending dose at %s', async (now, expectedDose) => {
     await addMedicine(app);
@@ -97,12 +101,12 @@ describe('nextDose', () => {
   it.each([
     ['02-01 22:29', false],
     ['02-01 22:30', true],
-  ])('offers tomorrow’s 00:30 dose at %s: %s', async (now, expectedCanBeTaken) => {
+  ])('offers tomorrow’s 00:30 dose at %s: %s', async (now, expectedIsListed) => {
     await addMedicine(app, { times: ['00:30'] });
 
     app.setClock(now);
 
-    expect(readOverview().nextDose.canBeTaken).toBe(expectedCanBeTaken);
+    expect(readOverview().nextDose.isListed).toBe(expectedIsListed);
   });
 });
 
@@ -135,3 +139,35 @@ describe('outcome', () => {
     expect(readOverview().outcome).toBeNull();
   });
 });
+
+describe('shortGap of the 20:00 dose, after the 08:00 dose was taken at 15:00', () => {
+  it.each([
+    ['02-01 16:00', { gapMinutes: 300, usualGapMinutes: 720, isDue: false }],
+    ['02-01 21:00', { gapMinutes: 360, usualGapMinutes: 720, isDue: true }],
+    ['02-01 21:01', null],
+  ])('is measured at the later of %s and the due time', async (now, expectedGap) => {
+    await addMedicine(app);
+    app.setClock('02-01 15:00');
+    await takeDose(app, '02-01 08:00');
+
+    app.setClock(now);
+
+    expect(readOverview().groups[1].doses[0].shortGap).toEqual(expectedGap);
+  });
+});
+
+it.each([1, 2, 8])(
+  'reads at most 3 rows for each dose, with 30 medicines that have %i a day',
+  async dailyDoseCount => {
+    const times = range(dailyDoseCount).map(index => `${12 + index}:00`);
+    const medicines = range(30).map(index => ({ name: `Medicine ${index}`, times }));
+    app.setClock('02-01 12:00');
+    await seedDatabase(app.context, { medicines, historyDayCount: 3 });
+    const execute = jest.fn((sql, parameters) => app.database.execute(sql, parameters));
+
+    const { groups } = readTodayOverview({ execute }, app.time);
+
+    const readRowCount = sumBy(execute.mock.results, result => result.value.length);
+    expect(readRowCount).toBeLessThanOrEqual(3 * sumBy(groups, group => group.doses.length));
+  },
+);

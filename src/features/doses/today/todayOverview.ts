@@ -1,81 +1,111 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
+import map from 'lodash/map';
 import partition from 'lodash/partition';
 
+import { useDatabaseQuery } from '../../../shared/database/useDatabaseQuery';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import type { LocalDate } from '../../../shared/time/localDate';
-import type { LocalDateTime } from '../../../shared/time/timeZone';
-import { listMedicineRecords } from '../../medicines/medicineRepository';
+import type { Medicine } from '../../medicines/medicine';
+import { listMedicines, listMedicinesByIds } from '../../medicines/medicineRepository';
+import type { DoseEvent } from '../doseEvent';
 import type { DoseListItem } from '../doseListItems';
 import { type DoseProgress, getDoseProgress } from '../doseProgress';
-import { isCounted } from '../doseStatus';
-import { type AsNeededUsage, listAsNeededUsage } from '../recording/asNeededUsage';
+import { getFirstChangeableDate, isCounted } from '../doseStatus';
+import { type AsNeededUsage, findAsNeededUsage } from '../recording/asNeededUsage';
+import { type DoseGroup, groupDoses } from './doseGroups';
 import { findNextDose, type NextDose } from './nextDose';
-import { listTodayDoses } from './todayDoses';
+import { listNotDueMedicines, type NotDueMedicine } from './notDueMedicines';
+import { createTodayDoses, listTodayEvents, type TodayDose } from './todayDoses';
 import { listTravelNotices, type TravelNotice } from './travelNotices';
-
-/** The scheduled doses of one date and time. */
-export interface DoseGroup extends LocalDateTime {
-  key: string;
-  doses: DoseListItem[];
-}
 
 export type DayOutcome =
   { kind: 'allTaken' | 'someSkipped' } | { kind: 'missed'; missedCount: number };
 
 export interface TodayOverview {
-  /** In chronological order, so yesterday's come first. */
+  /** In chronological order, so yesterday's comes first. */
   groups: DoseGroup[];
-  loggedDoses: DoseListItem[];
-  /** Leaves out yesterday's doses, which count for yesterday. */
+  loggedDoses: TodayDose[];
+  /** Counts only the doses dated today. */
   progress: DoseProgress;
   /** `null` while a listed dose is pending, and on a day without doses. */
   outcome: DayOutcome | null;
   nextDose: NextDose | null;
   asNeededUsage: AsNeededUsage[];
+  notDueMedicines: NotDueMedicine[];
   travelNotices: TravelNotice[];
   hasMedicines: boolean;
 }
 
-function groupByDueTime(doses: DoseListItem[]): DoseGroup[] {
-  const dosesByKey = groupBy(doses, dose => `${dose.localDate} ${dose.localTime}`);
-  return Object.entries(dosesByKey).map(([key, groupDoses]) => {
-    const [{ localDate, localTime }] = groupDoses as [DoseListItem];
-    return { key, localDate, localTime, doses: groupDoses };
-  });
-}
-
 function findDayOutcome(doses: DoseListItem[], today: LocalDate): DayOutcome | null {
-  if (doses.some(dose => dose.status === 'pending')) {
+  const todayDoses = doses.filter(dose => dose.localDate === today);
+  if (doses.some(dose => dose.status === 'pending') || !todayDoses.some(isCounted)) {
     return null;
   }
-  const missedCount = doses.filter(dose => dose.status === 'missed').length;
+
+  const missedCount = todayDoses.filter(dose => dose.status === 'missed').length;
   if (missedCount > 0) {
     return { kind: 'missed', missedCount };
   }
-  const todayDoses = doses.filter(dose => dose.localDate === today && isCounted(dose));
-  if (todayDoses.length === 0) {
-    return null;
-  }
-  return { kind: todayDoses.every(dose => dose.status === 'taken') ? 'allTaken' : 'someSkipped' };
+  return { kind: todayDoses.some(dose => dose.status === 'skipped') ? 'someSkipped' : 'allTaken' };
 }
 
-/** Everything that Today shows, from one reading of the clock. */
+/** Keeps the order of `events`. Those of a deleted medicine are not among `medicines`. */
+function listTodayDoses(
+  database: Database,
+  medicines: Medicine[],
+  events: DoseEvent[],
+  time: CurrentTime,
+): TodayDose[] {
+  const eventsByMedicineId = groupBy(events, 'medicineId');
+  const deletedIds = difference(Object.keys(eventsByMedicineId), map(medicines, 'id'));
+  const deletedMedicines =
+    deletedIds.length === 0
+      ? []
+      : listMedicinesByIds(database, deletedIds, getFirstChangeableDate(time.today));
+
+  const doses = [...medicines, ...deletedMedicines].flatMap(medicine =>
+    createTodayDoses(database, medicine, eventsByMedicineId[medicine.id] ?? [], time),
+  );
+  const dosesById = keyBy(doses, 'id');
+  return events.flatMap(event => dosesById[event.id] ?? []);
+}
+
+/** Everything that Today shows of medicines. `includedIds` can name resolved doses of yesterday. */
 export function readTodayOverview(
   database: Database,
   time: CurrentTime,
-  highlightedIds: string[] = [],
+  includedIds: string[] = [],
 ): TodayOverview {
-  const doses = listTodayDoses(database, time, highlightedIds);
+  const { today } = time;
+  const medicines = listMedicines(database, getFirstChangeableDate(today));
+  const events = listTodayEvents(database, time, includedIds);
+  const doses = listTodayDoses(database, medicines, events, time);
   const [scheduledDoses, loggedDoses] = partition(doses, dose => dose.kind === 'scheduled');
+
   return {
-    groups: groupByDueTime(scheduledDoses),
+    groups: groupDoses(scheduledDoses, today),
     loggedDoses,
-    progress: getDoseProgress(doses.filter(dose => dose.localDate === time.today)),
-    outcome: findDayOutcome(scheduledDoses, time.today),
-    nextDose: findNextDose(database, time),
-    asNeededUsage: listAsNeededUsage(database, time),
-    travelNotices: listTravelNotices(database, time),
-    hasMedicines: listMedicineRecords(database).length > 0,
+    progress: getDoseProgress(doses.filter(dose => dose.localDate === today)),
+    outcome: findDayOutcome(scheduledDoses, today),
+    nextDose: findNextDose(database, scheduledDoses, time),
+    asNeededUsage: medicines.flatMap(medicine => findAsNeededUsage(database, medicine, time) ?? []),
+    notDueMedicines: listNotDueMedicines(medicines, events, today),
+    travelNotices: listTravelNotices(database, medicines, time),
+    hasMedicines: medicines.length > 0,
   };
+}
+
+export function useTodayOverview(includedIds: string[]): UseQueryResult<TodayOverview> {
+  return useDatabaseQuery(['doses', 'today', includedIds], (database, time) =>
+    readTodayOverview(database, time, includedIds),
+  );
+}
+
+export function isOverviewEmpty(overview: TodayOverview): boolean {
+  const { groups, loggedDoses, asNeededUsage, notDueMedicines } = overview;
+  return [groups, loggedDoses, asNeededUsage, notDueMedicines].every(list => list.length === 0);
 }

@@ -1,9 +1,11 @@
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
 import type { Action } from '../buttons/Action';
 import { Touchable } from '../buttons/Touchable';
+import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
 
 export interface GroupHeaderProps {
@@ -11,24 +13,37 @@ export interface GroupHeaderProps {
   subtitle?: string;
   /** A text button at the end, such as "Take all". */
   action?: Action;
+  /** Makes the titles a button that collapses the group. */
+  onCollapse?: () => void;
 }
 
 /** The tinted top of a group. As a list item, it is followed by `GroupRow`s. */
-export function GroupHeader({ title, subtitle, action }: GroupHeaderProps): ReactNode {
+export function GroupHeader({ title, subtitle, action, onCollapse }: GroupHeaderProps): ReactNode {
   const styles = useStyles();
+
+  const titles = (
+    <View style={styles.titles}>
+      <Text role="heading" variant="bodyStrong">
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="detail" color="textSecondary">
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
 
   return (
     <View style={styles.header}>
-      <View style={styles.titles}>
-        <Text role="heading" variant="bodyStrong">
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="detail" color="textSecondary">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      {onCollapse ? (
+        <Touchable aria-expanded onPress={onCollapse} style={styles.toggle}>
+          {titles}
+          <Icon icon={ChevronUp} color="iconMuted" size={20} />
+        </Touchable>
+      ) : (
+        titles
+      )}
       {action && (
         <Touchable
           aria-label={action.accessibilityLabel}
@@ -63,6 +78,14 @@ const useStyles = createStyleHook(({ colors, radius, sizes, spacing }) => ({
     alignItems: 'baseline',
     columnGap: spacing.sm,
     paddingVertical: 10,
+  },
+  toggle: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
   },
   action: {
     minHeight: sizes.touchTarget,

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/ThemeProvider';
 import { type Tone, TONE_COLORS } from '../../theme/tones';
@@ -13,7 +14,7 @@ import { Icon, type IconComponent } from '../icons/Icon';
 import { useIsTextLarge } from '../layout/useIsTextLarge';
 import { WrappingRow } from '../layout/WrappingRow';
 import { Text } from '../text/Text';
-import { useStackedNotice, NoticeStackToggle } from './NoticeStack';
+import { NoticeStackToggle, useStackedNotice } from './NoticeStack';
 
 interface NoticeProps {
   /** Defaults to `info`. */

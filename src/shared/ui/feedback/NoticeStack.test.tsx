@@ -1,10 +1,11 @@
-import Info from 'lucide-react-native/icons/info';
-import { Notice } from './Notice';
-import { useState } from 'react';
 import { screen } from '@testing-library/react-native';
-import { renderComponent } from '../../../../test/support/renderComponent';
-import { NoticeStack } from './NoticeStack';
+import Info from 'lucide-react-native/icons/info';
+import { useState } from 'react';
+
 import { pressButton } from '../../../../test/support/controls';
+import { renderComponent } from '../../../../test/support/renderComponent';
+import { Notice } from './Notice';
+import { NoticeStack } from './NoticeStack';
 
 function OptionalNotice({ message, isShown = true }) {
   return isShown ? <Notice icon={Info} message={message} /> : null;

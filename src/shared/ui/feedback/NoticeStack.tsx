@@ -1,12 +1,22 @@
 import sortBy from 'lodash/sortBy';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { createContext, type ReactNode, useState, useCallback, Children, useContext, useId, useLayoutEffect } from 'react';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import {
+  Children,
+  createContext,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useId,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { Touchable } from '../buttons/Touchable';
-import { Text } from '../text/Text';
-import { Icon } from '../icons/Icon';
+
 import { createStyleHook } from '../../theme/createStyleHook';
+import { Touchable } from '../buttons/Touchable';
+import { Icon } from '../icons/Icon';
+import { Text } from '../text/Text';
 
 interface RegisteredNotice {
   id: string;

@@ -10,17 +10,22 @@ import { GradientFill } from '../graphics/GradientFill';
 const CURVE_HEIGHT = 16;
 
 interface GradientHeaderProps {
+  /** Less padding, for a header above a long list. */
+  isCompact?: boolean;
   children: ReactNode;
 }
 
 /** Extends under the status bar and ends in a curved edge. */
-export function GradientHeader({ children }: GradientHeaderProps): ReactNode {
+export function GradientHeader({ isCompact = false, children }: GradientHeaderProps): ReactNode {
   const { colors, spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+  const paddingTop = isCompact
+    ? Math.max(insets.top + spacing.xs, spacing.md)
+    : insets.top + spacing.md;
 
   return (
-    <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
+    <View style={[styles.header, isCompact && styles.compact, { paddingTop }]}>
       <GradientFill gradient="header" />
       {children}
       <View aria-hidden style={styles.curve}>
@@ -39,6 +44,7 @@ const useStyles = createStyleHook(({ spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingBottom: CURVE_HEIGHT + spacing.sm,
   },
+  compact: { gap: 6, paddingBottom: CURVE_HEIGHT + spacing.xs },
   // The extra point covers the seam that pixel rounding leaves under the gradient.
   curve: { position: 'absolute', start: 0, end: 0, bottom: -1, height: CURVE_HEIGHT + 1 },
 }));

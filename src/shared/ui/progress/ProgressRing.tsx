@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import type { ColorName } from '../../theme/colors';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/ThemeProvider';
 import { getImageAccessibilityProps } from '../graphics/getImageAccessibilityProps';
@@ -10,7 +11,6 @@ import { Text } from '../text/Text';
 
 const RING_SIZES = {
   small: { diameter: 36, strokeWidth: 3.5, textVariant: 'labelStrong' },
-  medium: { diameter: 54, strokeWidth: 4.5, textVariant: 'captionStrong' },
   large: { diameter: 90, strokeWidth: 8, textVariant: 'value' },
 } as const;
 
@@ -19,9 +19,12 @@ interface ProgressRingProps {
   progress: number;
   /** Short text in the center, such as "2/6". */
   label: string;
-  /** 36, 54 or 90 points. */
+  /** 36 or 90 points. */
   size: keyof typeof RING_SIZES;
-  color: 'chartPrimary' | 'chartSecondary' | 'onGradient';
+  color: ColorName;
+  /** `null` draws no track. */
+  trackColor?: ColorName | null;
+  labelColor?: ColorName;
   /** Omit it inside a control that has its own label. */
   accessibilityLabel?: string;
 }
@@ -31,6 +34,8 @@ export function ProgressRing({
   label,
   size,
   color,
+  trackColor = 'track',
+  labelColor = 'textPrimary',
   accessibilityLabel,
 }: ProgressRingProps): ReactNode {
   const { colors } = useTheme();
@@ -46,7 +51,7 @@ export function ProgressRing({
       style={{ width: diameter, height: diameter }}
     >
       <Svg width={diameter} height={diameter}>
-        <Circle {...circle} stroke={color === 'onGradient' ? colors.gradientTrack : colors.track} />
+        {trackColor && <Circle {...circle} stroke={colors[trackColor]} />}
         {progress > 0 && (
           <Circle
             {...circle}
@@ -58,11 +63,7 @@ export function ProgressRing({
         )}
       </Svg>
       <View style={styles.label}>
-        <Text
-          variant={textVariant}
-          color={color === 'onGradient' ? 'onGradient' : 'textPrimary'}
-          maxFontSizeMultiplier={1.1}
-        >
+        <Text variant={textVariant} color={labelColor} maxFontSizeMultiplier={1.1}>
           {label}
         </Text>
       </View>

@@ -15,7 +15,8 @@ interface ItemRowProps {
   leading: ReactNode;
   /** A string, or nested `Text`s for mixed styles. It is never truncated. */
   title: ReactNode;
-  subtitle?: string;
+  /** Like `title`. */
+  subtitle?: ReactNode;
   /** A further line of any length, such as the user's note. */
   note?: string | null;
   /** Not interactive: a `StatusChip` or a time. It moves under the texts when it does not fit. */

@@ -1,0 +1,81 @@
+import isMatch from 'lodash/isMatch';
+
+import { findFirst } from '../../shared/collections/iterables';
+import { addDays, getLaterDate, type LocalDate, WEEKDAYS } from '../../shared/time/localDate';
+import { isBefore, type LocalDateTime } from '../../shared/time/timeZone';
+import type { Dose } from '../medicines/dose';
+import type { RegimenHistory } from '../medicines/regimen/regimen';
+import {
+  getVersionOnDate,
+  iterateDoses,
+  listDosesOnDate,
+  type RegimenDose,
+} from '../medicines/regimen/regimenHistory';
+import { findCourseEnd } from '../medicines/schedule/courseEnd';
+import type { DoseEvent } from './doseEvent';
+
+/** Exceeds the longest interval between two doses. */
+const SEARCH_DAY_COUNT = 400;
+
+/** `new` differs from the same dose the time before. `last` ends the medicine's course. */
+export type DoseMarker = 'new' | 'last';
+
+export type MarkableDose = LocalDateTime & Dose & Pick<DoseEvent, 'doseTimeId' | 'strength'>;
+
+/** The `fromDate` with which a history must be read for `findDoseMarker`. */
+export function getFirstMarkerSearchDate(date: LocalDate): LocalDate {
+  return addDays(date, -SEARCH_DAY_COUNT);
+}
+
+/** The doses of the previous date that has any. Amounts by weekday compare whole weeks. */
+function listPreviousDoses(history: RegimenHistory, date: LocalDate): RegimenDose[] {
+  const { amounts } = getVersionOnDate(history, date).schedule;
+  const stepDayCount = amounts.kind === 'byWeekday' ? WEEKDAYS.length : 1;
+  const firstDate = getLaterDate(history.versions[0].effectiveDate, getFirstMarkerSearchDate(date));
+
+  let previousDate = addDays(date, -stepDayCount);
+  while (previousDate >= firstDate) {
+    const doses = listDosesOnDate(history, previousDate);
+    if (doses.length > 0) {
+      return doses;
+    }
+    previousDate = addDays(previousDate, -stepDayCount);
+  }
+  return [];
+}
+
+function isNewDose(history: RegimenHistory, dose: MarkableDose): boolean {
+  const previousDoses = listPreviousDoses(history, dose.localDate);
+  const sameTimeDose = previousDoses.find(({ doseTimeId }) => doseTimeId === dose.doseTimeId);
+  const comparedDoses = sameTimeDose ? [sameTimeDose] : previousDoses;
+  return (
+    comparedDoses.length > 0 &&
+    comparedDoses.every(
+      ({ doseAmount, version: { doseUnit, strength } }) =>
+        !isMatch(dose, { doseAmount, doseUnit, strength }),
+    )
+  );
+}
+
+function isLastDose(history: RegimenHistory, dose: MarkableDose): boolean {
+  // The dose before an open-ended pause is not the last: the user can resume.
+  const resumedHistory = { ...history, pauses: history.pauses.filter(pause => pause.endDate) };
+  const isLater = (other: RegimenDose): boolean =>
+    other.localDate > dose.localDate ||
+    (other.doseTimeId !== dose.doseTimeId && isBefore(dose, other));
+  return (
+    findCourseEnd(getVersionOnDate(history, dose.localDate).schedule) !== null &&
+    findFirst(iterateDoses(resumedHistory, dose.localDate), isLater) === null
+  );
+}
+
+/** Returns `null` for a dose outside the schedule. */
+export function findDoseMarker(history: RegimenHistory, dose: MarkableDose): DoseMarker | null {
+  if (dose.doseTimeId === null || dose.localDate < history.versions[0].effectiveDate) {
+    return null;
+  }
+  if (isLastDose(history, dose)) {
+    return 'last';
+  }
+  return isNewDose(history, dose) ? 'new' : null;
+}

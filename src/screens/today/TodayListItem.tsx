@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GroupHeader } from '../../shared/ui/cards/GroupHeader';
+import { GroupRow } from '../../shared/ui/cards/GroupRow';
+import { ReadingReminderRow } from '../../widgets/readings/ReadingReminderRow';
+import { AsNeededRow } from './AsNeededRow';
+import { CollapsedGroup } from './CollapsedGroup';
+import { NotDueRow } from './NotDueRow';
+import { OpenGroupHeader } from './OpenGroupHeader';
+import { TodayDoseRow } from './TodayDoseRow';
+import type { TodayItem, TodayRowItem } from './todayItems';
+import type { TodayActions } from './useTodayActions';
+
+interface TodayListItemProps {
+  item: TodayItem;
+  isHighlighted: boolean;
+  actions: TodayActions;
+  onToggleGroup: (groupKey: string) => void;
+}
+
+export function TodayListItem({
+  item,
+  isHighlighted,
+  actions,
+  onToggleGroup,
+}: TodayListItemProps): ReactNode {
+  const { t } = useTranslation('today');
+
+  function renderRow(row: TodayRowItem): ReactNode {
+    switch (row.type) {
+      case 'dose':
+        return (
+          <TodayDoseRow
+            dose={row.dose}
+            isDueTimeImplied={row.isDueTimeImplied}
+            isHighlighted={isHighlighted}
+            actions={actions}
+          />
+        );
+      case 'reading':
+        return <ReadingReminderRow occurrence={row.occurrence} />;
+      case 'asNeeded':
+        return <AsNeededRow usage={row.usage} onLog={actions.logAsNeededDose} />;
+      case 'notDue':
+        return <NotDueRow {...row.notDueMedicine} />;
+    }
+  }
+
+  if (item.type === 'section') {
+    return <GroupHeader title={t(`section.${item.key}`)} />;
+  }
+  if (item.type === 'group') {
+    const toggleGroup = (): void => onToggleGroup(item.key);
+    return item.state === 'collapsed' ? (
+      <CollapsedGroup group={item.group} onExpand={toggleGroup} />
+    ) : (
+      <OpenGroupHeader
+        group={item.group}
+        onTakeAll={actions.takeDoses}
+        onCollapse={item.state === 'expanded' ? toggleGroup : undefined}
+      />
+    );
+  }
+  return (
+    <GroupRow isFirst={item.isFirst} isLast={item.isLast} hasDivider>
+      {renderRow(item)}
+    </GroupRow>
+  );
+}

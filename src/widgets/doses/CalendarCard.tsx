@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useLocalization } from '../../shared/i18n/localization';
+import { createStyleHook } from '../../shared/theme/createStyleHook';
+import type { LocalDate } from '../../shared/time/localDate';
+import { Card } from '../../shared/ui/cards/Card';
+import { Text } from '../../shared/ui/text/Text';
+
+interface CalendarCardProps {
+  /** Its month is the heading. */
+  date: LocalDate;
+  /** `IconButton`s at the end of the heading. */
+  buttons: ReactNode;
+  /** Rows of `DayButton`s. */
+  children: ReactNode;
+}
+
+export function CalendarCard({ date, buttons, children }: CalendarCardProps): ReactNode {
+  const { t, formatter } = useLocalization();
+  const styles = useStyles();
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Text role="heading" variant="bodyStrong">
+          {formatter.formatDate(date, 'monthYear')}
+        </Text>
+        <View style={styles.buttons}>{buttons}</View>
+      </View>
+      <View role="radiogroup" aria-label={t('insights:day.label')}>
+        {children}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  card: {
+    gap: 0,
+    paddingHorizontal: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingStart: spacing.md,
+  },
+  buttons: { flexDirection: 'row', marginStart: 'auto' },
+}));
