@@ -45,7 +45,8 @@ async function restoreBackup(app, backupPath) {
 }
 
 test.beforeEach(async ({ app, preview }) => {
-  await preview.open({ scenario: 'demo' });
+  // `now` is later than the fixture's last write, which would otherwise raise the clock question.
+  await preview.open({ scenario: 'demo', now: '2027-02-01T12:00:00-05:00' });
   await openBackupScreen(app);
 });
 
