@@ -55,7 +55,9 @@ for (const intervalMs of [170, 290]) {
       await doubleTap(app.getButton('Take: Insulin aspart'));
 
       await expect(page.getByText('Insulin aspart taken')).toBeVisible();
-      await expect(app.getButton('Metformin, 500 mg, 8:00 PM, Pending')).toBeVisible();
+      await expect(
+        page.getByRole('button', { name: /^Metformin.*8:00 PM, Pending/ }),
+      ).toBeVisible();
     });
 
     test('on Undo take no other dose', async ({ app, page, preview }) => {

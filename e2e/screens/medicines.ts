@@ -11,7 +11,9 @@ export const MEDICINE_FLOWS: ScreenFlow[] = [
       await app.pressButton(t('medicineList:noMatch.showAll'));
 
       await app.pressRow(t('medicines:refill.addFor', { name: '' }));
+      await app.fillField(t('medicineList:supply.refill.field'), '60');
       await capture('refill');
+      await app.fillField(t('medicineList:supply.refill.field'), '');
       await app.selectOption(t('medicineList:supply.correction.title'));
       await app.pressButton(t('medicineList:supply.correction.save'));
       await capture('missing count');

@@ -17,6 +17,7 @@ export const REGIMEN_CHANGE_FLOWS: ScreenFlow[] = [
       await app.pressButton(t('common:discardChanges.keepEditing'));
 
       await app.pressRow(t('medicineEditor:ends'));
+      await app.selectOption(t('medicineEditor:end.kind.date'));
       await app.pickDateTime('2026-12-01');
       await saveDraft();
       await capture('end in the past', 'sheet');

@@ -5,7 +5,7 @@ import {
   getDoseState,
   isClockBehind,
 } from '../features/doses/scheduling/doseState';
-import { updateRefillAlerts } from '../features/doses/supply/updateRefillAlerts';
+import { updateRefillNotifications } from '../features/doses/supply/refillNotifications';
 import { runWithCatchUps } from '../features/reminders/snooze';
 import { invalidateScope, type QueryScope } from '../shared/database/queryCache';
 import { runInTransaction } from '../shared/database/runInTransaction';
@@ -52,7 +52,7 @@ export async function runScheduleWrite<Result>(
   const result = await commitWrite(context, [...otherScopes, 'doses'], (database, time) => {
     advanceDoseEvents(database, time);
     const writeResult = runWithCatchUps(database, time, () => write(database, time));
-    updateRefillAlerts(database, time);
+    updateRefillNotifications(database, time);
     return writeResult;
   });
   await syncNotifications(context);

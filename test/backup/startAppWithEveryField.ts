@@ -6,6 +6,7 @@ import { logDose } from '../../src/commands/doses/logDose';
 import { deleteMedicine } from '../../src/commands/medicines/deleteMedicine';
 import { saveProfile } from '../../src/commands/profile/saveProfile';
 import { saveSettings } from '../../src/commands/settings/saveSettings';
+import { updateSupply } from '../../src/features/medicines/supply/supplyRepository';
 import {
   replaceTargetRanges,
   upsertUserKind,
@@ -40,7 +41,7 @@ async function addRegimenHistory(app: TestApp): Promise<void> {
 
 /** Ends in New York at 09:05, after a morning in Chicago. */
 async function addDoses(app: TestApp): Promise<void> {
-  await addMedicine(app, {
+  const trackedId = await addMedicine(app, {
     form: 'capsule',
     pillShape: 'capsule',
     primaryColor: 'green',
@@ -49,6 +50,7 @@ async function addDoses(app: TestApp): Promise<void> {
     notes: 'With food\n"Не натощак" 💊',
     supply: { remainingUnits: 30, refillLeadDays: 7 },
   });
+  updateSupply(app.database, { id: trackedId, needsRecount: 1 });
   await addMedicine(app, { name: 'Lisinopril', doseAmount: 2.5, times: ['02:00', '08:00'] });
   const medicineId = await addMedicine(app, {
     name: 'Ibuprofen',

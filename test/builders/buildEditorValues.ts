@@ -20,5 +20,10 @@ export function buildSavedMedicine(overrides?: MedicineOverrides): SavedMedicine
   const draft = buildMedicineDraft(overrides);
   const time = { nowMs: Date.parse('2027-02-01T07:00:00Z'), timeZone: 'UTC', today: '2027-02-01' };
   const { medicine } = planCreation(draft, time);
-  return { ...medicine, version: medicine.versions[0], supply: draft.supply };
+  return {
+    ...medicine,
+    version: medicine.versions[0],
+    isVersionPlanned: false,
+    supply: draft.supply,
+  };
 }

@@ -1,3 +1,4 @@
+import { isCountedUnit } from '../../src/features/medicines/dose';
 import type { MedicineDraft } from '../../src/features/medicines/medicine';
 import type {
   AmountRule,
@@ -62,7 +63,8 @@ export function buildMedicineDraft({
     reminderStyle: 'standard',
     strength: '',
     doseUnit: 'mg',
-    amountPerSupplyUnit: overrides.supply ? doseAmount : null,
+    amountPerSupplyUnit:
+      overrides.supply && !isCountedUnit(overrides.doseUnit ?? 'mg') ? doseAmount : null,
     isActive: true,
     schedule: { days, amounts, doseTimes, startDate, firstDoseTime, endDate, courseLength },
     supply: null,

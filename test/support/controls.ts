@@ -24,7 +24,7 @@ export async function fillField(label: string, text: string): Promise<void> {
 }
 
 /** Opens a row's sheet and selects one of its options. */
-export async function selectOption(rowName: string, optionName: string): Promise<void> {
+export async function selectOption(rowName: string | RegExp, optionName: string): Promise<void> {
   await pressButton(rowName);
   await pressControl('radio', optionName);
 }

@@ -6,6 +6,7 @@ import type { DoseEvent } from '../../features/doses/doseEvent';
 import { listDoseEvents } from '../../features/doses/doseEventRepository';
 import { getFirstChangeableDate } from '../../features/doses/doseStatus';
 import { advanceRestoredEvents } from '../../features/doses/scheduling/doseRefresh';
+import { resetRestoredSupplies } from '../../features/doses/supply/supplyCounts';
 import { getLockState, updateLockState } from '../../features/lock/lockStateRepository';
 import type { DraftPhoto } from '../../features/profile/profileDraft';
 import { findProfile } from '../../features/profile/profileRepository';
@@ -74,6 +75,7 @@ export async function restoreBackup(
         addDeviceState(database, newDatabase, backup, photoFileName);
         const savedAt = estimateBackupInstant(newDatabase, backup.createdAt, time.nowMs);
         advanceRestoredEvents(newDatabase, savedAt, time);
+        resetRestoredSupplies(newDatabase, savedAt, time);
         copyDoseActions(newDatabase, initialEvents, listChangeableEvents(context), time);
       },
     }),

@@ -1,30 +1,17 @@
-import {
-  findSupply,
-  type Supply,
-  updateSupply,
-} from '../../features/medicines/supply/supplyRepository';
-import { roundAmount } from '../../shared/numbers/roundAmount';
-import type { Database } from '../../shared/platform/DatabaseDriver';
+import { storeSupplyCount } from '../../features/doses/supply/supplyCounts';
+import { getSupply, updateSupply } from '../../features/medicines/supply/supplyRepository';
+import { getCountAfterRefill } from '../../features/medicines/supply/supplyUnits';
 import type { CommandContext } from '../CommandContext';
 import { runDatedWrite } from '../runWrite';
 
-function getSupply(database: Database, medicineId: string): Supply {
-  const supply = findSupply(database, medicineId);
-  if (supply === null) {
-    throw new Error(`medicineId ${medicineId} has no tracked supply`);
-  }
-  return supply;
-}
-
-// Resetting `refillNotificationAt` lets the new count have a refill notification of its own.
-
+/** Adds to the stored count, which is below 0 if doses were taken after it had run out. */
 export function addRefill(
   context: CommandContext,
   medicineId: string,
   addedUnits: number,
 ): Promise<void> {
   return runDatedWrite(context, database => {
-    const remainingUnits = roundAmount(getSupply(database, medicineId).remainingUnits + addedUnits);
+    const remainingUnits = getCountAfterRefill(getSupply(database, medicineId), addedUnits);
     updateSupply(database, {
       id: medicineId,
       remainingUnits,
@@ -39,13 +26,7 @@ export function correctSupplyCount(
   medicineId: string,
   remainingUnits: number,
 ): Promise<void> {
-  return runDatedWrite(context, database => {
-    const fullUnits = Math.max(getSupply(database, medicineId).fullUnits, remainingUnits);
-    updateSupply(database, {
-      id: medicineId,
-      remainingUnits,
-      fullUnits,
-      refillNotificationAt: null,
-    });
-  });
+  return runDatedWrite(context, (database, time) =>
+    storeSupplyCount(database, getSupply(database, medicineId), remainingUnits, time),
+  );
 }

@@ -1,7 +1,7 @@
 import { applyMedicineChange } from '../../features/doses/scheduling/dosePlanRepository';
 import { deleteMedicineRow, getMedicine } from '../../features/medicines/medicineRepository';
 import { stopRegimen } from '../../features/medicines/regimen/historyEdits';
-import { saveSupply } from '../../features/medicines/supply/supplyRepository';
+import { deleteSupply } from '../../features/medicines/supply/supplyRepository';
 import type { CommandContext } from '../CommandContext';
 import { runDatedWrite } from '../runWrite';
 
@@ -18,6 +18,6 @@ export function deleteMedicine(
     const medicine = getMedicine(database, medicineId);
     const changes = { ...stopRegimen(medicine, time.today), deletedAt: time.nowMs };
     applyMedicineChange(database, medicine, changes, time);
-    saveSupply(database, medicineId, null, time.nowMs);
+    deleteSupply(database, medicineId);
   });
 }

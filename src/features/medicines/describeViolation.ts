@@ -2,15 +2,18 @@ import type { ValidationErrorItem } from 'joi';
 
 import type { Localization } from '../../shared/i18n/localization';
 
-/** Returns the message for a violation of `medicineDraftSchema` or of one of its parts. */
+/** The message for a violation of a part of `medicineDraftSchema`, labeled with its editor field. */
 export function describeViolation(
   { type, context }: ValidationErrorItem,
   { t, formatter }: Localization,
 ): string {
   const limit = Number(context?.limit);
   const formatLimit =
-    context?.key === 'minGapMinutes' ? formatter.formatDuration : formatter.formatNumber;
+    context?.label === 'minGapHours' ? formatter.formatDuration : formatter.formatNumber;
 
+  if (context?.label === 'intervalDays' && type === 'number.max') {
+    return t('medicineEditor:error.intervalTooLong', { limit });
+  }
   switch (type) {
     case 'string.empty':
       return t('medicineEditor:error.emptyName');

@@ -12,16 +12,21 @@ export function formatUnitName(doseUnit: DoseUnit, { t }: Localization): string 
   return t(`units:unitName.${doseUnit}`);
 }
 
-/** "1½" for tablets, "1.5" for mg. Never rounds, so a third is "⅓" in every unit. */
+/** A decimal, except for thirds, which no decimal states exactly. */
+export function formatExactAmount(amount: number, { formatter }: Localization): string {
+  const fraction = roundAmount(amount) === amount ? null : formatFraction(amount);
+  return fraction ?? formatter.formatNumber(amount);
+}
+
+/** "1½" for tablets, "1.5" for mg. Never rounds. */
 export function formatDoseAmount(
   { doseAmount, doseUnit }: Dose,
-  { formatter }: Localization,
+  localization: Localization,
 ): string {
-  const prefersFraction =
-    DIVISIBLE_UNITS.some(unit => unit === doseUnit) || roundAmount(doseAmount) !== doseAmount;
-  return (
-    (prefersFraction ? formatFraction(doseAmount) : null) ?? formatter.formatNumber(doseAmount)
-  );
+  const fraction = DIVISIBLE_UNITS.some(unit => unit === doseUnit)
+    ? formatFraction(doseAmount)
+    : null;
+  return fraction ?? formatExactAmount(doseAmount, localization);
 }
 
 /** "500 mg", "2 drops", "1½ tablets". */

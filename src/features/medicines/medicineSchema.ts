@@ -1,5 +1,6 @@
 import Joi from 'joi';
 
+import { hasVisibleText } from '../../shared/text/hasVisibleText';
 import { DRAWING_COLORS, PILL_SHAPES } from '../../shared/theme/drawings';
 import { SHAPE_COLORS } from '../../shared/theme/shapeColors';
 import { SHAPE_NAMES } from '../../shared/theme/shapeNames';
@@ -23,23 +24,49 @@ export const MEDICINE_LIMITS = {
   courseLength: { min: 1, max: 999 },
   cycleDayCount: { min: 1, max: 365 },
   taperStepCount: { min: 1, max: 20 },
-  taperStepDayCount: { min: 1, max: 90 },
+  taperStepDayCount: { min: 1, max: 365 },
   dayOfMonth: { min: 1, max: 31 },
   minGapMinutes: { min: 1, max: 72 * MINUTES_PER_HOUR },
   maxDosesPer24Hours: { min: 1, max: 48 },
   refillLeadDays: { min: 1, max: 60 },
 } as const;
 
-function createIntegerSchema({ min, max }: { min: number; max: number }): Joi.NumberSchema {
+export interface IntegerLimits {
+  min: number;
+  max: number;
+}
+
+export function createIntegerSchema({ min, max }: IntegerLimits): Joi.NumberSchema {
   return Joi.number().integer().min(min).max(max);
 }
 
+function createOptionalTextSchema({ max }: IntegerLimits): Joi.StringSchema {
+  return Joi.string().trim().allow('').max(max);
+}
+
+export const TEXT_FIELD_SCHEMAS = {
+  name: Joi.string()
+    .trim()
+    .max(MEDICINE_LIMITS.nameLength.max)
+    .custom((name: string, helpers) =>
+      hasVisibleText(name) ? name : helpers.error('string.empty'),
+    ),
+  strength: createOptionalTextSchema(MEDICINE_LIMITS.strengthLength),
+  notes: createOptionalTextSchema(MEDICINE_LIMITS.notesLength),
+  purpose: createOptionalTextSchema(MEDICINE_LIMITS.purposeLength),
+};
+
 export const doseAmountSchema = Joi.number().positive();
+export const nonEmptyListSchema = Joi.array().min(1);
+export const doseTimeListSchema = Joi.array()
+  .min(MEDICINE_LIMITS.doseTimeCount.min)
+  .max(MEDICINE_LIMITS.doseTimeCount.max)
+  .unique('localTime');
 const weekdaySchema = Joi.valid(...WEEKDAYS);
 
 const DAY_RULE_FIELDS: Record<DayRule['kind'], Joi.SchemaMap> = {
   daily: {},
-  weekdays: { weekdays: Joi.array().items(weekdaySchema).min(1).unique() },
+  weekdays: { weekdays: nonEmptyListSchema.items(weekdaySchema).unique() },
   interval: { intervalDays: createIntegerSchema(MEDICINE_LIMITS.intervalDays) },
   weekly: { intervalWeeks: createIntegerSchema(MEDICINE_LIMITS.intervalWeeks) },
   monthly: {
@@ -60,9 +87,8 @@ const AMOUNT_RULE_FIELDS: Record<AmountRule['kind'], Joi.SchemaMap> = {
   fixed: { doseAmount: doseAmountSchema },
   byTime: {},
   byWeekday: {
-    weekdayAmounts: Joi.array()
+    weekdayAmounts: nonEmptyListSchema
       .items(Joi.object({ weekday: weekdaySchema, doseAmount: doseAmountSchema }))
-      .min(1)
       .unique('weekday'),
   },
   steps: {
@@ -104,11 +130,7 @@ export const scheduleRulesSchema = Joi.object({
   doseTimes: Joi.when('days.kind', {
     is: 'asNeeded',
     then: Joi.array().length(0),
-    otherwise: Joi.array()
-      .items(doseTimeSchema)
-      .min(MEDICINE_LIMITS.doseTimeCount.min)
-      .max(MEDICINE_LIMITS.doseTimeCount.max)
-      .unique('localTime'),
+    otherwise: doseTimeListSchema.items(doseTimeSchema),
   }),
   endDate: localDateSchema.allow(null),
   courseLength: Joi.object({
@@ -122,19 +144,16 @@ export const refillUnitsSchema = Joi.number().positive();
 
 export const medicineDraftSchema = Joi.object<MedicineDraft>({
   id: Joi.string().allow(null),
-  name: Joi.string().trim().max(MEDICINE_LIMITS.nameLength.max),
+  ...TEXT_FIELD_SCHEMAS,
   form: Joi.valid(...MEDICINE_FORMS),
   shape: Joi.valid(...SHAPE_NAMES),
   color: Joi.valid(...SHAPE_COLORS),
   pillShape: Joi.valid(...PILL_SHAPES, null),
   primaryColor: Joi.valid(...DRAWING_COLORS, null),
   secondaryColor: Joi.valid(...DRAWING_COLORS, null),
-  purpose: Joi.string().trim().allow('').max(MEDICINE_LIMITS.purposeLength.max),
   reminderStyle: Joi.valid(...REMINDER_STYLES),
-  strength: Joi.string().trim().allow('').max(MEDICINE_LIMITS.strengthLength.max),
   amountPerSupplyUnit: Joi.number().positive().allow(null),
   doseUnit: Joi.valid(...DOSE_UNITS),
-  notes: Joi.string().trim().allow('').max(MEDICINE_LIMITS.notesLength.max),
   isActive: Joi.boolean(),
   baseVersionId: Joi.string().allow(null),
   replacesBaseVersion: Joi.boolean(),
@@ -143,7 +162,8 @@ export const medicineDraftSchema = Joi.object<MedicineDraft>({
     firstDoseTime: localTimeSchema.allow(null),
   }),
   supply: Joi.object({
-    remainingUnits: supplyCountSchema,
+    // The count of a supply that is already tracked can be below 0.
+    remainingUnits: Joi.number(),
     refillLeadDays: createIntegerSchema(MEDICINE_LIMITS.refillLeadDays),
   }).allow(null),
 }).prefs({ presence: 'required', abortEarly: false });

@@ -2,12 +2,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import type { EditorSource } from '../../features/medicines/editor/editorSource';
+import { pickUnit } from '../../features/medicines/editor/unitChanges';
 import { DiscardChangesGuard } from '../../shared/ui/navigation/DiscardChangesGuard';
 import { RegimenChangeSheet } from '../../widgets/regimenChange/RegimenChangeSheet';
-import { EditorFormContext } from './form/EditorFormContext';
+import { EditorFormContext, useEditorFormState } from './form/editorForm';
 import type { EditorParamList } from './form/editorSections';
-import { useEditorFormState } from './form/useEditorFormState';
+import { useSaveFlow } from './form/useSaveFlow';
 import { MainPage } from './main/MainPage';
+import { PillCountSheet } from './PillCountSheet';
 import { AsNeededPage } from './sections/AsNeededPage';
 import { CyclePage } from './sections/CyclePage';
 import { MonthlyPage } from './sections/MonthlyPage';
@@ -15,6 +17,7 @@ import { SupplyPage } from './sections/SupplyPage';
 import { TaperPage } from './sections/TaperPage';
 import { TimeAmountsPage } from './sections/TimeAmountsPage';
 import { WeekdayAmountsPage } from './sections/WeekdayAmountsPage';
+import { WeeklyPage } from './sections/WeeklyPage';
 
 const Stack = createNativeStackNavigator<EditorParamList>();
 
@@ -23,21 +26,39 @@ interface EditorNavigatorProps {
 }
 
 export function EditorNavigator({ source }: EditorNavigatorProps): ReactNode {
-  const form = useEditorFormState(source);
+  const saveFlow = useSaveFlow(source.saved);
+  const form = useEditorFormState(source, saveFlow);
+  const { question } = saveFlow;
+
   return (
     <EditorFormContext value={form}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="main" component={MainPage} />
-        <Stack.Screen name="timeAmounts" component={TimeAmountsPage} />
-        <Stack.Screen name="weekdayAmounts" component={WeekdayAmountsPage} />
-        <Stack.Screen name="cycle" component={CyclePage} />
-        <Stack.Screen name="taper" component={TaperPage} />
-        <Stack.Screen name="monthly" component={MonthlyPage} />
         <Stack.Screen name="asNeeded" component={AsNeededPage} />
+        <Stack.Screen name="weekly" component={WeeklyPage} />
+        <Stack.Screen name="monthly" component={MonthlyPage} />
+        <Stack.Screen name="cycle" component={CyclePage} />
+        <Stack.Screen name="byTime" component={TimeAmountsPage} />
+        <Stack.Screen name="byWeekday" component={WeekdayAmountsPage} />
+        <Stack.Screen name="steps" component={TaperPage} />
         <Stack.Screen name="supply" component={SupplyPage} />
       </Stack.Navigator>
-      {form.changeSheetProps && <RegimenChangeSheet {...form.changeSheetProps} />}
-      <DiscardChangesGuard hasChanges={form.hasChanges} isFinished={form.isFinished} />
+      {question?.kind === 'pillCount' && (
+        <PillCountSheet
+          draft={question.draft}
+          onClose={saveFlow.dismissQuestion}
+          onConfirm={() => saveFlow.submitConfirmedDraft(question.draft)}
+          onChangeToMg={() => form.changeValues(pickUnit(form.values, 'mg'))}
+        />
+      )}
+      {question?.kind === 'regimenChange' && (
+        <RegimenChangeSheet
+          draft={question.draft}
+          onClose={saveFlow.dismissQuestion}
+          onSaved={() => saveFlow.handleSaved(question.draft)}
+        />
+      )}
+      <DiscardChangesGuard hasChanges={form.hasChanges} isFinished={saveFlow.isFinished} />
     </EditorFormContext>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useEditorSource } from '../../features/medicines/editor/useEditorSource';
+import { useEditorSource } from '../../features/medicines/editor/editorSource';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { QueryView } from '../../shared/ui/feedback/QueryView';
 import { FormScreen } from '../../shared/ui/layout/FormScreen';
@@ -9,15 +9,15 @@ import { EditorNavigator } from './EditorNavigator';
 
 export function MedicineEditorScreen({ route }: RootScreenProps<'MedicineEditor'>): ReactNode {
   const { t } = useTranslation('medicineEditor');
-  const medicineId = route.params?.medicineId ?? null;
-  const query = useEditorSource(medicineId);
+  const target = route.params ?? null;
+  const query = useEditorSource(target);
 
   // Outside `QueryView`, so that a later read that fails cannot unmount the form.
   if (query.data) {
     return <EditorNavigator source={query.data} />;
   }
   return (
-    <FormScreen title={t(medicineId === null ? 'newTitle' : 'editTitle')}>
+    <FormScreen title={t(target === null ? 'newTitle' : 'editTitle')}>
       <QueryView query={query}>{() => null}</QueryView>
     </FormScreen>
   );

@@ -1,12 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { fillField, pressButton, pressControl } from '../../../test/support/controls';
 import { addMedicine } from '../../../test/support/doses';
 import { renderTab, startAppWithProfile } from '../../../test/support/renderApp';
+import { logDose } from '../../commands/doses/logDose';
+
+let app;
+let medicineId;
 
 beforeEach(async () => {
-  const app = await startAppWithProfile();
-  await addMedicine(app, { supply: { remainingUnits: 10, refillLeadDays: 7 } });
+  app = await startAppWithProfile();
+  medicineId = await addMedicine(app, { supply: { remainingUnits: 10, refillLeadDays: 7 } });
   await renderTab(app, 'Medicines');
 });
 
@@ -22,6 +26,27 @@ it('adds a refill from the notice', async () => {
 
   expect(screen.getByRole('progressbar', { name: 'Supply' })).toHaveAccessibilityValue({
     text: '70 left · 35 days',
+  });
+});
+
+describe('a refill after 3 tablets more than were counted', () => {
+  beforeEach(async () => {
+    await act(() => logDose(app.context, { medicineId, doseAmount: 13 * 500 }));
+    await pressButton('Add refill: Metformin');
+  });
+
+  it('shows the resulting count before it is saved', async () => {
+    await fillField('How many did you add?', '30');
+
+    expect(screen.getByText('You will have 27.')).toBeVisible();
+  });
+
+  it('asks for the real count if nothing would be left', async () => {
+    await fillField('How many did you add?', '3');
+
+    await pressButton('Save refill');
+
+    expect(screen.getByLabelText('How many do you have now?')).toHaveDisplayValue('');
   });
 });
 
@@ -46,5 +71,7 @@ it('asks what a changed dose uses', async () => {
 
   await fillField('Dose', '1000');
 
-  expect(screen.getByText(/Does a dose of 1000 mg still use 1 from your supply/)).toBeVisible();
+  expect(
+    screen.getByText('A dose of 1000 mg uses 2 from your supply. Is that right?'),
+  ).toBeVisible();
 });

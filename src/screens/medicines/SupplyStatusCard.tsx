@@ -4,18 +4,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SupplyOverview } from '../../features/doses/medicineOverviews';
-import { getUnitsForDose } from '../../features/doses/supply/supplyUsage';
-import { formatDose } from '../../features/medicines/formatDose';
 import type { Medicine } from '../../features/medicines/medicine';
 import { findPauseOnDate, getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
-import { getLargestDose } from '../../features/medicines/schedule/doseRange';
+import { describeSupplyUsage } from '../../features/medicines/supply/supplyUnits';
 import { useLocalization } from '../../shared/i18n/localization';
-import { roundAmount } from '../../shared/numbers/roundAmount';
 import { useToday } from '../../shared/time/useClock';
 import { Card } from '../../shared/ui/cards/Card';
 import { ProgressBar } from '../../shared/ui/progress/ProgressBar';
 import { ItemRow } from '../../shared/ui/rows/ItemRow';
 import { ListRow } from '../../shared/ui/rows/ListRow';
+import { MedicineName } from '../../widgets/medicines/MedicineName';
 import { MedicineShape } from '../../widgets/medicines/MedicineShape';
 import { getSupplyBar } from '../../widgets/medicines/progressBars';
 
@@ -25,12 +23,11 @@ interface SupplyStatusCardProps {
 }
 
 export function SupplyStatusCard({ medicine, supply }: SupplyStatusCardProps): ReactNode {
-  const { t } = useTranslation(['medicineList', 'medicines']);
+  const { t } = useTranslation('medicineList');
   const localization = useLocalization();
-  const { formatNumber, formatRelativeDate } = localization.formatter;
+  const { formatRelativeDate } = localization.formatter;
   const today = useToday();
   const version = getVersionOnDate(medicine, today);
-  const dose = getLargestDose(version);
   const isPaused = findPauseOnDate(medicine, today)?.endDate === null;
   const isAsNeeded = version.schedule.days.kind === 'asNeeded';
 
@@ -44,7 +41,7 @@ export function SupplyStatusCard({ medicine, supply }: SupplyStatusCardProps): R
     return t(isAsNeeded ? 'supply.dependsOnUse' : 'supply.notInSight');
   }
 
-  function describeRefillAlert(): string {
+  function describeRefillNotification(): string {
     if (isPaused) {
       return t('supply.notWhilePaused');
     }
@@ -57,15 +54,12 @@ export function SupplyStatusCard({ medicine, supply }: SupplyStatusCardProps): R
     <Card variant="list">
       <ItemRow
         leading={<MedicineShape appearance={medicine} />}
-        title={medicine.name}
-        subtitle={t('medicines:supplyUsage', {
-          dose: formatDose(dose, localization),
-          amount: formatNumber(roundAmount(getUnitsForDose(version, dose))),
-        })}
+        title={<MedicineName name={medicine.name} strength={version.strength} />}
+        subtitle={describeSupplyUsage(version, localization) ?? undefined}
         footer={<ProgressBar {...getSupplyBar(supply, today, localization)} />}
       />
       <ListRow icon={CalendarX} title={t('supply.runsOut')} value={describeRunOut()} />
-      <ListRow icon={Bell} title={t('supply.refillAlert')} value={describeRefillAlert()} />
+      <ListRow icon={Bell} title={t('supply.refillAlert')} value={describeRefillNotification()} />
     </Card>
   );
 }

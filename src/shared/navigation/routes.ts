@@ -18,8 +18,8 @@ export type TabParamList = {
 export type RootStackParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  /** Without `medicineId` it creates a medicine. */
-  MedicineEditor: { medicineId: string } | undefined;
+  /** Without `medicineId` it creates a medicine. With `plannedVersionId` it edits that change. */
+  MedicineEditor: { medicineId: string; plannedVersionId?: string } | undefined;
   Supply: { medicineId: string };
   History: undefined;
   Calendar: { date: LocalDate };

@@ -6,9 +6,10 @@ import type { Medicine } from '../../features/medicines/medicine';
 import { getVersionOnDate, isInUseOnDate } from '../../features/medicines/regimen/regimenHistory';
 import { findCourseProgress } from '../../features/medicines/schedule/course';
 import { findCyclePosition } from '../../features/medicines/schedule/doseDays';
+import { formatSupplyCount } from '../../features/medicines/supply/supplyUnits';
 import type { Localization } from '../../shared/i18n/localization';
 import { countDaysBetween, type LocalDate } from '../../shared/time/localDate';
-import type { ProgressBar } from '../../shared/ui/progress/ProgressBar';
+import { type ProgressBar } from '../../shared/ui/progress/ProgressBar';
 
 type BarProps = ComponentProps<typeof ProgressBar>;
 
@@ -41,9 +42,9 @@ export function getSupplyBar(
   today: LocalDate,
   { t, formatter }: Localization,
 ): BarProps {
-  const amount = formatter.formatNumber(remainingUnits);
+  const amount = formatSupplyCount(remainingUnits, formatter);
   const value =
-    runOutDate === null || remainingUnits === 0
+    runOutDate === null || remainingUnits <= 0
       ? t('medicineList:progress.unitsLeft', { amount })
       : t('medicineList:progress.unitsAndDaysLeft', {
           amount,
@@ -52,7 +53,7 @@ export function getSupplyBar(
   return {
     label: t(isRefillDue ? 'medicineList:progress.refillSoon' : 'medicineList:progress.supply'),
     value,
-    progress: fullUnits > 0 ? remainingUnits / fullUnits : 0,
+    progress: fullUnits > 0 ? Math.max(remainingUnits, 0) / fullUnits : 0,
     tone: isRefillDue ? 'warning' : 'success',
   };
 }

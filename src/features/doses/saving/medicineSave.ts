@@ -5,8 +5,9 @@ import type { CurrentTime } from '../../../shared/time/currentTime';
 import type { MedicineDraft } from '../../medicines/medicine';
 import { getMedicine, storeMedicine } from '../../medicines/medicineRepository';
 import { parseMedicineDraft } from '../../medicines/medicineSchema';
-import { saveSupply } from '../../medicines/supply/supplyRepository';
+import { updateSupply } from '../../medicines/supply/supplyRepository';
 import { applyDosePlan } from '../scheduling/dosePlanRepository';
+import { saveSupply } from '../supply/supplyCounts';
 import { planCreation } from './planCreation';
 import { planEdit } from './planEdit';
 import { NO_CHOICES, type SaveChoices, type SavePlan } from './savePlan';
@@ -45,6 +46,9 @@ export function applyMedicineDraft(
   }
   storeMedicine(database, plan.previous, plan.medicine);
   applyDosePlan(database, plan.dosePlan);
-  saveSupply(database, plan.medicine.id, draft.supply, time.nowMs);
+  saveSupply(database, plan.medicine.id, draft.supply, time);
+  if (plan.kind === 'change' || plan.kind === 'resume') {
+    updateSupply(database, { id: plan.medicine.id, refillNotificationAt: null });
+  }
   return plan.medicine.id;
 }

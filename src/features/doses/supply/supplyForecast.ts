@@ -1,3 +1,4 @@
+import { useDatabaseQuery } from '../../../shared/database/useDatabaseQuery';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import { addDays, type LocalDate } from '../../../shared/time/localDate';
@@ -10,9 +11,9 @@ import {
 } from '../../medicines/regimen/regimenHistory';
 import { getLargestDose } from '../../medicines/schedule/doseRange';
 import { listSupplies, type Supply } from '../../medicines/supply/supplyRepository';
+import { getUnitsForDose } from '../../medicines/supply/supplyUnits';
 import { readStoredDoses } from '../scheduling/dosePlanRepository';
 import { createAvailableDoseTest } from '../scheduling/planDoseEvents';
-import { getUnitsForDose } from './supplyUsage';
 
 const FORECAST_DAY_COUNT = 365;
 /** An as-needed medicine has no run-out date, so it needs a refill at this many doses. */
@@ -90,4 +91,16 @@ export function listSupplyForecasts(database: Database, time: CurrentTime): Supp
 
 export function needsRefill({ refillDate }: SupplyForecast, today: LocalDate): boolean {
   return refillDate !== null && refillDate <= today;
+}
+
+/** The supplies that need a refill or a recount. Empty until the forecasts are read. */
+export function useSuppliesNeedingAction(): SupplyForecast[] {
+  const { data = [] } = useDatabaseQuery(['doses', 'suppliesNeedingAction'], (database, time) =>
+    listSupplyForecasts(database, time).filter(
+      forecast =>
+        needsRefill(forecast, time.today) ||
+        (forecast.supply.needsRecount === 1 && isInUseOnDate(forecast.medicine, time.today)),
+    ),
+  );
+  return data;
 }

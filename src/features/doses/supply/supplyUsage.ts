@@ -1,46 +1,38 @@
 import { roundAmount } from '../../../shared/numbers/roundAmount';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
-import { type Dose, isCountedUnit } from '../../medicines/dose';
 import { getMedicine } from '../../medicines/medicineRepository';
-import type { RegimenRules } from '../../medicines/regimen/regimen';
-import { findSupply, updateSupply } from '../../medicines/supply/supplyRepository';
-import { type DoseEvent, type DoseRecord, getTakenDose } from '../doseEvent';
+import { findSupply, type Supply, updateSupply } from '../../medicines/supply/supplyRepository';
+import { getUnitsForDose } from '../../medicines/supply/supplyUnits';
+import type { DoseEvent } from '../doseEvent';
 import { getDoseVersion } from '../doseGap';
 
-/** The units of the supply that `dose` uses under `regimen`. */
-export function getUnitsForDose(regimen: RegimenRules, { doseAmount, doseUnit }: Dose): number {
-  if (doseUnit === regimen.doseUnit && regimen.amountPerSupplyUnit !== null) {
-    return doseAmount / regimen.amountPerSupplyUnit;
-  }
-  return isCountedUnit(doseUnit) ? doseAmount : 1;
+/** Whether the count of `supply` was made before the taken dose `next`, and so still includes it. */
+function isTakenAfterCount(supply: Supply, previous: DoseEvent, next: DoseEvent): boolean {
+  const isSameRecord = previous.resolution === 'taken' && previous.actedAt === next.actedAt;
+  // `storeSupplyCount` clears `supplyUnitsUsed`, which also orders a dose and a count of one instant.
+  return isSameRecord ? previous.supplyUnitsUsed > 0 : (next.actedAt ?? 0) >= supply.countedAt;
 }
 
-/** Removes a taken dose from the supply, or returns it. Returns the new `supplyUnitsUsed`. */
-export function adjustSupply(
-  database: Database,
-  event: DoseEvent,
-  record: Pick<DoseRecord, 'resolution' | 'actedAt' | 'takenAmount'>,
-): number {
-  const isTaken = record.resolution === 'taken';
-  if (isTaken === (event.resolution === 'taken') && record.takenAmount === event.takenAmount) {
-    return event.supplyUnitsUsed;
-  }
-  const supply = findSupply(database, event.medicineId);
+/** Applies the change of a dose's record to the supply, and returns the new `supplyUnitsUsed`. */
+export function adjustSupply(database: Database, previous: DoseEvent, next: DoseEvent): number {
+  const supply = findSupply(database, next.medicineId);
   if (supply === null) {
     return 0;
   }
-  const version = getDoseVersion(getMedicine(database, event.medicineId, event.localDate), event);
-  const availableUnits = supply.remainingUnits + event.supplyUnitsUsed;
-  const takenDose = getTakenDose({ ...event, ...record });
-  const usedUnits = Math.min(isTaken ? getUnitsForDose(version, takenDose) : 0, availableUnits);
-  updateSupply(database, {
-    id: supply.id,
-    remainingUnits: roundAmount(availableUnits - usedUnits),
-  });
+  let usedUnits = 0;
+  if (next.resolution === 'taken' && isTakenAfterCount(supply, previous, next)) {
+    const version = getDoseVersion(getMedicine(database, next.medicineId, next.localDate), next);
+    usedUnits = getUnitsForDose(version, {
+      ...next,
+      doseAmount: next.takenAmount ?? next.doseAmount,
+    });
+  }
+  const remainingUnits = roundAmount(supply.remainingUnits + previous.supplyUnitsUsed - usedUnits);
+  updateSupply(database, { id: supply.id, remainingUnits });
   return usedUnits;
 }
 
-/** Whether undoing or deleting `event` would raise the count of its supply. */
+/** Whether undoing or deleting the changeable dose `event` raises its medicine's count. */
 export function isReturnableToSupply(database: Database, event: DoseEvent): boolean {
   return event.supplyUnitsUsed > 0 && findSupply(database, event.medicineId) !== null;
 }

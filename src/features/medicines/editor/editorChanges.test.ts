@@ -1,12 +1,15 @@
 import { buildEditorValues, buildSavedMedicine } from '../../../../test/builders/buildEditorValues';
 import {
+  applyHourInterval,
   applyTimePreset,
-  getStartDate,
+  getDefaultFirstDoseTime,
+  selectAmountKind,
   selectRepeatKind,
   setDoseTime,
-  setIsSupplyTracked,
+  toggleNoteSentence,
 } from './editorChanges';
-import { createSavedValues } from './editorValues';
+import { createSavedValues } from './editorSource';
+import { getStartDate } from './editorValues';
 
 const TODAY = '2027-02-01';
 
@@ -46,40 +49,77 @@ describe('dose times', () => {
   });
 });
 
+describe('every few hours', () => {
+  it.each([
+    [8, '14:00', ['06:00', '14:00', '22:00']],
+    [6, '23:30', ['05:30', '11:30', '17:30', '23:30']],
+    [12, '12:00', ['00:00', '12:00']],
+  ])('stores every %d hours from %s as %j', (hours, firstDoseTime, expectedTimes) => {
+    const { doseTimes } = applyHourInterval(buildEditorValues(), hours, firstDoseTime);
+
+    expect(doseTimes.map(doseTime => doseTime.localTime)).toEqual(expectedTimes);
+  });
+
+  it.each([
+    ['14:00', '14:00'],
+    ['14:01', '14:05'],
+    ['23:58', '23:55'],
+  ])('at %s proposes a first dose at %s', (currentTime, expectedTime) => {
+    expect(getDefaultFirstDoseTime(currentTime)).toBe(expectedTime);
+  });
+
+  it('keeps the first dose when its time moves earlier', () => {
+    const values = buildEditorValues(applyHourInterval(buildEditorValues(), 8, '14:00'));
+
+    expect(setDoseTime(values, 1, '13:00').firstDoseTime).toBe('13:00');
+  });
+});
+
 describe('the start date of a medicine taken since November', () => {
   const saved = buildSavedMedicine({ startDate: '2026-11-01' });
   const values = createSavedValues(saved, TODAY);
 
-  function selectKind(currentValues, kind) {
-    return { ...currentValues, ...selectRepeatKind(currentValues, kind) };
-  }
-
   it.each([
-    ['taper', '2027-02-01'],
-    ['cycle', '2027-02-01'],
-    ['weekdays', '2026-11-01'],
-  ])('after choosing %s is %s', (kind, expectedDate) => {
-    expect(getStartDate(selectKind(values, kind), saved, TODAY)).toBe(expectedDate);
-  });
-
-  it('is restored when the saved kind is chosen again', () => {
-    const taperValues = selectKind(values, 'taper');
-
-    expect(getStartDate(selectKind(taperValues, 'daily'), saved, TODAY)).toBe('2026-11-01');
-  });
-
-  it('stays as the user picked it', () => {
-    expect(
-      getStartDate(selectKind({ ...values, startDate: '2027-01-29' }, 'taper'), saved, TODAY),
-    ).toBe('2027-01-29');
+    [{ amountKind: 'steps' }, '2027-02-01'],
+    [{ repeatKind: 'cycle' }, '2027-02-01'],
+    [{ repeatKind: 'weekdays' }, '2026-11-01'],
+    [{ amountKind: 'steps', startDate: '2027-01-29' }, '2027-01-29'],
+  ])('after the change %j is %s', (changes, expectedDate) => {
+    expect(getStartDate({ ...values, ...changes }, saved, TODAY)).toBe(expectedDate);
   });
 });
 
+it('keeps the repeat when steps are chosen', () => {
+  const values = buildEditorValues({ repeatKind: 'weekly' });
+
+  expect({ ...values, ...selectAmountKind(values, 'steps') }.repeatKind).toBe('weekly');
+});
+
+it('keeps the steps when a repeat is chosen', () => {
+  const values = buildEditorValues({ amountKind: 'steps' });
+
+  expect({ ...values, ...selectRepeatKind(values, 'interval') }.amountKind).toBe('steps');
+});
+
+it('gives no amount to the weekdays that had no dose', () => {
+  const values = buildEditorValues({ repeatKind: 'weekdays', weekdays: [1, 4] });
+
+  expect(selectAmountKind(values, 'byWeekday').weekdayAmounts).toEqual([
+    '500',
+    0,
+    0,
+    '500',
+    0,
+    0,
+    0,
+  ]);
+});
+
 it.each([
-  [{ doseAmount: '500', doseUnit: 'mg' }, 1],
-  [{ doseAmount: '2', doseUnit: 'puff' }, '2'],
-  [{ repeatKind: 'taper' }, ''],
-  [{ unitsPerDose: '0.5' }, '0.5'],
-])('starts tracking %j with unitsPerDose %j', (overrides, expectedUnits) => {
-  expect(setIsSupplyTracked(buildEditorValues(overrides), true).unitsPerDose).toBe(expectedUnits);
+  ['', 'With food'],
+  ['Swallow whole.', 'Swallow whole. With food'],
+  ['With food. At bedtime', 'At bedtime'],
+  ['Empty stomach', 'With food'],
+])('toggles "With food" in the notes "%s"', (notes, expectedNotes) => {
+  expect(toggleNoteSentence(notes, 'With food', 'Empty stomach')).toBe(expectedNotes);
 });

@@ -1,15 +1,19 @@
+import compact from 'lodash/compact';
+import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 
-import { getLaterDate, type LocalDate } from '../../../shared/time/localDate';
-import type { LocalTime } from '../../../shared/time/localTime';
-import type { DoseUnit } from '../dose';
+import { MINUTES_PER_HOUR } from '../../../shared/time/durations';
+import { WEEKDAYS } from '../../../shared/time/localDate';
+import { fromMinuteOfDay, getMinuteOfDay, type LocalTime } from '../../../shared/time/localTime';
 import {
+  type AmountKind,
   type DoseTimeInput,
+  type EditorChanges,
   type EditorValues,
-  hasVaryingAmounts,
+  hasDoseTimes,
+  isBlankInput,
   type NumberInput,
   type RepeatKind,
-  type SavedMedicine,
 } from './editorValues';
 
 export const TIME_PRESETS = {
@@ -21,27 +25,54 @@ export const TIME_PRESETS = {
 
 export type TimePreset = keyof typeof TIME_PRESETS;
 
-/** The dose units in which a supply is usually counted too. */
-const COUNTABLE_UNITS: DoseUnit[] = ['ml', 'pill', 'drop', 'puff', 'unit'];
+/** Each divides a day, so that every day has the same times. */
+export const HOUR_INTERVALS = [3, 4, 6, 8, 12];
 
-type EditorChanges = Partial<EditorValues>;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+const FIRST_DOSE_STEP_MINUTES = 5;
+const NOTE_SEPARATOR = '. ';
 
-/** Keeps the user's own times if their count already matches, and guesses no amount. */
-export function applyTimePreset({ doseTimes }: EditorValues, preset: TimePreset): EditorChanges {
+/** A time that stays keeps its id and its amount. No amount is guessed for a new one. */
+function replaceTimes({ doseTimes }: EditorValues, localTimes: LocalTime[]): DoseTimeInput[] {
+  return localTimes.map(
+    localTime =>
+      doseTimes.find(doseTime => doseTime.localTime === localTime) ?? {
+        id: null,
+        localTime,
+        doseAmount: '',
+      },
+  );
+}
+
+/** Keeps the user's own times if their count already matches. */
+export function applyTimePreset(values: EditorValues, preset: TimePreset): EditorChanges {
   const presetTimes = TIME_PRESETS[preset];
-  if (presetTimes.length === doseTimes.length) {
-    return {};
-  }
-  return {
-    doseTimes: presetTimes.map(
-      localTime =>
-        doseTimes.find(doseTime => doseTime.localTime === localTime) ?? {
-          id: null,
-          localTime,
-          doseAmount: '',
-        },
-    ),
-  };
+  return presetTimes.length === values.doseTimes.length
+    ? {}
+    : { doseTimes: replaceTimes(values, presetTimes), firstDoseTime: null };
+}
+
+/** `currentTime` rounded up to 5 minutes, but not into the next day. */
+export function getDefaultFirstDoseTime(currentTime: LocalTime): LocalTime {
+  const minuteOfDay =
+    Math.ceil(getMinuteOfDay(currentTime) / FIRST_DOSE_STEP_MINUTES) * FIRST_DOSE_STEP_MINUTES;
+  return fromMinuteOfDay(Math.min(minuteOfDay, MINUTES_PER_DAY - FIRST_DOSE_STEP_MINUTES));
+}
+
+/** The times of the 24 hours from `firstDoseTime`, in the order in which they are taken. */
+export function listIntervalTimes(intervalHours: number, firstDoseTime: LocalTime): LocalTime[] {
+  return range(0, MINUTES_PER_DAY, intervalHours * MINUTES_PER_HOUR).map(offset =>
+    fromMinuteOfDay((getMinuteOfDay(firstDoseTime) + offset) % MINUTES_PER_DAY),
+  );
+}
+
+export function applyHourInterval(
+  values: EditorValues,
+  intervalHours: number,
+  firstDoseTime: LocalTime,
+): EditorChanges {
+  const localTimes = listIntervalTimes(intervalHours, firstDoseTime).sort();
+  return { doseTimes: replaceTimes(values, localTimes), firstDoseTime };
 }
 
 /** An `index` past the end adds a time. A moved time keeps its id and its amount. */
@@ -51,75 +82,91 @@ export function setDoseTime(
   localTime: LocalTime,
 ): EditorChanges {
   const doseTimes: DoseTimeInput[] = [...values.doseTimes];
+  const isFirstDose = doseTimes[index]?.localTime === values.firstDoseTime;
   doseTimes[index] = { id: null, doseAmount: '', ...doseTimes[index], localTime };
-  return { doseTimes: sortBy(doseTimes, doseTime => doseTime.localTime) };
+  return {
+    doseTimes: sortBy(doseTimes, doseTime => doseTime.localTime),
+    firstDoseTime: isFirstDose ? localTime : values.firstDoseTime,
+  };
 }
 
-function fillBlankAmount(amount: NumberInput, values: EditorValues): NumberInput {
-  return amount === '' ? values.doseAmount : amount;
+/** Steps stay with every repeat that has times. Amounts by weekday say which days by themselves. */
+export function selectRepeatKind(values: EditorValues, repeatKind: RepeatKind): EditorChanges {
+  if (repeatKind === 'asNeeded') {
+    const courseUnit = values.courseUnit === 'doses' ? null : values.courseUnit;
+    return { repeatKind, amountKind: 'fixed', firstDoseTime: null, courseUnit };
+  }
+  return values.amountKind === 'byWeekday' ? { repeatKind, amountKind: 'fixed' } : { repeatKind };
 }
 
-export function setHasTimeAmounts(values: EditorValues, hasTimeAmounts: boolean): EditorChanges {
-  const doseTimes = values.doseTimes.map(doseTime => ({
-    ...doseTime,
-    doseAmount: fillBlankAmount(doseTime.doseAmount, values),
-  }));
-  return { hasTimeAmounts, doseTimes };
+/** Whether `amountKind` can be chosen without changing the days that have doses. */
+export function allowsAmountKind(values: EditorValues, amountKind: AmountKind): boolean {
+  return amountKind === 'byWeekday'
+    ? values.repeatKind === 'daily' || values.repeatKind === 'weekdays'
+    : amountKind === 'fixed' || hasDoseTimes(values);
 }
 
 /** A kind with amounts of its own starts from the dose that was already entered. */
-function prefillAmounts(values: EditorValues, repeatKind: RepeatKind): EditorChanges {
-  if (repeatKind === 'weekdayAmounts') {
-    return { weekdayAmounts: values.weekdayAmounts.map(amount => fillBlankAmount(amount, values)) };
+export function selectAmountKind(values: EditorValues, amountKind: AmountKind): EditorChanges {
+  const { repeatKind, weekdays, steps } = values;
+  const fillAmount = (amount: NumberInput = ''): NumberInput =>
+    isBlankInput(amount) ? values.doseAmount : amount;
+
+  switch (amountKind) {
+    case 'fixed':
+      return { amountKind };
+    case 'byTime':
+      return {
+        amountKind,
+        doseTimes: values.doseTimes.map(time => ({
+          ...time,
+          doseAmount: fillAmount(time.doseAmount),
+        })),
+      };
+    case 'byWeekday': {
+      const doseWeekdays = repeatKind === 'weekdays' && weekdays.length > 0 ? weekdays : WEEKDAYS;
+      const weekdayAmounts = WEEKDAYS.map((weekday, index) =>
+        doseWeekdays.includes(weekday) ? fillAmount(values.weekdayAmounts[index]) : 0,
+      );
+      return { amountKind, repeatKind: 'daily', weekdayAmounts };
+    }
+    case 'steps': {
+      const startsInWeeks =
+        repeatKind === 'weekly' && steps.every(step => isBlankInput(step.duration));
+      return {
+        amountKind,
+        steps: steps.map((step, index) =>
+          index === 0 ? { ...step, doseAmount: fillAmount(step.doseAmount) } : step,
+        ),
+        stepUnit: startsInWeeks ? 'weeks' : values.stepUnit,
+      };
+    }
   }
-  if (repeatKind === 'taper') {
-    const steps = values.steps.map((step, index) =>
-      index === 0 ? { ...step, doseAmount: fillBlankAmount(step.doseAmount, values) } : step,
-    );
-    return { steps };
-  }
-  return {};
 }
 
-/** The start date to display. A cycle or a taper that replaces another schedule begins today. */
-export function getStartDate(
-  { startDate, repeatKind }: EditorValues,
-  saved: SavedMedicine | null,
-  today: LocalDate,
-): LocalDate {
-  if (startDate !== null || saved === null) {
-    return startDate ?? today;
-  }
-  const { schedule } = saved.version;
-  const newStartDate = getLaterDate(schedule.startDate, today);
-  if (repeatKind === 'taper') {
-    return schedule.stepsStart?.localDate ?? newStartDate;
-  }
-  if (repeatKind === 'cycle') {
-    return (schedule.days.kind === 'cycle' ? schedule.anchorDate : null) ?? newStartDate;
-  }
-  return schedule.startDate;
-}
-
-export function selectRepeatKind(values: EditorValues, repeatKind: RepeatKind): EditorChanges {
-  return { repeatKind, ...prefillAmounts(values, repeatKind) };
-}
-
-/** The steps of a taper usually last equally long, so the new one copies the last day count. */
+/** The steps of a taper usually last equally long, so the new one copies the last duration. */
 export function addTaperStep({ steps }: EditorValues): EditorChanges {
-  const dayCount = steps[steps.length - 1]?.dayCount ?? '';
-  return { steps: [...steps, { doseAmount: '', dayCount }] };
+  return { steps: [...steps, { doseAmount: '', duration: steps.at(-1)?.duration ?? '' }] };
 }
 
-function suggestUnitsPerDose(values: EditorValues): NumberInput {
-  if (hasVaryingAmounts(values)) {
-    return '';
-  }
-  return COUNTABLE_UNITS.includes(values.doseUnit) ? values.doseAmount : 1;
+function splitNotes(notes: string): string[] {
+  return compact(notes.trim().replace(/\.$/, '').split(NOTE_SEPARATOR));
 }
 
-export function setIsSupplyTracked(values: EditorValues, isSupplyTracked: boolean): EditorChanges {
-  const unitsPerDose =
-    values.unitsPerDose === '' ? suggestUnitsPerDose(values) : values.unitsPerDose;
-  return { isSupplyTracked, unitsPerDose };
+/** Matches a whole sentence, so that "Not with food" does not count as "With food". */
+export function hasNoteSentence(notes: string, sentence: string): boolean {
+  return splitNotes(notes).includes(sentence);
+}
+
+/** Removes `sentence` from `notes`, or else adds it in place of `oppositeSentence`. */
+export function toggleNoteSentence(
+  notes: string,
+  sentence: string,
+  oppositeSentence?: string,
+): string {
+  const otherSentences = splitNotes(notes).filter(other => other !== sentence);
+  const sentences = hasNoteSentence(notes, sentence)
+    ? otherSentences
+    : [...otherSentences.filter(other => other !== oppositeSentence), sentence];
+  return sentences.join(NOTE_SEPARATOR);
 }

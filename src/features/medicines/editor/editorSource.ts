@@ -1,18 +1,21 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import minBy from 'lodash/minBy';
+import pick from 'lodash/pick';
 
+import { useDatabaseQuery } from '../../../shared/database/useDatabaseQuery';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { ShapeColor } from '../../../shared/theme/shapeColors';
 import { SHAPE_NAMES } from '../../../shared/theme/shapeNames';
 import type { CurrentTime } from '../../../shared/time/currentTime';
+import type { LocalDate } from '../../../shared/time/localDate';
+import { isCountedUnit } from '../dose';
+import { DETAIL_FIELDS } from '../medicine';
 import { getMedicine, listMedicineRecords } from '../medicineRepository';
-import { getVersionOnDate } from '../regimen/regimenHistory';
+import { findPauseOnDate, getVersionOnDate, listPlannedVersions } from '../regimen/regimenHistory';
 import { findSupply } from '../supply/supplyRepository';
-import {
-  createBlankValues,
-  createSavedValues,
-  type EditorValues,
-  type SavedMedicine,
-} from './editorValues';
+import { createBlankValues, type EditorValues, type SavedMedicine } from './editorValues';
+import { getAmountRuleForm, getDayRuleForm } from './ruleForms';
+import { isSavedUnitPicked } from './unitChanges';
 
 export interface EditorSource {
   /** `null` for a new medicine. */
@@ -41,23 +44,77 @@ function getLeastUsedOption<Option>(
   return minBy(options, countUses) ?? options[0];
 }
 
-/** A `medicineId` of `null` starts a new medicine, with the least used shape and color. */
+export function createSavedValues(medicine: SavedMedicine, today: LocalDate): EditorValues {
+  const { version, supply } = medicine;
+  const { strength, doseUnit, amountPerSupplyUnit } = version;
+  const { days, amounts, doseTimes, endDate, courseLength } = version.schedule;
+  const blankValues = createBlankValues(medicine, today);
+  const isCountedInPackages = isCountedUnit(doseUnit) && (amountPerSupplyUnit ?? 1) !== 1;
+  const hasOwnSupplyUnit = isCountedInPackages || !isCountedUnit(doseUnit);
+
+  return {
+    ...blankValues,
+    ...pick(medicine, DETAIL_FIELDS),
+    ...getDayRuleForm(days.kind).toValues(days),
+    ...getAmountRuleForm(amounts.kind).toValues(amounts),
+    repeatKind: days.kind,
+    amountKind: amounts.kind,
+    strength,
+    doseUnit,
+    isUnitPicked: isSavedUnitPicked(medicine.form, doseUnit),
+    doseTimes:
+      doseTimes.length > 0
+        ? doseTimes.map(doseTime => ({ ...doseTime, doseAmount: doseTime.doseAmount ?? '' }))
+        : blankValues.doseTimes,
+    endDate,
+    courseUnit: courseLength?.unit ?? null,
+    courseCount: courseLength?.count ?? '',
+    isActive: findPauseOnDate(medicine, today) === null,
+    isSupplyTracked: supply !== null,
+    isCountedInPackages,
+    amountPerSupplyUnit: (hasOwnSupplyUnit ? amountPerSupplyUnit : null) ?? '',
+    refillLeadDays: supply?.refillLeadDays ?? blankValues.refillLeadDays,
+  };
+}
+
+export interface EditorTarget {
+  medicineId: string;
+  /** Opens that planned change instead of the version in force. */
+  plannedVersionId?: string;
+}
+
+function readSavedMedicine(
+  database: Database,
+  { medicineId, plannedVersionId }: EditorTarget,
+  today: LocalDate,
+): SavedMedicine {
+  const medicine = getMedicine(database, medicineId, today);
+  const plannedVersion = listPlannedVersions(medicine, today).find(
+    ({ id }) => id === plannedVersionId,
+  );
+  return {
+    ...medicine,
+    version: plannedVersion ?? getVersionOnDate(medicine, today),
+    isVersionPlanned: plannedVersion !== undefined,
+    supply: findSupply(database, medicineId),
+  };
+}
+
+/** A `target` of `null` starts a new medicine, with the least used shape and color. */
 export function readEditorSource(
   database: Database,
   { today }: CurrentTime,
-  medicineId: string | null,
+  target: EditorTarget | null,
 ): EditorSource {
-  const otherMedicines = listMedicineRecords(database).filter(({ id }) => id !== medicineId);
+  const otherMedicines = listMedicineRecords(database).filter(
+    ({ id }) => id !== target?.medicineId,
+  );
   const otherMedicineNames = otherMedicines.map(medicine => medicine.name);
-  if (medicineId !== null) {
-    const medicine = getMedicine(database, medicineId, today);
-    const saved = {
-      ...medicine,
-      version: getVersionOnDate(medicine, today),
-      supply: findSupply(database, medicineId),
-    };
+  if (target !== null) {
+    const saved = readSavedMedicine(database, target, today);
     return { saved, initialValues: createSavedValues(saved, today), otherMedicineNames };
   }
+
   const usedShapes = otherMedicines.map(medicine => medicine.shape);
   const usedColors = otherMedicines.map(medicine => medicine.color);
   const appearance = {
@@ -65,4 +122,10 @@ export function readEditorSource(
     color: getLeastUsedOption(COLOR_ORDER, usedColors),
   };
   return { saved: null, initialValues: createBlankValues(appearance, today), otherMedicineNames };
+}
+
+export function useEditorSource(target: EditorTarget | null): UseQueryResult<EditorSource> {
+  return useDatabaseQuery(['doses', 'editorSource', target], (database, time) =>
+    readEditorSource(database, time, target),
+  );
 }

@@ -1,15 +1,12 @@
-import pick from 'lodash/pick';
-import round from 'lodash/round';
-
-import { roundAmount } from '../../../shared/numbers/roundAmount';
-import { MINUTES_PER_HOUR } from '../../../shared/time/durations';
 import {
   getDayOfMonth,
+  getLaterDate,
   type LocalDate,
   type Weekday,
   WEEKDAYS,
 } from '../../../shared/time/localDate';
 import type { LocalTime } from '../../../shared/time/localTime';
+import { isCountedUnit } from '../dose';
 import {
   DETAIL_FIELDS,
   type Medicine,
@@ -18,14 +15,22 @@ import {
   type SupplyDraft,
 } from '../medicine';
 import type { RegimenVersion } from '../regimen/regimen';
-import { findPauseOnDate } from '../regimen/regimenHistory';
-import { getDoseRange } from '../schedule/doseRange';
-import type { AmountRule, DayRule, DoseTimeDraft } from '../schedule/schedule';
+import type {
+  AmountRule,
+  CourseLength,
+  DayRule,
+  DoseTimeDraft,
+  ScheduleDraft,
+} from '../schedule/schedule';
 
 /** Typed text, or a stored number that the user has not edited and that is therefore not parsed. */
 export type NumberInput = string | number;
 
-export type RepeatKind = Exclude<DayRule['kind'], 'weekly'> | 'weekdayAmounts' | 'taper';
+export type RepeatKind = DayRule['kind'];
+export type AmountKind = AmountRule['kind'];
+
+export const DAYS_PER_STEP_UNIT = { days: 1, weeks: 7 };
+export const DEFAULT_REFILL_LEAD_DAYS = 7;
 
 export interface DoseTimeInput {
   id: DoseTimeDraft['id'];
@@ -36,60 +41,87 @@ export interface DoseTimeInput {
 export interface SavedMedicine extends Medicine {
   /** The version on which the editor was opened. */
   version: RegimenVersion;
+  /** Whether `version` is a planned change, which a save then replaces. */
+  isVersionPlanned: boolean;
   supply: SupplyDraft | null;
 }
 
 /** The fields that the editor and a draft hold in the same form. */
 export const SHARED_FIELDS = [...DETAIL_FIELDS, 'strength', 'doseUnit', 'isActive'] as const;
 
-/** Holds the fields of every repeat kind, so that switching between kinds loses no input. */
-export interface EditorValues extends Pick<MedicineDraft, (typeof SHARED_FIELDS)[number]> {
-  doseAmount: NumberInput;
+/** Holds the fields of every kind of rule, so that switching between kinds loses no input. */
+export interface EditorValues
+  extends
+    Pick<MedicineDraft, (typeof SHARED_FIELDS)[number]>,
+    Pick<ScheduleDraft, 'startDate' | 'firstDoseTime' | 'endDate'> {
+  /** Until it is true, `doseUnit` follows `form` and `strength`. */
+  isUnitPicked: boolean;
   doseTimes: DoseTimeInput[];
-  hasTimeAmounts: boolean;
-  /** `null` until the user picks one. */
-  startDate: LocalDate | null;
-  endDate: LocalDate | null;
+
   repeatKind: RepeatKind;
   weekdays: Weekday[];
   intervalDays: NumberInput;
-  /** Seven amounts, Monday first. 0 is a day without a dose. */
-  weekdayAmounts: NumberInput[];
+  intervalWeeks: NumberInput;
+  intervalMonths: NumberInput;
+  dayOfMonth: NumberInput;
   onDayCount: NumberInput;
   offDayCount: NumberInput;
-  steps: { doseAmount: NumberInput; dayCount: NumberInput }[];
-  dayOfMonth: NumberInput;
   minGapHours: NumberInput;
   maxDosesPer24Hours: NumberInput;
+
+  amountKind: AmountKind;
+  doseAmount: NumberInput;
+  /** Seven amounts, Monday first. 0 is a day without a dose. */
+  weekdayAmounts: NumberInput[];
+  /** Each `duration` is in `stepUnit`. */
+  steps: { doseAmount: NumberInput; duration: NumberInput }[];
+  stepUnit: keyof typeof DAYS_PER_STEP_UNIT;
+  isLastStepEndless: boolean;
+
+  /** The unit of `courseCount`, or `null` if the course is not counted. */
+  courseUnit: CourseLength['unit'] | null;
+  courseCount: NumberInput;
+
   isSupplyTracked: boolean;
   remainingUnits: NumberInput;
-  unitsPerDose: NumberInput;
+  /** Whether a supply that could be counted in `doseUnit` is counted in packages instead. */
+  isCountedInPackages: boolean;
+  amountPerSupplyUnit: NumberInput;
   refillLeadDays: NumberInput;
 }
 
-export const DEFAULT_REFILL_LEAD_DAYS = 7;
+export type EditorChanges = Partial<EditorValues>;
 
-// Two decimals of an hour convert back to the same whole minute.
-const HOUR_FRACTION_DIGITS = 2;
+export function isBlankInput(input: NumberInput): boolean {
+  return String(input).trim() === '';
+}
 
 export function hasDoseTimes({ repeatKind }: EditorValues): boolean {
   return repeatKind !== 'asNeeded';
 }
 
-function hasAmountsByDate({ repeatKind }: EditorValues): boolean {
-  return repeatKind === 'taper' || repeatKind === 'weekdayAmounts';
+export function needsAmountPerSupplyUnit({ doseUnit, isCountedInPackages }: EditorValues): boolean {
+  return isCountedInPackages || !isCountedUnit(doseUnit);
 }
 
-export function allowsTimeAmounts(values: EditorValues): boolean {
-  return hasDoseTimes(values) && !hasAmountsByDate(values);
-}
-
-export function usesTimeAmounts(values: EditorValues): boolean {
-  return values.hasTimeAmounts && allowsTimeAmounts(values);
-}
-
-export function hasVaryingAmounts(values: EditorValues): boolean {
-  return hasAmountsByDate(values) || usesTimeAmounts(values);
+/** The start date to display. A cycle or a taper that replaces another schedule begins today. */
+export function getStartDate(
+  { startDate, repeatKind, amountKind }: EditorValues,
+  saved: SavedMedicine | null,
+  today: LocalDate,
+): LocalDate {
+  if (startDate !== null || saved === null) {
+    return startDate ?? today;
+  }
+  const { schedule, effectiveDate } = saved.version;
+  const newStartDate = getLaterDate(effectiveDate, today);
+  if (amountKind === 'steps') {
+    return schedule.stepsStart?.localDate ?? newStartDate;
+  }
+  if (repeatKind === 'cycle') {
+    return (schedule.days.kind === 'cycle' ? schedule.anchorDate : null) ?? newStartDate;
+  }
+  return schedule.startDate;
 }
 
 export function createBlankValues(
@@ -98,105 +130,48 @@ export function createBlankValues(
 ): EditorValues {
   return {
     name: '',
+    strength: '',
     form: 'tablet',
     shape,
     color,
     pillShape: null,
     primaryColor: null,
     secondaryColor: null,
-    purpose: '',
-    doseAmount: '',
-    doseUnit: 'mg',
-    strength: '',
     notes: '',
+    purpose: '',
     reminderStyle: 'standard',
     isActive: true,
+    doseUnit: 'mg',
+    isUnitPicked: false,
     doseTimes: [{ id: null, localTime: '08:00', doseAmount: '' }],
-    hasTimeAmounts: false,
     startDate: null,
+    firstDoseTime: null,
     endDate: null,
     repeatKind: 'daily',
     weekdays: [],
     intervalDays: 2,
-    weekdayAmounts: WEEKDAYS.map(() => ''),
+    intervalWeeks: 1,
+    intervalMonths: 1,
+    dayOfMonth: getDayOfMonth(today),
     onDayCount: 21,
     offDayCount: 7,
-    steps: [
-      { doseAmount: '', dayCount: '' },
-      { doseAmount: '', dayCount: '' },
-    ],
-    dayOfMonth: getDayOfMonth(today),
     minGapHours: '',
     maxDosesPer24Hours: '',
+    amountKind: 'fixed',
+    doseAmount: '',
+    weekdayAmounts: WEEKDAYS.map(() => ''),
+    steps: [
+      { doseAmount: '', duration: '' },
+      { doseAmount: '', duration: '' },
+    ],
+    stepUnit: 'days',
+    isLastStepEndless: false,
+    courseUnit: null,
+    courseCount: '',
     isSupplyTracked: false,
     remainingUnits: '',
-    unitsPerDose: '',
+    isCountedInPackages: false,
+    amountPerSupplyUnit: '',
     refillLeadDays: DEFAULT_REFILL_LEAD_DAYS,
-  };
-}
-
-function getDayValues(days: DayRule): Partial<EditorValues> {
-  if (days.kind === 'asNeeded') {
-    const { minGapMinutes, maxDosesPer24Hours } = days;
-    return {
-      repeatKind: days.kind,
-      minGapHours:
-        minGapMinutes === null ? '' : round(minGapMinutes / MINUTES_PER_HOUR, HOUR_FRACTION_DIGITS),
-      maxDosesPer24Hours: maxDosesPer24Hours ?? '',
-    };
-  }
-  if (days.kind === 'weekly') {
-    return { repeatKind: 'interval', intervalDays: days.intervalWeeks * WEEKDAYS.length };
-  }
-  const { kind, ...fields } = days;
-  return { repeatKind: kind, ...fields };
-}
-
-function getAmountValues(amounts: AmountRule): Partial<EditorValues> {
-  switch (amounts.kind) {
-    case 'fixed':
-      return { doseAmount: amounts.doseAmount };
-    case 'byTime':
-      return { hasTimeAmounts: true };
-    case 'byWeekday': {
-      const weekdayAmounts = WEEKDAYS.map(
-        weekday => amounts.weekdayAmounts.find(entry => entry.weekday === weekday)?.doseAmount ?? 0,
-      );
-      return { repeatKind: 'weekdayAmounts', weekdayAmounts };
-    }
-    case 'steps': {
-      const steps = amounts.steps.map(step => ({ ...step, dayCount: step.dayCount ?? '' }));
-      return { repeatKind: 'taper', steps };
-    }
-  }
-}
-
-export function getSavedUnitsPerDose({ version }: SavedMedicine): NumberInput {
-  const { amountPerSupplyUnit } = version;
-  return amountPerSupplyUnit === null
-    ? ''
-    : roundAmount(getDoseRange(version).maxDoseAmount / amountPerSupplyUnit);
-}
-
-export function createSavedValues(medicine: SavedMedicine, today: LocalDate): EditorValues {
-  const { version, supply } = medicine;
-  const { schedule } = version;
-  const doseTimes = schedule.doseTimes.map(doseTime => ({
-    ...doseTime,
-    doseAmount: doseTime.doseAmount ?? '',
-  }));
-  const blankValues = createBlankValues(medicine, today);
-  return {
-    ...blankValues,
-    ...pick(medicine, DETAIL_FIELDS),
-    ...pick(version, 'strength', 'doseUnit'),
-    ...getDayValues(schedule.days),
-    ...getAmountValues(schedule.amounts),
-    ...pick(supply, 'remainingUnits', 'refillLeadDays'),
-    unitsPerDose: getSavedUnitsPerDose(medicine),
-    doseTimes: doseTimes.length > 0 ? doseTimes : blankValues.doseTimes,
-    endDate: schedule.endDate,
-    isActive: findPauseOnDate(medicine, today) === null,
-    isSupplyTracked: supply !== null,
   };
 }

@@ -1,7 +1,7 @@
 import { buildEditorValues, buildSavedMedicine } from '../../../../test/builders/buildEditorValues';
 import { buildLocalization } from '../../../../test/builders/buildLocalization';
 import { createUnchangedDraft } from '../medicine';
-import { createSavedValues } from './editorValues';
+import { createSavedValues } from './editorSource';
 import { parseEditorValues } from './parseEditorValues';
 
 const LOCALES = [
@@ -79,14 +79,30 @@ it.each([
   ['endDate', 'The end can’t be before the start', { endDate: '2027-01-31' }],
   ['weekdays', 'Choose at least one day', { repeatKind: 'weekdays' }],
   ['intervalDays', 'Enter at least 2', { repeatKind: 'interval', intervalDays: '1' }],
-  ['intervalDays', 'Enter at most 30', { repeatKind: 'interval', intervalDays: '31' }],
+  [
+    'intervalDays',
+    'For more than 30 days, choose Weekly or Monthly under More',
+    { repeatKind: 'interval', intervalDays: '31' },
+  ],
   ['intervalDays', 'Enter a whole number', { repeatKind: 'interval', intervalDays: '2.5' }],
   ['dayOfMonth', 'Enter a whole number', { repeatKind: 'monthly', dayOfMonth: '1st' }],
   ['dayOfMonth', 'Enter at most 31', { repeatKind: 'monthly', dayOfMonth: '32' }],
   ['offDayCount', 'Enter at least 1', { repeatKind: 'cycle', offDayCount: '0' }],
   ['minGapHours', 'Enter at most 72 h', { repeatKind: 'asNeeded', minGapHours: '73' }],
-  ['steps.1.doseAmount', 'Enter more than 0', { repeatKind: 'taper', steps: buildSteps('5', '0') }],
-  ['remainingUnits', 'Enter a number', { isSupplyTracked: true, unitsPerDose: '1' }],
+  [
+    'steps.1.doseAmount',
+    'Enter more than 0',
+    { amountKind: 'steps', steps: ['5', '0'].map(doseAmount => ({ doseAmount, duration: 3 })) },
+  ],
+  [
+    'remainingUnits',
+    'Enter a number',
+    { isSupplyTracked: true, doseUnit: 'puff', isUnitPicked: true },
+  ],
+  ['amountPerSupplyUnit', 'Enter a number', { isSupplyTracked: true, remainingUnits: '30' }],
+  ['courseCount', 'Enter at least 1', { courseUnit: 'doses', courseCount: '0' }],
+  ['strength', 'Use at most 30 characters', { strength: '1'.repeat(31) }],
+  ['name', 'Enter the medicine’s name', { name: '\u200B' }],
   [
     'doseTimes',
     'The same time is listed twice. Change or remove one',
@@ -95,17 +111,17 @@ it.each([
   [
     'doseTimes.0.doseAmount',
     'Enter more than 0',
-    { hasTimeAmounts: true, doseTimes: [{ id: null, localTime: '08:00', doseAmount: '0' }] },
+    { amountKind: 'byTime', doseTimes: [{ id: null, localTime: '08:00', doseAmount: '0' }] },
   ],
   [
     'weekdayAmounts.2',
     'Enter a number',
-    { repeatKind: 'weekdayAmounts', weekdayAmounts: ['0', '5', '', '5', '5', '5', '5'] },
+    { amountKind: 'byWeekday', weekdayAmounts: ['0', '5', '', '5', '5', '5', '5'] },
   ],
   [
     'weekdayAmounts',
     'Choose at least one day',
-    { repeatKind: 'weekdayAmounts', weekdayAmounts: Array(7).fill('0') },
+    { amountKind: 'byWeekday', weekdayAmounts: Array(7).fill('0') },
   ],
 ])('reports on %s: %s', (field, message, overrides) => {
   expect(parseNewMedicine(overrides).errors).toEqual({ [field]: message });
@@ -118,7 +134,7 @@ it('ignores the fields of a kind that is not chosen', () => {
 it('reads a weekday amount of 0 as a day without a dose', () => {
   const weekdayAmounts = ['5', '0', '2,5', '0', '0', '0', '0'];
 
-  const { draft } = parseNewMedicine({ repeatKind: 'weekdayAmounts', weekdayAmounts });
+  const { draft } = parseNewMedicine({ amountKind: 'byWeekday', weekdayAmounts });
 
   expect(draft.schedule.amounts.weekdayAmounts).toEqual([
     { weekday: 1, doseAmount: 5 },
@@ -130,7 +146,7 @@ it.each([
   [{ name: '' }, true],
   [{ doseAmount: '' }, false],
   [{ repeatKind: 'weekdays' }, false],
-  [{ repeatKind: 'taper' }, false],
+  [{ amountKind: 'steps' }, false],
 ])('with %j, sets isRegimenValid to %s', (overrides, expected) => {
   expect(parseNewMedicine(overrides).isRegimenValid).toBe(expected);
 });
@@ -144,6 +160,17 @@ it.each([
   { days: { kind: 'cycle', onDayCount: 24, offDayCount: 4 } },
   { days: { kind: 'asNeeded', minGapMinutes: 100, maxDosesPer24Hours: null } },
   { steps: buildSteps(40, 20) },
+  { days: { kind: 'weekly', intervalWeeks: 12 } },
+  { days: { kind: 'monthly', intervalMonths: 6, dayOfMonth: 1 } },
+  {
+    steps: [
+      { doseAmount: 0.25, dayCount: 28 },
+      { doseAmount: 0.5, dayCount: null },
+    ],
+  },
+  { courseLength: { unit: 'doses', count: 21 } },
+  { strength: '150 mg', doseAmount: 1 / 3, doseUnit: 'tablet', purpose: 'sleep' },
+  { doseUnit: 'unit', amountPerSupplyUnit: 300, supply: { remainingUnits: -1, refillLeadDays: 7 } },
   { weekdayAmounts: [{ weekday: 7, doseAmount: 500 }] },
   { timeAmounts: { '07:00': 500 } },
   { amountPerSupplyUnit: 1000, supply: { remainingUnits: 9.5, refillLeadDays: 14 } },
@@ -160,7 +187,7 @@ it.each([
 });
 
 it('asks for the dose after a return from steps to a single amount', () => {
-  expect(parseEdit({ steps: buildSteps(40, 20) }, { repeatKind: 'daily' }).errors).toEqual({
+  expect(parseEdit({ steps: buildSteps(40, 20) }, { amountKind: 'fixed' }).errors).toEqual({
     doseAmount: 'Enter a number',
   });
 });

@@ -1,91 +1,162 @@
-import type { ValidationErrorItem } from 'joi';
+import type { Schema } from 'joi';
 import get from 'lodash/get';
+import pick from 'lodash/pick';
 
 import type { Localization } from '../../../shared/i18n/localization';
-import {
-  type DecimalResult,
-  describeDecimalError,
-  parseDecimal,
-} from '../../../shared/numbers/parseDecimal';
 import type { LocalDate } from '../../../shared/time/localDate';
-import { describeViolation } from '../describeViolation';
-import type { MedicineDraft } from '../medicine';
-import { medicineDraftSchema } from '../medicineSchema';
-import { createDraft } from './createDraft';
-import { getStartDate } from './editorChanges';
-import type { EditorValues, NumberInput, SavedMedicine } from './editorValues';
+import type { MedicineDraft, SupplyDraft } from '../medicine';
+import {
+  doseTimeListSchema,
+  MEDICINE_LIMITS,
+  supplyCountSchema,
+  TEXT_FIELD_SCHEMAS,
+} from '../medicineSchema';
+import type { CourseLength, DayRule, ScheduleRules } from '../schedule/schedule';
+import {
+  type AmountKind,
+  DEFAULT_REFILL_LEAD_DAYS,
+  type EditorValues,
+  getStartDate,
+  hasDoseTimes,
+  needsAmountPerSupplyUnit,
+  type RepeatKind,
+  type SavedMedicine,
+  SHARED_FIELDS,
+} from './editorValues';
+import { type EditorErrors, type FieldReader, readFields } from './fieldReader';
+import { getAmountRuleForm, getDayRuleForm } from './ruleForms';
+import { findAlternativeUnit } from './unitChanges';
 
-/** Messages by path in `EditorValues`, such as `steps.0.doseAmount`. */
-export type EditorErrors = Record<string, string>;
+/** The fields that one kind of rule, or the supply, reads. */
+export type FieldGroup = RepeatKind | AmountKind | 'supply';
 
 interface ParsedEditorValues {
   /** Valid only if `errors` is empty. */
   draft: MedicineDraft;
   errors: EditorErrors;
+  /** The part of `errors` that belongs to each group in use. */
+  errorsByGroup: Partial<Record<FieldGroup, EditorErrors>>;
   /** Whether the doses of `draft` can be listed, whatever the state of its other fields. */
   isRegimenValid: boolean;
 }
 
-const CONTAINER_KEYS: unknown[] = ['schedule', 'days', 'amounts', 'supply'];
-const INTEGER_FIELD_PATTERN =
-  /^(intervalDays|dayOfMonth|onDayCount|offDayCount|steps\.\d+\.dayCount|maxDosesPer24Hours|refillLeadDays)$/;
-const RENAMED_FIELDS: Record<string, keyof EditorValues> = {
-  amountPerSupplyUnit: 'unitsPerDose',
-  minGapMinutes: 'minGapHours',
-};
-
-function getViolatedField({ path, type }: ValidationErrorItem): string {
-  // A duplicate is reported on an item, but shown on its list.
-  const fieldPath = type === 'array.unique' ? path.slice(0, -1) : path;
-  const field = fieldPath.filter(key => !CONTAINER_KEYS.includes(key)).join('.');
-  return RENAMED_FIELDS[field] ?? field;
+function validateTexts({ validateField }: FieldReader, values: EditorValues): void {
+  for (const [field, schema] of Object.entries<Schema>(TEXT_FIELD_SCHEMAS)) {
+    validateField<unknown>(field, get(values, field), schema);
+  }
 }
 
-/** Converts the typed text and validates the result. `saved` is `null` for a new medicine. */
+function readDays(reader: FieldReader, values: EditorValues): DayRule {
+  return getDayRuleForm(values.repeatKind).readRule(reader, values);
+}
+
+function readAmounts(
+  reader: FieldReader,
+  values: EditorValues,
+): Pick<ScheduleRules, 'amounts' | 'doseTimes'> {
+  const doseTimes = values.doseTimes.map(({ id, localTime }, index) => ({
+    id,
+    localTime,
+    doseAmount:
+      values.amountKind === 'byTime' ? reader.readAmount(`doseTimes.${index}.doseAmount`) : null,
+  }));
+  return {
+    amounts: getAmountRuleForm(values.amountKind).readRule(reader, values),
+    doseTimes: hasDoseTimes(values) ? doseTimes : [],
+  };
+}
+
+function validateTimes({ validateField }: FieldReader, values: EditorValues): void {
+  if (hasDoseTimes(values)) {
+    validateField('doseTimes', values.doseTimes, doseTimeListSchema);
+  }
+}
+
+function readCourseLength(
+  { readInteger }: FieldReader,
+  { courseUnit }: EditorValues,
+): CourseLength | null {
+  return (
+    courseUnit && {
+      unit: courseUnit,
+      count: readInteger('courseCount', MEDICINE_LIMITS.courseLength),
+    }
+  );
+}
+
+function readSupply(
+  { readAmount, readInteger, readNumber }: FieldReader,
+  values: EditorValues,
+  savedSupply: SupplyDraft | null,
+): Pick<MedicineDraft, 'supply' | 'amountPerSupplyUnit'> {
+  if (!values.isSupplyTracked) {
+    return { supply: null, amountPerSupplyUnit: null };
+  }
+  const hasOwnUnit = needsAmountPerSupplyUnit(values);
+  const readCount = hasOwnUnit ? readNumber : readAmount;
+  return {
+    amountPerSupplyUnit: hasOwnUnit ? readAmount('amountPerSupplyUnit') : null,
+    supply: {
+      remainingUnits: savedSupply?.remainingUnits ?? readCount('remainingUnits', supplyCountSchema),
+      refillLeadDays: hasDoseTimes(values)
+        ? readInteger('refillLeadDays', MEDICINE_LIMITS.refillLeadDays)
+        : (savedSupply?.refillLeadDays ?? DEFAULT_REFILL_LEAD_DAYS),
+    },
+  };
+}
+
+/**
+ * Converts and validates the fields that the chosen schedule uses, with the parts of
+ * `medicineDraftSchema`. `saved` is `null` for a new medicine.
+ */
 export function parseEditorValues(
   values: EditorValues,
   saved: SavedMedicine | null,
   today: LocalDate,
   localization: Localization,
 ): ParsedEditorValues {
-  const errors: EditorErrors = {};
+  const texts = readFields(values, localization, validateTexts);
+  const times = readFields(values, localization, validateTimes);
+  const days = readFields(values, localization, readDays);
+  const amounts = readFields(values, localization, readAmounts);
+  const courseLength = readFields(values, localization, readCourseLength);
+  const supply = readFields(values, localization, reader =>
+    readSupply(reader, values, saved?.supply ?? null),
+  );
 
-  function parseField(field: string): DecimalResult {
-    const input = get(values, field) as NumberInput;
-    return typeof input === 'number'
-      ? { status: 'valid', value: input }
-      : parseDecimal(input, localization.formatter.decimalSeparator);
+  const regimenErrors = {
+    ...times.errors,
+    ...days.errors,
+    ...amounts.errors,
+    ...courseLength.errors,
+  };
+  if (values.endDate !== null && values.endDate < getStartDate(values, saved, today)) {
+    regimenErrors.endDate = localization.t('medicineEditor:error.endBeforeStart');
   }
+  const isRegimenValid = Object.keys(regimenErrors).length === 0;
 
-  function readNumber(field: string): number {
-    const result = parseField(field);
-    if (result.status === 'valid') {
-      return result.value;
-    }
-    errors[field] =
-      result.status === 'malformed' && INTEGER_FIELD_PATTERN.test(field)
-        ? localization.t('medicineEditor:error.notInteger')
-        : describeDecimalError(result, localization);
-    return NaN;
-  }
+  const draft: MedicineDraft = {
+    ...pick(values, SHARED_FIELDS),
+    ...supply.result,
+    id: saved?.id ?? null,
+    baseVersionId: saved?.version.id ?? null,
+    replacesBaseVersion: saved?.isVersionPlanned ?? false,
+    schedule: {
+      ...pick(values, 'startDate', 'firstDoseTime', 'endDate'),
+      ...amounts.result,
+      days: days.result,
+      courseLength: courseLength.result,
+    },
+  };
 
-  function readOptionalNumber(field: string): number | null {
-    return parseField(field).status === 'empty' ? null : readNumber(field);
+  const errors = { ...texts.errors, ...regimenErrors, ...supply.errors };
+  if (isRegimenValid && findAlternativeUnit(values, draft) !== null) {
+    errors.doseUnit = localization.t('medicineEditor:error.unconfirmedUnit');
   }
-
-  const draft = createDraft(values, saved, { readNumber, readOptionalNumber });
-  const violations = medicineDraftSchema.validate(draft).error?.details ?? [];
-  for (const violation of violations) {
-    const field = getViolatedField(violation);
-    const isUnparsed = Number.isNaN(violation.context?.value);
-    if (!isUnparsed) {
-      errors[field] ??= describeViolation(violation, localization);
-    }
-  }
-  const { endDate } = draft.schedule;
-  if (endDate !== null && endDate < getStartDate(values, saved, today)) {
-    errors.endDate = localization.t('medicineEditor:error.endBeforeStart');
-  }
-  const isRegimenValid = !errors.endDate && !violations.some(({ path }) => path[0] === 'schedule');
-  return { draft, errors, isRegimenValid };
+  const errorsByGroup = {
+    [values.repeatKind]: days.errors,
+    [values.amountKind]: amounts.errors,
+    supply: supply.errors,
+  };
+  return { draft, errors, errorsByGroup, isRegimenValid };
 }

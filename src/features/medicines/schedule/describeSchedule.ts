@@ -2,18 +2,22 @@ import lowerFirst from 'lodash/lowerFirst';
 import uniq from 'lodash/uniq';
 
 import type { Localization } from '../../../shared/i18n/localization';
-import { type Weekday, WEEKDAYS } from '../../../shared/time/localDate';
+import { WEEKDAYS } from '../../../shared/time/localDate';
 import type { DoseUnit } from '../dose';
 import { formatDose, formatDoseRange } from '../formatDose';
 import type { RegimenRules } from '../regimen/regimen';
+import { getLastDate } from './courseEnd';
+import { findDoseDay } from './doseDays';
 import { getDoseRange } from './doseRange';
 import type {
   AsNeededRule,
   DoseTimeDraft,
+  Schedule,
   ScheduleRules,
   TaperStep,
   WeekdayAmount,
 } from './schedule';
+import { listScheduledDoses } from './scheduledDoses';
 
 function formatList(items: string[], { t }: Localization): string {
   if (items.length < 2) {
@@ -30,26 +34,16 @@ export function formatTimes(doseTimes: DoseTimeDraft[], localization: Localizati
   return formatList(times, localization);
 }
 
-function formatWeekdays(weekdays: Weekday[], { formatter }: Localization): string {
-  return formatter.orderedWeekdays
-    .filter(weekday => weekdays.includes(weekday))
-    .map(weekday => formatter.formatWeekday(weekday, 'short'))
-    .join(', ');
-}
-
 /** "Every day", "Mon, Thu", "Every 14 days". */
 export function describeDays({ days, amounts }: ScheduleRules, localization: Localization): string {
   const { t } = localization;
   switch (days.kind) {
     case 'daily':
       return amounts.kind === 'byWeekday' && amounts.weekdayAmounts.length < WEEKDAYS.length
-        ? formatWeekdays(
-            amounts.weekdayAmounts.map(entry => entry.weekday),
-            localization,
-          )
+        ? localization.formatter.formatWeekdays(amounts.weekdayAmounts.map(entry => entry.weekday))
         : t('medicines:schedule.daily');
     case 'weekdays':
-      return formatWeekdays(days.weekdays, localization);
+      return localization.formatter.formatWeekdays(days.weekdays);
     case 'interval':
       return t('medicines:schedule.interval', { count: days.intervalDays });
     case 'weekly':
@@ -137,7 +131,7 @@ function describeWeekdayAmounts(
     const weekdays = amounts
       .filter(entry => entry.doseAmount === doseAmount)
       .map(entry => entry.weekday);
-    const days = formatWeekdays(weekdays, localization);
+    const days = localization.formatter.formatWeekdays(weekdays);
     return describeDaysWithDoses(days, doseAmount, regimen, localization);
   });
   return groups.join('; ');
@@ -181,4 +175,21 @@ export function describeSchedule(regimen: RegimenRules, localization: Localizati
     });
   }
   return describeDaysWithDoses(daysText, doseRange.maxDoseAmount, regimen, localization);
+}
+
+/** "Last dose: Feb 8, 2027, 6:00 AM". Returns `null` for a course that has no end or no dose. */
+export function describeLastDose(
+  schedule: Schedule,
+  { t, formatter }: Localization,
+): string | null {
+  const lastDate = getLastDate(schedule);
+  const lastDoseDate = lastDate && findDoseDay(schedule, lastDate, -1);
+  const dose = lastDoseDate ? listScheduledDoses(schedule, lastDoseDate).at(-1) : undefined;
+  if (dose === undefined) {
+    return null;
+  }
+  return t('medicineEditor:end.lastDose', {
+    date: formatter.formatDate(dose.localDate, 'medium'),
+    time: formatter.formatTime(dose.localTime),
+  });
 }

@@ -2,20 +2,30 @@ import { insertRow, updateRow } from '../../../shared/database/rows';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { SupplyDraft } from '../medicine';
 
-/** Counted in the user's own units, such as tablets, whatever the dose unit is. */
+/** Counted in the user's own units, such as tablets. Further doses take `remainingUnits` below 0. */
 export interface Supply extends SupplyDraft {
   /** The id of the medicine. */
   id: string;
   /** When the user last counted the supply. */
   countedAt: number;
+  /** 1 from the restore of an older backup until the next count. */
+  needsRecount: 0 | 1;
   /** The count after the last refill, which a full progress bar stands for. */
   fullUnits: number;
-  /** When the refill notification is or was due; `null` if no refill is forecast. */
+  /** When the refill notification is or was due; `null` has it planned anew, if one is forecast. */
   refillNotificationAt: number | null;
 }
 
 export function findSupply(database: Database, medicineId: string): Supply | null {
   return database.execute<Supply>('SELECT * FROM supplies WHERE id = ?', [medicineId])[0] ?? null;
+}
+
+export function getSupply(database: Database, medicineId: string): Supply {
+  const supply = findSupply(database, medicineId);
+  if (supply === null) {
+    throw new Error(`medicineId ${medicineId} has no tracked supply`);
+  }
+  return supply;
 }
 
 export function listSupplies(database: Database): Supply[] {
@@ -29,23 +39,10 @@ export function updateSupply(
   updateRow(database, 'supplies', changes);
 }
 
-/** Starts, reconfigures or, for a `draft` of `null`, stops tracking. Keeps an existing count. */
-export function saveSupply(
-  database: Database,
-  medicineId: string,
-  draft: SupplyDraft | null,
-  nowMs: number,
-): void {
-  if (draft === null) {
-    database.execute('DELETE FROM supplies WHERE id = ?', [medicineId]);
-  } else if (findSupply(database, medicineId) === null) {
-    insertRow(database, 'supplies', {
-      id: medicineId,
-      ...draft,
-      fullUnits: draft.remainingUnits,
-      countedAt: nowMs,
-    });
-  } else {
-    updateSupply(database, { id: medicineId, refillLeadDays: draft.refillLeadDays });
-  }
+export function insertSupply(database: Database, supply: Supply): void {
+  insertRow(database, 'supplies', supply);
+}
+
+export function deleteSupply(database: Database, medicineId: string): void {
+  database.execute('DELETE FROM supplies WHERE id = ?', [medicineId]);
 }

@@ -10,7 +10,7 @@ import { Touchable } from '../../../shared/ui/buttons/Touchable';
 import { Icon } from '../../../shared/ui/icons/Icon';
 import { AppearanceSheet } from '../../../widgets/medicines/appearance/AppearanceSheet';
 import { MedicineShape } from '../../../widgets/medicines/MedicineShape';
-import { useEditorForm } from '../form/EditorFormContext';
+import { useEditorForm } from '../form/editorForm';
 
 const SHAPE_SIZE = 48;
 

@@ -2,20 +2,28 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DOSE_UNITS } from '../../../features/medicines/dose';
+import {
+  changeFormOrStrength,
+  listUnitOptions,
+  pickUnit,
+} from '../../../features/medicines/editor/unitChanges';
+import { formatUnitName } from '../../../features/medicines/formatDose';
 import { isSameName } from '../../../features/medicines/medicineNames';
+import { useLocalization } from '../../../shared/i18n/localization';
 import { Card } from '../../../shared/ui/cards/Card';
 import { Notice } from '../../../shared/ui/feedback/Notice';
 import { SelectField } from '../../../shared/ui/fields/SelectField';
 import { FormGrid } from '../../../widgets/medicines/appearance/FormGrid';
-import { useEditorForm } from '../form/EditorFormContext';
+import { useEditorForm } from '../form/editorForm';
 import { FieldGrid } from '../form/FieldGrid';
 import { DoseField } from './DoseField';
 import { NameRow } from './NameRow';
+import { UnitQuestion } from './UnitQuestion';
 
 export function DetailsCard(): ReactNode {
-  const { t } = useTranslation(['medicineEditor', 'units']);
-  const { values, changeValues, otherMedicineNames } = useEditorForm();
+  const { t } = useTranslation('medicineEditor');
+  const { values, errors, changeValues, otherMedicineNames } = useEditorForm();
+  const localization = useLocalization();
   const duplicateName = otherMedicineNames.find(name => isSameName(name, values.name));
 
   return (
@@ -24,16 +32,24 @@ export function DetailsCard(): ReactNode {
       {duplicateName !== undefined && (
         <Notice tone="warning" icon={Info} message={t('duplicateName', { name: duplicateName })} />
       )}
-      <FormGrid value={values.form} onChange={form => changeValues({ form })} />
+      <FormGrid
+        value={values.form}
+        onChange={form => changeValues(changeFormOrStrength(values, { form }))}
+      />
       <FieldGrid>
         <DoseField />
         <SelectField
           label={t('unit')}
-          options={DOSE_UNITS.map(unit => ({ value: unit, label: t(`units:unitName.${unit}`) }))}
+          options={listUnitOptions(values).map(unit => ({
+            value: unit,
+            label: formatUnitName(unit, localization),
+          }))}
           value={values.doseUnit}
-          onChange={doseUnit => changeValues({ doseUnit })}
+          error={errors.doseUnit}
+          onChange={doseUnit => changeValues(pickUnit(values, doseUnit))}
         />
       </FieldGrid>
+      <UnitQuestion />
     </Card>
   );
 }

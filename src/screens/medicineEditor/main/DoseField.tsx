@@ -2,10 +2,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  hasVaryingAmounts,
-  usesTimeAmounts,
-} from '../../../features/medicines/editor/editorValues';
 import { formatDoseRange } from '../../../features/medicines/formatDose';
 import { getDoseRange } from '../../../features/medicines/schedule/doseRange';
 import { useLocalization } from '../../../shared/i18n/localization';
@@ -15,7 +11,7 @@ import { Field } from '../../../shared/ui/fields/Field';
 import { useFieldBoxStyles } from '../../../shared/ui/fields/useFieldBoxStyles';
 import { Icon } from '../../../shared/ui/icons/Icon';
 import { Text } from '../../../shared/ui/text/Text';
-import { useEditorForm } from '../form/EditorFormContext';
+import { useEditorForm } from '../form/editorForm';
 import { useEditorNavigation } from '../form/editorSections';
 import { NumberField } from '../form/NumberField';
 
@@ -27,19 +23,18 @@ export function DoseField(): ReactNode {
   const navigation = useEditorNavigation();
   const boxStyles = useFieldBoxStyles();
   const styles = useStyles();
+  const { amountKind } = values;
 
-  if (!hasVaryingAmounts(values)) {
+  if (amountKind === 'fixed') {
     return <NumberField field="doseAmount" label={t('dose')} />;
   }
-  const dateSection = values.repeatKind === 'taper' ? 'taper' : 'weekdayAmounts';
-  const section = usesTimeAmounts(values) ? 'timeAmounts' : dateSection;
   const rangeText = draft ? formatDoseRange(getDoseRange(draft), localization) : t('doseVaries');
 
   return (
     <Field label={t('dose')}>
       <Touchable
         aria-label={t('common:labelWithValue', { label: t('dose'), value: rangeText })}
-        onPress={() => navigation.navigate(section)}
+        onPress={() => navigation.navigate(amountKind)}
         style={[boxStyles.box, boxStyles.onSurface, styles.box]}
       >
         <Text>{rangeText}</Text>

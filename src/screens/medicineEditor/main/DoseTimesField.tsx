@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   applyTimePreset,
@@ -10,14 +11,17 @@ import {
 } from '../../../features/medicines/editor/editorChanges';
 import { MEDICINE_LIMITS } from '../../../features/medicines/medicineSchema';
 import { useFormatter } from '../../../shared/i18n/FormatterContext';
+import { createStyleHook } from '../../../shared/theme/createStyleHook';
 import { IconButton } from '../../../shared/ui/buttons/IconButton';
+import { Touchable } from '../../../shared/ui/buttons/Touchable';
 import { ChipRow } from '../../../shared/ui/choices/ChipRow';
 import { ChoiceChips } from '../../../shared/ui/choices/ChoiceChips';
 import { RemovableChip } from '../../../shared/ui/choices/RemovableChip';
 import { Field } from '../../../shared/ui/fields/Field';
 import { DateTimePickerModal } from '../../../shared/ui/pickers/DateTimePickerModal';
-import { useEditorForm } from '../form/EditorFormContext';
-import { ErrorAnchor } from '../form/ErrorAnchor';
+import { Text } from '../../../shared/ui/text/Text';
+import { useEditorForm } from '../form/editorForm';
+import { HourIntervalSheet } from './HourIntervalSheet';
 
 const PRESET_NAMES = Object.keys(TIME_PRESETS) as TimePreset[];
 const DEFAULT_NEW_TIME = '13:00';
@@ -26,7 +30,9 @@ export function DoseTimesField(): ReactNode {
   const { t } = useTranslation('medicineEditor');
   const { values, errors, changeValues } = useEditorForm();
   const { formatTime } = useFormatter();
+  const styles = useStyles();
   const [pickerIndex, setPickerIndex] = useState<number | null>(null);
+  const [isIntervalSheetOpen, setIsIntervalSheetOpen] = useState(false);
   const { doseTimes } = values;
   const { min, max } = MEDICINE_LIMITS.doseTimeCount;
 
@@ -35,8 +41,18 @@ export function DoseTimesField(): ReactNode {
   }
 
   return (
-    <ErrorAnchor error={errors.doseTimes}>
-      <Field label={t('times.label')} error={errors.doseTimes}>
+    <View>
+      <View style={styles.header}>
+        <Text variant="detail" color="textSecondary">
+          {t('times.label')}
+        </Text>
+        <Touchable onPress={() => setIsIntervalSheetOpen(true)} style={styles.link}>
+          <Text variant="labelStrong" color="accent">
+            {t('hourInterval.title')}
+          </Text>
+        </Touchable>
+      </View>
+      <Field label={t('times.label')} isLabelHidden error={errors.doseTimes}>
         <ChoiceChips
           columnCount={4}
           label={t('times.label')}
@@ -64,6 +80,7 @@ export function DoseTimesField(): ReactNode {
           )}
         </ChipRow>
       </Field>
+      {isIntervalSheetOpen && <HourIntervalSheet onClose={() => setIsIntervalSheetOpen(false)} />}
       {pickerIndex !== null && (
         <DateTimePickerModal
           isOpen
@@ -74,6 +91,24 @@ export function DoseTimesField(): ReactNode {
           onConfirm={localTime => changeValues(setDoseTime(values, pickerIndex, localTime))}
         />
       )}
-    </ErrorAnchor>
+    </View>
   );
 }
+
+const useStyles = createStyleHook(({ sizes, spacing }) => ({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.md,
+  },
+  link: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    marginVertical: -spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+}));

@@ -1,10 +1,15 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useEditorForm } from '../form/EditorFormContext';
+import { useFormatter } from '../../../shared/i18n/FormatterContext';
+import { Button } from '../../../shared/ui/buttons/Button';
+import { Notice } from '../../../shared/ui/feedback/Notice';
+import { useIsTextLarge } from '../../../shared/ui/layout/useIsTextLarge';
+import { useEditorForm } from '../form/editorForm';
 import { EditorPage } from '../form/EditorPage';
-import { ComingDoses } from '../preview/ComingDoses';
 import { ScheduleSummary } from '../preview/ScheduleSummary';
+import { UpcomingDoses } from '../preview/UpcomingDoses';
 import { DetailsCard } from './DetailsCard';
 import { NotesCard } from './NotesCard';
 import { OptionsCard } from './OptionsCard';
@@ -14,21 +19,35 @@ import { SupplyUsageNotice } from './SupplyUsageNotice';
 
 export function MainPage(): ReactNode {
   const { t } = useTranslation('medicineEditor');
-  const { saved, submit, isSubmitting } = useEditorForm();
+  const { saved, submitForm, isSubmitting } = useEditorForm();
+  const { formatDate } = useFormatter();
+  const isTextLarge = useIsTextLarge();
+
   return (
     <EditorPage
       title={t(saved === null ? 'newTitle' : 'editTitle')}
-      submitAction={{ label: t('save'), onPress: submit }}
-      isSubmitting={isSubmitting}
+      footer={
+        <>
+          {!isTextLarge && <ScheduleSummary />}
+          <Button label={t('save')} isLoading={isSubmitting} onPress={submitForm} />
+        </>
+      }
     >
+      {saved?.isVersionPlanned && (
+        <Notice
+          icon={CalendarClock}
+          message={t('plannedChange', { date: formatDate(saved.version.effectiveDate, 'long') })}
+        />
+      )}
       <DetailsCard />
       <SupplyUsageNotice />
       <ScheduleCard />
-      <ScheduleSummary />
-      <OptionsCard />
+      {/* In the footer, large text would leave no room for the form. */}
+      {isTextLarge && <ScheduleSummary />}
       <NotesCard />
-      <ComingDoses initialDayCount={3} />
-      {saved && <SavedMedicineActions medicine={saved} />}
+      <OptionsCard />
+      <UpcomingDoses initialDayCount={3} />
+      {saved && !saved.isVersionPlanned && <SavedMedicineActions medicine={saved} />}
     </EditorPage>
   );
 }

@@ -1,51 +1,75 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { hasVaryingAmounts } from '../../../features/medicines/editor/editorValues';
+import { changeFormOrStrength } from '../../../features/medicines/editor/unitChanges';
 import { createStyleHook } from '../../../shared/theme/createStyleHook';
 import { TextField } from '../../../shared/ui/fields/TextField';
 import { useIsTextLarge } from '../../../shared/ui/layout/useIsTextLarge';
-import { useEditorForm } from '../form/EditorFormContext';
-import { ErrorAnchor } from '../form/ErrorAnchor';
-import { useFieldRegistry } from '../form/fieldRegistry';
+import { useEditorForm } from '../form/editorForm';
+import { useFieldFocus } from '../form/EditorPage';
 import { AppearanceButton } from './AppearanceButton';
+
+// Up to these sizes, the name and the strength are fully visible on one line.
+const MIN_INLINE_WINDOW_WIDTH = 360;
+const MAX_INLINE_NAME_LENGTH = 16;
+const MAX_INLINE_STRENGTH_LENGTH = 8;
 
 export function NameRow(): ReactNode {
   const { t } = useTranslation('medicineEditor');
-  const { saved, values, errors, changeText } = useEditorForm();
-  const { focusInput } = useFieldRegistry();
+  const { saved, values, errors, changeText, changeValues } = useEditorForm();
+  const { focusInput } = useFieldFocus();
+  const { width } = useWindowDimensions();
   const isTextLarge = useIsTextLarge();
   const styles = useStyles();
-  const hasDoseInput = !hasVaryingAmounts(values);
+  const isStrengthInline =
+    !isTextLarge &&
+    width >= MIN_INLINE_WINDOW_WIDTH &&
+    values.name.length <= MAX_INLINE_NAME_LENGTH &&
+    values.strength.length <= MAX_INLINE_STRENGTH_LENGTH;
+
+  // The strength is optional, so Next moves to the dose from both fields.
+  const hasDoseInput = values.amountKind === 'fixed';
+  const inputProps = {
+    autoCorrect: false,
+    autoComplete: 'off',
+    enterKeyHint: hasDoseInput ? 'next' : 'done',
+    submitBehavior: hasDoseInput ? 'submit' : 'blurAndSubmit',
+    onSubmitEditing: () => focusInput('doseAmount'),
+  } as const;
 
   return (
-    <View style={[styles.container, !isTextLarge && styles.inline]}>
-      <View style={[styles.shape, !isTextLarge && styles.inlineShape]}>
+    <View style={styles.row}>
+      <View style={!isTextLarge && styles.inlineBadge}>
         <AppearanceButton />
       </View>
-      <ErrorAnchor error={errors.name} style={!isTextLarge && styles.inlineField}>
-        <TextField
-          label={t('name')}
-          value={values.name}
-          onChangeText={text => changeText('name', text)}
-          error={errors.name}
-          autoFocus={saved === null}
-          autoCorrect={false}
-          autoComplete="off"
-          enterKeyHint={hasDoseInput ? 'next' : 'done'}
-          submitBehavior={hasDoseInput ? 'submit' : 'blurAndSubmit'}
-          onSubmitEditing={() => focusInput('doseAmount')}
-        />
-      </ErrorAnchor>
+      <TextField
+        {...inputProps}
+        label={t('name')}
+        value={values.name}
+        onChangeText={text => changeText('name', text)}
+        error={errors.name}
+        autoFocus={saved === null}
+        style={isTextLarge ? styles.fullWidth : styles.inlineName}
+      />
+      <TextField
+        {...inputProps}
+        label={t('strength')}
+        placeholder={t('optional')}
+        value={values.strength}
+        onChangeText={strength => changeValues(changeFormOrStrength(values, { strength }))}
+        error={errors.strength}
+        autoCapitalize="none"
+        style={isStrengthInline ? styles.inlineStrength : styles.fullWidth}
+      />
     </View>
   );
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  container: { gap: spacing.md },
-  inline: { flexDirection: 'row' },
-  shape: { alignSelf: 'flex-start' },
-  inlineShape: { marginTop: spacing.lg },
-  inlineField: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
+  inlineBadge: { marginTop: spacing.xxl },
+  inlineName: { flexGrow: 1, flexBasis: '40%' },
+  inlineStrength: { width: 112 },
+  fullWidth: { width: '100%' },
 }));

@@ -1,14 +1,22 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectRepeatKind } from '../../../features/medicines/editor/editorChanges';
-import { SegmentedControl } from '../../../shared/ui/choices/SegmentedControl';
-import { ChoiceSheet } from '../../../shared/ui/sheets/ChoiceSheet';
-import { useEditorForm } from '../form/EditorFormContext';
 import {
-  ADVANCED_KINDS,
-  type AdvancedKind,
-  findAdvancedKind,
+  allowsAmountKind,
+  selectAmountKind,
+  selectRepeatKind,
+} from '../../../features/medicines/editor/editorChanges';
+import type { EditorChanges } from '../../../features/medicines/editor/editorValues';
+import type { ChoiceOption } from '../../../shared/ui/choices/ChoiceProps';
+import { RadioList } from '../../../shared/ui/choices/RadioList';
+import { SegmentedControl } from '../../../shared/ui/choices/SegmentedControl';
+import { Field } from '../../../shared/ui/fields/Field';
+import { BottomSheet } from '../../../shared/ui/sheets/BottomSheet';
+import { useEditorForm } from '../form/editorForm';
+import {
+  AMOUNT_SECTIONS,
+  type EditorSection,
+  REPEAT_SECTIONS,
   SECTION_ICONS,
   useEditorNavigation,
 } from '../form/editorSections';
@@ -20,6 +28,11 @@ export function RepeatControl(): ReactNode {
   const { values, changeValues } = useEditorForm();
   const navigation = useEditorNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { repeatKind, amountKind } = values;
+  // Amounts by weekday can leave days out, which "Daily" would contradict.
+  const selectedSegment = SEGMENTS.find(
+    segment => segment === repeatKind && amountKind !== 'byWeekday',
+  );
 
   function selectSegment(segment: (typeof SEGMENTS)[number]): void {
     if (segment === 'more') {
@@ -29,9 +42,20 @@ export function RepeatControl(): ReactNode {
     }
   }
 
-  function openAdvancedKind(kind: AdvancedKind): void {
-    changeValues(selectRepeatKind(values, kind));
-    navigation.navigate(kind);
+  function openSection(section: EditorSection, changes: EditorChanges): void {
+    setIsSheetOpen(false);
+    changeValues(changes);
+    navigation.navigate(section);
+  }
+
+  function createOption<Section extends EditorSection>(section: Section): ChoiceOption<Section> {
+    const key: EditorSection = section;
+    return {
+      value: section,
+      label: t(`${key}.title`),
+      description: t(`${key}.description`),
+      icon: SECTION_ICONS[key],
+    };
   }
 
   return (
@@ -39,22 +63,39 @@ export function RepeatControl(): ReactNode {
       <SegmentedControl
         label={t('repeat.label')}
         options={SEGMENTS.map(segment => ({ value: segment, label: t(`repeat.${segment}`) }))}
-        value={SEGMENTS.find(segment => segment === values.repeatKind) ?? 'more'}
+        value={selectedSegment ?? 'more'}
         onChange={selectSegment}
       />
-      <ChoiceSheet
+      <BottomSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         title={t('repeat.moreTitle')}
-        options={ADVANCED_KINDS.map(kind => ({
-          value: kind,
-          label: t(`${kind}.title`),
-          description: t(`${kind}.description`),
-          icon: SECTION_ICONS[kind],
-        }))}
-        value={findAdvancedKind(values.repeatKind)}
-        onChange={openAdvancedKind}
-      />
+      >
+        <Field label={t('repeat.whichDays')}>
+          <RadioList
+            label={t('repeat.whichDays')}
+            options={REPEAT_SECTIONS.map(createOption)}
+            value={REPEAT_SECTIONS.find(section => section === repeatKind) ?? null}
+            onChange={kind => openSection(kind, selectRepeatKind(values, kind))}
+          />
+        </Field>
+        <Field label={t('repeat.whichAmounts')}>
+          <RadioList
+            label={t('repeat.whichAmounts')}
+            options={AMOUNT_SECTIONS.map(kind =>
+              allowsAmountKind(values, kind)
+                ? createOption(kind)
+                : {
+                    ...createOption(kind),
+                    isDisabled: true,
+                    description: t(`${kind}.unavailable`),
+                  },
+            )}
+            value={AMOUNT_SECTIONS.find(section => section === amountKind) ?? null}
+            onChange={kind => openSection(kind, selectAmountKind(values, kind))}
+          />
+        </Field>
+      </BottomSheet>
     </>
   );
 }

@@ -8,7 +8,7 @@ import { useRootNavigation } from '../../../shared/navigation/routes';
 import { Card } from '../../../shared/ui/cards/Card';
 import { ListRow } from '../../../shared/ui/rows/ListRow';
 import { DeleteMedicineSheet } from '../../../widgets/medicines/DeleteMedicineSheet';
-import { useEditorForm } from '../form/EditorFormContext';
+import { useEditorForm } from '../form/editorForm';
 
 interface SavedMedicineActionsProps {
   medicine: SavedMedicine;
@@ -16,7 +16,7 @@ interface SavedMedicineActionsProps {
 
 export function SavedMedicineActions({ medicine }: SavedMedicineActionsProps): ReactNode {
   const { t } = useTranslation('medicineEditor');
-  const { finish } = useEditorForm();
+  const { closeEditor } = useEditorForm();
   const navigation = useRootNavigation();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
@@ -39,7 +39,7 @@ export function SavedMedicineActions({ medicine }: SavedMedicineActionsProps): R
         <DeleteMedicineSheet
           medicine={medicine}
           onClose={() => setIsConfirmingDelete(false)}
-          onDeleted={finish}
+          onDeleted={closeEditor}
         />
       )}
     </>

@@ -2,50 +2,56 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useSavePlan } from '../../../features/doses/saving/medicineSave';
-import { listUpcomingDoses } from '../../../features/doses/saving/savePlan';
-import { describeSchedule } from '../../../features/medicines/schedule/describeSchedule';
+import { listUpcomingDoses, type SavePlan } from '../../../features/doses/saving/savePlan';
+import { formatDoseRange } from '../../../features/medicines/formatDose';
+import { describeFrequency } from '../../../features/medicines/schedule/describeSchedule';
+import { getDoseRange } from '../../../features/medicines/schedule/doseRange';
 import { getReminderState } from '../../../features/reminders/reminderState';
 import { useReminderStatus } from '../../../features/reminders/reminderStatusSlice';
 import { useLocalization } from '../../../shared/i18n/localization';
-import type { Tone } from '../../../shared/theme/tones';
+import { createStyleHook } from '../../../shared/theme/createStyleHook';
+import { type Tone, TONE_COLORS } from '../../../shared/theme/tones';
 import { useToday } from '../../../shared/time/useClock';
-import { Notice } from '../../../shared/ui/feedback/Notice';
-import { useEditorForm } from '../form/EditorFormContext';
-import { findAdvancedKind } from '../form/editorSections';
+import { Icon } from '../../../shared/ui/icons/Icon';
+import { useIsTextLarge } from '../../../shared/ui/layout/useIsTextLarge';
+import { Text } from '../../../shared/ui/text/Text';
+import { useEditorForm } from '../form/editorForm';
 
 interface ReminderSummary {
   tone: Tone;
   text: string;
 }
 
-/** Says in plain words what Save will schedule. */
+/** Says in plain words what Save will schedule. Renders nothing while the regimen is invalid. */
 export function ScheduleSummary(): ReactNode {
   const { t } = useTranslation('medicineEditor');
   const { saved, values, draft } = useEditorForm();
   const localization = useLocalization();
   const today = useToday();
+  const isTextLarge = useIsTextLarge();
+  const styles = useStyles();
   const plan = useSavePlan(draft);
-  const preview = plan && listUpcomingDoses(plan, 1);
   const areRemindersOff = getReminderState(useReminderStatus()) === 'off';
 
-  function summarizeReminders(): ReminderSummary | null {
+  function summarizeReminders(savePlan: SavePlan): ReminderSummary {
     if (!values.isActive) {
       return { tone: 'neutral', text: t('summary.paused') };
     }
     if (values.repeatKind === 'asNeeded') {
       return { tone: 'neutral', text: t('summary.asNeeded') };
     }
-    if (preview === null) {
-      return null;
-    }
-    const [firstDose] = preview.doses;
+    const [firstDose] = listUpcomingDoses(savePlan, 1).doses;
     if (firstDose === undefined) {
       return { tone: 'warning', text: t('summary.noDoses') };
     }
     const date = localization.formatter.formatInlineRelativeDate(firstDose.localDate, today);
     const time = localization.formatter.formatTime(firstDose.localTime);
+    if (values.reminderStyle === 'none') {
+      return { tone: 'neutral', text: t('summary.noReminder', { date, time }) };
+    }
     if (areRemindersOff) {
       return { tone: 'warning', text: t('summary.remindersOff', { date, time }) };
     }
@@ -53,22 +59,41 @@ export function ScheduleSummary(): ReactNode {
     return { tone: 'info', text: t(key, { date, time }) };
   }
 
-  const reminders = summarizeReminders();
-  if (draft === null || reminders === null) {
+  if (draft === null || plan === null) {
     return null;
   }
-  // An advanced kind is already described by its summary row.
-  const message = findAdvancedKind(values.repeatKind)
-    ? reminders.text
-    : t('summary.reminderWithSchedule', {
-        schedule: describeSchedule(draft, localization),
-        reminder: reminders.text,
-      });
+  const { tone, text } = summarizeReminders(plan);
+  const regimenText = t('summary.regimen', {
+    dose: formatDoseRange(getDoseRange(draft), localization),
+    // An abbreviated weekday can end with a period of its own.
+    frequency: describeFrequency(draft.schedule, localization).replace(/\.$/, ''),
+  });
+
   return (
-    <Notice
-      tone={reminders.tone}
-      icon={reminders.tone === 'info' ? Bell : BellOff}
-      message={message}
-    />
+    <View accessible role="group" style={styles.summary}>
+      {!isTextLarge && (
+        <Icon
+          icon={tone === 'info' ? Bell : BellOff}
+          color={TONE_COLORS[tone].foreground}
+          size={20}
+        />
+      )}
+      <View style={styles.texts}>
+        <Text variant="labelStrong">{regimenText}</Text>
+        <Text variant="detail" color={tone === 'warning' ? 'warning' : 'textPrimary'}>
+          {text}
+        </Text>
+      </View>
+    </View>
   );
 }
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
+  texts: { flex: 1 },
+}));

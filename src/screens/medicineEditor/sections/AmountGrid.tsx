@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { AmountField } from '../form/AmountField';
 import { FieldGrid } from '../form/FieldGrid';
+import { AmountField } from '../form/NumberField';
 
 interface AmountGridProps {
   /** In the order in which the keyboard's Next key visits them. */

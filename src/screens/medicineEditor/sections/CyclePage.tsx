@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../shared/ui/cards/Card';
 import { FieldGrid } from '../form/FieldGrid';
 import { NumberField } from '../form/NumberField';
-import { ComingDoses } from '../preview/ComingDoses';
+import { UpcomingDoses } from '../preview/UpcomingDoses';
 import { FirstDayCard } from './FirstDayCard';
 import { SectionPage } from './SectionPage';
 
@@ -24,7 +24,7 @@ export function CyclePage(): ReactNode {
           <NumberField field="offDayCount" label={t('cycle.offDays')} isInteger />
         </FieldGrid>
       </Card>
-      <ComingDoses />
+      <UpcomingDoses />
     </SectionPage>
   );
 }

@@ -7,7 +7,7 @@ import { useToday } from '../../../shared/time/useClock';
 import { Card } from '../../../shared/ui/cards/Card';
 import { Notice } from '../../../shared/ui/feedback/Notice';
 import { DateRow } from '../../../shared/ui/pickers/DateRow';
-import { useEditorForm } from '../form/EditorFormContext';
+import { useEditorForm } from '../form/editorForm';
 
 /** The start date, for the kinds that count their days from it. */
 export function FirstDayCard(): ReactNode {

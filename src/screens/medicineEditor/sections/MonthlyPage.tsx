@@ -3,14 +3,22 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../shared/ui/cards/Card';
 import { NumberField } from '../form/NumberField';
-import { ComingDoses } from '../preview/ComingDoses';
+import { UpcomingDoses } from '../preview/UpcomingDoses';
 import { SectionPage } from './SectionPage';
 
 export function MonthlyPage(): ReactNode {
   const { t } = useTranslation('medicineEditor');
+
   return (
     <SectionPage section="monthly">
       <Card>
+        <NumberField
+          field="intervalMonths"
+          nextField="dayOfMonth"
+          label={t('monthly.interval')}
+          suffix={t('months')}
+          isInteger
+        />
         <NumberField
           field="dayOfMonth"
           label={t('monthly.dayOfMonth')}
@@ -18,7 +26,7 @@ export function MonthlyPage(): ReactNode {
           isInteger
         />
       </Card>
-      <ComingDoses />
+      <UpcomingDoses initialDayCount={4} />
     </SectionPage>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useEditorForm } from '../form/EditorFormContext';
+import { Button } from '../../../shared/ui/buttons/Button';
+import { useEditorForm } from '../form/editorForm';
 import { EditorPage } from '../form/EditorPage';
 import { type EditorSection, useEditorNavigation } from '../form/editorSections';
 
@@ -26,7 +27,7 @@ export function SectionPage({ section, children }: SectionPageProps): ReactNode 
   return (
     <EditorPage
       title={t(`${section}.title`)}
-      submitAction={{ label: t('common:done'), onPress: closeIfValid }}
+      footer={<Button label={t('common:done')} onPress={closeIfValid} />}
     >
       {children}
     </EditorPage>

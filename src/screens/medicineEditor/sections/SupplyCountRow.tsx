@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMedicineOverviews } from '../../../features/doses/useMedicineOverviews';
+import { formatSupplyCount } from '../../../features/medicines/supply/supplyUnits';
 import { useFormatter } from '../../../shared/i18n/FormatterContext';
 import { useRootNavigation } from '../../../shared/navigation/routes';
 import { ListRow } from '../../../shared/ui/rows/ListRow';
@@ -14,7 +15,7 @@ interface SupplyCountRowProps {
 /** The count of a tracked supply changes with each dose, so it is not a field of the form. */
 export function SupplyCountRow({ medicineId }: SupplyCountRowProps): ReactNode {
   const { t } = useTranslation(['medicineEditor', 'medicineList']);
-  const { formatNumber } = useFormatter();
+  const formatter = useFormatter();
   const navigation = useRootNavigation();
   const { data: overviews } = useMedicineOverviews();
   const supply = overviews?.find(({ medicine }) => medicine.id === medicineId)?.supply;
@@ -25,7 +26,9 @@ export function SupplyCountRow({ medicineId }: SupplyCountRowProps): ReactNode {
       title={t('supply.changeCount')}
       description={
         supply
-          ? t('medicineList:progress.unitsLeft', { amount: formatNumber(supply.remainingUnits) })
+          ? t('medicineList:progress.unitsLeft', {
+              amount: formatSupplyCount(supply.remainingUnits, formatter),
+            })
           : undefined
       }
       onPress={() => navigation.navigate('Supply', { medicineId })}

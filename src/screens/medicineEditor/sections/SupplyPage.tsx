@@ -1,16 +1,21 @@
+import Package from 'lucide-react-native/icons/package';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { setIsSupplyTracked } from '../../../features/medicines/editor/editorChanges';
-import { hasDoseTimes } from '../../../features/medicines/editor/editorValues';
-import { formatDose } from '../../../features/medicines/formatDose';
-import { getLargestDose } from '../../../features/medicines/schedule/doseRange';
+import { isCountedUnit } from '../../../features/medicines/dose';
+import {
+  hasDoseTimes,
+  needsAmountPerSupplyUnit,
+} from '../../../features/medicines/editor/editorValues';
+import { formatUnitName } from '../../../features/medicines/formatDose';
+import { isPillForm } from '../../../features/medicines/medicine';
+import { describeSupplyUsage } from '../../../features/medicines/supply/supplyUnits';
 import { useLocalization } from '../../../shared/i18n/localization';
 import { Card } from '../../../shared/ui/cards/Card';
 import { SwitchRow } from '../../../shared/ui/rows/SwitchRow';
-import { useEditorForm } from '../form/EditorFormContext';
+import { useEditorForm } from '../form/editorForm';
 import { SECTION_ICONS } from '../form/editorSections';
-import { NumberField } from '../form/NumberField';
+import { AmountField, NumberField } from '../form/NumberField';
 import { SectionPage } from './SectionPage';
 import { SupplyCountRow } from './SupplyCountRow';
 
@@ -18,10 +23,11 @@ export function SupplyPage(): ReactNode {
   const { t } = useTranslation('medicineEditor');
   const { saved, values, draft, changeValues } = useEditorForm();
   const localization = useLocalization();
-  const hasRunOutDate = hasDoseTimes(values);
-  const unitsPerDoseLabel = draft
-    ? t('supply.unitsPerAmount', { dose: formatDose(getLargestDose(draft), localization) })
-    : t('supply.unitsPerDose');
+  const { form, doseUnit, isSupplyTracked } = values;
+  const hasOwnUnit = needsAmountPerSupplyUnit(values);
+  const hasNamedItem = !isCountedUnit(doseUnit) && (isPillForm(form) || form === 'liquid');
+  const itemKey = hasNamedItem ? form : 'other';
+  const leadDaysField = hasDoseTimes(values) ? 'refillLeadDays' : undefined;
 
   return (
     <SectionPage section="supply">
@@ -30,30 +36,45 @@ export function SupplyPage(): ReactNode {
           icon={SECTION_ICONS.supply}
           title={t('supply.switch')}
           description={t('supply.description')}
-          value={values.isSupplyTracked}
-          onChange={isOn => changeValues(setIsSupplyTracked(values, isOn))}
+          value={isSupplyTracked}
+          onChange={isOn => changeValues({ isSupplyTracked: isOn })}
         />
-        {values.isSupplyTracked && saved?.supply && <SupplyCountRow medicineId={saved.id} />}
+        {isSupplyTracked && isCountedUnit(doseUnit) && (
+          <SwitchRow
+            icon={Package}
+            title={t('supply.packages')}
+            description={t('supply.packagesDescription')}
+            value={values.isCountedInPackages}
+            onChange={isCountedInPackages => changeValues({ isCountedInPackages })}
+          />
+        )}
+        {isSupplyTracked && saved?.supply && <SupplyCountRow medicineId={saved.id} />}
       </Card>
-      {values.isSupplyTracked && (
+      {isSupplyTracked && (
         <Card>
           {!saved?.supply && (
             <NumberField
               field="remainingUnits"
-              nextField="unitsPerDose"
+              nextField={hasOwnUnit ? 'amountPerSupplyUnit' : leadDaysField}
               label={t('supply.remainingUnits')}
-              hint={t('supply.remainingUnitsHint')}
+              suffix={
+                hasOwnUnit
+                  ? t(`supply.itemName.${itemKey}`)
+                  : formatUnitName(doseUnit, localization)
+              }
             />
           )}
-          <NumberField
-            field="unitsPerDose"
-            nextField={hasRunOutDate ? 'refillLeadDays' : undefined}
-            label={unitsPerDoseLabel}
-            hint={t('supply.unitsPerDoseHint')}
-          />
-          {hasRunOutDate && (
+          {hasOwnUnit && (
+            <AmountField
+              field="amountPerSupplyUnit"
+              nextField={leadDaysField}
+              label={t(`supply.amountPerItem.${itemKey}`)}
+              hint={(draft && describeSupplyUsage(draft, localization)) ?? undefined}
+            />
+          )}
+          {leadDaysField && (
             <NumberField
-              field="refillLeadDays"
+              field={leadDaysField}
               label={t('supply.refillLeadDays')}
               hint={t('supply.refillLeadDaysHint')}
               suffix={t('days')}

@@ -3,13 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MEDICINE_LIMITS } from '../../../features/medicines/medicineSchema';
 import { createStyleHook } from '../../../shared/theme/createStyleHook';
 import { IconButton } from '../../../shared/ui/buttons/IconButton';
-import { AmountField } from '../form/AmountField';
-import { useEditorForm } from '../form/EditorFormContext';
+import { Field } from '../../../shared/ui/fields/Field';
+import { Text } from '../../../shared/ui/text/Text';
+import { useEditorForm } from '../form/editorForm';
 import { FieldGrid } from '../form/FieldGrid';
-import { NumberField } from '../form/NumberField';
+import { AmountField, NumberField } from '../form/NumberField';
+
+const MIN_ENTERED_STEP_COUNT = 2;
 
 interface TaperStepRowProps {
   index: number;
@@ -21,6 +23,7 @@ export function TaperStepRow({ index }: TaperStepRowProps): ReactNode {
   const styles = useStyles();
   const { steps } = values;
   const number = index + 1;
+  const isEndless = values.isLastStepEndless && number === steps.length;
 
   function removeStep(): void {
     changeValues({ steps: steps.filter((_, stepIndex) => stepIndex !== index) });
@@ -32,24 +35,30 @@ export function TaperStepRow({ index }: TaperStepRowProps): ReactNode {
         <FieldGrid>
           <AmountField
             field={`steps.${index}.doseAmount`}
-            nextField={`steps.${index}.dayCount`}
-            label={t('taper.stepDose', { number })}
+            nextField={isEndless ? undefined : `steps.${index}.duration`}
+            label={t('steps.stepDose', { number })}
           />
-          <NumberField
-            field={`steps.${index}.dayCount`}
-            nextField={number < steps.length ? `steps.${index + 1}.doseAmount` : undefined}
-            label={t('taper.duration')}
-            accessibilityLabel={t('taper.stepDuration', { number })}
-            suffix={t('days')}
-            isInteger
-          />
+          {isEndless ? (
+            <Field label={t('steps.duration')}>
+              <Text style={styles.endless}>{t('steps.noEnd')}</Text>
+            </Field>
+          ) : (
+            <NumberField
+              field={`steps.${index}.duration`}
+              nextField={number < steps.length ? `steps.${index + 1}.doseAmount` : undefined}
+              label={t('steps.duration')}
+              accessibilityLabel={t('steps.stepDuration', { number })}
+              suffix={t(values.stepUnit)}
+              isInteger
+            />
+          )}
         </FieldGrid>
       </View>
-      {steps.length > MEDICINE_LIMITS.taperStepCount.min && (
+      {steps.length > MIN_ENTERED_STEP_COUNT && (
         <IconButton
           icon={X}
           color="textSecondary"
-          accessibilityLabel={t('taper.removeStep', { number })}
+          accessibilityLabel={t('steps.removeStep', { number })}
           onPress={removeStep}
           style={styles.removeButton}
         />
@@ -60,6 +69,7 @@ export function TaperStepRow({ index }: TaperStepRowProps): ReactNode {
 
 const useStyles = createStyleHook(({ spacing }) => ({
   row: { flexDirection: 'row' },
+  endless: { padding: spacing.md },
   fields: { flex: 1 },
   removeButton: { marginTop: spacing.xxl, marginEnd: -spacing.md },
 }));

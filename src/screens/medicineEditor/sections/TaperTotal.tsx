@@ -9,7 +9,7 @@ import { findCourseTotal } from '../../../features/medicines/schedule/course';
 import { useLocalization } from '../../../shared/i18n/localization';
 import { useToday } from '../../../shared/time/useClock';
 import { Notice } from '../../../shared/ui/feedback/Notice';
-import { useEditorForm } from '../form/EditorFormContext';
+import { useEditorForm } from '../form/editorForm';
 
 /** The figures that a user can compare with the prescription. */
 export function TaperTotal(): ReactNode {
@@ -25,5 +25,5 @@ export function TaperTotal(): ReactNode {
   }
   const date = localization.formatter.formatInlineRelativeDate(total.lastDate, today);
   const dose = formatDose(total, localization);
-  return <Notice icon={Flag} message={t('taper.total', { date, dose })} />;
+  return <Notice icon={Flag} message={t('steps.total', { date, dose })} />;
 }

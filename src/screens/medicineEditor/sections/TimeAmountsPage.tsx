@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { setHasTimeAmounts } from '../../../features/medicines/editor/editorChanges';
+import { selectAmountKind } from '../../../features/medicines/editor/editorChanges';
 import { useFormatter } from '../../../shared/i18n/FormatterContext';
 import { Card } from '../../../shared/ui/cards/Card';
 import { SwitchRow } from '../../../shared/ui/rows/SwitchRow';
-import { useEditorForm } from '../form/EditorFormContext';
+import { useEditorForm } from '../form/editorForm';
 import { SECTION_ICONS } from '../form/editorSections';
-import { ComingDoses } from '../preview/ComingDoses';
+import { UpcomingDoses } from '../preview/UpcomingDoses';
 import { AmountGrid } from './AmountGrid';
 import { SectionPage } from './SectionPage';
 
@@ -15,28 +15,29 @@ export function TimeAmountsPage(): ReactNode {
   const { t } = useTranslation('medicineEditor');
   const { values, changeValues } = useEditorForm();
   const { formatTime } = useFormatter();
+  const hasTimeAmounts = values.amountKind === 'byTime';
   const fields = values.doseTimes.map(({ localTime }, index) => ({
     field: `doseTimes.${index}.doseAmount`,
     label: formatTime(localTime),
   }));
 
   return (
-    <SectionPage section="timeAmounts">
+    <SectionPage section="byTime">
       <Card variant="list">
         <SwitchRow
-          icon={SECTION_ICONS.timeAmounts}
-          title={t('timeAmounts.switch')}
-          description={t('timeAmounts.description')}
-          value={values.hasTimeAmounts}
-          onChange={isOn => changeValues(setHasTimeAmounts(values, isOn))}
+          icon={SECTION_ICONS.byTime}
+          title={t('byTime.switch')}
+          description={t('byTime.description')}
+          value={hasTimeAmounts}
+          onChange={isOn => changeValues(selectAmountKind(values, isOn ? 'byTime' : 'fixed'))}
         />
       </Card>
-      {values.hasTimeAmounts && (
+      {hasTimeAmounts && (
         <Card>
           <AmountGrid fields={fields} />
         </Card>
       )}
-      <ComingDoses initialDayCount={3} />
+      <UpcomingDoses initialDayCount={3} />
     </SectionPage>
   );
 }

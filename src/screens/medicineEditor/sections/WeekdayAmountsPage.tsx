@@ -7,9 +7,8 @@ import { WEEKDAYS } from '../../../shared/time/localDate';
 import { Card } from '../../../shared/ui/cards/Card';
 import { Notice } from '../../../shared/ui/feedback/Notice';
 import { FieldError } from '../../../shared/ui/fields/FieldError';
-import { useEditorForm } from '../form/EditorFormContext';
-import { ErrorAnchor } from '../form/ErrorAnchor';
-import { ComingDoses } from '../preview/ComingDoses';
+import { useEditorForm } from '../form/editorForm';
+import { UpcomingDoses } from '../preview/UpcomingDoses';
 import { AmountGrid } from './AmountGrid';
 import { SectionPage } from './SectionPage';
 
@@ -23,17 +22,13 @@ export function WeekdayAmountsPage(): ReactNode {
   }));
 
   return (
-    <SectionPage section="weekdayAmounts">
-      <Notice icon={Info} message={t('weekdayAmounts.hint')} />
+    <SectionPage section="byWeekday">
+      <Notice icon={Info} message={t('byWeekday.hint')} />
       <Card>
         <AmountGrid fields={fields} />
-        {errors.weekdayAmounts !== undefined && (
-          <ErrorAnchor error={errors.weekdayAmounts}>
-            <FieldError message={errors.weekdayAmounts} />
-          </ErrorAnchor>
-        )}
+        <FieldError message={errors.weekdayAmounts} />
       </Card>
-      <ComingDoses />
+      <UpcomingDoses />
     </SectionPage>
   );
 }

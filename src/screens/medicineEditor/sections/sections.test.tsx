@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl } from '../../../../test/support/controls';
 import { enterNewMedicine } from '../../../../test/support/enterNewMedicine';
 import { startAppWithProfile } from '../../../../test/support/renderApp';
-import { listMedicineRecords } from '../../../features/medicines/medicineRepository';
+import { listMedicines } from '../../../features/medicines/medicineRepository';
 import { listSupplies } from '../../../features/medicines/supply/supplyRepository';
 
 let app;
@@ -12,6 +12,10 @@ beforeEach(async () => {
   app = await startAppWithProfile();
   await enterNewMedicine(app);
 });
+
+function getSavedSchedule() {
+  return listMedicines(app.database, app.time.today)[0].versions[0].schedule;
+}
 
 async function chooseKind(title) {
   await pressControl('radio', 'More');
@@ -24,6 +28,7 @@ async function saveFromSection() {
 }
 
 it.each([
+  ['Weekly', 'Every how many weeks?', '12', { kind: 'weekly', intervalWeeks: 12 }],
   ['Cycle', 'Days off', '4', { kind: 'cycle', onDayCount: 21, offDayCount: 4 }],
   ['Monthly', 'Day of the month', '31', { kind: 'monthly', intervalMonths: 1, dayOfMonth: 31 }],
   [
@@ -32,19 +37,52 @@ it.each([
     '4,5',
     { kind: 'asNeeded', minGapMinutes: 270, maxDosesPer24Hours: null },
   ],
-  [
-    'Amount for each weekday',
-    'Sunday',
-    '250',
-    { kind: 'weekdayAmounts', amounts: expect.arrayContaining([{ weekday: 7, doseAmount: 250 }]) },
-  ],
-])('saves the schedule "%s"', async (title, label, text, expectedRepeat) => {
+])('saves the schedule "%s"', async (title, label, text, expectedDays) => {
   await chooseKind(title);
   await fillField(label, text);
 
   await saveFromSection();
 
-  expect(listMedicineRecords(app.database)[0].schedule.repeat).toEqual(expectedRepeat);
+  expect(getSavedSchedule().days).toEqual(expectedDays);
+});
+
+it('steps a weekly dose up to a last step without end', async () => {
+  await chooseKind('Weekly');
+  await pressButton('Done');
+  await chooseKind('Taper');
+  await fillField('Step 1 duration', '4');
+  await fillField('Step 2 dose', '1000');
+  await pressControl('switch', 'Stay on the last step');
+
+  await saveFromSection();
+
+  expect(getSavedSchedule()).toMatchObject({
+    days: { kind: 'weekly', intervalWeeks: 1 },
+    amounts: {
+      steps: [
+        { doseAmount: 500, dayCount: 28 },
+        { doseAmount: 1000, dayCount: null },
+      ],
+    },
+  });
+});
+
+it('returns to one amount when the taper is removed', async () => {
+  await chooseKind('Taper');
+  await pressButton('Back');
+
+  await pressButton('Remove Taper');
+
+  expect(screen.getByLabelText('Dose')).toHaveDisplayValue('500');
+});
+
+it('saves an amount for each weekday', async () => {
+  await chooseKind('Amount for each weekday');
+  await fillField('Sunday', '250');
+
+  await saveFromSection();
+
+  expect(getSavedSchedule().amounts.weekdayAmounts).toContainEqual({ weekday: 7, doseAmount: 250 });
 });
 
 it('saves an amount for each time', async () => {
@@ -55,7 +93,7 @@ it('saves an amount for each time', async () => {
 
   await saveFromSection();
 
-  expect(listMedicineRecords(app.database)[0].schedule.doseTimes).toMatchObject([
+  expect(getSavedSchedule().doseTimes).toMatchObject([
     { localTime: '08:00', doseAmount: 500 },
     { localTime: '20:00', doseAmount: 250 },
   ]);
@@ -65,7 +103,7 @@ it('starts tracking a supply', async () => {
   await pressButton(/^Supply/);
   await pressControl('switch', 'Track supply');
   await fillField('How many do you have now?', '60');
-  await fillField('How many does a dose of 500 mg use?', '0.5');
+  await fillField('How much does one tablet hold?', '1000');
 
   await saveFromSection();
 

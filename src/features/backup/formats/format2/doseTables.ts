@@ -100,6 +100,7 @@ export const DOSE_TABLES: readonly BackupTable[] = [
       id: isNonEmptyText,
       remainingUnits: Number.isFinite,
       countedAt: isInstant,
+      needsRecount: isFlag,
       fullUnits: Number.isFinite,
       refillLeadDays: isPositiveInteger,
       refillNotificationAt: allowNull(isInstant),

@@ -6,6 +6,7 @@ const STATEMENTS = [
   'ALTER TABLE medicines ADD COLUMN primaryColor TEXT',
   'ALTER TABLE medicines ADD COLUMN secondaryColor TEXT',
   "ALTER TABLE medicines ADD COLUMN purpose TEXT NOT NULL DEFAULT ''",
+  'ALTER TABLE supplies ADD COLUMN needsRecount INTEGER NOT NULL DEFAULT 0',
 ];
 
 /** Must run after `migrateRegimens`, which rebuilds the same tables. */

@@ -6,18 +6,18 @@ import { useSavePlan } from '../../../features/doses/saving/medicineSave';
 import { listUpcomingDoses } from '../../../features/doses/saving/savePlan';
 import { Button } from '../../../shared/ui/buttons/Button';
 import { GroupCard } from '../../../shared/ui/cards/GroupCard';
-import { useEditorForm } from '../form/EditorFormContext';
-import { ComingDayRow } from './ComingDayRow';
+import { useEditorForm } from '../form/editorForm';
+import { UpcomingDayRow } from './UpcomingDayRow';
 
 const DAY_COUNT_INCREMENT = 14;
 
-interface ComingDosesProps {
+interface UpcomingDosesProps {
   /** Defaults to a week. */
   initialDayCount?: number;
 }
 
 /** Lists the doses that Save will schedule. Renders nothing while there are none. */
-export function ComingDoses({ initialDayCount = 7 }: ComingDosesProps): ReactNode {
+export function UpcomingDoses({ initialDayCount = 7 }: UpcomingDosesProps): ReactNode {
   const { t } = useTranslation('medicineEditor');
   const { draft } = useEditorForm();
   const [dayCount, setDayCount] = useState(initialDayCount);
@@ -31,7 +31,7 @@ export function ComingDoses({ initialDayCount = 7 }: ComingDosesProps): ReactNod
   return (
     <GroupCard title={t('preview.title')} hasDividers>
       {Object.entries(dosesByDate).map(([date, doses]) => (
-        <ComingDayRow key={date} date={date} doses={doses} />
+        <UpcomingDayRow key={date} date={date} doses={doses} />
       ))}
       {preview.hasMoreDoses && (
         <Button

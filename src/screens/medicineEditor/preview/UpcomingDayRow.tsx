@@ -6,21 +6,23 @@ import { formatDose } from '../../../features/medicines/formatDose';
 import { useLocalization } from '../../../shared/i18n/localization';
 import { createStyleHook } from '../../../shared/theme/createStyleHook';
 import type { LocalDate } from '../../../shared/time/localDate';
+import { useToday } from '../../../shared/time/useClock';
 import { Text } from '../../../shared/ui/text/Text';
 
-interface ComingDayRowProps {
+interface UpcomingDayRowProps {
   date: LocalDate;
   doses: DoseSnapshot[];
 }
 
-export function ComingDayRow({ date, doses }: ComingDayRowProps): ReactNode {
+export function UpcomingDayRow({ date, doses }: UpcomingDayRowProps): ReactNode {
   const localization = useLocalization();
   const { formatDate, formatTime } = localization.formatter;
+  const isThisYear = date.slice(0, 4) === useToday().slice(0, 4);
   const styles = useStyles();
 
   return (
     <View accessible role="group" style={styles.row}>
-      <Text>{formatDate(date, 'shortWeekdayMonthDay')}</Text>
+      <Text>{formatDate(date, isThisYear ? 'shortWeekdayMonthDay' : 'medium')}</Text>
       <View style={styles.doses}>
         {doses.map(({ localTime, doseAmount, doseUnit }) => (
           <View key={localTime} style={styles.dose}>

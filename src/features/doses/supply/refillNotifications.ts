@@ -1,0 +1,44 @@
+import type { Database } from '../../../shared/platform/DatabaseDriver';
+import type { CurrentTime } from '../../../shared/time/currentTime';
+import { addDays, getLaterDate, type LocalDate } from '../../../shared/time/localDate';
+import { toInstant } from '../../../shared/time/timeZone';
+import { updateSupply } from '../../medicines/supply/supplyRepository';
+import { getDoseState, isClockBehind } from '../scheduling/doseState';
+import { listSupplyForecasts, type SupplyForecast } from './supplyForecast';
+
+const NOTIFICATION_TIME = '09:00';
+
+/** The first future `NOTIFICATION_TIME` on or after `refillDate`. */
+function getNotificationInstant(refillDate: LocalDate, time: CurrentTime): number {
+  const localDate = getLaterDate(refillDate, time.today);
+  const instant = toInstant({ localDate, localTime: NOTIFICATION_TIME }, time.timeZone);
+  return instant > time.nowMs ? instant : getNotificationInstant(addDays(localDate, 1), time);
+}
+
+/** Whether a notification has already reported the shortage that `forecast` describes. */
+function isAlreadyNotified({ supply, refillDate }: SupplyForecast, time: CurrentTime): boolean {
+  const isDelivered =
+    supply.refillNotificationAt !== null && supply.refillNotificationAt <= time.nowMs;
+  // One skipped dose can move `refillDate` to tomorrow, which is still the same shortage.
+  const hasRecovered = refillDate !== null && refillDate > addDays(time.today, 1);
+  return isDelivered && !hasRecovered;
+}
+
+/** Keeps `refillNotificationAt` at one notification for each time that a supply becomes low. */
+export function updateRefillNotifications(database: Database, time: CurrentTime): void {
+  // A forecast from a date in the past would discard what is known about delivered notifications.
+  if (isClockBehind(getDoseState(database), time.nowMs)) {
+    return;
+  }
+  for (const forecast of listSupplyForecasts(database, time)) {
+    const { supply, refillDate } = forecast;
+    const refillNotificationAt =
+      refillDate === null ? null : getNotificationInstant(refillDate, time);
+    if (
+      !isAlreadyNotified(forecast, time) &&
+      refillNotificationAt !== supply.refillNotificationAt
+    ) {
+      updateSupply(database, { id: supply.id, refillNotificationAt });
+    }
+  }
+}

@@ -1,0 +1,92 @@
+import uniq from 'lodash/uniq';
+
+import { type DoseUnit, GENERAL_UNITS, isCountedUnit, isPillUnit } from '../dose';
+import { isPillForm, type MedicineForm } from '../medicine';
+import type { RegimenRules } from '../regimen/regimen';
+import { getLargestDose } from '../schedule/doseRange';
+import { type EditorChanges, type EditorValues, isBlankInput } from './editorValues';
+
+/** The unit in which each form is counted. */
+const FORM_UNITS: Record<MedicineForm, DoseUnit> = {
+  tablet: 'tablet',
+  capsule: 'capsule',
+  liquid: 'ml',
+  injection: 'unit',
+  drops: 'drop',
+  inhaler: 'puff',
+  patch: 'patch',
+  cream: 'application',
+  spray: 'spray',
+  other: 'mg',
+};
+
+/** From this amount on, a number that was typed in mg is not offered as a number of pills. */
+const MIN_UNAMBIGUOUS_MG_AMOUNT = 10;
+const MAX_UNQUESTIONED_PILL_COUNT = 20;
+/** Up to this count, a dose such as 2 tablets of 2 mg is too common to question. */
+const MAX_COMMON_PILL_COUNT = 4;
+
+function getDefaultUnit({ form, strength }: Pick<EditorValues, 'form' | 'strength'>): DoseUnit {
+  return isPillForm(form) && strength.trim() === '' ? 'mg' : FORM_UNITS[form];
+}
+
+/** The form's own unit comes first. */
+export function listUnitOptions({ form, doseUnit }: EditorValues): DoseUnit[] {
+  // Several languages have one word for `pill` and `tablet`.
+  const generalUnits = GENERAL_UNITS.filter(unit => unit !== 'pill' || !isPillForm(form));
+  return uniq([FORM_UNITS[form], ...generalUnits, doseUnit]);
+}
+
+/** A saved unit keeps following the form only if it is that form's counted unit. */
+export function isSavedUnitPicked(form: MedicineForm, doseUnit: DoseUnit): boolean {
+  return !isCountedUnit(doseUnit) || doseUnit !== FORM_UNITS[form];
+}
+
+function hasTypedAmount({ doseAmount, doseTimes, weekdayAmounts, steps }: EditorValues): boolean {
+  const itemAmounts = [...doseTimes, ...steps].map(item => item.doseAmount);
+  return ![doseAmount, ...weekdayAmounts, ...itemAmounts].every(isBlankInput);
+}
+
+/** `amountPerSupplyUnit` is in the previous unit, so the user has to enter it again. */
+function setUnit(values: EditorValues, doseUnit: DoseUnit): EditorChanges {
+  return doseUnit === values.doseUnit ? {} : { doseUnit, amountPerSupplyUnit: '' };
+}
+
+export function pickUnit(values: EditorValues, doseUnit: DoseUnit): EditorChanges {
+  return { ...setUnit(values, doseUnit), isUnitPicked: true };
+}
+
+/** The unit follows the change unless that would give a typed amount another meaning. */
+export function changeFormOrStrength(
+  values: EditorValues,
+  change: Pick<EditorChanges, 'form' | 'strength'>,
+): EditorChanges {
+  return values.isUnitPicked || hasTypedAmount(values)
+    ? change
+    : { ...change, ...setUnit(values, getDefaultUnit({ ...values, ...change })) };
+}
+
+/**
+ * The unit that the form and strength call for, if a typed amount kept `doseUnit` from following
+ * them. The user then has to choose between the two.
+ */
+export function findAlternativeUnit(values: EditorValues, regimen: RegimenRules): DoseUnit | null {
+  const { form, doseUnit, isUnitPicked } = values;
+  const defaultUnit = getDefaultUnit(values);
+  const fitsForm = doseUnit === defaultUnit || doseUnit === FORM_UNITS[form];
+  const isClearlyMg =
+    doseUnit === 'mg' &&
+    isPillForm(form) &&
+    getLargestDose(regimen).doseAmount >= MIN_UNAMBIGUOUS_MG_AMOUNT;
+  return isUnitPicked || fitsForm || isClearlyMg ? null : defaultUnit;
+}
+
+/** Whether a dose in pills looks like an amount in mg: it is large, or repeats the strength. */
+export function hasUnusualPillCount(regimen: RegimenRules): boolean {
+  const { doseAmount, doseUnit } = getLargestDose(regimen);
+  const repeatsStrength = doseAmount === Number.parseFloat(regimen.strength.replace(',', '.'));
+  return (
+    isPillUnit(doseUnit) &&
+    doseAmount > (repeatsStrength ? MAX_COMMON_PILL_COUNT : MAX_UNQUESTIONED_PILL_COUNT)
+  );
+}

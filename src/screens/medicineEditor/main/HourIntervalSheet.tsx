@@ -1,0 +1,80 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  applyHourInterval,
+  getDefaultFirstDoseTime,
+  HOUR_INTERVALS,
+  listIntervalTimes,
+} from '../../../features/medicines/editor/editorChanges';
+import { useFormatter } from '../../../shared/i18n/FormatterContext';
+import { preventLineBreaks } from '../../../shared/i18n/preventLineBreaks';
+import { useServices } from '../../../shared/platform/ServicesContext';
+import { readCurrentTime } from '../../../shared/time/currentTime';
+import { MINUTES_PER_HOUR } from '../../../shared/time/durations';
+import { toLocalDateTime } from '../../../shared/time/timeZone';
+import { Button } from '../../../shared/ui/buttons/Button';
+import { ChoiceChips } from '../../../shared/ui/choices/ChoiceChips';
+import { Notice } from '../../../shared/ui/feedback/Notice';
+import { Field } from '../../../shared/ui/fields/Field';
+import { TimeRow } from '../../../shared/ui/pickers/TimeRow';
+import { BottomSheet } from '../../../shared/ui/sheets/BottomSheet';
+import { useEditorForm } from '../form/editorForm';
+
+const DEFAULT_INTERVAL_HOURS = 8;
+
+interface HourIntervalSheetProps {
+  onClose: () => void;
+}
+
+/** Fills in evenly spaced times, counted from a first dose that defaults to now. */
+export function HourIntervalSheet({ onClose }: HourIntervalSheetProps): ReactNode {
+  const { t } = useTranslation('medicineEditor');
+  const { values, changeValues } = useEditorForm();
+  const { formatDuration, formatTime } = useFormatter();
+  const { clock } = useServices();
+  const [intervalHours, setIntervalHours] = useState(DEFAULT_INTERVAL_HOURS);
+  const [firstDoseTime, setFirstDoseTime] = useState(() => {
+    const { nowMs, timeZone } = readCurrentTime(clock);
+    return (
+      values.firstDoseTime ?? getDefaultFirstDoseTime(toLocalDateTime(nowMs, timeZone).localTime)
+    );
+  });
+  const timeTexts = listIntervalTimes(intervalHours, firstDoseTime).map(time =>
+    preventLineBreaks(formatTime(time)),
+  );
+
+  function applyTimes(): void {
+    onClose();
+    changeValues(applyHourInterval(values, intervalHours, firstDoseTime));
+  }
+
+  return (
+    <BottomSheet
+      isOpen
+      onClose={onClose}
+      title={t('hourInterval.title')}
+      footer={<Button label={t('hourInterval.apply')} onPress={applyTimes} />}
+    >
+      <Field label={t('hourInterval.label')}>
+        <ChoiceChips
+          columnCount={HOUR_INTERVALS.length}
+          label={t('hourInterval.label')}
+          options={HOUR_INTERVALS.map(hours => ({
+            value: hours,
+            label: formatDuration(hours * MINUTES_PER_HOUR),
+          }))}
+          value={intervalHours}
+          onChange={setIntervalHours}
+        />
+      </Field>
+      <TimeRow
+        title={t('hourInterval.firstDose')}
+        value={firstDoseTime}
+        onChange={setFirstDoseTime}
+      />
+      <Notice icon={Bell} message={timeTexts.join(', ')} />
+    </BottomSheet>
+  );
+}
