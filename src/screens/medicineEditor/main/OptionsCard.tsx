@@ -1,12 +1,12 @@
-import Bell from 'lucide-react-native/icons/bell';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { hasDoseTimes } from '../../../features/medicines/editor/editorValues';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
 import { Card } from '../../../shared/ui/cards/Card';
-import { SwitchRow } from '../../../shared/ui/rows/SwitchRow';
-import { useEditorForm } from '../form/editorForm';
+import type { ReactNode } from 'react';
+import { ReminderStyleRow } from '../../../widgets/reminders/ReminderStyleRow';
 import { SectionRow } from './SectionRow';
+import { SwitchRow } from '../../../shared/ui/rows/SwitchRow';
+import { hasDoseTimes } from '../../../features/medicines/editor/editorValues';
+import { useEditorForm } from '../form/editorForm';
+import { useTranslation } from 'react-i18next';
 
 export function OptionsCard(): ReactNode {
   const { t } = useTranslation('medicineEditor');
@@ -24,9 +24,10 @@ export function OptionsCard(): ReactNode {
         section="supply"
         value={t(values.isSupplyTracked ? 'supply.tracked' : 'supply.notTracked')}
       />
+      {hasDoseTimes(values) && (<ReminderStyleRow value={values.reminderStyle} onChange={reminderStyle => changeValues({ reminderStyle })} />)}
       {!saved?.isVersionPlanned && (
         <SwitchRow
-          icon={Bell}
+          icon={CirclePlay}
           title={t('active')}
           description={t(values.isActive ? 'activeDescription' : 'pausedDescription')}
           value={values.isActive}
