@@ -1,33 +1,35 @@
-import { roundAmount } from '../../../shared/numbers/roundAmount';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
-import { getMedicine } from '../../medicines/medicineRepository';
-import { findSupply, type Supply, updateSupply } from '../../medicines/supply/supplyRepository';
-import { getUnitsForDose } from '../../medicines/supply/supplyUnits';
-import type { DoseEvent } from '../doseEvent';
+import type { DoseEvent, DoseRecord } from '../doseEvent';
+import { type Supply, findSupply, updateSupply } from '../../medicines/supply/supplyRepository';
 import { getDoseVersion } from '../doseGap';
+import { getMedicine } from '../../medicines/medicineRepository';
+import { getUnitsForDose } from '../../medicines/supply/supplyUnits';
+import { roundAmount } from '../../../shared/numbers/roundAmount';
+
+type SupplyRecord = Pick<DoseRecord, 'resolution' | 'actedAt' | 'takenAmount'>;
 
 /** Whether the count of `supply` was made before the taken dose `next`, and so still includes it. */
-function isTakenAfterCount(supply: Supply, previous: DoseEvent, next: DoseEvent): boolean {
-  const isSameRecord = previous.resolution === 'taken' && previous.actedAt === next.actedAt;
+function isTakenAfterCount(supply: Supply, event: DoseEvent, next: SupplyRecord): boolean {
+  const isSameRecord = event.resolution === 'taken' && event.actedAt === next.actedAt;
   // `storeSupplyCount` clears `supplyUnitsUsed`, which also orders a dose and a count of one instant.
-  return isSameRecord ? previous.supplyUnitsUsed > 0 : (next.actedAt ?? 0) >= supply.countedAt;
+  return isSameRecord ? event.supplyUnitsUsed > 0 : (next.actedAt ?? 0) >= supply.countedAt;
 }
 
 /** Applies the change of a dose's record to the supply, and returns the new `supplyUnitsUsed`. */
-export function adjustSupply(database: Database, previous: DoseEvent, next: DoseEvent): number {
-  const supply = findSupply(database, next.medicineId);
+export function adjustSupply(database: Database, event: DoseEvent, next: SupplyRecord): number {
+  const supply = findSupply(database, event.medicineId);
   if (supply === null) {
     return 0;
   }
   let usedUnits = 0;
-  if (next.resolution === 'taken' && isTakenAfterCount(supply, previous, next)) {
-    const version = getDoseVersion(getMedicine(database, next.medicineId, next.localDate), next);
+  if (next.resolution === 'taken' && isTakenAfterCount(supply, event, next)) {
+    const version = getDoseVersion(getMedicine(database, event.medicineId, event.localDate), event);
     usedUnits = getUnitsForDose(version, {
-      ...next,
-      doseAmount: next.takenAmount ?? next.doseAmount,
+      doseUnit: event.doseUnit,
+      doseAmount: next.takenAmount ?? event.doseAmount,
     });
   }
-  const remainingUnits = roundAmount(supply.remainingUnits + previous.supplyUnitsUsed - usedUnits);
+  const remainingUnits = roundAmount(supply.remainingUnits + event.supplyUnitsUsed - usedUnits);
   updateSupply(database, { id: supply.id, remainingUnits });
   return usedUnits;
 }
