@@ -2,7 +2,10 @@ import { selectRow } from '../../shared/database/rows';
 import { useDatabaseQuery } from '../../shared/database/useDatabaseQuery';
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../shared/time/currentTime';
+import { addDays } from '../../shared/time/localDate';
 import { getMissedCutoffMs, STATUS_SQL } from '../doses/doseStatus';
+
+const RECENT_DAY_COUNT = 30;
 
 /**
  * Keeps `notificationsAllowedSince` at the instant from which notifications have been allowed
@@ -22,17 +25,17 @@ export function updateAllowedSince(database: Database, isAllowed: boolean, nowMs
   return hasChanged;
 }
 
-/** Whether a dose was missed although it had a notification, and no follow-ups of its own. */
+/** Whether a recent dose was missed although it had a notification, and no follow-ups of its own. */
 export function hasMissedReminder(database: Database, time: CurrentTime): boolean {
   const rows = database.execute(
     `SELECT 1 FROM dose_events
-     WHERE localDate <= ? AND ${STATUS_SQL.missed}
+     WHERE localDate BETWEEN ? AND ? AND ${STATUS_SQL.missed}
        AND scheduledAt > (SELECT notificationsAllowedSince FROM settings)
        AND scheduledAt > (
          SELECT createdAt FROM medicines
          WHERE medicines.id = medicineId AND reminderStyle = 'standard')
-     ORDER BY localDate DESC LIMIT 1`,
-    [time.today, getMissedCutoffMs(time.nowMs)],
+     LIMIT 1`,
+    [addDays(time.today, -RECENT_DAY_COUNT), time.today, getMissedCutoffMs(time.nowMs)],
   );
   return rows.length > 0;
 }

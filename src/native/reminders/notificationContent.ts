@@ -22,7 +22,7 @@ import { lightColors } from '../../shared/theme/colors';
 /** `update` replaces a displayed notification, with no sound or banner. */
 type DeliveryMode = 'trigger' | 'immediate' | 'update';
 
-/** What the system still holds after an update from version 1.0. Its `id` starts with `kind:`. */
+/** Held by the system after an update from version 1.0. `id` is `kind:triggerAt:subject#uuid`. */
 type Version1Event = Omit<ReminderEvent, 'kind' | 'subjectIds' | 'isInsistent'>;
 
 interface ActionButton {
@@ -144,8 +144,8 @@ export function readReminderEvent(notification: Notification): ReminderEvent | n
   if ('kind' in event) {
     return event;
   }
-  const kind = event.id.split(':')[0] as NotificationKind;
-  return { ...event, kind, subjectIds: [], isInsistent: false };
+  const [kind, , subject] = event.id.split(/[:#]/) as [NotificationKind, string, string];
+  return { ...event, kind, subjectIds: kind === 'refill' ? [subject] : [], isInsistent: false };
 }
 
 export function isTriggerNotification(notification: Notification): boolean {

@@ -74,6 +74,18 @@ describe.each(PLATFORMS)('reminder scheduler on %s', platform => {
     expect(events).toEqual([event]);
   });
 
+  it('completes a refill that version 1.0 scheduled from its id', async () => {
+    const { scheduler, nativeModule } = await setUpScheduler(platform);
+    const reminderEvent = JSON.stringify({ id: 'refill:1801490400000:medicine-1#uuid' });
+    nativeModule.getTriggerNotifications.mockResolvedValue([
+      { notification: { data: { reminderEvent } } },
+    ]);
+
+    expect(await scheduler.listPending()).toMatchObject([
+      { kind: 'refill', subjectIds: ['medicine-1'] },
+    ]);
+  });
+
   it('omits a delivered notification that the system created', async () => {
     const { scheduler, nativeModule } = await setUpScheduler(platform);
     nativeModule.getDisplayedNotifications.mockResolvedValue([{ notification: { id: '0' } }]);
