@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import type { ScheduleSnapshot } from '../features/reminders/scheduleSnapshot';
 import type { AppDatabase } from '../shared/database/AppDatabase';
 import { createQueryClient } from '../shared/database/queryCache';
 import type { PlatformServices } from '../shared/platform/PlatformServices';
@@ -12,6 +13,8 @@ interface NotificationSyncState {
   appliedConfiguration: string | null;
   /** `headless` from a notification event until the user opens the app; `null` before either. */
   processMode: 'headless' | 'opened' | null;
+  /** What the last sync planned from. */
+  snapshot: ScheduleSnapshot | null;
 }
 
 /** One for each process, shared by the UI and the notification handlers. */
@@ -32,6 +35,11 @@ export function createCommandContext(
     database,
     queryClient: createQueryClient(),
     store: createAppStore(),
-    notificationSync: { queue: Promise.resolve(), appliedConfiguration: null, processMode: null },
+    notificationSync: {
+      queue: Promise.resolve(),
+      appliedConfiguration: null,
+      processMode: null,
+      snapshot: null,
+    },
   };
 }

@@ -31,6 +31,19 @@ async function commitWrite<Result>(
   return result;
 }
 
+function commitScheduleWrite<Result>(
+  context: CommandContext,
+  write: Write<Result>,
+  otherScopes: readonly PlainScope[],
+): Promise<Result> {
+  return commitWrite(context, [...otherScopes, 'doses'], (database, time) => {
+    advanceDoseEvents(database, time);
+    const writeResult = runWithCatchUps(database, time, () => write(database, time));
+    updateRefillNotifications(database, time);
+    return writeResult;
+  });
+}
+
 /** A write that changes no notification: one transaction, then `scopes` are read again. */
 export function runWrite<Result>(
   context: CommandContext,
@@ -49,13 +62,18 @@ export async function runScheduleWrite<Result>(
   write: Write<Result>,
   otherScopes: readonly PlainScope[] = [],
 ): Promise<Result> {
-  const result = await commitWrite(context, [...otherScopes, 'doses'], (database, time) => {
-    advanceDoseEvents(database, time);
-    const writeResult = runWithCatchUps(database, time, () => write(database, time));
-    updateRefillNotifications(database, time);
-    return writeResult;
-  });
+  const result = await commitScheduleWrite(context, write, otherScopes);
   await syncNotifications(context);
+  return result;
+}
+
+/** A faster `runScheduleWrite`, for a write that only takes, skips or undoes doses. */
+export async function runRecordWrite<Result>(
+  context: CommandContext,
+  write: Write<Result>,
+): Promise<Result> {
+  const result = await commitScheduleWrite(context, write, []);
+  await syncNotifications(context, { isAfterRecord: true });
   return result;
 }
 

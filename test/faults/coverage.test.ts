@@ -26,6 +26,7 @@ const HELPER_NAMES = [
   'runBestEffort',
   'runDatedWrite',
   'runReadingWrite',
+  'runRecordWrite',
   'runScheduleWrite',
   'runWrite',
   'saveLockState',

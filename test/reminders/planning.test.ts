@@ -78,7 +78,10 @@ describe('content', () => {
 
   it.each([
     ['02-01 13:59', 'Due Mon, Feb 1 at 8:00 PM'],
-    ['02-01 14:00', 'Last taken 6 h before this alert (usually 12 h)\nDue Mon, Feb 1 at 8:00 PM'],
+    [
+      '02-01 14:00',
+      'Last taken 6\u00a0h before this alert (usually 12\u00a0h)\nDue Mon, Feb 1 at 8:00 PM',
+    ],
   ])(
     'says whether the 20:00 dose is too close to one taken at %s',
     async (takenTime, expectedBody) => {

@@ -90,6 +90,25 @@ it('restores the alarms that revoking exact alarms has dropped', async () => {
   expect(await listDelivered(app)).toHaveLength(1);
 });
 
+it("cancels the notification of tomorrow's dose when it is taken today", async () => {
+  await addMedicine(app, { times: ['00:30'] });
+  await app.openAt('02-01 23:45');
+
+  await takeDose(app, '02-02 00:30');
+
+  expect((await listPendingTimes(app, 'dose'))[0]).toBe('02-03 00:30');
+});
+
+it('applies an edit whose sync failed when a dose is recorded', async () => {
+  const medicineId = await addMedicine(app);
+  jest.spyOn(app.services.reminderScheduler, 'listPending').mockRejectedValueOnce(new Error('EIO'));
+  await editMedicine(app, medicineId, { doseAmount: 250 });
+
+  await takeDose(app, '02-01 08:00');
+
+  expect((await listPending(app, 'dose')).at(-1).title).toBe('Metformin 250 mg');
+});
+
 it('creates only the nearest notifications again in a process that a button started', async () => {
   await addMedicine(app);
   await app.advanceTo('02-01 08:00');

@@ -9,7 +9,7 @@ import {
 } from '../../features/doses/recording/doseResolution';
 import type { LocalTime } from '../../shared/time/localTime';
 import type { CommandContext } from '../CommandContext';
-import { runScheduleWrite } from '../runWrite';
+import { runRecordWrite, runScheduleWrite } from '../runWrite';
 
 export interface DoseChange extends ResolutionChange {
   doseEventId: string;
@@ -20,7 +20,7 @@ export interface DoseChange extends ResolutionChange {
  * exists is left out.
  */
 export function recordDoses(context: CommandContext, changes: DoseChange[]): Promise<DoseChange[]> {
-  return runScheduleWrite(context, (database, time) => {
+  return runRecordWrite(context, (database, time) => {
     const undoChanges: DoseChange[] = [];
     for (const { doseEventId, ...change } of changes) {
       const event = findDoseEvent(database, doseEventId);

@@ -9,6 +9,7 @@ import type { PlannedNotification } from '../../features/reminders/plannedNotifi
 import { planNotifications } from '../../features/reminders/planNotifications';
 import { isDeliveryAllowed } from '../../features/reminders/reminderState';
 import { updateReminderStatus } from '../../features/reminders/reminderStatusSlice';
+import { readScheduleSnapshot } from '../../features/reminders/scheduleSnapshot';
 import { invalidateScope } from '../../shared/database/queryCache';
 import type { PlatformServices } from '../../shared/platform/PlatformServices';
 import type { ReminderPermissionStatus } from '../../shared/platform/ReminderPermissions';
@@ -16,6 +17,11 @@ import { MAX_PENDING_COUNT } from '../../shared/platform/ReminderScheduler';
 import { readCurrentTime } from '../../shared/time/currentTime';
 import type { CommandContext } from '../CommandContext';
 import { runBestEffort } from '../runBestEffort';
+
+interface SyncOptions {
+  /** The write before this sync changed no medicine, setting or reading. */
+  isAfterRecord?: boolean;
+}
 
 // Android can end a headless process at any moment, and starts a task for each trigger that is
 // created. The nearest few suffice there, since each delivery runs another sync.
@@ -54,8 +60,11 @@ async function storeAllowedSince(
   }
 }
 
-async function runSync(context: CommandContext): Promise<void> {
+async function runSync(context: CommandContext, { isAfterRecord }: SyncOptions): Promise<void> {
   const { database, notificationSync, services, store } = context;
+  if (!isAfterRecord) {
+    notificationSync.snapshot = null;
+  }
   const permissions = await services.reminderPermissions.getStatus();
   await runBestEffort(context, 'storeAllowedSince', () => storeAllowedSince(context, permissions));
   store.dispatch(updateReminderStatus({ permissions }));
@@ -63,14 +72,17 @@ async function runSync(context: CommandContext): Promise<void> {
   const delivered = await services.reminderScheduler.listDelivered();
 
   // Reading the clock after the lists keeps a notification that has just fired out of the plan.
-  const input = readPlanInput(database, services.locale, readCurrentTime(services.clock));
+  const time = readCurrentTime(services.clock);
+  const snapshot = readScheduleSnapshot(database, services.locale, time, notificationSync.snapshot);
+  notificationSync.snapshot = snapshot;
+  const input = readPlanInput(database, snapshot, time);
   const labels = getReminderLabels(input.localization);
 
   // Android keeps listing alarms that a force-stop or a permission change has removed, and iOS
   // triggers carry no zone. Notifications are therefore created again at a cold start and whenever
   // `configuration` changes.
   const isHeadless = notificationSync.processMode === 'headless';
-  const configuration = JSON.stringify([permissions, labels, input.time.timeZone]);
+  const configuration = JSON.stringify([permissions, labels, time.timeZone]);
   const isConfigurationApplied = configuration === notificationSync.appliedConfiguration;
   let recreateCount = 0;
   if (!isConfigurationApplied) {
@@ -109,10 +121,13 @@ export function reportSyncFailure(context: CommandContext, error: unknown): void
  * Makes the scheduler match the database. Serialized and idempotent. It never rejects: a failure
  * is reported through the reminder status, and the next sync retries.
  */
-export function syncNotifications(context: CommandContext): Promise<void> {
+export function syncNotifications(
+  context: CommandContext,
+  options: SyncOptions = {},
+): Promise<void> {
   const { notificationSync } = context;
   notificationSync.queue = notificationSync.queue
-    .then(() => runSync(context))
+    .then(() => runSync(context, options))
     .catch((error: unknown) => reportSyncFailure(context, error));
   return notificationSync.queue;
 }

@@ -48,6 +48,9 @@ export function listMedicinesByIds(
   medicineIds: string[],
   fromDate: LocalDate,
 ): Medicine[] {
+  if (medicineIds.length === 0) {
+    return [];
+  }
   const condition = `id IN (${createPlaceholders(medicineIds.length)})`;
   return attachRegimenHistories(
     database,

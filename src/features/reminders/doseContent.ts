@@ -4,20 +4,19 @@ import uniq from 'lodash/uniq';
 import { memoizeText } from '../../shared/i18n/memoizeText';
 import { formatMedicineName } from '../../shared/text/formatMedicineName';
 import { isolateDirection } from '../../shared/text/isolateDirection';
-import { MINUTE_MS } from '../../shared/time/durations';
 import { type LocalDateTime, toLocalDateTime } from '../../shared/time/timeZone';
-import { isTooClose } from '../doses/doseGap';
+import { describeChangedDose, formatDoseGap } from '../doses/describeDose';
+import { findTooCloseGap } from '../doses/doseGap';
 import { findChangedDose } from '../doses/doseListItems';
 import { formatDose } from '../medicines/formatDose';
 import { formatDateAndTime, formatReadingTitle } from './notificationContent';
 import type { PlanInput } from './planInput';
 import type { NotificationContent } from './plannedNotification';
-import type { UnresolvedDose } from './unresolvedDoses';
-
-/** Doses with the same `scheduledAt`, which share one notification. */
-export type NotificationDoses = [UnresolvedDose, ...UnresolvedDose[]];
+import type { DoseGroup, UnresolvedDose } from './unresolvedDoses';
 
 const SEPARATOR = ' · ';
+
+const contentByGroup = new WeakMap<DoseGroup, NotificationContent>();
 
 /** "Metformin 500 mg" or, with a strength, "Metformin 500 mg · 2 tablets". */
 const formatDoseName = memoizeText<UnresolvedDose>(
@@ -39,10 +38,6 @@ const formatDueLine = memoizeText<LocalDateTime>(
   ({ localDate, localTime }) => `${localDate} ${localTime}`,
 );
 
-export function hasDoses(doses: UnresolvedDose[]): doses is NotificationDoses {
-  return doses.length > 0;
-}
-
 export function isInsistentDose(dose: UnresolvedDose, { medicinesById }: PlanInput): boolean {
   return medicinesById[dose.medicineId]?.reminderStyle === 'insistent';
 }
@@ -51,45 +46,33 @@ export function isInsistentDose(dose: UnresolvedDose, { medicinesById }: PlanInp
 function describeShortGap(
   dose: UnresolvedDose,
   triggerAt: number,
-  { shortGapsByDoseId, localization, time }: PlanInput,
+  { shortGaps, localization, time }: PlanInput,
 ): string | null {
-  const gap = shortGapsByDoseId.get(dose.id);
-  if (!gap || !isTooClose(Math.max(time.nowMs, triggerAt) - gap.lastTakenAt, gap.usualGapMs)) {
+  const shortGap = shortGaps.find(gap => gap.dose === dose);
+  if (shortGap === undefined) {
     return null;
   }
-  const { t, formatter } = localization;
-  if (gap.lastTakenAt > triggerAt - MINUTE_MS) {
-    const takenTime = toLocalDateTime(gap.lastTakenAt, time.timeZone);
-    return t('notifications:dose.lastTakenAt', formatDateAndTime(takenTime, localization));
+  const { lastTakenAt, usualGapMs } = shortGap;
+  if (lastTakenAt >= triggerAt) {
+    const takenTime = formatDateAndTime(toLocalDateTime(lastTakenAt, time.timeZone), localization);
+    return localization.t('notifications:dose.lastTakenAt', takenTime);
   }
-  return t('notifications:dose.shortGap', {
-    gap: formatter.formatDuration(Math.round((triggerAt - gap.lastTakenAt) / MINUTE_MS)),
-    usualGap: formatter.formatDuration(gap.usualGapMs / MINUTE_MS),
-  });
-}
-
-/** A missed dose keeps its old amount, and can be snoozed after the amount has changed. */
-function describeChangedDose(
-  dose: UnresolvedDose,
-  { medicinesById, localization }: PlanInput,
-): string | null {
-  const medicine = medicinesById[dose.medicineId];
-  const changedDose = medicine && dose.snoozedUntil !== null && findChangedDose(dose, medicine);
-  return changedDose
-    ? localization.t('doses:changedDose', { dose: formatDose(changedDose, localization) })
-    : null;
+  const gap = findTooCloseGap(lastTakenAt, triggerAt, usualGapMs);
+  return gap && localization.t('notifications:dose.shortGap', formatDoseGap(gap, localization));
 }
 
 function listDoseDetails(dose: UnresolvedDose, triggerAt: number, input: PlanInput): string[] {
-  const notes = input.medicinesById[dose.medicineId]?.notes;
+  const medicine = input.medicinesById[dose.medicineId];
+  // A missed dose keeps its old amount, and can be snoozed after the amount has changed.
+  const changedDose = medicine && dose.snoozedUntil !== null && findChangedDose(dose, medicine);
   return compact([
     describeShortGap(dose, triggerAt, input),
-    describeChangedDose(dose, input),
-    notes && isolateDirection(notes.replace(/\s*\n\s*/g, SEPARATOR)),
+    changedDose && describeChangedDose(changedDose, input.localization),
+    medicine?.notes && isolateDirection(medicine.notes.replace(/\s*\n\s*/g, SEPARATOR)),
   ]);
 }
 
-function listDoseLines(doses: NotificationDoses, triggerAt: number, input: PlanInput): string[] {
+function listDoseLines(doses: DoseGroup, triggerAt: number, input: PlanInput): string[] {
   if (input.settings.hidesMedicineNames) {
     return uniq(compact(doses.map(dose => describeShortGap(dose, triggerAt, input))));
   }
@@ -103,8 +86,8 @@ function listDoseLines(doses: NotificationDoses, triggerAt: number, input: PlanI
   );
 }
 
-export function createDoseContent(
-  doses: NotificationDoses,
+function createDoseContent(
+  doses: DoseGroup,
   triggerAt: number,
   input: PlanInput,
 ): NotificationContent {
@@ -127,4 +110,21 @@ export function createDoseContent(
     subjectIds: [],
     isInsistent: doses.some(dose => isInsistentDose(dose, input)),
   };
+}
+
+/**
+ * Without a short gap, the content depends only on `doses` and the `ScheduleSnapshot`. No group
+ * outlives its snapshot, so the group can key the cache.
+ */
+export function getDoseContent(
+  doses: DoseGroup,
+  triggerAt: number,
+  input: PlanInput,
+): NotificationContent {
+  if (input.shortGaps.some(gap => doses.includes(gap.dose))) {
+    return createDoseContent(doses, triggerAt, input);
+  }
+  const content = contentByGroup.get(doses) ?? createDoseContent(doses, triggerAt, input);
+  contentByGroup.set(doses, content);
+  return content;
 }

@@ -2,11 +2,11 @@ import differenceBy from 'lodash/differenceBy';
 import partition from 'lodash/partition';
 
 import type { ReminderEvent } from '../../shared/platform/ReminderScheduler';
-import { createDoseContent, hasDoses } from './doseContent';
+import { getDoseContent } from './doseContent';
 import type { PlanInput } from './planInput';
 import { createReminderEvent, getNotificationKey, sortByTrigger } from './plannedNotification';
 import { listReadingNotifications, listRefillNotifications } from './planNotifications';
-import type { UnresolvedDose } from './unresolvedDoses';
+import { hasDoses, type UnresolvedDose } from './unresolvedDoses';
 
 /** Some Android versions drop each new notification of an app that displays 25. */
 const MAX_DISPLAYED_COUNT = 20;
@@ -20,10 +20,8 @@ export interface ListedEvents {
 }
 
 /** The doses that a displayed notification may name. */
-function listDueDoses({ unresolvedDoses, time: { nowMs } }: PlanInput): UnresolvedDose[] {
-  return unresolvedDoses.filter(
-    dose => dose.scheduledAt <= nowMs && (dose.snoozedUntil ?? 0) <= nowMs,
-  );
+function listDisplayableDoses({ dueDoses, time: { nowMs } }: PlanInput): UnresolvedDose[] {
+  return dueDoses.filter(dose => (dose.snoozedUntil ?? 0) <= nowMs);
 }
 
 export function classifyEvents(
@@ -34,7 +32,7 @@ export function classifyEvents(
   const { nowMs } = input.time;
   // A dose that an edit has made due waits for its `catchUpAt`.
   const dueDoseIds = new Set(
-    listDueDoses(input)
+    listDisplayableDoses(input)
       .filter(dose => (dose.catchUpAt ?? 0) <= nowMs)
       .map(dose => dose.id),
   );
@@ -59,7 +57,7 @@ function updateDueEvent(
     const doses = namedDoses.filter(dose => dose.scheduledAt === namedDoses[0]?.scheduledAt);
     const triggerAt = Math.min(event.triggerAt, input.time.nowMs);
     return hasDoses(doses)
-      ? { ...event, triggerAt, ...createDoseContent(doses, triggerAt, input) }
+      ? { ...event, triggerAt, ...getDoseContent(doses, triggerAt, input) }
       : null;
   }
   if (event.kind === 'reading' || event.kind === 'refill') {
@@ -70,7 +68,7 @@ function updateDueEvent(
     return isDue ? createReminderEvent(current, event.id) : null;
   }
   if (event.kind === 'actionFailure') {
-    return input.unresolvedDoses.some(dose => event.subjectIds.includes(dose.id)) ? event : null;
+    return input.dueDoses.some(dose => event.subjectIds.includes(dose.id)) ? event : null;
   }
   return event;
 }
@@ -81,7 +79,7 @@ export function listDueEvents(
   input: PlanInput,
 ): ReminderEvent[] {
   const dueEvents: ReminderEvent[] = [];
-  let unnamedDoses = listDueDoses(input);
+  let unnamedDoses = listDisplayableDoses(input);
   for (const event of sortByTrigger([...delivered, ...overdue]).reverse()) {
     const dueEvent = updateDueEvent(event, unnamedDoses, input);
     if (dueEvent !== null) {

@@ -1,49 +1,35 @@
-import keyBy from 'lodash/keyBy';
-
-import { findFirst } from '../../shared/collections/iterables';
-import { getLocalization, type Localization } from '../../shared/i18n/localization';
 import type { Database } from '../../shared/platform/DatabaseDriver';
-import type { DeviceLocale } from '../../shared/platform/DeviceLocale';
 import type { CurrentTime } from '../../shared/time/currentTime';
-import { addDays, WEEKDAYS } from '../../shared/time/localDate';
-import { toInstant } from '../../shared/time/timeZone';
 import { getLastTakenInstants } from '../doses/doseEventRepository';
-import { findUsualGapMs, isTooClose } from '../doses/doseGap';
+import { findTooCloseGap, findUsualGapMs } from '../doses/doseGap';
 import { findChangedDose } from '../doses/doseListItems';
-import { getFirstChangeableDate, getMissedCutoffMs } from '../doses/doseStatus';
-import { getDoseState } from '../doses/scheduling/doseState';
-import { getHorizonDate, getLastPlannedDate } from '../doses/scheduling/planDoseEvents';
+import { getMissedCutoffMs } from '../doses/doseStatus';
 import type { Medicine } from '../medicines/medicine';
-import { listMedicines } from '../medicines/medicineRepository';
-import { findPauseOnDate, iterateDoses } from '../medicines/regimen/regimenHistory';
+import { findPauseOnDate } from '../medicines/regimen/regimenHistory';
 import { listSupplies, type Supply } from '../medicines/supply/supplyRepository';
+import type { ScheduleSnapshot } from './scheduleSnapshot';
 import {
-  type ReadingOccurrence,
-  readReadingOccurrences,
-} from '../readings/reminders/readingOccurrences';
-import type { Settings } from '../settings/settings';
-import { getSettings } from '../settings/settingsRepository';
-import { listUnresolvedDoses, type UnresolvedDose } from './unresolvedDoses';
+  type DoseGroup,
+  groupByInstant,
+  listRecentDoses,
+  type UnresolvedDose,
+} from './unresolvedDoses';
 
-interface DoseGap {
+interface ShortGap {
+  dose: UnresolvedDose;
   lastTakenAt: number;
-  usualGapMs: number;
+  usualGapMs: number | null;
 }
 
 /** Everything that notifications depend on. */
-export interface PlanInput {
-  medicinesById: Record<string, Medicine>;
+export interface PlanInput extends ScheduleSnapshot {
   /** The doses that a notification may name, in chronological order. */
-  unresolvedDoses: UnresolvedDose[];
-  /** Has an entry for each of `unresolvedDoses` that is too close to the last one taken. */
-  shortGapsByDoseId: Map<string, DoseGap>;
-  /** For each medicine with notifications, the instant of its first dose that has no event yet. */
-  unplannedInstants: number[];
-  /** The incomplete ones, from today through the first after the horizon. */
-  readingOccurrences: ReadingOccurrence[];
+  doseGroups: DoseGroup[];
+  /** Those of `doseGroups` whose time has come. */
+  dueDoses: UnresolvedDose[];
+  /** One for each dose that is too close to the last one taken. */
+  shortGaps: ShortGap[];
   supplies: Supply[];
-  settings: Settings;
-  localization: Localization;
   time: CurrentTime;
 }
 
@@ -53,11 +39,9 @@ function isSuperseded(
   medicine: Medicine | undefined,
   nowMs: number,
 ): boolean {
-  if (medicine === undefined || dose.scheduledAt > nowMs) {
-    return false;
-  }
   const isMissed = (dose.snoozedUntil ?? dose.scheduledAt) <= getMissedCutoffMs(nowMs);
   return (
+    medicine === undefined ||
     findPauseOnDate(medicine, dose.localDate) !== null ||
     (isMissed && findChangedDose(dose, medicine) !== null)
   );
@@ -66,71 +50,46 @@ function isSuperseded(
 function listShortGaps(
   medicine: Medicine,
   lastTakenAt: number,
-  doses: UnresolvedDose[],
+  doseGroups: DoseGroup[],
   { nowMs, timeZone }: CurrentTime,
-): [doseId: string, gap: DoseGap][] {
-  const entries: [string, DoseGap][] = [];
-  for (const dose of doses) {
-    if (dose.medicineId !== medicine.id) {
+): ShortGap[] {
+  const shortGaps: ShortGap[] = [];
+  for (const group of doseGroups) {
+    const dose = group.find(({ medicineId }) => medicineId === medicine.id);
+    if (dose === undefined) {
       continue;
     }
     const usualGapMs = findUsualGapMs(medicine, dose, timeZone);
-    const gapMs = Math.max(nowMs, dose.scheduledAt) - lastTakenAt;
-    if (usualGapMs !== null && isTooClose(gapMs, usualGapMs)) {
-      entries.push([dose.id, { lastTakenAt, usualGapMs }]);
+    if (findTooCloseGap(lastTakenAt, Math.max(nowMs, dose.scheduledAt), usualGapMs)) {
+      shortGaps.push({ dose, lastTakenAt, usualGapMs });
     } else if (dose.scheduledAt > nowMs) {
       break;
     }
   }
-  return entries;
+  return shortGaps;
 }
 
 export function readPlanInput(
   database: Database,
-  deviceLocale: DeviceLocale,
+  snapshot: ScheduleSnapshot,
   time: CurrentTime,
 ): PlanInput {
-  const { nowMs, timeZone, today } = time;
-  const settings = getSettings(database);
-  const medicines = listMedicines(database, getFirstChangeableDate(today));
-  const medicinesById = keyBy(medicines, 'id');
-  const notifyingMedicines = medicines.filter(medicine => medicine.reminderStyle !== 'none');
-  const unresolvedDoses = listUnresolvedDoses(database, medicines, time).filter(
-    dose => !isSuperseded(dose, medicinesById[dose.medicineId], nowMs),
+  const { laterDoseGroups, medicinesById } = snapshot;
+  const recentDoses = listRecentDoses(database, time.today).filter(
+    dose => !isSuperseded(dose, medicinesById[dose.medicineId], time.nowMs),
   );
+  const doseGroups = [...groupByInstant(recentDoses), ...laterDoseGroups];
   const lastTakenInstants = getLastTakenInstants(database);
-  const refreshDate = getDoseState(database).localDate ?? today;
-  // Reading reminders repeat weekly, so one more week holds the first occurrence after the horizon.
-  const readingRange = {
-    startDate: today,
-    endDate: addDays(getHorizonDate(today), WEEKDAYS.length),
-  };
-
+  const shortGaps = Object.values(medicinesById).flatMap(medicine => {
+    const lastTakenAt = lastTakenInstants.get(medicine.id) ?? null;
+    return lastTakenAt === null ? [] : listShortGaps(medicine, lastTakenAt, doseGroups, time);
+  });
   return {
-    medicinesById,
-    unresolvedDoses,
-    shortGapsByDoseId: new Map(
-      notifyingMedicines.flatMap(medicine =>
-        listShortGaps(
-          medicine,
-          lastTakenInstants.get(medicine.id) ?? -Infinity,
-          unresolvedDoses,
-          time,
-        ),
-      ),
-    ),
-    unplannedInstants: notifyingMedicines.flatMap(medicine => {
-      const dose = findFirst(
-        iterateDoses(medicine, addDays(getLastPlannedDate(medicine, refreshDate), 1)),
-      );
-      return dose === null ? [] : toInstant(dose, timeZone);
-    }),
-    readingOccurrences: readReadingOccurrences(database, readingRange, timeZone).filter(
-      occurrence => occurrence.reading === null,
-    ),
+    ...snapshot,
+    doseGroups,
+    dueDoses: recentDoses.filter(dose => dose.scheduledAt <= time.nowMs),
+    shortGaps,
     supplies: listSupplies(database),
-    settings,
-    localization: getLocalization(deviceLocale, settings.language),
     time,
   };
 }

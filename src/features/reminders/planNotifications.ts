@@ -50,8 +50,8 @@ function findFirstOmittedDoseInstant(
   input: PlanInput,
 ): number | undefined {
   const lastPlannedAt = listDoseInstants(planned).at(-1) ?? input.time.nowMs;
-  const omittedDose = input.unresolvedDoses.find(dose => dose.scheduledAt > lastPlannedAt);
-  return min([omittedDose?.scheduledAt, ...input.unplannedInstants]);
+  const omittedGroup = input.doseGroups.find(([dose]) => dose.scheduledAt > lastPlannedAt);
+  return min([omittedGroup?.[0].scheduledAt, ...input.unplannedInstants]);
 }
 
 /** The first renewal is at the earliest dose, or one of `readings`, that `planned` omits. */

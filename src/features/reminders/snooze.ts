@@ -1,6 +1,4 @@
-import differenceBy from 'lodash/differenceBy';
-
-import { updateRow } from '../../shared/database/rows';
+import { selectRow, updateRow } from '../../shared/database/rows';
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../shared/time/currentTime';
 import { MINUTE_MS } from '../../shared/time/durations';
@@ -11,24 +9,12 @@ export const SNOOZE_MINUTES = 10;
 
 const SNOOZE_MS = SNOOZE_MINUTES * MINUTE_MS;
 
-interface DueDose {
-  id: string;
-  medicineId: string;
-  /** Changes with the dose's time, strength or amount. */
-  key: string;
-}
+const DUE_DOSES_SQL = `dose_events
+  WHERE localDate BETWEEN ? AND ? AND ${STATUS_SQL.pending} AND scheduledAt <= ?`;
+const DOSE_KEY_SQL = "concat_ws(' ', id, scheduledAt, strength, doseAmount, doseUnit)";
 
 export function snoozeDose(database: Database, doseEventId: string, nowMs: number): void {
   updateDoseEvent(database, { id: doseEventId, snoozedUntil: nowMs + SNOOZE_MS });
-}
-
-function listPendingDueDoses(database: Database, { nowMs, today }: CurrentTime): DueDose[] {
-  return database.execute<DueDose>(
-    `SELECT id, medicineId, json_array(id, scheduledAt, strength, doseAmount, doseUnit) AS key
-     FROM dose_events
-     WHERE localDate BETWEEN ? AND ? AND ${STATUS_SQL.pending} AND scheduledAt <= ?`,
-    [getFirstChangeableDate(today), today, getMissedCutoffMs(nowMs), nowMs],
-  );
 }
 
 /**
@@ -40,13 +26,25 @@ export function runWithCatchUps<Result>(
   time: CurrentTime,
   write: () => Result,
 ): Result {
-  const previousMedicines = database.execute<{ id: string }>('SELECT id FROM medicines');
-  const previousDoses = listPendingDueDoses(database, time);
+  const { nowMs, today } = time;
+  const parameters = [getFirstChangeableDate(today), today, getMissedCutoffMs(nowMs), nowMs];
+  const previous = selectRow<{ doseKeysJson: string; medicineIdsJson: string }>(
+    database,
+    `SELECT (SELECT json_group_array(${DOSE_KEY_SQL}) FROM ${DUE_DOSES_SQL}) AS doseKeysJson,
+       (SELECT json_group_array(id) FROM medicines) AS medicineIdsJson`,
+    parameters,
+  );
+
   const result = write();
-  for (const dose of differenceBy(listPendingDueDoses(database, time), previousDoses, 'key')) {
-    if (previousMedicines.some(medicine => medicine.id === dose.medicineId)) {
-      updateRow(database, 'dose_events', { id: dose.id, catchUpAt: time.nowMs + SNOOZE_MS });
-    }
+
+  const changedDoses = database.execute<{ id: string }>(
+    `SELECT id FROM ${DUE_DOSES_SQL}
+       AND ${DOSE_KEY_SQL} NOT IN (SELECT value FROM json_each(?))
+       AND medicineId IN (SELECT value FROM json_each(?))`,
+    [...parameters, previous.doseKeysJson, previous.medicineIdsJson],
+  );
+  for (const { id } of changedDoses) {
+    updateRow(database, 'dose_events', { id, catchUpAt: nowMs + SNOOZE_MS });
   }
   return result;
 }

@@ -1,9 +1,8 @@
 import { selectRow } from '../../shared/database/rows';
-import type { Database } from '../../shared/platform/DatabaseDriver';
-import type { CurrentTime } from '../../shared/time/currentTime';
+import type { Database, SqlValue } from '../../shared/platform/DatabaseDriver';
+import type { LocalDate } from '../../shared/time/localDate';
 import type { DoseEvent } from '../doses/doseEvent';
 import { getFirstChangeableDate } from '../doses/doseStatus';
-import type { Medicine } from '../medicines/medicine';
 
 export const MAX_DOSE_NOTIFICATION_COUNT = 60;
 
@@ -27,57 +26,68 @@ export interface UnresolvedDose extends Pick<DoseEvent, (typeof EVENT_COLUMNS)[n
   catchUpAt: number | null;
 }
 
-const COLUMNS = [...EVENT_COLUMNS, 'catchUpAt'];
-const ORDER_SQL = 'ORDER BY scheduledAt, medicineName COLLATE NOCASE, id';
+/** Doses with the same `scheduledAt`, which share one notification. */
+export type DoseGroup = [UnresolvedDose, ...UnresolvedDose[]];
+
+const JSON_FIELDS = [...EVENT_COLUMNS, 'catchUpAt'].map(column => `'${column}', ${column}`);
+/** The events that can have a notification. */
 const SOURCE_SQL = `dose_events
   WHERE resolution IS NULL AND NOT isEarlier
     AND medicineId IN (SELECT id FROM medicines WHERE deletedAt IS NULL AND reminderStyle <> 'none')`;
 
-// One JSON text is faster to parse than hundreds of rows are to convert in the driver.
-const LATER_DOSES_SQL = `
-  SELECT json_group_array(json_object(${COLUMNS.map(column => `'${column}', ${column}`).join()})) AS dosesJson
-  FROM (
-    SELECT ${COLUMNS.join()} FROM ${SOURCE_SQL} AND localDate > ?1 AND scheduledAt IN (
-      SELECT DISTINCT scheduledAt FROM ${SOURCE_SQL} AND localDate > ?1
-      ORDER BY scheduledAt LIMIT ${MAX_DOSE_NOTIFICATION_COUNT + 1})
-    ${ORDER_SQL})`;
-
-const laterDosesCache = new WeakMap<Database, { key: string; doses: UnresolvedDose[] }>();
-
-/**
- * The doses after `today`, up to the first instant for which no slot is left. Their fields follow
- * from `medicines` and the zone, so they are read again only if those or the set of events differ.
- */
-function listLaterDoses(
+/** One JSON text is faster to parse than many rows are to convert in the driver. */
+function selectDoses(
   database: Database,
-  medicines: Medicine[],
-  { today }: CurrentTime,
+  condition: string,
+  parameters: SqlValue[],
 ): UnresolvedDose[] {
-  const eventSet = selectRow(
+  const { dosesJson } = selectRow<{ dosesJson: string }>(
     database,
-    `SELECT group_concat(rowid), sum(scheduledAt) FROM ${SOURCE_SQL} AND localDate > ?`,
-    [today],
+    `SELECT json_group_array(json_object(${JSON_FIELDS.join()})) AS dosesJson
+     FROM (
+       SELECT * FROM ${SOURCE_SQL} AND ${condition}
+       ORDER BY scheduledAt, medicineName COLLATE NOCASE, id)`,
+    parameters,
   );
-  const key = JSON.stringify([medicines, eventSet]);
-  const cached = laterDosesCache.get(database);
-  if (cached?.key === key) {
-    return cached.doses;
-  }
-  const { dosesJson } = selectRow<{ dosesJson: string }>(database, LATER_DOSES_SQL, [today]);
-  const doses = JSON.parse(dosesJson) as UnresolvedDose[];
-  laterDosesCache.set(database, { key, doses });
-  return doses;
+  return JSON.parse(dosesJson) as UnresolvedDose[];
 }
 
-/** Lists the changeable doses of those `medicines` that have notifications, in chronological order. */
-export function listUnresolvedDoses(
-  database: Database,
-  medicines: Medicine[],
-  time: CurrentTime,
-): UnresolvedDose[] {
-  const recentDoses = database.execute<UnresolvedDose>(
-    `SELECT ${COLUMNS.join()} FROM ${SOURCE_SQL} AND localDate BETWEEN ? AND ? ${ORDER_SQL}`,
-    [getFirstChangeableDate(time.today), time.today],
+/** The doses of yesterday and today, in chronological order. */
+export function listRecentDoses(database: Database, today: LocalDate): UnresolvedDose[] {
+  return selectDoses(database, 'localDate BETWEEN ? AND ?', [getFirstChangeableDate(today), today]);
+}
+
+/** The doses after `today`, in chronological order, through the first instant without a slot. */
+export function listLaterDoses(database: Database, today: LocalDate): UnresolvedDose[] {
+  return selectDoses(
+    database,
+    `localDate > ? AND scheduledAt IN (
+       SELECT DISTINCT scheduledAt FROM ${SOURCE_SQL} AND localDate > ?
+       ORDER BY scheduledAt LIMIT ${MAX_DOSE_NOTIFICATION_COUNT + 1})`,
+    [today, today],
   );
-  return recentDoses.concat(listLaterDoses(database, medicines, time));
+}
+
+/** Identifies the set of doses after `today`, without reading their fields. */
+export function getLaterDosesKey(database: Database, today: LocalDate): string {
+  const sql = `SELECT ifnull(group_concat(rowid), '') AS rowIds FROM ${SOURCE_SQL} AND localDate > ?`;
+  return selectRow<{ rowIds: string }>(database, sql, [today]).rowIds;
+}
+
+export function hasDoses(doses: UnresolvedDose[]): doses is DoseGroup {
+  return doses.length > 0;
+}
+
+/** `doses` must be in chronological order. */
+export function groupByInstant(doses: UnresolvedDose[]): DoseGroup[] {
+  const groups: DoseGroup[] = [];
+  for (const dose of doses) {
+    const group = groups[groups.length - 1];
+    if (group?.[0].scheduledAt === dose.scheduledAt) {
+      group.push(dose);
+    } else {
+      groups.push([dose]);
+    }
+  }
+  return groups;
 }

@@ -1,0 +1,90 @@
+import keyBy from 'lodash/keyBy';
+
+import { findFirst } from '../../shared/collections/iterables';
+import { getLocalization, type Localization } from '../../shared/i18n/localization';
+import type { Database } from '../../shared/platform/DatabaseDriver';
+import type { DeviceLocale } from '../../shared/platform/DeviceLocale';
+import type { CurrentTime } from '../../shared/time/currentTime';
+import { addDays, type LocalDate, WEEKDAYS } from '../../shared/time/localDate';
+import { toInstant } from '../../shared/time/timeZone';
+import { getFirstChangeableDate } from '../doses/doseStatus';
+import { getDoseState } from '../doses/scheduling/doseState';
+import { getHorizonDate, getLastPlannedDate } from '../doses/scheduling/planDoseEvents';
+import type { Medicine } from '../medicines/medicine';
+import { listMedicines } from '../medicines/medicineRepository';
+import { iterateDoses } from '../medicines/regimen/regimenHistory';
+import {
+  type ReadingOccurrence,
+  readReadingOccurrences,
+} from '../readings/reminders/readingOccurrences';
+import type { Settings } from '../settings/settings';
+import { getSettings } from '../settings/settingsRepository';
+import {
+  type DoseGroup,
+  getLaterDosesKey,
+  groupByInstant,
+  listLaterDoses,
+} from './unresolvedDoses';
+
+/** What recording a dose of today or yesterday cannot change, so the sync after it need not read. */
+export interface ScheduleSnapshot {
+  /** The result of `getSnapshotKey` when the snapshot was read. */
+  key: string;
+  medicinesById: Record<string, Medicine>;
+  /** The doses after today, in chronological order. */
+  laterDoseGroups: DoseGroup[];
+  /** For each medicine with notifications, the instant of its first dose that has no event yet. */
+  unplannedInstants: number[];
+  /** The incomplete ones, from today through the first after the horizon. */
+  readingOccurrences: ReadingOccurrence[];
+  settings: Settings;
+  localization: Localization;
+}
+
+/** Changes with the date, the zone, and any record or undo of a dose after today. */
+function getSnapshotKey(database: Database, { today, timeZone }: CurrentTime): string {
+  return `${today} ${timeZone} ${getLaterDosesKey(database, today)}`;
+}
+
+function listUnplannedInstants(
+  medicines: Medicine[],
+  refreshDate: LocalDate,
+  timeZone: string,
+): number[] {
+  return medicines
+    .filter(medicine => medicine.reminderStyle !== 'none')
+    .flatMap(medicine => {
+      const firstDate = addDays(getLastPlannedDate(medicine, refreshDate), 1);
+      const dose = findFirst(iterateDoses(medicine, firstDate));
+      return dose === null ? [] : toInstant(dose, timeZone);
+    });
+}
+
+/** Pass `previous` only if nothing but doses was recorded since. It is returned if it still holds. */
+export function readScheduleSnapshot(
+  database: Database,
+  deviceLocale: DeviceLocale,
+  time: CurrentTime,
+  previous: ScheduleSnapshot | null,
+): ScheduleSnapshot {
+  const key = getSnapshotKey(database, time);
+  if (previous?.key === key) {
+    return previous;
+  }
+  const { timeZone, today } = time;
+  const settings = getSettings(database);
+  const medicines = listMedicines(database, getFirstChangeableDate(today));
+  const refreshDate = getDoseState(database).localDate ?? today;
+  // Reading reminders repeat weekly, so one more week holds the first occurrence after the horizon.
+  const endDate = addDays(getHorizonDate(today), WEEKDAYS.length);
+  const occurrences = readReadingOccurrences(database, { startDate: today, endDate }, timeZone);
+  return {
+    key,
+    medicinesById: keyBy(medicines, 'id'),
+    laterDoseGroups: groupByInstant(listLaterDoses(database, today)),
+    unplannedInstants: listUnplannedInstants(medicines, refreshDate, timeZone),
+    readingOccurrences: occurrences.filter(occurrence => occurrence.reading === null),
+    settings,
+    localization: getLocalization(deviceLocale, settings.language),
+  };
+}
