@@ -4,7 +4,14 @@ import { recordDoses } from '../../src/commands/doses/recordDoses';
 import { addRefill, correctSupplyCount } from '../../src/commands/medicines/changeSupplyCount';
 import { listSupplyForecasts } from '../../src/features/doses/supply/supplyForecast';
 import { findSupply } from '../../src/features/medicines/supply/supplyRepository';
-import { addMedicine, editMedicine, getDose, resolveDose, takeDose } from '../support/doses';
+import {
+  addMedicine,
+  editMedicine,
+  getDose,
+  resolveDose,
+  startOn,
+  takeDose,
+} from '../support/doses';
 import { TestApp } from '../support/TestApp';
 
 const supply = { remainingUnits: 79, refillLeadDays: 7 };
@@ -106,6 +113,17 @@ describe('the count', () => {
     await takeDose(app, '02-01 08:00');
 
     expect(getRemainingUnits()).toBe(78);
+  });
+
+  it('is in pens at once when tracking starts together with a planned change', async () => {
+    const insulin = { name: 'Insulin', doseUnit: 'unit', doseAmount: 30 };
+    medicineId = await addMedicine(app, insulin);
+    const changes = { doseAmount: 36, amountPerSupplyUnit: 300, supply };
+    await editMedicine(app, medicineId, { ...insulin, ...changes }, startOn('02-08'));
+
+    await takeDose(app, '02-01 08:00', 'Insulin');
+
+    expect(getRemainingUnits()).toBe(78.9);
   });
 
   it('follows a change from 1 pill to 2', async () => {

@@ -1,5 +1,5 @@
 /** Amounts of the active ingredient, which say nothing about how much of the supply a dose uses. */
-const SUBSTANCE_UNITS = ['mg', 'mcg', 'g', 'iu'] as const;
+export const SUBSTANCE_UNITS = ['mg', 'mcg', 'g', 'iu'] as const;
 
 /** Offered for every form. */
 export const GENERAL_UNITS = [...SUBSTANCE_UNITS, 'ml', 'pill', 'drop', 'puff', 'unit'] as const;

@@ -4,7 +4,7 @@ import type { Localization } from '../../shared/i18n/localization';
 import { parseAmount } from '../../shared/numbers/parseAmount';
 import { describeDecimalError } from '../../shared/numbers/parseDecimal';
 import { describeViolation } from './describeViolation';
-import { DOSE_UNITS, type DoseUnit } from './dose';
+import { DOSE_UNITS, type DoseUnit, SUBSTANCE_UNITS } from './dose';
 import { formatUnitName } from './formatDose';
 import { doseAmountSchema } from './medicineSchema';
 
@@ -75,4 +75,10 @@ export function parseDoseAmount(
     return { value: null, error: localization.t('units:wrongUnit', { unit }) };
   }
   return parseAmountText(text, schema, localization);
+}
+
+/** `mcg` for "50 mcg". Returns `null` unless `strength` is numbers followed by one such unit. */
+export function findStrengthUnit(strength: string, localization: Localization): DoseUnit | null {
+  const unitText = TRAILING_UNIT_PATTERN.exec(strength)?.[2] ?? '';
+  return SUBSTANCE_UNITS.find(unit => isNameOfUnit(unitText, unit, localization)) ?? null;
 }

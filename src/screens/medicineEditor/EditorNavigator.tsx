@@ -48,7 +48,7 @@ export function EditorNavigator({ source }: EditorNavigatorProps): ReactNode {
           draft={question.draft}
           onClose={saveFlow.dismissQuestion}
           onConfirm={() => saveFlow.submitConfirmedDraft(question.draft)}
-          onChangeToMg={() => form.changeValues(pickUnit(form.values, 'mg'))}
+          onChangeUnit={doseUnit => form.changeValues(pickUnit(form.values, doseUnit))}
         />
       )}
       {question?.kind === 'regimenChange' && (

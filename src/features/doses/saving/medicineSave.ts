@@ -5,7 +5,6 @@ import type { CurrentTime } from '../../../shared/time/currentTime';
 import type { MedicineDraft } from '../../medicines/medicine';
 import { getMedicine, storeMedicine } from '../../medicines/medicineRepository';
 import { parseMedicineDraft } from '../../medicines/medicineSchema';
-import { updateSupply } from '../../medicines/supply/supplyRepository';
 import { applyDosePlan } from '../scheduling/dosePlanRepository';
 import { saveSupply } from '../supply/supplyCounts';
 import { planCreation } from './planCreation';
@@ -46,9 +45,6 @@ export function applyMedicineDraft(
   }
   storeMedicine(database, plan.previous, plan.medicine);
   applyDosePlan(database, plan.dosePlan);
-  saveSupply(database, plan.medicine.id, draft.supply, time);
-  if (plan.kind === 'change' || plan.kind === 'resume') {
-    updateSupply(database, { id: plan.medicine.id, refillNotificationAt: null });
-  }
+  saveSupply(database, plan, draft);
   return plan.medicine.id;
 }

@@ -2,7 +2,7 @@ import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import { addDays, getLaterDate, type LocalDate } from '../../../shared/time/localDate';
 import { toInstant } from '../../../shared/time/timeZone';
-import { updateSupply } from '../../medicines/supply/supplyRepository';
+import { listSupplies, type Supply, updateSupply } from '../../medicines/supply/supplyRepository';
 import { getDoseState, isClockBehind } from '../scheduling/doseState';
 import { listSupplyForecasts, type SupplyForecast } from './supplyForecast';
 
@@ -15,13 +15,15 @@ function getNotificationInstant(refillDate: LocalDate, time: CurrentTime): numbe
   return instant > time.nowMs ? instant : getNotificationInstant(addDays(localDate, 1), time);
 }
 
+function isNotificationOverdue({ refillNotificationAt }: Supply, { nowMs }: CurrentTime): boolean {
+  return refillNotificationAt !== null && refillNotificationAt <= nowMs;
+}
+
 /** Whether a notification has already reported the shortage that `forecast` describes. */
 function isAlreadyNotified({ supply, refillDate }: SupplyForecast, time: CurrentTime): boolean {
-  const isDelivered =
-    supply.refillNotificationAt !== null && supply.refillNotificationAt <= time.nowMs;
   // One skipped dose can move `refillDate` to tomorrow, which is still the same shortage.
   const hasRecovered = refillDate !== null && refillDate > addDays(time.today, 1);
-  return isDelivered && !hasRecovered;
+  return isNotificationOverdue(supply, time) && !hasRecovered;
 }
 
 /** Keeps `refillNotificationAt` at one notification for each time that a supply becomes low. */
@@ -40,5 +42,16 @@ export function updateRefillNotifications(database: Database, time: CurrentTime)
     ) {
       updateSupply(database, { id: supply.id, refillNotificationAt });
     }
+  }
+}
+
+/** Plans each overdue notification again, for a phone that cannot deliver notifications now. */
+export function postponeOverdueRefills(database: Database, time: CurrentTime): void {
+  const overdueSupplies = listSupplies(database).filter(supply =>
+    isNotificationOverdue(supply, time),
+  );
+  if (overdueSupplies.length > 0) {
+    overdueSupplies.forEach(({ id }) => updateSupply(database, { id, refillNotificationAt: null }));
+    updateRefillNotifications(database, time);
   }
 }

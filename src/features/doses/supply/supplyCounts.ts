@@ -1,7 +1,10 @@
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import { toLocalDateTime } from '../../../shared/time/timeZone';
-import type { SupplyDraft } from '../../medicines/medicine';
+import type { Medicine, MedicineDraft, SupplyDraft } from '../../medicines/medicine';
+import { storeMedicine } from '../../medicines/medicineRepository';
+import { toRegimenVersions } from '../../medicines/regimen/historyEdits';
+import type { RegimenRules } from '../../medicines/regimen/regimen';
 import {
   deleteSupply,
   findSupply,
@@ -10,7 +13,9 @@ import {
   type Supply,
   updateSupply,
 } from '../../medicines/supply/supplyRepository';
+import { hasOwnSupplyUnit } from '../../medicines/supply/supplyUnits';
 import { getFirstChangeableDate } from '../doseStatus';
+import type { SavePlan } from '../saving/savePlan';
 
 /** A count is true at its instant, so no dose that was taken before it can return to the supply. */
 export function storeSupplyCount(
@@ -33,33 +38,52 @@ export function storeSupplyCount(
   );
 }
 
-/** Starts, reconfigures or, for a `draft` of `null`, stops tracking. Keeps an existing count. */
-export function saveSupply(
+function startTracking(
   database: Database,
   medicineId: string,
-  draft: SupplyDraft | null,
+  draft: SupplyDraft,
   time: CurrentTime,
 ): void {
-  const supply = findSupply(database, medicineId);
-  if (draft === null) {
-    deleteSupply(database, medicineId);
+  const supply: Supply = {
+    ...draft,
+    id: medicineId,
+    fullUnits: draft.remainingUnits,
+    countedAt: time.nowMs,
+    needsRecount: 0,
+    refillNotificationAt: null,
+  };
+  insertSupply(database, supply);
+  storeSupplyCount(database, supply, draft.remainingUnits, time);
+}
+
+/** A count applies at once, so a version before a planned `regimen` must count in the same items. */
+function shareSupplyUnit(database: Database, medicine: Medicine, regimen: RegimenRules): void {
+  const { doseUnit, amountPerSupplyUnit } = regimen;
+  const isOutdated = (version: RegimenRules): boolean =>
+    version.doseUnit === doseUnit && hasOwnSupplyUnit(version) !== hasOwnSupplyUnit(regimen);
+
+  if (medicine.versions.some(isOutdated)) {
+    const versions = medicine.versions.map(version =>
+      isOutdated(version) ? { ...version, amountPerSupplyUnit } : version,
+    );
+    storeMedicine(database, medicine, { ...medicine, versions: toRegimenVersions(versions) });
+  }
+}
+
+/** Starts, reconfigures or stops tracking, after `plan` is stored. Keeps an existing count. */
+export function saveSupply(database: Database, plan: SavePlan, draft: MedicineDraft): void {
+  const { medicine, kind, time } = plan;
+  const supply = findSupply(database, medicine.id);
+  const hasNewRegimen = kind === 'change' || kind === 'resume';
+
+  shareSupplyUnit(database, medicine, draft);
+  if (draft.supply === null) {
+    deleteSupply(database, medicine.id);
   } else if (supply === null) {
-    const newSupply: Supply = {
-      ...draft,
-      id: medicineId,
-      fullUnits: draft.remainingUnits,
-      countedAt: time.nowMs,
-      needsRecount: 0,
-      refillNotificationAt: null,
-    };
-    insertSupply(database, newSupply);
-    storeSupplyCount(database, newSupply, draft.remainingUnits, time);
-  } else if (draft.refillLeadDays !== supply.refillLeadDays) {
-    updateSupply(database, {
-      id: medicineId,
-      refillLeadDays: draft.refillLeadDays,
-      refillNotificationAt: null,
-    });
+    startTracking(database, medicine.id, draft.supply, time);
+  } else if (hasNewRegimen || draft.supply.refillLeadDays !== supply.refillLeadDays) {
+    const { refillLeadDays } = draft.supply;
+    updateSupply(database, { id: medicine.id, refillLeadDays, refillNotificationAt: null });
   }
 }
 

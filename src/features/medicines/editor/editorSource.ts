@@ -8,11 +8,11 @@ import type { ShapeColor } from '../../../shared/theme/shapeColors';
 import { SHAPE_NAMES } from '../../../shared/theme/shapeNames';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import type { LocalDate } from '../../../shared/time/localDate';
-import { isCountedUnit } from '../dose';
 import { DETAIL_FIELDS } from '../medicine';
 import { getMedicine, listMedicineRecords } from '../medicineRepository';
 import { findPauseOnDate, getVersionOnDate, listPlannedVersions } from '../regimen/regimenHistory';
 import { findSupply } from '../supply/supplyRepository';
+import { hasOwnSupplyUnit, isCountedInPackages } from '../supply/supplyUnits';
 import { createBlankValues, type EditorValues, type SavedMedicine } from './editorValues';
 import { getAmountRuleForm, getDayRuleForm } from './ruleForms';
 import { isSavedUnitPicked } from './unitChanges';
@@ -49,8 +49,6 @@ export function createSavedValues(medicine: SavedMedicine, today: LocalDate): Ed
   const { strength, doseUnit, amountPerSupplyUnit } = version;
   const { days, amounts, doseTimes, endDate, courseLength } = version.schedule;
   const blankValues = createBlankValues(medicine, today);
-  const isCountedInPackages = isCountedUnit(doseUnit) && (amountPerSupplyUnit ?? 1) !== 1;
-  const hasOwnSupplyUnit = isCountedInPackages || !isCountedUnit(doseUnit);
 
   return {
     ...blankValues,
@@ -71,8 +69,8 @@ export function createSavedValues(medicine: SavedMedicine, today: LocalDate): Ed
     courseCount: courseLength?.count ?? '',
     isActive: findPauseOnDate(medicine, today) === null,
     isSupplyTracked: supply !== null,
-    isCountedInPackages,
-    amountPerSupplyUnit: (hasOwnSupplyUnit ? amountPerSupplyUnit : null) ?? '',
+    isCountedInPackages: isCountedInPackages(version),
+    amountPerSupplyUnit: (hasOwnSupplyUnit(version) ? amountPerSupplyUnit : null) ?? '',
     refillLeadDays: supply?.refillLeadDays ?? blankValues.refillLeadDays,
   };
 }

@@ -150,7 +150,7 @@ export function parseEditorValues(
   };
 
   const errors = { ...texts.errors, ...regimenErrors, ...supply.errors };
-  if (isRegimenValid && findAlternativeUnit(values, draft) !== null) {
+  if (isRegimenValid && findAlternativeUnit(values, draft, localization) !== null) {
     errors.doseUnit = localization.t('medicineEditor:error.unconfirmedUnit');
   }
   const errorsByGroup = {

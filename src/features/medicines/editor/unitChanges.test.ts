@@ -16,7 +16,7 @@ function applyChange(values, change) {
 
 function findUnitToOffer(values) {
   const { draft } = parseEditorValues(values, null, '2027-02-01', buildLocalization());
-  return findAlternativeUnit(values, draft);
+  return findAlternativeUnit(values, draft, buildLocalization());
 }
 
 describe('without a typed amount', () => {
@@ -54,6 +54,7 @@ it.each([
 it.each([
   [{ doseAmount: '1' }, { form: 'drops' }, 'drop'],
   [{ doseAmount: '2' }, { strength: '500 mg' }, 'tablet'],
+  [{ doseAmount: '50' }, { strength: '50 mcg' }, 'mcg'],
   [{ doseAmount: '500' }, { strength: '500 mg' }, null],
   [{ doseAmount: '2', doseUnit: 'tablet', strength: '5' }, { strength: '' }, null],
   [{ doseAmount: '1', isUnitPicked: true }, { form: 'drops' }, null],

@@ -1,10 +1,11 @@
 import uniq from 'lodash/uniq';
-
 import { type DoseUnit, GENERAL_UNITS, isCountedUnit, isPillUnit } from '../dose';
-import { isPillForm, type MedicineForm } from '../medicine';
-import type { RegimenRules } from '../regimen/regimen';
-import { getLargestDose } from '../schedule/doseRange';
 import { type EditorChanges, type EditorValues, isBlankInput } from './editorValues';
+import type { Localization } from '../../../shared/i18n/localization';
+import { type MedicineForm, isPillForm } from '../medicine';
+import type { RegimenRules } from '../regimen/regimen';
+import { findStrengthUnit } from '../parseAmountText';
+import { getLargestDose } from '../schedule/doseRange';
 
 /** The unit in which each form is counted. */
 const FORM_UNITS: Record<MedicineForm, DoseUnit> = {
@@ -20,8 +21,8 @@ const FORM_UNITS: Record<MedicineForm, DoseUnit> = {
   other: 'mg',
 };
 
-/** From this amount on, a number that was typed in mg is not offered as a number of pills. */
-const MIN_UNAMBIGUOUS_MG_AMOUNT = 10;
+/** Above this, a number that was typed in mg is not offered as a number of pills. */
+const MAX_OFFERED_PILL_COUNT = 9;
 const MAX_UNQUESTIONED_PILL_COUNT = 20;
 /** Up to this count, a dose such as 2 tablets of 2 mg is too common to question. */
 const MAX_COMMON_PILL_COUNT = 4;
@@ -70,15 +71,23 @@ export function changeFormOrStrength(
  * The unit that the form and strength call for, if a typed amount kept `doseUnit` from following
  * them. The user then has to choose between the two.
  */
-export function findAlternativeUnit(values: EditorValues, regimen: RegimenRules): DoseUnit | null {
-  const { form, doseUnit, isUnitPicked } = values;
-  const defaultUnit = getDefaultUnit(values);
-  const fitsForm = doseUnit === defaultUnit || doseUnit === FORM_UNITS[form];
-  const isClearlyMg =
+export function findAlternativeUnit(
+  values: EditorValues,
+  regimen: RegimenRules,
+  localization: Localization,
+): DoseUnit | null {
+  const { form, strength, doseUnit, isUnitPicked } = values;
+  if (isUnitPicked || doseUnit === FORM_UNITS[form]) {
+    return null;
+  }
+  const isTooLargeForPills =
     doseUnit === 'mg' &&
     isPillForm(form) &&
-    getLargestDose(regimen).doseAmount >= MIN_UNAMBIGUOUS_MG_AMOUNT;
-  return isUnitPicked || fitsForm || isClearlyMg ? null : defaultUnit;
+    getLargestDose(regimen).doseAmount > MAX_OFFERED_PILL_COUNT;
+  const expectedUnit = isTooLargeForPills
+    ? findStrengthUnit(strength, localization)
+    : getDefaultUnit(values);
+  return expectedUnit === doseUnit ? null : expectedUnit;
 }
 
 /** Whether a dose in pills looks like an amount in mg: it is large, or repeats the strength. */

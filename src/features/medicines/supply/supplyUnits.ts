@@ -21,6 +21,15 @@ export function getUnitsForDose(regimen: RegimenRules, { doseAmount, doseUnit }:
   return isCountedUnit(doseUnit) ? doseAmount : 1;
 }
 
+/** Whether the supply is counted in another unit than the doses of `regimen`. */
+export function hasOwnSupplyUnit({ doseUnit, amountPerSupplyUnit }: RegimenRules): boolean {
+  return amountPerSupplyUnit !== null && !(isCountedUnit(doseUnit) && amountPerSupplyUnit === 1);
+}
+
+export function isCountedInPackages(regimen: RegimenRules): boolean {
+  return isCountedUnit(regimen.doseUnit) && hasOwnSupplyUnit(regimen);
+}
+
 export function getCountAfterRefill({ remainingUnits }: SupplyDraft, addedUnits: number): number {
   return roundAmount(remainingUnits + addedUnits);
 }

@@ -92,6 +92,8 @@ export function useEditorFormState(
     // Save can still be pressed while the finished editor slides out.
     if (revealErrors(errors).isValid && !isFinished) {
       await formik.submitForm();
+      // Formik has touched every field, and the user can still return from a question.
+      await formik.setTouched({});
     }
   }
 

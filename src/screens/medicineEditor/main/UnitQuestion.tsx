@@ -14,7 +14,7 @@ export function UnitQuestion(): ReactNode {
   const { t } = useTranslation('medicineEditor');
   const { values, draft, changeValues } = useEditorForm();
   const localization = useLocalization();
-  const alternativeUnit = draft && findAlternativeUnit(values, draft);
+  const alternativeUnit = draft && findAlternativeUnit(values, draft, localization);
 
   if (draft === null || alternativeUnit === null) {
     return null;

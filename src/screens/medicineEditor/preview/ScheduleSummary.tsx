@@ -70,7 +70,7 @@ export function ScheduleSummary(): ReactNode {
   });
 
   return (
-    <View accessible role="group" style={styles.summary}>
+    <View accessible role="group" style={[styles.summary, !isTextLarge && styles.inFooter]}>
       {!isTextLarge && (
         <Icon
           icon={tone === 'info' ? Bell : BellOff}
@@ -88,12 +88,21 @@ export function ScheduleSummary(): ReactNode {
   );
 }
 
-const useStyles = createStyleHook(({ spacing }) => ({
+const useStyles = createStyleHook(({ colors, spacing }) => ({
   summary: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.xs,
+  },
+  // Extends over the footer's padding, so that the line spans the screen.
+  inFooter: {
+    marginTop: -spacing.sm,
+    marginHorizontal: -spacing.lg,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    borderTopWidth: 1,
+    borderColor: colors.track,
   },
   texts: { flex: 1 },
 }));

@@ -1,3 +1,4 @@
+import Info from 'lucide-react-native/icons/info';
 import Package from 'lucide-react-native/icons/package';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,9 +10,13 @@ import {
 } from '../../../features/medicines/editor/editorValues';
 import { formatUnitName } from '../../../features/medicines/formatDose';
 import { isPillForm } from '../../../features/medicines/medicine';
-import { describeSupplyUsage } from '../../../features/medicines/supply/supplyUnits';
+import {
+  describeSupplyUsage,
+  isCountedInPackages,
+} from '../../../features/medicines/supply/supplyUnits';
 import { useLocalization } from '../../../shared/i18n/localization';
 import { Card } from '../../../shared/ui/cards/Card';
+import { Notice } from '../../../shared/ui/feedback/Notice';
 import { SwitchRow } from '../../../shared/ui/rows/SwitchRow';
 import { useEditorForm } from '../form/editorForm';
 import { SECTION_ICONS } from '../form/editorSections';
@@ -27,6 +32,10 @@ export function SupplyPage(): ReactNode {
   const hasOwnUnit = needsAmountPerSupplyUnit(values);
   const hasNamedItem = !isCountedUnit(doseUnit) && (isPillForm(form) || form === 'liquid');
   const itemKey = hasNamedItem ? form : 'other';
+  const changesCountedItem =
+    saved?.supply &&
+    isCountedUnit(doseUnit) &&
+    values.isCountedInPackages !== isCountedInPackages(saved.version);
   const leadDaysField = hasDoseTimes(values) ? 'refillLeadDays' : undefined;
 
   return (
@@ -50,6 +59,9 @@ export function SupplyPage(): ReactNode {
         )}
         {isSupplyTracked && saved?.supply && <SupplyCountRow medicineId={saved.id} />}
       </Card>
+      {isSupplyTracked && changesCountedItem && (
+        <Notice tone="warning" icon={Info} message={t('supply.countedItemChanged')} />
+      )}
       {isSupplyTracked && (
         <Card>
           {!saved?.supply && (
