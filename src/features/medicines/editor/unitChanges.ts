@@ -1,11 +1,12 @@
 import uniq from 'lodash/uniq';
-import { type DoseUnit, GENERAL_UNITS, isCountedUnit, isPillUnit } from '../dose';
-import { type EditorChanges, type EditorValues, isBlankInput } from './editorValues';
+
 import type { Localization } from '../../../shared/i18n/localization';
-import { type MedicineForm, isPillForm } from '../medicine';
-import type { RegimenRules } from '../regimen/regimen';
+import { type DoseUnit, GENERAL_UNITS, isCountedUnit, isPillUnit } from '../dose';
+import { isPillForm, type MedicineForm } from '../medicine';
 import { findStrengthUnit } from '../parseAmountText';
+import type { RegimenRules } from '../regimen/regimen';
 import { getLargestDose } from '../schedule/doseRange';
+import { type EditorChanges, type EditorValues, isBlankInput } from './editorValues';
 
 /** The unit in which each form is counted. */
 const FORM_UNITS: Record<MedicineForm, DoseUnit> = {
