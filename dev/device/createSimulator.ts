@@ -47,7 +47,14 @@ export function createSimulator(options: LaunchOptions): Simulator {
     },
     DateTimePicker: BrowserDateTimePicker,
     fileDialogs: browserFileDialogs,
-    launchScreen: { hide: async () => void appStartListeners.emit() },
+    launchScreen: {
+      async hide() {
+        // The screen of a migration also hides the launch screen, before the app has started.
+        if (!(await databasePromise).isInTransaction()) {
+          appStartListeners.emit();
+        }
+      },
+    },
     logger: { logError: (operation, error) => console.error(operation, error) },
     pdfExporter: browserPdfExporter,
     photoPicker: createBrowserPhotoPicker(state),

@@ -28,7 +28,6 @@ export function useStartup({ getContext, onMigrationProgress, services }: AppRun
   retryStartup: () => void;
 } {
   const [state, setState] = useState<StartupState>({ status: 'opening' });
-  const isOpening = state.status === 'opening';
 
   const openContext = useCallback(() => {
     const showProgress = throttle(
@@ -54,12 +53,12 @@ export function useStartup({ getContext, onMigrationProgress, services }: AppRun
   useEffect(openContext, [openContext]);
 
   useEffect(() => {
-    if (!isOpening) {
+    if (state.status !== 'opening') {
       services.launchScreen
         .hide()
         .catch((error: unknown) => services.logger.logError('hideLaunchScreen', error));
     }
-  }, [isOpening, services]);
+  }, [state.status, services]);
 
   return { state, retryStartup: openContext };
 }
