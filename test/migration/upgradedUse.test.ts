@@ -1,8 +1,8 @@
 import once from 'lodash/once';
 
 import { createAppRuntime } from '../../src/app/createAppRuntime';
-import { editMedicine, getDose, startOn } from '../support/doses';
-import { listPending, listPendingTimes } from '../support/notifications';
+import { describeHistory, editMedicine, getDose, startOn } from '../support/doses';
+import { listDelivered, listPending, listPendingTimes } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
 import releasedView from './fixtures/schema-1.expected.json';
 import { readAppView } from './readAppView';
@@ -29,6 +29,17 @@ describe('a notification of version 1.0', () => {
 
     const app = await TestApp.startWithServices(services);
     expect(getDose(app, '03-10 08:00', 'Prednisone').status).toBe('taken');
+  });
+
+  it('reports a Taken for the dropped event of a moved dose', async () => {
+    createAppRuntime(services);
+
+    await services.reminderScheduler.pressAction(
+      releasedView.deliveredNotifications.at(-1).id,
+      'taken',
+    );
+
+    expect((await listDelivered({ services })).map(event => event.kind)).toContain('staleAction');
   });
 
   it('records a Taken that arrives during the migration', async () => {
@@ -136,6 +147,24 @@ describe('an incomplete change log', () => {
       expect(result.lastDoseDate).toBe('2027-02-20');
     });
   });
+});
+
+it.each([
+  ['both taken events', '02-08', 'taken', ['02-08 11:00 taken', '02-08 06:00 taken']],
+  ['the upcoming event, not the skipped one,', '03-10', 'skipped', []],
+])('keeps %s of a moved dose', async (_, date, resolution, expectedRows) => {
+  const services = await createSchema1Device();
+  const database = await services.databaseDriver.open(0);
+  const medicineId = getMedicineId('Levothyroxine');
+  database.execute(
+    `UPDATE dose_events SET resolution = ?, actedAt = scheduledAt, actedTimeZone = 'UTC'
+     WHERE medicineId = ? AND localDate = ? AND localTime = '06:00'`,
+    [resolution, medicineId, `2027-${date}`],
+  );
+
+  const history = describeHistory(await TestApp.startWithServices(services), { medicineId });
+
+  expect(history.filter(row => row.startsWith(date))).toEqual(expectedRows);
 });
 
 it('drops the events that a clock set to 2099 left behind', async () => {
