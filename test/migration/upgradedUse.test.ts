@@ -1,6 +1,7 @@
 import once from 'lodash/once';
 
 import { createAppRuntime } from '../../src/app/createAppRuntime';
+import { getDoseState, isClockBehind } from '../../src/features/doses/scheduling/doseState';
 import { describeHistory, editMedicine, getDose, startOn } from '../support/doses';
 import { listDelivered, listPending, listPendingTimes } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
@@ -165,6 +166,21 @@ it.each([
   const history = describeHistory(await TestApp.startWithServices(services), { medicineId });
 
   expect(history.filter(row => row.startsWith(date))).toEqual(expectedRows);
+});
+
+it.each([
+  ['2027-04-10', true],
+  ['2027-03-11', false],
+])('with an edit dated %s, raises the clock question: %p', async (editDate, isAsked) => {
+  const services = await createSchema1Device();
+  const database = await services.databaseDriver.open(0);
+  database.execute("UPDATE medicine_changes SET localDate = ? WHERE localDate = '2027-03-02'", [
+    editDate,
+  ]);
+
+  const app = await TestApp.startWithServices(services);
+
+  expect(isClockBehind(getDoseState(app.database), app.time.nowMs)).toBe(isAsked);
 });
 
 it('drops the events that a clock set to 2099 left behind', async () => {

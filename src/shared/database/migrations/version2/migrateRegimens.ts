@@ -1,7 +1,7 @@
 import type { Database } from '../../../platform/DatabaseDriver';
 import type { CurrentTime } from '../../../time/currentTime';
 import { getEarlierDate, type LocalDate } from '../../../time/localDate';
-import { toLocalDateTime } from '../../../time/timeZone';
+import { toInstant, toLocalDateTime } from '../../../time/timeZone';
 import { insertRows, selectRow } from '../../rows';
 import { type ChangeLogRow, convertChangeLog } from './convertChangeLog';
 import { convertSchedule, listVersion1Amounts, type Version1Schedule } from './convertSchedule';
@@ -77,13 +77,26 @@ const EXTEND_DOSE_STATE = [
   'ALTER TABLE dose_state ADD COLUMN deletedBeforeDate TEXT',
 ];
 
-/** The later of now and the user's last write, in case the clock is behind; `null` without data. */
-function findLastWriteAt(database: Database, nowMs: number): number | null {
+/**
+ * The later of now and the user's last write, so that one made under a clock set ahead raises the
+ * clock question. Returns `null` without any medicine.
+ */
+function findLastWriteAt(
+  database: Database,
+  { nowMs, timeZone, today }: CurrentTime,
+): number | null {
+  // The log has no instants, and travel to the west can put its dates one day ahead.
+  const { lastEditDate } = selectRow<{ lastEditDate: LocalDate | null }>(
+    database,
+    `SELECT max(localDate) AS lastEditDate FROM medicine_changes
+     WHERE kind IN ('changed', 'paused', 'resumed') AND localDate > date(?, '+1 day')`,
+    [today],
+  );
   return selectRow<{ lastWriteAt: number | null }>(
     database,
-    `SELECT max(max(createdAt), coalesce((SELECT max(actedAt) FROM dose_events), 0), ?)
-       AS lastWriteAt FROM medicines`,
-    [nowMs],
+    `SELECT max(max(createdAt), coalesce(max(deletedAt), 0),
+       coalesce((SELECT max(actedAt) FROM dose_events), 0), ?) AS lastWriteAt FROM medicines`,
+    [lastEditDate ? toInstant({ localDate: lastEditDate, localTime: '12:00' }, timeZone) : nowMs],
   ).lastWriteAt;
 }
 
@@ -181,7 +194,7 @@ export function* migrateRegimens(database: Database, time: CurrentTime): Generat
   const runStatements = (statements: string[]): void =>
     statements.forEach(statement => database.execute(statement));
   const { timeZone } = time;
-  const lastWriteAt = findLastWriteAt(database, time.nowMs);
+  const lastWriteAt = findLastWriteAt(database, time);
   const nowMs = lastWriteAt ?? time.nowMs;
   const today = toLocalDateTime(nowMs, timeZone).localDate;
 
