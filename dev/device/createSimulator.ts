@@ -50,7 +50,7 @@ export function createSimulator(options: LaunchOptions): Simulator {
     launchScreen: {
       async hide() {
         // The screen of a migration also hides the launch screen, before the app has started.
-        if (!(await databasePromise).isInTransaction()) {
+        if (!(await databasePromise).hasUnfinishedWrite()) {
           appStartListeners.emit();
         }
       },

@@ -24,8 +24,11 @@ export interface PersistentDatabase {
   driver: DatabaseDriver;
   /** The number of rows written since the last `createRecord` or `compactPatch` call. */
   countChangedRows: () => number;
-  /** True during a migration. `createRecord` and `compactPatch` would roll its transaction back. */
-  isInTransaction: () => boolean;
+  /**
+   * True during a migration or an import. `createRecord` and `compactPatch` would discard the
+   * transaction of the first and the temporary table of the second.
+   */
+  hasUnfinishedWrite: () => boolean;
   /** Synchronous, so that it can run during `pagehide`. */
   createRecord: () => DatabaseRecord;
   /** Writes a new snapshot if the patch has become too large for localStorage. */
@@ -104,8 +107,10 @@ export async function createPersistentDatabase(
       const rowCount = attempt(selectNumber, getConnection(), 'SELECT total_changes()');
       return isError(rowCount) ? 0 : rowCount;
     },
-    // sql.js does not expose sqlite3_get_autocommit.
-    isInTransaction: () => isError(attempt(() => getConnection().run('BEGIN; ROLLBACK'))),
+    hasUnfinishedWrite: () =>
+      // sql.js does not expose sqlite3_get_autocommit.
+      isError(attempt(() => getConnection().run('BEGIN; ROLLBACK'))) ||
+      attempt(selectNumber, getConnection(), 'SELECT count(*) > 0 FROM temp.sqlite_schema') === 1,
     createRecord() {
       const recoveryConnection = files.get('recovery');
       return {

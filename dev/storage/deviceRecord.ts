@@ -35,7 +35,7 @@ export async function startAutosave(
   }
 
   function writeRecord(): void {
-    if (!isRecordReplaced() && !database.isInTransaction()) {
+    if (!isRecordReplaced() && !database.hasUnfinishedWrite()) {
       const json = JSON.stringify({
         state,
         database: database.createRecord(),
@@ -47,7 +47,7 @@ export async function startAutosave(
 
   // In this order, the stored record refers to an existing snapshot wherever a reload interrupts.
   async function saveDevice(): Promise<void> {
-    if (database.isInTransaction()) {
+    if (database.hasUnfinishedWrite()) {
       return;
     }
     await database.compactPatch();
