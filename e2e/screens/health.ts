@@ -39,12 +39,15 @@ export const HEALTH_FLOWS: ScreenFlow[] = [
       await app.pressButton(t('readings:editor.save'));
       await capture('inverted pressures');
 
-      for (const category of ['sugar', 'sleep', 'oxygen', 'weight'] as const) {
-        await app.selectOption(t(`readings:kind.${category}`));
-        await capture(category);
+      for (const kindId of ['sugar', 'sleep', 'oxygen', 'weight'] as const) {
+        await app.selectOption(t(`readings:kind.${kindId}`));
+        await capture(kindId);
       }
       await app.pressButton(t('readings:editor.save'));
       await capture('missing value');
+      await app.selectOption(t('readings:kind.sleep'));
+      await app.pressButton(t('readings:editor.save'));
+      await capture('overlapping sleep');
     },
   },
 ];

@@ -52,9 +52,9 @@ export const MANAGE_READINGS_FLOWS: ScreenFlow[] = [
     name: 'target range',
     async run({ app, t, capture }) {
       await openManage(app);
-      await app.pressRow(t('readings:kind.bp'));
+      await app.pressRow(t('readings:kind.sugar'));
       await capture('default');
-      await app.page.getByRole('textbox').nth(1).fill('80');
+      await app.page.getByRole('textbox').nth(1).fill('60');
       await app.pressButton(t('readings:manage.save'));
       await capture('inverted');
     },

@@ -122,3 +122,12 @@ it('lists a reading with its edited value', async () => {
 
   expect(await screen.findByRole('button', { name: /^Blood pressure, 135\/80/ })).toBeOnTheScreen();
 });
+
+it("opens a kind's chart from its tile", async () => {
+  insertReadings(app, { kindId: 'weight' });
+  await renderTab(app, 'Health');
+
+  await pressButton(/^Show chart: Weight, 78.4/);
+
+  expect(await screen.findByRole('radio', { name: 'Weight' })).toBeChecked();
+});

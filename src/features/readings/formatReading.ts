@@ -3,17 +3,10 @@ import round from 'lodash/round';
 import type { Localization } from '../../shared/i18n/localization';
 import { formatLabel, type Label } from './kinds/label';
 import type { ReadingField, ReadingKind } from './kinds/readingKind';
-import { convertToDisplayValue, type ReadingUnit, roundToDisplayValue } from './kinds/readingUnits';
+import { type ReadingUnit, roundToDisplayValue } from './kinds/readingUnits';
 import type { Reading, ReadingValues } from './reading';
 import { getFieldFlag } from './readingFlag';
 import { findSleepStart } from './sleep';
-
-const MEAN_SIGNIFICANT_DIGITS = 3;
-
-/** Keeps every digit before the decimal separator. */
-function roundMean(mean: number): number {
-  return round(mean, Math.max(0, MEAN_SIGNIFICANT_DIGITS - Math.ceil(Math.log10(mean))));
-}
 
 function formatDisplayValue(
   displayValue: number,
@@ -29,15 +22,7 @@ export function formatFieldNumber(
   storedValue: number,
   localization: Localization,
 ): string {
-  const displayValue = roundToDisplayValue(storedValue, unit);
-  // A custom unit shows a typed value in full. A mean would fill all its decimals: "91.533 cm".
-  const isCustomMean =
-    unit.id === 'custom' && displayValue !== convertToDisplayValue(storedValue, unit);
-  return formatDisplayValue(
-    isCustomMean ? roundMean(storedValue) : displayValue,
-    unit,
-    localization,
-  );
+  return formatDisplayValue(roundToDisplayValue(storedValue, unit), unit, localization);
 }
 
 /** "−0.3", "+1.0" or "±0.0": the difference between the two numbers as they are shown. */

@@ -35,10 +35,11 @@ export function ReadingReminderRow({ occurrence }: ReadingReminderRowProps): Rea
     const { localDate, localTime } = shownReading;
     return t('readings:reminder.valueAt', {
       value: preventLineBreaks(formatReading(kind, shownReading, localization)),
-      when:
+      when: preventLineBreaks(
         localDate === today
           ? formatter.formatTime(localTime)
           : formatter.formatInlineRelativeDate(localDate, today),
+      ),
     });
   }
 
