@@ -119,10 +119,12 @@ export const TODAY_FLOWS: ScreenFlow[] = [
       await capture('early skip question', 'sheet');
       await app.closeSheet();
       await app.pressRow(t('today:fromYesterday'));
-      await app.pressRow(t('today:take'));
+      await app.page.getByRole('button', { name: `, ${t('doses:status.missed')}` }).click();
+      await app.selectOption(t('doses:status.taken'));
       await app.pressButton(t('doses:when.otherTime'));
       await app.waitForText(t('doses:logForm.date'));
       await capture('another time', 'sheet');
+      await app.closeSheet();
       await app.closeSheet();
 
       await device.setTime('2027-01-01T10:30:00-05:00');

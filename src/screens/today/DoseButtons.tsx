@@ -55,7 +55,7 @@ export function DoseButtons({ labelValues, onSkip, onTake }: DoseButtonsProps): 
 const useStyles = createStyleHook(({ colors, radius, sizes, spacing }) => ({
   buttons: { columnGap: spacing.xs, rowGap: spacing.sm, paddingVertical: spacing.sm },
   inlineButtons: { flexDirection: 'row', marginStart: 'auto' },
-  button: { alignItems: 'center', gap: 2, minWidth: sizes.touchTarget },
+  button: { alignItems: 'center', gap: 2, minWidth: sizes.touchTarget, paddingHorizontal: 2 },
   stackedButton: { flexDirection: 'row', gap: spacing.md, minHeight: sizes.touchTarget },
   circle: {
     width: CIRCLE_SIZE,

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { DoseProgress } from '../../features/doses/doseProgress';
 import { useProfile } from '../../features/profile/useProfile';
 import { useLocalization } from '../../shared/i18n/localization';
+import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { useToday } from '../../shared/time/useClock';
@@ -45,7 +46,7 @@ export function Greeting({ progress }: GreetingProps): ReactNode {
         {t('today:greeting', { name: getGreetingName(profile?.name ?? '') })}
       </Text>
       <Text variant="label" color="onGradient">
-        {details.join(isTextLarge ? '\n' : ' · ')}
+        {isTextLarge ? details.join('\n') : details.map(preventLineBreaks).join(' · ')}
       </Text>
     </View>
   );

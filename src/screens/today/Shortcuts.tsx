@@ -25,7 +25,9 @@ export function Shortcuts({ canLogDose }: ShortcutsProps): ReactNode {
     return (
       <Touchable onPress={onPress} style={[styles.shortcut, !isTextLarge && styles.column]}>
         {!isTextLarge && <Icon icon={icon} color="accent" size={20} strokeWidth={2} />}
-        <Text variant="labelStrong">{label}</Text>
+        <Text variant="labelStrong" isCentered={isTextLarge}>
+          {label}
+        </Text>
       </Touchable>
     );
   }

@@ -5,7 +5,7 @@ import { GroupHeader } from '../../shared/ui/cards/GroupHeader';
 import { GroupRow } from '../../shared/ui/cards/GroupRow';
 import { ReadingReminderRow } from '../../widgets/readings/ReadingReminderRow';
 import { AsNeededRow } from './AsNeededRow';
-import { CollapsedGroup } from './CollapsedGroup';
+import { CollapsedGroups } from './CollapsedGroups';
 import { NotDueRow } from './NotDueRow';
 import { OpenGroupHeader } from './OpenGroupHeader';
 import { TodayDoseRow } from './TodayDoseRow';
@@ -50,15 +50,15 @@ export function TodayListItem({
   if (item.type === 'section') {
     return <GroupHeader title={t(`section.${item.key}`)} />;
   }
-  if (item.type === 'group') {
-    const toggleGroup = (): void => onToggleGroup(item.key);
-    return item.state === 'collapsed' ? (
-      <CollapsedGroup group={item.group} onExpand={toggleGroup} />
-    ) : (
+  if (item.type === 'collapsedGroups') {
+    return <CollapsedGroups groups={item.groups} onExpand={onToggleGroup} />;
+  }
+  if (item.type === 'groupHeader') {
+    return (
       <OpenGroupHeader
         group={item.group}
         onTakeAll={actions.takeDoses}
-        onCollapse={item.state === 'expanded' ? toggleGroup : undefined}
+        onCollapse={item.isCollapsible ? () => onToggleGroup(item.key) : undefined}
       />
     );
   }

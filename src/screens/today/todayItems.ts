@@ -6,7 +6,10 @@ import type { ReadingOccurrence } from '../../features/readings/reminders/readin
 import type { TodayGroup } from './todayGroups';
 import type { GroupState } from './useGroupStates';
 
-export type SectionName = 'asNeeded' | 'logged' | 'notDue';
+/** With more collapsible groups, two share a line, so that the current group stays in view. */
+const MAX_UNPAIRED_GROUP_COUNT = 2;
+
+type SectionName = 'asNeeded' | 'logged' | 'notDue';
 
 type Row = { key: string } & (
   | { type: 'dose'; dose: TodayDose; isDueTimeImplied: boolean }
@@ -19,7 +22,8 @@ export type TodayRowItem = Row & { isFirst: boolean; isLast: boolean };
 
 /** The `key` of a dose is the id of its event. */
 export type TodayItem =
-  | { type: 'group'; key: string; group: TodayGroup; state: GroupState }
+  | { type: 'groupHeader'; key: string; group: TodayGroup; isCollapsible: boolean }
+  | { type: 'collapsedGroups'; key: string; groups: TodayGroup[] }
   | { type: 'section'; key: SectionName }
   | TodayRowItem;
 
@@ -35,11 +39,8 @@ function createDoseRows(doses: TodayDose[], isDueTimeImplied: boolean): Row[] {
   return doses.map(dose => ({ type: 'dose', key: dose.id, dose, isDueTimeImplied }));
 }
 
-function createGroupItems(group: TodayGroup, state: GroupState): TodayItem[] {
-  const header: TodayItem = { type: 'group', key: group.key, group, state };
-  if (state === 'collapsed') {
-    return [header];
-  }
+function createOpenGroupItems(group: TodayGroup, isCollapsible: boolean): TodayItem[] {
+  const header: TodayItem = { type: 'groupHeader', key: group.key, group, isCollapsible };
   const doseRows = createDoseRows(group.doses, group.localTime !== null);
   const readingRows = group.readings.map((occurrence): Row => ({
     type: 'reading',
@@ -47,6 +48,28 @@ function createGroupItems(group: TodayGroup, state: GroupState): TodayItem[] {
     occurrence,
   }));
   return [header, ...createRowItems([...doseRows, ...readingRows])];
+}
+
+function createGroupItems(
+  groups: TodayGroup[],
+  getGroupState: (groupKey: string) => GroupState,
+): TodayItem[] {
+  const collapsibleGroups = groups.filter(group => getGroupState(group.key) !== 'fixed');
+  const groupsPerLine = collapsibleGroups.length > MAX_UNPAIRED_GROUP_COUNT ? 2 : 1;
+  const items: TodayItem[] = [];
+
+  for (const group of groups) {
+    const state = getGroupState(group.key);
+    const lastItem = items.at(-1);
+    if (state !== 'collapsed') {
+      items.push(...createOpenGroupItems(group, state === 'expanded'));
+    } else if (lastItem?.type === 'collapsedGroups' && lastItem.groups.length < groupsPerLine) {
+      lastItem.groups.push(group);
+    } else {
+      items.push({ type: 'collapsedGroups', key: `collapsed ${group.key}`, groups: [group] });
+    }
+  }
+  return items;
 }
 
 function createSectionItems(name: SectionName, rows: Row[]): TodayItem[] {
@@ -60,7 +83,7 @@ export function createTodayItems(
   getGroupState: (groupKey: string) => GroupState,
 ): TodayItem[] {
   return [
-    ...groups.flatMap(group => createGroupItems(group, getGroupState(group.key))),
+    ...createGroupItems(groups, getGroupState),
     ...createSectionItems(
       'asNeeded',
       asNeededUsage.map(usage => ({ type: 'asNeeded', key: usage.medicine.id, usage })),

@@ -23,7 +23,7 @@ export function CalendarCard({ date, buttons, children }: CalendarCardProps): Re
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Text role="heading" variant="bodyStrong">
+        <Text role="heading" variant="bodyStrong" style={styles.heading}>
           {formatter.formatDate(date, 'monthYear')}
         </Text>
         <View style={styles.buttons}>{buttons}</View>
@@ -48,5 +48,6 @@ const useStyles = createStyleHook(({ spacing }) => ({
     alignItems: 'center',
     paddingStart: spacing.md,
   },
+  heading: { paddingVertical: spacing.sm },
   buttons: { flexDirection: 'row', marginStart: 'auto' },
 }));

@@ -12,6 +12,7 @@ import type { DoseListItem } from '../../features/doses/doseListItems';
 import type { DoseMarker } from '../../features/doses/doseMarker';
 import { formatDose } from '../../features/medicines/formatDose';
 import { useLocalization } from '../../shared/i18n/localization';
+import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
 import { useToday } from '../../shared/time/useClock';
 import { ItemRow } from '../../shared/ui/rows/ItemRow';
 import { Text } from '../../shared/ui/text/Text';
@@ -75,7 +76,9 @@ export function DoseRow({
     <ItemRow
       leading={<MedicineShape appearance={dose} />}
       title={<MedicineName name={dose.medicineName} strength={dose.strength} />}
-      subtitle={<DoseSubtitle details={`${doseText} · ${shownTime}`} marker={marker} />}
+      subtitle={
+        <DoseSubtitle details={`${doseText} · ${preventLineBreaks(shownTime)}`} marker={marker} />
+      }
       note={compact([takenLine, ...recordLines]).join('\n')}
       trailing={chip}
       accessibilityLabel={compact([

@@ -80,3 +80,10 @@ describe('at 07:10, after a day without any record', () => {
     expect(resolveEntry().nearbyEvents).toEqual([]);
   });
 });
+
+it('offers a dose that is almost due before one missed a day ago', async () => {
+  medicineId = await addMedicine(app, { name: 'Prednisone', times: ['13:00'] });
+  await app.openAt('02-02 12:42');
+
+  expect(resolveEntry().nearbyEvents.map(formatDueTime)).toEqual(['02-02 13:00', '02-01 13:00']);
+});

@@ -26,6 +26,9 @@ import { getFirstChangeableDate } from '../doseStatus';
 /** A dose that is due later than this after the logged time is not offered. */
 const MAX_UPCOMING_DISTANCE_MS = 6 * HOUR_MS;
 
+/** A dose that is overdue by more than this is offered last. */
+const MAX_LIKELY_DELAY_MS = 12 * HOUR_MS;
+
 export const EXTRA_DOSE_CHOICE = 'extra';
 
 export interface LogDoseSource {
@@ -81,8 +84,8 @@ export interface LogDoseEntry {
 }
 
 /**
- * Considers the two doses around `takenAt`. One that isn't due yet comes last: choosing it by
- * mistake would cancel its notification.
+ * Considers the two doses around `takenAt`. A recent one precedes one that isn't due yet, since
+ * choosing that by mistake would cancel its notification.
  */
 function listNearbyEvents(events: DoseEvent[], takenAt: number, nowMs: number): DoseEvent[] {
   const previousEvent = findLast(events, event => event.scheduledAt <= takenAt);
@@ -91,6 +94,7 @@ function listNearbyEvents(events: DoseEvent[], takenAt: number, nowMs: number): 
   );
   return sortBy(
     compact([previousEvent, nextEvent]).filter(event => event.resolution === null),
+    event => takenAt - event.scheduledAt > MAX_LIKELY_DELAY_MS,
     event => event.scheduledAt > nowMs,
     event => Math.abs(event.scheduledAt - takenAt),
   );

@@ -48,10 +48,12 @@ function summarizeGroup(
 
 interface CollapsedGroupProps {
   group: TodayGroup;
+  /** Shares its line with another group. */
+  isNarrow: boolean;
   onExpand: () => void;
 }
 
-export function CollapsedGroup({ group, onExpand }: CollapsedGroupProps): ReactNode {
+function CollapsedGroup({ group, isNarrow, onExpand }: CollapsedGroupProps): ReactNode {
   const localization = useLocalization();
   const today = useToday();
   const isTextLarge = useIsTextLarge();
@@ -61,44 +63,79 @@ export function CollapsedGroup({ group, onExpand }: CollapsedGroupProps): ReactN
   const summary = summarizeGroup(group, localization);
   const { icon, tone } = STATUS_APPEARANCE[summary.status];
   const color = TONE_COLORS[tone].foreground;
+  const chevron = <Icon icon={ChevronDown} color="iconMuted" size={20} />;
 
   return (
     <Touchable
       aria-label={localization.t('common:labelWithValue', { label: title, value: summary.text })}
       aria-expanded={false}
       onPress={onExpand}
-      style={styles.capsule}
+      style={[styles.group, isNarrow && styles.narrowGroup]}
     >
-      <View style={styles.texts}>
-        <Text variant="bodyStrong">{title}</Text>
+      <View style={[styles.texts, !isNarrow && styles.wideTexts]}>
+        {isNarrow ? (
+          <View style={styles.narrowTitleLine}>
+            <Text variant="labelStrong">{title}</Text>
+            {chevron}
+          </View>
+        ) : (
+          <Text variant="bodyStrong">{title}</Text>
+        )}
         <View style={styles.summary}>
           <Icon icon={icon} color={color} size={15} strokeWidth={2.2} />
-          <Text variant="label" color={color}>
+          <Text variant={isNarrow ? 'caption' : 'label'} color={color}>
             {summary.text}
           </Text>
         </View>
       </View>
-      {!isTextLarge && <ShapeStack doses={group.doses} size={SHAPE_SIZE} />}
-      <Icon icon={ChevronDown} color="iconMuted" size={20} />
+      {!isTextLarge && !isNarrow && <ShapeStack doses={group.doses} size={SHAPE_SIZE} />}
+      {!isNarrow && chevron}
     </Touchable>
   );
 }
 
+interface CollapsedGroupsProps {
+  groups: TodayGroup[];
+  onExpand: (groupKey: string) => void;
+}
+
+/** One line of collapsed groups, which stack at large text. */
+export function CollapsedGroups({ groups, onExpand }: CollapsedGroupsProps): ReactNode {
+  const isSideBySide = !useIsTextLarge() && groups.length > 1;
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.groups, isSideBySide && styles.sideBySide]}>
+      {groups.map(group => (
+        <CollapsedGroup
+          key={group.key}
+          group={group}
+          isNarrow={isSideBySide}
+          onExpand={() => onExpand(group.key)}
+        />
+      ))}
+    </View>
+  );
+}
+
 const useStyles = createStyleHook(({ colors, radius, sizes, spacing }) => ({
-  capsule: {
+  groups: { gap: spacing.sm, paddingBottom: spacing.sm },
+  sideBySide: { flexDirection: 'row' },
+  group: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     minHeight: sizes.touchTarget,
-    marginBottom: spacing.sm,
     paddingStart: spacing.xl,
     paddingEnd: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radius.control,
     backgroundColor: colors.groupHeader,
   },
-  texts: {
-    flex: 1,
+  narrowGroup: { flex: 1 },
+  narrowTitleLine: { flexDirection: 'row', justifyContent: 'space-between' },
+  texts: { flex: 1 },
+  wideTexts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
