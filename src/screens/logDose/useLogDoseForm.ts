@@ -18,6 +18,7 @@ import {
 import { formatDose } from '../../features/medicines/formatDose';
 import { useLocalization } from '../../shared/i18n/localization';
 import { useServices } from '../../shared/platform/ServicesContext';
+import { isolateDirection } from '../../shared/text/isolateDirection';
 import { readCurrentTime } from '../../shared/time/currentTime';
 import { useCurrentMinuteMs, useTimeZone, useToday } from '../../shared/time/useClock';
 import {
@@ -72,7 +73,10 @@ export function useLogDoseForm(
     setSaveStatus(result.isSuccess ? 'saved' : 'unsaved');
 
     if (result.isSuccess) {
-      const values = { name: medicine.name, dose: formatDose(dose, localization) };
+      const values = {
+        name: isolateDirection(medicine.name),
+        dose: formatDose(dose, localization),
+      };
       haptics.playLightImpact();
       showUndoToast(localization.t('doses:logged', values), result.value);
     }

@@ -17,6 +17,7 @@ import { needsTakenTime } from '../../features/doses/recording/takenTime';
 import { formatDose } from '../../features/medicines/formatDose';
 import { useLocalization } from '../../shared/i18n/localization';
 import { useServices } from '../../shared/platform/ServicesContext';
+import { isolateDirection } from '../../shared/text/isolateDirection';
 import { type CurrentTime, readCurrentTime } from '../../shared/time/currentTime';
 import { showToast } from '../../shared/ui/toasts/showToast';
 import { type DoseQuestionSheetProps, useDoseQuestions } from './DoseQuestionSheet';
@@ -130,7 +131,7 @@ export function useDoseActions({ offersUndo }: { offersUndo: boolean }): DoseAct
       logAsNeededDose({ medicine, usualDose }) {
         const loggedDose = { medicineId: medicine.id, doseAmount: usualDose.doseAmount };
         const dose = formatDose(usualDose, localization);
-        const message = t('doses:logged', { name: medicine.name, dose });
+        const message = t('doses:logged', { name: isolateDirection(medicine.name), dose });
         return confirmWarning(
           context => findLimitWarning(context, loggedDose),
           async () => {
