@@ -31,6 +31,23 @@ export const SETTINGS_FLOWS: ScreenFlow[] = [
       await capture('follow-up count', 'sheet');
     },
   },
+  ...(['ios', 'android'] as const).map((platform): ScreenFlow => ({
+    name: `reminder styles on ${platform}`,
+    launchOptions: { platform },
+    async run({ app, t, capture }) {
+      await app.openTab('settings');
+      await app.pressRow(t('settings:reminders.title'));
+      await capture('settings');
+      await app.goBack();
+
+      await app.openTab('medicines');
+      await app.pressButton(t('medicineList:add'));
+      await app.pressRow(t('settings:reminderStyle.title'));
+      await capture('styles', 'sheet');
+      await app.selectOption(t('settings:reminderStyle.insistent.label'));
+      await capture('insistent');
+    },
+  })),
   {
     name: 'profile',
     async run({ app, t, capture, device }) {
