@@ -58,6 +58,15 @@ describe('content', () => {
     });
   });
 
+  it('states the strength in a refill', async () => {
+    await addMedicine(app, {
+      strength: '500 mg',
+      supply: { remainingUnits: 30, refillLeadDays: 7 },
+    });
+
+    expect((await listPending(app, 'refill'))[0].title).toBe('Time to refill Metformin 500 mg');
+  });
+
   it('keeps a note of several lines on the line of its dose', async () => {
     await addMedicine(app, { name: 'Aspirin', doseAmount: 75, notes: 'With food\nDo not crush' });
     await addMedicine(app);

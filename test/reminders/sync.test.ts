@@ -208,6 +208,16 @@ describe('with the permission refused', () => {
     });
   });
 
+  it('moves a refill that passed meanwhile to the next 09:00', async () => {
+    await addMedicine(app, { name: 'Aspirin', supply: { remainingUnits: 10, refillLeadDays: 7 } });
+    app.setClock('02-01 14:00');
+    app.services.reminderPermissions.setStatus({ areNotificationsAllowed: true });
+
+    await app.open();
+
+    expect(await listPendingTimes(app, 'refill')).toEqual(['02-02 09:00']);
+  });
+
   it('schedules on the first open after it is granted', async () => {
     app.services.reminderPermissions.setStatus({ areNotificationsAllowed: true });
 

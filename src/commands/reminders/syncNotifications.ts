@@ -1,5 +1,6 @@
 import takeWhile from 'lodash/takeWhile';
 
+import { postponeOverdueRefills } from '../../features/doses/supply/refillNotifications';
 import { diffNotifications, type SchedulerCall } from '../../features/reminders/diffNotifications';
 import { classifyEvents, listDueEvents } from '../../features/reminders/dueNotifications';
 import { updateAllowedSince } from '../../features/reminders/missedReminder';
@@ -11,6 +12,7 @@ import { isDeliveryAllowed } from '../../features/reminders/reminderState';
 import { updateReminderStatus } from '../../features/reminders/reminderStatusSlice';
 import { readScheduleSnapshot } from '../../features/reminders/scheduleSnapshot';
 import { invalidateScope } from '../../shared/database/queryCache';
+import { runInTransaction } from '../../shared/database/runInTransaction';
 import type { PlatformServices } from '../../shared/platform/PlatformServices';
 import type { ReminderPermissionStatus } from '../../shared/platform/ReminderPermissions';
 import { MAX_PENDING_COUNT } from '../../shared/platform/ReminderScheduler';
@@ -51,11 +53,18 @@ function getScheduledUntil(plan: PlannedNotification[]): number | null {
   return beforeRenewal.filter(({ kind }) => kind === 'dose').pop()?.triggerAt ?? null;
 }
 
-async function storeAllowedSince(
+/** Stores whether notifications can be delivered, and postpones the refills that could not be. */
+async function storeDeliveryState(
   { database, queryClient, services }: CommandContext,
   permissions: ReminderPermissionStatus,
 ): Promise<void> {
-  if (updateAllowedSince(database, isDeliveryAllowed(permissions), services.clock.getNowMs())) {
+  const time = readCurrentTime(services.clock);
+  const isAllowed = isDeliveryAllowed(permissions);
+  const hasChanged = updateAllowedSince(database, isAllowed, time.nowMs);
+  if (hasChanged || !isAllowed) {
+    runInTransaction(database, () => postponeOverdueRefills(database, time));
+  }
+  if (hasChanged) {
     await invalidateScope(queryClient, 'doses');
   }
 }
@@ -66,7 +75,9 @@ async function runSync(context: CommandContext, { isAfterRecord }: SyncOptions):
     notificationSync.snapshot = null;
   }
   const permissions = await services.reminderPermissions.getStatus();
-  await runBestEffort(context, 'storeAllowedSince', () => storeAllowedSince(context, permissions));
+  await runBestEffort(context, 'storeDeliveryState', () =>
+    storeDeliveryState(context, permissions),
+  );
   store.dispatch(updateReminderStatus({ permissions }));
   const pending = await services.reminderScheduler.listPending();
   const delivered = await services.reminderScheduler.listDelivered();

@@ -1,9 +1,11 @@
 import type { Localization } from '../../shared/i18n/localization';
 import { memoizeText } from '../../shared/i18n/memoizeText';
 import type { ReminderLabels } from '../../shared/platform/ReminderScheduler';
+import { formatMedicineName } from '../../shared/text/formatMedicineName';
 import { isolateDirection } from '../../shared/text/isolateDirection';
 import type { LocalDateTime } from '../../shared/time/timeZone';
 import type { Medicine } from '../medicines/medicine';
+import { getVersionOnDate } from '../medicines/regimen/regimenHistory';
 import { formatLabel } from '../readings/kinds/label';
 import type { ReadingOccurrence } from '../readings/reminders/readingOccurrences';
 import type { PlanInput } from './planInput';
@@ -71,12 +73,14 @@ export function createReadingContent(
 }
 
 export function createRefillContent(
-  { id, name }: Medicine,
-  { settings, localization: { t } }: PlanInput,
+  medicine: Medicine,
+  { settings, localization: { t }, time }: PlanInput,
 ): NotificationContent {
+  const { id, name } = medicine;
+  const { strength } = getVersionOnDate(medicine, time.today);
   const title = settings.hidesMedicineNames
     ? t('notifications:refill.titleWithoutName')
-    : t('notifications:refill.title', { name: isolateDirection(name) });
+    : t('notifications:refill.title', { name: formatMedicineName({ name, strength }) });
   return createPlainContent(title, t('notifications:refill.body'), [id]);
 }
 
