@@ -56,5 +56,6 @@ export default defineConfig({
     include: ['react/jsx-runtime', 'react/jsx-dev-runtime'],
     rolldownOptions: LIBRARY_OPTIONS,
   },
-  build: { rolldownOptions: LIBRARY_OPTIONS },
+  // The minifier rewrites `light-dark()` into a form that ignores an inline `color-scheme`.
+  build: { cssMinify: false, rolldownOptions: LIBRARY_OPTIONS },
 });

@@ -7,6 +7,8 @@ import type {
 } from '../../src/shared/platform/ReminderScheduler';
 import type { PreviewDevice } from '../device/PreviewDevice';
 
+export const APP_ICON_URL = new URL('../favicon.svg', import.meta.url).href;
+
 interface NotificationBannerProps {
   event: ReminderEvent;
   labels: ReminderLabels;
@@ -27,7 +29,7 @@ export function NotificationBanner({
   return (
     <article className="notification">
       <button className="notification-content" onClick={() => pressAction('open')}>
-        <img src="/favicon.svg" alt="" />
+        <img src={APP_ICON_URL} alt="" />
         <strong>{event.title}</strong>
         <span>{event.body}</span>
       </button>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { toLocalDateTime } from '../../src/shared/time/timeZone';
 import type { Simulator } from '../device/createSimulator';
+import { APP_ICON_URL } from './NotificationBanner';
 import { NotificationList } from './NotificationList';
 import { StatusBar } from './StatusBar';
 import { SystemSettingsDialog } from './SystemSettingsDialog';
@@ -23,7 +24,7 @@ export function SystemUi({ simulator }: SystemUiProps): ReactElement {
     <div style={{ colorScheme: state.colorScheme }}>
       {isFramed && fakes.appState.getStatus() === 'background' && (
         <button className="home-screen" onClick={() => device.setAppState('active')}>
-          <img src="/favicon.svg" alt="" />
+          <img src={APP_ICON_URL} alt="" />
           Open Doselight
         </button>
       )}
