@@ -49,6 +49,14 @@ describe('headers', () => {
     expect((await planFile(await TestApp.start(), lines)).blocker).toBe('noValueColumn');
   });
 
+  it('give way to a date column that the user chose', async () => {
+    const lines = ['Date,Pulse,Uploaded', '2026-12-14,61,2026-12-20'];
+
+    const summaries = await readFileSummaries(lines, { roles: { '2:2': 'date' } });
+
+    expect(summaries).toEqual(['2026-12-20 12:00 pulse 61']);
+  });
+
   it("give way to the user's choices", async () => {
     const roles = { '2:1': 'diastolic', '2:2': 'systolic', '2:3': 'ignored' };
 

@@ -39,8 +39,7 @@ export function ColumnsCard({ plan, table, onAssign }: ColumnsCardProps): ReactN
     <>
       <GroupCard title={t('import:columns.title')} subtitle={shortenCell(tableName)} hasDividers>
         {table.columns.map(column => (
-          <ItemRow
-            key={column.id}
+          <View key={column.id} style={styles.row}><ItemRow
             leading={null}
             title={getColumnName(column)}
             subtitle={shortenCell(column.samples[0] ?? '')}
@@ -57,7 +56,7 @@ export function ColumnsCard({ plan, table, onAssign }: ColumnsCardProps): ReactN
               </View>
             }
             onPress={() => setSelectedColumn(column)}
-          />
+          /></View>
         ))}
       </GroupCard>
       {selectedColumn && (
@@ -80,6 +79,8 @@ export function ColumnsCard({ plan, table, onAssign }: ColumnsCardProps): ReactN
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
+  // Aligns a row that has no shape with the group's title.
+  row: { paddingStart: spacing.xs },
   role: {
     flexDirection: 'row',
     alignItems: 'center',

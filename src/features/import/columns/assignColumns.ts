@@ -1,3 +1,4 @@
+import omitBy from 'lodash/omitBy';
 import { v4 as createUuid } from 'uuid';
 
 import type { Database } from '../../../shared/platform/DatabaseDriver';
@@ -45,7 +46,9 @@ export function assignColumns(
   }
 
   const tables = file.tables.map(table => {
-    const roles = { ...detectRoles(table, file.fileName, storedKinds), ...choices.roles };
+    const hasChosenDate = table.columns.some(({ id }) => choices.roles[id] === 'date');
+    const detectedRoles = omitBy(detectRoles(table, file.fileName, storedKinds), role => hasChosenDate && role === 'date');
+    const roles = { ...detectedRoles, ...choices.roles };
     const filledColumns = table.columns.filter(({ samples }) => samples.length > 0);
     const columns = filledColumns.map((column): AssignedColumn => {
       const role = roles[column.id] ?? 'ignored';

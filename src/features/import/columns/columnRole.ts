@@ -37,9 +37,9 @@ export function findRoleKindId(role: ColumnRole): string | null {
 export function listAssignableRoles({ header }: Column, kinds: ReadingKind[]): ColumnRole[] {
   const kindIds = kinds.map(({ id }) => id).filter(id => id !== 'pulse');
   return [
-    ...(['ignored', 'date', 'time', 'systolic', 'diastolic', 'kind:pulse'] as const),
+    ...(['ignored', 'date', 'time', 'note', 'systolic', 'diastolic', 'kind:pulse'] as const),
     ...kindIds.map(id => `kind:${id}` as const),
     ...(header === '' ? [] : (['newKind'] as const)),
-    ...(['note', 'sleepStart', 'sleepEnd', 'context', 'dayPart', 'unit', 'timeZone'] as const),
+    ...(['sleepStart', 'sleepEnd', 'context', 'dayPart', 'unit', 'timeZone'] as const),
   ];
 }

@@ -1,6 +1,5 @@
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
-import memoize from 'lodash/memoize';
 import minBy from 'lodash/minBy';
 import { v4 as createUuid } from 'uuid';
 
@@ -35,6 +34,23 @@ type FileContext = Pick<
   RowContext,
   'time' | 'dateOrder' | 'pulseKind' | 'columnUnits' | 'assumptions'
 >;
+
+/** More than the minutes of a day, so that a column of times is parsed once. */
+const MAX_CACHED_CELL_COUNT = 2000;
+
+/** Bounded, because a column can have another timestamp in each of 100,000 rows. */
+function memoizeRecent<Result>(parseCell: (cell: string) => Result): (cell: string) => Result {
+  const results = new Map<string, Result>();
+  return cell => {
+    if (results.size > MAX_CACHED_CELL_COUNT) {
+      results.clear();
+    }
+    if (!results.has(cell)) {
+      results.set(cell, parseCell(cell));
+    }
+    return results.get(cell) as Result;
+  };
+}
 
 async function settleQuestions(
   tables: AssignedTable[],
@@ -83,9 +99,9 @@ async function readTables(
       ...fileContext,
       isOwnExport,
       previousDateCells: new Map(),
-      parseLabel: memoize(parseLabel),
-      parseDateCell: memoize(parseTimestamp),
-      parseTimeCell: memoize(parseTimeCell),
+      parseLabel: memoizeRecent(parseLabel),
+      parseDateCell: memoizeRecent(parseTimestamp),
+      parseTimeCell: memoizeRecent(parseTimeCell),
     };
     const onTableProgress: ProgressListener = progress =>
       onProgress((index + progress) / importedTables.length);

@@ -132,8 +132,13 @@ function createReading(
   if (time.measuredAt > context.time.nowMs) {
     return { reason: 'future' };
   }
+  // A literal takes less memory than a spread of `time`, which matters for 100,000 readings.
   return {
-    ...time,
+    measuredAt: time.measuredAt,
+ timeZone: time.timeZone,
+ localDate: time.localDate,
+ localTime: time.localTime,
+ defaultTimeName: time.defaultTimeName,
     rowNumber: row.number,
     kindId: kind.id,
     value1: values[0] ?? null,
