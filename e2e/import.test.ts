@@ -39,6 +39,16 @@ test('imports a file without headers once its columns are assigned', async ({ ap
   await expect(page.getByRole('button', { name: /142\/88 mmHg/ }).first()).toBeVisible();
 });
 
+test('imports a file that takes many batches', async ({ app, page }) => {
+  const rows = Array.from({ length: 20_000 }, (_, index) => `${1_780_000_000 + index * 900},66`);
+  await chooseImportFile(app, ['Timestamp,Pulse', ...rows]);
+
+  await app.pressButton('Import 20000 readings');
+
+  await app.waitForText('20000 readings imported');
+  await expect(page.getByRole('button', { name: /66 bpm/ }).first()).toBeVisible();
+});
+
 test('undoes an import from its toast', async ({ app }) => {
   await chooseImportFile(app, DIARY_LINES);
   await app.pressButton('Import 3 readings');

@@ -73,6 +73,6 @@ const useStyles = createStyleHook(({ spacing }) => ({
     columnGap: spacing.sm,
     paddingVertical: 10,
   },
-  label: { minWidth: 40 },
+  label: { minWidth: 60 },
   time: { flexGrow: 1, maxWidth: '100%' },
 }));

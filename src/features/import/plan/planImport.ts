@@ -35,6 +35,8 @@ type FileContext = Pick<
   'time' | 'dateOrder' | 'pulseKind' | 'columnUnits' | 'assumptions'
 >;
 
+/** 48 random bits. Each imported reading stores the id six times, indexes included. */
+const IMPORT_ID_LENGTH = 12;
 /** More than the minutes of a day, so that a column of times is parsed once. */
 const MAX_CACHED_CELL_COUNT = 2000;
 
@@ -165,7 +167,7 @@ export async function planImport(
 
   return {
     ...questions,
-    id: createUuid(),
+    id: createUuid().slice(-IMPORT_ID_LENGTH),
     fileName: file.fileName,
     tables,
     blocker,
