@@ -39,24 +39,26 @@ export function ColumnsCard({ plan, table, onAssign }: ColumnsCardProps): ReactN
     <>
       <GroupCard title={t('import:columns.title')} subtitle={shortenCell(tableName)} hasDividers>
         {table.columns.map(column => (
-          <View key={column.id} style={styles.row}><ItemRow
-            leading={null}
-            title={getColumnName(column)}
-            subtitle={shortenCell(column.samples[0] ?? '')}
-            trailing={
-              <View style={styles.role}>
-                <Text
-                  variant="label"
-                  color={column.role === 'ignored' ? 'textSecondary' : 'accent'}
-                  style={styles.roleText}
-                >
-                  {describeColumn(column, plan, localization)}
-                </Text>
-                <Icon icon={ChevronRight} color="iconMuted" size={20} />
-              </View>
-            }
-            onPress={() => setSelectedColumn(column)}
-          /></View>
+          <View key={column.id} style={styles.row}>
+            <ItemRow
+              leading={null}
+              title={getColumnName(column)}
+              subtitle={shortenCell(column.samples[0] ?? '')}
+              trailing={
+                <View style={styles.role}>
+                  <Text
+                    variant="label"
+                    color={column.role === 'ignored' ? 'textSecondary' : 'accent'}
+                    style={styles.roleText}
+                  >
+                    {describeColumn(column, plan, localization)}
+                  </Text>
+                  <Icon icon={ChevronRight} color="iconMuted" size={20} />
+                </View>
+              }
+              onPress={() => setSelectedColumn(column)}
+            />
+          </View>
         ))}
       </GroupCard>
       {selectedColumn && (

@@ -47,7 +47,10 @@ export function assignColumns(
 
   const tables = file.tables.map(table => {
     const hasChosenDate = table.columns.some(({ id }) => choices.roles[id] === 'date');
-    const detectedRoles = omitBy(detectRoles(table, file.fileName, storedKinds), role => hasChosenDate && role === 'date');
+    const detectedRoles = omitBy(
+      detectRoles(table, file.fileName, storedKinds),
+      role => hasChosenDate && role === 'date',
+    );
     const roles = { ...detectedRoles, ...choices.roles };
     const filledColumns = table.columns.filter(({ samples }) => samples.length > 0);
     const columns = filledColumns.map((column): AssignedColumn => {

@@ -135,10 +135,10 @@ function createReading(
   // A literal takes less memory than a spread of `time`, which matters for 100,000 readings.
   return {
     measuredAt: time.measuredAt,
- timeZone: time.timeZone,
- localDate: time.localDate,
- localTime: time.localTime,
- defaultTimeName: time.defaultTimeName,
+    timeZone: time.timeZone,
+    localDate: time.localDate,
+    localTime: time.localTime,
+    defaultTimeName: time.defaultTimeName,
     rowNumber: row.number,
     kindId: kind.id,
     value1: values[0] ?? null,
