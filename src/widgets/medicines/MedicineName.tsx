@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
-
-import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
 import type { NameWithStrength } from '../../shared/text/formatMedicineName';
-import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { Text } from '../../shared/ui/text/Text';
+import { createStyleHook } from '../../shared/theme/createStyleHook';
+import { isolateDirection } from '../../shared/text/isolateDirection';
+import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
 
 type MedicineNameProps = NameWithStrength & Omit<ComponentProps<typeof Text>, 'children'>;
 
@@ -24,7 +24,7 @@ export function MedicineName({
 
   return (
     <Text {...textProps} variant={variant} color={color}>
-      {name}
+      {isolateDirection(name)}
       {strength !== '' && (
         <Text variant={variant} color={color ?? 'textSecondary'} style={styles.strength}>
           {` ${strengthText}`}

@@ -164,7 +164,8 @@ export function describeSchedule(regimen: RegimenRules, localization: Localizati
     return describeAsNeeded(days, formatDoseRange(doseRange, localization), localization);
   }
   if (amounts.kind === 'byWeekday') {
-    return describeWeekdayAmounts(amounts.weekdayAmounts, regimen, localization);
+    const amountsText = describeWeekdayAmounts(amounts.weekdayAmounts, regimen, localization);
+    return days.kind === 'daily' ? amountsText : `${describeDays(regimen.schedule, localization)}; ${amountsText}`;
   }
   const daysText = describeDays(regimen.schedule, localization);
   if (amounts.kind === 'steps') {

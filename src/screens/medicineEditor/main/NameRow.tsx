@@ -10,6 +10,8 @@ import { useEditorForm } from '../form/editorForm';
 import { useFieldFocus } from '../form/EditorPage';
 import { AppearanceButton } from './AppearanceButton';
 
+const INLINE_STRENGTH_WIDTH = 114;
+
 // Up to these sizes, the name and the strength are fully visible on one line.
 const MIN_INLINE_WINDOW_WIDTH = 360;
 const MAX_INLINE_NAME_LENGTH = 16;
@@ -19,12 +21,12 @@ export function NameRow(): ReactNode {
   const { t } = useTranslation('medicineEditor');
   const { saved, values, errors, changeText, changeValues } = useEditorForm();
   const { focusInput } = useFieldFocus();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const isTextLarge = useIsTextLarge();
   const styles = useStyles();
   const isStrengthInline =
     !isTextLarge &&
-    width >= MIN_INLINE_WINDOW_WIDTH &&
+    width / fontScale >= MIN_INLINE_WINDOW_WIDTH &&
     values.name.length <= MAX_INLINE_NAME_LENGTH &&
     values.strength.length <= MAX_INLINE_STRENGTH_LENGTH;
 
@@ -60,7 +62,7 @@ export function NameRow(): ReactNode {
         onChangeText={strength => changeValues(changeFormOrStrength(values, { strength }))}
         error={errors.strength}
         autoCapitalize="none"
-        style={isStrengthInline ? styles.inlineStrength : styles.fullWidth}
+        style={isStrengthInline ? { width: INLINE_STRENGTH_WIDTH * fontScale } : styles.fullWidth}
       />
     </View>
   );
@@ -70,6 +72,5 @@ const useStyles = createStyleHook(({ spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
   inlineBadge: { marginTop: spacing.xxl },
   inlineName: { flexGrow: 1, flexBasis: '40%' },
-  inlineStrength: { width: 112 },
   fullWidth: { width: '100%' },
 }));

@@ -93,14 +93,13 @@ const useStyles = createStyleHook(({ colors, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xl,
   },
   // Extends over the footer's padding, so that the line spans the screen.
   inFooter: {
     marginTop: -spacing.sm,
     marginHorizontal: -spacing.lg,
     paddingTop: spacing.sm,
-    paddingHorizontal: spacing.xl,
     borderTopWidth: 1,
     borderColor: colors.track,
   },

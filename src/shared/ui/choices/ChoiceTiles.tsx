@@ -55,7 +55,7 @@ export function ChoiceTiles<Value extends ChoiceValue>({
             onPress={() => onChange(option.value)}
             style={[styles.cell, { minWidth }]}
           >
-            <View style={[styles.tile, isSelected && styles.selected]}>
+            <View style={[styles.tile, columnCount === 1 && styles.rowTile, isSelected && styles.selected]}>
               {renderImage(option.value)}
               <Text
                 variant="caption"
@@ -86,5 +86,6 @@ const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
     borderRadius: radius.tile,
     backgroundColor: colors.background,
   },
+  rowTile: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.md },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentSubtle },
 }));

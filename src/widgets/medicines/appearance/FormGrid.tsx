@@ -63,5 +63,5 @@ export function FormGrid({ value, onChange }: FormGridProps): ReactNode {
 }
 
 const useStyles = createStyleHook(() => ({
-  otherImage: { height: DRAWING_SIZE, justifyContent: 'center' },
+  otherImage: { width: DRAWING_SIZE, height: DRAWING_SIZE, alignItems: 'center', justifyContent: 'center' },
 }));
