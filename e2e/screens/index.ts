@@ -10,6 +10,7 @@ import { MEDICINE_EDITOR_FLOWS } from './medicineEditor';
 import { MEDICINE_FLOWS } from './medicines';
 import { REGIMEN_CHANGE_FLOWS } from './regimenChange';
 import { SETTINGS_FLOWS } from './settings';
+import { SUPPLY_FLOWS } from './supply';
 import { TODAY_FLOWS } from './today';
 
 /** Every screen, sheet and state. The accessibility test and `npm run screenshots` visit them. */
@@ -19,6 +20,7 @@ export const SCREEN_FLOWS = [
   ...MEDICINE_FLOWS,
   ...MEDICINE_EDITOR_FLOWS,
   ...REGIMEN_CHANGE_FLOWS,
+  ...SUPPLY_FLOWS,
   ...HEALTH_FLOWS,
   ...MANAGE_READINGS_FLOWS,
   ...INSIGHTS_FLOWS,

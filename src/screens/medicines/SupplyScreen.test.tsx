@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { restoreFile, saveBackupFile } from '../../../test/support/backup';
 import { fillField, pressButton, pressControl } from '../../../test/support/controls';
 import { addMedicine } from '../../../test/support/doses';
 import { renderTab, startAppWithProfile } from '../../../test/support/renderApp';
@@ -48,6 +49,16 @@ describe('a refill after 3 tablets more than were counted', () => {
 
     expect(screen.getByLabelText('How many do you have now?')).toHaveDisplayValue('');
   });
+});
+
+it('leads from the notice after a restore to the count', async () => {
+  const backupFile = await act(() => saveBackupFile(app));
+  await act(async () => app.setClock('02-04 12:00'));
+  await act(() => restoreFile(app, backupFile));
+
+  await pressButton('Enter count: Metformin');
+
+  expect(screen.getByLabelText('How many do you have now?')).toBeVisible();
 });
 
 it('keeps a count that was corrected while the editor was open', async () => {

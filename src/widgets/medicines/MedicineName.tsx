@@ -1,9 +1,10 @@
 import type { ComponentProps, ReactNode } from 'react';
-import type { NameWithStrength } from '../../shared/text/formatMedicineName';
-import { Text } from '../../shared/ui/text/Text';
-import { createStyleHook } from '../../shared/theme/createStyleHook';
-import { isolateDirection } from '../../shared/text/isolateDirection';
+
 import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
+import type { NameWithStrength } from '../../shared/text/formatMedicineName';
+import { isolateDirection } from '../../shared/text/isolateDirection';
+import { createStyleHook } from '../../shared/theme/createStyleHook';
+import { Text } from '../../shared/ui/text/Text';
 
 type MedicineNameProps = NameWithStrength & Omit<ComponentProps<typeof Text>, 'children'>;
 

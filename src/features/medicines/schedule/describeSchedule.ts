@@ -165,7 +165,9 @@ export function describeSchedule(regimen: RegimenRules, localization: Localizati
   }
   if (amounts.kind === 'byWeekday') {
     const amountsText = describeWeekdayAmounts(amounts.weekdayAmounts, regimen, localization);
-    return days.kind === 'daily' ? amountsText : `${describeDays(regimen.schedule, localization)}; ${amountsText}`;
+    return days.kind === 'daily'
+      ? amountsText
+      : `${describeDays(regimen.schedule, localization)}; ${amountsText}`;
   }
   const daysText = describeDays(regimen.schedule, localization);
   if (amounts.kind === 'steps') {

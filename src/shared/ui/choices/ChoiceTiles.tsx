@@ -55,7 +55,13 @@ export function ChoiceTiles<Value extends ChoiceValue>({
             onPress={() => onChange(option.value)}
             style={[styles.cell, { minWidth }]}
           >
-            <View style={[styles.tile, columnCount === 1 && styles.rowTile, isSelected && styles.selected]}>
+            <View
+              style={[
+                styles.tile,
+                columnCount === 1 && styles.rowTile,
+                isSelected && styles.selected,
+              ]}
+            >
               {renderImage(option.value)}
               <Text
                 variant="caption"

@@ -63,5 +63,10 @@ export function FormGrid({ value, onChange }: FormGridProps): ReactNode {
 }
 
 const useStyles = createStyleHook(() => ({
-  otherImage: { width: DRAWING_SIZE, height: DRAWING_SIZE, alignItems: 'center', justifyContent: 'center' },
+  otherImage: {
+    width: DRAWING_SIZE,
+    height: DRAWING_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 }));

@@ -1,0 +1,26 @@
+import type { ScreenFlow } from './ScreenFlow';
+
+export const SUPPLY_FLOWS: ScreenFlow[] = [
+  {
+    name: 'supply below zero',
+    async run({ app, t, capture, device }) {
+      await app.openTab('medicines');
+      await app.pressRow(t('medicines:refill.addFor', { name: '' }));
+      await app.selectOption(t('medicineList:supply.correction.title'));
+      await app.fillField(t('medicineList:supply.correction.field'), '0');
+      await app.pressButton(t('medicineList:supply.correction.save'));
+      await capture('empty');
+
+      await device.setTime('2027-01-08T20:00:30-05:00');
+      const notification = (await device.listDeliveredNotifications()).at(-1);
+      await device.pressNotificationAction(notification?.id ?? '', 'taken');
+      await app.pressRow(t('medicines:refill.addFor', { name: '' }));
+      await app.fillField(t('medicineList:supply.refill.field'), '60');
+      await capture('refill');
+
+      await app.fillField(t('medicineList:supply.refill.field'), '2');
+      await app.pressButton(t('medicineList:supply.refill.save'));
+      await capture('count request');
+    },
+  },
+];
