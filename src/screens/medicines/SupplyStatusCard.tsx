@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import type { SupplyOverview } from '../../features/doses/medicineOverviews';
 import type { Medicine } from '../../features/medicines/medicine';
 import { findPauseOnDate, getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
-import { describeSupplyUsage } from '../../features/medicines/supply/supplyUnits';
+import { describeSchedule } from '../../features/medicines/schedule/describeSchedule';
+import { describeSupplyUsage, hasOwnSupplyUnit } from '../../features/medicines/supply/supplyUnits';
 import { useLocalization } from '../../shared/i18n/localization';
 import { useToday } from '../../shared/time/useClock';
 import { Card } from '../../shared/ui/cards/Card';
@@ -28,6 +29,7 @@ export function SupplyStatusCard({ medicine, supply }: SupplyStatusCardProps): R
   const { formatRelativeDate } = localization.formatter;
   const today = useToday();
   const version = getVersionOnDate(medicine, today);
+  const usageText = hasOwnSupplyUnit(version) ? describeSupplyUsage(version, localization) : null;
   const isPaused = findPauseOnDate(medicine, today)?.endDate === null;
   const isAsNeeded = version.schedule.days.kind === 'asNeeded';
 
@@ -55,7 +57,7 @@ export function SupplyStatusCard({ medicine, supply }: SupplyStatusCardProps): R
       <ItemRow
         leading={<MedicineShape appearance={medicine} />}
         title={<MedicineName name={medicine.name} strength={version.strength} />}
-        subtitle={describeSupplyUsage(version, localization) ?? undefined}
+        subtitle={usageText ?? describeSchedule(version, localization)}
         footer={<ProgressBar {...getSupplyBar(supply, today, localization)} />}
       />
       <ListRow icon={CalendarX} title={t('supply.runsOut')} value={describeRunOut()} />
