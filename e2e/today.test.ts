@@ -29,14 +29,13 @@ test('scrolls from the next-dose card to its group', async ({ app, page, preview
   await expect(page.getByRole('button', { name: /^Taken: Metformin.*8:00 PM$/ })).toBeInViewport();
 });
 
-test('mounts only the rows near the screen', async ({ page, preview }) => {
+test('mounts no evening row while the morning is on screen', async ({ page, preview }) => {
   await preview.open({ ...EVENING, now: '2027-02-01T07:55:00-05:00' });
-  const takenButtons = page.getByRole('button', { name: /^Taken: / });
-  await takenButtons.first().waitFor();
+  await page.getByRole('heading', { name: '8:00 AM' }).waitFor();
 
   await waitForLayout(page);
 
-  expect(await takenButtons.count()).toBeLessThan(18);
+  await expect(page.getByRole('button', { name: /^Taken: .*8:00 PM$/ })).toHaveCount(0);
 });
 
 test('fits a row with one line of notes into 90 points', async ({ page, preview }) => {

@@ -25,7 +25,7 @@ describe('after Taken is pressed on a notification', () => {
   });
 
   it('shows the time of the press in the dose sheet', async () => {
-    await pressButton('Metformin, 500 mg, 8:00 AM, Taken');
+    await pressButton(/^Metformin, 500 mg, 8:00 AM, Taken/);
 
     expect(await screen.findByRole('button', { name: /^Taken at/ })).toHaveTextContent(/8:01 AM/);
   });

@@ -16,9 +16,10 @@ import {
   type ValidLogDose,
 } from '../../features/doses/recording/logDoseForm';
 import { formatDose } from '../../features/medicines/formatDose';
+import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
 import { useLocalization } from '../../shared/i18n/localization';
 import { useServices } from '../../shared/platform/ServicesContext';
-import { isolateDirection } from '../../shared/text/isolateDirection';
+import { formatMedicineName } from '../../shared/text/formatMedicineName';
 import { readCurrentTime } from '../../shared/time/currentTime';
 import { useCurrentMinuteMs, useTimeZone, useToday } from '../../shared/time/useClock';
 import {
@@ -73,10 +74,9 @@ export function useLogDoseForm(
     setSaveStatus(result.isSuccess ? 'saved' : 'unsaved');
 
     if (result.isSuccess) {
-      const values = {
-        name: isolateDirection(medicine.name),
-        dose: formatDose(dose, localization),
-      };
+      const { strength } = event ?? getVersionOnDate(medicine, time.today);
+      const name = formatMedicineName({ name: medicine.name, strength });
+      const values = { name, dose: formatDose(dose, localization) };
       haptics.playLightImpact();
       showUndoToast(localization.t('doses:logged', values), result.value);
     }

@@ -17,7 +17,7 @@ import { needsTakenTime } from '../../features/doses/recording/takenTime';
 import { formatDose } from '../../features/medicines/formatDose';
 import { useLocalization } from '../../shared/i18n/localization';
 import { useServices } from '../../shared/platform/ServicesContext';
-import { isolateDirection } from '../../shared/text/isolateDirection';
+import { formatMedicineName } from '../../shared/text/formatMedicineName';
 import { type CurrentTime, readCurrentTime } from '../../shared/time/currentTime';
 import { showToast } from '../../shared/ui/toasts/showToast';
 import { type DoseQuestionSheetProps, useDoseQuestions } from './DoseQuestionSheet';
@@ -128,10 +128,11 @@ export function useDoseActions({ offersUndo }: { offersUndo: boolean }): DoseAct
         );
       },
 
-      logAsNeededDose({ medicine, usualDose }) {
+      logAsNeededDose({ medicine, strength, usualDose }) {
         const loggedDose = { medicineId: medicine.id, doseAmount: usualDose.doseAmount };
+        const name = formatMedicineName({ name: medicine.name, strength });
         const dose = formatDose(usualDose, localization);
-        const message = t('doses:logged', { name: isolateDirection(medicine.name), dose });
+        const message = t('doses:logged', { name, dose });
         return confirmWarning(
           context => findLimitWarning(context, loggedDose),
           async () => {

@@ -7,6 +7,7 @@ import uniq from 'lodash/uniq';
 import { RefusalError } from '../../../shared/errors/RefusalError';
 import type { Localization } from '../../../shared/i18n/localization';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
+import { formatMedicineName } from '../../../shared/text/formatMedicineName';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import { countMinutesBetween, DAY_MS } from '../../../shared/time/durations';
 import type { Medicine } from '../../medicines/medicine';
@@ -102,16 +103,20 @@ function describeShortGaps(context: WarningContext, events: TakenDoseEvent[]): s
   const medicines = listMedicinesByIds(database, medicineIds, getFirstChangeableDate(time.today));
 
   return medicines.flatMap(medicine => {
-    const gaps = events
-      .filter(event => event.medicineId === medicine.id)
-      .flatMap(event => findShortGap(context, medicine, event, events) ?? []);
+    const medicineEvents = events.filter(event => event.medicineId === medicine.id);
+    const gaps = medicineEvents.flatMap(
+      event => findShortGap(context, medicine, event, events) ?? [],
+    );
     const gap = minBy(gaps, 'gapMinutes');
     if (gap === undefined) {
       return [];
     }
     return localization.t(
       gap.gapMinutes === 0 ? 'doses:gapWarning.sameTime' : 'doses:gapWarning.message',
-      { name: medicine.name, ...formatDoseGap(gap, localization) },
+      {
+        name: formatMedicineNames(medicineEvents.slice(0, 1)),
+        ...formatDoseGap(gap, localization),
+      },
     );
   });
 }
@@ -191,7 +196,9 @@ export function findLimitWarning(
 
   const { t } = localization;
   return {
-    title: t('doses:limitWarning.title', { name: medicine.name }),
+    title: t('doses:limitWarning.title', {
+      name: formatMedicineName({ name: medicine.name, strength }),
+    }),
     message: violations
       .map(violation => describeLimitViolation(violation, localization))
       .join('\n\n'),

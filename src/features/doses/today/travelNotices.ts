@@ -2,6 +2,7 @@ import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import { countMinutesBetween, DAY_MS, MINUTE_MS } from '../../../shared/time/durations';
 import type { Medicine } from '../../medicines/medicine';
+import { formatMedicineNames } from '../describeDose';
 import { findLastTakenEvent, findNextDoseEvent } from '../doseEventRepository';
 import { type DoseGap, findUsualGapMs } from '../doseGap';
 import { getMissedCutoffMs } from '../doseStatus';
@@ -28,7 +29,7 @@ export function listTravelNotices(
     return [];
   }
   return medicines.flatMap(medicine => {
-    const { id, name } = medicine;
+    const { id } = medicine;
     const lastEvent = findLastTakenEvent(database, id);
     const nextEvent = findNextDoseEvent(database, id, getMissedCutoffMs(time.nowMs), time.today);
     if (lastEvent === null || nextEvent === null || lastEvent.actedAt >= offsetChangedAt) {
@@ -38,6 +39,11 @@ export function listTravelNotices(
     const usualGapMs = findUsualGapMs(medicine, nextEvent, time.timeZone);
     return usualGapMs === null || gapMinutes * MINUTE_MS > MAX_REPORTED_GAP_MS
       ? []
-      : { medicineId: id, medicineName: name, gapMinutes, usualGapMinutes: usualGapMs / MINUTE_MS };
+      : {
+          medicineId: id,
+          medicineName: formatMedicineNames([nextEvent]),
+          gapMinutes,
+          usualGapMinutes: usualGapMs / MINUTE_MS,
+        };
   });
 }
