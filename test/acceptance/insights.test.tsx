@@ -112,6 +112,35 @@ it('shows the use of a medicine that is taken as needed', async () => {
   expect(await screen.findByText('250 mg in all, on 1 day')).toBeOnTheScreen();
 });
 
+describe('with a dose taken while another tab is shown', () => {
+  beforeEach(async () => {
+    await addMedicine(app);
+    await openInsights('By category');
+    await pressControl('tab', 'Settings');
+    await act(() => takeDose(app, '02-01 08:00'));
+  });
+
+  it('does not read the adherence', () => {
+    const queryKey = ['doses', 'periodAdherence'];
+
+    expect(app.context.queryClient.getQueriesData({ queryKey })).toEqual([]);
+  });
+
+  it('counts the dose on return', async () => {
+    await pressControl('tab', 'Insights');
+
+    expect(await screen.findByLabelText(/^Adherence bar chart: 100%/)).toBeOnTheScreen();
+  });
+});
+
+it('lists a medicine change without any reading', async () => {
+  await addMedicine(app);
+
+  await openInsights('By category');
+
+  expect(await screen.findByText('Metformin started, 500 mg')).toBeOnTheScreen();
+});
+
 describe('with readings in each of the last two weeks', () => {
   beforeEach(async () => {
     insertReadings(app, {}, {}, { localDate: '2027-01-20', value1: 150 });
@@ -179,6 +208,15 @@ it('lists the readings of the day chosen in the week strip', async () => {
   insertReadings(app, { localDate: '2027-01-31', value1: 133 });
 
   await openInsights(/^Sunday, January 31/);
+
+  expect(await screen.findByText('133/80 mmHg')).toBeOnTheScreen();
+});
+
+it('shows the 21st reading of a day on request', async () => {
+  insertReadings(app, ...Array(20).fill({}), { localTime: '06:45', value1: 133 });
+  await openInsights();
+
+  await pressButton('Show all readings');
 
   expect(await screen.findByText('133/80 mmHg')).toBeOnTheScreen();
 });

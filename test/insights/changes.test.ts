@@ -31,11 +31,27 @@ describe('the markers of 25 mg once a day', () => {
     [{ times: ['09:00'] }, []],
     [{ times: ['08:00', '20:00'] }, ['Metoprolol once → twice a day']],
     [{ doseAmount: 50 }, ['Metoprolol 25 → 50 mg']],
+    [{ doseAmount: 50, name: 'Betaloc 25' }, ['Betaloc 25: 25 → 50 mg']],
     [{ isActive: false }, ['Metoprolol paused']],
   ])('after the edit %j are %j', async (changes, expectedTexts) => {
     await editMedicine(app, medicineId, { ...REGIMEN, ...changes });
 
     expect(describeMarkers()).toEqual(expectedTexts);
+  });
+
+  it("name a started medicine's strength", async () => {
+    await addMedicine(app, { strength: '500 mg', doseAmount: 2, doseUnit: 'tablet' });
+
+    expect(describeMarkers()).toEqual(['Metformin 500 mg started, 2 tablets']);
+  });
+
+  it('state a changed strength once', async () => {
+    await editMedicine(app, medicineId, { ...REGIMEN, strength: '25 mg' });
+    await app.openAt('02-06 07:00');
+
+    await editMedicine(app, medicineId, { ...REGIMEN, strength: '50 mg' });
+
+    expect(describeMarkers()).toEqual(['Metoprolol 25 → 50 mg']);
   });
 
   it('give both amounts of a medicine that is resumed with another dose', async () => {

@@ -3,14 +3,20 @@ import groupBy from 'lodash/groupBy';
 
 import { useDatabaseQuery } from '../../shared/database/useDatabaseQuery';
 import type { Localization } from '../../shared/i18n/localization';
+import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
 import type { Database } from '../../shared/platform/DatabaseDriver';
+import { formatMedicineName } from '../../shared/text/formatMedicineName';
 import type { DateRange, LocalDate } from '../../shared/time/localDate';
 import { formatDoseRange } from '../medicines/formatDose';
 import {
   describeRegimenChange,
   getRegimenDoseRange,
 } from '../medicines/regimen/describeRegimenChange';
-import { listMedicineChanges, type MedicineChange } from '../medicines/regimen/medicineChanges';
+import {
+  type AnyVersion,
+  listMedicineChanges,
+  type MedicineChange,
+} from '../medicines/regimen/medicineChanges';
 
 /** The medicine changes of one date. */
 export interface ChangeDay {
@@ -29,10 +35,19 @@ export function listChangeDays(database: Database, range: DateRange): ChangeDay[
   }));
 }
 
-export function useChangeDays(range: DateRange): UseQueryResult<ChangeDay[]> {
-  return useDatabaseQuery(['doses', 'changeDays', range], database =>
-    listChangeDays(database, range),
+export function useChangeDays(
+  range: DateRange,
+  isSubscribed: boolean,
+): UseQueryResult<ChangeDay[]> {
+  return useDatabaseQuery(
+    ['doses', 'changeDays', range],
+    database => listChangeDays(database, range),
+    isSubscribed,
   );
+}
+
+export function getVersionStrength(version: AnyVersion): string {
+  return version.schedule === null ? '' : version.strength;
 }
 
 /** "Lisinopril 5 → 10 mg", "Lisinopril started, 5 mg" or "Lisinopril paused". */
@@ -41,18 +56,25 @@ export function describeMedicineChange(
   localization: Localization,
 ): string {
   const { t } = localization;
-  const { name } = medicine;
-  const transitions =
-    previousVersion && kind !== 'started'
-      ? describeRegimenChange(previousVersion, version, localization).join(', ')
-      : '';
+  const comparedVersion = kind === 'started' ? null : previousVersion;
+  const strength = getVersionStrength(version);
+  // `transitions` states a strength that has changed.
+  const previousStrength = comparedVersion ? getVersionStrength(comparedVersion) : '';
+  const isNewStrength = previousStrength !== '' && previousStrength !== strength;
+  const name = formatMedicineName({ name: medicine.name, strength: isNewStrength ? '' : strength });
+  const transitions = comparedVersion
+    ? describeRegimenChange(comparedVersion, version, localization).join(', ')
+    : '';
   if (kind === 'changed') {
+    // A `name` such as "Metformin 500 mg" would run into the first amount.
+    const separator = /\d/.test(name) ? ': ' : ' ';
     // `transitions` is empty if a version without a schedule has the amounts of the other one.
     return transitions === ''
       ? t('insights:change.rescheduled', { name })
-      : `${name} ${transitions}`;
+      : `${name}${separator}${transitions}`;
   }
-  const dose = transitions || formatDoseRange(getRegimenDoseRange(version), localization);
+  const dose =
+    transitions || preventLineBreaks(formatDoseRange(getRegimenDoseRange(version), localization));
   return t(`insights:change.${kind}`, { name, dose });
 }
 

@@ -37,9 +37,9 @@ export function formatPeriod(
   return formatDateRange(range, hasYears ? 'medium' : 'shortMonthDay', localization);
 }
 
-/** "26 readings", or "14 days" for a kind with daily totals. */
+/** "26 readings", or "14 logged days" for a kind with daily totals. */
 export function formatSampleCount(kind: ReadingKind, count: number, { t }: Localization): string {
-  return kind.isDailyTotal ? t('units:dayCount', { count }) : t('insights:readingCount', { count });
+  return t(kind.isDailyTotal ? 'insights:loggedDayCount' : 'insights:readingCount', { count });
 }
 
 /** The text alternative of a chart. */

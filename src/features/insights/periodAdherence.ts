@@ -19,7 +19,7 @@ import {
 import { type LoggedDoseTotal, sumLoggedDoses } from './loggedDoses';
 
 /** `strength` is the one at the end of the period. */
-type PeriodMedicine = Medicine & { strength: string };
+export type PeriodMedicine = Medicine & { strength: string };
 
 interface MedicineAdherence {
   medicine: PeriodMedicine;
@@ -80,8 +80,13 @@ export function readPeriodAdherence(
   };
 }
 
-export function usePeriodAdherence(range: DateRange): UseQueryResult<PeriodAdherence> {
-  return useDatabaseQuery(['doses', 'periodAdherence', range], (database, time) =>
-    readPeriodAdherence(database, time, range),
+export function usePeriodAdherence(
+  range: DateRange,
+  isSubscribed: boolean,
+): UseQueryResult<PeriodAdherence> {
+  return useDatabaseQuery(
+    ['doses', 'periodAdherence', range],
+    (database, time) => readPeriodAdherence(database, time, range),
+    isSubscribed,
   );
 }

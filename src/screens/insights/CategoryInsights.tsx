@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
 
 import { useChangeDays } from '../../features/insights/changeDays';
@@ -54,8 +55,17 @@ function PeriodSections({ readings, onChange }: PeriodSectionsProps): ReactNode 
   const { t } = localization;
   const kindOptions = useKindOptions();
   const contextOptions = useContextOptions();
-  const { kind, context = null, period, latestDate } = readings;
-  const adherenceQuery = usePeriodAdherence(readings.range);
+  const { kind, context = null, period, latestDate, range, trend } = readings;
+  // While `isFocused` is false, reading up to a year of doses would only delay each Taken on Today.
+  const isFocused = useIsFocused();
+  const adherenceQuery = usePeriodAdherence(range, isFocused);
+  const changesQuery = useChangeDays(range, isFocused);
+  // For one frame after a change of `range`, `changesQuery.data` is that of the previous one.
+  const changeDays = useMemo(
+    () => (changesQuery.data ?? []).filter(day => isDateInRange(day.localDate, range)),
+    [changesQuery.data, range],
+  );
+  const isCharted = trend !== null && hasChart(trend);
   const navigation: PeriodNavigation = {
     period,
     latestDate,
@@ -81,6 +91,16 @@ function PeriodSections({ readings, onChange }: PeriodSectionsProps): ReactNode 
       )}
     </QueryView>
   );
+  const changeCards = changesQuery.isError ? (
+    <ErrorState onRetry={() => changesQuery.refetch()} />
+  ) : (
+    <ChangeList
+      key={range.startDate}
+      changeDays={changeDays}
+      readings={readings}
+      hasMarkers={isCharted}
+    />
+  );
 
   if (!readings.hasAnyReading) {
     return (
@@ -101,6 +121,7 @@ function PeriodSections({ readings, onChange }: PeriodSectionsProps): ReactNode 
         <Card>
           <NotEnoughData kind={kind} />
         </Card>
+        {changeCards}
       </>
     );
   }
@@ -115,38 +136,11 @@ function PeriodSections({ readings, onChange }: PeriodSectionsProps): ReactNode 
           onChange={value => onChange({ context: value })}
         />
       )}
-      <ReadingCards readings={readings} navigation={navigation} />
-      {doseCards}
-    </>
-  );
-}
-
-interface ReadingCardsProps {
-  readings: PeriodReadings;
-  navigation: PeriodNavigation;
-}
-
-function ReadingCards({ readings, navigation }: ReadingCardsProps): ReactNode {
-  const { range, trend } = readings;
-  const changesQuery = useChangeDays(range);
-  // For one frame after a change of `range`, `changesQuery.data` is that of the previous one.
-  const changeDays = useMemo(
-    () => (changesQuery.data ?? []).filter(day => isDateInRange(day.localDate, range)),
-    [changesQuery.data, range],
-  );
-
-  if (changesQuery.isError) {
-    return <ErrorState onRetry={() => changesQuery.refetch()} />;
-  }
-  return (
-    <>
       <TrendCard readings={readings} changeDays={changeDays} navigation={navigation} />
-      {trend !== null && hasChart(trend) && (
-        <>
-          <ChangeList key={range.startDate} changeDays={changeDays} readings={readings} />
-          <BreakdownCard trend={trend} />
-        </>
-      )}
+      {isCharted && changeCards}
+      {isCharted && <BreakdownCard trend={trend} />}
+      {doseCards}
+      {!isCharted && changeCards}
     </>
   );
 }

@@ -8,12 +8,14 @@ import { type TabParamList, useRootNavigation } from '../../shared/navigation/ro
 import type { LocalDate } from '../../shared/time/localDate';
 import { useToday } from '../../shared/time/useClock';
 import { Button } from '../../shared/ui/buttons/Button';
+import { IconButton } from '../../shared/ui/buttons/IconButton';
 import { SegmentedControl } from '../../shared/ui/choices/SegmentedControl';
 import {
   ScreenScrollView,
   type ScreenScrollViewRef,
 } from '../../shared/ui/layout/ScreenScrollView';
 import { TabScreen } from '../../shared/ui/layout/TabScreen';
+import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import { NoAdviceNote } from '../../widgets/readings/NoAdviceNote';
 import { CategoryInsights } from './CategoryInsights';
 import { DayInsights } from './DayInsights';
@@ -24,8 +26,7 @@ export function InsightsScreen({
   route,
   navigation,
 }: BottomTabScreenProps<TabParamList, 'Insights'>): ReactNode {
-  const { t } = useTranslation(['insights', 'navigation', 'report']);
-  const rootNavigation = useRootNavigation();
+  const { t } = useTranslation(['insights', 'navigation']);
   const today = useToday();
   const [view, setView] = useState<(typeof VIEWS)[number]>('day');
   // `null` follows today across midnight.
@@ -47,16 +48,7 @@ export function InsightsScreen({
   return (
     <TabScreen
       title={t('navigation:insights')}
-      actions={
-        <Button
-          icon={FileText}
-          variant="surface"
-          isCompact
-          label={t('report:shortTitle')}
-          accessibilityLabel={t('report:title')}
-          onPress={() => rootNavigation.navigate('DoctorReport')}
-        />
-      }
+      actions={<ReportButton />}
       toolbar={
         <SegmentedControl
           label={t('view.label')}
@@ -81,5 +73,23 @@ export function InsightsScreen({
         <NoAdviceNote />
       </ScreenScrollView>
     </TabScreen>
+  );
+}
+
+/** With large text its label would not fit beside the title. */
+function ReportButton(): ReactNode {
+  const { t } = useTranslation('report');
+  const navigation = useRootNavigation();
+  const isTextLarge = useIsTextLarge();
+  const props = {
+    icon: FileText,
+    variant: 'surface',
+    accessibilityLabel: t('title'),
+    onPress: () => navigation.navigate('DoctorReport'),
+  } as const;
+  return isTextLarge ? (
+    <IconButton {...props} />
+  ) : (
+    <Button {...props} isCompact label={t('shortTitle')} />
   );
 }

@@ -8,11 +8,13 @@ import type { ScopedQueryKey } from './queryCache';
 
 /**
  * `queryKey` must hold every value that `readData` closes over. After a change of key the previous
- * result stays for a frame, so that the layout does not collapse.
+ * result stays for a frame, so that the layout does not collapse. While `isSubscribed` is false,
+ * a write does not cause a read.
  */
 export function useDatabaseQuery<Data>(
   queryKey: ScopedQueryKey,
   readData: (database: Database, time: CurrentTime) => Data,
+  isSubscribed = true,
 ): UseQueryResult<Data> {
   const database = useDatabase();
   const { clock } = useServices();
@@ -20,6 +22,7 @@ export function useDatabaseQuery<Data>(
     queryKey,
     queryFn: () => readData(database, readCurrentTime(clock)),
     placeholderData: keepPreviousData,
+    subscribed: isSubscribed,
   });
 }
 

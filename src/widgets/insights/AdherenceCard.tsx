@@ -14,12 +14,10 @@ import { useFormatter } from '../../shared/i18n/FormatterContext';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { Card } from '../../shared/ui/cards/Card';
 import { DividedList } from '../../shared/ui/cards/DividedList';
-import { ItemRow } from '../../shared/ui/rows/ItemRow';
 import { Text } from '../../shared/ui/text/Text';
-import { MedicineName } from '../medicines/MedicineName';
-import { MedicineShape } from '../medicines/MedicineShape';
 import { AdherenceBars } from './AdherenceBars';
 import { ChartNote } from './ChartLegend';
+import { MedicineFigureRow } from './MedicineFigureRow';
 
 interface AdherenceCardProps {
   adherence: PeriodAdherence;
@@ -63,12 +61,11 @@ export function AdherenceCard({ adherence }: AdherenceCardProps): ReactNode {
           {hasWeeklyBars(adherence.range) && <ChartNote text={t('adherence.weeklyBars')} />}
           <DividedList>
             {adherence.medicines.map(({ medicine, counts, percent }) => (
-              <ItemRow
+              <MedicineFigureRow
                 key={medicine.id}
-                leading={<MedicineShape appearance={medicine} />}
-                title={<MedicineName name={medicine.name} strength={medicine.strength} />}
+                medicine={medicine}
                 subtitle={describeCounts(counts)}
-                trailing={<Text variant="bodyStrong">{formatPercent(percent)}</Text>}
+                figure={formatPercent(percent)}
               />
             ))}
           </DividedList>

@@ -4,10 +4,7 @@ import { describeLoggedTotal } from '../../features/insights/loggedDoses';
 import type { AsNeededUse } from '../../features/insights/periodAdherence';
 import { useLocalization } from '../../shared/i18n/localization';
 import { GroupCard } from '../../shared/ui/cards/GroupCard';
-import { ItemRow } from '../../shared/ui/rows/ItemRow';
-import { Text } from '../../shared/ui/text/Text';
-import { MedicineName } from '../medicines/MedicineName';
-import { MedicineShape } from '../medicines/MedicineShape';
+import { MedicineFigureRow } from './MedicineFigureRow';
 
 interface AsNeededCardProps {
   uses: AsNeededUse[];
@@ -20,16 +17,11 @@ export function AsNeededCard({ uses }: AsNeededCardProps): ReactNode {
   return (
     <GroupCard title={t('insights:asNeeded.title')} hasDividers>
       {uses.map(({ medicine, total }) => (
-        <ItemRow
+        <MedicineFigureRow
           key={`${medicine.id} ${total.doseUnit}`}
-          leading={<MedicineShape appearance={medicine} />}
-          title={<MedicineName name={medicine.name} strength={medicine.strength} />}
+          medicine={medicine}
           subtitle={describeLoggedTotal(total, localization)}
-          trailing={
-            <Text variant="bodyStrong">
-              {t('insights:asNeeded.doseCount', { count: total.doseCount })}
-            </Text>
-          }
+          figure={t('insights:asNeeded.doseCount', { count: total.doseCount })}
         />
       ))}
     </GroupCard>

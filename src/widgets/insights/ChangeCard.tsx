@@ -11,7 +11,7 @@ import {
 import { type ChangeDay, describeMedicineChange } from '../../features/insights/changeDays';
 import { formatSampleCount } from '../../features/insights/describeTrend';
 import type { PeriodReadings } from '../../features/insights/periodReadings';
-import { formatFieldNumbers } from '../../features/readings/formatReading';
+import { formatFieldNumbers, formatKindValues } from '../../features/readings/formatReading';
 import { useLocalization } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { isSameYear } from '../../shared/time/localDate';
@@ -54,7 +54,12 @@ export function ChangeCard({ day, readings, isNumbered }: ChangeCardProps): Reac
       <View style={!isTextLarge && styles.flexible}>
         <FigureTile
           label={t(`insights:change.${side}`, { count: dayCount })}
-          value={formatFieldNumbers(kind.fields, average, localization)}
+          // Two numbers fill the tile without their unit.
+          value={
+            kind.fields.length > 1
+              ? formatFieldNumbers(kind.fields, average, localization)
+              : formatKindValues(kind, average, localization)
+          }
           detail={formatSampleCount(kind, sampleCount, localization)}
         />
       </View>
@@ -64,9 +69,9 @@ export function ChangeCard({ day, readings, isNumbered }: ChangeCardProps): Reac
   return (
     <Card>
       {day.changes.map((change, index) => (
-        <View key={index} style={styles.row}>
+        <View key={index} style={isTextLarge ? styles.stackedTitle : styles.row}>
           {!isTextLarge && <MedicineShape appearance={change.medicine} />}
-          <View accessible role="group" style={[styles.flexible, styles.inset]}>
+          <View accessible role="group" style={[!isTextLarge && styles.flexible, styles.inset]}>
             <Text variant="bodyStrong">{describeMedicineChange(change, localization)}</Text>
             <Text variant="detail" color="textSecondary">
               {comparisonQuery.data && change === day.changes.at(-1)
@@ -108,8 +113,9 @@ export function ChangeCard({ day, readings, isNumbered }: ChangeCardProps): Reac
 const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stack: { gap: spacing.sm },
+  stackedTitle: { flexDirection: 'column-reverse', alignItems: 'flex-start' },
   flexible: { flex: 1 },
-  inset: { paddingHorizontal: spacing.xs },
+  inset: { maxWidth: '100%', paddingHorizontal: spacing.xs },
   badge: {
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,

@@ -11,10 +11,12 @@ const COLLAPSED_CARD_COUNT = 3;
 interface ChangeListProps {
   changeDays: ChangeDay[];
   readings: PeriodReadings;
+  /** Whether a chart above the list marks `changeDays`. */
+  hasMarkers: boolean;
 }
 
 /** The latest changes first. The older ones are collapsed behind a button. */
-export function ChangeList({ changeDays, readings }: ChangeListProps): ReactNode {
+export function ChangeList({ changeDays, readings, hasMarkers }: ChangeListProps): ReactNode {
   const { t } = useTranslation('insights');
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleDays = changeDays.slice(isExpanded ? 0 : -COLLAPSED_CARD_COUNT).reverse();
@@ -27,7 +29,7 @@ export function ChangeList({ changeDays, readings }: ChangeListProps): ReactNode
           key={day.localDate}
           day={day}
           readings={readings}
-          isNumbered={changeDays.length > 1}
+          isNumbered={hasMarkers && changeDays.length > 1}
         />
       ))}
       {hiddenCount > 0 && (

@@ -16,6 +16,8 @@ import { IconButton } from '../../shared/ui/buttons/IconButton';
 import { SegmentedControl } from '../../shared/ui/choices/SegmentedControl';
 import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 
+const LARGE_TEXT_ICON_SIZE = 36;
+
 export interface PeriodNavigation {
   period: Period;
   latestDate: LocalDate;
@@ -39,6 +41,7 @@ export function PeriodPager({
   const { t } = useTranslation('insights');
   const isTextLarge = useIsTextLarge();
   const styles = useStyles();
+  const iconSize = isTextLarge ? LARGE_TEXT_ICON_SIZE : undefined;
 
   return (
     <View style={isTextLarge ? styles.stacked : styles.inline}>
@@ -46,12 +49,14 @@ export function PeriodPager({
       <View style={styles.buttons}>
         <IconButton
           icon={ChevronLeft}
+          iconSize={iconSize}
           accessibilityLabel={t('period.previous')}
           isDisabled={!hasEarlierData}
           onPress={() => onChange(shiftPeriod(period, -1, latestDate))}
         />
         <IconButton
           icon={ChevronRight}
+          iconSize={iconSize}
           accessibilityLabel={t('period.next')}
           isDisabled={period.endDate === null}
           onPress={() => onChange(shiftPeriod(period, 1, latestDate))}

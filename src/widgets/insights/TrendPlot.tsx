@@ -33,7 +33,7 @@ export const TrendPlot = memo(function TrendPlot({ geometry }: TrendPlotProps): 
       {lines.map(
         ({ color, normalBand }) =>
           normalBand && (
-            <G key={color} testID="normalBand">
+            <G key={color}>
               <Path d={normalBand.areaPath} fill={color} fillOpacity={NORMAL_BAND_OPACITY} />
               <Path
                 d={normalBand.boundsPath}
@@ -47,7 +47,7 @@ export const TrendPlot = memo(function TrendPlot({ geometry }: TrendPlotProps): 
       <ChartLabels labels={geometry.valueLabels} fontSize={fontSize} anchor="end" />
       <ChartLabels labels={geometry.timeLabels} fontSize={fontSize} />
       {markers.map(({ badge, path }) => (
-        <G key={badge.x} testID="changeMarker">
+        <G key={badge.x}>
           <Path d={path} fill="none" stroke={colors.warning} strokeOpacity={0.55} />
           <Rect {...badge} y={0} rx={badge.height / 2} fill={colors.warningSubtle} />
         </G>

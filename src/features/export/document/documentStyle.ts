@@ -22,7 +22,7 @@ export const DOCUMENT_STYLE = html`<style>
   }
   body {
     color: ${textPrimary};
-    font-family: -apple-system, Roboto, Arial, sans-serif;
+    font-family: Roboto, Arial, sans-serif;
     font-size: ${FONT_SIZE}px;
     line-height: ${LINE_HEIGHT_EM};
     overflow-wrap: break-word;
@@ -57,6 +57,9 @@ export const DOCUMENT_STYLE = html`<style>
   }
   .strong {
     font-weight: bold;
+  }
+  .indented {
+    text-indent: 1em;
   }
   .detail {
     color: ${textSecondary};
@@ -96,8 +99,7 @@ export const DOCUMENT_STYLE = html`<style>
     stroke-linejoin: round;
   }
   .grid {
-    stroke: ${iconMuted};
-    stroke-width: 0.3;
+    stroke: ${track};
   }
   .marker {
     fill: ${surface};

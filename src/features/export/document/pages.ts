@@ -14,6 +14,8 @@ import { type Block, createTextBlock, type Paragraphs } from './textBlock';
 /** WebKit's print scale. Chromium's is 4/3, which leaves more room on a page. */
 const PIXELS_PER_POINT = 1.25;
 const PAGE_NUMBER_WIDTH = 140;
+/** Left empty on each page, for text that is taller than its estimate. */
+const RESERVED_HEIGHT = 24;
 
 /** `width` and `height` are those of a page's printable area, in CSS pixels. */
 export interface PageContext extends Localization {
@@ -99,7 +101,7 @@ export function renderDocument(
   const laterHeader = createHeader(pageHeader);
   const pages = paginateSections(
     sections,
-    height - Math.max(firstHeader.height, laterHeader.height),
+    height - RESERVED_HEIGHT - Math.max(firstHeader.height, laterHeader.height),
   );
   const renderPage = (fragments: Fragment[], index: number): Html =>
     html`<article>

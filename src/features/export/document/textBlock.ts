@@ -6,15 +6,25 @@ import { type Html, html } from './html';
 
 export const FONT_SIZE = typography.caption.fontSize;
 export const LINE_HEIGHT_EM = 1.25;
-export const FONT_SCALES = { title: 1.8, heading: 1.2, strong: 1, body: 1, detail: 0.88 };
+export const FONT_SCALES = {
+  title: 1.8,
+  heading: 1.2,
+  strong: 1,
+  body: 1,
+  indented: 1,
+  detail: 0.88,
+};
 
-// Above the averages of Latin and Cyrillic text in the phones' system fonts.
-const CHARACTER_WIDTH_EM = 0.55;
+// Above the averages of Latin and Cyrillic text in Roboto (Android) and Arial (iOS).
+const CHARACTER_WIDTH_EM = 0.58;
 const SPACE_WIDTH_EM = 0.3;
+const BOLD_STYLES = ['title', 'heading', 'strong'];
 const BOLD_WIDTH_FACTOR = 1.08;
 /** Capitals and every script from CJK on, which count as `WIDE_CHARACTER_WIDTH_EM`. */
 const WIDE_CHARACTER_PATTERN = /[A-ZА-Я\u2E80-\uFFFF]/g;
 const WIDE_CHARACTER_WIDTH_EM = 0.9;
+const NARROW_CHARACTER_PATTERN = /[fijlrt.,:;/()\u00A0]/g;
+const NARROW_CHARACTER_WIDTH_EM = 0.31;
 
 /** Markup that stays on one page. `height` is an upper estimate, in CSS pixels. */
 export interface Block {
@@ -34,7 +44,12 @@ export type Paragraphs = (Paragraph | false | null)[];
 
 function estimateWordWidthEm(word: string): number {
   const wideCount = word.match(WIDE_CHARACTER_PATTERN)?.length ?? 0;
-  return wideCount * WIDE_CHARACTER_WIDTH_EM + (word.length - wideCount) * CHARACTER_WIDTH_EM;
+  const narrowCount = word.match(NARROW_CHARACTER_PATTERN)?.length ?? 0;
+  return (
+    wideCount * WIDE_CHARACTER_WIDTH_EM +
+    narrowCount * NARROW_CHARACTER_WIDTH_EM +
+    (word.length - wideCount - narrowCount) * CHARACTER_WIDTH_EM
+  );
 }
 
 function estimateLineCount(text: string, lineWidthEm: number): number {
@@ -54,7 +69,7 @@ function estimateLineCount(text: string, lineWidthEm: number): number {
 
 function estimateHeight({ text, style = 'body' }: Paragraph, width: number): number {
   const fontSize = FONT_SCALES[style] * FONT_SIZE;
-  const widthFactor = style === 'body' || style === 'detail' ? 1 : BOLD_WIDTH_FACTOR;
+  const widthFactor = BOLD_STYLES.includes(style) ? BOLD_WIDTH_FACTOR : 1;
   const lineWidthEm = width / (fontSize * widthFactor);
   const lineCount = sumBy(text.split('\n'), line => estimateLineCount(line, lineWidthEm));
   return lineCount * LINE_HEIGHT_EM * fontSize;

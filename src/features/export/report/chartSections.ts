@@ -154,10 +154,10 @@ function createComparisonSection(
       columns: [
         {
           header: t('report:changes.averages', { kind: formatLabel(kind.name, context) }),
-          widthPercent: 50,
+          widthPercent: 42,
         },
-        { header: t('insights:change.before', { count: COMPARISON_DAY_COUNT }), widthPercent: 25 },
-        { header: t('insights:change.after', { count: COMPARISON_DAY_COUNT }), widthPercent: 25 },
+        { header: t('insights:change.before', { count: COMPARISON_DAY_COUNT }), widthPercent: 24 },
+        { header: t('insights:change.after', { count: COMPARISON_DAY_COUNT }), widthPercent: 34 },
       ],
       rowGroups: comparisons.map(({ day, before, after }) => {
         const label = t('report:changes.onDate', {

@@ -13,6 +13,7 @@ import {
   getDueCount,
   sumDoseCounts,
 } from '../../insights/adherence';
+import { getVersionStrength } from '../../insights/changeDays';
 import { formatDateRange } from '../../insights/describeTrend';
 import { describeLoggedTotal } from '../../insights/loggedDoses';
 import { formatDose, formatDoseRange } from '../../medicines/formatDose';
@@ -29,10 +30,6 @@ import type { ReportMedicine } from './reportMedicines';
 
 /** A row cannot be split, so a medicine with more spans continues in further rows. */
 const MAX_SPANS_PER_ROW = 4;
-
-function getStrength(version: AnyVersion): string {
-  return version.schedule === null ? '' : version.strength;
-}
 
 /** "On Feb 4, 2027: 20 mg, step 2 of 3", or `null` unless a taper runs on `localDate`. */
 function describeTaperStep(
@@ -116,10 +113,7 @@ function describeUse(
     return [{ text: t('report:medicines.noDoses'), style: 'detail' }];
   }
   const reasons = skipReasons
-    .map(
-      ({ skipReason, doseCount }) =>
-        `${t(`report:adherence.skipReason.${skipReason}`)} (${doseCount})`,
-    )
+    .map(({ skipReason, doseCount }) => `${t(`doses:skipReason.${skipReason}`)} (${doseCount})`)
     .join(', ');
   return [
     adherence !== null && { text: adherence },
@@ -140,21 +134,21 @@ function listMedicineRows(
   const { t } = localization;
   const { medicine, spans, status } = entry;
   // One strength follows the name. Several are each printed with their span.
-  const strengths = uniq(spans.map(span => getStrength(span.version)));
+  const strengths = uniq(spans.map(span => getVersionStrength(span.version)));
   const commonStrength = strengths.length === 1 ? strengths.join() : '';
   const name = formatMedicineName({ name: medicine.name, strength: commonStrength });
 
   function describeSpan(span: RegimenSpan): Paragraphs {
-    const strength = span.isPaused || commonStrength ? '' : getStrength(span.version);
+    const strength = span.isPaused || commonStrength ? '' : getVersionStrength(span.version);
     const isCurrent = span.endDate === null && status === 'current';
     const step = isCurrent ? describeTaperStep(span.version, endDate, localization) : null;
-    const details = compact([
-      describeSpanDates(span, entry, localization),
+    const regimenParts = compact([
+      describeRegimen(span, localization),
       strength && t('report:medicines.strength', { strength }),
     ]);
     return [
-      { text: details.join(' · '), style: 'detail' },
-      { text: describeRegimen(span, localization) },
+      { text: describeSpanDates(span, entry, localization), style: 'detail' },
+      { text: regimenParts.join(' · ') },
       step !== null && { text: step, style: 'strong' },
     ];
   }

@@ -53,8 +53,8 @@ function listStatisticsRows(trend: Trend, localization: Localization): Cell[][] 
   ];
   return [
     [kindCell, ...listFigures(kind.fields, statistics)],
-    ...subsets.map(subset => [
-      describeSubset(subset, localization),
+    ...subsets.map((subset): Cell[] => [
+      [{ text: describeSubset(subset, localization), style: 'indented' }],
       ...listFigures(kind.fields, subset.statistics),
     ]),
     ...kind.optionalFields

@@ -67,11 +67,14 @@ function createHorizontalLines(ys: number[], axis: TimeAxis): string {
   return ys.map(y => `M${axis.startX} ${y}H${axis.endX}`).join('');
 }
 
-function getLineStyle(pointCount: number): Pick<TrendGeometry, 'lineWidth' | 'pointRadius'> {
-  if (pointCount <= MAX_SPARSE_POINT_COUNT) {
+function getLineStyle({
+  points,
+  resolution,
+}: Trend): Pick<TrendGeometry, 'lineWidth' | 'pointRadius'> {
+  if (resolution === 'sample' && points.length <= MAX_SPARSE_POINT_COUNT) {
     return { lineWidth: 2.4, pointRadius: 4.2 };
   }
-  return { lineWidth: 2, pointRadius: pointCount <= MAX_MARKED_POINT_COUNT ? 2.6 : 0 };
+  return { lineWidth: 2, pointRadius: points.length <= MAX_MARKED_POINT_COUNT ? 2.4 : 0 };
 }
 
 /** A single reading lies at its time, and a total or an average in the middle of its days. */
@@ -156,7 +159,7 @@ export function createTrendGeometry(
       axis,
     ),
     lines: trend.kind.fields.map(field => createLine(trend, field, axis, valueAxis)),
-    ...getLineStyle(trend.points.length),
+    ...getLineStyle(trend),
     spreadWidth: Math.min(MAX_SPREAD_WIDTH, SPREAD_WIDTH_RATIO * daysPerPoint * getDayWidth(axis)),
     markers: createChangeMarkers(changeDays, axis, localization),
   };
