@@ -15,13 +15,13 @@ test.describe('with the demo data', () => {
 
   test('counts the doses taken from a notification', async ({ page, preview: { device } }) => {
     await openInsights(page);
-    await expect(page.getByText('0 of 6 taken')).toBeVisible();
+    await expect(page.getByText('0 of 6 taken', { exact: true })).toBeVisible();
     await device.setTime('2027-02-01T08:00:00-05:00');
     const [notification] = await device.listDeliveredNotifications();
 
     await device.pressNotificationAction(notification.id, 'taken');
 
-    await expect(page.getByText('2 of 6 taken')).toBeVisible();
+    await expect(page.getByText('2 of 6 taken', { exact: true })).toBeVisible();
   });
 
   test('charts 7 nights as 7 points with their average in hours', async ({ page }) => {
@@ -74,6 +74,16 @@ test.describe('with the demo data', () => {
     await expect(report.locator('section').first()).toContainText('Nov 4, 2026 – Feb 1, 2027');
     await expect(report.locator('figure:has(.marker)')).toHaveCount(5);
   });
+});
+
+test('fills 2/7 of the ring with 2 doses taken of 7', async ({ page, preview }) => {
+  await preview.open({ scenario: 'everyStatus', now: '2027-01-08T12:42:00-05:00' });
+
+  await openInsights(page);
+
+  const arc = page.getByRole('img', { name: 'Adherence 100% so far' }).locator('circle').last();
+  const [length, circumference] = (await arc.getAttribute('stroke-dasharray')).split(/[, ]+/);
+  expect(length / circumference).toBeCloseTo(2 / 7);
 });
 
 test('enlarges the labels of a chart with the text', async ({ page, preview }) => {

@@ -8,7 +8,8 @@ import { addDays, getRangeEndingOn, type LocalDate } from '../../shared/time/loc
 import { useToday } from '../../shared/time/useClock';
 import { listReadingKinds } from '../readings/kinds/kindRepository';
 import { selectEnabledKind } from '../readings/kinds/readingKind';
-import type { ReadingContext } from '../readings/reading';
+import type { ListedReading, ReadingContext } from '../readings/reading';
+import { listReadings } from '../readings/readingRepository';
 import { type Period, readDefaultPeriod, readLatestDate } from './period';
 import { findStatistics, type ReadingFilter, type ReadingStatistics } from './readingStatistics';
 import { findTrend, type Trend } from './trend';
@@ -65,5 +66,11 @@ export function readPeriodReadings(
 export function usePeriodReadings(selection: TrendSelection): UseQueryResult<PeriodReadings> {
   return useDatabaseQuery(['readings', 'period', selection, useToday()], (database, time) =>
     readPeriodReadings(database, time, selection),
+  );
+}
+
+export function useDayReadings(date: LocalDate): UseQueryResult<ListedReading[]> {
+  return useDatabaseQuery(['readings', 'day', date], database =>
+    listReadings(database, getRangeEndingOn(date, 1)),
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDayDoses } from '../../features/insights/dayDoses';
-import { useDayReadings } from '../../features/insights/useDayReadings';
+import { useDayReadings } from '../../features/insights/periodReadings';
 import type { LocalDate } from '../../shared/time/localDate';
 import { QueryView } from '../../shared/ui/feedback/QueryView';
 import { DayDosesCard } from '../../widgets/doses/DayDosesCard';

@@ -37,9 +37,8 @@ export function isDateInRange(date: LocalDate, { startDate, endDate }: DateRange
   return date >= startDate && date <= endDate;
 }
 
-export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
-  const dayCount = countDaysBetween(startDate, endDate) + 1;
-  return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
+export function listDates(range: DateRange): LocalDate[] {
+  return Array.from({ length: countDays(range) }, (_, index) => addDays(range.startDate, index));
 }
 
 /** Counts both bounds. */
