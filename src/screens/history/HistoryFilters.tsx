@@ -6,6 +6,7 @@ import { formatDoseRange } from '../../features/medicines/formatDose';
 import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
 import { getDoseRange } from '../../features/medicines/schedule/doseRange';
 import { useLocalization } from '../../shared/i18n/localization';
+import { formatMedicineName } from '../../shared/text/formatMedicineName';
 import { useToday } from '../../shared/time/useClock';
 import { ChipRow } from '../../shared/ui/choices/ChipRow';
 import { FilterChip } from './FilterChip';
@@ -19,14 +20,15 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): React
   const localization = useLocalization();
   const { t } = localization;
   const today = useToday();
-  const medicineOptions = useHistoryMedicines(today).map(medicine => ({
-    value: medicine.id,
-    label:
-      medicine.deletedAt === null
-        ? medicine.name
-        : t('history:filter.deletedMedicine', { name: medicine.name }),
-    description: formatDoseRange(getDoseRange(getVersionOnDate(medicine, today)), localization),
-  }));
+  const medicineOptions = useHistoryMedicines(today).map(medicine => {
+    const version = getVersionOnDate(medicine, today);
+    const name = formatMedicineName({ name: medicine.name, strength: version.strength });
+    return {
+      value: medicine.id,
+      label: medicine.deletedAt === null ? name : t('history:filter.deletedMedicine', { name }),
+      description: formatDoseRange(getDoseRange(version), localization),
+    };
+  });
   const statusOptions = DOSE_STATUSES.map(status => ({
     value: status,
     label: t(`doses:status.${status}`),
