@@ -1,0 +1,192 @@
+import assert from 'node:assert/strict';
+
+import fc from 'fast-check';
+import sortBy from 'lodash/sortBy';
+
+import {
+  deleteDoseEvent,
+  deleteDoseEventsBefore,
+} from '../../../src/commands/doses/deleteDoseHistory';
+import { logDose } from '../../../src/commands/doses/logDose';
+import { recordDoses } from '../../../src/commands/doses/recordDoses';
+import { handleNotificationAction } from '../../../src/commands/reminders/handleNotificationAction';
+import type { DoseEvent, DoseResolution } from '../../../src/features/doses/doseEvent';
+import { findDoseEvent } from '../../../src/features/doses/doseEventRepository';
+import type { ReminderActionType } from '../../../src/shared/platform/ReminderScheduler';
+import { addDays, MINUTE_MS, type ModelClock } from '../model/calendar';
+import { ensureAppHasRun, runStep } from '../runStep';
+import { getDoseKey, type Simulation } from '../Simulation';
+import { confirmClockIfAsked } from './confirmClockIfAsked';
+import { waitForNotificationStep } from './deviceSteps';
+import { defineStep, indexArbitrary, selectItem } from './step';
+
+function isChangeable(dose: DoseEvent, { today }: ModelClock): boolean {
+  return dose.kind !== 'scheduled' || dose.localDate >= addDays(today, -1);
+}
+
+function rememberResolution(
+  simulation: Simulation,
+  dose: DoseEvent,
+  resolution: DoseResolution | null,
+): void {
+  simulation.snoozes.delete(dose.id);
+  if (resolution === null) {
+    // The changes since the record now apply to the dose, and may remove it.
+    simulation.allowRemoval(({ id }) => id === dose.id);
+    simulation.rememberMissedDoses(dose.medicineId);
+  } else {
+    simulation.rememberRecord({ ...dose, resolution, actedAt: simulation.clock.nowMs });
+  }
+}
+
+/** One of the doses through tomorrow that pass `isEligible`, most often the nearest to now. */
+function selectDose(
+  simulation: Simulation,
+  index: number,
+  isEligible: (dose: DoseEvent) => boolean,
+): DoseEvent | undefined {
+  const { nowMs, today } = simulation.clock;
+  const doses = simulation
+    .listEvents(addDays(today, -2))
+    .filter(dose => dose.localDate <= addDays(today, 1) && isEligible(dose));
+  const dose = selectItem(
+    sortBy(doses, ({ scheduledAt }) => Math.abs(scheduledAt - nowMs), 'medicineName', 'kind'),
+    index,
+  );
+  simulation.log.push(`  ${dose?.medicineName} ${dose?.localDate} ${dose?.localTime}`);
+  return dose;
+}
+
+function defineRecordStep(name: string, resolution: DoseResolution | null) {
+  return defineStep(name, { index: indexArbitrary }, async (simulation, { index }) => {
+    await ensureAppHasRun(simulation);
+    const dose = selectDose(
+      simulation,
+      index,
+      other => other.resolution !== resolution && (other.kind === 'scheduled' || !resolution),
+    );
+    if (!dose) {
+      return;
+    }
+    const result = recordDoses(simulation.app.context, [{ doseEventId: dose.id, resolution }]);
+    if (isChangeable(dose, simulation.clock)) {
+      await result;
+      rememberResolution(simulation, dose, resolution);
+    } else {
+      await assert.rejects(result, /doseNoLongerChangeable/);
+    }
+  });
+}
+
+const deleteDoseStep = defineStep(
+  'deleteDose',
+  { index: indexArbitrary },
+  async (simulation, { index }) => {
+    await confirmClockIfAsked(simulation);
+    const { nowMs } = simulation.clock;
+    const isDue = (dose: DoseEvent) => dose.scheduledAt <= nowMs || dose.kind !== 'scheduled';
+    const dose = selectDose(simulation, index, other => other.resolution !== null || isDue(other));
+    if (!dose) {
+      return;
+    }
+    await deleteDoseEvent(simulation.app.context, dose.id);
+    rememberResolution(simulation, dose, null);
+    if (isDue(dose)) {
+      simulation.deletedDoses.set(getDoseKey(dose), dose);
+    }
+  },
+);
+
+const deleteHistoryStep = defineStep(
+  'deleteHistory',
+  { keptDayCount: fc.constantFrom(0, 1, 30) },
+  async (simulation, { keptDayCount }) => {
+    await confirmClockIfAsked(simulation);
+    const beforeDate = addDays(simulation.clock.today, -keptDayCount);
+    await deleteDoseEventsBefore(simulation.app.context, beforeDate);
+    simulation.allowRemoval(dose => dose.localDate < beforeDate);
+    if (beforeDate > simulation.deletedBeforeDate) {
+      simulation.deletedBeforeDate = beforeDate;
+    }
+  },
+);
+
+const logStep = defineStep('logDose', { index: indexArbitrary }, async (simulation, { index }) => {
+  await ensureAppHasRun(simulation);
+  const { context, database } = simulation.app;
+  const medicine = selectItem(simulation.editableMedicines, index);
+  if (medicine) {
+    const [{ doseEventId }] = await logDose(context, { medicineId: medicine.id, doseAmount: 7 });
+    const dose = findDoseEvent(database, doseEventId);
+    assert.ok(dose);
+    rememberResolution(simulation, { ...dose, doseAmount: 7 }, 'taken');
+  }
+});
+
+/** The user acts on the doses as they were last listed, which is what the notification stated. */
+function rememberAction(simulation: Simulation, type: ReminderActionType, eventIds: string[]) {
+  const { clock, listedDoses, snoozes } = simulation;
+  const doses = [...listedDoses.values()].filter(
+    dose => eventIds.includes(dose.id) && dose.resolution === null && isChangeable(dose, clock),
+  );
+  for (const dose of doses) {
+    if (type === 'taken') {
+      rememberResolution(simulation, dose, 'taken');
+    } else if (type === 'snooze') {
+      const snoozedUntil = clock.nowMs + 10 * MINUTE_MS;
+      snoozes.set(dose.id, { scheduledAt: dose.scheduledAt, snoozedUntil });
+    }
+  }
+}
+
+const actionArbitraries = {
+  index: indexArbitrary,
+  type: fc.constantFrom<ReminderActionType>('taken', 'taken', 'snooze', 'snooze', 'open'),
+};
+
+const pressStep = defineStep('press', actionArbitraries, async (simulation, { index, type }) => {
+  const delivered = await simulation.scheduler.listDelivered();
+  const notification = selectItem(delivered.reverse(), index);
+  if (notification) {
+    const availableType = notification.doseEventIds.length > 0 ? type : 'open';
+    await simulation.scheduler.pressAction(notification.id, availableType);
+    rememberAction(simulation, availableType, notification.doseEventIds);
+  }
+});
+
+const answerNextNotificationStep = defineStep(
+  'answerNextNotification',
+  { steps: fc.tuple(waitForNotificationStep, pressStep) },
+  async (simulation, { steps }) => {
+    for (const step of steps) {
+      await runStep(simulation, step);
+    }
+  },
+);
+
+/** An action that arrives again, or after its notification was replaced or cancelled. */
+const staleActionStep = defineStep(
+  'staleAction',
+  actionArbitraries,
+  async (simulation, { index, type }) => {
+    const notification = selectItem(simulation.notificationHistory, index);
+    if (notification) {
+      const action = { ...notification, type, notificationId: notification.id };
+      await handleNotificationAction(simulation.app.context, action);
+      simulation.hasAppRun = true;
+      rememberAction(simulation, type, notification.doseEventIds);
+    }
+  },
+);
+
+export const DOSE_STEPS = [
+  { weight: 8, arbitrary: defineRecordStep('take', 'taken') },
+  { weight: 3, arbitrary: defineRecordStep('skip', 'skipped') },
+  { weight: 5, arbitrary: defineRecordStep('undo', null) },
+  { weight: 2, arbitrary: deleteDoseStep },
+  { weight: 1, arbitrary: deleteHistoryStep },
+  { weight: 1, arbitrary: logStep },
+  { weight: 3, arbitrary: pressStep },
+  { weight: 8, arbitrary: answerNextNotificationStep },
+  { weight: 2, arbitrary: staleActionStep },
+];
