@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDailyDoseCounts } from '../../features/insights/dayDoses';
+import { useLatestDate } from '../../features/insights/period';
 import { useFormatter } from '../../shared/i18n/FormatterContext';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { addDays, getEarlierDate, getWeekRange, type LocalDate } from '../../shared/time/localDate';
-import { useToday } from '../../shared/time/useClock';
 import { IconButton } from '../../shared/ui/buttons/IconButton';
 import { DateTimePickerModal } from '../../shared/ui/pickers/DateTimePickerModal';
 import { CalendarCard } from '../doses/CalendarCard';
@@ -24,7 +24,7 @@ interface WeekStripProps {
 export function WeekStrip({ date, onChange }: WeekStripProps): ReactNode {
   const { t } = useTranslation('insights');
   const { orderedWeekdays } = useFormatter();
-  const today = useToday();
+  const latestDate = useLatestDate();
   const week = useDailyDoseCounts(getWeekRange(date, orderedWeekdays));
   const styles = useStyles();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -39,8 +39,8 @@ export function WeekStrip({ date, onChange }: WeekStripProps): ReactNode {
       <IconButton
         icon={ChevronRight}
         accessibilityLabel={t('day.nextWeek')}
-        isDisabled={week.some(day => day.localDate === today)}
-        onPress={() => onChange(getEarlierDate(addDays(date, week.length), today))}
+        isDisabled={week.some(day => day.localDate === latestDate)}
+        onPress={() => onChange(getEarlierDate(addDays(date, week.length), latestDate))}
       />
       <IconButton
         icon={CalendarDays}
@@ -53,7 +53,7 @@ export function WeekStrip({ date, onChange }: WeekStripProps): ReactNode {
         mode="date"
         title={t('day.chooseDate')}
         value={date}
-        maximumDate={today}
+        maximumDate={latestDate}
         onConfirm={onChange}
       />
     </>
@@ -68,7 +68,7 @@ export function WeekStrip({ date, onChange }: WeekStripProps): ReactNode {
             day={day}
             variant="week"
             isSelected={day.localDate === date}
-            isDisabled={day.localDate > today}
+            isDisabled={day.localDate > latestDate}
             onPress={() => onChange(day.localDate)}
           />
         ))}
