@@ -33,6 +33,18 @@ describe('text', () => {
   });
 
   it.each([
+    ['UTF-8', Buffer.from('después'), 'después'],
+    ['Windows-1252', Buffer.from('después', 'latin1'), 'después'],
+    ['Windows-1251', Buffer.from('e3eeebeee2e0', 'hex'), 'голова'],
+  ])('is read from %s after 100 KB of ASCII', async (_, noteBytes, note) => {
+    const asciiBytes = Buffer.from(`Date,Pulse,Note${'\n2026-12-14,66,'.repeat(7000)}`);
+
+    const summaries = await readFileSummaries(buildBinaryFile('a.csv', asciiBytes, noteBytes));
+
+    expect(summaries.at(-1)).toBe(`2026-12-14 12:00 pulse 66 ${note}`);
+  });
+
+  it.each([
     ['commas', 'Date,Weight (kg),Note\n2026-12-14,"74,6","a, b"'],
     ['semicolons', 'sep=;\nDate;Weight, kg;Note\n2026-12-14;74,6;a, b'],
     ['tabs', 'Date\tWeight (kg)\tNote\n2026-12-14\t74,6\ta, b'],

@@ -1,16 +1,15 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { analyse } from 'chardet';
-import intersection from 'lodash/intersection';
+import { isomorphicDecode, legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { detect } from 'jschardet';
 
-/** chardet takes seconds for each megabyte. */
-const SAMPLE_BYTE_COUNT = 32 * 1024;
-/** Those of the app's languages, most specific first: chardet's own ranking assumes prose. */
-const ENCODINGS = ['UTF-8', 'windows-1251', 'windows-1252', 'ISO-8859-1'];
+/** The encodings in which spreadsheets save the app's languages. */
+const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1252', 'windows-1251'];
+const ASCII_LINE_PATTERN = /^[\t -~]*[\r\n]+/gm;
+const SAMPLE_BYTE_COUNT = 16 * 1024;
 
-/** A byte order mark, which spreadsheets write for UTF-16, overrides the detected encoding. */
 export function decodeText(bytes: Uint8Array): string {
-  const names = analyse(bytes.subarray(0, SAMPLE_BYTE_COUNT)).map(match => match.name);
-  // chardet has no match for numbers under a few Cyrillic headers.
-  const [encoding = 'windows-1251'] = intersection(ENCODINGS, names);
-  return legacyHookDecode(bytes, encoding);
+  // `detect` takes seconds for each megabyte, so its sample skips the lines of plain ASCII.
+  const sample = isomorphicDecode(bytes).replace(ASCII_LINE_PATTERN, '').slice(0, SAMPLE_BYTE_COUNT);
+  const { encoding } = detect(sample, { detectEncodings: ENCODINGS });
+  // `encoding` is `null` for a file of plain ASCII.
+  return legacyHookDecode(bytes, encoding || undefined);
 }
