@@ -6,6 +6,9 @@ import { toInstant } from '../../shared/time/timeZone';
 import { createReadingTime, type Reading, type ReadingDraft, type ReadingTime } from './reading';
 import { NEWEST_FIRST_SQL } from './readingRepository';
 
+/** `measuredAt` is the end, and `value1` the duration in minutes. */
+type SleepPeriod = Pick<ReadingDraft, 'measuredAt' | 'value1'>;
+
 const RECENT_SLEEP_COUNT = 10;
 const MIN_MAIN_SLEEP_MINUTES = 3 * MINUTES_PER_HOUR;
 /** Of the longest recent sleep. */
@@ -32,26 +35,30 @@ export function countSleepMinutes(startTime: LocalTime, end: ReadingTime): numbe
   return Math.floor((end.measuredAt - startMs) / MINUTE_MS);
 }
 
-/** Another stored sleep that shares at least a minute with `reading`. `null` for other kinds. */
+/** True if the two sleeps share at least a minute. */
+export function hasSleepOverlap(first: SleepPeriod, second: SleepPeriod): boolean {
+  const getStartMs = (sleep: SleepPeriod): number =>
+    sleep.measuredAt - (sleep.value1 ?? 0) * MINUTE_MS;
+  const sharedStartMs = Math.max(getStartMs(first), getStartMs(second));
+  return Math.min(first.measuredAt, second.measuredAt) - sharedStartMs >= MINUTE_MS;
+}
+
+/** Returns `null` for a reading of another kind. */
 function findOverlappingSleep(database: Database, reading: ReadingDraft): Reading | null {
-  const start = findSleepStart(reading);
-  if (start === null) {
+  if (reading.kindId !== 'sleep') {
     return null;
   }
-  const [overlappingSleep] = database.execute<Reading>(
+  const nearbySleeps = database.execute<Reading>(
     `SELECT * FROM readings
      WHERE kindId = 'sleep' AND localDate BETWEEN ? AND ? AND id IS NOT ?
-       AND measuredAt >= ? AND measuredAt - value1 * ${MINUTE_MS} <= ?
-     ORDER BY localDate, measuredAt LIMIT 1`,
+     ORDER BY localDate, measuredAt`,
     [
       addDays(reading.localDate, -MAX_OVERLAP_DAY_DISTANCE),
       addDays(reading.localDate, MAX_OVERLAP_DAY_DISTANCE),
       reading.id,
-      start.measuredAt + MINUTE_MS,
-      reading.measuredAt - MINUTE_MS,
     ],
   );
-  return overlappingSleep ?? null;
+  return nearbySleeps.find(sleep => hasSleepOverlap(reading, sleep)) ?? null;
 }
 
 /** Unchanged times pass, so that a sleep that was stored with an overlap can still get a note. */

@@ -12,6 +12,7 @@ import {
   roundToDisplayValue,
 } from '../../readings/kinds/readingUnits';
 import { type Reading, type ReadingValues, VALUE_COLUMNS } from '../../readings/reading';
+import { hasSleepOverlap } from '../../readings/sleep';
 import { forEachInBatches, scaleProgress } from '../forEachInBatches';
 import type { FileReading } from './importPlan';
 
@@ -106,14 +107,6 @@ function hasEquivalentValues(
   });
 }
 
-function hasOverlap(first: StoredReading, second: StoredReading): boolean {
-  const getStartMinute = (sleep: StoredReading): number =>
-    getEpochMinute(sleep) - (sleep.value1 ?? 0);
-  return (
-    getStartMinute(first) < getEpochMinute(second) && getStartMinute(second) < getEpochMinute(first)
-  );
-}
-
 /**
  * Finds the readings that the database already has. Each stored reading accounts for at most one
  * of them, so equal rows of a file are all kept. As in the editor, no two sleeps may overlap.
@@ -143,7 +136,7 @@ export async function findConflicts(
   }
 
   function markOverlap(sleep: FileReading, days: NearbyDays): void {
-    if (days.some(day => day.readings.some(other => hasOverlap(sleep, other)))) {
+    if (days.some(day => day.readings.some(other => hasSleepOverlap(sleep, other)))) {
       conflicts.set(sleep, 'sleepOverlap');
     } else {
       // Later sleeps of the file are checked against `sleep`, but cannot be its duplicate.
