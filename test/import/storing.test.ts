@@ -1,9 +1,11 @@
 import noop from 'lodash/noop';
 
 import { importReadings, undoImport } from '../../src/commands/import/importReadings';
+import { saveReading } from '../../src/commands/readings/saveReading';
 import { listPastImports } from '../../src/features/import/importRepository';
 import { listReadingKinds } from '../../src/features/readings/kinds/kindRepository';
 import { getKind } from '../../src/features/readings/kinds/readingKind';
+import { createReadingTime } from '../../src/features/readings/reading';
 import { insertReading } from '../../src/features/readings/readingRepository';
 import { buildReading } from '../builders/buildReading';
 import {
@@ -64,6 +66,18 @@ describe('duplicates', () => {
     insertReading(app.database, buildReading({ kindId: 'weight', value1: 78.43 }));
 
     expect((await planFile(app, [header, row])).readings).toEqual([]);
+  });
+
+  it.each([
+    ['value', { value1: 130 }],
+    ['time', createReadingTime(Date.parse('2027-01-10T15:00:00Z'), 'America/New_York')],
+  ])('recognizes an imported reading whose %s was edited', async (_, changes) => {
+    await importFile(app, [HEADER, ROW]);
+    const [reading] = app.database.execute('SELECT * FROM readings');
+
+    await saveReading(app.context, { ...reading, ...changes });
+
+    expect((await planFile(app, [HEADER, ROW])).readings).toEqual([]);
   });
 
   it('keeps a similar reading beside an exact copy', async () => {

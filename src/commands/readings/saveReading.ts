@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import { advanceLastWriteAt } from '../../features/doses/scheduling/doseState';
+import { insertImportedOriginal } from '../../features/import/importRepository';
 import { listReadingKinds } from '../../features/readings/kinds/kindRepository';
 import { getKind } from '../../features/readings/kinds/readingKind';
 import type { ReadingDraft } from '../../features/readings/reading';
@@ -34,6 +35,7 @@ export async function saveReading(context: CommandContext, draft: ReadingDraft):
       insertReading(database, reading);
       setLastReadingKindId(database, reading.kindId);
     } else {
+      insertImportedOriginal(database, reading.id);
       updateReading(database, reading);
     }
   });

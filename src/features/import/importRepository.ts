@@ -40,6 +40,19 @@ export function insertStagedImport(database: Database, row: ImportRow): void {
   }
 }
 
+/**
+ * Call before an edit, so that a later import of the file still recognizes the reading's row. Does
+ * nothing for a reading that was typed, or that was edited before.
+ */
+export function insertImportedOriginal(database: Database, readingId: string): void {
+  database.execute(
+    `INSERT OR IGNORE INTO imported_originals
+     SELECT id, kindId, measuredAt, localDate, localTime, value1, value2, value3
+     FROM readings WHERE id = ? AND importId IS NOT NULL`,
+    [readingId],
+  );
+}
+
 export function deleteImport(database: Database, importId: string): void {
   database.execute('DELETE FROM readings WHERE importId = ?', [importId]);
   database.execute('DELETE FROM reading_imports WHERE id = ?', [importId]);

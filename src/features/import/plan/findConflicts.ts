@@ -39,8 +39,11 @@ function getEpochMinute({ measuredAt }: StoredReading): number {
 function readDay(database: Database, kindId: string, date: LocalDate): Day {
   const readings = database.execute<StoredReading>(
     `SELECT measuredAt, localTime, value1, value2, value3 FROM readings
+     WHERE kindId = ? AND localDate = ?
+     UNION ALL
+     SELECT measuredAt, localTime, value1, value2, value3 FROM imported_originals
      WHERE kindId = ? AND localDate = ?`,
-    [kindId, date],
+    [kindId, date, kindId, date],
   );
   const readingsByMinute: Day['readingsByMinute'] = new Map();
   for (const reading of readings) {

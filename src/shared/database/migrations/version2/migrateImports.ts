@@ -7,5 +7,19 @@ export function* migrateImports(database: Database): Generator<number, void> {
     fileName TEXT NOT NULL,
     importedAt INTEGER NOT NULL
   ) STRICT`);
+  // An imported reading as its file had it, for each one that was edited since.
+  database.execute(`CREATE TABLE imported_originals (
+    readingId TEXT PRIMARY KEY REFERENCES readings (id) ON DELETE CASCADE,
+    kindId TEXT NOT NULL,
+    measuredAt INTEGER NOT NULL,
+    localDate TEXT NOT NULL,
+    localTime TEXT NOT NULL,
+    value1 REAL NOT NULL,
+    value2 REAL,
+    value3 REAL
+  ) STRICT`);
+  database.execute(
+    'CREATE INDEX imported_originals_by_date ON imported_originals (kindId, localDate)',
+  );
   yield 1;
 }
