@@ -1,4 +1,10 @@
-import { AMBIGUOUS_LINES, chooseImportFile, DIARY_LINES, openImport } from '../support/importFiles';
+import {
+  AMBIGUOUS_LINES,
+  chooseImportFile,
+  DIARY_LINES,
+  openImport,
+  TWO_PEOPLE_LINES,
+} from '../support/importFiles';
 import type { ScreenFlow } from './ScreenFlow';
 
 export const IMPORT_FLOWS: ScreenFlow[] = [
@@ -36,9 +42,16 @@ export const IMPORT_FLOWS: ScreenFlow[] = [
       await chooseImportFile(app, ['PK\x03\x04'], 'diary.xlsx');
       await app.waitForText(t('import:fileProblem.workbook.title'));
       await capture('workbook');
+      await chooseImportFile(app, ['Date,Note', '2026-12-14,"dizzy', '2026-12-15,']);
+      await app.waitForText(t('import:fileProblem.unclosedQuote.title'));
+      await capture('unclosed quote');
       await chooseImportFile(app, AMBIGUOUS_LINES);
       await app.waitForText(t('import:question.dateOrder'));
       await capture('questions');
+      await chooseImportFile(app, TWO_PEOPLE_LINES);
+      await app.selectOption('Hélène');
+      await app.waitForText(t('import:leftOut.title'));
+      await capture('two people');
       await chooseImportFile(app, ['14/12/2026,142,88']);
       await app.waitForText(t('import:warning.noValueColumn.title'));
       await capture('no headers');

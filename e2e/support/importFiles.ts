@@ -12,6 +12,12 @@ export const DIARY_LINES = [
 
 export const AMBIGUOUS_LINES = ['date,weight', '03/04/2026,176', '05/04/2026,175'];
 
+export const TWO_PEOPLE_LINES = [
+  'Date;Prénom;Tension',
+  '14/12/2026 8h05;Hélène;13/8',
+  '14/12/2026 8h15;Marcel;15/9',
+];
+
 export async function openImport(app: AppDriver): Promise<void> {
   await app.openTab('health');
   await app.pressButton(app.t('readings:manage.title'));

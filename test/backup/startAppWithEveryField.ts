@@ -87,6 +87,11 @@ function addReadings({ database }: TestApp): void {
   ]);
   upsertReadingReminder(database, buildReadingReminder({ endDate: '2027-01-31' }));
   database.execute("INSERT INTO reading_imports VALUES ('import', 'waist.csv', 1801479600000)");
+  database.execute(
+    `INSERT INTO imported_originals
+     SELECT id, kindId, measuredAt, localDate, localTime, 148, 92, 61
+     FROM readings WHERE kindId = 'bp'`,
+  );
   setLastReadingKindId(database, 'sleep');
 }
 

@@ -25,6 +25,7 @@ describe('headers', () => {
     ['Optimal weight (kg)', '70'],
     ['Weight (lb)', '176.4'],
     ['Room temperature (°C)', '31'],
+    ['Outside temp (F)', '95'],
     ['Cholesterol (mg/dL)', '180'],
     ['Target', '120/80'],
     ['Día', '14'],

@@ -2,7 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { shortenCell } from '../../features/import/describeImport';
-import type { ImportChoices, ImportPlan } from '../../features/import/plan/importPlan';
+import type {
+  ImportChoices,
+  ImportPlan,
+  PersonChoice,
+} from '../../features/import/plan/importPlan';
 import { formatLabel } from '../../features/readings/kinds/label';
 import { useLocalization } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
@@ -10,6 +14,9 @@ import { Card } from '../../shared/ui/cards/Card';
 import type { ChoiceProps } from '../../shared/ui/choices/ChoiceProps';
 import { RadioList } from '../../shared/ui/choices/RadioList';
 import { Text } from '../../shared/ui/text/Text';
+
+/** A column that is wrongly taken for names can hold thousands. */
+const MAX_PERSON_COUNT = 24;
 
 interface QuestionCardProps<Value> extends ChoiceProps<Value> {
   hint: string;
@@ -45,10 +52,25 @@ function QuestionCard<Value extends string>({
 export function QuestionCards({ plan, choices, onChange }: QuestionCardsProps): ReactNode {
   const localization = useLocalization();
   const { t, formatter } = localization;
-  const { dateOrderQuestion, unitQuestions } = plan;
+  const { personNames, dateOrderQuestion, unitQuestions } = plan;
 
   return (
     <>
+      {personNames.length > 0 && (
+        <QuestionCard<PersonChoice>
+          label={t('import:question.person')}
+          hint={t('import:question.personHint')}
+          options={[
+            ...personNames.slice(0, MAX_PERSON_COUNT).map(name => ({
+              value: `name:${name}` as const,
+              label: shortenCell(name) || t('import:question.noName'),
+            })),
+            { value: 'all', label: t('import:question.allMine') },
+          ]}
+          value={choices.person ?? null}
+          onChange={person => onChange({ person })}
+        />
+      )}
       {dateOrderQuestion && (
         <QuestionCard
           label={t('import:question.dateOrder')}

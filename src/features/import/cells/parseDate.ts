@@ -38,7 +38,7 @@ function splitWords(text: string): string[] {
 }
 
 /** Accepts any abbreviation that fits one month alone. January is 1. */
-function findMonth(word: string): number | null {
+export function findMonth(word: string): number | null {
   if (word.length < MIN_MONTH_NAME_LENGTH) {
     return null;
   }

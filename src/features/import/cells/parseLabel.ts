@@ -20,6 +20,11 @@ export interface LabelMeaning {
   context: ReadingContext | null;
   isBedtime: boolean;
   isUtc: boolean;
+  /** True for "User", "Name" and the like. */
+  isPerson: boolean;
+  isControlTest: boolean;
+  /** True for the time of an upload or an edit. */
+  isTransfer: boolean;
   /** True for an average, a target, a birth date and the like. */
   isDerived: boolean;
   /** False if a word outside brackets is not in the vocabulary. */
@@ -38,6 +43,7 @@ const MIN_COMPOUND_PART_LENGTH = 2;
 /** Longer text is a sentence, and only its start is examined. */
 const MAX_LABEL_LENGTH = 80;
 const TOKEN_PATTERN = /[a-z\u00df-\u1fff\u3040-\uffff]+|\d+/g;
+const CAMEL_CASE_PATTERN = /([a-z]{2})(?=[A-Z][a-z]{2})/g;
 const BRACKET_PATTERN = /[([].*?[)\]]/g;
 
 /** Lower case, without accents, and with compatibility characters such as `℃` spelled out. */
@@ -87,7 +93,8 @@ function splitCompound(word: string): Term[] | null {
   for (let length = word.length; length >= MIN_COMPOUND_PART_LENGTH; length--) {
     const term = getTermsByPhrase().get(word.slice(0, length));
     const otherTerms = term && splitCompound(word.slice(length));
-    if (term && otherTerms) {
+    // "Papa" is not the abbreviation PA twice.
+    if (term && otherTerms && otherTerms[0] !== term) {
       return [term, ...otherTerms];
     }
   }
@@ -136,7 +143,9 @@ function findDayPart(terms: Term[]): DayPart | null {
 }
 
 export function parseLabel(text: string): LabelMeaning {
-  const normalizedText = normalizeText(text.slice(0, MAX_LABEL_LENGTH));
+  const normalizedText = normalizeText(
+    text.slice(0, MAX_LABEL_LENGTH).replace(CAMEL_CASE_PATTERN, '$1 '),
+  );
   const mainTerms = listTerms(splitTokens(normalizedText.replace(BRACKET_PATTERN, ' ')));
   const bracketTerms = listTerms(splitTokens(normalizedText.match(BRACKET_PATTERN)?.join() ?? ''));
   const terms = [...mainTerms, ...bracketTerms.filter(({ marker }) => marker !== 'unknown')];
@@ -144,15 +153,25 @@ export function parseLabel(text: string): LabelMeaning {
   const isBedtime = markers.includes('bedtime');
   const context = findContext(markers);
   const unit = terms.flatMap(term => term.unit ?? []).pop() ?? null;
+  const subjects = [...new Set(terms.flatMap(term => term.subject ?? []))];
+  const hasDelay = context !== null && /\d/.test(normalizedText);
   return {
-    subjects: [...new Set(terms.flatMap(term => term.subject ?? []))],
-    // The hours of "2 h after lunch" are not the unit of its values.
+    // The hour of "1 hour after lunch" is neither a time nor the unit of its values.
+    subjects: subjects.filter(subject => !hasDelay || subject !== 'dateOrTime'),
     unit: context && (unit === 'hours' || unit === 'minutes') ? null : unit,
     dayPart: isBedtime ? 'night' : findDayPart(terms),
     context,
     isBedtime,
     isUtc: markers.includes('utc'),
+    isPerson: markers.includes('person'),
+    isControlTest: markers.includes('controlTest'),
+    isTransfer: markers.includes('transfer'),
     isDerived: markers.includes('derived'),
     isFullyKnown: !markers.includes('unknown'),
   };
+}
+
+/** True for "User" or "Patient name", but not for "User notes" or "Drug name". */
+export function isPersonLabel({ isPerson, isFullyKnown, subjects }: LabelMeaning): boolean {
+  return isPerson && isFullyKnown && subjects.length === 0;
 }

@@ -14,6 +14,7 @@ export interface Quantity {
 
 const POUNDS_PER_STONE = 14;
 const BLANK_PATTERN = /^(?:[-–—_/ ]*|null|nil|none|nan|undefined|#?n\/?a)$/i;
+const CHECK_MARK_PATTERN = /^(?:[xх✓✔+1]|true|yes|s[ií]|ja|oui|sim|да)$/i;
 const EXPONENT_PATTERN = /^\d+(?:[.,]\d+)?e[+-]?\d+$/;
 const STONES_PATTERN = /^(\d+) ?st(?:ones?)?(?: ?(\d+(?:\.\d+)?) ?(?:lbs?)?)?$/;
 const DURATION_PATTERN =
@@ -22,6 +23,11 @@ const DURATION_PATTERN =
 /** True for the ways in which people and devices write "no value". */
 export function isBlankCell(cell: string): boolean {
   return BLANK_PATTERN.test(cell);
+}
+
+/** True for a cell that says that its column's header applies to the row. */
+export function isCheckMark(cell: string): boolean {
+  return CHECK_MARK_PATTERN.test(cell);
 }
 
 function parseNumber(text: string, unit: UnitName | null): Quantity | null {
@@ -70,5 +76,5 @@ export function parseQuantity(cell: string): Quantity | null {
 
 /** Splits `120/80`, `120 x 80` or `120/80/66`, whose third part is the pulse. */
 export function splitPressure(cell: string): string[] {
-  return cell.split(/\s*(?:[/\\／x×-]|over|на)\s*(?=\d)/i);
+  return cell.split(/\s*(?:[/\\／x×-]|over|sobre|zu|sur|por|на)\s*(?=\d)/i);
 }

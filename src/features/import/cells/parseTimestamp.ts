@@ -113,14 +113,14 @@ export function parseTimestamp(cell: string): Timestamp | null {
   return { dates, time, dayPart: meridiem as 'am' | 'pm' | undefined, timeZone };
 }
 
-/** Adds the forms that only a column of times makes clear: `730`, `7.30.15` and `0.3125`. */
+/** Adds forms that only a column of times makes clear, such as `730`, `7-30` and `0.3125`. */
 export function parseTimeCell(cell: string): Timestamp | null {
   // A spreadsheet's fraction of a day. With two decimals, only 0.25 is also a clock time.
   if (/^0[.,](\d|[27]5|\d{3,})$/.test(cell)) {
-    return cell === '0.25' ? null : { time: parseSerialDate(cell).time };
+    return /^0[.,]25$/.test(cell) ? null : { time: parseSerialDate(cell).time };
   }
   return parseTimestamp(
-    cell.replace(/^(\d{1,2})(\d\d)$/, '$1:$2').replace(/^(\d{1,2})\.(\d\d)\.\d\d$/, '$1:$2'),
+    cell.replace(/^(\d{1,2})[,-]?(\d\d)$/, '$1:$2').replace(/^(\d{1,2})\.(\d\d)\.\d\d$/, '$1:$2'),
   );
 }
 

@@ -2,7 +2,8 @@ import type { ReadingKind } from '../../readings/kinds/readingKind';
 import type { Column } from '../file/table';
 
 /** The roles of columns that describe a row's readings, but hold no value. */
-export type DetailRole = 'date' | 'time' | 'dayPart' | 'timeZone' | 'context' | 'unit' | 'note';
+export type DetailRole =
+  'date' | 'time' | 'dayPart' | 'timeZone' | 'context' | 'unit' | 'note' | 'person';
 
 /** The whole value of a kind: `120/80` for `kind:bp`, and a duration for `kind:sleep`. */
 export type KindRole = `kind:${string}`;
@@ -40,6 +41,6 @@ export function listAssignableRoles({ header }: Column, kinds: ReadingKind[]): C
     ...(['ignored', 'date', 'time', 'note', 'systolic', 'diastolic', 'kind:pulse'] as const),
     ...kindIds.map(id => `kind:${id}` as const),
     ...(header === '' ? [] : (['newKind'] as const)),
-    ...(['sleepStart', 'sleepEnd', 'context', 'dayPart', 'unit', 'timeZone'] as const),
+    ...(['sleepStart', 'sleepEnd', 'context', 'dayPart', 'unit', 'timeZone', 'person'] as const),
   ];
 }

@@ -1,10 +1,11 @@
 import maxBy from 'lodash/maxBy';
 
 import type { ReadingKind } from '../../readings/kinds/readingKind';
-import { type LabelMeaning, parseLabel } from '../cells/parseLabel';
+import { isPersonLabel, type LabelMeaning, parseLabel } from '../cells/parseLabel';
+import { isCheckMark } from '../cells/parseQuantity';
 import { hasDate, parseTimeCell, parseTimestamp } from '../cells/parseTimestamp';
 import type { Subject } from '../cells/vocabulary';
-import { type Column, hasMostly, type Table } from '../file/table';
+import { type Column, hasDates, hasMostly, type Table } from '../file/table';
 import { type ColumnRole, findRoleKindId, isKindRole } from './columnRole';
 import {
   findNamedRole,
@@ -62,25 +63,67 @@ function matchDateOrTime(column: Column): RoleMatch | undefined {
     : undefined;
 }
 
+function isContextLabel({ context, isControlTest, isFullyKnown }: LabelMeaning): boolean {
+  return isFullyKnown && (context !== null || isControlTest);
+}
+
+/** True for a column such as "Before meal" that holds check marks, and no values. */
+function isContextChecklist({ meaning, samples }: Column): boolean {
+  return (
+    isContextLabel(meaning) &&
+    samples.some(isCheckMark) &&
+    samples.every(cell => /^([01]|\D+)$/.test(cell))
+  );
+}
+
 function matchTextColumn(column: Column): RoleMatch | undefined {
   const { subjects, isFullyKnown } = column.meaning;
   const namedRole = (['note', 'timeZone', 'unit'] as const).find(role => subjects.includes(role));
   if (namedRole === 'note' || (namedRole && isFullyKnown)) {
     return { role: namedRole, isWeak: !isFullyKnown };
   }
+  // "User 1" is a name, so its column holds that person's values.
+  if (isPersonLabel(column.meaning) && !/\d/.test(column.header)) {
+    return { role: 'person' };
+  }
   const labels = column.samples.filter(cell => !/^[\d.,]+$/.test(cell)).map(parseLabel);
-  if (labels.some(label => label.context !== null && label.isFullyKnown)) {
+  if (labels.some(isContextLabel) || isContextChecklist(column)) {
     return { role: 'context' };
   }
   const isDayPart = (cell: string): boolean => !/\d/.test(cell) && parseTimestamp(cell) !== null;
   return hasMostly(column, isDayPart) ? { role: 'dayPart' } : undefined;
 }
 
-/** Of several dates, such as "Date", "Measured at" and "Uploaded", the most exact named one counts. */
+/** True for two dates that each lead values of their own, as in "Date, Weight, Day, Pulse". */
+function areSideBySide(first: Column, second: Column, matches: ColumnMatch[]): boolean {
+  const startIndex = Math.min(first.index, second.index);
+  const endIndex = Math.max(first.index, second.index);
+  const valueIndexes = matches
+    .filter(({ role }) => findRoleKindId(role) !== null)
+    .map(({ column }) => column.index);
+  return (
+    valueIndexes.some(index => index > startIndex && index < endIndex) &&
+    valueIndexes.some(index => index > endIndex)
+  );
+}
+
+/** Of several dates, such as "Date" and "Measured at", the most exact one counts. */
 function isSecondaryDate({ column, role }: ColumnMatch, matches: ColumnMatch[]): boolean {
-  const dateMatches = matches.filter(match => match.role === 'date');
-  const bestMatch = maxBy(dateMatches, match => Number(hasTimes(match.column)));
-  return role === 'date' && column.header !== bestMatch?.column.header;
+  const dateColumns = matches.filter(match => match.role === 'date').map(match => match.column);
+  const bestColumn = maxBy(dateColumns, dateColumn => Number(hasTimes(dateColumn))) ?? column;
+  return (
+    role === 'date' &&
+    column.header !== bestColumn.header &&
+    !areSideBySide(column, bestColumn, matches)
+  );
+}
+
+/** The time of an upload dates a reading only in a table that has no other date. */
+function removeTransferTimes(matches: ColumnMatch[]): ColumnMatch[] {
+  const otherMatches = matches.filter(
+    ({ column, role }) => !column.meaning.isTransfer || (role !== 'date' && role !== 'time'),
+  );
+  return otherMatches.some(({ column }) => hasDates(column)) ? otherMatches : matches;
 }
 
 /** True for a column that gives a value again: a weight in another unit, or `120/80` beside its parts. */
@@ -169,6 +212,9 @@ export function detectRoles(
     return match ? { ...match, column } : [];
   });
   return Object.fromEntries(
-    removeConflicts(matches, table).map(({ column, role }) => [column.id, role]),
+    removeConflicts(removeTransferTimes(matches), table).map(({ column, role }) => [
+      column.id,
+      role,
+    ]),
   );
 }

@@ -2,7 +2,7 @@ import findLast from 'lodash/findLast';
 
 import type { ReadingKind } from '../../readings/kinds/readingKind';
 import type { DayPart } from '../cells/vocabulary';
-import { type Column, hasDates } from '../file/table';
+import { type Column, hasDates, type Row } from '../file/table';
 import { type ColumnRole, type DetailRole, findRoleKindId } from './columnRole';
 import { findNamedRole } from './matchValueColumn';
 
@@ -12,7 +12,8 @@ export interface AssignedColumn extends Column {
   kind: ReadingKind | null;
 }
 
-type RelatedRole = Exclude<DetailRole, 'note'> | 'diastolic' | 'sleepStart' | 'sleepEnd';
+type RelatedRole =
+  Exclude<DetailRole, 'note' | 'context' | 'person'> | 'diastolic' | 'sleepStart' | 'sleepEnd';
 
 /** The columns that give one reading in each row. A table with mornings and evenings has two. */
 export interface ColumnGroup extends Partial<Record<RelatedRole, AssignedColumn>> {
@@ -22,6 +23,15 @@ export interface ColumnGroup extends Partial<Record<RelatedRole, AssignedColumn>
   /** Of a blood pressure. In a row without a pressure, it is a reading of its own. */
   pulse?: AssignedColumn;
   notes: AssignedColumn[];
+  contexts: AssignedColumn[];
+  /** Such as a first name and a surname. */
+  nameParts: AssignedColumn[];
+}
+
+/** A group with the rows of its table. */
+export interface ValueSource {
+  group: ColumnGroup;
+  rows: Row[];
 }
 
 export function findDayPart({ meaning, groupMeaning }: Column): DayPart | null {
@@ -46,7 +56,12 @@ function listRelated(
   const siblings = columns.filter(column => column.role === main.role);
   const candidates = columns.filter(column => column.role === role);
   const counterpart = candidates.length === siblings.length && candidates[siblings.indexOf(main)];
-  const compatibleCandidates = candidates.filter(candidate => isCompatible(candidate, main));
+  const otherNames = siblings.flatMap(({ personName }) =>
+    personName && personName !== main.personName ? personName : [],
+  );
+  const compatibleCandidates = candidates.filter(
+    candidate => isCompatible(candidate, main) && !otherNames.includes(candidate.personName ?? ''),
+  );
   if (counterpart && compatibleCandidates.includes(counterpart)) {
     return [counterpart];
   }
@@ -88,6 +103,8 @@ export function groupColumns(columns: AssignedColumn[]): ColumnGroup[] {
       main,
       pulse,
       notes: listRelated(columns, main, 'note'),
+      contexts: listRelated(columns, main, 'context'),
+      nameParts: columns.filter(({ role }) => role === 'person'),
       date:
         findRelated('date') ??
         [findRelated('sleepEnd'), findRelated('sleepStart')].find(
@@ -96,7 +113,6 @@ export function groupColumns(columns: AssignedColumn[]): ColumnGroup[] {
       time: findRelated('time'),
       dayPart: findRelated('dayPart'),
       timeZone: findRelated('timeZone'),
-      context: findRelated('context'),
       unit: findRelated('unit'),
       diastolic: findRelated('diastolic'),
       sleepStart: findRelated('sleepStart'),

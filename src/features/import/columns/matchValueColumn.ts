@@ -25,7 +25,7 @@ const ROLES_BY_UNIT: Partial<Record<UnitName, ColumnRole>> = {
 };
 /** These also mean other things, as "día" does, so the column's values must confirm them. */
 const AMBIGUOUS_HEADER_PATTERN =
-  /^(dias?|high|low|top|bottom|alta|baja|baixa|maxima|minima|pr|sat)$/;
+  /^(dias?|high|low|top|bottom|alta|baja|baixa|maxima|minima|pr|rr|sat|t)$/;
 
 /** Returns `null` unless the label names exactly one kind, or one part of a blood pressure. */
 export function findNamedRole({ subjects }: LabelMeaning): ColumnRole | null {

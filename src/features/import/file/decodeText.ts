@@ -8,7 +8,9 @@ const SAMPLE_BYTE_COUNT = 16 * 1024;
 
 export function decodeText(bytes: Uint8Array): string {
   // `detect` takes seconds for each megabyte, so its sample skips the lines of plain ASCII.
-  const sample = isomorphicDecode(bytes).replace(ASCII_LINE_PATTERN, '').slice(0, SAMPLE_BYTE_COUNT);
+  const sample = isomorphicDecode(bytes)
+    .replace(ASCII_LINE_PATTERN, '')
+    .slice(0, SAMPLE_BYTE_COUNT);
   const { encoding } = detect(sample, { detectEncodings: ENCODINGS });
   // `encoding` is `null` for a file of plain ASCII.
   return legacyHookDecode(bytes, encoding || undefined);

@@ -3,6 +3,7 @@ import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
 
 import type { ProgressListener } from '../../../shared/async/progress';
+import { findProfileName, findTitleName } from '../cells/findPersonName';
 import { parseLabel } from '../cells/parseLabel';
 import { hasDate, parseTimestamp } from '../cells/parseTimestamp';
 import { forEachInBatches } from '../forEachInBatches';
@@ -34,7 +35,7 @@ function isDataRow({ cells }: Row): boolean {
     return true;
   }
   // A spreadsheet can have a figure, such as an average, beside its headers.
-  return valueCount === 1 && countKnownHeaders(cells) < 2;
+  return valueCount === 1 && countKnownHeaders(cells) < 2 && !findProfileName(cells);
 }
 
 /** `textRows` are the rows without values that lie between `previousRow` and `dataRow`. */
@@ -86,6 +87,8 @@ export async function findTables(rows: Row[], onProgress: ProgressListener): Pro
   let section: Section = { title: '', headers: [], groupHeaders: [], rows: [] };
   const sections = [section];
   let textRows: Row[] = [];
+  let profileName: string | undefined;
+  let titleName: string | undefined;
 
   /** Rows of words inside a table stay in it, so that the review lists them as left out. */
   function keepRemarks(): void {
@@ -96,6 +99,7 @@ export async function findTables(rows: Row[], onProgress: ProgressListener): Pro
 
   function startSection(headerRow: Row): void {
     const nextSection = createSection(textRows, headerRow);
+    titleName = findTitleName(nextSection.title) ?? titleName;
     // A header that repeats, as on each printed page, continues its table. Under a title that
     // names another subject, a header such as "Date, Value" has another meaning.
     const describe = ({ title, headers, groupHeaders }: Section): string =>
@@ -115,6 +119,8 @@ export async function findTables(rows: Row[], onProgress: ProgressListener): Pro
       return;
     }
     if (textRows.length > 0) {
+      const nameParts = textRows.flatMap(({ cells }) => findProfileName(cells) ?? []);
+      profileName = nameParts.join(' ') || profileName;
       const headerRow = findHeaderRow(textRows, row, section.rows[section.rows.length - 1]);
       if (headerRow) {
         startSection(headerRow);
@@ -123,7 +129,7 @@ export async function findTables(rows: Row[], onProgress: ProgressListener): Pro
       }
       textRows = [];
     }
-    section.rows.push(row);
+    section.rows.push({ ...row, personName: profileName ?? titleName });
   });
   keepRemarks();
 

@@ -45,9 +45,14 @@ function findUserKind({ name, unit }: PivotColumn, t: Localization['t']): Column
     : { type: 'custom', name, unit };
 }
 
+/** "Name" can head the names of kinds as well as those of people. */
+function isKindNameColumn(column: Column): boolean {
+  return column.meaning.isPerson && hasMostly(column, cell => parseLabel(cell).subjects.length > 0);
+}
+
 /**
  * Turns "Type, Value, Unit" into one column for each type and unit, so that such a table is read
- * like any other. A systolic and a diastolic row with the same time become one row.
+ * like any other. A systolic and a diastolic row with the same time and person become one row.
  */
 export function pivotTable(table: Table): Table {
   const ownExportTranslator = findOwnExportTranslator(table);
@@ -57,15 +62,18 @@ export function pivotTable(table: Table): Table {
       ({ meaning: { subjects } }) =>
         subjects.includes(subject) && subjects.every(other => [subject, 'value'].includes(other)),
     );
-  const [nameColumn, valueColumn, unitColumn] = (['kindName', 'value', 'unit'] as const).map(
-    findColumn,
-  );
+  const nameColumn = findColumn('kindName') ?? table.columns.find(isKindNameColumn);
+  const valueColumn = findColumn('value');
+  const unitColumn = findColumn('unit');
   if (!valueColumn || !(nameColumn ?? unitColumn)) {
     return unchangedTable;
   }
 
-  const timeColumns = table.columns.filter(
-    column => column !== valueColumn && hasMostly(column, cell => parseTimestamp(cell) !== null),
+  const keptColumns = table.columns.filter(
+    column => ![nameColumn, valueColumn, unitColumn].includes(column),
+  );
+  const keyColumns = keptColumns.filter(
+    column => column.meaning.isPerson || hasMostly(column, cell => parseTimestamp(cell) !== null),
   );
   const pivotColumns = new Map<string, PivotColumn>();
   const unpairedPressureRows = new Map<string, Row>();
@@ -90,7 +98,7 @@ export function pivotTable(table: Table): Table {
 
   /** Returns the earlier row with the other part of the pressure, or else remembers `row`. */
   function pairPressureRow(row: Row, index: number): Row {
-    const key = timeColumns.map(column => getCell(row, column)).join();
+    const key = keyColumns.map(column => getCell(row, column)).join();
     const earlierRow = unpairedPressureRows.get(key);
     if (earlierRow && earlierRow.cells[index] === undefined) {
       unpairedPressureRows.delete(key);
@@ -122,8 +130,5 @@ export function pivotTable(table: Table): Table {
       userKind: ownExportTranslator && findUserKind(pivotColumn, ownExportTranslator),
     };
   });
-  const keptColumns = table.columns.filter(
-    column => ![nameColumn, valueColumn, unitColumn].includes(column),
-  );
   return { ...unchangedTable, columns: [...keptColumns, ...addedColumns], rows };
 }

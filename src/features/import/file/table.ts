@@ -1,4 +1,5 @@
 import type { UserKind } from '../../readings/kinds/kindRepository';
+import { findHeaderName } from '../cells/findPersonName';
 import { type LabelMeaning, parseLabel } from '../cells/parseLabel';
 import { isBlankCell } from '../cells/parseQuantity';
 import { hasDate, parseTimestamp } from '../cells/parseTimestamp';
@@ -10,6 +11,8 @@ export interface Row {
   cells: string[];
   /** True if a cell lies beyond the headers, as when `74,6` has no quotes between commas. */
   hasExtraCells?: boolean;
+  /** The name in the nearest profile line above the row, or else in the title of its header. */
+  personName?: string;
 }
 
 export interface Column {
@@ -20,6 +23,8 @@ export interface Column {
   meaning: LabelMeaning;
   /** The meaning of a header above `header` that spans several columns, such as "Morning". */
   groupMeaning: LabelMeaning;
+  /** The words of those two headers that can be a name. */
+  personName?: string;
   /** Cells that are not blank, from all parts of the table. */
   samples: string[];
   /** Set where Doselight's own export names a kind that the user defined. */
@@ -67,6 +72,7 @@ export function createColumn(rows: Row[], index: number, header: string, groupHe
     header,
     meaning: parseLabel(header),
     groupMeaning: parseLabel(groupHeader),
+    personName: findHeaderName(`${groupHeader} ${header}`),
     samples: listSamples(rows, index),
   };
 }

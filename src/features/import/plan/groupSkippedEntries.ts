@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 
 import type { SkippedEntry } from './importPlan';
 
-const GROUP_NAMES = ['duplicate', 'unreadable', 'noReading'] as const;
+const GROUP_NAMES = ['duplicate', 'otherPerson', 'unreadable', 'noReading'] as const;
 
 /** Consecutive rows that are left out for the reason of `firstEntry`. */
 export interface RowRange {
@@ -16,6 +16,13 @@ export interface SkippedGroup {
   count: number;
   ranges: RowRange[];
 }
+
+const GROUP_NAMES_BY_REASON: Partial<Record<SkippedEntry['reason'], SkippedGroup['name']>> = {
+  duplicate: 'duplicate',
+  otherPerson: 'otherPerson',
+  noReading: 'noReading',
+  controlTest: 'noReading',
+};
 
 export function countRows(entries: SkippedEntry[]): number {
   return new Set(entries.map(entry => entry.rowNumber)).size;
@@ -41,8 +48,9 @@ function listRanges(entries: SkippedEntry[]): RowRange[] {
 
 /** `entries` must be in the order of their rows. Returns no empty group. */
 export function groupSkippedEntries(entries: SkippedEntry[]): SkippedGroup[] {
-  const entriesByName = groupBy(entries, ({ reason }) =>
-    reason === 'duplicate' || reason === 'noReading' ? reason : 'unreadable',
+  const entriesByName = groupBy(
+    entries,
+    ({ reason }) => GROUP_NAMES_BY_REASON[reason] ?? 'unreadable',
   );
   return GROUP_NAMES.flatMap(name => {
     const groupEntries = entriesByName[name];

@@ -8,11 +8,15 @@ import type { SourceUnit } from '../cells/sourceUnits';
 import type { ColumnRole } from '../columns/columnRole';
 import type { AssignedColumn } from '../columns/groupColumns';
 
+/** The user's own one of `ImportPlan.personNames`, or `all` if they are not different people. */
+export type PersonChoice = `name:${string}` | 'all';
+
 /** What the user has chosen in the review. */
 export interface ImportChoices {
   /** By column id. */
   roles: Record<string, ColumnRole>;
   dateOrder?: DateOrder;
+  person?: PersonChoice;
   /** The `name` of a `SourceUnit`, by kind id. */
   unitNames: Record<string, string>;
 }
@@ -47,10 +51,11 @@ export type DefaultTimeName = keyof typeof DEFAULT_TIMES;
 
 /** Something that the import adds to the file or takes from it, and that the review states. */
 export type Assumption =
-  DefaultTimeName | 'dateFromAbove' | 'wakingDate' | 'unknownZone' | 'shortenedNote';
+  DefaultTimeName | 'dateFromAbove' | 'wakingDate' | 'unknownZone' | 'shortenedNote' | 'cmHg';
 
 export type RowProblem =
-  | { reason: 'duplicate' | 'noReading' | 'noDate' | 'extraCells' | 'future' | 'sleepOverlap' }
+  | { reason: 'duplicate' | 'otherPerson' | 'noReading' | 'controlTest' }
+  | { reason: 'noDate' | 'extraCells' | 'future' | 'sleepOverlap' }
   | {
       reason:
         'invalidDate' | 'invalidTime' | 'invalidSleep' | 'invalidPressure' | 'invertedPressure';
@@ -95,6 +100,8 @@ export interface ImportPlan {
   /** A question stays after it is answered, so that the answer can be changed. */
   dateOrderQuestion: DateOrderQuestion | null;
   unitQuestions: UnitQuestion[];
+  /** The names to choose from. Empty if the file appears to be one person's. */
+  personNames: string[];
   /** The unit of the values that name none themselves, by column id. */
   columnUnits: Record<string, SourceUnit>;
   /** Why no row was read. The lists below are then empty. */

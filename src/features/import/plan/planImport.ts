@@ -10,6 +10,7 @@ import { getKind, type ReadingKind } from '../../readings/kinds/readingKind';
 import { parseLabel } from '../cells/parseLabel';
 import { parseTimeCell, parseTimestamp } from '../cells/parseTimestamp';
 import { assignColumns, type AssignedTable } from '../columns/assignColumns';
+import type { ValueSource } from '../columns/groupColumns';
 import type { ImportFile } from '../file/readImportFile';
 import { forEachInBatches, scaleProgress } from '../forEachInBatches';
 import { readRow } from '../rows/readRow';
@@ -24,6 +25,7 @@ import type {
   SkippedEntry,
 } from './importPlan';
 import { settleDateOrder } from './settleDateOrder';
+import { isPersonSettled, settlePerson } from './settlePerson';
 import { settleUnits } from './settleUnits';
 
 type Questions = Pick<
@@ -32,7 +34,7 @@ type Questions = Pick<
 >;
 type FileContext = Pick<
   RowContext,
-  'time' | 'dateOrder' | 'pulseKind' | 'columnUnits' | 'assumptions'
+  'time' | 'dateOrder' | 'pulseKind' | 'columnUnits' | 'assumptions' | 'isOtherPerson'
 >;
 
 /** 48 random bits. Each imported reading stores the id six times, indexes included. */
@@ -54,14 +56,17 @@ function memoizeRecent<Result>(parseCell: (cell: string) => Result): (cell: stri
   };
 }
 
+function listValueSources(tables: AssignedTable[]): ValueSource[] {
+  return tables.flatMap(({ groups, rows }) => groups.map(group => ({ group, rows })));
+}
+
 async function settleQuestions(
   tables: AssignedTable[],
   choices: ImportChoices,
   onProgress: ProgressListener,
 ): Promise<Questions> {
   const order = await settleDateOrder(tables, scaleProgress(onProgress, 0, 0.5));
-  const sources = tables.flatMap(({ groups, rows }) => groups.map(group => ({ group, rows })));
-  const units = await settleUnits(sources, choices, () => onProgress(0.5));
+  const units = await settleUnits(listValueSources(tables), choices, () => onProgress(0.5));
   if (order === null || typeof order === 'string') {
     return { ...units, dateOrder: order, dateOrderQuestion: null };
   }
@@ -72,7 +77,8 @@ async function settleQuestions(
 function findBlocker(
   tables: AssignedTable[],
   { dateOrder, dateOrderQuestion, unitQuestions }: Questions,
-  { unitNames }: ImportChoices,
+  personNames: string[],
+  { unitNames, person }: ImportChoices,
 ): ImportPlan['blocker'] {
   const groups = tables.flatMap(table => table.groups);
   if (groups.length === 0) {
@@ -82,6 +88,7 @@ function findBlocker(
     return 'noDateColumn';
   }
   const isAnswered =
+    isPersonSettled(personNames, person) &&
     (dateOrderQuestion === null || dateOrder !== null) &&
     unitQuestions.every(({ kind, units }) => units.some(({ name }) => name === unitNames[kind.id]));
   return isAnswered ? null : 'unansweredQuestion';
@@ -140,12 +147,14 @@ export async function planImport(
 ): Promise<ImportPlan> {
   const { tables, kinds, newKinds } = assignColumns(database, file, choices);
   const questions = await settleQuestions(tables, choices, scaleProgress(onProgress, 0, 0.2));
-  const blocker = findBlocker(tables, questions, choices);
+  const { personNames, isOtherPerson } = settlePerson(listValueSources(tables), choices.person);
+  const blocker = findBlocker(tables, questions, personNames, choices);
 
   const assumptions = new Set<Assumption>();
   const fileContext: FileContext = {
     time,
     assumptions,
+    isOtherPerson,
     dateOrder: questions.dateOrder ?? 'dayFirst',
     columnUnits: questions.columnUnits,
     pulseKind: getKind(kinds, 'pulse'),
@@ -170,6 +179,7 @@ export async function planImport(
     id: createUuid().slice(-IMPORT_ID_LENGTH),
     fileName: file.fileName,
     tables,
+    personNames,
     blocker,
     readings,
     kindSummaries: summarizeKinds(readings, kinds),

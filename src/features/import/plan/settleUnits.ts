@@ -4,16 +4,11 @@ import type { ProgressListener } from '../../../shared/async/progress';
 import type { ReadingKind } from '../../readings/kinds/readingKind';
 import { isBlankCell, parseQuantity } from '../cells/parseQuantity';
 import { listPlausibleUnits, listSourceUnits, type SourceUnit } from '../cells/sourceUnits';
-import type { ColumnGroup } from '../columns/groupColumns';
+import type { ColumnGroup, ValueSource } from '../columns/groupColumns';
 import { findStatedUnit } from '../columns/matchValueColumn';
-import { getCell, type Row } from '../file/table';
+import { getCell } from '../file/table';
 import { forEachInBatches } from '../forEachInBatches';
 import type { ImportChoices, ImportPlan, UnitQuestion } from './importPlan';
-
-interface ValueSource {
-  group: ColumnGroup;
-  rows: Row[];
-}
 
 function hasQuantities({ main }: ColumnGroup): boolean {
   return main.role !== 'sleepStart' && main.role !== 'sleepEnd';

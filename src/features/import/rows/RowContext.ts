@@ -4,9 +4,11 @@ import type { DateOrder } from '../cells/parseDate';
 import type { LabelMeaning } from '../cells/parseLabel';
 import type { Timestamp } from '../cells/parseTimestamp';
 import type { Assumption, ImportPlan } from '../plan/importPlan';
+import type { PersonFilter } from '../plan/settlePerson';
 
 /** What reading the rows of one table needs beside the rows, and the state that it keeps. */
-export interface RowContext extends Pick<ImportPlan, 'columnUnits'> {
+export interface RowContext
+  extends Pick<ImportPlan, 'columnUnits'>, Pick<PersonFilter, 'isOtherPerson'> {
   time: CurrentTime;
   dateOrder: DateOrder;
   pulseKind: ReadingKind;

@@ -5,13 +5,13 @@ import uniqWith from 'lodash/uniqWith';
 
 import { listFields, type ReadingField, type ReadingKind } from '../../readings/kinds/readingKind';
 import { MAX_NOTE_LENGTH, type ReadingContext } from '../../readings/reading';
-import { isBlankCell, splitPressure } from '../cells/parseQuantity';
+import { isBlankCell, parseQuantity, splitPressure } from '../cells/parseQuantity';
 import type { ColumnGroup } from '../columns/groupColumns';
 import { getCell, removeFormulaEscape, type Row } from '../file/table';
 import { type FileReading, isProblem, type RowProblem } from '../plan/importPlan';
 import { readSleep } from './readSleep';
 import { readTime, rememberDate, type RowTime } from './readTime';
-import { parseValue, readMainValue, type ValueResult } from './readValue';
+import { parseValue, readContextLabels, readMainValue, type ValueResult } from './readValue';
 import type { RowContext } from './RowContext';
 
 /** The values of one reading, in the order of `VALUE_COLUMNS`. */
@@ -29,6 +29,8 @@ interface RowResult {
   problems: RowProblem[];
 }
 
+const MMHG_PER_CMHG = 10;
+
 /** Returns the systolic, diastolic and pulse texts. */
 function getPressureTexts(row: Row, { main, diastolic, pulse }: ColumnGroup): string[] {
   const pulseCell = getCell(row, pulse);
@@ -39,10 +41,29 @@ function getPressureTexts(row: Row, { main, diastolic, pulse }: ColumnGroup): st
   return [systolicText, diastolicText, pulseCell || otherTexts.join('/')];
 }
 
+/** Returns the text in mmHg, or `undefined` unless `text` is a possible value in cmHg. */
+function convertFromCmHg(text: string, { min, max }: ReadingField): string | undefined {
+  const quantity = parseQuantity(text);
+  const value = Math.round((quantity?.value ?? 0) * MMHG_PER_CMHG);
+  return quantity?.unit === null && value >= min && value <= max ? String(value) : undefined;
+}
+
+/** In France, Spain and Brazil, people write 130/80 as 13/8. */
+function normalizePressureTexts(texts: string[], kind: ReadingKind, context: RowContext): string[] {
+  const [systolicText, diastolicText] = kind.fields.map((field, index) =>
+    convertFromCmHg(texts[index] ?? '', field),
+  );
+  if (systolicText === undefined || diastolicText === undefined) {
+    return texts;
+  }
+  context.assumptions.add('cmHg');
+  return [systolicText, diastolicText, ...texts.slice(2)];
+}
+
 /** A pressure is kept without an invalid pulse, but the pulse of an invalid pressure is left out. */
 function readPressure(row: Row, group: ColumnGroup, context: RowContext): MeasurementResult[] {
   const { kind, main } = group;
-  const texts = getPressureTexts(row, group);
+  const texts = normalizePressureTexts(getPressureTexts(row, group), kind, context);
   const fields = listFields(kind);
   const parseField = (field: ReadingField, index: number): ValueResult =>
     parseValue(texts[index] ?? '', field, field.unit, context);
@@ -86,21 +107,17 @@ function readMeasurements(row: Row, group: ColumnGroup, context: RowContext): Me
         : { kind, values: [sleep.minuteCount], time: sleep.end },
     ];
   }
+  if (readContextLabels(row, group, context).some(label => label.isControlTest)) {
+    return [{ reason: 'controlTest' }];
+  }
   const value = readMainValue(row, group, context);
   return [typeof value === 'number' ? { kind, values: [value] } : value];
 }
 
-function readContext(
-  row: Row,
-  { context, main }: ColumnGroup,
-  { parseLabel }: RowContext,
-): ReadingContext {
-  return (
-    parseLabel(getCell(row, context)).context ??
-    main.meaning.context ??
-    main.groupMeaning.context ??
-    'random'
-  );
+function readContext(row: Row, group: ColumnGroup, context: RowContext): ReadingContext {
+  const { meaning, groupMeaning } = group.main;
+  const labels = [...readContextLabels(row, group, context), meaning, groupMeaning];
+  return labels.find(label => label.context !== null)?.context ?? 'random';
 }
 
 function readNote(
@@ -149,17 +166,27 @@ function createReading(
   };
 }
 
+function readGroup(
+  row: Row,
+  group: ColumnGroup,
+  context: RowContext,
+): (FileReading | RowProblem)[] {
+  const results = compact(readMeasurements(row, group, context));
+  if (results.length > 0 && context.isOtherPerson(row, group)) {
+    return [{ reason: 'otherPerson' }];
+  }
+  return results.map(result =>
+    isProblem(result) ? result : createReading(row, group, result, context),
+  );
+}
+
 /** Returns at least one reading or problem. Rows must be read in their order. */
 export function readRow(row: Row, groups: ColumnGroup[], context: RowContext): RowResult {
   groups.forEach(group => rememberDate(row, group, context));
   if (row.hasExtraCells) {
     return { readings: [], problems: [{ reason: 'extraCells' }] };
   }
-  const results = groups.flatMap(group =>
-    compact(readMeasurements(row, group, context)).map(result =>
-      isProblem(result) ? result : createReading(row, group, result, context),
-    ),
-  );
+  const results = groups.flatMap(group => readGroup(row, group, context));
   const [problems, readings] = partition(results, isProblem);
   return {
     readings,

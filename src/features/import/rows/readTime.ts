@@ -14,6 +14,7 @@ import {
   isProblem,
   type RowProblem,
 } from '../plan/importPlan';
+import { readContextLabels } from './readValue';
 import type { RowContext } from './RowContext';
 
 export type RowTime = ReadingTime & Pick<FileReading, 'defaultTimeName'>;
@@ -48,9 +49,11 @@ function readDayPart(row: Row, group: ColumnGroup, { parseLabel }: RowContext): 
 }
 
 /** A meal selects a default time, but never moves a stated one: a dinner can be at 07:00. */
-function readMealDayPart(row: Row, group: ColumnGroup, { parseLabel }: RowContext): DayPart | null {
-  const { dayPart, context } = parseLabel(getCell(row, group.context));
-  return dayPart ?? ((context ?? group.main.meaning.context) === 'fasting' ? 'morning' : null);
+function readMealDayPart(row: Row, group: ColumnGroup, context: RowContext): DayPart | null {
+  const meal =
+    readContextLabels(row, group, context).find(label => label.dayPart ?? label.context) ??
+    group.main.meaning;
+  return meal.dayPart ?? (meal.context === 'fasting' ? 'morning' : null);
 }
 
 function getDefaultTimeName(dayPart: DayPart | null): DefaultTimeName {
@@ -161,8 +164,11 @@ export function readTime(
   const isSleep = group.kind.id === 'sleep';
   const dayPart = timestamp.dayPart ?? (isSleep ? null : readDayPart(row, group, context));
   if (timestamp.time !== undefined) {
-    const isUtc = group.date?.meaning.isUtc || timeColumn?.meaning.isUtc;
-    const cellZone = timestamp.timeZone ?? (isUtc ? UTC_ZONE : undefined);
+    // Apps write `+00:00` for UTC, but in Doselight's own export it is the wall clock's offset.
+    const isUtc = timestamp.timeZone
+      ? timestamp.timeZone === 'GMT+00:00' && !context.isOwnExport
+      : group.date?.meaning.isUtc || timeColumn?.meaning.isUtc;
+    const cellZone = isUtc ? UTC_ZONE : timestamp.timeZone;
     const localTime = cellZone ? timestamp.time : applyDayPart(timestamp.time, dayPart);
     return resolveWallClock({ localDate, localTime }, cellZone ?? rowZone, rowZone);
   }

@@ -1,7 +1,8 @@
 import type { ReadingField } from '../../readings/kinds/readingKind';
 import type { ReadingUnit } from '../../readings/kinds/readingUnits';
 import { validateFieldValue } from '../../readings/readingSchema';
-import { isBlankCell, parseQuantity } from '../cells/parseQuantity';
+import type { LabelMeaning } from '../cells/parseLabel';
+import { isBlankCell, isCheckMark, parseQuantity } from '../cells/parseQuantity';
 import { listSourceUnits } from '../cells/sourceUnits';
 import type { UnitName } from '../cells/vocabulary';
 import type { ColumnGroup } from '../columns/groupColumns';
@@ -73,4 +74,16 @@ export function readMainValue(row: Row, group: ColumnGroup, context: RowContext)
   const unitCell = getCell(row, group.unit);
   const rowUnit = unitCell === '' ? undefined : findUnit(field, context.parseLabel(unitCell).unit);
   return parseValue(text, field, rowUnit ?? context.columnUnits[group.main.id], context);
+}
+
+/** The meaning of each context cell: that of its words, or of the header above a check mark. */
+export function readContextLabels(
+  row: Row,
+  { contexts }: ColumnGroup,
+  { parseLabel }: RowContext,
+): LabelMeaning[] {
+  return contexts.map(column => {
+    const cell = getCell(row, column);
+    return isCheckMark(cell) ? column.meaning : parseLabel(cell);
+  });
 }

@@ -1,5 +1,13 @@
 import type { BackupTable } from '../BackupTable';
-import { allowNull, isInstant, isLocalDate, isLocalTime, isNonEmptyText, isNonNegative, isText } from '../valueChecks';
+import {
+  allowNull,
+  isInstant,
+  isLocalDate,
+  isLocalTime,
+  isNonEmptyText,
+  isNonNegative,
+  isText,
+} from '../valueChecks';
 
 export const IMPORT_TABLES: readonly BackupTable[] = [
   {
