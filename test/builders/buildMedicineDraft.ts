@@ -68,6 +68,7 @@ export function buildMedicineDraft({
     isActive: true,
     schedule: { days, amounts, doseTimes, startDate, firstDoseTime, endDate, courseLength },
     supply: null,
+    replacesSupplyCount: false,
     ...overrides,
   };
 }

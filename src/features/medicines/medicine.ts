@@ -98,7 +98,6 @@ export interface MedicineRecord extends MedicineDetails {
 export interface Medicine extends MedicineRecord, RegimenHistory {}
 
 export interface SupplyDraft {
-  /** Ignored if the supply is already tracked, since a dose can be taken while the editor is open. */
   remainingUnits: number;
   refillLeadDays: number;
 }
@@ -115,6 +114,8 @@ export interface MedicineDraft extends MedicineDetails, RegimenDraft {
   isActive: boolean;
   /** `null` leaves the supply untracked. */
   supply: SupplyDraft | null;
+  /** If false, a tracked supply keeps its count: a dose can be taken while the editor is open. */
+  replacesSupplyCount: boolean;
 }
 
 /** The draft that would save `medicine` unchanged, starting from `version`. */
@@ -136,5 +137,6 @@ export function createUnchangedDraft(
     replacesBaseVersion: false,
     isActive: findPauseOnDate(medicine, today) === null,
     supply: supply && pick(supply, 'remainingUnits', 'refillLeadDays'),
+    replacesSupplyCount: false,
   };
 }

@@ -157,6 +157,7 @@ export const medicineDraftSchema = Joi.object<MedicineDraft>({
   isActive: Joi.boolean(),
   baseVersionId: Joi.string().allow(null),
   replacesBaseVersion: Joi.boolean(),
+  replacesSupplyCount: Joi.boolean(),
   schedule: scheduleRulesSchema.keys({
     startDate: localDateSchema.allow(null),
     firstDoseTime: localTimeSchema.allow(null),

@@ -16,7 +16,9 @@ import {
 } from '../../features/medicines/supply/parseSupplyChange';
 import {
   formatSupplyCount,
+  formatSupplyUnitName,
   getCountAfterRefill,
+  getRegimenSupplyUnit,
 } from '../../features/medicines/supply/supplyUnits';
 import { useLocalization } from '../../shared/i18n/localization';
 import { formatMedicineName } from '../../shared/text/formatMedicineName';
@@ -44,6 +46,8 @@ export function SupplyForm({ medicine, supply }: SupplyFormProps): ReactNode {
   const inputRef = useRef<TextInput>(null);
   const [isCountRequested, setIsCountRequested] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
+  const version = getVersionOnDate(medicine, today);
+  const supplyUnit = getRegimenSupplyUnit(medicine.form, version);
 
   const { values, submitCount, isSubmitting, setFieldValue, submitForm, resetForm } =
     useFormik<SupplyChangeInput>({
@@ -51,17 +55,17 @@ export function SupplyForm({ medicine, supply }: SupplyFormProps): ReactNode {
       validateOnChange: false,
       onSubmit: saveChange,
     });
-  const { value: typedUnits, error } = parseSupplyChange(values, localization);
+  const { value: typedUnits, error } = parseSupplyChange(values, supplyUnit, localization);
 
   async function saveChange(input: SupplyChangeInput): Promise<void> {
-    const { value: units } = parseSupplyChange(input, localization);
+    const { value: units } = parseSupplyChange(input, supplyUnit, localization);
     if (units === null) {
       inputRef.current?.focus();
     } else if (input.kind === 'refill' && getCountAfterRefill(supply, units) <= 0) {
       resetForm({ values: { kind: 'correction', unitsText: '' } });
       setIsCountRequested(true);
     } else if ((await commands[input.kind](medicine.id, units)).isSuccess) {
-      const { strength } = getVersionOnDate(medicine, today);
+      const { strength } = version;
       showToast({
         message: t('supply.saved', { name: formatMedicineName({ name: medicine.name, strength }) }),
       });
@@ -115,6 +119,7 @@ export function SupplyForm({ medicine, supply }: SupplyFormProps): ReactNode {
           variant="large"
           label={t(`supply.${values.kind}.field`)}
           value={values.unitsText}
+          suffix={formatSupplyUnitName(supplyUnit, localization)}
           onChangeText={text => void setFieldValue('unitsText', text)}
           hint={
             values.kind === 'refill' && typedUnits !== null

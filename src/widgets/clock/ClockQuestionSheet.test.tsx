@@ -5,7 +5,7 @@ import { addMedicine } from '../../../test/support/doses';
 import { listPendingTimes } from '../../../test/support/notifications';
 import { renderApp, startAppWithProfile } from '../../../test/support/renderApp';
 
-const QUESTION = 'Are this date and time right?';
+const QUESTION = 'Are the date and time right?';
 
 let app;
 

@@ -70,7 +70,7 @@ function shareSupplyUnit(database: Database, medicine: Medicine, regimen: Regime
   }
 }
 
-/** Starts, reconfigures or stops tracking, after `plan` is stored. Keeps an existing count. */
+/** Starts, reconfigures or stops tracking, after `plan` is stored. */
 export function saveSupply(database: Database, plan: SavePlan, draft: MedicineDraft): void {
   const { medicine, kind, time } = plan;
   const supply = findSupply(database, medicine.id);
@@ -79,7 +79,8 @@ export function saveSupply(database: Database, plan: SavePlan, draft: MedicineDr
   shareSupplyUnit(database, medicine, draft);
   if (draft.supply === null) {
     deleteSupply(database, medicine.id);
-  } else if (supply === null) {
+  } else if (supply === null || draft.replacesSupplyCount) {
+    deleteSupply(database, medicine.id);
     startTracking(database, medicine.id, draft.supply, time);
   } else if (hasNewRegimen || draft.supply.refillLeadDays !== supply.refillLeadDays) {
     const { refillLeadDays } = draft.supply;

@@ -2,9 +2,11 @@ import { buildEditorValues, buildSavedMedicine } from '../../../../test/builders
 import {
   applyHourInterval,
   applyTimePreset,
+  findHourInterval,
   getDefaultFirstDoseTime,
   selectAmountKind,
   selectRepeatKind,
+  selectStepUnit,
   setDoseTime,
   toggleNoteSentence,
 } from './editorChanges';
@@ -123,3 +125,29 @@ it.each([
 ])('toggles "With food" in the notes "%s"', (notes, expectedNotes) => {
   expect(toggleNoteSentence(notes, 'With food', 'Empty stomach')).toBe(expectedNotes);
 });
+
+it.each([
+  [['02:00', '14:00'], 12],
+  [['00:30', '06:30', '12:30', '18:30'], 6],
+  [['08:00', '14:00', '20:00'], null],
+])('finds that the times %j are %p hours apart', (times, expectedHours) => {
+  const values = createSavedValues(buildSavedMedicine({ times }), TODAY);
+
+  expect(findHourInterval(values)).toBe(expectedHours);
+});
+
+it.each([
+  [[1, 2], 'weeks', 'days', [7, 14]],
+  [[7, 14], 'days', 'weeks', [1, 2]],
+  [[5, 7], 'days', 'weeks', ['5', '7']],
+  [['4', ''], 'days', 'weeks', ['4', '']],
+])(
+  'turns the durations %j in %s into %s as %j',
+  (durations, stepUnit, newUnit, expectedDurations) => {
+    const steps = durations.map(duration => ({ doseAmount: 10, duration }));
+
+    const changes = selectStepUnit(buildEditorValues({ steps, stepUnit }), newUnit);
+
+    expect(changes.steps.map(step => step.duration)).toEqual(expectedDurations);
+  },
+);

@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import isEqual from 'lodash/isEqual';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 
@@ -7,11 +8,13 @@ import { WEEKDAYS } from '../../../shared/time/localDate';
 import { fromMinuteOfDay, getMinuteOfDay, type LocalTime } from '../../../shared/time/localTime';
 import {
   type AmountKind,
+  DAYS_PER_STEP_UNIT,
   type DoseTimeInput,
   type EditorChanges,
   type EditorValues,
   hasDoseTimes,
   isBlankInput,
+  isStoredNumber,
   type NumberInput,
   type RepeatKind,
 } from './editorValues';
@@ -64,6 +67,15 @@ export function listIntervalTimes(intervalHours: number, firstDoseTime: LocalTim
   return range(0, MINUTES_PER_DAY, intervalHours * MINUTES_PER_HOUR).map(offset =>
     fromMinuteOfDay((getMinuteOfDay(firstDoseTime) + offset) % MINUTES_PER_DAY),
   );
+}
+
+/** Returns `null` unless the times are evenly spaced by one of `HOUR_INTERVALS`. */
+export function findHourInterval({ doseTimes }: EditorValues): number | null {
+  const localTimes = doseTimes.map(doseTime => doseTime.localTime);
+  const [firstTime] = localTimes;
+  const matchesTimes = (intervalHours: number): boolean =>
+    firstTime !== undefined && isEqual(listIntervalTimes(intervalHours, firstTime), localTimes);
+  return HOUR_INTERVALS.find(matchesTimes) ?? null;
 }
 
 export function applyHourInterval(
@@ -142,6 +154,26 @@ export function selectAmountKind(values: EditorValues, amountKind: AmountKind): 
       };
     }
   }
+}
+
+/**
+ * A stored duration keeps its length, so that 1 week becomes 7 days. A typed one keeps its number,
+ * and so do all if a stored one is no whole number of `stepUnit`.
+ */
+export function selectStepUnit(
+  values: EditorValues,
+  stepUnit: EditorValues['stepUnit'],
+): EditorChanges {
+  const convertDuration = (duration: number): number =>
+    (duration * DAYS_PER_STEP_UNIT[values.stepUnit]) / DAYS_PER_STEP_UNIT[stepUnit];
+  const storedDurations = values.steps.map(step => step.duration).filter(isStoredNumber);
+  const isConvertible = storedDurations.map(convertDuration).every(Number.isInteger);
+  const steps = values.steps.map(({ doseAmount, duration }) => ({
+    doseAmount,
+    duration:
+      isConvertible && isStoredNumber(duration) ? convertDuration(duration) : String(duration),
+  }));
+  return { stepUnit, steps };
 }
 
 /** The steps of a taper usually last equally long, so the new one copies the last duration. */

@@ -59,7 +59,7 @@ export function createSavedValues(medicine: SavedMedicine, today: LocalDate): Ed
     amountKind: amounts.kind,
     strength,
     doseUnit,
-    isUnitPicked: isSavedUnitPicked(medicine.form, doseUnit),
+    isUnitPicked: isSavedUnitPicked(medicine.form, version),
     doseTimes:
       doseTimes.length > 0
         ? doseTimes.map(doseTime => ({ ...doseTime, doseAmount: doseTime.doseAmount ?? '' }))

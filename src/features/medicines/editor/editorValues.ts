@@ -6,7 +6,6 @@ import {
   WEEKDAYS,
 } from '../../../shared/time/localDate';
 import type { LocalTime } from '../../../shared/time/localTime';
-import { isCountedUnit } from '../dose';
 import {
   DETAIL_FIELDS,
   type Medicine,
@@ -22,6 +21,7 @@ import type {
   DoseTimeDraft,
   ScheduleDraft,
 } from '../schedule/schedule';
+import { getRegimenSupplyUnit, getSupplyUnit, isSameSupplyUnit } from '../supply/supplyUnits';
 
 /** Typed text, or a stored number that the user has not edited and that is therefore not parsed. */
 export type NumberInput = string | number;
@@ -96,12 +96,20 @@ export function isBlankInput(input: NumberInput): boolean {
   return String(input).trim() === '';
 }
 
+export function isStoredNumber(input: NumberInput): input is number {
+  return typeof input === 'number';
+}
+
 export function hasDoseTimes({ repeatKind }: EditorValues): boolean {
   return repeatKind !== 'asNeeded';
 }
 
-export function needsAmountPerSupplyUnit({ doseUnit, isCountedInPackages }: EditorValues): boolean {
-  return isCountedInPackages || !isCountedUnit(doseUnit);
+/** A saved count is void once the supply is counted in something else, such as pens for units. */
+export function needsSupplyCount(values: EditorValues, saved: SavedMedicine | null): boolean {
+  return (
+    !saved?.supply ||
+    !isSameSupplyUnit(getSupplyUnit(values), getRegimenSupplyUnit(saved.form, saved.version))
+  );
 }
 
 /** The start date to display. A cycle or a taper that replaces another schedule begins today. */

@@ -11,7 +11,7 @@ import {
   parseDoseAmount,
   validateAmount,
 } from '../parseAmountText';
-import type { EditorValues, NumberInput } from './editorValues';
+import { type EditorValues, isStoredNumber, type NumberInput } from './editorValues';
 
 /** Messages by path in `EditorValues`, such as `steps.0.doseAmount`. */
 export type EditorErrors = Record<string, string>;
@@ -40,8 +40,9 @@ export function readFields<Result>(
     parseText: (text: string) => ParsedAmount,
   ): number {
     const input = get(values, field) as NumberInput;
-    const { value, error } =
-      typeof input === 'number' ? validateAmount(input, schema, localization) : parseText(input);
+    const { value, error } = isStoredNumber(input)
+      ? validateAmount(input, schema, localization)
+      : parseText(input);
     if (error !== undefined) {
       errors[field] ??= error;
     }

@@ -199,3 +199,23 @@ it('gives an as-needed medicine a time when it becomes daily', () => {
 
   expect(draft.schedule.doseTimes).toEqual([{ id: null, localTime: '08:00', doseAmount: null }]);
 });
+
+it('ignores a space after the strength', () => {
+  expect(parseNewMedicine({ strength: '500 mg ' }).draft.strength).toBe('500 mg');
+});
+
+it.each([
+  ['unit', { isCountedInPackages: true, amountPerSupplyUnit: '300' }, true],
+  ['tablet', { form: 'liquid', doseUnit: 'ml' }, true],
+  ['mg', { doseUnit: 'tablet' }, false],
+  ['pill', { form: 'capsule', doseUnit: 'capsule' }, false],
+])(
+  'for a supply with doses in %s, the change %j needs a count: %p',
+  (doseUnit, changes, expected) => {
+    const supply = { remainingUnits: 900, refillLeadDays: 7 };
+
+    const { errors } = parseEdit({ doseUnit, supply }, changes);
+
+    expect('remainingUnits' in errors).toBe(expected);
+  },
+);

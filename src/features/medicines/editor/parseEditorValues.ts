@@ -4,7 +4,7 @@ import pick from 'lodash/pick';
 
 import type { Localization } from '../../../shared/i18n/localization';
 import type { LocalDate } from '../../../shared/time/localDate';
-import type { MedicineDraft, SupplyDraft } from '../medicine';
+import type { MedicineDraft } from '../medicine';
 import {
   doseTimeListSchema,
   MEDICINE_LIMITS,
@@ -12,13 +12,14 @@ import {
   TEXT_FIELD_SCHEMAS,
 } from '../medicineSchema';
 import type { CourseLength, DayRule, ScheduleRules } from '../schedule/schedule';
+import { needsAmountPerSupplyUnit } from '../supply/supplyUnits';
 import {
   type AmountKind,
   DEFAULT_REFILL_LEAD_DAYS,
   type EditorValues,
   getStartDate,
   hasDoseTimes,
-  needsAmountPerSupplyUnit,
+  needsSupplyCount,
   type RepeatKind,
   type SavedMedicine,
   SHARED_FIELDS,
@@ -87,20 +88,22 @@ function readCourseLength(
 function readSupply(
   { readAmount, readInteger, readNumber }: FieldReader,
   values: EditorValues,
-  savedSupply: SupplyDraft | null,
-): Pick<MedicineDraft, 'supply' | 'amountPerSupplyUnit'> {
+  saved: SavedMedicine | null,
+): Pick<MedicineDraft, 'supply' | 'amountPerSupplyUnit' | 'replacesSupplyCount'> {
   if (!values.isSupplyTracked) {
-    return { supply: null, amountPerSupplyUnit: null };
+    return { supply: null, amountPerSupplyUnit: null, replacesSupplyCount: false };
   }
+  const keptSupply = needsSupplyCount(values, saved) ? null : saved?.supply;
   const hasOwnUnit = needsAmountPerSupplyUnit(values);
   const readCount = hasOwnUnit ? readNumber : readAmount;
   return {
     amountPerSupplyUnit: hasOwnUnit ? readAmount('amountPerSupplyUnit') : null,
+    replacesSupplyCount: !keptSupply,
     supply: {
-      remainingUnits: savedSupply?.remainingUnits ?? readCount('remainingUnits', supplyCountSchema),
+      remainingUnits: keptSupply?.remainingUnits ?? readCount('remainingUnits', supplyCountSchema),
       refillLeadDays: hasDoseTimes(values)
         ? readInteger('refillLeadDays', MEDICINE_LIMITS.refillLeadDays)
-        : (savedSupply?.refillLeadDays ?? DEFAULT_REFILL_LEAD_DAYS),
+        : (saved?.supply?.refillLeadDays ?? DEFAULT_REFILL_LEAD_DAYS),
     },
   };
 }
@@ -120,9 +123,7 @@ export function parseEditorValues(
   const days = readFields(values, localization, readDays);
   const amounts = readFields(values, localization, readAmounts);
   const courseLength = readFields(values, localization, readCourseLength);
-  const supply = readFields(values, localization, reader =>
-    readSupply(reader, values, saved?.supply ?? null),
-  );
+  const supply = readFields(values, localization, reader => readSupply(reader, values, saved));
 
   const regimenErrors = {
     ...times.errors,
@@ -138,6 +139,8 @@ export function parseEditorValues(
   const draft: MedicineDraft = {
     ...pick(values, SHARED_FIELDS),
     ...supply.result,
+    name: values.name.trim(),
+    strength: values.strength.trim(),
     id: saved?.id ?? null,
     baseVersionId: saved?.version.id ?? null,
     replacesBaseVersion: saved?.isVersionPlanned ?? false,

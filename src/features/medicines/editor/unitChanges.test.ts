@@ -68,6 +68,14 @@ it('offers no other unit when a medicine saved in mg gains a strength', () => {
   expect(findUnitToOffer(applyChange(values, { strength: '5 mg' }))).toBeNull();
 });
 
+it('offers tablets when a medicine saved in mg gains a strength with a retyped dose', () => {
+  const values = createSavedValues(buildSavedMedicine({ doseAmount: 1000 }), '2027-02-01');
+
+  const changedValues = { ...applyChange(values, { strength: '500 mg' }), doseAmount: '2' };
+
+  expect(findUnitToOffer(changedValues)).toBe('tablet');
+});
+
 it('clears amountPerSupplyUnit when the unit changes', () => {
   const values = buildEditorValues({ amountPerSupplyUnit: 500 });
 

@@ -6,7 +6,13 @@ import { isPillForm, type MedicineForm } from '../medicine';
 import { findStrengthUnit } from '../parseAmountText';
 import type { RegimenRules } from '../regimen/regimen';
 import { getLargestDose } from '../schedule/doseRange';
-import { type EditorChanges, type EditorValues, isBlankInput } from './editorValues';
+import {
+  type EditorChanges,
+  type EditorValues,
+  isBlankInput,
+  isStoredNumber,
+  type NumberInput,
+} from './editorValues';
 
 /** The unit in which each form is counted. */
 const FORM_UNITS: Record<MedicineForm, DoseUnit> = {
@@ -39,14 +45,22 @@ export function listUnitOptions({ form, doseUnit }: EditorValues): DoseUnit[] {
   return uniq([FORM_UNITS[form], ...generalUnits, doseUnit]);
 }
 
-/** A saved unit keeps following the form only if it is that form's counted unit. */
-export function isSavedUnitPicked(form: MedicineForm, doseUnit: DoseUnit): boolean {
-  return !isCountedUnit(doseUnit) || doseUnit !== FORM_UNITS[form];
+/** A saved unit keeps following the form and the strength if it could have come from them. */
+export function isSavedUnitPicked(
+  form: MedicineForm,
+  { strength, doseUnit }: RegimenRules,
+): boolean {
+  return doseUnit !== FORM_UNITS[form] && doseUnit !== getDefaultUnit({ form, strength });
 }
 
-function hasTypedAmount({ doseAmount, doseTimes, weekdayAmounts, steps }: EditorValues): boolean {
+function listEnteredAmounts({
+  doseAmount,
+  doseTimes,
+  weekdayAmounts,
+  steps,
+}: EditorValues): NumberInput[] {
   const itemAmounts = [...doseTimes, ...steps].map(item => item.doseAmount);
-  return ![doseAmount, ...weekdayAmounts, ...itemAmounts].every(isBlankInput);
+  return [doseAmount, ...weekdayAmounts, ...itemAmounts].filter(amount => !isBlankInput(amount));
 }
 
 /** `amountPerSupplyUnit` is in the previous unit, so the user has to enter it again. */
@@ -63,7 +77,7 @@ export function changeFormOrStrength(
   values: EditorValues,
   change: Pick<EditorChanges, 'form' | 'strength'>,
 ): EditorChanges {
-  return values.isUnitPicked || hasTypedAmount(values)
+  return values.isUnitPicked || listEnteredAmounts(values).length > 0
     ? change
     : { ...change, ...setUnit(values, getDefaultUnit({ ...values, ...change })) };
 }
@@ -78,7 +92,10 @@ export function findAlternativeUnit(
   localization: Localization,
 ): DoseUnit | null {
   const { form, strength, doseUnit, isUnitPicked } = values;
-  if (isUnitPicked || doseUnit === FORM_UNITS[form]) {
+  // A stored dose in mg is true for every form and strength.
+  const isStoredSubstanceDose =
+    !isCountedUnit(doseUnit) && listEnteredAmounts(values).every(isStoredNumber);
+  if (isUnitPicked || isStoredSubstanceDose || doseUnit === FORM_UNITS[form]) {
     return null;
   }
   const isTooLargeForPills =

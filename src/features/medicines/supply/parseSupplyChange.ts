@@ -1,6 +1,7 @@
 import type { Localization } from '../../../shared/i18n/localization';
 import { refillUnitsSchema, supplyCountSchema } from '../medicineSchema';
-import { parseAmountText, type ParsedAmount } from '../parseAmountText';
+import { parseAmountText, type ParsedAmount, parseDoseAmount } from '../parseAmountText';
+import type { SupplyUnit } from './supplyUnits';
 
 export const SUPPLY_CHANGE_KINDS = ['refill', 'correction'] as const;
 
@@ -11,8 +12,11 @@ export interface SupplyChangeInput {
 
 export function parseSupplyChange(
   { kind, unitsText }: SupplyChangeInput,
+  supplyUnit: SupplyUnit,
   localization: Localization,
 ): ParsedAmount {
   const schema = kind === 'refill' ? refillUnitsSchema : supplyCountSchema;
-  return parseAmountText(unitsText, schema, localization);
+  return supplyUnit === 'item'
+    ? parseAmountText(unitsText, schema, localization)
+    : parseDoseAmount(unitsText, supplyUnit, localization, schema);
 }

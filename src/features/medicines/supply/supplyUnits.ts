@@ -4,9 +4,9 @@ import round from 'lodash/round';
 import type { Formatter } from '../../../shared/i18n/createFormatter';
 import type { Localization } from '../../../shared/i18n/localization';
 import { roundAmount } from '../../../shared/numbers/roundAmount';
-import { type Dose, isCountedUnit } from '../dose';
-import { formatDose } from '../formatDose';
-import type { SupplyDraft } from '../medicine';
+import { type Dose, type DoseUnit, isCountedUnit, isPillUnit } from '../dose';
+import { formatDose, formatUnitName } from '../formatDose';
+import { isPillForm, type MedicineForm, type SupplyDraft } from '../medicine';
 import type { RegimenRules } from '../regimen/regimen';
 import { getLargestDose, listDoseAmounts } from '../schedule/doseRange';
 
@@ -28,6 +28,53 @@ export function hasOwnSupplyUnit({ doseUnit, amountPerSupplyUnit }: RegimenRules
 
 export function isCountedInPackages(regimen: RegimenRules): boolean {
   return isCountedUnit(regimen.doseUnit) && hasOwnSupplyUnit(regimen);
+}
+
+/** What a supply's count is a number of. `item` is anything else, such as a pen or a bottle. */
+export type SupplyUnit = DoseUnit | 'item';
+
+interface SupplySetup {
+  form: MedicineForm;
+  doseUnit: DoseUnit;
+  isCountedInPackages: boolean;
+}
+
+/** The unit of a supply that is not counted in `doseUnit`. */
+export function getOwnSupplyUnit({
+  form,
+  doseUnit,
+}: SupplySetup): 'tablet' | 'capsule' | 'ml' | 'item' {
+  if (isCountedUnit(doseUnit)) {
+    return 'item';
+  }
+  if (isPillForm(form)) {
+    return form;
+  }
+  return form === 'liquid' ? 'ml' : 'item';
+}
+
+export function needsAmountPerSupplyUnit(setup: SupplySetup): boolean {
+  return setup.isCountedInPackages || !isCountedUnit(setup.doseUnit);
+}
+
+export function getSupplyUnit(setup: SupplySetup): SupplyUnit {
+  return needsAmountPerSupplyUnit(setup) ? getOwnSupplyUnit(setup) : setup.doseUnit;
+}
+
+export function getRegimenSupplyUnit(form: MedicineForm, regimen: RegimenRules): SupplyUnit {
+  const { doseUnit } = regimen;
+  return getSupplyUnit({ form, doseUnit, isCountedInPackages: isCountedInPackages(regimen) });
+}
+
+/** Tablets, capsules and pills are the same items under other names. */
+export function isSameSupplyUnit(first: SupplyUnit, second: SupplyUnit): boolean {
+  return first === second || [first, second].every(unit => unit !== 'item' && isPillUnit(unit));
+}
+
+export function formatSupplyUnitName(unit: SupplyUnit, localization: Localization): string {
+  return unit === 'item'
+    ? localization.t('medicineEditor:supply.items')
+    : formatUnitName(unit, localization);
 }
 
 export function getCountAfterRefill({ remainingUnits }: SupplyDraft, addedUnits: number): number {

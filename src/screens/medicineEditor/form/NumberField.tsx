@@ -1,7 +1,7 @@
 import get from 'lodash/get';
 import type { ReactNode } from 'react';
 
-import type { NumberInput } from '../../../features/medicines/editor/editorValues';
+import { isStoredNumber, type NumberInput } from '../../../features/medicines/editor/editorValues';
 import { formatExactAmount, formatUnitName } from '../../../features/medicines/formatDose';
 import { useLocalization } from '../../../shared/i18n/localization';
 import { TextField, type TextFieldProps } from '../../../shared/ui/fields/TextField';
@@ -34,7 +34,7 @@ export function NumberField({
     <TextField
       {...textFieldProps}
       ref={input => registerInput(field, input)}
-      value={typeof value === 'number' ? formatExactAmount(value, localization) : value}
+      value={isStoredNumber(value) ? formatExactAmount(value, localization) : value}
       onChangeText={text => changeText(field, text)}
       error={errors[field]}
       inputMode={isInteger ? 'numeric' : 'decimal'}

@@ -37,9 +37,8 @@ export function useSaveFlow(saved: SavedMedicine | null): SaveFlow {
   const [question, setQuestion] = useState<SaveQuestion | null>(null);
   const [isFinished, setIsFinished] = useState(false);
 
-  function handleSaved({ name, strength }: MedicineDraft): void {
-    const fullName = formatMedicineName({ name: name.trim(), strength: strength.trim() });
-    showToast({ message: t('saved', { name: fullName }) });
+  function handleSaved(draft: MedicineDraft): void {
+    showToast({ message: t('saved', { name: formatMedicineName(draft) }) });
     setIsFinished(true);
   }
 

@@ -22,14 +22,16 @@ import { UnitQuestion } from './UnitQuestion';
 
 export function DetailsCard(): ReactNode {
   const { t } = useTranslation('medicineEditor');
-  const { values, errors, changeValues, otherMedicineNames } = useEditorForm();
+  const { saved, values, errors, changeValues, otherMedicineNames } = useEditorForm();
   const localization = useLocalization();
   const duplicateName = otherMedicineNames.find(name => isSameName(name, values.name));
+  // Two strengths of one medicine share their name on purpose.
+  const isNewName = saved === null || !isSameName(saved.name, values.name);
 
   return (
     <Card>
       <NameRow />
-      {duplicateName !== undefined && (
+      {isNewName && duplicateName !== undefined && (
         <Notice tone="warning" icon={Info} message={t('duplicateName', { name: duplicateName })} />
       )}
       <FormGrid

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   applyHourInterval,
+  findHourInterval,
   getDefaultFirstDoseTime,
   HOUR_INTERVALS,
   listIntervalTimes,
@@ -15,9 +16,11 @@ import { readCurrentTime } from '../../../shared/time/currentTime';
 import { MINUTES_PER_HOUR } from '../../../shared/time/durations';
 import { toLocalDateTime } from '../../../shared/time/timeZone';
 import { Button } from '../../../shared/ui/buttons/Button';
+import { DividedList } from '../../../shared/ui/cards/DividedList';
 import { ChoiceChips } from '../../../shared/ui/choices/ChoiceChips';
 import { Notice } from '../../../shared/ui/feedback/Notice';
 import { Field } from '../../../shared/ui/fields/Field';
+import { DateRow } from '../../../shared/ui/pickers/DateRow';
 import { TimeRow } from '../../../shared/ui/pickers/TimeRow';
 import { BottomSheet } from '../../../shared/ui/sheets/BottomSheet';
 import { useEditorForm } from '../form/editorForm';
@@ -31,23 +34,29 @@ interface HourIntervalSheetProps {
 /** Fills in evenly spaced times, counted from a first dose that defaults to now. */
 export function HourIntervalSheet({ onClose }: HourIntervalSheetProps): ReactNode {
   const { t } = useTranslation('medicineEditor');
-  const { values, changeValues } = useEditorForm();
+  const { saved, values, startDate, changeValues } = useEditorForm();
   const { formatDuration, formatTime } = useFormatter();
   const { clock } = useServices();
-  const [intervalHours, setIntervalHours] = useState(DEFAULT_INTERVAL_HOURS);
+  const [intervalHours, setIntervalHours] = useState(
+    findHourInterval(values) ?? DEFAULT_INTERVAL_HOURS,
+  );
   const [firstDoseTime, setFirstDoseTime] = useState(() => {
     const { nowMs, timeZone } = readCurrentTime(clock);
     return (
       values.firstDoseTime ?? getDefaultFirstDoseTime(toLocalDateTime(nowMs, timeZone).localTime)
     );
   });
+  const [pickedStartDate, setPickedStartDate] = useState(values.startDate);
   const timeTexts = listIntervalTimes(intervalHours, firstDoseTime).map(time =>
     preventLineBreaks(formatTime(time)),
   );
 
   function applyTimes(): void {
     onClose();
-    changeValues(applyHourInterval(values, intervalHours, firstDoseTime));
+    changeValues({
+      ...applyHourInterval(values, intervalHours, firstDoseTime),
+      startDate: pickedStartDate,
+    });
   }
 
   return (
@@ -69,11 +78,21 @@ export function HourIntervalSheet({ onClose }: HourIntervalSheetProps): ReactNod
           onChange={setIntervalHours}
         />
       </Field>
-      <TimeRow
-        title={t('hourInterval.firstDose')}
-        value={firstDoseTime}
-        onChange={setFirstDoseTime}
-      />
+      <DividedList>
+        {/* For a saved medicine, the change sheet asks for the date. */}
+        {saved === null && (
+          <DateRow
+            title={t('starts')}
+            value={pickedStartDate ?? startDate}
+            onChange={setPickedStartDate}
+          />
+        )}
+        <TimeRow
+          title={t('hourInterval.firstDose')}
+          value={firstDoseTime}
+          onChange={setFirstDoseTime}
+        />
+      </DividedList>
       <Notice icon={Bell} message={timeTexts.join(', ')} />
     </BottomSheet>
   );

@@ -58,6 +58,12 @@ export function RepeatControl(): ReactNode {
     };
   }
 
+  function createAmountOption(kind: (typeof AMOUNT_SECTIONS)[number]): ChoiceOption<typeof kind> {
+    return allowsAmountKind(values, kind)
+      ? createOption(kind)
+      : { ...createOption(kind), isDisabled: true, description: t(`${kind}.unavailable`) };
+  }
+
   return (
     <>
       <SegmentedControl
@@ -82,15 +88,7 @@ export function RepeatControl(): ReactNode {
         <Field label={t('repeat.whichAmounts')}>
           <RadioList
             label={t('repeat.whichAmounts')}
-            options={AMOUNT_SECTIONS.map(kind =>
-              allowsAmountKind(values, kind)
-                ? createOption(kind)
-                : {
-                    ...createOption(kind),
-                    isDisabled: true,
-                    description: t(`${kind}.unavailable`),
-                  },
-            )}
+            options={AMOUNT_SECTIONS.map(createAmountOption)}
             value={AMOUNT_SECTIONS.find(section => section === amountKind) ?? null}
             onChange={kind => openSection(kind, selectAmountKind(values, kind))}
           />

@@ -15,6 +15,8 @@ export function FirstDayCard(): ReactNode {
   const { values, startDate, changeValues } = useEditorForm();
   const { formatInlineRelativeDate } = useFormatter();
   const today = useToday();
+  // Edited steps still count from the saved first day, which a new prescription has to replace.
+  const explainsPastDate = values.startDate !== null || values.amountKind === 'steps';
 
   return (
     <>
@@ -25,7 +27,7 @@ export function FirstDayCard(): ReactNode {
           onChange={startDate => changeValues({ startDate })}
         />
       </Card>
-      {values.startDate !== null && startDate < today && (
+      {explainsPastDate && startDate < today && (
         <Notice
           icon={CalendarClock}
           message={t('firstDay.isPast', {

@@ -4,15 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isCountedUnit } from '../../../features/medicines/dose';
-import {
-  hasDoseTimes,
-  needsAmountPerSupplyUnit,
-} from '../../../features/medicines/editor/editorValues';
-import { formatUnitName } from '../../../features/medicines/formatDose';
-import { isPillForm } from '../../../features/medicines/medicine';
+import { hasDoseTimes, needsSupplyCount } from '../../../features/medicines/editor/editorValues';
 import {
   describeSupplyUsage,
-  isCountedInPackages,
+  formatSupplyUnitName,
+  getOwnSupplyUnit,
+  getSupplyUnit,
+  needsAmountPerSupplyUnit,
 } from '../../../features/medicines/supply/supplyUnits';
 import { useLocalization } from '../../../shared/i18n/localization';
 import { Card } from '../../../shared/ui/cards/Card';
@@ -28,14 +26,9 @@ export function SupplyPage(): ReactNode {
   const { t } = useTranslation('medicineEditor');
   const { saved, values, draft, changeValues } = useEditorForm();
   const localization = useLocalization();
-  const { form, doseUnit, isSupplyTracked } = values;
+  const { doseUnit, isSupplyTracked } = values;
   const hasOwnUnit = needsAmountPerSupplyUnit(values);
-  const hasNamedItem = !isCountedUnit(doseUnit) && (isPillForm(form) || form === 'liquid');
-  const itemKey = hasNamedItem ? form : 'other';
-  const changesCountedItem =
-    saved?.supply &&
-    isCountedUnit(doseUnit) &&
-    values.isCountedInPackages !== isCountedInPackages(saved.version);
+  const needsCount = needsSupplyCount(values, saved);
   const leadDaysField = hasDoseTimes(values) ? 'refillLeadDays' : undefined;
 
   return (
@@ -57,30 +50,26 @@ export function SupplyPage(): ReactNode {
             onChange={isCountedInPackages => changeValues({ isCountedInPackages })}
           />
         )}
-        {isSupplyTracked && saved?.supply && <SupplyCountRow medicineId={saved.id} />}
+        {isSupplyTracked && saved && !needsCount && <SupplyCountRow medicineId={saved.id} />}
       </Card>
-      {isSupplyTracked && changesCountedItem && (
+      {isSupplyTracked && saved?.supply && needsCount && (
         <Notice tone="warning" icon={Info} message={t('supply.countedItemChanged')} />
       )}
       {isSupplyTracked && (
         <Card>
-          {!saved?.supply && (
+          {needsCount && (
             <NumberField
               field="remainingUnits"
               nextField={hasOwnUnit ? 'amountPerSupplyUnit' : leadDaysField}
               label={t('supply.remainingUnits')}
-              suffix={
-                hasOwnUnit
-                  ? t(`supply.itemName.${itemKey}`)
-                  : formatUnitName(doseUnit, localization)
-              }
+              suffix={formatSupplyUnitName(getSupplyUnit(values), localization)}
             />
           )}
           {hasOwnUnit && (
             <AmountField
               field="amountPerSupplyUnit"
               nextField={leadDaysField}
-              label={t(`supply.amountPerItem.${itemKey}`)}
+              label={t(`supply.amountPerItem.${getOwnSupplyUnit(values)}`)}
               hint={(draft && describeSupplyUsage(draft, localization)) ?? undefined}
             />
           )}

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { addTaperStep } from '../../../features/medicines/editor/editorChanges';
+import { addTaperStep, selectStepUnit } from '../../../features/medicines/editor/editorChanges';
 import { MEDICINE_LIMITS } from '../../../features/medicines/medicineSchema';
 import { Button } from '../../../shared/ui/buttons/Button';
 import { Card } from '../../../shared/ui/cards/Card';
@@ -30,7 +30,7 @@ export function TaperPage(): ReactNode {
           label={t('steps.unit')}
           options={STEP_UNITS.map(unit => ({ value: unit, label: t(`steps.unitName.${unit}`) }))}
           value={values.stepUnit}
-          onChange={stepUnit => changeValues({ stepUnit })}
+          onChange={stepUnit => changeValues(selectStepUnit(values, stepUnit))}
         />
         {values.steps.map((_, index) => (
           <TaperStepRow key={index} index={index} />
