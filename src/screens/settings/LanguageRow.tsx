@@ -14,7 +14,7 @@ export function LanguageRow(): ReactNode {
   const { t } = useTranslation('settings');
   const { locale } = useServices();
   const settings = useSettings();
-  const save = useCommand(saveSettings);
+  const changeSettings = useCommand(saveSettings);
   const deviceLanguage = getLocalization(locale, null).formatter.language;
 
   const options = [
@@ -33,7 +33,7 @@ export function LanguageRow(): ReactNode {
       options={options}
       value={settings.language}
       valueLabel={NATIVE_LANGUAGE_NAMES[settings.language ?? deviceLanguage]}
-      onChange={language => save({ language })}
+      onChange={language => changeSettings({ language })}
     />
   );
 }

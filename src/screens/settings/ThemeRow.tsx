@@ -22,7 +22,7 @@ const THEME_ICONS: Record<ThemePreference, IconComponent> = {
 export function ThemeRow(): ReactNode {
   const { t } = useTranslation('settings');
   const settings = useSettings();
-  const save = useCommand(saveSettings);
+  const changeSettings = useCommand(saveSettings);
 
   const options = THEME_PREFERENCES.map(value => ({
     value,
@@ -36,7 +36,7 @@ export function ThemeRow(): ReactNode {
       label={t('theme.title')}
       options={options}
       value={settings.theme}
-      onChange={theme => save({ theme })}
+      onChange={theme => changeSettings({ theme })}
     />
   );
 }

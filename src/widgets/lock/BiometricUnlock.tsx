@@ -31,13 +31,13 @@ export function BiometricUnlock(): ReactNode {
   const isAppActive = useAppState() === 'active';
   const isEnabled = useLockMode() === 'biometric';
   const biometryType = useBiometryType();
-  const unlock = useCommand(unlockWithBiometrics);
+  const requestUnlock = useCommand(unlockWithBiometrics);
   const styles = useStyles();
   const hasPromptedRef = useRef(false);
   const [result, setResult] = useState<BiometricResult | null>(null);
 
   async function showPrompt(): Promise<void> {
-    const commandResult = await unlock({
+    const commandResult = await requestUnlock({
       title: t('biometrics.unlockPrompt'),
       cancelLabel: t('biometrics.usePassword'),
     });
