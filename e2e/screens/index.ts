@@ -7,6 +7,7 @@ import { INSIGHTS_FLOWS } from './insights';
 import { LOCK_FLOWS } from './lock';
 import { MANAGE_READINGS_FLOWS } from './manageReadings';
 import { MEDICINE_EDITOR_FLOWS } from './medicineEditor';
+import { MEDICINE_OVERVIEW_FLOWS } from './medicineOverview';
 import { MEDICINE_FLOWS } from './medicines';
 import { REGIMEN_CHANGE_FLOWS } from './regimenChange';
 import { SETTINGS_FLOWS } from './settings';
@@ -19,6 +20,7 @@ export const SCREEN_FLOWS = [
   ...TODAY_FLOWS,
   ...MEDICINE_FLOWS,
   ...MEDICINE_EDITOR_FLOWS,
+  ...MEDICINE_OVERVIEW_FLOWS,
   ...REGIMEN_CHANGE_FLOWS,
   ...SUPPLY_FLOWS,
   ...HEALTH_FLOWS,

@@ -6,6 +6,7 @@ export const MEDICINE_FLOWS: ScreenFlow[] = [
     async run({ app, t, capture }) {
       await app.openTab('medicines');
       await capture('full');
+      await app.pressButton(t('medicineList:search'));
       await app.page.getByRole('searchbox').fill('Ibuprofen');
       await capture('no match');
       await app.pressButton(t('medicineList:noMatch.showAll'));

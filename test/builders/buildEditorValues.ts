@@ -23,7 +23,7 @@ export function buildSavedMedicine(overrides?: MedicineOverrides): SavedMedicine
   return {
     ...medicine,
     version: medicine.versions[0],
-    isVersionPlanned: false,
+    editScope: 'medicine',
     supply: draft.supply,
   };
 }

@@ -20,8 +20,10 @@ import { SetPasswordScreen } from '../../screens/lock/SetPasswordScreen';
 import { DoseRecordEditorScreen } from '../../screens/logDose/DoseRecordEditorScreen';
 import { LogDoseScreen } from '../../screens/logDose/LogDoseScreen';
 import { MedicineEditorScreen } from '../../screens/medicineEditor/MedicineEditorScreen';
+import { MedicineListScreen } from '../../screens/medicineList/MedicineListScreen';
 import { SupplyScreen } from '../../screens/medicines/SupplyScreen';
 import { OnboardingScreen } from '../../screens/onboarding/OnboardingScreen';
+import { PauseMedicinesScreen } from '../../screens/pauses/PauseMedicinesScreen';
 import { ProfileEditorScreen } from '../../screens/profile/ProfileEditorScreen';
 import { ReadingEditorScreen } from '../../screens/readingEditor/ReadingEditorScreen';
 import { DoctorReportScreen } from '../../screens/report/DoctorReportScreen';
@@ -41,7 +43,10 @@ export function RootNavigator(): ReactNode {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="MedicineEditor" component={MedicineEditorScreen} />
+          <Stack.Screen name="ChangeEditor" component={MedicineEditorScreen} />
           <Stack.Screen name="Supply" component={SupplyScreen} />
+          <Stack.Screen name="MedicineList" component={MedicineListScreen} />
+          <Stack.Screen name="PauseMedicines" component={PauseMedicinesScreen} />
           <Stack.Screen name="History" component={HistoryScreen} />
           <Stack.Screen name="Calendar" component={CalendarScreen} />
           <Stack.Screen name="DoseRecordEditor" component={DoseRecordEditorScreen} />

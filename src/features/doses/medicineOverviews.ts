@@ -1,14 +1,23 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import findLast from 'lodash/findLast';
+import isEqual from 'lodash/isEqual';
+import sortBy from 'lodash/sortBy';
+
+import { listWhile } from '../../shared/collections/iterables';
+import { useDatabaseQuery } from '../../shared/database/useDatabaseQuery';
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../shared/time/currentTime';
 import type { LocalDate } from '../../shared/time/localDate';
 import type { LocalDateTime } from '../../shared/time/timeZone';
 import type { Medicine } from '../medicines/medicine';
 import { listMedicines } from '../medicines/medicineRepository';
-import { findPauseOnDate } from '../medicines/regimen/regimenHistory';
-import { hasCourseEnded } from '../medicines/schedule/courseEnd';
+import { findPauseOnDate, getVersionOnDate } from '../medicines/regimen/regimenHistory';
+import { getLastDate, hasCourseEnded } from '../medicines/schedule/courseEnd';
 import { listSupplies, type Supply } from '../medicines/supply/supplyRepository';
 import { findNextDoseEvent } from './doseEventRepository';
-import { getMissedCutoffMs } from './doseStatus';
+import { getFirstChangeableDate, getMissedCutoffMs } from './doseStatus';
+import { iteratePendingDoses } from './saving/savePlan';
+import { readStoredDoses } from './scheduling/dosePlanRepository';
 import { listSupplyForecasts, needsRefill } from './supply/supplyForecast';
 
 export const MEDICINE_STATUSES = ['active', 'paused', 'finished'] as const;
@@ -25,6 +34,8 @@ export interface MedicineOverview {
   status: MedicineStatus;
   /** The first pending dose, which can be slightly overdue. */
   nextDose: LocalDateTime | null;
+  /** The pending doses of a course that is counted in doses; `null` for any other medicine. */
+  remainingDoseCount: number | null;
   supply: SupplyOverview | null;
 }
 
@@ -38,6 +49,25 @@ function getMedicineStatus(
     return 'finished';
   }
   return findPauseOnDate(medicine, today) === null ? 'active' : 'paused';
+}
+
+function countRemainingDoses(
+  database: Database,
+  medicine: Medicine,
+  time: CurrentTime,
+): number | null {
+  const { schedule } = getVersionOnDate(medicine, time.today);
+  if (schedule.courseLength?.unit !== 'doses') {
+    return null;
+  }
+  // A planned version can change the frequency, and with it the last date of the same course.
+  const lastVersion = findLast(medicine.versions, version =>
+    isEqual(version.schedule.countStart, schedule.countStart),
+  );
+  const lastDate = getLastDate(lastVersion?.schedule ?? schedule) ?? time.today;
+  const { events } = readStoredDoses(database, medicine.id, getFirstChangeableDate(time.today));
+  const doses = iteratePendingDoses({ medicine, events: sortBy(events, 'scheduledAt'), time });
+  return listWhile(doses, dose => dose.localDate <= lastDate).length;
 }
 
 function listSupplyOverviews(database: Database, time: CurrentTime): SupplyOverview[] {
@@ -62,7 +92,12 @@ export function listMedicineOverviews(database: Database, time: CurrentTime): Me
       medicine,
       status: getMedicineStatus(medicine, nextDose !== null, time.today),
       nextDose,
+      remainingDoseCount: countRemainingDoses(database, medicine, time),
       supply: supplies.find(({ id }) => id === medicine.id) ?? null,
     };
   });
+}
+
+export function useMedicineOverviews(): UseQueryResult<MedicineOverview[]> {
+  return useDatabaseQuery(['doses', 'medicineOverviews'], listMedicineOverviews);
 }

@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+import compact from 'lodash/compact';
 import sumBy from 'lodash/sumBy';
 
 import type { Database } from '../../shared/platform/DatabaseDriver';
@@ -17,6 +18,7 @@ function selectDoseCounts<Row>(
   groupColumn: 'localDate' | 'medicineId',
   range: DateRange,
   nowMs: number,
+  medicineId?: string,
 ): Row[] {
   const missedCutoffMs = getMissedCutoffMs(nowMs);
   // The unary plus keeps SQLite from scanning a whole index in order to avoid sorting the groups.
@@ -28,18 +30,20 @@ function selectDoseCounts<Row>(
        sum(${STATUS_SQL.pending}) AS pending
      FROM dose_events
      WHERE kind = 'scheduled' AND ${COUNTED_SQL} AND localDate BETWEEN ? AND ?
+       ${medicineId ? 'AND medicineId = ?' : ''}
      GROUP BY +${groupColumn}`,
-    [missedCutoffMs, missedCutoffMs, range.startDate, range.endDate],
+    [missedCutoffMs, missedCutoffMs, range.startDate, range.endDate, ...compact([medicineId])],
   );
 }
 
-/** Omits the days without a scheduled dose. */
+/** Omits the days without a scheduled dose. Without `medicineId`, it counts all medicines. */
 export function countDosesByDay(
   database: Database,
   range: DateRange,
   nowMs: number,
+  medicineId?: string,
 ): DailyDoseCounts[] {
-  return selectDoseCounts(database, 'localDate', range, nowMs);
+  return selectDoseCounts(database, 'localDate', range, nowMs, medicineId);
 }
 
 export function countDosesByMedicine(

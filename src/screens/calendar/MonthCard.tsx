@@ -19,9 +19,9 @@ import {
 } from '../../shared/time/localDate';
 import { useToday } from '../../shared/time/useClock';
 import { IconButton } from '../../shared/ui/buttons/IconButton';
-import { Text } from '../../shared/ui/text/Text';
 import { CalendarCard } from '../../widgets/doses/CalendarCard';
-import { DayButton, MAX_WEEKDAY_SCALE } from '../../widgets/doses/DayButton';
+import { DayButton } from '../../widgets/doses/DayButton';
+import { WeekdayHeader } from '../../widgets/doses/WeekdayHeader';
 
 interface MonthCardProps {
   /** The selected date, whose month is shown. */
@@ -77,20 +77,7 @@ export function MonthCard({ date, onChange }: MonthCardProps): ReactNode {
 
   return (
     <CalendarCard date={date} buttons={buttons}>
-      <View aria-hidden style={[styles.week, styles.weekdays]}>
-        {orderedWeekdays.map(weekday => (
-          <Text
-            key={weekday}
-            variant="caption"
-            color="textSecondary"
-            isCentered
-            maxFontSizeMultiplier={MAX_WEEKDAY_SCALE}
-            style={styles.column}
-          >
-            {formatter.formatWeekday(weekday, 'narrow')}
-          </Text>
-        ))}
-      </View>
+      <WeekdayHeader />
       {Object.entries(weeks).map(([startDate, week]) => (
         <View key={startDate} style={styles.week}>
           {orderedWeekdays.map(weekday => renderCell(week, weekday))}
@@ -100,8 +87,7 @@ export function MonthCard({ date, onChange }: MonthCardProps): ReactNode {
   );
 }
 
-const useStyles = createStyleHook(({ spacing }) => ({
+const useStyles = createStyleHook(() => ({
   week: { flexDirection: 'row' },
-  weekdays: { paddingBottom: spacing.xs },
   column: { flex: 1 },
 }));

@@ -54,6 +54,7 @@ export function EditorNavigator({ source }: EditorNavigatorProps): ReactNode {
       {question?.kind === 'regimenChange' && (
         <RegimenChangeSheet
           draft={question.draft}
+          startsLater={source.saved?.editScope === 'newChange' && form.values.startDate === null}
           onClose={saveFlow.dismissQuestion}
           onSaved={() => saveFlow.handleSaved(question.draft)}
         />

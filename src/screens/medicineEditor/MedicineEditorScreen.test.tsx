@@ -182,7 +182,7 @@ describe('a saved medicine whose morning dose is taken', () => {
     await fillField('Dose', '850');
     await pressButton('Delete medicine');
 
-    await pressButton('Delete with history');
+    await pressButton('Delete medicine and history');
 
     expect(await screen.findByRole('heading', { name: 'Add your first medicine' })).toBeVisible();
   });

@@ -7,7 +7,9 @@ import { QueryView } from '../../shared/ui/feedback/QueryView';
 import { FormScreen } from '../../shared/ui/layout/FormScreen';
 import { EditorNavigator } from './EditorNavigator';
 
-export function MedicineEditorScreen({ route }: RootScreenProps<'MedicineEditor'>): ReactNode {
+export function MedicineEditorScreen({
+  route,
+}: RootScreenProps<'MedicineEditor' | 'ChangeEditor'>): ReactNode {
   const { t } = useTranslation('medicineEditor');
   const target = route.params ?? null;
   const query = useEditorSource(target);

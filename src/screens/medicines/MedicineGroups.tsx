@@ -7,6 +7,7 @@ import {
   type MedicineStatus,
 } from '../../features/doses/medicineOverviews';
 import type { Medicine } from '../../features/medicines/medicine';
+import { useRootNavigation } from '../../shared/navigation/routes';
 import { GroupCard } from '../../shared/ui/cards/GroupCard';
 import { SwipeToDeleteRow } from '../../shared/ui/rows/SwipeToDeleteRow';
 import { DeleteMedicineSheet } from '../../widgets/medicines/DeleteMedicineSheet';
@@ -17,8 +18,14 @@ interface MedicineGroupsProps {
 }
 
 export function MedicineGroups({ overviews }: MedicineGroupsProps): ReactNode {
-  const { t } = useTranslation('medicineList');
+  const { t } = useTranslation(['medicineList', 'pauses']);
+  const navigation = useRootNavigation();
   const [medicineToDelete, setMedicineToDelete] = useState<Medicine | null>(null);
+  const resumeAction = {
+    label: t('pauses:resume.action'),
+    accessibilityLabel: t('pauses:resume.title'),
+    onPress: () => navigation.navigate('PauseMedicines', { mode: 'resume' }),
+  };
 
   function renderRow(overview: MedicineOverview): ReactNode {
     const { medicine } = overview;
@@ -44,6 +51,7 @@ export function MedicineGroups({ overviews }: MedicineGroupsProps): ReactNode {
         key={status}
         title={t(`status.${status}`)}
         subtitle={t('medicineCount', { count: members.length })}
+        action={status === 'paused' ? resumeAction : undefined}
         hasDividers
       >
         {members.map(renderRow)}

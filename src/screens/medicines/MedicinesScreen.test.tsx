@@ -41,7 +41,7 @@ it('says when no name matches', async () => {
 
 it.each([
   ['Delete, keep history', ['02-01 08:00 taken']],
-  ['Delete with history', []],
+  ['Delete medicine and history', []],
 ])('after "%s" leaves the history %j', async (answer, expectedHistory) => {
   await deleteRow(/^Metformin/);
 
@@ -50,7 +50,7 @@ it.each([
   expect(describeHistory(app)).toEqual(expectedHistory);
 });
 
-it.each(['Delete, keep history', 'Delete with history'])(
+it.each(['Delete, keep history', 'Delete medicine and history'])(
   'removes the medicine from the list after "%s"',
   async answer => {
     await deleteRow(/^Metformin/);

@@ -1,16 +1,22 @@
+import compact from 'lodash/compact';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import History from 'lucide-react-native/icons/history';
 import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MedicineOverview } from '../../features/doses/medicineOverviews';
-import { useMedicineOverviews } from '../../features/doses/useMedicineOverviews';
+import {
+  type MedicineOverview,
+  useMedicineOverviews,
+} from '../../features/doses/medicineOverviews';
 import { matchesSearch } from '../../features/medicines/medicineNames';
 import { useRootNavigation } from '../../shared/navigation/routes';
-import { FloatingAddButton } from '../../shared/ui/buttons/FloatingAddButton';
 import { IconButton } from '../../shared/ui/buttons/IconButton';
+import { ShortcutRow } from '../../shared/ui/buttons/ShortcutRow';
 import { EmptyState } from '../../shared/ui/feedback/EmptyState';
 import { QueryView } from '../../shared/ui/feedback/QueryView';
 import { SearchField } from '../../shared/ui/fields/SearchField';
@@ -21,16 +27,34 @@ import { ReminderBanners } from '../../widgets/reminders/ReminderBanners';
 import { MedicineGroups } from './MedicineGroups';
 
 export function MedicinesScreen(): ReactNode {
-  const { t } = useTranslation('medicineList');
+  const { t } = useTranslation(['medicineList', 'currentMedicines', 'pauses']);
   const navigation = useRootNavigation();
   const query = useMedicineOverviews();
   const [searchText, setSearchText] = useState('');
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
   const hasMedicines = Boolean(query.data?.length);
-  const isSearching = hasMedicines && searchText.trim() !== '';
+  const isSearching = hasMedicines && isSearchOpen;
+  const shortcuts = compact([
+    {
+      icon: ClipboardList,
+      label: t('currentMedicines:title'),
+      onPress: () => navigation.navigate('MedicineList'),
+    },
+    query.data?.some(({ status }) => status === 'active') && {
+      icon: CirclePause,
+      label: t('pauses:pause.title'),
+      onPress: () => navigation.navigate('PauseMedicines', { mode: 'pause' }),
+    },
+  ]);
+
+  function closeSearch(): void {
+    setIsSearchOpen(false);
+    setSearchText('');
+  }
 
   function addMedicine(): void {
     // A search would hide the new medicine, as if it had not been saved.
-    setSearchText('');
+    closeSearch();
     navigation.navigate('MedicineEditor');
   }
 
@@ -51,7 +75,7 @@ export function MedicinesScreen(): ReactNode {
         <EmptyState
           icon={Search}
           title={t('noMatch.title', { searchText: searchText.trim() })}
-          action={{ label: t('noMatch.showAll'), onPress: () => setSearchText('') }}
+          action={{ label: t('noMatch.showAll'), onPress: closeSearch }}
         />
       );
     }
@@ -62,29 +86,47 @@ export function MedicinesScreen(): ReactNode {
     <TabScreen
       title={t('title')}
       actions={
-        <IconButton
-          icon={History}
-          variant="surface"
-          accessibilityLabel={t('history')}
-          onPress={() => navigation.navigate('History')}
-        />
+        <>
+          {hasMedicines && (
+            <IconButton
+              icon={isSearching ? X : Search}
+              variant="surface"
+              accessibilityLabel={t(isSearching ? 'closeSearch' : 'search')}
+              onPress={isSearching ? closeSearch : () => setIsSearchOpen(true)}
+            />
+          )}
+          <IconButton
+            icon={History}
+            variant="surface"
+            accessibilityLabel={t('history')}
+            onPress={() => navigation.navigate('History')}
+          />
+          {hasMedicines && (
+            <IconButton
+              icon={Plus}
+              variant="primary"
+              accessibilityLabel={t('add')}
+              onPress={addMedicine}
+            />
+          )}
+        </>
       }
       toolbar={
-        hasMedicines && (
+        isSearching && (
           <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
         )
       }
     >
-      <ScreenScrollView hasAddButton={hasMedicines}>
+      <ScreenScrollView>
         {!isSearching && (
           <>
+            {hasMedicines && <ShortcutRow shortcuts={shortcuts} />}
             <ReminderBanners />
             <RefillNotices />
           </>
         )}
         <QueryView query={query}>{renderMedicines}</QueryView>
       </ScreenScrollView>
-      {hasMedicines && <FloatingAddButton accessibilityLabel={t('add')} onPress={addMedicine} />}
     </TabScreen>
   );
 }

@@ -2,7 +2,7 @@ import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMedicineOverviews } from '../../features/doses/useMedicineOverviews';
+import { useMedicineOverviews } from '../../features/doses/medicineOverviews';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { EmptyState } from '../../shared/ui/feedback/EmptyState';
 import { QueryView } from '../../shared/ui/feedback/QueryView';

@@ -49,7 +49,9 @@ export interface Formatter {
   formatPercent: (percent: number) => string;
   formatTime: (time: LocalTime) => string;
   formatDate: (date: LocalDate, style: DateStyle) => string;
-  /** "Today", "Tomorrow", "Yesterday", or the date, with its year if that differs from today's. */
+  /** "Jan 8", with its year if that differs from today's. */
+  formatShortDate: (date: LocalDate, today: LocalDate) => string;
+  /** "Today", "Tomorrow", "Yesterday", or else as `formatShortDate`. */
   formatRelativeDate: (date: LocalDate, today: LocalDate) => string;
   /** Like `formatRelativeDate`, for the middle of a sentence. */
   formatInlineRelativeDate: (date: LocalDate, today: LocalDate) => string;
@@ -111,12 +113,13 @@ export function createFormatter(i18n: I18n, locale: FormatterLocale): Formatter 
     return formatIsoText(date, datePatterns[style]);
   }
 
+  function formatShortDate(date: LocalDate, today: LocalDate): string {
+    return formatDate(date, isSameYear(date, today) ? 'shortMonthDay' : 'medium');
+  }
+
   function formatDay(date: LocalDate, today: LocalDate, keyPrefix: 'day' | 'inlineDay'): string {
     const relativeDayKey = RELATIVE_DAY_KEYS.get(countDaysBetween(today, date));
-    if (relativeDayKey) {
-      return t(`${keyPrefix}.${relativeDayKey}`);
-    }
-    return formatDate(date, isSameYear(date, today) ? 'shortMonthDay' : 'medium');
+    return relativeDayKey ? t(`${keyPrefix}.${relativeDayKey}`) : formatShortDate(date, today);
   }
 
   function formatWeekday(weekday: Weekday, style: WeekdayStyle): string {
@@ -147,6 +150,7 @@ export function createFormatter(i18n: I18n, locale: FormatterLocale): Formatter 
     formatTime: time =>
       formatIsoText(`${REFERENCE_SUNDAY}T${time}`, uses24HourClock ? 'HH:mm' : 'h:mm A'),
     formatDate,
+    formatShortDate,
     formatRelativeDate: (date, today) => formatDay(date, today, 'day'),
     formatInlineRelativeDate: (date, today) => formatDay(date, today, 'inlineDay'),
     formatWeekday,

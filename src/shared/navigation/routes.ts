@@ -18,9 +18,14 @@ export type TabParamList = {
 export type RootStackParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  /** Without `medicineId` it creates a medicine. With `plannedVersionId` it edits that change. */
-  MedicineEditor: { medicineId: string; plannedVersionId?: string } | undefined;
+  /** Without `medicineId` it creates a medicine. */
+  MedicineEditor: { medicineId: string } | undefined;
+  /** The editor on a planned change, or on a new one. It opens above the medicine's own editor. */
+  ChangeEditor: { medicineId: string } & ({ plannedVersionId: string } | { plansChange: true });
   Supply: { medicineId: string };
+  MedicineList: undefined;
+  /** `medicineId` starts selected. */
+  PauseMedicines: { mode: 'pause' | 'resume'; medicineId?: string };
   History: undefined;
   Calendar: { date: LocalDate };
   DoseRecordEditor: { doseEventId: string; focusedField: 'amount' | 'note' };

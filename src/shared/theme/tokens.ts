@@ -3,7 +3,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32
 
 export const radius = { card: 28, control: 24, tile: 18, sheet: 28, full: 999 };
 
-export const sizes = { touchTarget: 48, largeControl: 52, shape: 44, addButton: 58, tabBar: 56 };
+export const sizes = { touchTarget: 48, largeControl: 52, shape: 44, tabBar: 56 };
 
 export const motion = {
   shortDurationMs: 150,

@@ -13,8 +13,20 @@ import { type ProgressBar } from '../../shared/ui/progress/ProgressBar';
 
 type BarProps = ComponentProps<typeof ProgressBar>;
 
-function findCourseBar(medicine: Medicine, today: LocalDate, { t }: Localization): BarProps | null {
-  const course = findCourseProgress(getVersionOnDate(medicine, today).schedule, today);
+function findCourseBar(
+  { medicine, remainingDoseCount }: MedicineOverview,
+  today: LocalDate,
+  { t }: Localization,
+): BarProps | null {
+  const { schedule } = getVersionOnDate(medicine, today);
+  const course = findCourseProgress(schedule, today);
+  if (course && schedule.courseLength && remainingDoseCount !== null) {
+    return {
+      label: t('medicineList:progress.course'),
+      value: t('medicineList:progress.dosesLeft', { count: remainingDoseCount }),
+      progress: 1 - remainingDoseCount / schedule.courseLength.count,
+    };
+  }
   return (
     course && {
       label: t('medicineList:progress.course'),
@@ -60,15 +72,16 @@ export function getSupplyBar(
 
 /** Only an active medicine makes progress. */
 export function listProgressBars(
-  { medicine, status, supply }: MedicineOverview,
+  overview: MedicineOverview,
   today: LocalDate,
   localization: Localization,
 ): BarProps[] {
+  const { medicine, status, supply } = overview;
   if (status !== 'active') {
     return [];
   }
   return compact([
-    findCourseBar(medicine, today, localization),
+    findCourseBar(overview, today, localization),
     findCycleBar(medicine, today, localization),
     supply && getSupplyBar(supply, today, localization),
   ]);

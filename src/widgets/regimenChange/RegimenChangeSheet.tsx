@@ -1,5 +1,4 @@
 import Bell from 'lucide-react-native/icons/bell';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
@@ -27,18 +26,21 @@ import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistor
 import { useLocalization } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { addDays } from '../../shared/time/localDate';
+import { useToday } from '../../shared/time/useClock';
 import { Notice } from '../../shared/ui/feedback/Notice';
 import { Icon } from '../../shared/ui/icons/Icon';
-import { DateRow } from '../../shared/ui/pickers/DateRow';
 import { ConfirmSheet } from '../../shared/ui/sheets/ConfirmSheet';
 import { Text } from '../../shared/ui/text/Text';
 import { RegimenComparison } from './RegimenComparison';
+import { ResumeDateRow } from './ResumeDateRow';
 import { SaveQuestions } from './SaveQuestions';
 import { StartChips } from './StartChips';
 
 export interface RegimenChangeSheetProps {
   /** A valid draft of a saved medicine. */
   draft: MedicineDraft;
+  /** Preselects tomorrow, or the earliest possible date after it, instead of now. */
+  startsLater?: boolean;
   onClose: () => void;
   onSaved: () => void;
 }
@@ -62,6 +64,7 @@ function getPreviousVersion(plan: SavePlan, previous: Medicine): RegimenVersion 
 /** Asks when a change, a pause or a resumption starts, shows what it will do, and saves it. */
 export function RegimenChangeSheet({
   draft,
+  startsLater = false,
   onClose,
   onSaved,
 }: RegimenChangeSheetProps): ReactNode {
@@ -69,7 +72,10 @@ export function RegimenChangeSheet({
   const localization = useLocalization();
   const styles = useStyles();
   const saveDraft = useCommand(saveMedicine);
-  const [choices, setChoices] = useState(NO_CHOICES);
+  const tomorrow = addDays(useToday(), 1);
+  const [choices, setChoices] = useState(
+    startsLater ? { ...NO_CHOICES, start: { localDate: tomorrow } } : NO_CHOICES,
+  );
   const plan = useSavePlan(draft, choices);
 
   // The answers concern particular doses, so other dates need new answers.
@@ -116,14 +122,10 @@ export function RegimenChangeSheet({
       )}
       {plan.kind === 'pause' && (
         <View style={styles.inset}>
-          <DateRow
-            icon={CalendarCheck}
-            title={t('resumeDate')}
-            placeholder={t('noResumeDate')}
+          <ResumeDateRow
             value={plan.resumeDate}
             minimumDate={addDays(plan.startDate ?? today, 1)}
             onChange={resumeDate => changeDates({ start: choices.start, resumeDate })}
-            onClear={() => changeDates({ start: choices.start, resumeDate: null })}
           />
         </View>
       )}

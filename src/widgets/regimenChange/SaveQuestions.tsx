@@ -10,12 +10,11 @@ import {
   type SaveChoices,
   type SavePlan,
 } from '../../features/doses/saving/savePlan';
-import { describeSteps } from '../../features/medicines/schedule/describeSchedule';
 import { useLocalization } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { RadioList } from '../../shared/ui/choices/RadioList';
 import { Notice } from '../../shared/ui/feedback/Notice';
-import { Text } from '../../shared/ui/text/Text';
+import { StepQuestion } from './StepQuestion';
 
 interface SaveQuestionsProps {
   plan: SavePlan;
@@ -36,19 +35,13 @@ export function SaveQuestions({ plan, choices, onChange }: SaveQuestionsProps): 
   return (
     <>
       {stepOptions && (
-        <View style={styles.question}>
-          <Text variant="bodyStrong">{t('stepQuestion')}</Text>
-          <RadioList
-            label={t('stepQuestion')}
-            options={stepOptions.map(({ steps, isInterrupted }, index) => ({
-              value: index,
-              label: describeSteps(steps.slice(0, 1), doseUnit, localization),
-              description: isInterrupted ? t('pausedStep') : undefined,
-            }))}
-            value={choices.stepIndex}
-            onChange={stepIndex => onChange({ stepIndex })}
-          />
-        </View>
+        <StepQuestion
+          title={t('stepQuestion')}
+          options={stepOptions}
+          doseUnit={doseUnit}
+          value={choices.stepIndex}
+          onChange={stepIndex => onChange({ stepIndex })}
+        />
       )}
       {firstDoseQuestion && (
         <View>

@@ -192,9 +192,10 @@ function amendVersion(history: RegimenHistory, context: EditContext): RegimenHis
   ]);
 }
 
-function continueTaper(
+/** Adds the version with which a taper continues after `pause`. */
+export function continueTaper(
   history: RegimenHistory,
-  { canBeTaken, time }: EditContext,
+  { canBeTaken, time }: Pick<EditContext, 'canBeTaken' | 'time'>,
   pause: Pause & { endDate: LocalDate },
   steps: TaperStep[],
 ): RegimenHistory {

@@ -32,6 +32,15 @@ export function useSavePlan(draft: MedicineDraft | null, choices = NO_CHOICES): 
   return data ?? null;
 }
 
+/** Stores the medicine and its events. Throws if a question of `plan` has no answer. */
+export function applySavePlan(database: Database, plan: SavePlan): void {
+  if (!plan.isComplete) {
+    throw new RefusalError('choiceRequired');
+  }
+  storeMedicine(database, plan.previous, plan.medicine);
+  applyDosePlan(database, plan.dosePlan);
+}
+
 /** Creates, edits, pauses or resumes a medicine together with its events, and returns its id. */
 export function applyMedicineDraft(
   database: Database,
@@ -40,11 +49,7 @@ export function applyMedicineDraft(
   time: CurrentTime,
 ): string {
   const plan = planMedicineSave(database, parseMedicineDraft(draft), choices, time);
-  if (!plan.isComplete) {
-    throw new RefusalError('choiceRequired');
-  }
-  storeMedicine(database, plan.previous, plan.medicine);
-  applyDosePlan(database, plan.dosePlan);
+  applySavePlan(database, plan);
   saveSupply(database, plan, draft);
   return plan.medicine.id;
 }

@@ -99,7 +99,7 @@ export function* iteratePendingDoses({
   medicine,
   events,
   time,
-}: SaveResult): Generator<DoseSnapshot, void> {
+}: Omit<SaveResult, 'dosePlan'>): Generator<DoseSnapshot, void> {
   const horizonDate = getHorizonDate(time.today);
   yield* events.filter(
     event => getDoseStatus(event, time.nowMs) === 'pending' && event.localDate <= horizonDate,

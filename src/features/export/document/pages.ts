@@ -16,11 +16,15 @@ const PIXELS_PER_POINT = 1.25;
 const PAGE_NUMBER_WIDTH = 140;
 /** Left empty on each page, for text that is taller than its estimate. */
 const RESERVED_HEIGHT = 24;
+/** Tried in this order. Below the last, the text would be too small to read. */
+const FITTED_SCALES = [1, 0.9, 0.8];
 
 /** `width` and `height` are those of a page's printable area, in CSS pixels. */
 export interface PageContext extends Localization {
   width: number;
   height: number;
+  /** The factor by which the page's content is printed smaller. */
+  scale: number;
 }
 
 /** A page break can fall between any two of `blocks`. A section without blocks is omitted. */
@@ -52,6 +56,7 @@ export function createPageContext(paperSize: PaperSize, localization: Localizati
     ...localization,
     width: (width - 2 * PAGE_MARGIN_PT) * PIXELS_PER_POINT,
     height: (height - 2 * PAGE_MARGIN_PT) * PIXELS_PER_POINT,
+    scale: 1,
   };
 }
 
@@ -90,23 +95,30 @@ function renderFragment({ section, content }: Fragment): Html {
   return html`<section>${section.frame?.render(content) ?? content}</section>`;
 }
 
-/** Returns a self-contained HTML document with one `article` for each printed page. */
-export function renderDocument(
-  { title, firstPageHeader, pageHeader, sections }: PagedDocument,
-  { t, formatter, width, height }: PageContext,
-): string {
-  const createHeader = (text: string): Block =>
-    createTextBlock([{ text, style: 'detail' }], width - PAGE_NUMBER_WIDTH);
-  const firstHeader = createHeader(firstPageHeader);
-  const laterHeader = createHeader(pageHeader);
-  const pages = paginateSections(
-    sections,
-    height - RESERVED_HEIGHT - Math.max(firstHeader.height, laterHeader.height),
+function createHeader(text: string, { width }: PageContext): Block {
+  return createTextBlock([{ text, style: 'detail' }], width - PAGE_NUMBER_WIDTH);
+}
+
+function paginateDocument(
+  { firstPageHeader, pageHeader, sections }: PagedDocument,
+  context: PageContext,
+): Fragment[][] {
+  const headerHeights = [firstPageHeader, pageHeader].map(
+    text => createHeader(text, context).height,
   );
+  return paginateSections(sections, context.height - RESERVED_HEIGHT - Math.max(...headerHeights));
+}
+
+/** Returns a self-contained HTML document with one `article` for each printed page. */
+export function renderDocument(pagedDocument: PagedDocument, context: PageContext): string {
+  const { title, firstPageHeader, pageHeader } = pagedDocument;
+  const { t, formatter, scale } = context;
+  const pages = paginateDocument(pagedDocument, context);
+
   const renderPage = (fragments: Fragment[], index: number): Html =>
     html`<article>
       <header>
-        ${(index === 0 ? firstHeader : laterHeader).content}
+        ${createHeader(index === 0 ? firstPageHeader : pageHeader, context).content}
         <p class="detail">
           ${t('report:pageNumber', { page: index + 1, pageCount: pages.length })}
         </p>
@@ -121,8 +133,26 @@ export function renderDocument(
         <title>${title}</title>
         ${DOCUMENT_STYLE}
       </head>
-      <body>
+      <body style="zoom: ${scale}">
         ${pages.map(renderPage)}
       </body>
     </html>`.markup;
+}
+
+/** Like `renderDocument`, scaled down if it then fits on one page. */
+export function renderFittedDocument(
+  createDocument: (context: PageContext) => PagedDocument,
+  context: PageContext,
+): string {
+  const { width, height } = context;
+  const scaledContexts = FITTED_SCALES.map(scale => ({
+    ...context,
+    scale,
+    width: width / scale,
+    height: height / scale,
+  }));
+  const fitsOnePage = (candidate: PageContext): boolean =>
+    paginateDocument(createDocument(candidate), candidate).length === 1;
+  const fittedContext = scaledContexts.find(fitsOnePage) ?? context;
+  return renderDocument(createDocument(fittedContext), fittedContext);
 }

@@ -11,7 +11,7 @@ export function readPatient(database: Database): Patient {
   return findProfile(database) ?? { name: '', birthDate: null, allergies: '' };
 }
 
-function describeBirthDate({ birthDate }: Patient, { t, formatter }: Localization): string {
+export function describeBirthDate({ birthDate }: Patient, { t, formatter }: Localization): string {
   return birthDate === null
     ? ''
     : t('report:birthDate', { date: formatter.formatDate(birthDate, 'medium') });

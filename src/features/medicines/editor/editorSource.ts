@@ -8,7 +8,7 @@ import type { ShapeColor } from '../../../shared/theme/shapeColors';
 import { SHAPE_NAMES } from '../../../shared/theme/shapeNames';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import type { LocalDate } from '../../../shared/time/localDate';
-import { DETAIL_FIELDS } from '../medicine';
+import { DETAIL_FIELDS, type Medicine } from '../medicine';
 import { getMedicine, listMedicineRecords } from '../medicineRepository';
 import { findPauseOnDate, getVersionOnDate, listPlannedVersions } from '../regimen/regimenHistory';
 import { findSupply } from '../supply/supplyRepository';
@@ -79,22 +79,36 @@ export interface EditorTarget {
   medicineId: string;
   /** Opens that planned change instead of the version in force. */
   plannedVersionId?: string;
+  /** Starts a further change from the last version, planned or not. */
+  plansChange?: boolean;
+}
+
+function selectVersion(
+  medicine: Medicine,
+  { plannedVersionId, plansChange }: EditorTarget,
+  today: LocalDate,
+): Pick<SavedMedicine, 'version' | 'editScope'> {
+  const currentVersion = getVersionOnDate(medicine, today);
+  const plannedVersions = listPlannedVersions(medicine, today);
+  if (plansChange) {
+    return { version: plannedVersions.at(-1) ?? currentVersion, editScope: 'newChange' };
+  }
+  const plannedVersion = plannedVersions.find(({ id }) => id === plannedVersionId);
+  return plannedVersion
+    ? { version: plannedVersion, editScope: 'plannedChange' }
+    : { version: currentVersion, editScope: 'medicine' };
 }
 
 function readSavedMedicine(
   database: Database,
-  { medicineId, plannedVersionId }: EditorTarget,
+  target: EditorTarget,
   today: LocalDate,
 ): SavedMedicine {
-  const medicine = getMedicine(database, medicineId, today);
-  const plannedVersion = listPlannedVersions(medicine, today).find(
-    ({ id }) => id === plannedVersionId,
-  );
+  const medicine = getMedicine(database, target.medicineId, today);
   return {
     ...medicine,
-    version: plannedVersion ?? getVersionOnDate(medicine, today),
-    isVersionPlanned: plannedVersion !== undefined,
-    supply: findSupply(database, medicineId),
+    ...selectVersion(medicine, target, today),
+    supply: findSupply(database, medicine.id),
   };
 }
 

@@ -41,8 +41,11 @@ export interface DoseTimeInput {
 export interface SavedMedicine extends Medicine {
   /** The version on which the editor was opened. */
   version: RegimenVersion;
-  /** Whether `version` is a planned change, which a save then replaces. */
-  isVersionPlanned: boolean;
+  /**
+   * `medicine` edits the version in force. `plannedChange` replaces a planned `version`, and
+   * `newChange` plans one after the last `version`.
+   */
+  editScope: 'medicine' | 'plannedChange' | 'newChange';
   supply: SupplyDraft | null;
 }
 

@@ -143,7 +143,7 @@ export function parseEditorValues(
     strength: values.strength.trim(),
     id: saved?.id ?? null,
     baseVersionId: saved?.version.id ?? null,
-    replacesBaseVersion: saved?.isVersionPlanned ?? false,
+    replacesBaseVersion: saved?.editScope === 'plannedChange',
     schedule: {
       ...pick(values, 'startDate', 'firstDoseTime', 'endDate'),
       ...amounts.result,

@@ -1,6 +1,7 @@
 import { getIn, useFormik } from 'formik';
+import isEqual from 'lodash/isEqual';
 import pickBy from 'lodash/pickBy';
-import { createContext, useState } from 'react';
+import { createContext, useEffectEvent, useLayoutEffect, useState } from 'react';
 
 import type { EditorSource } from '../../../features/medicines/editor/editorSource';
 import {
@@ -9,6 +10,7 @@ import {
   getStartDate,
 } from '../../../features/medicines/editor/editorValues';
 import type { EditorErrors } from '../../../features/medicines/editor/fieldReader';
+import { mergeEditorValues } from '../../../features/medicines/editor/mergeEditorValues';
 import { parseEditorValues } from '../../../features/medicines/editor/parseEditorValues';
 import type { MedicineDraft } from '../../../features/medicines/medicine';
 import { useLocalization } from '../../../shared/i18n/localization';
@@ -54,17 +56,21 @@ export function useEditorFormState(
 
   const formik = useFormik({
     initialValues,
-    enableReinitialize: true,
     validateOnChange: false,
     validateOnBlur: false,
     onSubmit: formValues =>
       submitDraft(parseEditorValues(formValues, saved, today, localization).draft),
   });
   const { values } = formik;
-  // `latestSource` is read again after each write. It must not replace values that the user edited.
-  if (source !== latestSource && !formik.dirty) {
+
+  // `latestSource` is read again after each write, such as one from the Overview segment.
+  const adoptLatestSource = useEffectEvent(() => {
     setSource(latestSource);
-  }
+    void formik.setValues(formValues =>
+      mergeEditorValues(formValues, initialValues, latestSource.initialValues),
+    );
+  });
+  useLayoutEffect(() => adoptLatestSource(), [latestSource]);
 
   // Validates during render instead of through Formik, since the preview needs the draft as well.
   const { draft, errors, errorsByGroup, isRegimenValid } = parseEditorValues(
@@ -110,7 +116,7 @@ export function useEditorFormState(
     validateSection: section => revealErrors(errorsByGroup[section]).isValid,
     submitForm,
     isSubmitting: formik.isSubmitting,
-    hasChanges: formik.dirty,
+    hasChanges: !isEqual(values, initialValues),
     closeEditor,
   };
 }

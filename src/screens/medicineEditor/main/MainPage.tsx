@@ -1,15 +1,17 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import type { ReactNode } from 'react';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatter } from '../../../shared/i18n/FormatterContext';
 import { Button } from '../../../shared/ui/buttons/Button';
+import { SegmentedControl } from '../../../shared/ui/choices/SegmentedControl';
 import { Notice } from '../../../shared/ui/feedback/Notice';
 import { useIsTextLarge } from '../../../shared/ui/layout/useIsTextLarge';
 import { useEditorForm } from '../form/editorForm';
 import { EditorPage } from '../form/EditorPage';
+import { OverviewCards } from '../overview/OverviewCards';
 import { ScheduleSummary } from '../preview/ScheduleSummary';
 import { UpcomingDoses } from '../preview/UpcomingDoses';
+import { ChangeNotice } from './ChangeNotice';
 import { DetailsCard } from './DetailsCard';
 import { NotesCard } from './NotesCard';
 import { OptionsCard } from './OptionsCard';
@@ -17,15 +19,36 @@ import { SavedMedicineActions } from './SavedMedicineActions';
 import { ScheduleCard } from './ScheduleCard';
 import { SupplyUsageNotice } from './SupplyUsageNotice';
 
-export function MainPage(): ReactNode {
-  const { t } = useTranslation('medicineEditor');
-  const { saved, submitForm, isSubmitting } = useEditorForm();
-  const { formatDate } = useFormatter();
-  const isTextLarge = useIsTextLarge();
+const SEGMENTS = ['details', 'overview'] as const;
 
+export function MainPage(): ReactNode {
+  const { t } = useTranslation(['medicineEditor', 'medicineOverview']);
+  const { saved, hasChanges, submitForm, isSubmitting } = useEditorForm();
+  const isTextLarge = useIsTextLarge();
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('details');
+  const title = saved?.name ?? t('newTitle');
+  const editsMedicine = saved?.editScope === 'medicine';
+  const segmentedControl = editsMedicine && (
+    <SegmentedControl
+      label={t('medicineOverview:segment.label')}
+      options={SEGMENTS.map(value => ({ value, label: t(`medicineOverview:segment.${value}`) }))}
+      value={segment}
+      onChange={setSegment}
+    />
+  );
+
+  if (editsMedicine && segment === 'overview') {
+    return (
+      <EditorPage title={title} footer={null}>
+        {segmentedControl}
+        {hasChanges && <Notice icon={PencilLine} message={t('medicineOverview:unsavedEdits')} />}
+        <OverviewCards medicineId={saved.id} />
+      </EditorPage>
+    );
+  }
   return (
     <EditorPage
-      title={t(saved === null ? 'newTitle' : 'editTitle')}
+      title={title}
       footer={
         <>
           {!isTextLarge && <ScheduleSummary />}
@@ -33,12 +56,8 @@ export function MainPage(): ReactNode {
         </>
       }
     >
-      {saved?.isVersionPlanned && (
-        <Notice
-          icon={CalendarClock}
-          message={t('plannedChange', { date: formatDate(saved.version.effectiveDate, 'long') })}
-        />
-      )}
+      {segmentedControl}
+      {saved && !editsMedicine && <ChangeNotice saved={saved} />}
       <DetailsCard />
       <SupplyUsageNotice />
       <ScheduleCard />
@@ -47,7 +66,7 @@ export function MainPage(): ReactNode {
       <NotesCard />
       <OptionsCard />
       <UpcomingDoses initialDayCount={3} />
-      {saved && !saved.isVersionPlanned && <SavedMedicineActions medicine={saved} />}
+      {editsMedicine && <SavedMedicineActions medicine={saved} />}
     </EditorPage>
   );
 }

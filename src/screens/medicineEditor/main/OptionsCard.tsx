@@ -1,12 +1,13 @@
 import CirclePlay from 'lucide-react-native/icons/circle-play';
-import { Card } from '../../../shared/ui/cards/Card';
 import type { ReactNode } from 'react';
-import { ReminderStyleRow } from '../../../widgets/reminders/ReminderStyleRow';
-import { SectionRow } from './SectionRow';
-import { SwitchRow } from '../../../shared/ui/rows/SwitchRow';
-import { hasDoseTimes } from '../../../features/medicines/editor/editorValues';
-import { useEditorForm } from '../form/editorForm';
 import { useTranslation } from 'react-i18next';
+
+import { hasDoseTimes } from '../../../features/medicines/editor/editorValues';
+import { Card } from '../../../shared/ui/cards/Card';
+import { SwitchRow } from '../../../shared/ui/rows/SwitchRow';
+import { ReminderStyleRow } from '../../../widgets/reminders/ReminderStyleRow';
+import { useEditorForm } from '../form/editorForm';
+import { SectionRow } from './SectionRow';
 
 export function OptionsCard(): ReactNode {
   const { t } = useTranslation('medicineEditor');
@@ -24,8 +25,13 @@ export function OptionsCard(): ReactNode {
         section="supply"
         value={t(values.isSupplyTracked ? 'supply.tracked' : 'supply.notTracked')}
       />
-      {hasDoseTimes(values) && (<ReminderStyleRow value={values.reminderStyle} onChange={reminderStyle => changeValues({ reminderStyle })} />)}
-      {!saved?.isVersionPlanned && (
+      {hasDoseTimes(values) && (
+        <ReminderStyleRow
+          value={values.reminderStyle}
+          onChange={reminderStyle => changeValues({ reminderStyle })}
+        />
+      )}
+      {(saved === null || saved.editScope === 'medicine') && (
         <SwitchRow
           icon={CirclePlay}
           title={t('active')}

@@ -2,7 +2,7 @@ import PackagePlus from 'lucide-react-native/icons/package-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMedicineOverviews } from '../../../features/doses/useMedicineOverviews';
+import { useMedicineOverviews } from '../../../features/doses/medicineOverviews';
 import { formatSupplyCount } from '../../../features/medicines/supply/supplyUnits';
 import { useFormatter } from '../../../shared/i18n/FormatterContext';
 import { useRootNavigation } from '../../../shared/navigation/routes';

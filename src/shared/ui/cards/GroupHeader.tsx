@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
 import type { Action } from '../buttons/Action';
+import { TextButton } from '../buttons/TextButton';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
@@ -13,12 +14,20 @@ export interface GroupHeaderProps {
   subtitle?: string;
   /** A text button at the end, such as "Take all". */
   action?: Action;
+  /** Not interactive: the headings of the rows' columns, for example. */
+  trailing?: ReactNode;
   /** Makes the titles a button that collapses the group. */
   onCollapse?: () => void;
 }
 
 /** The tinted top of a group. As a list item, it is followed by `GroupRow`s. */
-export function GroupHeader({ title, subtitle, action, onCollapse }: GroupHeaderProps): ReactNode {
+export function GroupHeader({
+  title,
+  subtitle,
+  action,
+  trailing,
+  onCollapse,
+}: GroupHeaderProps): ReactNode {
   const styles = useStyles();
 
   const titles = (
@@ -44,17 +53,8 @@ export function GroupHeader({ title, subtitle, action, onCollapse }: GroupHeader
       ) : (
         titles
       )}
-      {action && (
-        <Touchable
-          aria-label={action.accessibilityLabel}
-          onPress={action.onPress}
-          style={styles.action}
-        >
-          <Text variant="labelStrong" color="accent">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {trailing}
+      {action && <TextButton {...action} />}
     </View>
   );
 }
@@ -86,11 +86,5 @@ const useStyles = createStyleHook(({ colors, radius, sizes, spacing }) => ({
     justifyContent: 'space-between',
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
-  },
-  action: {
-    minHeight: sizes.touchTarget,
-    minWidth: sizes.touchTarget,
-    maxWidth: '100%',
-    justifyContent: 'center',
   },
 }));

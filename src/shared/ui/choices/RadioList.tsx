@@ -1,13 +1,11 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStyleHook } from '../../theme/createStyleHook';
 import { Touchable } from '../buttons/Touchable';
 import { DividedList } from '../cards/DividedList';
-import { Icon } from '../icons/Icon';
 import { RowContent } from '../rows/RowContent';
 import type { ChoiceOption, ChoiceProps, ChoiceValue } from './ChoiceProps';
+import { SelectionMark } from './SelectionMark';
 
 /** One row for each option, for a `Card` or a sheet. */
 export function RadioList<Value extends ChoiceValue>({
@@ -16,15 +14,8 @@ export function RadioList<Value extends ChoiceValue>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactNode {
-  const styles = useStyles();
-
   function renderOption(option: ChoiceOption<Value>): ReactNode {
     const isSelected = option.value === value;
-    const mark = (
-      <View style={[styles.mark, isSelected && styles.selectedMark]}>
-        {isSelected && <Icon icon={Check} color="onAccent" size={14} strokeWidth={3} />}
-      </View>
-    );
 
     return (
       <Touchable
@@ -41,7 +32,7 @@ export function RadioList<Value extends ChoiceValue>({
           icon={option.icon}
           description={option.description}
           isDisabled={option.isDisabled}
-          indicator={mark}
+          indicator={<SelectionMark isSelected={isSelected} />}
         />
       </Touchable>
     );
@@ -53,16 +44,3 @@ export function RadioList<Value extends ChoiceValue>({
     </View>
   );
 }
-
-const useStyles = createStyleHook(({ colors, radius }) => ({
-  mark: {
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1.5,
-    borderColor: colors.iconMuted,
-    borderRadius: radius.full,
-  },
-  selectedMark: { borderColor: colors.accent, backgroundColor: colors.accent },
-}));

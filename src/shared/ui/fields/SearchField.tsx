@@ -13,6 +13,7 @@ interface SearchFieldProps {
   onChangeText: (text: string) => void;
 }
 
+/** Takes the focus when it appears. */
 export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
 
@@ -25,6 +26,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
       icon={Search}
       value={value}
       onChangeText={onChangeText}
+      autoFocus
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

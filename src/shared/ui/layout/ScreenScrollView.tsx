@@ -21,8 +21,6 @@ export interface ScreenScrollViewProps extends Pick<ScrollViewProps, 'onScroll' 
   header?: ReactNode;
   /** Buttons that stay at the bottom, above the keyboard. */
   footer?: ReactNode;
-  /** Keeps the end of the content clear of a `FloatingAddButton`. */
-  hasAddButton?: boolean;
   scrollRef?: Ref<ScreenScrollViewRef>;
   /** Laid out in a column with the screen's gutter and gap. */
   children: ReactNode;
@@ -32,13 +30,12 @@ export interface ScreenScrollViewProps extends Pick<ScrollViewProps, 'onScroll' 
 export function ScreenScrollView({
   header,
   footer,
-  hasAddButton,
   scrollRef,
   children,
   ...scrollViewProps
 }: ScreenScrollViewProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const contentPadding = useContentPadding({ hasAddButton });
+  const contentPadding = useContentPadding();
   const styles = useStyles();
   const [footerHeight, setFooterHeight] = useState(0);
   const hasFooter = Boolean(footer);

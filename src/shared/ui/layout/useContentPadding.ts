@@ -2,24 +2,21 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 
 interface ContentPadding {
   paddingHorizontal: number;
   paddingBottom: number;
 }
 
-/** A list's `contentContainerStyle`: the gutter, and room for the home bar or the add button. */
-export function useContentPadding({
-  hasAddButton = false,
-}: { hasAddButton?: boolean } = {}): ContentPadding {
+/** A list's `contentContainerStyle`: the gutter, and room for the home bar. */
+export function useContentPadding(): ContentPadding {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const homeBarHeight = isAboveTabBar ? 0 : insets.bottom;
-  const addButtonHeight = hasAddButton ? sizes.addButton + spacing.lg : 0;
 
   return {
     paddingHorizontal: spacing.md,
-    paddingBottom: spacing.md + homeBarHeight + addButtonHeight,
+    paddingBottom: spacing.md + homeBarHeight,
   };
 }

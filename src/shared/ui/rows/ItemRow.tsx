@@ -21,6 +21,8 @@ interface ItemRowProps {
   note?: string | null;
   /** Not interactive: a `StatusChip` or a time. It moves under the texts when it does not fit. */
   trailing?: ReactNode;
+  /** Wraps long texts beside a narrow `trailing`, instead of moving that under them. */
+  wrapsTexts?: boolean;
   /** A control at the end, outside the row's own press area. */
   control?: ReactNode;
   /** Buttons or a `ProgressBar` under the texts, outside the row's own press area. */
@@ -37,6 +39,7 @@ export function ItemRow({
   subtitle,
   note,
   trailing,
+  wrapsTexts = false,
   control,
   footer,
   onPress,
@@ -64,7 +67,7 @@ export function ItemRow({
       {leading}
       <View style={!isTextLarge && styles.bodyInline}>
         <View style={styles.line}>
-          <View style={styles.texts}>
+          <View style={[styles.texts, wrapsTexts && !isTextLarge && styles.wrappingTexts]}>
             <Text variant="bodyStrong">{title}</Text>
             {subtitle ? (
               <Text variant="detail" color="textSecondary">
@@ -124,6 +127,7 @@ const useStyles = createStyleHook(({ sizes, spacing }) => ({
   // In a column, Yoga would grow it to the height of both lines and push the control out of the row.
   bodyInline: { flexGrow: 1, flexShrink: 1 },
   texts: { flexGrow: 1, maxWidth: '100%' },
+  wrappingTexts: { flexBasis: '60%' },
   control: { marginStart: 'auto', maxWidth: '100%' },
   stackedControl: { alignItems: 'flex-start', marginTop: -spacing.md, marginBottom: spacing.xs },
   note: { marginTop: -spacing.sm },

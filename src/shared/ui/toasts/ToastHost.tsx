@@ -11,8 +11,8 @@ import { ContentHiddenContext } from '../layout/ContentHiddenContext';
 import { deferErrorToast, TOAST_TYPE, type ToastOptions } from './showToast';
 import { ToastContent } from './ToastContent';
 
-/** Above the tab bar and the add button, which together are taller than a form's footer. */
-const BOTTOM_OFFSET = sizes.tabBar + spacing.lg + sizes.addButton + spacing.md;
+/** Above the tab bar, and above a form's footer of up to two buttons. */
+const BOTTOM_OFFSET = 2 * sizes.largeControl + 3 * spacing.sm + spacing.md;
 
 const TOAST_CONFIG: ToastConfig = {
   // The library keeps a hidden toast mounted, where screen readers would still find it.

@@ -1,0 +1,64 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useDatabaseQuery } from '../../../shared/database/useDatabaseQuery';
+import { RefusalError } from '../../../shared/errors/RefusalError';
+import type { Database } from '../../../shared/platform/DatabaseDriver';
+import type { CurrentTime } from '../../../shared/time/currentTime';
+import { createUnchangedDraft } from '../../medicines/medicine';
+import { listMedicinesByIds } from '../../medicines/medicineRepository';
+import { getVersionOnDate } from '../../medicines/regimen/regimenHistory';
+import { WHOLE_HISTORY } from '../../medicines/regimen/regimenRepository';
+import { applySavePlan } from '../saving/medicineSave';
+import { planEdit } from '../saving/planEdit';
+import { NO_CHOICES, type SaveChoices, type SavePlan } from '../saving/savePlan';
+
+export type PauseMode = 'pause' | 'resume';
+
+/** Pauses or resumes several medicines on the same dates. */
+export interface PauseRequest extends Pick<SaveChoices, 'start' | 'resumeDate'> {
+  mode: PauseMode;
+  medicineIds: string[];
+  /** By medicine id: an index into the `stepOptions` of that medicine's plan. */
+  stepIndexes: Record<string, number>;
+}
+
+/** One plan for each medicine that is not yet in the requested state. Writes nothing. */
+export function planPauseRequest(
+  database: Database,
+  { mode, medicineIds, start, resumeDate, stepIndexes }: PauseRequest,
+  time: CurrentTime,
+): SavePlan[] {
+  const plans = listMedicinesByIds(database, medicineIds, WHOLE_HISTORY).map(medicine => {
+    const version = getVersionOnDate(medicine, time.today);
+    // A plan neither reads nor writes the draft's `supply`.
+    const draft = createUnchangedDraft(medicine, version, null, time.today);
+    const choices = {
+      ...NO_CHOICES,
+      start,
+      resumeDate,
+      stepIndex: stepIndexes[medicine.id] ?? null,
+    };
+    return planEdit(database, medicine, { ...draft, isActive: mode === 'resume' }, choices, time);
+  });
+  return plans.filter(plan => plan.kind === mode);
+}
+
+export function usePausePlans(request: PauseRequest): UseQueryResult<SavePlan[]> {
+  return useDatabaseQuery(['doses', 'pausePlans', request], (database, time) =>
+    planPauseRequest(database, request, time),
+  );
+}
+
+export function applyPauseRequest(
+  database: Database,
+  request: PauseRequest,
+  time: CurrentTime,
+): void {
+  for (const plan of planPauseRequest(database, request, time)) {
+    // A plan drops a `resumeDate` that has arrived meanwhile, which would leave the pause endless.
+    if (plan.resumeDate !== request.resumeDate) {
+      throw new RefusalError('pastResumeDate');
+    }
+    applySavePlan(database, plan);
+  }
+}

@@ -1,0 +1,156 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import sortBy from 'lodash/sortBy';
+
+import { useDatabaseQuery } from '../../../shared/database/useDatabaseQuery';
+import type { Database } from '../../../shared/platform/DatabaseDriver';
+import type { CurrentTime } from '../../../shared/time/currentTime';
+import { addDays, getLaterDate, type LocalDate } from '../../../shared/time/localDate';
+import { toLocalDateTime } from '../../../shared/time/timeZone';
+import type { Medicine } from '../medicine';
+import { getMedicine } from '../medicineRepository';
+import { getLastDate } from '../schedule/courseEnd';
+import { type AnyVersion, listAmountOnlyVersions } from './medicineChanges';
+import type { Pause } from './regimen';
+import {
+  findPauseOnDate,
+  getVersionOnDate,
+  isInUseOnDate,
+  listPlannedVersions,
+} from './regimenHistory';
+import { WHOLE_HISTORY } from './regimenRepository';
+
+interface BaseEntry {
+  id: string;
+  localDate: LocalDate;
+  phase: 'planned' | 'current' | 'past';
+}
+
+interface VersionEntry extends BaseEntry {
+  kind: 'version';
+  version: AnyVersion;
+  /** Whether the medicine was added with this version, on `localDate`. */
+  isCreation: boolean;
+  /** Whether it can be edited and cancelled. One that belongs to a pause changes with that pause. */
+  isEditable: boolean;
+}
+
+interface PauseEntry extends BaseEntry {
+  kind: 'pause';
+  pause: Pause;
+}
+
+/** The `localDate` of an `end` is the last date of the course. */
+export type TimelineEntry = VersionEntry | PauseEntry | (BaseEntry & { kind: 'end' });
+
+interface Timeline {
+  /** Latest first. */
+  entries: TimelineEntry[];
+  hasEarlierEntries: boolean;
+}
+
+/** The latest dates up to `today` on which a version or a pause started, latest first. */
+function listEntryDates(
+  database: Database,
+  medicineId: string,
+  today: LocalDate,
+  maxCount: number,
+): LocalDate[] {
+  const rows = database.execute<{ startDate: LocalDate }>(
+    `SELECT startDate FROM medicine_pauses WHERE medicineId = ? AND startDate <= ?
+     UNION SELECT effectiveDate FROM regimen_versions WHERE medicineId = ? AND effectiveDate <= ?
+     UNION SELECT effectiveDate FROM amount_only_versions WHERE medicineId = ?
+     ORDER BY 1 DESC LIMIT ?`,
+    [medicineId, today, medicineId, today, medicineId, maxCount],
+  );
+  return rows.map(row => row.startDate);
+}
+
+function getPhase(localDate: LocalDate, isCurrent: boolean, today: LocalDate): BaseEntry['phase'] {
+  if (localDate > today) {
+    return 'planned';
+  }
+  return isCurrent ? 'current' : 'past';
+}
+
+function listVersionEntries(
+  medicine: Medicine,
+  versions: AnyVersion[],
+  { today, timeZone }: CurrentTime,
+): VersionEntry[] {
+  const currentVersion = isInUseOnDate(medicine, today) ? getVersionOnDate(medicine, today) : null;
+  const editableVersions = listPlannedVersions(medicine, today).filter(
+    ({ pauseId }) => pauseId === null,
+  );
+  const creationDate = toLocalDateTime(medicine.createdAt, timeZone).localDate;
+
+  return versions.map((version, index) => {
+    const { id, effectiveDate, schedule } = version;
+    const localDate = getLaterDate(effectiveDate, schedule?.startDate ?? effectiveDate);
+    return {
+      kind: 'version',
+      id,
+      localDate,
+      phase: getPhase(localDate, version === currentVersion, today),
+      version,
+      isCreation: index === 0 && localDate === creationDate,
+      isEditable: editableVersions.some(editableVersion => editableVersion.id === id),
+    };
+  });
+}
+
+function listPauseEntries(medicine: Medicine, today: LocalDate): PauseEntry[] {
+  return medicine.pauses.map(pause => ({
+    kind: 'pause',
+    id: pause.id,
+    localDate: pause.startDate,
+    phase: getPhase(pause.startDate, pause === findPauseOnDate(medicine, today), today),
+    pause,
+  }));
+}
+
+/** The end of the last version, and of each earlier one that the next doesn't follow at once. */
+function listEndEntries(versions: AnyVersion[], today: LocalDate): TimelineEntry[] {
+  return versions.flatMap((version, index) => {
+    const localDate = version.schedule === null ? version.endDate : getLastDate(version.schedule);
+    const nextDate = versions[index + 1]?.effectiveDate;
+    if (localDate === null || (nextDate !== undefined && nextDate <= addDays(localDate, 1))) {
+      return [];
+    }
+    return {
+      kind: 'end',
+      id: `${version.id}:end`,
+      localDate,
+      phase: getPhase(localDate, false, today),
+    };
+  });
+}
+
+/** Reads everything that is planned, and the entries of the latest `dateCount` dates up to today. */
+export function readTimeline(
+  database: Database,
+  time: CurrentTime,
+  medicineId: string,
+  dateCount: number,
+): Timeline {
+  const dates = listEntryDates(database, medicineId, time.today, dateCount + 1);
+  const omittedDate = dates[dateCount];
+  const fromDate = omittedDate === undefined ? WHOLE_HISTORY : addDays(omittedDate, 1);
+  const medicine = getMedicine(database, medicineId, fromDate);
+  const versions = [...listAmountOnlyVersions(database, medicine, fromDate), ...medicine.versions];
+  const entries = [
+    ...listVersionEntries(medicine, versions, time),
+    ...listPauseEntries(medicine, time.today),
+    ...listEndEntries(versions, time.today),
+  ].filter(entry => entry.localDate >= fromDate || entry.phase === 'current');
+
+  return {
+    entries: sortBy(entries, 'localDate').reverse(),
+    hasEarlierEntries: omittedDate !== undefined,
+  };
+}
+
+export function useTimeline(medicineId: string, dateCount: number): UseQueryResult<Timeline> {
+  return useDatabaseQuery(['doses', 'timeline', medicineId, dateCount], (database, time) =>
+    readTimeline(database, time, medicineId, dateCount),
+  );
+}

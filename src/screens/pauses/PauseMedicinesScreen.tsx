@@ -1,0 +1,40 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useMedicineOverviews } from '../../features/doses/medicineOverviews';
+import type { Medicine } from '../../features/medicines/medicine';
+import type { RootScreenProps } from '../../shared/navigation/routes';
+import { EmptyState } from '../../shared/ui/feedback/EmptyState';
+import { QueryView } from '../../shared/ui/feedback/QueryView';
+import { FormScreen } from '../../shared/ui/layout/FormScreen';
+import { PauseForm } from './PauseForm';
+
+export function PauseMedicinesScreen({
+  route,
+  navigation,
+}: RootScreenProps<'PauseMedicines'>): ReactNode {
+  const { t } = useTranslation(['pauses', 'common']);
+  const { mode, medicineId } = route.params;
+  const query = useMedicineOverviews();
+  const status = mode === 'pause' ? 'active' : 'paused';
+  // Kept from the first read, since a save changes each status before the screen has closed.
+  const [medicines, setMedicines] = useState<Medicine[] | null>(null);
+  if (medicines === null && query.data) {
+    setMedicines(
+      query.data.filter(overview => overview.status === status).map(overview => overview.medicine),
+    );
+  }
+
+  if (medicines?.length) {
+    return <PauseForm mode={mode} medicines={medicines} initialMedicineId={medicineId} />;
+  }
+  const closeAction = { label: t('common:close'), onPress: () => navigation.goBack() };
+  return (
+    <FormScreen title={t(`${mode}.title`)}>
+      <QueryView query={query}>
+        {() => <EmptyState icon={CirclePause} title={t(`${mode}.empty`)} action={closeAction} />}
+      </QueryView>
+    </FormScreen>
+  );
+}
