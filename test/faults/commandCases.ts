@@ -1,3 +1,5 @@
+import { savePauses, changePauseEnd } from '../../src/commands/medicines/savePauses';
+import { saveMedicineList } from '../../src/commands/export/saveMedicineList';
 import noop from 'lodash/noop';
 
 import {
@@ -94,6 +96,7 @@ const REPORT_RANGE = { startDate: '2027-02-01', endDate: '2027-02-02' };
 
 const getDueDose = app => getDose(app, '02-02 08:00');
 const getMedicineId = app => getDueDose(app).medicineId;
+const buildPauseRequest = app => ({ mode: 'pause', medicineIds: [getMedicineId(app)], start: 'now', resumeDate: null, stepIndexes: {} });
 const changeTimeZone = app => app.services.clock.setTimeZone('Europe/London');
 
 export const COMMAND_CASES: CommandCase[] = [
@@ -124,6 +127,16 @@ export const COMMAND_CASES: CommandCase[] = [
       const id = getMedicineId(app);
       await editMedicine(app, id, { ...SHORT_COURSE, doseAmount: 850 }, startOn('02-03'));
       return [id, getMedicine(app.database, id).versions[1].id];
+    },
+  },
+  { command: savePauses, arrange: app => [buildPauseRequest(app)] },
+  {
+    command: changePauseEnd,
+    async arrange(app) {
+      const medicineId = getMedicineId(app);
+      await savePauses(app.context, buildPauseRequest(app));
+      const pauseId = getMedicine(app.database, medicineId).pauses[0].id;
+      return [{ medicineId, pauseId, resumeDate: '2027-02-03', stepIndex: null }];
     },
   },
   {
@@ -283,6 +296,7 @@ export const COMMAND_CASES: CommandCase[] = [
     variant: kind,
     arrange: () => [kind, noop],
   })),
+  { command: saveMedicineList },
   {
     command: saveReport,
     arrange: () => [{ range: REPORT_RANGE, includesReadingsTable: true }, 'A4'],

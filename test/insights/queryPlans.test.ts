@@ -1,3 +1,4 @@
+import { listMedicineDays } from '../../src/features/insights/medicineDays';
 import { readTodayOverview } from '../../src/features/doses/today/todayOverview';
 import { readReportData } from '../../src/features/export/report/reportData';
 import { readDayDoses } from '../../src/features/insights/dayDoses';
@@ -17,6 +18,7 @@ it.each([
   ['a later page of one kind', database => listReadingPage(database, 'bp', buildReading())],
   ['a day', (database, time) => readDayDoses(database, time, time.today)],
   ['Today', readTodayOverview],
+  ['the days of a medicine', (database, time) => listMedicineDays(database, time, 'id', range)],
   ['adherence', (database, time) => readPeriodAdherence(database, time, range)],
   ['a trend', (database, time) => readPeriodReadings(database, time, { kindId: 'sugar' })],
   ['the report', (database, time) => readReportData(database, time, { range })],

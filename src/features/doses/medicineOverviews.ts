@@ -1,3 +1,4 @@
+import { isFinishedOnDate, findPauseOnDate, getVersionOnDate } from '../medicines/regimen/regimenHistory';
 import type { UseQueryResult } from '@tanstack/react-query';
 import findLast from 'lodash/findLast';
 import isEqual from 'lodash/isEqual';
@@ -11,8 +12,7 @@ import type { LocalDate } from '../../shared/time/localDate';
 import type { LocalDateTime } from '../../shared/time/timeZone';
 import type { Medicine } from '../medicines/medicine';
 import { listMedicines } from '../medicines/medicineRepository';
-import { findPauseOnDate, getVersionOnDate } from '../medicines/regimen/regimenHistory';
-import { getLastDate, hasCourseEnded } from '../medicines/schedule/courseEnd';
+import { getLastDate } from '../medicines/schedule/courseEnd';
 import { listSupplies, type Supply } from '../medicines/supply/supplyRepository';
 import { findNextDoseEvent } from './doseEventRepository';
 import { getFirstChangeableDate, getMissedCutoffMs } from './doseStatus';
@@ -44,8 +44,7 @@ function getMedicineStatus(
   hasNextDose: boolean,
   today: LocalDate,
 ): MedicineStatus {
-  const { schedule } = medicine.versions.at(-1) ?? medicine.versions[0];
-  if (hasCourseEnded(schedule, today) && !hasNextDose) {
+  if (isFinishedOnDate(medicine, today) && !hasNextDose) {
     return 'finished';
   }
   return findPauseOnDate(medicine, today) === null ? 'active' : 'paused';

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { startOn, getDose, editMedicine, addMedicine, describeHistory, takeDose } from '../../../test/support/doses';
 
 import { deleteRow, fillField, pressButton } from '../../../test/support/controls';
-import { addMedicine, describeHistory, takeDose } from '../../../test/support/doses';
 import { renderTab, startAppWithProfile } from '../../../test/support/renderApp';
 
 let app;
@@ -19,6 +19,11 @@ function listHeadings() {
   return screen.getAllByRole('heading').map(heading => heading.props.children);
 }
 
+async function searchFor(text) {
+  await pressButton('Search');
+  await fillField('Search', text);
+}
+
 it('groups the medicines by status', () => {
   expect(listHeadings()).toEqual(['Medicines', 'Active', 'Paused', 'Finished']);
 });
@@ -28,13 +33,51 @@ it('shows when a medicine is next due', () => {
 });
 
 it('finds a name typed without its accent', async () => {
-  await fillField('Search', 'LEVO');
+  await searchFor('LEVO');
 
   expect(listHeadings()).toEqual(['Medicines', 'Paused']);
 });
 
+it('shows every medicine again when the search is closed', async () => {
+  await searchFor('LEVO');
+
+  await pressButton('Close search');
+
+  expect(listHeadings()).toEqual(['Medicines', 'Active', 'Paused', 'Finished']);
+});
+
+it.each([
+  [{}, 'Tablet · 500 mg, twice a day'],
+  [{ strength: '81 mg', doseAmount: 1, doseUnit: 'tablet' }, ' 81 mg1 tablet, twice a day'],
+  [{ form: 'inhaler', doseAmount: 2, doseUnit: 'puff' }, 'Inhaler · 2 puffs, twice a day'],
+])('names the form of %j once', async (overrides, expectedText) => {
+  await act(() => addMedicine(app, { name: 'Other', ...overrides }));
+
+  expect(screen.getByRole('button', { name: /^Other/ })).toHaveTextContent(`Other${expectedText}Today8:00 AM`);
+});
+
+it.each([
+  [{ doseAmount: 850 }, startOn('02-08'), 'Changes on Feb 8'],
+  [{ isActive: false }, startOn('02-08'), 'Pauses on Feb 8'],
+  [{ isActive: false }, { resumeDate: '2027-02-08' }, 'Resumes on Feb 8'],
+])('after the edit %j with %j says "%s"', async (overrides, choices, expectedText) => {
+  const { medicineId } = getDose(app, '02-01 08:00');
+
+  await act(() => editMedicine(app, medicineId, overrides, choices));
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+it.each([5, 40])('counts what is left of a course of %i doses', async count => {
+  await act(() => addMedicine(app, { name: 'Cefalexin', courseLength: { unit: 'doses', count } }));
+
+  await act(() => takeDose(app, '02-01 08:00', 'Cefalexin'));
+
+  expect(screen.getByRole('progressbar', { name: 'Course' })).toHaveAccessibilityValue({ text: `${count - 1} doses left` });
+});
+
 it('says when no name matches', async () => {
-  await fillField('Search', 'aspirin');
+  await searchFor('aspirin');
 
   expect(listHeadings()).toEqual(['Medicines', 'No medicine matches “aspirin”']);
 });

@@ -1,3 +1,4 @@
+import { isFinishedOnDate, findPauseOnDate, getVersionOnDate, isInUseOnDate, listPlannedVersions } from '../../medicines/regimen/regimenHistory';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useDatabaseQuery } from '../../../shared/database/useDatabaseQuery';
@@ -8,12 +9,6 @@ import { START_OF_DAY } from '../../../shared/time/localTime';
 import type { Medicine } from '../../medicines/medicine';
 import { listMedicines } from '../../medicines/medicineRepository';
 import type { RegimenVersion } from '../../medicines/regimen/regimen';
-import {
-  findPauseOnDate,
-  getVersionOnDate,
-  isInUseOnDate,
-  listPlannedVersions,
-} from '../../medicines/regimen/regimenHistory';
 import { hasCourseEnded } from '../../medicines/schedule/courseEnd';
 import type { Schedule } from '../../medicines/schedule/schedule';
 import {
@@ -73,17 +68,18 @@ function getSectionKind(
   return dailyDoses.length > 0 ? 'daily' : 'varying';
 }
 
-/** Every medicine whose course has not ended. */
+function createEntry(medicine: Medicine, today: LocalDate): CurrentMedicine {
+  const currentVersion = getVersionOnDate(medicine, today);
+  const versions = [currentVersion, ...listPlannedVersions(medicine, today)];
+  const version = versions.find(({ schedule }) => !hasCourseEnded(schedule, today)) ?? currentVersion;
+  const entry = { medicine, version, dailyDoses: listDailyDoses(version.schedule, today) };
+  return { ...entry, sectionKind: getSectionKind(entry, today) };
+}
+
 export function readMedicineList(database: Database, { today }: CurrentTime): MedicineListData {
-  const medicines = listMedicines(database, today).flatMap(medicine => {
-    const versions = [getVersionOnDate(medicine, today), ...listPlannedVersions(medicine, today)];
-    const version = versions.find(({ schedule }) => !hasCourseEnded(schedule, today));
-    if (version === undefined) {
-      return [];
-    }
-    const entry = { medicine, version, dailyDoses: listDailyDoses(version.schedule, today) };
-    return { ...entry, sectionKind: getSectionKind(entry, today) };
-  });
+  const medicines = listMedicines(database, today)
+    .filter(medicine => !isFinishedOnDate(medicine, today))
+    .map(medicine => createEntry(medicine, today));
   return { patient: readPatient(database), today, medicines };
 }
 

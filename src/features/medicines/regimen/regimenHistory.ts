@@ -65,3 +65,17 @@ export function* iterateDoses(
     }
   }
 }
+
+/**
+ * Whether the last version's course is over on `date`. A taper whose steps ran out during a pause
+ * is not, since resuming asks which step comes next.
+ */
+export function isFinishedOnDate(history: RegimenHistory, date: LocalDate): boolean {
+  const { schedule } = history.versions.at(-1) ?? history.versions[0];
+  const pause = findPauseOnDate(history, date);
+  const isInterruptedTaper =
+    pause !== null &&
+    !hasCourseEnded(schedule, pause.startDate) &&
+    !hasCourseEnded({ ...schedule, stepsStart: null }, date);
+  return hasCourseEnded(schedule, date) && !isInterruptedTaper;
+}

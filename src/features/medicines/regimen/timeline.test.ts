@@ -1,0 +1,72 @@
+import { readTimeline } from './timeline';
+import { describeTimelineEntry } from './describeTimelineEntry';
+import { buildLocalization } from '../../../../test/builders/buildLocalization';
+import { TestApp } from '../../../../test/support/TestApp';
+import { addMedicine, editMedicine, startOn } from '../../../../test/support/doses';
+import releasedView from '../../../../test/migration/fixtures/schema-1.expected.json';
+import { createSchema1Device } from '../../../../test/migration/schema1Device';
+
+function describeTimeline(app, id, dateCount = 5) {
+  return readTimeline(app.database, app.time, id, dateCount).entries.map(entry => {
+    const { title, date, details } = describeTimelineEntry(entry, app.time.today, buildLocalization());
+    return [title, date, ...details].join(' | ');
+  });
+}
+
+describe('a medicine that changed on three days', () => {
+  const times = ['08:00'];
+  let app;
+  let id;
+
+  beforeEach(async () => {
+    app = await TestApp.start();
+    id = await addMedicine(app, { times });
+    for (const day of [3, 5, 7]) {
+      await app.openAt(`02-0${day} 07:00`);
+      await editMedicine(app, id, { times, doseAmount: day });
+    }
+  });
+
+  it('lists its versions, latest first', () => {
+    expect(describeTimeline(app, id)).toEqual([
+      '7 mg | since Feb 7 | Every day at 8:00 AM',
+      '5 mg | Feb 5 | Every day at 8:00 AM',
+      '3 mg | Feb 3 | Every day at 8:00 AM',
+      '500 mg | Feb 1 | Every day at 8:00 AM | Added to Doselight',
+    ]);
+  });
+
+  it('lists only the latest dates', () => {
+    expect(describeTimeline(app, id, 2)).toHaveLength(2);
+  });
+
+  it.each([
+    [3, true],
+    [4, false],
+  ])('with a dateCount of %i has hasEarlierEntries %s', (dateCount, expected) => {
+    expect(readTimeline(app.database, app.time, id, dateCount).hasEarlierEntries).toBe(expected);
+  });
+
+  it('lists the version in force under a later pause, beyond dateCount', async () => {
+    const choices = { ...startOn('02-08'), resumeDate: '2027-02-10' };
+    await editMedicine(app, id, { times, doseAmount: 7, isActive: false }, choices);
+
+    await app.openAt('02-12 07:00');
+
+    expect(describeTimeline(app, id, 1)).toEqual(['Paused | Feb 8 | Resumed on Feb 10', '7 mg | since Feb 7 | Every day at 8:00 AM']);
+  });
+
+  it('lists the last day of its course', async () => {
+    await editMedicine(app, id, { times, doseAmount: 7, endDate: '2027-02-20' });
+
+    expect(describeTimeline(app, id)[0]).toBe('Last day | Feb 20');
+  });
+});
+
+it('gives only the amount of a version from before the upgrade', async () => {
+  const app = await TestApp.startWithServices(await createSchema1Device());
+
+  const lines = releasedView.medicines.flatMap(({ id }) => describeTimeline(app, id));
+
+  expect(lines).toEqual([]);
+});
