@@ -1,10 +1,17 @@
-import { TestApp } from '../support/TestApp';
-import { savePauses, changePauseEnd } from '../../src/commands/medicines/savePauses';
-import { getMedicine } from '../../src/features/medicines/medicineRepository';
-import { addMedicine, describePendingDoses, startOn, describeHistory, describeToday, editMedicine } from '../support/doses';
-import { listPendingTimes, listDelivered, pressLastDelivered } from '../support/notifications';
-import { findSupply } from '../../src/features/medicines/supply/supplyRepository';
+import { changePauseEnd, savePauses } from '../../src/commands/medicines/savePauses';
 import { listMedicineOverviews } from '../../src/features/doses/medicineOverviews';
+import { getMedicine } from '../../src/features/medicines/medicineRepository';
+import { findSupply } from '../../src/features/medicines/supply/supplyRepository';
+import {
+  addMedicine,
+  describeHistory,
+  describePendingDoses,
+  describeToday,
+  editMedicine,
+  startOn,
+} from '../support/doses';
+import { listDelivered, listPendingTimes, pressLastDelivered } from '../support/notifications';
+import { TestApp } from '../support/TestApp';
 
 const TAPER = {
   name: 'Prednisone',
@@ -60,7 +67,9 @@ describe('pausing two medicines', () => {
     await app.advanceTo(`${resumeDay} 08:00`);
 
     const delivered = await listDelivered(app);
-    expect(delivered.map(event => [app.formatTime(event.triggerAt), event.doseEventIds.length])).toEqual([[`${resumeDay} 08:00`, 2]]);
+    expect(
+      delivered.map(event => [app.formatTime(event.triggerAt), event.doseEventIds.length]),
+    ).toEqual([[`${resumeDay} 08:00`, 2]]);
   });
 
   it('continues after Taken on the first notification beyond 14 days', async () => {
@@ -70,7 +79,10 @@ describe('pausing two medicines', () => {
 
     await pressLastDelivered(app, 'taken');
 
-    expect((await listPendingTimes(app, 'dose')).slice(0, 2)).toEqual(['03-15 20:00', '03-16 08:00']);
+    expect((await listPendingTimes(app, 'dose')).slice(0, 2)).toEqual([
+      '03-15 20:00',
+      '03-16 08:00',
+    ]);
   });
 
   it('has a renewal after the first day, for an end beyond 14 days', async () => {
@@ -90,7 +102,9 @@ describe('pausing two medicines', () => {
   it('pauses none while a taper among them has no step', async () => {
     const taperId = await addMedicine(app, TAPER);
 
-    await expect(pauseMedicines([...ids, taperId], { resumeDate: '2027-02-08' })).rejects.toMatchObject({ reason: 'choiceRequired' });
+    await expect(
+      pauseMedicines([...ids, taperId], { resumeDate: '2027-02-08' }),
+    ).rejects.toMatchObject({ reason: 'choiceRequired' });
 
     expect(app.database.execute('SELECT id FROM medicine_pauses')).toEqual([]);
   });
@@ -98,7 +112,9 @@ describe('pausing two medicines', () => {
   it('refuses a resumeDate that has arrived since it was picked', async () => {
     app.setClock('02-02 00:01');
 
-    await expect(pauseMedicines(ids, { resumeDate: '2027-02-02' })).rejects.toMatchObject({ reason: 'pastResumeDate' });
+    await expect(pauseMedicines(ids, { resumeDate: '2027-02-02' })).rejects.toMatchObject({
+      reason: 'pastResumeDate',
+    });
   });
 
   it('resumes both', async () => {
@@ -191,7 +207,9 @@ describe('changing the end of a pause', () => {
     await pauseMedicines([id], { resumeDate: '2027-02-03' });
     await app.openAt('02-03 07:00');
 
-    await expect(changeEnd(id, '2027-02-10')).rejects.toMatchObject({ reason: 'pauseNoLongerChangeable' });
+    await expect(changeEnd(id, '2027-02-10')).rejects.toMatchObject({
+      reason: 'pauseNoLongerChangeable',
+    });
   });
 });
 

@@ -1,9 +1,10 @@
 import times from 'lodash/times';
-import { startAppWithProfile } from '../support/renderApp';
+
 import { saveMedicineList } from '../../src/commands/export/saveMedicineList';
-import { addMedicine, editMedicine, startOn } from '../support/doses';
-import { listPrintedRows, getPrintedText, listPrintedPages } from '../support/printedDocument';
 import { readMedicineList } from '../../src/features/export/medicineList/currentMedicines';
+import { addMedicine, editMedicine, startOn } from '../support/doses';
+import { getPrintedText, listPrintedPages, listPrintedRows } from '../support/printedDocument';
+import { startAppWithProfile } from '../support/renderApp';
 
 let app;
 
@@ -46,13 +47,28 @@ it('groups more times by part of the day, with the times that differ', async () 
 });
 
 it('gives the next seven days of a taper', async () => {
-  const [, row] = await printRows({ steps: [40, 20].map(doseAmount => ({ doseAmount, dayCount: 2 })) });
+  const [, row] = await printRows({
+    steps: [40, 20].map(doseAmount => ({ doseAmount, dayCount: 2 })),
+  });
 
-  expect(row.split(' | ').slice(1)).toEqual(['2 × 40 mg', '2 × 40 mg', '2 × 20 mg', '2 × 20 mg', '–', '–', '–']);
+  expect(row.split(' | ').slice(1)).toEqual([
+    '2 × 40 mg',
+    '2 × 40 mg',
+    '2 × 20 mg',
+    '2 × 20 mg',
+    '–',
+    '–',
+    '–',
+  ]);
 });
 
 it('states a strength that changes within the seven days', async () => {
-  const medicine = { days: { kind: 'weekdays', weekdays: [1, 4] }, times: ['08:00'], doseAmount: 1, doseUnit: 'tablet' };
+  const medicine = {
+    days: { kind: 'weekdays', weekdays: [1, 4] },
+    times: ['08:00'],
+    doseAmount: 1,
+    doseUnit: 'tablet',
+  };
   const id = await addMedicine(app, { ...medicine, strength: '5 mg' });
   await editMedicine(app, id, { ...medicine, strength: '2 mg' }, startOn('02-03'));
 
@@ -100,7 +116,13 @@ it.each([
   [22, 1],
   [40, 2],
 ])('prints %i medicines on %i page(s)', async (medicineCount, expectedPageCount) => {
-  await printRows(...times(medicineCount, index => ({ name: `Medicine ${index}`, times: ['08:00'], reminderStyle: 'none' })));
+  await printRows(
+    ...times(medicineCount, index => ({
+      name: `Medicine ${index}`,
+      times: ['08:00'],
+      reminderStyle: 'none',
+    })),
+  );
 
   expect(listPrintedPages(await printList())).toHaveLength(expectedPageCount);
 });

@@ -1,5 +1,3 @@
-import { savePauses, changePauseEnd } from '../../src/commands/medicines/savePauses';
-import { saveMedicineList } from '../../src/commands/export/saveMedicineList';
 import noop from 'lodash/noop';
 
 import {
@@ -25,6 +23,7 @@ import { recordDoses, snoozeDoseUntil } from '../../src/commands/doses/recordDos
 import { refreshDoseEvents } from '../../src/commands/doses/refreshDoseEvents';
 import { eraseAllData } from '../../src/commands/erase/eraseAllData';
 import { exportCsv } from '../../src/commands/export/exportCsv';
+import { saveMedicineList } from '../../src/commands/export/saveMedicineList';
 import { saveReport } from '../../src/commands/export/saveReport';
 import {
   importReadings,
@@ -42,6 +41,7 @@ import {
   saveMedicine,
   submitMedicine,
 } from '../../src/commands/medicines/saveMedicine';
+import { changePauseEnd, savePauses } from '../../src/commands/medicines/savePauses';
 import { pickPhoto } from '../../src/commands/profile/pickPhoto';
 import { saveProfile } from '../../src/commands/profile/saveProfile';
 import {
@@ -96,7 +96,13 @@ const REPORT_RANGE = { startDate: '2027-02-01', endDate: '2027-02-02' };
 
 const getDueDose = app => getDose(app, '02-02 08:00');
 const getMedicineId = app => getDueDose(app).medicineId;
-const buildPauseRequest = app => ({ mode: 'pause', medicineIds: [getMedicineId(app)], start: 'now', resumeDate: null, stepIndexes: {} });
+const buildPauseRequest = app => ({
+  mode: 'pause',
+  medicineIds: [getMedicineId(app)],
+  start: 'now',
+  resumeDate: null,
+  stepIndexes: {},
+});
 const changeTimeZone = app => app.services.clock.setTimeZone('Europe/London');
 
 export const COMMAND_CASES: CommandCase[] = [

@@ -1,7 +1,7 @@
-import { listMedicineDays } from '../../src/features/insights/medicineDays';
 import { readTodayOverview } from '../../src/features/doses/today/todayOverview';
 import { readReportData } from '../../src/features/export/report/reportData';
 import { readDayDoses } from '../../src/features/insights/dayDoses';
+import { listMedicineDays } from '../../src/features/insights/medicineDays';
 import { readPeriodAdherence } from '../../src/features/insights/periodAdherence';
 import { readPeriodReadings } from '../../src/features/insights/periodReadings';
 import { listReadingPage } from '../../src/features/readings/readingPages';

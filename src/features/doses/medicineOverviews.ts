@@ -1,4 +1,3 @@
-import { isFinishedOnDate, findPauseOnDate, getVersionOnDate } from '../medicines/regimen/regimenHistory';
 import type { UseQueryResult } from '@tanstack/react-query';
 import findLast from 'lodash/findLast';
 import isEqual from 'lodash/isEqual';
@@ -12,6 +11,11 @@ import type { LocalDate } from '../../shared/time/localDate';
 import type { LocalDateTime } from '../../shared/time/timeZone';
 import type { Medicine } from '../medicines/medicine';
 import { listMedicines } from '../medicines/medicineRepository';
+import {
+  findPauseOnDate,
+  getVersionOnDate,
+  isFinishedOnDate,
+} from '../medicines/regimen/regimenHistory';
 import { getLastDate } from '../medicines/schedule/courseEnd';
 import { listSupplies, type Supply } from '../medicines/supply/supplyRepository';
 import { findNextDoseEvent } from './doseEventRepository';

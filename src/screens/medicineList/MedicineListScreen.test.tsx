@@ -1,7 +1,8 @@
-import { startAppWithProfile, renderTab } from '../../../test/support/renderApp';
-import { addMedicine } from '../../../test/support/doses';
+import { act, screen } from '@testing-library/react-native';
+
 import { pressButton } from '../../../test/support/controls';
-import { screen, act } from '@testing-library/react-native';
+import { addMedicine } from '../../../test/support/doses';
+import { renderTab, startAppWithProfile } from '../../../test/support/renderApp';
 import { saveProfile } from '../../commands/profile/saveProfile';
 
 let app;
@@ -24,7 +25,9 @@ it('saves a PDF on the paper of the region', async () => {
 
   await pressButton('Save PDF');
 
-  expect(app.services.pdfExporter.savedDocuments).toMatchObject([{ fileName: 'doselight-medicines-2027-02-01.pdf', paperSize: 'Letter' }]);
+  expect(app.services.pdfExporter.savedDocuments).toMatchObject([
+    { fileName: 'doselight-medicines-2027-02-01.pdf', paperSize: 'Letter' },
+  ]);
 });
 
 it('shows allergies that were saved while it is open', async () => {

@@ -1,3 +1,6 @@
+import { useToday } from '../../shared/time/useClock';
+import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
+import { formatMedicineName } from '../../shared/text/formatMedicineName';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,6 +23,7 @@ interface MedicineGroupsProps {
 export function MedicineGroups({ overviews }: MedicineGroupsProps): ReactNode {
   const { t } = useTranslation(['medicineList', 'pauses']);
   const navigation = useRootNavigation();
+  const today = useToday();
   const [medicineToDelete, setMedicineToDelete] = useState<Medicine | null>(null);
   const resumeAction = {
     label: t('pauses:resume.action'),
@@ -29,11 +33,13 @@ export function MedicineGroups({ overviews }: MedicineGroupsProps): ReactNode {
 
   function renderRow(overview: MedicineOverview): ReactNode {
     const { medicine } = overview;
+    const { strength } = getVersionOnDate(medicine, today);
+    const name = formatMedicineName({ name: medicine.name, strength });
     return (
       <SwipeToDeleteRow
         key={medicine.id}
         itemKey={medicine.id}
-        deleteLabel={t('delete.label', { name: medicine.name })}
+        deleteLabel={t('delete.label', { name })}
         onDelete={() => setMedicineToDelete(medicine)}
       >
         <MedicineRow overview={overview} />

@@ -1,7 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
-import { startOn, getDose, editMedicine, addMedicine, describeHistory, takeDose } from '../../../test/support/doses';
 
 import { deleteRow, fillField, pressButton } from '../../../test/support/controls';
+import {
+  addMedicine,
+  describeHistory,
+  editMedicine,
+  getDose,
+  startOn,
+  takeDose,
+} from '../../../test/support/doses';
 import { renderTab, startAppWithProfile } from '../../../test/support/renderApp';
 
 let app;
@@ -53,7 +60,9 @@ it.each([
 ])('names the form of %j once', async (overrides, expectedText) => {
   await act(() => addMedicine(app, { name: 'Other', ...overrides }));
 
-  expect(screen.getByRole('button', { name: /^Other/ })).toHaveTextContent(`Other${expectedText}Today8:00 AM`);
+  expect(screen.getByRole('button', { name: /^Other/ })).toHaveTextContent(
+    `Other${expectedText}Today8:00 AM`,
+  );
 });
 
 it.each([
@@ -73,7 +82,9 @@ it.each([5, 40])('counts what is left of a course of %i doses', async count => {
 
   await act(() => takeDose(app, '02-01 08:00', 'Cefalexin'));
 
-  expect(screen.getByRole('progressbar', { name: 'Course' })).toHaveAccessibilityValue({ text: `${count - 1} doses left` });
+  expect(screen.getByRole('progressbar', { name: 'Course' })).toHaveAccessibilityValue({
+    text: `${count - 1} doses left`,
+  });
 });
 
 it('says when no name matches', async () => {

@@ -1,9 +1,18 @@
-import { startAppWithProfile, renderTab, renderApp } from '../../../test/support/renderApp';
-import { addMedicine, describeToday, describePendingDoses } from '../../../test/support/doses';
-import { pressButton, pressControl, confirmPicker, pickValue } from '../../../test/support/controls';
 import { screen } from '@testing-library/react-native';
 
-const TAPER = { name: 'Prednisone', steps: [40, 20].map(doseAmount => ({ doseAmount, dayCount: 2 })) };
+import {
+  confirmPicker,
+  pickValue,
+  pressButton,
+  pressControl,
+} from '../../../test/support/controls';
+import { addMedicine, describePendingDoses, describeToday } from '../../../test/support/doses';
+import { renderApp, renderTab, startAppWithProfile } from '../../../test/support/renderApp';
+
+const TAPER = {
+  name: 'Prednisone',
+  steps: [40, 20].map(doseAmount => ({ doseAmount, dayCount: 2 })),
+};
 
 let app;
 

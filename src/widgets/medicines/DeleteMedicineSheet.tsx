@@ -1,3 +1,6 @@
+import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
+import { useToday } from '../../shared/time/useClock';
+import { formatMedicineName } from '../../shared/text/formatMedicineName';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,22 +11,24 @@ import { ConfirmSheet } from '../../shared/ui/sheets/ConfirmSheet';
 import { showToast } from '../../shared/ui/toasts/showToast';
 
 interface DeleteMedicineSheetProps {
-  medicine: Pick<Medicine, 'id' | 'name'>;
+  medicine: Medicine;
   onClose: () => void;
   onDeleted?: () => void;
 }
 
 /** Open while it is mounted. */
 export function DeleteMedicineSheet({
-  medicine: { id, name },
+  medicine,
   onClose,
   onDeleted,
 }: DeleteMedicineSheetProps): ReactNode {
   const { t } = useTranslation('medicineList');
   const runDelete = useCommand(deleteMedicine);
+  const { strength } = getVersionOnDate(medicine, useToday());
+  const name = formatMedicineName({ name: medicine.name, strength });
 
   async function confirmDelete(keepsHistory: boolean): Promise<void> {
-    if ((await runDelete(id, { keepsHistory })).isSuccess) {
+    if ((await runDelete(medicine.id, { keepsHistory })).isSuccess) {
       showToast({ message: t('delete.done', { name }) });
       onDeleted?.();
     }

@@ -1,4 +1,3 @@
-import { isFinishedOnDate, findPauseOnDate, getVersionOnDate, isInUseOnDate, listPlannedVersions } from '../../medicines/regimen/regimenHistory';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useDatabaseQuery } from '../../../shared/database/useDatabaseQuery';
@@ -9,6 +8,13 @@ import { START_OF_DAY } from '../../../shared/time/localTime';
 import type { Medicine } from '../../medicines/medicine';
 import { listMedicines } from '../../medicines/medicineRepository';
 import type { RegimenVersion } from '../../medicines/regimen/regimen';
+import {
+  findPauseOnDate,
+  getVersionOnDate,
+  isFinishedOnDate,
+  isInUseOnDate,
+  listPlannedVersions,
+} from '../../medicines/regimen/regimenHistory';
 import { hasCourseEnded } from '../../medicines/schedule/courseEnd';
 import type { Schedule } from '../../medicines/schedule/schedule';
 import {
@@ -71,7 +77,8 @@ function getSectionKind(
 function createEntry(medicine: Medicine, today: LocalDate): CurrentMedicine {
   const currentVersion = getVersionOnDate(medicine, today);
   const versions = [currentVersion, ...listPlannedVersions(medicine, today)];
-  const version = versions.find(({ schedule }) => !hasCourseEnded(schedule, today)) ?? currentVersion;
+  const version =
+    versions.find(({ schedule }) => !hasCourseEnded(schedule, today)) ?? currentVersion;
   const entry = { medicine, version, dailyDoses: listDailyDoses(version.schedule, today) };
   return { ...entry, sectionKind: getSectionKind(entry, today) };
 }

@@ -5,7 +5,10 @@ const initialValues = { name: 'Metformin', notes: '', doseAmount: 500, doseUnit:
 it('takes the latest value of a field that was not edited', () => {
   const values = { ...initialValues, notes: 'With food' };
 
-  const mergedValues = mergeEditorValues(values, initialValues, { ...initialValues, name: 'Glucophage' });
+  const mergedValues = mergeEditorValues(values, initialValues, {
+    ...initialValues,
+    name: 'Glucophage',
+  });
 
   expect(mergedValues).toMatchObject({ name: 'Glucophage', notes: 'With food' });
 });

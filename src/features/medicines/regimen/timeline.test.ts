@@ -1,14 +1,18 @@
-import { readTimeline } from './timeline';
-import { describeTimelineEntry } from './describeTimelineEntry';
 import { buildLocalization } from '../../../../test/builders/buildLocalization';
-import { TestApp } from '../../../../test/support/TestApp';
-import { addMedicine, editMedicine, startOn } from '../../../../test/support/doses';
 import releasedView from '../../../../test/migration/fixtures/schema-1.expected.json';
 import { createSchema1Device } from '../../../../test/migration/schema1Device';
+import { addMedicine, editMedicine, startOn } from '../../../../test/support/doses';
+import { TestApp } from '../../../../test/support/TestApp';
+import { describeTimelineEntry } from './describeTimelineEntry';
+import { readTimeline } from './timeline';
 
 function describeTimeline(app, id, dateCount = 5) {
   return readTimeline(app.database, app.time, id, dateCount).entries.map(entry => {
-    const { title, date, details } = describeTimelineEntry(entry, app.time.today, buildLocalization());
+    const { title, date, details } = describeTimelineEntry(
+      entry,
+      app.time.today,
+      buildLocalization(),
+    );
     return [title, date, ...details].join(' | ');
   });
 }
@@ -53,7 +57,10 @@ describe('a medicine that changed on three days', () => {
 
     await app.openAt('02-12 07:00');
 
-    expect(describeTimeline(app, id, 1)).toEqual(['Paused | Feb 8 | Resumed on Feb 10', '7 mg | since Feb 7 | Every day at 8:00 AM']);
+    expect(describeTimeline(app, id, 1)).toEqual([
+      'Paused | Feb 8 | Resumed on Feb 10',
+      '7 mg | since Feb 7 | Every day at 8:00 AM',
+    ]);
   });
 
   it('lists the last day of its course', async () => {
@@ -63,10 +70,22 @@ describe('a medicine that changed on three days', () => {
   });
 });
 
-it('gives only the amount of a version from before the upgrade', async () => {
-  const app = await TestApp.startWithServices(await createSchema1Device());
+describe('before the upgrade', () => {
+  async function describeUpgradedTimeline(namePrefix) {
+    const app = await TestApp.startWithServices(await createSchema1Device());
+    const { id } = releasedView.medicines.find(({ name }) => name.startsWith(namePrefix));
+    return describeTimeline(app, id, 100);
+  }
 
-  const lines = releasedView.medicines.flatMap(({ id }) => describeTimeline(app, id));
+  it('has only the amount of a version', async () => {
+    const lines = await describeUpgradedTimeline('Insulin');
 
-  expect(lines).toEqual([]);
+    expect(lines[1]).toBe('6–18 units | Feb 1 | Schedule not stored | Added to Doselight');
+  });
+
+  it('has one entry for an amount that stayed the same', async () => {
+    const lines = await describeUpgradedTimeline('Levo');
+
+    expect(lines.filter(line => line.includes('Schedule not stored'))).toHaveLength(1);
+  });
 });

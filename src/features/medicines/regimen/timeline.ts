@@ -1,4 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
 import sortBy from 'lodash/sortBy';
 
 import { useDatabaseQuery } from '../../../shared/database/useDatabaseQuery';
@@ -9,6 +11,7 @@ import { toLocalDateTime } from '../../../shared/time/timeZone';
 import type { Medicine } from '../medicine';
 import { getMedicine } from '../medicineRepository';
 import { getLastDate } from '../schedule/courseEnd';
+import type { AmountOnlyVersion } from './describeRegimenChange';
 import { type AnyVersion, listAmountOnlyVersions } from './medicineChanges';
 import type { Pause } from './regimen';
 import {
@@ -63,6 +66,14 @@ function listEntryDates(
     [medicineId, today, medicineId, today, medicineId, maxCount],
   );
   return rows.map(row => row.startDate);
+}
+
+/** Schema 1 also logged a moved reminder, which leaves a version that shows nothing new. */
+function omitRepeatedAmounts(versions: AmountOnlyVersion[]): AmountOnlyVersion[] {
+  const getValues = (version?: AmountOnlyVersion): unknown => omit(version, 'id', 'effectiveDate');
+  return versions.filter(
+    (version, index) => !isEqual(getValues(version), getValues(versions[index - 1])),
+  );
 }
 
 function getPhase(localDate: LocalDate, isCurrent: boolean, today: LocalDate): BaseEntry['phase'] {
@@ -136,7 +147,8 @@ export function readTimeline(
   const omittedDate = dates[dateCount];
   const fromDate = omittedDate === undefined ? WHOLE_HISTORY : addDays(omittedDate, 1);
   const medicine = getMedicine(database, medicineId, fromDate);
-  const versions = [...listAmountOnlyVersions(database, medicine, fromDate), ...medicine.versions];
+  const amountOnlyVersions = listAmountOnlyVersions(database, medicine, fromDate);
+  const versions = [...omitRepeatedAmounts(amountOnlyVersions), ...medicine.versions];
   const entries = [
     ...listVersionEntries(medicine, versions, time),
     ...listPauseEntries(medicine, time.today),

@@ -1,10 +1,18 @@
-import { startAppWithProfile, renderTab } from '../../../../test/support/renderApp';
-import { addMedicine, takeDoseOnTime, editMedicine, startOn } from '../../../../test/support/doses';
-import { pressButton, pressControl, fillField, pickValue } from '../../../../test/support/controls';
-import { getMedicine } from '../../../features/medicines/medicineRepository';
 import { screen } from '@testing-library/react-native';
 
-const LISINOPRIL = { name: 'Lisinopril', strength: '5 mg', doseAmount: 1, doseUnit: 'tablet', purpose: 'blood pressure', times: ['08:00'] };
+import { fillField, pickValue, pressButton, pressControl } from '../../../../test/support/controls';
+import { addMedicine, editMedicine, startOn, takeDoseOnTime } from '../../../../test/support/doses';
+import { renderTab, startAppWithProfile } from '../../../../test/support/renderApp';
+import { getMedicine } from '../../../features/medicines/medicineRepository';
+
+const LISINOPRIL = {
+  name: 'Lisinopril',
+  strength: '5 mg',
+  doseAmount: 1,
+  doseUnit: 'tablet',
+  purpose: 'blood pressure',
+  times: ['08:00'],
+};
 
 let app;
 let id;
@@ -33,7 +41,9 @@ async function saveStrength(strength) {
 }
 
 function describeVersions() {
-  return getMedicine(app.database, id).versions.map(version => `${version.effectiveDate.slice(5)} ${version.strength}`);
+  return getMedicine(app.database, id).versions.map(
+    version => `${version.effectiveDate.slice(5)} ${version.strength}`,
+  );
 }
 
 it('summarizes the regimen', async () => {
@@ -62,7 +72,9 @@ it('plans a change from tomorrow by default', async () => {
 
   await saveStrength('10 mg');
 
-  expect(await screen.findByRole('button', { name: 'Edit (Planned: 1 tablet of 10 mg, from Feb 4)' })).toBeVisible();
+  expect(
+    await screen.findByRole('button', { name: 'Edit (Planned: 1 tablet of 10 mg, from Feb 4)' }),
+  ).toBeVisible();
 });
 
 describe('with a planned change', () => {
