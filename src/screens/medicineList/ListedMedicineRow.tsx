@@ -27,7 +27,7 @@ interface ListedMedicineRowProps {
   columns: GridColumn[];
 }
 
-/** The first line of the details, which gives the bare amounts in the cells their meaning. */
+/** Gives the bare amounts in the cells their meaning. */
 function describeDosing(
   { medicine, version, sectionKind }: MedicineListRow,
   localization: Localization,
@@ -50,7 +50,7 @@ export function ListedMedicineRow({ row, columns }: ListedMedicineRowProps): Rea
   const { fontScale } = useWindowDimensions();
   const isTextLarge = useIsTextLarge();
   const styles = useStyles();
-  const { medicine, version, sectionKind, cells } = row;
+  const { medicine, version, sectionKind, cells, notes, remarks } = row;
   const doseLines = columns.flatMap(({ label }, index) =>
     (cells[index] ?? []).map(({ dose, time }) => `${time ?? label}: ${dose}`),
   );
@@ -66,13 +66,8 @@ export function ListedMedicineRow({ row, columns }: ListedMedicineRowProps): Rea
         <View style={styles.texts}>
           <MedicineName name={medicine.name} strength={version.strength} />
           <Text variant="detail" color="textSecondary">
-            {[...describeDosing(row, localization), ...row.notes].join(' · ')}
+            {describeDosing(row, localization).join(' · ')}
           </Text>
-          {row.remarks.map(remark => (
-            <Text key={remark} variant="label" color="accent">
-              {remark}
-            </Text>
-          ))}
           {isTextLarge && doseLines.length > 0 && (
             <Text variant="label">{doseLines.join('\n')}</Text>
           )}
@@ -87,6 +82,20 @@ export function ListedMedicineRow({ row, columns }: ListedMedicineRowProps): Rea
           <DoseGridCells columns={columns} cells={cells} />
         </View>
       )}
+      {notes.length + remarks.length > 0 && (
+        <View style={[styles.notes, !isTextLarge && styles.indented]}>
+          {notes !== '' && (
+            <Text variant="detail" color="textSecondary">
+              {notes}
+            </Text>
+          )}
+          {remarks.map(remark => (
+            <Text key={remark} variant="label" color="accent">
+              {remark}
+            </Text>
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -96,7 +105,7 @@ const useStyles = createStyleHook(({ spacing }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.xs,
+    columnGap: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
@@ -109,5 +118,7 @@ const useStyles = createStyleHook(({ spacing }) => ({
   },
   texts: { flex: 1 },
   timeGrid: { marginStart: 'auto' },
-  weekGrid: { width: '100%' },
+  weekGrid: { width: '100%', paddingVertical: spacing.xs },
+  notes: { width: '100%' },
+  indented: { paddingStart: SHAPE_SIZE + spacing.sm },
 }));

@@ -1,6 +1,3 @@
-import { useToday } from '../../shared/time/useClock';
-import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
-import { formatMedicineName } from '../../shared/text/formatMedicineName';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +7,10 @@ import {
   type MedicineStatus,
 } from '../../features/doses/medicineOverviews';
 import type { Medicine } from '../../features/medicines/medicine';
+import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
 import { useRootNavigation } from '../../shared/navigation/routes';
+import { formatMedicineName } from '../../shared/text/formatMedicineName';
+import { useToday } from '../../shared/time/useClock';
 import { GroupCard } from '../../shared/ui/cards/GroupCard';
 import { SwipeToDeleteRow } from '../../shared/ui/rows/SwipeToDeleteRow';
 import { DeleteMedicineSheet } from '../../widgets/medicines/DeleteMedicineSheet';

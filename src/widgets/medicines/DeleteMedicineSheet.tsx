@@ -1,12 +1,12 @@
-import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
-import { useToday } from '../../shared/time/useClock';
-import { formatMedicineName } from '../../shared/text/formatMedicineName';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { deleteMedicine } from '../../commands/medicines/deleteMedicine';
 import { useCommand } from '../../commands/useCommand';
 import type { Medicine } from '../../features/medicines/medicine';
+import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
+import { formatMedicineName } from '../../shared/text/formatMedicineName';
+import { useToday } from '../../shared/time/useClock';
 import { ConfirmSheet } from '../../shared/ui/sheets/ConfirmSheet';
 import { showToast } from '../../shared/ui/toasts/showToast';
 

@@ -24,9 +24,9 @@ export function NextDoseLabel({
   const today = useToday();
   const isTextLarge = useIsTextLarge();
   const styles = useStyles();
+  const { schedule } = getVersionOnDate(medicine, today);
 
   function getLines(): { caption: string; value?: string } {
-    const { schedule } = getVersionOnDate(medicine, today);
     const lastDate = getLastDate(schedule);
     if (status === 'finished' && lastDate !== null) {
       return { caption: t('ended'), value: formatRelativeDate(lastDate, today) };
@@ -35,12 +35,10 @@ export function NextDoseLabel({
       const caption = formatRelativeDate(nextDose.localDate, today);
       return { caption, value: formatTime(nextDose.localTime) };
     }
-    return {
-      caption: t(schedule.days.kind === 'asNeeded' ? 'asNeeded' : 'noMoreDoses'),
-    };
+    return { caption: t('noMoreDoses') };
   }
 
-  if (status === 'paused') {
+  if (status === 'paused' || (status === 'active' && schedule.days.kind === 'asNeeded')) {
     return null;
   }
   const { caption, value } = getLines();

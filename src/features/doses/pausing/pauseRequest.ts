@@ -8,6 +8,7 @@ import { createUnchangedDraft } from '../../medicines/medicine';
 import { listMedicinesByIds } from '../../medicines/medicineRepository';
 import { getVersionOnDate } from '../../medicines/regimen/regimenHistory';
 import { WHOLE_HISTORY } from '../../medicines/regimen/regimenRepository';
+import { updateSupply } from '../../medicines/supply/supplyRepository';
 import { applySavePlan } from '../saving/medicineSave';
 import { planEdit } from '../saving/planEdit';
 import { NO_CHOICES, type SaveChoices, type SavePlan } from '../saving/savePlan';
@@ -60,5 +61,9 @@ export function applyPauseRequest(
       throw new RefusalError('pastResumeDate');
     }
     applySavePlan(database, plan);
+    if (plan.kind === 'resume') {
+      // Plans the refill notification again, as resuming in the editor does.
+      updateSupply(database, { id: plan.medicine.id, refillNotificationAt: null });
+    }
   }
 }

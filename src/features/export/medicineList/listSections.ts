@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 import map from 'lodash/map';
 import uniqBy from 'lodash/uniqBy';
+import upperFirst from 'lodash/upperFirst';
 
 import type { Localization } from '../../../shared/i18n/localization';
 import {
@@ -38,8 +39,8 @@ export interface GridDose {
 }
 
 export interface MedicineListRow extends CurrentMedicine {
-  /** The purpose and the notes. */
-  notes: string[];
+  /** The purpose and the notes in one text. Empty without either. */
+  notes: string;
   remarks: string[];
   /** The doses of each column. */
   cells: GridDose[][];
@@ -141,9 +142,10 @@ export function listSections(
 
   function createRow(entry: CurrentMedicine): MedicineListRow {
     const { purpose, notes } = entry.medicine;
+    const purposeText = purpose && localization.t('medicineOverview:purpose', { purpose });
     return {
       ...entry,
-      notes: compact([purpose && localization.t('medicineOverview:purpose', { purpose }), notes]),
+      notes: upperFirst(compact([purposeText, notes]).join(' · ')),
       remarks: listRemarks(entry, week, localization),
       cells: grids[entry.sectionKind]?.listCells(entry) ?? [],
     };

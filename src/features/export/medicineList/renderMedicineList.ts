@@ -1,5 +1,4 @@
 import sumBy from 'lodash/sumBy';
-import upperFirst from 'lodash/upperFirst';
 
 import type { Localization } from '../../../shared/i18n/localization';
 import { formatMedicineName } from '../../../shared/text/formatMedicineName';
@@ -43,7 +42,7 @@ function describeName(
 }
 
 function describeNotes({ notes, remarks }: MedicineListRow): Paragraphs {
-  return [{ text: remarks.join('\n') }, { text: upperFirst(notes.join(' · ')), style: 'detail' }];
+  return [{ text: remarks.join('\n') }, { text: notes, style: 'detail' }];
 }
 
 function describeCell(doses: GridDose[]): Cell {

@@ -25,7 +25,9 @@ export function ShortcutRow({ shortcuts }: ShortcutRowProps): ReactNode {
           style={[styles.shortcut, !isTextLarge && styles.column]}
         >
           {!isTextLarge && <Icon icon={icon} color="accent" size={20} strokeWidth={2} />}
-          <Text variant="labelStrong" isCentered={isTextLarge}>{label}</Text>
+          <Text variant="labelStrong" isCentered={isTextLarge}>
+            {label}
+          </Text>
         </Touchable>
       ))}
     </View>
