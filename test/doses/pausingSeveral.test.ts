@@ -220,3 +220,13 @@ it('lists a taper as paused after its last date has passed in the pause', async 
 
   expect(listMedicineOverviews(app.database, app.time)[0].status).toBe('paused');
 });
+
+it('resumes a taper after its last date has passed in the pause', async () => {
+  const id = await addMedicine(app, TAPER);
+  await pauseMedicines([id]);
+  await app.openAt('02-10 07:00');
+
+  await pauseMedicines([id], { mode: 'resume', stepIndexes: { [id]: 1 } });
+
+  expect(describePendingDoses(app, 9)).toEqual(['02-10 09:00 20', '02-11 09:00 20']);
+});

@@ -10,8 +10,8 @@ import {
   describeRegimenDose,
   describeTiming,
 } from '../../medicines/regimen/describeRegimen';
-import { iterateDoses } from '../../medicines/regimen/regimenHistory';
-import { getLastDate, hasCourseEnded } from '../../medicines/schedule/courseEnd';
+import { getLastDateWithPauses, iterateDoses } from '../../medicines/regimen/regimenHistory';
+import { hasCourseEnded } from '../../medicines/schedule/courseEnd';
 import type { CurrentMedicine } from './currentMedicines';
 
 /** The dates that a reader must know: the start, the next dose after `week`, and what is planned. */
@@ -28,7 +28,7 @@ export function listRemarks(
     .slice(medicine.versions.indexOf(version) + 1)
     .filter(({ schedule, effectiveDate }) => !hasCourseEnded(schedule, effectiveDate));
   const startDate = getLaterDate(version.effectiveDate, version.schedule.startDate);
-  const lastDate = getLastDate((laterVersions.at(-1) ?? version).schedule);
+  const lastDate = getLastDateWithPauses(medicine, (laterVersions.at(-1) ?? version).schedule);
   const nextDose = sectionKind === 'varying' ? findFirst(iterateDoses(medicine, today)) : null;
 
   return compact([

@@ -2,8 +2,9 @@ import findLast from 'lodash/findLast';
 
 import { addDays, getLaterDate, type LocalDate } from '../../../shared/time/localDate';
 import { isBefore } from '../../../shared/time/timeZone';
-import { hasCourseEnded, isWithinCourse } from '../schedule/courseEnd';
+import { getLastDate, hasCourseEnded, isWithinCourse } from '../schedule/courseEnd';
 import { findDoseDay } from '../schedule/doseDays';
+import type { Schedule } from '../schedule/schedule';
 import { listScheduledDoses, type ScheduledDose } from '../schedule/scheduledDoses';
 import type { Pause, RegimenHistory, RegimenVersion } from './regimen';
 
@@ -67,15 +68,22 @@ export function* iterateDoses(
 }
 
 /**
- * Whether the last version's course is over on `date`. A taper whose steps ran out during a pause
- * is not, since resuming asks which step comes next.
+ * Like `getLastDate`, except that steps which run out during a pause don't end the course, since
+ * resuming asks which step comes next.
  */
+export function getLastDateWithPauses(
+  history: RegimenHistory,
+  schedule: Schedule,
+): LocalDate | null {
+  const lastDate = getLastDate(schedule);
+  const endsInPause = lastDate !== null && findPauseOnDate(history, lastDate) !== null;
+  return endsInPause ? getLastDate({ ...schedule, stepsStart: null }) : lastDate;
+}
+
+/** Whether the course of the last version ended before `date`. */
 export function isFinishedOnDate(history: RegimenHistory, date: LocalDate): boolean {
   const { schedule } = history.versions.at(-1) ?? history.versions[0];
-  const pause = findPauseOnDate(history, date);
-  const isInterruptedTaper =
-    pause !== null &&
-    !hasCourseEnded(schedule, pause.startDate) &&
-    !hasCourseEnded({ ...schedule, stepsStart: null }, date);
-  return hasCourseEnded(schedule, date) && !isInterruptedTaper;
+  const isPaused = findPauseOnDate(history, date) !== null;
+  const lastDate = isPaused ? getLastDateWithPauses(history, schedule) : getLastDate(schedule);
+  return lastDate !== null && lastDate < date;
 }

@@ -70,6 +70,16 @@ describe('a medicine that changed on three days', () => {
   });
 });
 
+it('has no last day in the pause of a taper', async () => {
+  const app = await TestApp.start();
+  const steps = [40, 20].map(doseAmount => ({ doseAmount, dayCount: 2 }));
+  const id = await addMedicine(app, { steps });
+
+  await editMedicine(app, id, { steps, isActive: false });
+
+  expect(describeTimeline(app, id)[0]).toBe('Paused | since Feb 1 | Until you resume');
+});
+
 describe('before the upgrade', () => {
   async function describeUpgradedTimeline(namePrefix) {
     const app = await TestApp.startWithServices(await createSchema1Device());

@@ -10,12 +10,12 @@ import { addDays, getLaterDate, type LocalDate } from '../../../shared/time/loca
 import { toLocalDateTime } from '../../../shared/time/timeZone';
 import type { Medicine } from '../medicine';
 import { getMedicine } from '../medicineRepository';
-import { getLastDate } from '../schedule/courseEnd';
 import type { AmountOnlyVersion } from './describeRegimenChange';
 import { type AnyVersion, listAmountOnlyVersions } from './medicineChanges';
 import type { Pause } from './regimen';
 import {
   findPauseOnDate,
+  getLastDateWithPauses,
   getVersionOnDate,
   isInUseOnDate,
   listPlannedVersions,
@@ -120,9 +120,16 @@ function listPauseEntries(medicine: Medicine, today: LocalDate): PauseEntry[] {
 }
 
 /** The end of the last version, and of each earlier one that the next doesn't follow at once. */
-function listEndEntries(versions: AnyVersion[], today: LocalDate): TimelineEntry[] {
+function listEndEntries(
+  medicine: Medicine,
+  versions: AnyVersion[],
+  today: LocalDate,
+): TimelineEntry[] {
   return versions.flatMap((version, index) => {
-    const localDate = version.schedule === null ? version.endDate : getLastDate(version.schedule);
+    const localDate =
+      version.schedule === null
+        ? version.endDate
+        : getLastDateWithPauses(medicine, version.schedule);
     const nextDate = versions[index + 1]?.effectiveDate;
     if (localDate === null || (nextDate !== undefined && nextDate <= addDays(localDate, 1))) {
       return [];
@@ -152,7 +159,7 @@ export function readTimeline(
   const entries = [
     ...listVersionEntries(medicine, versions, time),
     ...listPauseEntries(medicine, time.today),
-    ...listEndEntries(versions, time.today),
+    ...listEndEntries(medicine, versions, time.today),
   ].filter(entry => entry.localDate >= fromDate || entry.phase === 'current');
 
   return {
