@@ -20,13 +20,17 @@ import { ScheduleCard } from './ScheduleCard';
 import { SupplyUsageNotice } from './SupplyUsageNotice';
 
 const SEGMENTS = ['details', 'overview'] as const;
+/** The header does not scroll, so a longer name would leave little room for the form. */
+const MAX_TITLE_LENGTH = 20;
 
 export function MainPage(): ReactNode {
   const { t } = useTranslation(['medicineEditor', 'medicineOverview']);
   const { saved, hasChanges, submitForm, isSubmitting } = useEditorForm();
   const isTextLarge = useIsTextLarge();
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('details');
-  const title = saved?.name ?? t('newTitle');
+  const hasNameAsTitle = saved !== null && saved.name.length <= MAX_TITLE_LENGTH;
+  const genericTitle = t(saved === null ? 'newTitle' : 'editTitle');
+  const title = hasNameAsTitle ? saved.name : genericTitle;
   const editsMedicine = saved?.editScope === 'medicine';
   const segmentedControl = editsMedicine && (
     <SegmentedControl
@@ -42,7 +46,7 @@ export function MainPage(): ReactNode {
       <EditorPage title={title} footer={null}>
         {segmentedControl}
         {hasChanges && <Notice icon={PencilLine} message={t('medicineOverview:unsavedEdits')} />}
-        <OverviewCards medicineId={saved.id} />
+        <OverviewCards medicineId={saved.id} showsName={!hasNameAsTitle} />
       </EditorPage>
     );
   }

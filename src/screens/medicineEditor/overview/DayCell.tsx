@@ -14,6 +14,7 @@ import { getDayOfMonth } from '../../../shared/time/localDate';
 import { useToday } from '../../../shared/time/useClock';
 import { getImageAccessibilityProps } from '../../../shared/ui/graphics/getImageAccessibilityProps';
 import { Icon } from '../../../shared/ui/icons/Icon';
+import { useIsTextLarge } from '../../../shared/ui/layout/useIsTextLarge';
 import { Text } from '../../../shared/ui/text/Text';
 import { STATUS_APPEARANCE } from '../../../widgets/doses/DoseStatusChip';
 
@@ -29,6 +30,7 @@ export function DayCell({ day }: DayCellProps): ReactNode {
   const { t, formatter } = localization;
   const { colors } = useTheme();
   const today = useToday();
+  const isTextLarge = useIsTextLarge();
   const styles = useStyles();
   const status = getDayStatus(day);
   const isPlanned = status === 'pending' && day.localDate > today;
@@ -44,6 +46,7 @@ export function DayCell({ day }: DayCellProps): ReactNode {
       <View
         style={[
           styles.cell,
+          !isTextLarge && styles.inline,
           appearance && { backgroundColor: colors[background] },
           isPlanned && styles.planned,
         ]}
@@ -67,15 +70,13 @@ const useStyles = createStyleHook(({ colors }) => ({
   column: { flex: 1, padding: 2 },
   cell: {
     flexGrow: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: 1,
     paddingVertical: 5,
     borderRadius: 12,
   },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center' },
   planned: {
     paddingVertical: 4,
     borderWidth: 1,

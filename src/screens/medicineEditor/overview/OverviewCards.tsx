@@ -8,10 +8,12 @@ import { TimelineCard } from './TimelineCard';
 
 interface OverviewCardsProps {
   medicineId: string;
+  /** Set it if the screen's title is not the medicine's name. */
+  showsName: boolean;
 }
 
 /** Shows the stored medicine, without the editor's unsaved edits. */
-export function OverviewCards({ medicineId }: OverviewCardsProps): ReactNode {
+export function OverviewCards({ medicineId, showsName }: OverviewCardsProps): ReactNode {
   const query = useMedicineOverviews();
   const overview = query.data?.find(({ medicine }) => medicine.id === medicineId);
 
@@ -20,7 +22,7 @@ export function OverviewCards({ medicineId }: OverviewCardsProps): ReactNode {
       {() =>
         overview && (
           <>
-            <SummaryCard overview={overview} />
+            <SummaryCard overview={overview} showsName={showsName} />
             <RecentWeeksCard medicineId={medicineId} />
             <TimelineCard overview={overview} />
           </>

@@ -25,9 +25,10 @@ const SHAPE_SIZE = 60;
 
 interface SummaryCardProps {
   overview: MedicineOverview;
+  showsName: boolean;
 }
 
-export function SummaryCard({ overview }: SummaryCardProps): ReactNode {
+export function SummaryCard({ overview, showsName }: SummaryCardProps): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
   const navigation = useRootNavigation();
@@ -49,6 +50,7 @@ export function SummaryCard({ overview }: SummaryCardProps): ReactNode {
 
   return (
     <Card>
+      {showsName && <Text variant="heading">{medicine.name}</Text>}
       <View style={[styles.summary, !isTextLarge && styles.inline]}>
         <MedicineShape appearance={medicine} size={SHAPE_SIZE} />
         <View style={styles.texts}>

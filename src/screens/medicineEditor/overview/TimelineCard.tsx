@@ -35,7 +35,7 @@ export function TimelineCard({ overview: { medicine, status } }: TimelineCardPro
       {({ entries, hasEarlierEntries }) => (
         <Card style={styles.card}>
           <View style={styles.header}>
-            <Text role="heading" variant="bodyStrong">
+            <Text role="heading" variant="bodyStrong" style={styles.title}>
               {t('timeline.title')}
             </Text>
             {canPlanChange && (
@@ -70,15 +70,14 @@ export function TimelineCard({ overview: { medicine, status } }: TimelineCardPro
   );
 }
 
-const useStyles = createStyleHook(({ sizes, spacing }) => ({
+const useStyles = createStyleHook(({ spacing }) => ({
   card: { gap: 0, paddingVertical: spacing.xs, paddingHorizontal: spacing.xl },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
-    minHeight: sizes.touchTarget,
   },
+  title: { paddingVertical: spacing.md },
 }));
