@@ -26,8 +26,7 @@ function assertFirstDose({ sheet, choices }: Save, events: DoseEvent[]): void {
   const { changeDate, firstDoseQuestion, time } = sheet;
   const announcedDose = formatDose(findFirstDoseFrom(sheet, changeDate));
   const firstEvent = events.find(
-    event =>
-      isPending(event, time.nowMs) && (changeDate <= time.today || event.localDate >= changeDate),
+    event => isPending(event, time.nowMs) && event.localDate >= changeDate,
   );
   // A first dose beyond the horizon has no event yet. `assertAnnouncedDoseExists` checks it later.
   if (firstEvent) {

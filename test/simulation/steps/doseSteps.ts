@@ -29,7 +29,6 @@ function rememberResolution(
   dose: DoseEvent,
   resolution: DoseResolution | null,
 ): void {
-  simulation.snoozes.delete(dose.id);
   if (resolution === null) {
     // The changes since the record now apply to the dose, and may remove it.
     simulation.allowRemoval(({ id }) => id === dose.id);
