@@ -169,3 +169,13 @@ describe('resuming a taper that was paused after the first day of its second ste
     expect(describePendingDoses(app, 9).at(-1)).toBe('02-22 08:00 20');
   });
 });
+
+it('begins a counted course that was added as inactive when it is resumed', async () => {
+  const course = { courseLength: { unit: 'doses', count: 2 } };
+  const id = await addMedicine(app, { ...course, isActive: false });
+  await app.openAt('02-10 12:00');
+
+  await editMedicine(app, id, course);
+
+  expect(describePendingDoses(app, 3)).toEqual(['02-10 20:00 500', '02-11 08:00 500']);
+});

@@ -15,7 +15,12 @@ import type { StoredDoses } from '../scheduling/planDoseEvents';
 import { type EditContext, type EditedHistory, editHistory, type HistoryEdit } from './editHistory';
 import { readEditContext } from './readEditContext';
 import { createSaveResult, type SaveChoices, type SavePlan, type SaveResult } from './savePlan';
-import { findFirstDoseQuestion, findFirstPausedDose, findStepOptions } from './saveQuestions';
+import {
+  findFirstDoseFrom,
+  findFirstDoseQuestion,
+  findFirstPausedDose,
+  findStepOptions,
+} from './saveQuestions';
 
 type EditResult = SaveResult & Omit<EditedHistory, 'history'> & { edit: HistoryEdit };
 
@@ -49,13 +54,14 @@ function listClearedRanges(
 }
 
 /** Shortly after midnight, a change that starts now can also concern a dose of yesterday. */
-function canIncludeYesterday({ medicine, intent, time }: EditContext): boolean {
+function canIncludeYesterday({ medicine, draft, intent, time }: EditContext): boolean {
   const { localDate } = toLocalDateTime(getMissedCutoffMs(time.nowMs), time.timeZone);
-  return (
-    localDate < time.today &&
-    intent.pickedStartDate !== time.today &&
-    getVersionOnDate(medicine, time.today).effectiveDate < time.today
-  );
+  const { effectiveDate, schedule } = getVersionOnDate(medicine, time.today);
+  const isNewCycle = draft.schedule.days.kind === 'cycle' && schedule.days.kind !== 'cycle';
+  const regimenStartsToday =
+    intent.changesRegimen &&
+    (isNewCycle || intent.pickedStartDate === time.today || effectiveDate >= time.today);
+  return localDate < time.today && !regimenStartsToday;
 }
 
 function changesYesterday({ dosePlan, time }: SaveResult): boolean {
@@ -116,13 +122,18 @@ export function planEdit(
     result = evaluateEdit({ ...result.edit, remainingSteps });
   }
 
-  const firstDoseQuestion =
+  let firstDoseQuestion =
     intent.changesRegimen && intent.kind !== 'immediate'
       ? findFirstDoseQuestion(result, stored, result.changeDate)
       : null;
-  if (firstDoseQuestion && choices.firstDose === 'following') {
+  if (firstDoseQuestion) {
     const firstDose = pick(firstDoseQuestion.following, 'localDate', 'localTime');
-    result = evaluateEdit({ ...result.edit, firstDose });
+    const laterResult = evaluateEdit({ ...result.edit, firstDose });
+    // A new taper that begins with the following dose gives it the amount of the first step.
+    const following =
+      findFirstDoseFrom(laterResult, result.changeDate) ?? firstDoseQuestion.following;
+    firstDoseQuestion = { ...firstDoseQuestion, following };
+    result = choices.firstDose === 'following' ? laterResult : result;
   }
 
   return {

@@ -105,13 +105,24 @@ export function getSaveIntent(
     defaultDate: today,
     dateBounds: null,
   };
-  const isPaused = findPauseOnDate(medicine, today) !== null;
-  if (!isPaused && !draft.isActive) {
+  const pause = findPauseOnDate(medicine, today);
+  if (pause === null && !draft.isActive) {
     return { ...intent, kind: 'pause', dateBounds: {} };
   }
-  if (isPaused && draft.isActive) {
+  if (pause !== null && draft.isActive) {
     const defaultDate = futureStartDate ?? today;
-    return { ...intent, kind: 'resume', defaultDate, dateBounds: { minimumDate: today } };
+    // A counted course that was paused before its first dose begins when it is resumed.
+    const beginsCourse =
+      !hasTakenDose &&
+      (baseVersion.schedule.countStart?.localDate ?? '') >= pause.startDate &&
+      getCourseStartDate(baseVersion.schedule) <= today;
+    return {
+      ...intent,
+      ...(beginsCourse && { changesRegimen: true, pickedStartDate: pickedStartDate ?? today }),
+      kind: 'resume',
+      defaultDate,
+      dateBounds: { minimumDate: today },
+    };
   }
   if (medicine.versions[0].effectiveDate > today && !isBasePlanned) {
     return intent;

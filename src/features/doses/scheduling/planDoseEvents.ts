@@ -78,13 +78,23 @@ function createRecordedDoseTest(stored: StoredDoses): (dose: DoseKey) => boolean
   return dose => identities.has(getDoseIdentity(dose)) || identities.has(getTimeIdentity(dose));
 }
 
-/** Tests whether a dose is neither resolved, deleted nor missed. */
+/** A snoozed dose follows like a pending one, since a notification is about to ask for it again. */
+function isMissed({ scheduledAt, isEarlier, snoozedUntil }: DoseSnapshot, nowMs: number): boolean {
+  return scheduledAt <= getMissedCutoffMs(nowMs) && !isEarlier && (snoozedUntil ?? nowMs) <= nowMs;
+}
+
+/** Tests whether a dose would be neither resolved, deleted nor missed after a change. */
 export function createAvailableDoseTest(
   stored: StoredDoses,
   { nowMs, timeZone }: CurrentTime,
 ): (dose: DoseKey) => boolean {
   const isRecorded = createRecordedDoseTest(stored);
-  return dose => toInstant(dose, timeZone) > getMissedCutoffMs(nowMs) && !isRecorded(dose);
+  const missedEvents = stored.events.filter(event => isMissed(event, nowMs));
+  const missedIdentities = new Set(missedEvents.map(getDoseIdentity));
+  return dose => {
+    const cutoffMs = missedIdentities.has(getDoseIdentity(dose)) ? nowMs : getMissedCutoffMs(nowMs);
+    return toInstant(dose, timeZone) > cutoffMs && !isRecorded(dose);
+  };
 }
 
 export function createSnapshot(
@@ -133,9 +143,7 @@ function followRegimen(
   if (dose === null) {
     return expected && !isPast(expected) ? expected : null;
   }
-  // A snoozed dose follows like a pending one, since a notification is about to ask for it again.
-  const isMissed = isPast(dose) && !dose.isEarlier && (dose.snoozedUntil ?? nowMs) <= nowMs;
-  if (isMissed) {
+  if (isMissed(dose, nowMs)) {
     return expected && expected.scheduledAt > nowMs ? expected : dose;
   }
   if (expected === null) {

@@ -1,8 +1,10 @@
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 
+import { START_OF_DAY } from '../../../shared/time/localTime';
+import { isBefore, type LocalDateTime } from '../../../shared/time/timeZone';
 import type { DoseTime } from '../schedule/schedule';
-import type { Regimen } from './regimen';
+import type { Regimen, RegimenVersion } from './regimen';
 
 /** Returns the regimen from which the field that `getField` reads is taken. */
 type SourcePicker = (getField: (regimen: Regimen) => unknown) => Regimen;
@@ -29,6 +31,23 @@ function mergeDoseTimes(doseSource: Regimen, pickSource: SourcePicker): DoseTime
       .find(amount => amount !== null);
     return { ...doseTime, doseAmount: doseAmount ?? null };
   });
+}
+
+/** The time of a course's start follows the dose times, so it is carried apart from the date. */
+function mergeStartTime(
+  field: 'stepsStart' | 'countStart',
+  dateSource: Regimen,
+  pickSource: SourcePicker,
+): LocalDateTime | null {
+  const start = dateSource.schedule[field];
+  const movedStart = pickSource(({ schedule }) => schedule[field]).schedule[field];
+  return movedStart?.localDate === start?.localDate ? movedStart : start;
+}
+
+function mergeStepsStart({ schedule }: Regimen, pickSource: SourcePicker): LocalDateTime | null {
+  const dateSource = pickSource(regimen => regimen.schedule.stepsStart?.localDate);
+  const start = mergeStartTime('stepsStart', dateSource, pickSource) ?? schedule.stepsStart;
+  return schedule.amounts.kind === 'steps' ? start : null;
 }
 
 function isConsistent({ schedule: { days, amounts, doseTimes } }: Regimen): boolean {
@@ -59,8 +78,12 @@ export function carryChange<Own extends Regimen>(own: Own, base: Regimen, change
   const doseSource = pickSource(({ doseUnit, schedule }) => [
     doseUnit,
     schedule.amounts,
-    schedule.stepsStart,
     schedule.doseTimes.flatMap(doseTime => doseTime.doseAmount ?? []),
+  ]);
+  const endSource = pickSource(({ schedule }) => [
+    schedule.endDate,
+    schedule.courseLength,
+    schedule.countStart?.localDate,
   ]);
   const supplySource = pickSource(regimen => regimen.amountPerSupplyUnit);
   const merged = {
@@ -70,12 +93,28 @@ export function carryChange<Own extends Regimen>(own: Own, base: Regimen, change
     amountPerSupplyUnit: (supplySource.doseUnit === doseSource.doseUnit ? supplySource : doseSource)
       .amountPerSupplyUnit,
     schedule: {
-      ...pick(doseSource.schedule, 'amounts', 'stepsStart'),
+      amounts: doseSource.schedule.amounts,
+      stepsStart: mergeStepsStart(doseSource, pickSource),
       ...pickFields('days', 'anchorDate'),
       ...pickFields('startDate'),
-      ...pickFields('endDate', 'courseLength', 'countStart'),
+      ...pick(endSource.schedule, 'endDate', 'courseLength'),
+      countStart: mergeStartTime('countStart', endSource, pickSource),
       doseTimes: mergeDoseTimes(doseSource, pickSource),
     },
   };
   return isConsistent(merged) ? merged : own;
+}
+
+/** Like `carryChange`: a newly chosen first dose also holds in a version that starts before it. */
+export function carryFirstDose(
+  own: RegimenVersion,
+  base: RegimenVersion,
+  { firstDose }: RegimenVersion,
+): LocalDateTime | null {
+  if (isEqual(firstDose, base.firstDose)) {
+    return own.firstDose;
+  }
+  const ownChoice = isEqual(own.firstDose, base.firstDose) ? null : own.firstDose;
+  const ownStart = ownChoice ?? { localDate: own.effectiveDate, localTime: START_OF_DAY };
+  return firstDose !== null && isBefore(ownStart, firstDose) ? firstDose : ownChoice;
 }

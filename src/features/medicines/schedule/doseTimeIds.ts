@@ -35,6 +35,18 @@ function crossesMidnight(move: TimeMove): boolean {
   return MINUTES_PER_DAY - getDistanceWithinDay(move) <= MAX_MIDNIGHT_MOVE_MINUTES;
 }
 
+/** A move across midnight continues no time, unless it returns to one that was left there. */
+function findContinuedTime(
+  move: TimeMove,
+  unpairedTimes: PreviousTime[],
+): PreviousTime | undefined {
+  return crossesMidnight(move)
+    ? unpairedTimes.find(previous =>
+        crossesMidnight({ previous, localTime: move.previous.localTime }),
+      )
+    : move.previous;
+}
+
 function listPossibleMoves(previousTimes: PreviousTime[], localTimes: LocalTime[]): TimeMove[] {
   return previousTimes.flatMap(previous => localTimes.map(localTime => ({ previous, localTime })));
 }
@@ -72,7 +84,8 @@ const pairInOrder: PairingRule = (previousTimes, localTimes) => {
 
 /**
  * Gives each time the id of the previous time that it continues, or else a new id. Where an id
- * repeats in `previousTimes`, its first entry counts. Returns chronological order.
+ * repeats in `previousTimes`, the entry whose time is added again counts, or else the first.
+ * Returns chronological order.
  */
 export function assignDoseTimeIds(
   drafts: DoseTimeDraft[],
@@ -81,27 +94,40 @@ export function assignDoseTimeIds(
   const sortedDrafts = sortBy(drafts, draft => draft.localTime);
   const draftIdByTime = new Map(drafts.map(({ localTime, id }) => [localTime, id]));
 
+  const isAddedAgain = ({ localTime }: PreviousTime): boolean =>
+    draftIdByTime.get(localTime) === null;
   // Precedes `pairCarriedIds`, so that moving 08:00 away and adding 08:00 again leaves it unchanged.
   const pairUnchangedTimes: PairingRule = (...times) =>
     listPossibleMoves(...times).filter(
-      ({ previous, localTime }) =>
-        draftIdByTime.get(localTime) === null && previous.localTime === localTime,
+      ({ previous, localTime }) => isAddedAgain(previous) && previous.localTime === localTime,
     );
   const pairCarriedIds: PairingRule = (...times) =>
     listPossibleMoves(...times).filter(
       ({ previous, localTime }) => draftIdByTime.get(localTime) === previous.id,
     );
 
-  const unpairedPreviousTimes = new Set(sortBy(uniqBy(previousTimes, 'id'), 'localTime'));
+  const unchangedTimes = uniqBy(previousTimes.filter(isAddedAgain), 'localTime');
+  const unpairedPreviousTimes = new Set(
+    sortBy(uniqBy([...unchangedTimes, ...previousTimes], 'id'), 'localTime'),
+  );
   const unpairedLocalTimes = new Set(sortedDrafts.map(draft => draft.localTime));
-  const idByTime = new Map<LocalTime, string>();
+  const moves: TimeMove[] = [];
   for (const pairTimes of [pairUnchangedTimes, pairCarriedIds, pairAcrossMidnight, pairInOrder]) {
     for (const move of pairTimes([...unpairedPreviousTimes], [...unpairedLocalTimes])) {
       if (unpairedPreviousTimes.has(move.previous) && unpairedLocalTimes.has(move.localTime)) {
         unpairedPreviousTimes.delete(move.previous);
         unpairedLocalTimes.delete(move.localTime);
-        idByTime.set(move.localTime, crossesMidnight(move) ? createUuid() : move.previous.id);
+        moves.push(move);
       }
+    }
+  }
+
+  const idByTime = new Map<LocalTime, string>();
+  for (const move of moves) {
+    const continuedTime = findContinuedTime(move, [...unpairedPreviousTimes]);
+    if (continuedTime) {
+      unpairedPreviousTimes.delete(continuedTime);
+      idByTime.set(move.localTime, continuedTime.id);
     }
   }
   return sortedDrafts.map(draft => ({

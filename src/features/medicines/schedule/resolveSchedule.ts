@@ -5,6 +5,7 @@ import { findFirst, listWhile } from '../../../shared/collections/iterables';
 import { addDays, getLaterDate, type LocalDate } from '../../../shared/time/localDate';
 import { START_OF_DAY } from '../../../shared/time/localTime';
 import { isBefore, type LocalDateTime } from '../../../shared/time/timeZone';
+import { getLastDate } from './courseEnd';
 import {
   type DoseKey,
   type DosePattern,
@@ -122,28 +123,29 @@ function hasSameFrequency(first: DosePattern, second: DosePattern): boolean {
   return isEqual(first.days, second.days) && first.doseTimes.length === second.doseTimes.length;
 }
 
-function resolveCount(
+function resolveCourseEnd(
   rules: ScheduleRules<DoseTime> & DosePattern,
   newStart: LocalDateTime,
   context: ScheduleContext,
-): Pick<Schedule, 'courseLength' | 'countStart'> {
-  const { courseLength } = rules;
+): Pick<Schedule, 'endDate' | 'courseLength' | 'countStart'> {
+  const { endDate, courseLength } = rules;
   const { previous } = context;
   if (courseLength === null) {
-    return { courseLength, countStart: null };
+    return { endDate, courseLength, countStart: null };
   }
   const inheritedStart = findInheritedStart('countStart', rules, context);
   if (inheritedStart === null || !previous?.countStart) {
-    return { courseLength, countStart: newStart };
+    return { endDate, courseLength, countStart: newStart };
   }
+  if (courseLength.unit === 'days' || hasSameFrequency(rules, previous)) {
+    return { endDate, courseLength, countStart: inheritedStart };
+  }
+
   // At another frequency, the days that are over would count as another number of doses.
-  if (courseLength.unit === 'doses' && !hasSameFrequency(rules, previous)) {
-    const count = courseLength.count - countElapsedDoses(previous, previous.countStart, context);
-    if (count > 0) {
-      return { courseLength: { unit: 'doses', count }, countStart: newStart };
-    }
-  }
-  return { courseLength, countStart: inheritedStart };
+  const count = courseLength.count - countElapsedDoses(previous, previous.countStart, context);
+  return count > 0
+    ? { endDate, courseLength: { unit: 'doses', count }, countStart: newStart }
+    : { endDate: getLastDate({ ...previous, courseLength }), courseLength: null, countStart: null };
 }
 
 /** Sets day 1 of everything in `rules` that counts days or doses. */
@@ -160,5 +162,5 @@ export function resolveSchedule(
     rules.amounts.kind === 'steps'
       ? (findInheritedStart('stepsStart', pattern, context) ?? newStart)
       : null;
-  return { ...pattern, ...resolveCount(pattern, newStart, context), startDate, stepsStart };
+  return { ...pattern, ...resolveCourseEnd(pattern, newStart, context), startDate, stepsStart };
 }
