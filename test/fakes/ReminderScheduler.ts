@@ -1,4 +1,4 @@
-import sortBy from 'lodash/sortBy';
+import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 
 import type { Clock } from '../../src/shared/platform/Clock';
 import type {
@@ -82,7 +82,8 @@ export function createFakeReminderScheduler(
 
   function addPending(event: ReminderEvent): void {
     state.triggerTimeZones[event.id] = state.timeZone;
-    const events = sortBy([...state.pendingEvents, event], 'triggerAt');
+    const events = [...state.pendingEvents];
+    events.splice(sortedLastIndexBy(events, event, 'triggerAt'), 0, event);
     state.pendingEvents =
       state.platform === 'ios' ? events.slice(0, IOS_MAX_PENDING_COUNT) : events;
   }

@@ -21,14 +21,14 @@ import type { Settings } from '../settings/settings';
 import { getSettings } from '../settings/settingsRepository';
 import {
   type DoseGroup,
-  getLaterDosesKey,
   groupByInstant,
   listLaterDoses,
+  listResolvedLaterIds,
 } from './unresolvedDoses';
 
 /** What recording a dose of today or yesterday cannot change, so the sync after it need not read. */
 export interface ScheduleSnapshot {
-  /** The result of `getSnapshotKey` when the snapshot was read. */
+  /** Changes with the date, the zone, a refresh, and any record or undo of a dose after today. */
   key: string;
   medicinesById: Record<string, Medicine>;
   /** The doses after today, in chronological order. */
@@ -39,11 +39,6 @@ export interface ScheduleSnapshot {
   readingOccurrences: ReadingOccurrence[];
   settings: Settings;
   localization: Localization;
-}
-
-/** Changes with the date, the zone, and any record or undo of a dose after today. */
-function getSnapshotKey(database: Database, { today, timeZone }: CurrentTime): string {
-  return `${today} ${timeZone} ${getLaterDosesKey(database, today)}`;
 }
 
 function listUnplannedInstants(
@@ -67,14 +62,16 @@ export function readScheduleSnapshot(
   time: CurrentTime,
   previous: ScheduleSnapshot | null,
 ): ScheduleSnapshot {
-  const key = getSnapshotKey(database, time);
+  const { timeZone, today } = time;
+  const state = getDoseState(database);
+  const resolvedIds = listResolvedLaterIds(database, today);
+  const key = [today, timeZone, state.localDate, state.timeZone, ...resolvedIds].join(' ');
   if (previous?.key === key) {
     return previous;
   }
-  const { timeZone, today } = time;
   const settings = getSettings(database);
   const medicines = listMedicines(database, getFirstChangeableDate(today));
-  const refreshDate = getDoseState(database).localDate ?? today;
+  const refreshDate = state.localDate ?? today;
   // Reading reminders repeat weekly, so one more week holds the first occurrence after the horizon.
   const endDate = addDays(getHorizonDate(today), WEEKDAYS.length);
   const occurrences = readReadingOccurrences(database, { startDate: today, endDate }, timeZone);

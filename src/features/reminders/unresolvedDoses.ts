@@ -1,4 +1,5 @@
-import { selectRow } from '../../shared/database/rows';
+import zipObject from 'lodash/zipObject';
+
 import type { Database, SqlValue } from '../../shared/platform/DatabaseDriver';
 import type { LocalDate } from '../../shared/time/localDate';
 import type { DoseEvent } from '../doses/doseEvent';
@@ -6,22 +7,27 @@ import { getFirstChangeableDate } from '../doses/doseStatus';
 
 export const MAX_DOSE_NOTIFICATION_COUNT = 60;
 
-const EVENT_COLUMNS = [
-  'id',
+/** A series is the doses that share these columns and `catchUpAt`: usually one time on many dates. */
+const SERIES_EVENT_COLUMNS = [
+  'doseTimeId',
   'medicineId',
   'versionId',
-  'doseTimeId',
   'medicineName',
   'strength',
   'doseAmount',
   'doseUnit',
-  'localDate',
   'localTime',
-  'scheduledAt',
   'snoozedUntil',
 ] as const;
+const SERIES_COLUMNS = [...SERIES_EVENT_COLUMNS, 'catchUpAt'];
 
-export interface UnresolvedDose extends Pick<DoseEvent, (typeof EVENT_COLUMNS)[number]> {
+type EventColumn = (typeof SERIES_EVENT_COLUMNS)[number] | 'id' | 'localDate' | 'scheduledAt';
+type DoseSeries = [
+  seriesValues: SqlValue[],
+  occurrences: [id: string, localDate: LocalDate, scheduledAt: number][],
+];
+
+export interface UnresolvedDose extends Pick<DoseEvent, EventColumn> {
   /** See `runWithCatchUps`. */
   catchUpAt: number | null;
 }
@@ -29,27 +35,34 @@ export interface UnresolvedDose extends Pick<DoseEvent, (typeof EVENT_COLUMNS)[n
 /** Doses with the same `scheduledAt`, which share one notification. */
 export type DoseGroup = [UnresolvedDose, ...UnresolvedDose[]];
 
-const JSON_FIELDS = [...EVENT_COLUMNS, 'catchUpAt'].map(column => `'${column}', ${column}`);
 /** The events that can have a notification. */
 const SOURCE_SQL = `dose_events
   WHERE resolution IS NULL AND NOT isEarlier
     AND medicineId IN (SELECT id FROM medicines WHERE deletedAt IS NULL AND reminderStyle <> 'none')`;
 
-/** One JSON text is faster to parse than many rows are to convert in the driver. */
+function expandSeries([seriesValues, occurrences]: DoseSeries): UnresolvedDose[] {
+  const fields = zipObject(SERIES_COLUMNS, seriesValues);
+  return occurrences.map(
+    ([id, localDate, scheduledAt]) => ({ id, localDate, scheduledAt, ...fields }) as UnresolvedDose,
+  );
+}
+
+/** Reads one JSON text for each series, since a driver is slow to convert many rows and columns. */
 function selectDoses(
   database: Database,
   condition: string,
   parameters: SqlValue[],
 ): UnresolvedDose[] {
-  const { dosesJson } = selectRow<{ dosesJson: string }>(
-    database,
-    `SELECT json_group_array(json_object(${JSON_FIELDS.join()})) AS dosesJson
-     FROM (
-       SELECT * FROM ${SOURCE_SQL} AND ${condition}
-       ORDER BY scheduledAt, medicineName COLLATE NOCASE, id)`,
+  const rows = database.execute<{ seriesJson: string }>(
+    `SELECT json_array(
+       json_array(${SERIES_COLUMNS.join()}),
+       json_group_array(json_array(id, localDate, scheduledAt))) AS seriesJson
+     FROM ${SOURCE_SQL} AND ${condition}
+     GROUP BY ${SERIES_COLUMNS.join()} ORDER BY medicineName COLLATE NOCASE, doseTimeId`,
     parameters,
   );
-  return JSON.parse(dosesJson) as UnresolvedDose[];
+  const doses = rows.flatMap(row => expandSeries(JSON.parse(row.seriesJson) as DoseSeries));
+  return doses.sort((first, second) => first.scheduledAt - second.scheduledAt);
 }
 
 /** The doses of yesterday and today, in chronological order. */
@@ -68,10 +81,13 @@ export function listLaterDoses(database: Database, today: LocalDate): Unresolved
   );
 }
 
-/** Identifies the set of doses after `today`, without reading their fields. */
-export function getLaterDosesKey(database: Database, today: LocalDate): string {
-  const sql = `SELECT ifnull(group_concat(rowid), '') AS rowIds FROM ${SOURCE_SQL} AND localDate > ?`;
-  return selectRow<{ rowIds: string }>(database, sql, [today]).rowIds;
+/** The doses after `today` that were taken or skipped ahead of their date. */
+export function listResolvedLaterIds(database: Database, today: LocalDate): string[] {
+  const rows = database.execute<{ id: string }>(
+    "SELECT id FROM dose_events WHERE resolution IN ('taken', 'skipped') AND localDate > ?",
+    [today],
+  );
+  return rows.map(row => row.id);
 }
 
 export function hasDoses(doses: UnresolvedDose[]): doses is DoseGroup {

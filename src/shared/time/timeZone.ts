@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import moment from 'moment-timezone';
 
 import { DAY_MS, MINUTE_MS } from './durations';
@@ -25,15 +26,20 @@ function getFallbackOffsetMinutes(timeZone: string): number {
     : -new Date().getTimezoneOffset();
 }
 
+const findZone = memoize((timeZone: string) => moment.tz.zone(timeZone));
+
 /** Positive east of Greenwich. */
 export function getUtcOffsetMinutes(instantMs: number, timeZone: string): number {
-  const zone = moment.tz.zone(timeZone);
+  const zone = findZone(timeZone);
   return zone ? -zone.utcOffset(instantMs) : getFallbackOffsetMinutes(timeZone);
 }
 
+function getOffsetMs(instantMs: number, timeZone: string): number {
+  return getUtcOffsetMinutes(instantMs, timeZone) * MINUTE_MS;
+}
+
 export function toLocalDateTime(instantMs: number, timeZone: string): LocalDateTime {
-  const offsetMs = getUtcOffsetMinutes(instantMs, timeZone) * MINUTE_MS;
-  const isoText = new Date(instantMs + offsetMs).toISOString();
+  const isoText = new Date(instantMs + getOffsetMs(instantMs, timeZone)).toISOString();
   return { localDate: isoText.slice(0, 10), localTime: isoText.slice(11, 16) };
 }
 
@@ -44,10 +50,9 @@ export function toLocalDateTime(instantMs: number, timeZone: string): LocalDateT
 export function toInstant({ localDate, localTime }: LocalDateTime, timeZone: string): number {
   const wallClockMs = Date.parse(`${localDate}T${localTime}:00Z`);
   // moment-timezone's own `parse` scans every transition of the zone; offsets are a binary search.
-  const getOffsetMs = (instantMs: number): number =>
-    getUtcOffsetMinutes(instantMs, timeZone) * MINUTE_MS;
-  const previousOffsetMs = getOffsetMs(wallClockMs - DAY_MS);
-  const offsetMs = getOffsetMs(wallClockMs - previousOffsetMs);
-  const isSkippedTime = getOffsetMs(wallClockMs - offsetMs) !== offsetMs;
+  const previousOffsetMs = getOffsetMs(wallClockMs - DAY_MS, timeZone);
+  const offsetMs = getOffsetMs(wallClockMs - previousOffsetMs, timeZone);
+  const isSkippedTime =
+    offsetMs !== previousOffsetMs && getOffsetMs(wallClockMs - offsetMs, timeZone) !== offsetMs;
   return wallClockMs - (isSkippedTime ? previousOffsetMs : offsetMs);
 }

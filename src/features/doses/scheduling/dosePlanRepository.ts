@@ -1,3 +1,6 @@
+import chunk from 'lodash/chunk';
+
+import { createPlaceholders } from '../../../shared/database/rows';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import { addDays, type LocalDate } from '../../../shared/time/localDate';
@@ -5,17 +8,33 @@ import type { Medicine } from '../../medicines/medicine';
 import { storeMedicine } from '../../medicines/medicineRepository';
 import type { DoseKey } from '../../medicines/schedule/doseDays';
 import type { ScheduledEvent } from '../doseEvent';
-import {
-  deleteDoseEventRows,
-  findLastTakenEvent,
-  insertDoseEvents,
-  updateDoseEvent,
-} from '../doseEventRepository';
+import { deleteDoseEventRows, findLastTakenEvent, updateDoseEvent } from '../doseEventRepository';
 import { getFirstChangeableDate } from '../doseStatus';
 import { getDoseState } from './doseState';
 import { type DosePlan, planDoseEvents, type StoredDoses } from './planDoseEvents';
 
 const MAX_DATE: LocalDate = '9999-12-31';
+
+/** Keeps a statement within SQLite's limit of 32,766 parameters. */
+const INSERT_BATCH_SERIES_COUNT = 1000;
+
+const SERIES_COLUMNS = [
+  'medicineId',
+  'versionId',
+  'doseTimeId',
+  'localTime',
+  'medicineName',
+  'strength',
+  'doseAmount',
+  'doseUnit',
+  'isEarlier',
+] as const;
+
+/** New events with the same `SERIES_COLUMNS`. */
+interface EventSeries {
+  firstEvent: ScheduledEvent;
+  instantsByDate: Record<LocalDate, number>;
+}
 
 /** Both dates are inclusive. */
 export function readStoredDoses(
@@ -40,10 +59,63 @@ export function readStoredDoses(
   };
 }
 
+/** The medicines that have an event or a deleted key on or after `startDate`. */
+export function listMedicineIdsWithStoredDoses(database: Database, startDate: LocalDate): string[] {
+  const condition = 'medicineId = medicines.id AND localDate >= ?';
+  const rows = database.execute<{ id: string }>(
+    `SELECT id FROM medicines
+     WHERE EXISTS (SELECT 1 FROM dose_events WHERE ${condition})
+       OR EXISTS (SELECT 1 FROM deleted_dose_keys WHERE ${condition})`,
+    [startDate, startDate],
+  );
+  return rows.map(row => row.id);
+}
+
+export function mergeDosePlans(plans: DosePlan[]): DosePlan {
+  return {
+    inserts: plans.flatMap(plan => plan.inserts),
+    updates: plans.flatMap(plan => plan.updates),
+    deletions: plans.flatMap(plan => plan.deletions),
+  };
+}
+
+function groupIntoSeries(events: ScheduledEvent[]): EventSeries[] {
+  const seriesByKey = new Map<string, EventSeries>();
+  for (const event of events) {
+    // `versionId` and `doseTimeId` determine the other `SERIES_COLUMNS`.
+    const key = `${event.versionId} ${event.doseTimeId} ${event.doseAmount} ${event.isEarlier}`;
+    const series = seriesByKey.get(key) ?? { firstEvent: event, instantsByDate: {} };
+    series.instantsByDate[event.localDate] = event.scheduledAt;
+    seriesByKey.set(key, series);
+  }
+  return [...seriesByKey.values()];
+}
+
+/**
+ * Binds each series once, since binding every column of a year's events takes several times as
+ * long as inserting them. The `id` is the SQL equivalent of `getDoseIdentity`.
+ */
+function insertPlannedEvents(database: Database, events: ScheduledEvent[]): void {
+  const columnsSql = SERIES_COLUMNS.join();
+  const rowSql = `(${createPlaceholders(SERIES_COLUMNS.length + 1)})`;
+  for (const batch of chunk(groupIntoSeries(events), INSERT_BATCH_SERIES_COUNT)) {
+    database.execute(
+      `WITH series (${columnsSql}, instantsByDate) AS (VALUES ${batch.map(() => rowSql).join()})
+       INSERT INTO dose_events (id, localDate, scheduledAt, kind, supplyUnitsUsed, ${columnsSql})
+       SELECT entry.key || ':' || doseTimeId, entry.key, entry.value, 'scheduled', 0, ${columnsSql}
+       FROM series, json_each(instantsByDate) AS entry`,
+      batch.flatMap(({ firstEvent, instantsByDate }) => [
+        ...SERIES_COLUMNS.map(column => firstEvent[column]),
+        JSON.stringify(instantsByDate),
+      ]),
+    );
+  }
+}
+
 export function applyDosePlan(database: Database, plan: DosePlan): void {
   deleteDoseEventRows(database, plan.deletions);
   plan.updates.forEach(event => updateDoseEvent(database, event));
-  insertDoseEvents(database, plan.inserts);
+  insertPlannedEvents(database, plan.inserts);
 }
 
 /** A change decides which of today's doses exist, so no refresh may fill in today afterwards. */

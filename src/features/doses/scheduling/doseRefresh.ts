@@ -10,7 +10,12 @@ import {
 import { getUtcOffsetMinutes } from '../../../shared/time/timeZone';
 import { listMedicines } from '../../medicines/medicineRepository';
 import { getFirstChangeableDate, getMissedCutoffMs } from '../doseStatus';
-import { applyDosePlan, readStoredDoses } from './dosePlanRepository';
+import {
+  applyDosePlan,
+  listMedicineIdsWithStoredDoses,
+  mergeDosePlans,
+  readStoredDoses,
+} from './dosePlanRepository';
 import {
   advanceLastWriteAt,
   type DoseState,
@@ -61,8 +66,11 @@ export function advanceDoseEvents(database: Database, time: CurrentTime): void {
   const firstDate = getFirstOutdatedDate(state, time);
   const isOffsetNew = hasOffsetChanged(state, time);
   const isClockTrusted = !isClockBehind(state, nowMs);
+  const { deletedBeforeDate } = state;
+  // After an ordinary change of date, `firstDate` is new to every daily medicine.
+  const storedMedicineIds = listMedicineIdsWithStoredDoses(database, firstDate);
 
-  for (const medicine of listMedicines(database, firstDate)) {
+  const plans = listMedicines(database, firstDate).map(medicine => {
     // A zone to the west can make a dose pending again that was missed at the last change.
     const firstPlannedDate =
       isOffsetNew && isClockTrusted
@@ -70,10 +78,13 @@ export function advanceDoseEvents(database: Database, time: CurrentTime): void {
         : medicine.fillFromDate;
     // Under a clock that is wrongly behind, the events after `endDate` are the user's history.
     const endDate = isClockTrusted ? undefined : getLastPlannedDate(medicine, today);
-    const stored = readStoredDoses(database, medicine.id, firstDate, endDate);
+    const stored = storedMedicineIds.includes(medicine.id)
+      ? readStoredDoses(database, medicine.id, firstDate, endDate)
+      : { events: [], deletedKeys: [], deletedBeforeDate, lastTakenEvent: null };
     const scope = { startDate: getLaterDate(firstDate, firstPlannedDate) };
-    applyDosePlan(database, planDoseEvents(medicine, stored, scope, time));
-  }
+    return planDoseEvents(medicine, stored, scope, time);
+  });
+  applyDosePlan(database, mergeDosePlans(plans));
   const offsetChangedAt = isOffsetNew ? nowMs : state.offsetChangedAt;
   updateDoseState(database, { localDate: today, timeZone, offsetChangedAt });
 }

@@ -63,10 +63,14 @@ export function listScheduledDoses(schedule: Schedule, localDate: LocalDate): Sc
     return [];
   }
   const courseEnd = findCourseEnd(schedule);
-  return schedule.doseTimes.flatMap(doseTime => {
-    const key = { doseTimeId: doseTime.id, localDate, localTime: doseTime.localTime };
+  const doses: ScheduledDose[] = [];
+  for (const doseTime of schedule.doseTimes) {
+    const { id: doseTimeId, localTime } = doseTime;
     const doseAmount = findDoseAmount(schedule, localDate, doseTime);
-    const isInCourse = courseEnd === null || isBefore(key, courseEnd);
-    return doseAmount !== null && isInCourse ? [{ ...key, doseAmount }] : [];
-  });
+    const isInCourse = courseEnd === null || isBefore({ localDate, localTime }, courseEnd);
+    if (doseAmount !== null && isInCourse) {
+      doses.push({ doseTimeId, localDate, localTime, doseAmount });
+    }
+  }
+  return doses;
 }
