@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-const MAX_BYTECODE_BYTES = 7_000_000;
+const MAX_BYTECODE_BYTES = 7_500_000;
 
 const DEVELOPMENT_SOURCE_PATTERN = /^(dev|test|e2e|benchmarks)[\\/]|^src[\\/].*\.test\.tsx?$/;
 

@@ -30,11 +30,11 @@ describe('assertNoDevelopmentSources', () => {
 });
 
 describe('assertBytecodeSize', () => {
-  it('accepts exactly 7 MB', () => {
-    expect(() => assertBytecodeSize(7_000_000)).not.toThrow();
+  it('accepts exactly 7.5 MB', () => {
+    expect(() => assertBytecodeSize(7_500_000)).not.toThrow();
   });
 
   it('rejects one byte more', () => {
-    expect(() => assertBytecodeSize(7_000_001)).toThrow('at most 7000000 bytes, received 7000001');
+    expect(() => assertBytecodeSize(7_500_001)).toThrow('at most 7500000 bytes, received 7500001');
   });
 });
