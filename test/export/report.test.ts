@@ -84,6 +84,14 @@ describe('the readings', () => {
     );
   });
 
+  it('flag a normal pressure by its high pulse', async () => {
+    insertReadings(app, { value3: 190 });
+
+    expect(listPrintedRows(await printReport(app, WITH_TABLE)).at(-1)).toContain(
+      '120/80 mmHg | Pulse high',
+    );
+  });
+
   it('keep their notes out of the file by default', async () => {
     insertReadings(app, { note: 'Tired' }, { note: 'Tired' });
 
@@ -167,6 +175,7 @@ it.each([
   ['the allergies', text => updateProfile({ allergies: text })],
   ["a medicine's name", text => addMedicine(app, { name: text })],
   ['a strength', text => addMedicine(app, { strength: text })],
+  ['a purpose', text => addMedicine(app, { purpose: text })],
   ["a medicine's notes", text => addMedicine(app, { notes: text })],
   ["a reading's note", text => insertReadings(app, { note: text })],
   [

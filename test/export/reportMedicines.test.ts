@@ -69,6 +69,28 @@ describe('the regimens', () => {
     );
   });
 
+  it('keep their start date after an edit of the end date before the period', async () => {
+    const medicineId = await addMedicine(app);
+    await app.openAt('02-04 07:00');
+    await editMedicine(app, medicineId, { endDate: '2027-03-01' });
+
+    await app.openAt('02-20 07:00');
+
+    expect((await printMedicine()).regimens).toContain('Since Feb 1, 2027');
+  });
+
+  it('start with a resumption before the period', async () => {
+    const medicineId = await addMedicine(app);
+    await app.openAt('02-03 07:00');
+    await editMedicine(app, medicineId, { isActive: false });
+    await app.openAt('02-06 07:00');
+    await editMedicine(app, medicineId);
+
+    await app.openAt('02-20 07:00');
+
+    expect((await printMedicine()).regimens).toBe(`Since Feb 6, 2027 ${SCHEDULE}`);
+  });
+
   it('are separated by a pause', async () => {
     const medicineId = await addMedicine(app);
     await app.openAt('02-03 07:00');
@@ -116,6 +138,18 @@ describe('the regimens', () => {
     expect((await printMedicine()).regimens).toContain('On Feb 4, 2027: 20 mg, step 2 of 3');
   });
 
+  it('give the end of a taper, not its next step, as what follows the period', async () => {
+    const steps = [40, 20].map(doseAmount => ({ doseAmount, dayCount: 3 }));
+    await addMedicine(app, { steps, times: ['08:00'] });
+    await app.openAt('02-05 07:00');
+
+    const { regimens } = await printMedicine({
+      range: { startDate: '2027-02-01', endDate: '2027-02-02' },
+    });
+
+    expect(regimens).toContain('Since Feb 1, 2027 · Ends Feb 6, 2027');
+  });
+
   it('continue in a second row after the fourth', async () => {
     const medicineId = await addMedicine(app);
     for (const day of range(2, 6)) {
@@ -134,6 +168,12 @@ describe('a medicine', () => {
     await addMedicine(app, { strength: '500 mg', form: 'capsule', notes: 'With food' });
 
     expect((await printMedicine()).name).toBe('Metformin 500 mg Capsule · With food');
+  });
+
+  it('is printed with its purpose', async () => {
+    await addMedicine(app, { purpose: 'Diabetes' });
+
+    expect((await printMedicine()).name).toBe('Metformin Tablet · Diabetes');
   });
 
   it('is marked if it was deleted during the period', async () => {

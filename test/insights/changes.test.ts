@@ -1,8 +1,10 @@
+import { deleteMedicine } from '../../src/commands/medicines/deleteMedicine';
 import { findChangeComparison } from '../../src/features/insights/changeComparison';
 import { describeChangeDay, listChangeDays } from '../../src/features/insights/changeDays';
 import { addDays } from '../../src/shared/time/localDate';
 import { buildLocalization } from '../builders/buildLocalization';
 import { buildReadingKind } from '../builders/buildReading';
+import { createSchema1Device } from '../migration/schema1Device';
 import { addMedicine, editMedicine } from '../support/doses';
 import { insertReadings } from '../support/readings';
 import { TestApp } from '../support/TestApp';
@@ -13,6 +15,16 @@ beforeEach(async () => {
   app = await TestApp.start();
 });
 
+function listDays(startDate = '2027-02-02') {
+  return listChangeDays(app.database, { startDate, endDate: app.time.today });
+}
+
+function describeMarkers(startDate?) {
+  return listDays(startDate).map(day =>
+    describeChangeDay(day, buildLocalization()).replace(/\s/g, ' '),
+  );
+}
+
 describe('the markers of 25 mg once a day', () => {
   const REGIMEN = { name: 'Metoprolol', doseAmount: 25, times: ['08:00'] };
   let medicineId;
@@ -21,11 +33,6 @@ describe('the markers of 25 mg once a day', () => {
     medicineId = await addMedicine(app, REGIMEN);
     await app.openAt('02-03 07:00');
   });
-
-  function describeMarkers() {
-    const days = listChangeDays(app.database, { startDate: '2027-02-02', endDate: app.time.today });
-    return days.map(day => describeChangeDay(day, buildLocalization()).replace(/\s/g, ' '));
-  }
 
   it.each([
     [{ times: ['09:00'] }, []],
@@ -37,6 +44,14 @@ describe('the markers of 25 mg once a day', () => {
     await editMedicine(app, medicineId, { ...REGIMEN, ...changes });
 
     expect(describeMarkers()).toEqual(expectedTexts);
+  });
+
+  it('omit a mistyped amount that is corrected on the same day', async () => {
+    await editMedicine(app, medicineId, { ...REGIMEN, doseAmount: 500 });
+
+    await editMedicine(app, medicineId, { ...REGIMEN, doseAmount: 50 });
+
+    expect(describeMarkers()).toEqual(['Metoprolol 25 → 50 mg']);
   });
 
   it("name a started medicine's strength", async () => {
@@ -62,6 +77,52 @@ describe('the markers of 25 mg once a day', () => {
 
     expect(describeMarkers()).toEqual(['Metoprolol paused', 'Metoprolol resumed, 25 → 50 mg']);
   });
+});
+
+describe('the markers of a taper', () => {
+  const steps = [40, 20, 10].map(doseAmount => ({ doseAmount, dayCount: 3 }));
+  const TAPER = { name: 'Prednisone', steps, times: ['08:00'] };
+  let medicineId;
+
+  beforeEach(async () => {
+    medicineId = await addMedicine(app, TAPER);
+    await app.openAt('02-03 07:00');
+  });
+
+  it('start with the amount of its first step', () => {
+    expect(describeMarkers('2027-02-01')).toEqual(['Prednisone started, 40 mg']);
+  });
+
+  it('lie on the first day of each step', async () => {
+    await app.openAt('02-08 07:00');
+
+    expect(listDays().map(day => day.localDate)).toEqual(['2027-02-04', '2027-02-07']);
+  });
+
+  it.each([
+    [{ times: ['09:00'] }, ['Prednisone 40 → 20 mg', 'Prednisone 20 → 10 mg']],
+    [{ isActive: false }, ['Prednisone paused']],
+  ])('after the edit %j are %j', async (changes, expectedTexts) => {
+    await editMedicine(app, medicineId, { ...TAPER, ...changes });
+
+    await app.openAt('02-08 07:00');
+
+    expect(describeMarkers()).toEqual(expectedTexts);
+  });
+
+  it('end with its deletion', async () => {
+    await deleteMedicine(app.context, medicineId, { keepsHistory: true });
+
+    await app.openAt('02-08 07:00');
+
+    expect(describeMarkers()).toEqual(['Prednisone stopped']);
+  });
+});
+
+it('shows two edits that version 1.0 logged on one date as one change', async () => {
+  app = await TestApp.startWithServices(await createSchema1Device());
+
+  expect(describeMarkers('2027-03-09')[0]).toBe('Levothyroxine: schedule changed');
 });
 
 describe('the averages around a change', () => {

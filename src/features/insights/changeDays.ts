@@ -6,10 +6,11 @@ import type { Localization } from '../../shared/i18n/localization';
 import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import { formatMedicineName } from '../../shared/text/formatMedicineName';
-import type { DateRange, LocalDate } from '../../shared/time/localDate';
-import { formatDoseRange } from '../medicines/formatDose';
+import { addDays, type DateRange, type LocalDate } from '../../shared/time/localDate';
+import { formatDose, formatDoseRange } from '../medicines/formatDose';
 import {
   describeRegimenChange,
+  formatTransition,
   getRegimenDoseRange,
 } from '../medicines/regimen/describeRegimenChange';
 import {
@@ -17,6 +18,7 @@ import {
   listMedicineChanges,
   type MedicineChange,
 } from '../medicines/regimen/medicineChanges';
+import { findStepAmount } from '../medicines/schedule/scheduledDoses';
 
 /** The medicine changes of one date. */
 export interface ChangeDay {
@@ -26,12 +28,27 @@ export interface ChangeDay {
   changes: MedicineChange[];
 }
 
+/** Schema 1 logged every edit, so one date can have several of one medicine. */
+function mergeRepeatedEdits(changesOfDate: MedicineChange[]): MedicineChange[] {
+  const mergedChanges: MedicineChange[] = [];
+  for (const change of changesOfDate) {
+    const previous = mergedChanges.at(-1);
+    const isSameMedicine = previous?.medicine.id === change.medicine.id;
+    if (isSameMedicine && previous.kind === 'changed' && change.kind === 'changed') {
+      previous.version = change.version;
+    } else {
+      mergedChanges.push({ ...change });
+    }
+  }
+  return mergedChanges;
+}
+
 export function listChangeDays(database: Database, range: DateRange): ChangeDay[] {
   const changesByDate = groupBy(listMedicineChanges(database, range), change => change.localDate);
   return Object.entries(changesByDate).map(([localDate, changes], index) => ({
     ordinal: index + 1,
     localDate,
-    changes,
+    changes: mergeRepeatedEdits(changes),
   }));
 }
 
@@ -50,11 +67,37 @@ export function getVersionStrength(version: AnyVersion): string {
   return version.schedule === null ? '' : version.strength;
 }
 
-/** "Lisinopril 5 → 10 mg", "Lisinopril started, 5 mg" or "Lisinopril paused". */
-export function describeMedicineChange(
-  { medicine, kind, version, previousVersion }: MedicineChange,
+/** A taper's step on `localDate`, or the range of any other version's amounts. */
+function formatDoseOnDate(
+  version: AnyVersion,
+  localDate: LocalDate,
   localization: Localization,
 ): string {
+  const doseAmount = version.schedule && findStepAmount(version.schedule, localDate);
+  return doseAmount === null
+    ? formatDoseRange(getRegimenDoseRange(version), localization)
+    : formatDose({ doseAmount, doseUnit: version.doseUnit }, localization);
+}
+
+/** "5 → 10 mg", or an empty text if there are no two values to compare. */
+function describeTransitions(
+  { kind, localDate, version, previousVersion }: MedicineChange,
+  localization: Localization,
+): string {
+  if (kind === 'stepped') {
+    return formatTransition(
+      formatDoseOnDate(version, addDays(localDate, -1), localization),
+      formatDoseOnDate(version, localDate, localization),
+    );
+  }
+  return kind === 'started' || previousVersion === null
+    ? ''
+    : describeRegimenChange(previousVersion, version, localization).join(', ');
+}
+
+/** "Lisinopril 5 → 10 mg", "Lisinopril started, 5 mg" or "Lisinopril paused". */
+export function describeMedicineChange(change: MedicineChange, localization: Localization): string {
+  const { medicine, kind, localDate, version, previousVersion } = change;
   const { t } = localization;
   const comparedVersion = kind === 'started' ? null : previousVersion;
   const strength = getVersionStrength(version);
@@ -62,10 +105,8 @@ export function describeMedicineChange(
   const previousStrength = comparedVersion ? getVersionStrength(comparedVersion) : '';
   const isNewStrength = previousStrength !== '' && previousStrength !== strength;
   const name = formatMedicineName({ name: medicine.name, strength: isNewStrength ? '' : strength });
-  const transitions = comparedVersion
-    ? describeRegimenChange(comparedVersion, version, localization).join(', ')
-    : '';
-  if (kind === 'changed') {
+  const transitions = describeTransitions(change, localization);
+  if (kind === 'changed' || kind === 'stepped') {
     // A `name` such as "Metformin 500 mg" would run into the first amount.
     const separator = /\d/.test(name) ? ': ' : ' ';
     // `transitions` is empty if a version without a schedule has the amounts of the other one.
@@ -73,8 +114,7 @@ export function describeMedicineChange(
       ? t('insights:change.rescheduled', { name })
       : `${name}${separator}${transitions}`;
   }
-  const dose =
-    transitions || preventLineBreaks(formatDoseRange(getRegimenDoseRange(version), localization));
+  const dose = transitions || preventLineBreaks(formatDoseOnDate(version, localDate, localization));
   return t(`insights:change.${kind}`, { name, dose });
 }
 

@@ -159,7 +159,7 @@ function listMedicineRows(
     [
       [
         { text: name, style: 'strong' },
-        { text: compact([form, medicine.notes]).join(' · '), style: 'detail' },
+        { text: compact([form, medicine.purpose, medicine.notes]).join(' · '), style: 'detail' },
         status !== 'current' && { text: t(`report:medicines.status.${status}`) },
       ],
       firstSpans.flatMap(describeSpan),

@@ -4,6 +4,7 @@ import type { Localization } from '../../../shared/i18n/localization';
 import { READING_FLAGS, type ReadingSubset } from '../../insights/breakdown';
 import type { ReadingStatistics } from '../../insights/readingStatistics';
 import type { Trend } from '../../insights/trend';
+import { describeFlags } from '../../readings/describeReading';
 import {
   formatFieldNumbers,
   formatNameWithUnit,
@@ -14,7 +15,6 @@ import {
 import { formatLabel } from '../../readings/kinds/label';
 import { getKind, type ReadingKind } from '../../readings/kinds/readingKind';
 import type { ListedReading } from '../../readings/reading';
-import { getReadingFlag } from '../../readings/readingFlag';
 import { createTextSection, type PageContext, type Section } from '../document/pages';
 import { type Cell, createTableSection } from '../document/table';
 import type { ReportData } from './reportData';
@@ -98,14 +98,15 @@ function listReadingCells(
   reading: ListedReading,
   localization: Localization,
 ): Cell[] {
-  const { t, formatter } = localization;
-  const flag = getReadingFlag(kind, reading);
   return [
-    formatter.formatDate(reading.localDate, 'medium'),
+    localization.formatter.formatDate(reading.localDate, 'medium'),
     formatReadingTime(reading, localization),
     formatLabel(kind.name, localization),
     formatReading(kind, reading, localization),
-    [flag && { text: t(`readings:flag.${flag}`), style: flag === 'normal' ? 'body' : 'strong' }],
+    describeFlags(kind, reading, localization).map(({ flag, label }) => ({
+      text: label,
+      style: flag === 'normal' ? 'body' : 'strong',
+    })),
     compact([formatReadingDetail(kind, reading, localization), reading.note]).join(' · '),
   ];
 }

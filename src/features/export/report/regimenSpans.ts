@@ -1,9 +1,18 @@
 import findLast from 'lodash/findLast';
 import isEqual from 'lodash/isEqual';
 
-import { getLaterDate, type LocalDate } from '../../../shared/time/localDate';
-import type { AnyVersion } from '../../medicines/regimen/medicineChanges';
-import type { RegimenHistory } from '../../medicines/regimen/regimen';
+import type { Database } from '../../../shared/platform/DatabaseDriver';
+import {
+  addDays,
+  type DateRange,
+  getLaterDate,
+  listDates,
+  type LocalDate,
+} from '../../../shared/time/localDate';
+import type { Medicine } from '../../medicines/medicine';
+import { getMedicine } from '../../medicines/medicineRepository';
+import { getResumeDate } from '../../medicines/regimen/historyEdits';
+import { type AnyVersion, listAmountOnlyVersions } from '../../medicines/regimen/medicineChanges';
 import { findPauseOnDate } from '../../medicines/regimen/regimenHistory';
 import { isWithinCourse } from '../../medicines/schedule/courseEnd';
 
@@ -52,20 +61,20 @@ function getVersionStartDate({ effectiveDate, schedule }: AnyVersion): LocalDate
   return getLaterDate(effectiveDate, schedule?.startDate ?? effectiveDate);
 }
 
-/** `earlierVersions` precede those of `history`. `dates` must be consecutive. */
-export function listRegimenSpans(
-  history: RegimenHistory,
-  earlierVersions: AnyVersion[],
-  dates: LocalDate[],
-): RegimenSpan[] {
-  const versions = [...earlierVersions, ...history.versions];
+/** The first span starts with its version or pause. `medicine` was read for `range.startDate`. */
+function listSpansInRange(database: Database, medicine: Medicine, range: DateRange): RegimenSpan[] {
+  const dates = listDates(range);
+  const versions = [
+    ...listAmountOnlyVersions(database, medicine, range.startDate),
+    ...medicine.versions,
+  ];
   const spans: RegimenSpan[] = [];
   for (const [index, date] of dates.entries()) {
     const version = findRunningVersion(versions, date);
     if (version === null) {
       continue;
     }
-    const pause = findPauseOnDate(history, date);
+    const pause = findPauseOnDate(medicine, date);
     const isPaused = pause !== null;
     const endDate = index === dates.length - 1 ? null : date;
     const lastSpan = spans.at(-1);
@@ -82,4 +91,45 @@ export function listRegimenSpans(
     }
   }
   return spans;
+}
+
+/**
+ * Since when the regimen of `untilDate` has applied without a pause. `versionStartDate` is too late
+ * after an edit that changed nothing printed, and too early after a resumption.
+ */
+function findRegimenStartDate(
+  database: Database,
+  medicineId: string,
+  versionStartDate: LocalDate,
+  untilDate: LocalDate,
+): LocalDate {
+  const boundary = { startDate: addDays(versionStartDate, -1), endDate: versionStartDate };
+  const medicine = getMedicine(database, medicineId, boundary.startDate);
+  const resumeDate = findLast(
+    medicine.pauses.map(getResumeDate),
+    date => date !== null && date >= versionStartDate && date <= untilDate,
+  );
+  if (resumeDate) {
+    return resumeDate;
+  }
+  const [span] = listSpansInRange(database, medicine, boundary);
+  const crossesBoundary = span?.endDate === null && span.startDate < versionStartDate;
+  return crossesBoundary
+    ? findRegimenStartDate(database, medicineId, span.startDate, untilDate)
+    : versionStartDate;
+}
+
+/** `medicine` was read for `range.startDate`. */
+export function listRegimenSpans(
+  database: Database,
+  medicine: Medicine,
+  range: DateRange,
+): RegimenSpan[] {
+  return listSpansInRange(database, medicine, range).map(span => {
+    if (span.isPaused || span.startDate > range.startDate) {
+      return span;
+    }
+    const startDate = findRegimenStartDate(database, medicine.id, span.startDate, range.startDate);
+    return { ...span, startDate };
+  });
 }

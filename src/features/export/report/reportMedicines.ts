@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
-import { addDays, type DateRange, listDates, type LocalDate } from '../../../shared/time/localDate';
+import { addDays, type DateRange, type LocalDate } from '../../../shared/time/localDate';
 import type { SkipReason } from '../../doses/doseEvent';
 import {
   countDosesByDay,
@@ -15,11 +15,7 @@ import {
 import { type LoggedDoseTotal, sumLoggedDoses } from '../../insights/loggedDoses';
 import type { Medicine } from '../../medicines/medicine';
 import { listAllMedicines } from '../../medicines/medicineRepository';
-import {
-  listAmountOnlyVersions,
-  listMedicineChanges,
-  type MedicineChange,
-} from '../../medicines/regimen/medicineChanges';
+import { listMedicineChanges, type MedicineChange } from '../../medicines/regimen/medicineChanges';
 import { getVersionOnDate } from '../../medicines/regimen/regimenHistory';
 import { hasCourseEnded } from '../../medicines/schedule/courseEnd';
 import { listRegimenSpans, type RegimenSpan } from './regimenSpans';
@@ -30,13 +26,17 @@ export interface SkipReasonCount {
   doseCount: number;
 }
 
+interface LaterChange extends MedicineChange {
+  kind: Exclude<MedicineChange['kind'], 'stepped'>;
+}
+
 export interface ReportMedicine {
   medicine: Medicine;
   spans: RegimenSpan[];
   /** At the end of the period. */
   status: 'current' | 'paused' | 'stopped';
   /** The first change from the period's end through today, which makes the last span outdated. */
-  laterChange: MedicineChange | undefined;
+  laterChange: LaterChange | undefined;
   counts: DoseCounts;
   skipReasons: SkipReasonCount[];
   loggedDoses: LoggedDoseTotal[];
@@ -103,17 +103,16 @@ export function listReportMedicines(
   time: CurrentTime,
   range: DateRange,
 ): ReportMedicine[] {
-  const dates = listDates(range);
   const countsById = groupBy(countDosesByMedicine(database, range, time.nowMs), 'medicineId');
   const skipReasonsById = groupBy(countSkipReasons(database, range), 'medicineId');
   const loggedDosesById = groupBy(sumLoggedDoses(database, range), 'medicineId');
+  // A later step leaves a span true, since the span prints all steps of its taper.
   const laterChanges = listMedicineChanges(database, {
     startDate: addDays(range.endDate, 1),
     endDate: time.today,
-  });
+  }).filter((change): change is LaterChange => change.kind !== 'stepped');
   const entries = listAllMedicines(database, range.startDate).map(medicine => {
-    const amountOnlyVersions = listAmountOnlyVersions(database, medicine, range.startDate);
-    const spans = listRegimenSpans(medicine, amountOnlyVersions, dates);
+    const spans = listRegimenSpans(database, medicine, range);
     return {
       medicine,
       spans,

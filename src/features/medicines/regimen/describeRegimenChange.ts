@@ -77,7 +77,7 @@ export function describeAmounts(regimen: RegimenRules, localization: Localizatio
 }
 
 /** States the words with which both texts end only once: "5 → 10 mg". */
-function formatTransition(previousText: string, nextText: string): string {
+export function formatTransition(previousText: string, nextText: string): string {
   const previousWords = previousText.split(/\s/);
   const nextWords = nextText.split(/\s/);
   const endsWithSharedWord = (): boolean =>

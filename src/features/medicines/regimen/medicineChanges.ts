@@ -12,12 +12,15 @@ import {
 import type { Medicine } from '../medicine';
 import { listAllMedicines } from '../medicineRepository';
 import { getLastDate } from '../schedule/courseEnd';
+import { listStepChangeDates } from '../schedule/scheduledDoses';
 import { type AmountOnlyVersion, listChangedAspects } from './describeRegimenChange';
 import { getResumeDate } from './historyEdits';
 import type { Pause, RegimenHistory, RegimenVersion } from './regimen';
 import { iterateDoses } from './regimenHistory';
 
-export type MedicineChangeKind = 'started' | 'changed' | 'paused' | 'resumed' | 'stopped';
+/** `stepped` is a taper's move to its next step. */
+export type MedicineChangeKind =
+  'started' | 'changed' | 'stepped' | 'paused' | 'resumed' | 'stopped';
 
 export type AnyVersion = RegimenVersion | AmountOnlyVersion;
 
@@ -33,12 +36,15 @@ export interface MedicineChange {
 }
 
 /** In the order in which they apply within one date. */
-const MILESTONE_KINDS = ['version', 'resume', 'pause', 'end'] as const;
+const MILESTONE_KINDS = ['version', 'resume', 'pause', 'step', 'end'] as const;
 
 interface Milestone {
   kind: (typeof MILESTONE_KINDS)[number];
   localDate: LocalDate;
-  /** For the kind `version`: the version that begins, or `null` if none runs from then on. */
+  /**
+   * For the kind `version`: the version that begins, or `null` if none runs from then on. For the
+   * kind `step`: the taper, which may have ended or been replaced by `localDate`.
+   */
   version?: AnyVersion | null;
 }
 
@@ -60,6 +66,14 @@ function listVersionMilestones(version: AnyVersion, nextVersion?: AnyVersion): M
     milestones.push({ kind: 'version', localDate: lastDate, version: null });
   }
   return milestones;
+}
+
+function listStepMilestones(version: RegimenVersion): Milestone[] {
+  return listStepChangeDates(version.schedule).map(localDate => ({
+    kind: 'step',
+    localDate,
+    version,
+  }));
 }
 
 /** A pause between two doses, as of a monthly injection, changes nothing that a doctor would see. */
@@ -89,6 +103,9 @@ function findChangeKind(
   before: AnyVersion | null,
   after: AnyVersion | null,
 ): MedicineChangeKind | null {
+  if (milestone.kind === 'step') {
+    return before === milestone.version ? 'stepped' : null;
+  }
   if (before && after) {
     return isRegimenChange(before, after) ? 'changed' : null;
   }
@@ -105,6 +122,7 @@ function listChangesOfMedicine(
   const versions = [...amountOnlyVersions, ...medicine.versions];
   const milestones = [
     ...versions.flatMap((version, index) => listVersionMilestones(version, versions[index + 1])),
+    ...medicine.versions.flatMap(listStepMilestones),
     ...medicine.pauses.filter(pause => leavesOutDose(medicine, pause)).flatMap(listPauseMilestones),
   ];
   const getRank = (milestone: Milestone): number => MILESTONE_KINDS.indexOf(milestone.kind);
@@ -117,7 +135,7 @@ function listChangesOfMedicine(
     const before = isPaused ? null : runningVersion;
     if (milestone.kind === 'pause' || milestone.kind === 'resume') {
       isPaused = milestone.kind === 'pause';
-    } else {
+    } else if (milestone.kind !== 'step') {
       runningVersion = milestone.version ?? null;
     }
     const after = isPaused ? null : runningVersion;

@@ -1,4 +1,12 @@
-import { countDaysBetween, getWeekday, type LocalDate } from '../../../shared/time/localDate';
+import sumBy from 'lodash/sumBy';
+
+import {
+  addDays,
+  countDaysBetween,
+  getWeekday,
+  type LocalDate,
+} from '../../../shared/time/localDate';
+import { START_OF_DAY } from '../../../shared/time/localTime';
 import { isBefore, type LocalDateTime } from '../../../shared/time/timeZone';
 import { findCourseEnd } from './courseEnd';
 import { type DoseKey, isDoseDay } from './doseDays';
@@ -35,6 +43,27 @@ export function findStepPosition(
     elapsedDayCount -= step.dayCount;
   }
   return null;
+}
+
+/** A taper's amount at its last dose time on `localDate`, or `null` if no step covers that. */
+export function findStepAmount(schedule: Schedule, localDate: LocalDate): number | null {
+  const localTime = schedule.doseTimes.at(-1)?.localTime ?? START_OF_DAY;
+  return findStepPosition(schedule, { localDate, localTime })?.step.doseAmount ?? null;
+}
+
+/** The dates on which a later step of a taper begins with another amount. */
+export function listStepChangeDates({ amounts, stepsStart, doseTimes }: Schedule): LocalDate[] {
+  if (amounts.kind !== 'steps' || stepsStart === null) {
+    return [];
+  }
+  const { steps } = amounts;
+  const startsAfterLastDose = doseTimes.every(({ localTime }) => localTime < stepsStart.localTime);
+  const firstDate = addDays(stepsStart.localDate, startsAfterLastDose ? 1 : 0);
+  return steps.flatMap(({ doseAmount }, index) => {
+    const isNewAmount = index > 0 && doseAmount !== steps[index - 1]?.doseAmount;
+    const elapsedDayCount = sumBy(steps.slice(0, index), step => step.dayCount ?? 0);
+    return isNewAmount ? addDays(firstDate, elapsedDayCount) : [];
+  });
 }
 
 function findDoseAmount(
