@@ -43,6 +43,22 @@ it.each([
   );
 });
 
+it.each([
+  ['weight', '176 lb', '176'],
+  ['oxygen', '97%', '97'],
+  ['sugar', '5,6 mmol/l', '5.6'],
+])('reads %s "%s" like "%s"', (kindType, text, plainText) => {
+  const field = getField(kindType);
+
+  expect(parseFieldText(field, text, localization)).toEqual(
+    parseFieldText(field, plainText, localization),
+  );
+});
+
+it('refuses a number with another unit than that of its field', () => {
+  expect(parseFieldText(getField('weight'), '80 kg', localization).value).toBeNull();
+});
+
 describe.each([
   ['sugar', 11, 333, 20, 600],
   ['weight', 441, 6614, 20, 300],
@@ -91,7 +107,7 @@ it.each([
   ['inr', '25', 'Values from 0.5 to 15 can be recorded'],
   ['symptom', '11', 'Values from 0 to 10 can be recorded'],
   ['bp', '120.5', 'Enter a whole number'],
-  ['oxygen', '97%', 'Enter a whole number'],
+  ['oxygen', '97x', 'Enter a whole number'],
   ['bp', '', 'Enter a number'],
   ['weight', '78.400', 'This could be read in two ways. Type 78400 or 78.4'],
 ])('refuses %s "%s" with the cause', (kindType, text, error) => {

@@ -1,6 +1,9 @@
+import escapeRegExp from 'lodash/escapeRegExp';
+
 import type { Localization } from '../../../shared/i18n/localization';
 import { describeDecimalError, parseDecimal } from '../../../shared/numbers/parseDecimal';
 import { formatUpperBound } from '../formatReading';
+import { formatLabel } from '../kinds/label';
 import type { ReadingField } from '../kinds/readingKind';
 import { isTypedAsInteger, validateFieldValue } from '../readingSchema';
 
@@ -10,6 +13,13 @@ export interface FieldResult {
   error?: string;
 }
 
+/** Another unit stays in `text`, so that "80 kg" is refused in a field of pounds. */
+function removeOwnUnit({ unit }: ReadingField, text: string, localization: Localization): string {
+  const unitPattern = escapeRegExp(formatLabel(unit.label, localization));
+  // The lookahead protects the last digits from a custom unit such as "10".
+  return text.replace(new RegExp(`(?![\\d.,])${unitPattern}\\s*$`, 'i'), '');
+}
+
 /** Validates `text` in the unit shown, against the limits as they are shown in that unit. */
 export function parseFieldText(
   field: ReadingField,
@@ -17,7 +27,10 @@ export function parseFieldText(
   localization: Localization,
 ): FieldResult {
   const { t, formatter } = localization;
-  const decimal = parseDecimal(text, formatter.decimalSeparator);
+  const decimal = parseDecimal(
+    removeOwnUnit(field, text, localization),
+    formatter.decimalSeparator,
+  );
   if (isTypedAsInteger(field) && decimal.status === 'malformed') {
     return { value: null, error: t('readings:error.notInteger') };
   }
