@@ -49,6 +49,20 @@ it('includes a reading dated tomorrow, after a flight west across midnight', () 
   expect(points.map(point => point.startDate)).toEqual(['2027-03-16']);
 });
 
+it('orders the readings of one minute by measuredAt', () => {
+  const minute = { localDate: TODAY, localTime: '08:00' };
+  const startMs = Date.parse(`${TODAY}T08:00:00-04:00`);
+  insertReadings(
+    app,
+    { ...minute, id: 'b', measuredAt: startMs, value1: 130 },
+    { ...minute, id: 'a', measuredAt: startMs + 30_000, value1: 125 },
+  );
+
+  const { points } = readLastDays('bp', 7).trend;
+
+  expect(points.map(point => point.average.value1)).toEqual([130, 125]);
+});
+
 it('averages the 7 days before a period of 7 days', () => {
   insertDaysAgo([6, 14], { value1: 200 });
   insertDaysAgo([7], { value1: 140 });

@@ -12,12 +12,16 @@ beforeEach(async () => {
   app = await TestApp.start();
 });
 
+function listTiles() {
+  return listReadingTiles(app.database, app.time.today);
+}
+
 function listTileKindIds() {
-  return listReadingTiles(app.database).map(tile => tile.kind.id);
+  return listTiles().map(tile => tile.kind.id);
 }
 
 function getCaption() {
-  const [tile] = listReadingTiles(app.database);
+  const [tile] = listTiles();
   return describeTile(tile, '2027-02-01', buildLocalization()).caption;
 }
 
@@ -41,7 +45,7 @@ it('draws the latest 10 values, oldest first', () => {
     ...range(10, 22).map(day => ({ localDate: `2027-01-${day}`, value1: 100 + day })),
   );
 
-  expect(listReadingTiles(app.database)[0].trendValues).toEqual(range(112, 122));
+  expect(listTiles()[0].trendValues).toEqual(range(112, 122));
 });
 
 it('includes a reading that is dated tomorrow after a flight west', () => {
@@ -51,7 +55,13 @@ it('includes a reading that is dated tomorrow after a flight west', () => {
     { localDate: '2027-02-02', localTime: '00:45', timeZone: 'Pacific/Auckland', value1: 131 },
   );
 
-  expect(listReadingTiles(app.database)[0].trendValues).toEqual([120, 131]);
+  expect(listTiles()[0].trendValues).toEqual([120, 131]);
+});
+
+it('ignores a reading that was saved while the clock was a year ahead', () => {
+  insertReadings(app, { value1: 120 }, { localDate: '2028-02-01', value1: 150 });
+
+  expect(listTiles()).toMatchObject([{ latest: { value1: 120 }, trendValues: [120] }]);
 });
 
 it("shows the day's total of sleep", () => {
@@ -61,9 +71,7 @@ it("shows the day's total of sleep", () => {
     { kindId: 'sleep', localTime: '06:30', value1: 180 },
   );
 
-  expect(listReadingTiles(app.database)).toMatchObject([
-    { latest: { value1: 420 }, trendValues: [420] },
-  ]);
+  expect(listTiles()).toMatchObject([{ latest: { value1: 420 }, trendValues: [420] }]);
 });
 
 it.each([

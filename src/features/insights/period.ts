@@ -9,14 +9,12 @@ import {
   type LocalDate,
 } from '../../shared/time/localDate';
 import { useToday } from '../../shared/time/useClock';
+import { getMaxReadingDate } from '../readings/readingRepository';
 import { MIN_CHART_READING_COUNT } from './trend';
 
 const WEEK_DAY_COUNT = 7;
 export const YEAR_DAY_COUNT = 365;
 export const PERIOD_DAY_COUNTS = [WEEK_DAY_COUNT, 30, 90, YEAR_DAY_COUNT];
-
-/** The local dates of one instant differ by at most this, between UTC+14 and UTC−12. */
-const MAX_ZONE_DAY_DIFFERENCE = 2;
 
 export interface Period {
   dayCount: number;
@@ -30,7 +28,7 @@ export function readLatestDate(database: Database, { today, nowMs }: CurrentTime
     database,
     `SELECT max(localDate) AS latestDate FROM readings
      WHERE localDate > ? AND localDate <= ? AND measuredAt <= ?`,
-    [today, addDays(today, MAX_ZONE_DAY_DIFFERENCE), nowMs],
+    [today, getMaxReadingDate(today), nowMs],
   );
   return latestDate ?? today;
 }

@@ -44,7 +44,7 @@ function createSamplesSql({ kind, context }: ReadingFilter): string {
     ${context ? 'AND context = ?' : ''}`;
   return kind.isDailyTotal
     ? `SELECT localDate AS id, localDate, max(localTime) AS localTime, count(*) AS readingCount,
-         sum(value1) AS value1
+         max(measuredAt) AS measuredAt, sum(value1) AS value1
        FROM ${source} GROUP BY localDate`
     : `SELECT *, 1 AS readingCount FROM ${source}`;
 }
@@ -83,7 +83,8 @@ export function listGroupStatistics<Key>(
     `SELECT ${groupKeySql} AS groupKey, min(localDate) AS startDate, max(localDate) AS endDate,
        min(localTime) AS localTime, count(*) AS sampleCount, sum(readingCount) AS readingCount,
        ${aggregates.join(', ')}
-     FROM (${createSamplesSql(filter)}) GROUP BY groupKey ORDER BY startDate, localTime`,
+     FROM (${createSamplesSql(filter)})
+     GROUP BY groupKey ORDER BY startDate, localTime, min(measuredAt)`,
     [kind.id, range.startDate, range.endDate, ...(context ? [context] : [])],
   );
   return rows.map(row => ({ groupKey: row.groupKey, ...parseStatisticsRow(row, kind) }));

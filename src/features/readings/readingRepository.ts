@@ -1,7 +1,8 @@
 import { insertRow, selectRow, SINGLE_ROW_ID, updateRow } from '../../shared/database/rows';
 import { useDatabaseValue } from '../../shared/database/useDatabaseQuery';
 import type { Database } from '../../shared/platform/DatabaseDriver';
-import type { DateRange } from '../../shared/time/localDate';
+import { addDays, type DateRange, type LocalDate } from '../../shared/time/localDate';
+import { useToday } from '../../shared/time/useClock';
 import type { ListedReading, Reading } from './reading';
 
 /** Selects `ListedReading` rows. A `WHERE` clause follows it. */
@@ -22,6 +23,9 @@ export const SELECT_LISTED_READINGS_SQL = `
 
 export const NEWEST_FIRST_SQL = 'ORDER BY localDate DESC, measuredAt DESC, id DESC';
 
+/** The local dates of one instant differ by at most this, between UTC+14 and UTC−12. */
+const MAX_ZONE_DAY_DIFFERENCE = 2;
+
 export function insertReading(database: Database, reading: Reading): void {
   insertRow(database, 'readings', reading);
 }
@@ -38,17 +42,38 @@ export function findReading(database: Database, readingId: string): Reading | nu
   return database.execute<Reading>('SELECT * FROM readings WHERE id = ?', [readingId])[0] ?? null;
 }
 
-export function findLatestReading(database: Database, kindId: string): ListedReading | null {
+/** A reading with a later `localDate` was saved while the clock was set into the future. */
+export function getMaxReadingDate(today: LocalDate): LocalDate {
+  return addDays(today, MAX_ZONE_DAY_DIFFERENCE);
+}
+
+/** Ignores the readings after `getMaxReadingDate(today)`. */
+export function findLatestReading(
+  database: Database,
+  kindId: string,
+  today: LocalDate,
+): ListedReading | null {
   const [reading] = database.execute<ListedReading>(
-    `${SELECT_LISTED_READINGS_SQL} WHERE kindId = ? ${NEWEST_FIRST_SQL} LIMIT 1`,
-    [kindId],
+    `${SELECT_LISTED_READINGS_SQL} WHERE kindId = ? AND localDate <= ? ${NEWEST_FIRST_SQL} LIMIT 1`,
+    [kindId, getMaxReadingDate(today)],
   );
   return reading ?? null;
 }
 
 export function useLatestReading(kindId: string): ListedReading | null {
-  return useDatabaseValue(['readings', 'latest', kindId], database =>
-    findLatestReading(database, kindId),
+  const today = useToday();
+  return useDatabaseValue(['readings', 'latest', kindId, today], database =>
+    findLatestReading(database, kindId, today),
+  );
+}
+
+export function hasReadingOfKind(database: Database, kindId: string): boolean {
+  return database.execute('SELECT 1 FROM readings WHERE kindId = ? LIMIT 1', [kindId]).length > 0;
+}
+
+export function useHasReadingOfKind(kindId: string): boolean {
+  return useDatabaseValue(['readings', 'exists', kindId], database =>
+    hasReadingOfKind(database, kindId),
   );
 }
 

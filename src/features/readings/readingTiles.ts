@@ -3,6 +3,7 @@ import type { Localization } from '../../shared/i18n/localization';
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import { addDays, countDaysBetween, type LocalDate } from '../../shared/time/localDate';
 import type { LocalTime } from '../../shared/time/localTime';
+import { useToday } from '../../shared/time/useClock';
 import { describeFlags, type FlagDescription } from './describeReading';
 import { formatChange } from './formatReading';
 import { listReadingKinds } from './kinds/kindRepository';
@@ -29,12 +30,13 @@ export interface ReadingTile {
   baseline: DatedValue | null;
 }
 
-function listTrendValues(database: Database, kind: ReadingKind): number[] {
+function listTrendValues(database: Database, kind: ReadingKind, endDate: LocalDate): number[] {
+  const source = 'readings WHERE kindId = ? AND localDate <= ?';
   const sql = kind.isDailyTotal
-    ? 'SELECT sum(value1) AS value FROM readings WHERE kindId = ? GROUP BY localDate ORDER BY localDate DESC'
-    : `SELECT value1 AS value FROM readings WHERE kindId = ? ${NEWEST_FIRST_SQL}`;
+    ? `SELECT sum(value1) AS value FROM ${source} GROUP BY localDate ORDER BY localDate DESC`
+    : `SELECT value1 AS value FROM ${source} ${NEWEST_FIRST_SQL}`;
   return database
-    .execute<{ value: number }>(`${sql} LIMIT ${TREND_POINT_COUNT}`, [kind.id])
+    .execute<{ value: number }>(`${sql} LIMIT ${TREND_POINT_COUNT}`, [kind.id, endDate])
     .map(row => row.value)
     .reverse();
 }
@@ -54,23 +56,26 @@ function findBaseline(database: Database, { kindId, localDate }: ListedReading):
 }
 
 /** One tile for each enabled kind that has a reading. */
-export function listReadingTiles(database: Database): ReadingTile[] {
+export function listReadingTiles(database: Database, today: LocalDate): ReadingTile[] {
   return listReadingKinds(database).flatMap(kind => {
-    const latest = kind.isEnabled ? findLatestReading(database, kind.id) : null;
+    const latest = kind.isEnabled ? findLatestReading(database, kind.id, today) : null;
     if (latest === null) {
       return [];
     }
     return {
       kind,
       latest: kind.isDailyTotal ? { ...latest, value1: latest.dayTotal } : latest,
-      trendValues: listTrendValues(database, kind),
+      trendValues: listTrendValues(database, kind, latest.localDate),
       baseline: kind.type === 'weight' ? findBaseline(database, latest) : null,
     };
   });
 }
 
 export function useReadingTiles(): ReadingTile[] {
-  return useDatabaseValue(['readings', 'tiles'], listReadingTiles);
+  const today = useToday();
+  return useDatabaseValue(['readings', 'tiles', today], database =>
+    listReadingTiles(database, today),
+  );
 }
 
 /** The line under a tile's value, such as "Today · −0.6 in 7 days", and the flags that follow it. */

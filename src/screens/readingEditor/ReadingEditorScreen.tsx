@@ -8,6 +8,7 @@ import { MAX_NOTE_LENGTH } from '../../features/readings/reading';
 import { useDatabase } from '../../shared/database/DatabaseContext';
 import { useLocalization } from '../../shared/i18n/localization';
 import type { RootScreenProps } from '../../shared/navigation/routes';
+import { useToday } from '../../shared/time/useClock';
 import { Button } from '../../shared/ui/buttons/Button';
 import { IconButton } from '../../shared/ui/buttons/IconButton';
 import { Card } from '../../shared/ui/cards/Card';
@@ -28,11 +29,12 @@ export function ReadingEditorScreen({
   const { t } = useTranslation('readings');
   const localization = useLocalization();
   const database = useDatabase();
+  const today = useToday();
   const kindOptions = useKindOptions();
   const deleteWithUndo = useDeleteReading();
   const [isFinished, setIsFinished] = useState(false);
   // Read once, so that the screen does not change while it closes after a save or a deletion.
-  const [editorData] = useState(() => readEditorData(database, params?.readingId));
+  const [editorData] = useState(() => readEditorData(database, today, params?.readingId));
   const { original, latestReadings } = editorData;
   const form = useReadingForm(editorData, params?.kindId, () => setIsFinished(true));
   const { kind } = form;

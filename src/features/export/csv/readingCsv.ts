@@ -15,7 +15,7 @@ import {
 import { roundToDisplayValue } from '../../readings/kinds/readingUnits';
 import type { ListedReading, Reading, ReadingContext } from '../../readings/reading';
 import { getReadingFlag, type ReadingFlag } from '../../readings/readingFlag';
-import { findLatestReading, listReadings } from '../../readings/readingRepository';
+import { hasReadingOfKind, listReadings } from '../../readings/readingRepository';
 import { findSleepStart } from '../../readings/sleep';
 import { formatIsoDateTime } from './formatIsoDateTime';
 import type { CsvSource } from './writeCsv';
@@ -61,7 +61,7 @@ export function createReadingCsvSource(database: Database, localization: Localiz
     };
   });
   const hasValueColumns = kinds.some(
-    ({ id }) => !getLayout(id).hasFieldColumn && findLatestReading(database, id) !== null,
+    ({ id }) => !getLayout(id).hasFieldColumn && hasReadingOfKind(database, id),
   );
   const getContextLabel = memoize((context: ReadingContext) => t(`readings:context.${context}`));
   const getFlagLabel = memoize((flag: ReadingFlag) => t(`readings:flag.${flag}`));

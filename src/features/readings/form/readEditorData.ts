@@ -1,6 +1,7 @@
 import keyBy from 'lodash/keyBy';
 
 import type { Database } from '../../../shared/platform/DatabaseDriver';
+import type { LocalDate } from '../../../shared/time/localDate';
 import { listReadingKinds } from '../kinds/kindRepository';
 import type { ReadingKind } from '../kinds/readingKind';
 import type { Reading } from '../reading';
@@ -17,11 +18,15 @@ export interface ReadingEditorData {
   latestMainSleep: Reading | null;
 }
 
-export function readEditorData(database: Database, readingId?: string): ReadingEditorData {
+export function readEditorData(
+  database: Database,
+  today: LocalDate,
+  readingId?: string,
+): ReadingEditorData {
   const kinds = listReadingKinds(database);
   const latestReadings = kinds
     .filter(kind => kind.isEnabled)
-    .flatMap(kind => findLatestReading(database, kind.id) ?? []);
+    .flatMap(kind => findLatestReading(database, kind.id, today) ?? []);
   return {
     original: readingId === undefined ? null : findReading(database, readingId),
     kinds,

@@ -14,7 +14,7 @@ import {
   MAX_KIND_NAME_LENGTH,
   MAX_KIND_UNIT_LENGTH,
 } from '../../../features/readings/kinds/userKindName';
-import { useLatestReading } from '../../../features/readings/readingRepository';
+import { useHasReadingOfKind } from '../../../features/readings/readingRepository';
 import { useLocalization } from '../../../shared/i18n/localization';
 import type { RootScreenProps } from '../../../shared/navigation/routes';
 import { Button } from '../../../shared/ui/buttons/Button';
@@ -47,7 +47,7 @@ export function UserKindScreen({ route }: RootScreenProps<'UserKind'>): ReactNod
         }
       : { id: createUuid(), type, name: '', unit: '' };
   });
-  const hasReadings = useLatestReading(initialValues.id) !== null;
+  const hasReadings = useHasReadingOfKind(initialValues.id);
   const { values, errors, dirty, submitCount, handleChange, submitForm } = useFormik({
     initialValues,
     validate(kind) {
