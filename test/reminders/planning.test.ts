@@ -44,7 +44,7 @@ describe('content', () => {
     },
   );
 
-  it('states the strength, dose and note of a single dose', async () => {
+  it('states the whole prescription of a single dose', async () => {
     await addMedicine(app, {
       strength: '500 mg',
       doseAmount: 2,
@@ -128,7 +128,7 @@ describe('content', () => {
   it('keeps the amount after a right-to-left name', async () => {
     await addMedicine(app, { name: 'أملوديبين', doseAmount: 5 });
 
-    expect((await listPending(app, 'dose'))[0].title).toBe('\u2068أملوديبين\u2069 5 mg');
+    expect((await listPending(app, 'dose'))[0].title).toBe('\u200e\u2068أملوديبين\u2069 5 mg');
   });
 
   it('names no medicine once hidesMedicineNames is on', async () => {
@@ -149,7 +149,7 @@ describe('the renewal notification', () => {
     expect((await listPendingTimes(app, 'renewal'))[0]).toBe('02-16 08:00');
   });
 
-  it('repeats 1 day later, then 7 days later', async () => {
+  it('repeats twice in the following week', async () => {
     await addMedicine(app);
 
     expect((await listPendingTimes(app, 'renewal')).slice(1)).toEqual([

@@ -2,7 +2,6 @@ import type { Localization } from '../../shared/i18n/localization';
 import { memoizeText } from '../../shared/i18n/memoizeText';
 import type { ReminderLabels } from '../../shared/platform/ReminderScheduler';
 import { formatMedicineName } from '../../shared/text/formatMedicineName';
-import { isolateDirection } from '../../shared/text/isolateDirection';
 import type { LocalDateTime } from '../../shared/time/timeZone';
 import type { Medicine } from '../medicines/medicine';
 import { getVersionOnDate } from '../medicines/regimen/regimenHistory';
@@ -26,7 +25,7 @@ export function formatDateAndTime(
 }
 
 const formatNamedReadingTitle = memoizeText<string>(
-  (name, { t }) => t('notifications:reading.title', { name: isolateDirection(name) }),
+  (name, { t }) => t('notifications:reading.title', { name }),
   String,
 );
 

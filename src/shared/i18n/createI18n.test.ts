@@ -74,3 +74,12 @@ it.each([
 
   expect(text).toBe(expectedText);
 });
+
+it.each([
+  ['أملوديبين', '\u200e\u2068أملوديبين\u2069, 5 mg logged'],
+  ['<b>A & B</b>', '<b>A & B</b>, 5 mg logged'],
+])('interpolates %s without changing the order of its neighbors', (name, expectedText) => {
+  const { t } = createI18n('en');
+
+  expect(t('doses:logged', { name, dose: '5 mg' })).toBe(expectedText);
+});

@@ -1,5 +1,6 @@
 import { createInstance, type i18n as I18n } from 'i18next';
 
+import { isolateDirection } from '../text/isolateDirection';
 import { DEFAULT_LANGUAGE, type Language } from './languages';
 import { de } from './locales/de';
 import { en } from './locales/en';
@@ -24,8 +25,8 @@ export function createI18n(language: Language): I18n {
     fallbackLng: DEFAULT_LANGUAGE,
     defaultNS: 'common',
     initAsync: false,
-    // React Native renders plain text. HTML output escapes its values where it is built.
-    interpolation: { escapeValue: false },
+    // Replaces HTML escaping: React Native renders plain text, and HTML is escaped where it is built.
+    interpolation: { escape: isolateDirection },
   });
   return i18n;
 }

@@ -14,6 +14,7 @@ import type { ListedReading } from '../../features/readings/reading';
 import { useLocalization } from '../../shared/i18n/localization';
 import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
 import { useRootNavigation } from '../../shared/navigation/routes';
+import { isolateDirection } from '../../shared/text/isolateDirection';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { Touchable } from '../../shared/ui/buttons/Touchable';
 import { GradientShape } from '../../shared/ui/graphics/GradientShape';
@@ -63,7 +64,7 @@ export function ReadingRow({ reading, onFlagPress }: ReadingRowProps): ReactNode
             </Text>
           </Text>
         }
-        subtitle={`${kindName} · ${kind.type === 'sleep' ? time : preventLineBreaks(time)}`}
+        subtitle={`${isolateDirection(kindName)} · ${kind.type === 'sleep' ? time : preventLineBreaks(time)}`}
         note={note}
         accessibilityLabel={compact([kindName, valueText, time, ...details, note]).join(', ')}
         onPress={() => navigation.navigate('ReadingEditor', { readingId: id })}
