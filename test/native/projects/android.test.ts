@@ -75,7 +75,7 @@ describe('Android project', () => {
   it.each([
     ['TimeChange', 'TimeChangeReceiver.kt', 'createNotificationEventSource.ts'],
     ['insistentReminders', 'InsistentChannel.kt', 'notificationContent.ts'],
-  ])('shares the identifier %s between %s and %s', (identifier, kotlinFile, adapterFile) => {
+  ])('shares the identifier %s of %s with %s', (identifier, kotlinFile, adapterFile) => {
     expect(readText(`${KOTLIN_DIRECTORY}/${kotlinFile}`)).toContain(`= "${identifier}"`);
     expect(readText(`src/native/reminders/${adapterFile}`)).toContain(`= '${identifier}'`);
   });
