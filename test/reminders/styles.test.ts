@@ -1,6 +1,12 @@
+import { snoozeDoseUntil } from '../../src/commands/doses/recordDoses';
 import { saveSettings } from '../../src/commands/settings/saveSettings';
-import { addMedicine, describeToday, editMedicine, takeDose } from '../support/doses';
-import { listDelivered, listPending, listPendingTimes } from '../support/notifications';
+import { addMedicine, describeToday, editMedicine, getDose, takeDose } from '../support/doses';
+import {
+  listDelivered,
+  listPending,
+  listPendingTimes,
+  pressLastDelivered,
+} from '../support/notifications';
 import { TestApp } from '../support/TestApp';
 
 const INSULIN = { name: 'Insulin', doseAmount: 6, doseUnit: 'unit', reminderStyle: 'insistent' };
@@ -40,6 +46,15 @@ describe('a medicine with no alert', () => {
 
     expect(await listPending(app, 'dose')).toHaveLength(30);
   });
+
+  it('has a due dose notified 10 minutes after the style becomes standard', async () => {
+    const medicineId = await addMedicine(app, { reminderStyle: 'none' });
+    await app.advanceTo('02-01 08:05');
+
+    await editMedicine(app, medicineId, { reminderStyle: 'standard' });
+
+    expect(await listPendingTimes(app, 'snooze')).toEqual(['02-01 08:15']);
+  });
 });
 
 describe('an insistent medicine beside a standard one', () => {
@@ -78,6 +93,31 @@ describe('an insistent medicine beside a standard one', () => {
       '02-01 20:10',
       '02-02 08:10',
       '02-03 08:10',
+    ]);
+  });
+
+  it('has its follow-ups after a snooze that outlasts them', async () => {
+    await app.advanceTo('02-01 08:00');
+
+    await snoozeDoseUntil(app.context, getDose(app, '02-01 08:00', 'Insulin').id, '09:00');
+
+    expect((await listPendingTimes(app, 'followUp')).slice(0, 4)).toEqual([
+      '02-01 09:10',
+      '02-01 09:20',
+      '02-01 09:30',
+      '02-02 08:10',
+    ]);
+  });
+
+  it('has one series of follow-ups after a short snooze', async () => {
+    await app.advanceTo('02-01 08:02');
+    await pressLastDelivered(app, 'snooze');
+
+    await app.advanceTo('02-01 08:12');
+
+    expect((await listPendingTimes(app, 'followUp')).slice(0, 2)).toEqual([
+      '02-01 08:22',
+      '02-01 08:32',
     ]);
   });
 

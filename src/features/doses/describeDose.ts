@@ -6,11 +6,10 @@ import { formatMedicineName } from '../../shared/text/formatMedicineName';
 import { MINUTE_MS } from '../../shared/time/durations';
 import type { LocalDate } from '../../shared/time/localDate';
 import type { LocalDateTime } from '../../shared/time/timeZone';
-import type { Dose } from '../medicines/dose';
 import { formatDose } from '../medicines/formatDose';
 import type { DoseEvent } from './doseEvent';
 import type { DoseGap } from './doseGap';
-import type { DoseListItem } from './doseListItems';
+import type { ChangedDose, DoseListItem } from './doseListItems';
 import { findTakenDateTime } from './recording/takenTime';
 import { formatGap } from './saving/describeSavePlan';
 
@@ -48,9 +47,11 @@ export function formatDoseGap(
   };
 }
 
-export function describeChangedDose(changedDose: Dose, localization: Localization): string {
+export function describeChangedDose(changedDose: ChangedDose, localization: Localization): string {
   const dose = preventLineBreaks(formatDose(changedDose, localization));
-  return localization.t('doses:changedDose', { dose });
+  return changedDose.newStrength === undefined
+    ? localization.t('doses:changedDose', { dose })
+    : localization.t('doses:changedStrength', { dose, strength: changedDose.newStrength });
 }
 
 export function describeSnooze(

@@ -18,6 +18,11 @@ import type { DoseEvent, DoseStatus } from './doseEvent';
 import { getDoseVersion } from './doseGap';
 import { getDoseStatus, isDoseChangeable } from './doseStatus';
 
+export interface ChangedDose extends Dose {
+  /** Present if the medicine has a strength that differs from the event's. */
+  newStrength?: string;
+}
+
 /** An event with everything that its row and its sheet display. */
 export interface DoseListItem extends DoseEvent, MedicineAppearance {
   status: DoseStatus;
@@ -28,21 +33,25 @@ export interface DoseListItem extends DoseEvent, MedicineAppearance {
   /** When a snoozed notification is still to come, in the current zone. */
   snoozeTime: LocalTime | null;
   /** The medicine's present dose, if it differs from that of an event that can still be taken. */
-  changedDose: Dose | null;
+  changedDose: ChangedDose | null;
   cyclePosition: CyclePosition | null;
 }
 
 export function findChangedDose(
-  event: Pick<DoseEvent, 'localDate' | 'doseTimeId' | keyof Dose>,
+  event: Pick<DoseEvent, 'localDate' | 'doseTimeId' | 'strength' | keyof Dose>,
   medicine: Medicine,
-): Dose | null {
+): ChangedDose | null {
   const dose = listDosesOnDate(medicine, event.localDate).find(
     ({ doseTimeId }) => doseTimeId === event.doseTimeId,
   );
   if (dose === undefined) {
     return null;
   }
-  const currentDose = { doseAmount: dose.doseAmount, doseUnit: dose.version.doseUnit };
+  const { doseUnit, strength } = dose.version;
+  const currentDose = { doseAmount: dose.doseAmount, doseUnit };
+  if (strength !== '' && strength !== event.strength) {
+    return { ...currentDose, newStrength: strength };
+  }
   return isEqual(currentDose, pick(event, 'doseAmount', 'doseUnit')) ? null : currentDose;
 }
 

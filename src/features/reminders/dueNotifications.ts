@@ -1,4 +1,5 @@
 import differenceBy from 'lodash/differenceBy';
+import minBy from 'lodash/minBy';
 import partition from 'lodash/partition';
 
 import type { ReminderEvent } from '../../shared/platform/ReminderScheduler';
@@ -53,8 +54,10 @@ function updateDueEvent(
 ): ReminderEvent | null {
   if (event.doseEventIds.length > 0) {
     const namedDoses = dueDoses.filter(dose => event.doseEventIds.includes(dose.id));
-    // An edit can give `namedDoses` different times, and a notification states one.
-    const doses = namedDoses.filter(dose => dose.scheduledAt === namedDoses[0]?.scheduledAt);
+    // An edit can give `namedDoses` different times, and a notification states one. The dose that
+    // was moved has the latest `catchUpAt`, at which it gets a notification of its own.
+    const keptDose = minBy(namedDoses, dose => dose.catchUpAt ?? 0);
+    const doses = namedDoses.filter(dose => dose.scheduledAt === keptDose?.scheduledAt);
     const triggerAt = Math.min(event.triggerAt, input.time.nowMs);
     return hasDoses(doses)
       ? { ...event, triggerAt, ...getDoseContent(doses, triggerAt, input) }

@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
 import range from 'lodash/range';
 import some from 'lodash/some';
@@ -24,6 +25,12 @@ interface DoseTrigger {
   doses: DoseGroup;
 }
 
+interface FollowUpSeries {
+  /** The first follow-up is one interval after this instant. */
+  startAt: number;
+  doses: UnresolvedDose[];
+}
+
 /** A catch-up acts as a snooze, unless the dose already has a snooze or a displayed notification. */
 function listSnoozeTriggers(
   { dueDoses, time: { nowMs } }: PlanInput,
@@ -36,7 +43,7 @@ function listSnoozeTriggers(
     return catchUpAt === null || displayedDoseIds.includes(id) ? nowMs : catchUpAt;
   }
 
-  // A change of zone or clock can make a snoozed dose upcoming again; its own notification suffices.
+  // A change of the clock can make a snoozed dose upcoming again; its own notification suffices.
   const snoozedDoses = dueDoses.filter(dose => getTriggerAt(dose) > nowMs);
   return Object.values(groupBy(snoozedDoses, getTriggerAt))
     .flatMap(groupByInstant)
@@ -49,28 +56,51 @@ function listInsistentGroups(input: PlanInput): DoseGroup[] {
   return groupByInstant(doses.filter(dose => isInsistentDose(dose, input)));
 }
 
-/** Covers the next three dose times and, apart from those, the next three insistent ones. */
+/** The next three dose times after `afterMs` and, apart from those, the next three insistent ones. */
+function listFollowUpGroups(afterMs: number, input: PlanInput): DoseGroup[] {
+  const selectNextGroups = (groups: DoseGroup[]): DoseGroup[] =>
+    groups.filter(([dose]) => dose.scheduledAt > afterMs).slice(0, FOLLOW_UP_DOSE_TIME_COUNT);
+
+  return unionBy(
+    input.settings.followUpCount > 0 ? selectNextGroups(input.doseGroups) : [],
+    selectNextGroups(listInsistentGroups(input)),
+    ([dose]) => dose.scheduledAt,
+  );
+}
+
+/** A snooze restarts the series of an insistent dose, which it could otherwise outlast. */
+function listFollowUpSeries(durationMs: number, input: PlanInput): FollowUpSeries[] {
+  const snoozedDoses = input.dueDoses.filter(
+    dose => dose.snoozedUntil !== null && isInsistentDose(dose, input),
+  );
+  const snoozedGroups = Object.values(groupBy(snoozedDoses, 'snoozedUntil')).flatMap(
+    groupByInstant,
+  );
+
+  return [
+    ...listFollowUpGroups(input.time.nowMs - durationMs, input).map(doses => ({
+      startAt: doses[0].scheduledAt,
+      doses: difference(doses, snoozedDoses),
+    })),
+    ...snoozedGroups.map(doses => ({
+      startAt: Math.max(doses[0].scheduledAt, doses[0].snoozedUntil ?? 0),
+      doses,
+    })),
+  ];
+}
+
 function listFollowUpTriggers(snoozeTriggers: DoseTrigger[], input: PlanInput): DoseTrigger[] {
   const { followUpCount, followUpIntervalMinutes } = input.settings;
   const { nowMs } = input.time;
   const count = followUpCount || DEFAULT_FOLLOW_UP_COUNT;
   const intervalMs = followUpIntervalMinutes * MINUTE_MS;
-
-  const selectNextGroups = (groups: DoseGroup[]): DoseGroup[] =>
-    groups
-      .filter(([dose]) => dose.scheduledAt + count * intervalMs > nowMs)
-      .slice(0, FOLLOW_UP_DOSE_TIME_COUNT);
   const isSnoozedAt = (dose: UnresolvedDose, instantMs: number): boolean =>
     snoozeTriggers.some(({ doses, triggerAt }) => doses.includes(dose) && triggerAt >= instantMs);
 
-  return unionBy(
-    followUpCount > 0 ? selectNextGroups(input.doseGroups) : [],
-    selectNextGroups(listInsistentGroups(input)),
-    ([dose]) => dose.scheduledAt,
-  ).flatMap(group =>
+  return listFollowUpSeries(count * intervalMs, input).flatMap(series =>
     range(1, count + 1).flatMap((ordinal): DoseTrigger[] => {
-      const triggerAt = group[0].scheduledAt + ordinal * intervalMs;
-      const doses = group.filter(dose => !isSnoozedAt(dose, triggerAt));
+      const triggerAt = series.startAt + ordinal * intervalMs;
+      const doses = series.doses.filter(dose => !isSnoozedAt(dose, triggerAt));
       return triggerAt > nowMs && hasDoses(doses) ? [{ kind: 'followUp', triggerAt, doses }] : [];
     }),
   );

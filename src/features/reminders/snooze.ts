@@ -10,7 +10,8 @@ export const SNOOZE_MINUTES = 10;
 const SNOOZE_MS = SNOOZE_MINUTES * MINUTE_MS;
 
 const DUE_DOSES_SQL = `dose_events
-  WHERE localDate BETWEEN ? AND ? AND ${STATUS_SQL.pending} AND scheduledAt <= ?`;
+  WHERE localDate BETWEEN ? AND ? AND ${STATUS_SQL.pending} AND scheduledAt <= ?
+    AND medicineId IN (SELECT id FROM medicines WHERE reminderStyle <> 'none')`;
 const DOSE_KEY_SQL = "concat_ws(' ', id, scheduledAt, strength, doseAmount, doseUnit)";
 
 export function snoozeDose(database: Database, doseEventId: string, nowMs: number): void {

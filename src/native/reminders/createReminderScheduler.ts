@@ -26,6 +26,9 @@ import { getSchedulingPermissions } from './reminderPermissions';
 // iOS truncates a trigger to whole seconds, and never fires one that has passed when it is added.
 const MIN_TRIGGER_DELAY_MS = 2 * SECOND_MS;
 
+// A new sound ends the one that is playing, so the insistent one must be the last of its instant.
+const INSISTENT_DELAY_MS = 2 * SECOND_MS;
+
 function getAlarmType({ isInsistent }: ReminderEvent, isExact: boolean): AlarmType {
   if (!isExact) {
     return AlarmType.SET_AND_ALLOW_WHILE_IDLE;
@@ -35,9 +38,10 @@ function getAlarmType({ isInsistent }: ReminderEvent, isExact: boolean): AlarmTy
 }
 
 function buildTrigger(event: ReminderEvent, isExact: boolean): TimestampTrigger {
+  const triggerAt = event.triggerAt + (event.isInsistent ? INSISTENT_DELAY_MS : 0);
   return {
     type: TriggerType.TIMESTAMP,
-    timestamp: Math.max(event.triggerAt, Date.now() + MIN_TRIGGER_DELAY_MS),
+    timestamp: Math.max(triggerAt, Date.now() + MIN_TRIGGER_DELAY_MS),
     // Without alarmManager, Notifee uses WorkManager, which Doze defers.
     alarmManager: { type: getAlarmType(event, isExact) },
   };

@@ -31,6 +31,14 @@ describe.each(PLATFORMS)('reminder scheduler on %s', platform => {
     expect(trigger.timestamp).toBe(Date.parse('2027-02-01T12:00:02Z'));
   });
 
+  it('fires an insistent trigger after the standard ones of its instant', async () => {
+    const { scheduleTrigger } = await setUpScheduler(platform);
+
+    const { trigger } = await scheduleTrigger({ isInsistent: true });
+
+    expect(trigger.timestamp).toBe(Date.parse('2027-02-01T13:00:02Z'));
+  });
+
   it.each([
     [1, 'scheduled'],
     [0, 'denied'],

@@ -47,7 +47,7 @@ export function moveToCurrentZone(
     return dose;
   }
   if (scheduledAt > time.nowMs) {
-    return { ...dose, scheduledAt, isEarlier: 0 };
+    return { ...dose, scheduledAt, isEarlier: 0, snoozedUntil: null };
   }
   // A dose that was already missed in the previous zone was asked for, so it stays missed.
   const wasPending = dose.scheduledAt > getMissedCutoffMs(time.nowMs);
