@@ -19,6 +19,10 @@ describe('a pressure', () => {
     expect(plan.assumptions).toContain('cmHg');
   });
 
+  it.each(['kPa', 'mmHg'])('is not taken for cmHg under a header in %s', async unit => {
+    expect(await readFileSummaries([`Date;BP (${unit})`, '14/12/2026;16/10'])).toEqual([]);
+  });
+
   it.each(['130/8', '13/80'])('written %s is left out as a typo', async cell => {
     expect(await readFileSummaries(['Date;Tension', `14/12/2026;${cell}`])).toEqual([]);
   });

@@ -30,6 +30,11 @@ describe.each([
     'Ana Ruiz',
     ['Prénom,Luis', 'Nom : Ruiz', HEADER, LUIS_ROW, 'Prénom,Ana', 'Nom : Ruiz', HEADER, ANA_ROW],
   ],
+  [
+    'titles under one profile',
+    'Ivan, Мама',
+    ['Имя: Ivan', 'Папа', HEADER, LUIS_ROW, 'Мама', HEADER, ANA_ROW],
+  ],
   ['lines inside a table', 'User 2', [HEADER, 'User 1', LUIS_ROW, 'User 2', ANA_ROW]],
 ])('two people, named in %s,', (_, name, lines) => {
   it('give no readings before an answer', async () => {

@@ -80,6 +80,16 @@ describe('duplicates', () => {
     expect((await planFile(app, [HEADER, ROW])).readings).toEqual([]);
   });
 
+  it('adds an edited reading again after its import is undone', async () => {
+    const { id } = await importFile(app, [HEADER, ROW]);
+    const [reading] = app.database.execute('SELECT * FROM readings');
+    await saveReading(app.context, { ...reading, value1: 130 });
+
+    await undoImport(app.context, id);
+
+    expect((await planFile(app, [HEADER, ROW])).readings).toHaveLength(1);
+  });
+
   it('keeps a similar reading beside an exact copy', async () => {
     await importFile(app, [HEADER, ROW]);
 

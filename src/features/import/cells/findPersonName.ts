@@ -17,10 +17,10 @@ export function findHeaderName(header: string): string | undefined {
   return listNameWords(header).join(' ') || undefined;
 }
 
-/** As `findHeaderName`, but a diary can have a title for each month. */
+/** As `findHeaderName`, except for a month, and for a title that `findProfileName` reads. */
 export function findTitleName(title: string): string | undefined {
   const words = listNameWords(title).filter(word => findMonth(normalizeText(word)) === null);
-  return words.join(' ') || undefined;
+  return words.length === 0 || findProfileName([title]) ? undefined : words.join(' ');
 }
 
 /** Returns the name in a profile line, such as `Name,Ana`, `Name: Ana` or `User 2`. */

@@ -65,6 +65,7 @@ export const SUBJECT_WORDS = {
 /** `parseLabel` spells `%` as "percent" and `/min` as "per min". */
 export const UNIT_WORDS = {
   mmHg: 'mmhg, мм рт ст',
+  kPa: 'kpa, кпа',
   bpm: `bpm, per min, per minute, beats per min, beats per minute, count per min, lpm, ppm,
     уд per min`,
   mg_dl: 'mg/dl, мг/дл',

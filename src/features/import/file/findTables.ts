@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import findLast from 'lodash/findLast';
 import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
@@ -89,6 +90,7 @@ export async function findTables(rows: Row[], onProgress: ProgressListener): Pro
   let textRows: Row[] = [];
   let profileName: string | undefined;
   let titleName: string | undefined;
+  let personName: string | undefined;
 
   /** Rows of words inside a table stay in it, so that the review lists them as left out. */
   function keepRemarks(): void {
@@ -127,9 +129,10 @@ export async function findTables(rows: Row[], onProgress: ProgressListener): Pro
       } else {
         keepRemarks();
       }
+      personName = compact([profileName, titleName]).join(', ') || undefined;
       textRows = [];
     }
-    section.rows.push({ ...row, personName: profileName ?? titleName });
+    section.rows.push({ ...row, personName });
   });
   keepRemarks();
 

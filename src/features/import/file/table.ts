@@ -11,7 +11,7 @@ export interface Row {
   cells: string[];
   /** True if a cell lies beyond the headers, as when `74,6` has no quotes between commas. */
   hasExtraCells?: boolean;
-  /** The name in the nearest profile line above the row, or else in the title of its header. */
+  /** The names in the nearest profile lines and title above the row. */
   personName?: string;
 }
 

@@ -48,12 +48,16 @@ function convertFromCmHg(text: string, { min, max }: ReadingField): string | und
   return quantity?.unit === null && value >= min && value <= max ? String(value) : undefined;
 }
 
-/** In France, Spain and Brazil, people write 130/80 as 13/8. */
-function normalizePressureTexts(texts: string[], kind: ReadingKind, context: RowContext): string[] {
+/** In France, Spain and Brazil, people write 130/80 as 13/8, with no unit. */
+function normalizePressureTexts(
+  texts: string[],
+  { kind, main }: ColumnGroup,
+  context: RowContext,
+): string[] {
   const [systolicText, diastolicText] = kind.fields.map((field, index) =>
     convertFromCmHg(texts[index] ?? '', field),
   );
-  if (systolicText === undefined || diastolicText === undefined) {
+  if (main.meaning.unit !== null || systolicText === undefined || diastolicText === undefined) {
     return texts;
   }
   context.assumptions.add('cmHg');
@@ -63,7 +67,7 @@ function normalizePressureTexts(texts: string[], kind: ReadingKind, context: Row
 /** A pressure is kept without an invalid pulse, but the pulse of an invalid pressure is left out. */
 function readPressure(row: Row, group: ColumnGroup, context: RowContext): MeasurementResult[] {
   const { kind, main } = group;
-  const texts = normalizePressureTexts(getPressureTexts(row, group), kind, context);
+  const texts = normalizePressureTexts(getPressureTexts(row, group), group, context);
   const fields = listFields(kind);
   const parseField = (field: ReadingField, index: number): ValueResult =>
     parseValue(texts[index] ?? '', field, field.unit, context);
