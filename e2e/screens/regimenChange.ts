@@ -8,7 +8,7 @@ export const REGIMEN_CHANGE_FLOWS: ScreenFlow[] = [
       await app.openTab('medicines');
 
       await app.pressRow('Lisinopril');
-      await app.fillField(t('medicineEditor:dose'), '2');
+      await app.fillField(t('medicineEditor:strength'), '20 mg');
       await saveDraft();
       await capture('now', 'sheet');
       await app.selectOption(t('regimenChange:otherDate'));
@@ -21,6 +21,22 @@ export const REGIMEN_CHANGE_FLOWS: ScreenFlow[] = [
       await app.pickDateTime('2026-12-01');
       await saveDraft();
       await capture('end in the past', 'sheet');
+    },
+  },
+  {
+    name: 'varying change sheet',
+    async run({ app, t, capture }) {
+      await app.openTab('medicines');
+      await app.pressRow('Insulin');
+      await app.selectOption(t('medicineEditor:repeat.more'));
+      await app.selectOption(t('medicineEditor:steps.title'));
+      for (const number of [1, 2]) {
+        await app.fillField(t('medicineEditor:steps.stepDose', { number }), String(12 / number));
+        await app.fillField(t('medicineEditor:steps.stepDuration', { number }), '3');
+      }
+      await app.pressButton(t('common:done'));
+      await app.pressButton(t('medicineEditor:save'));
+      await capture('amounts by time to steps', 'sheet');
     },
   },
   {

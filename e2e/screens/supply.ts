@@ -23,4 +23,14 @@ export const SUPPLY_FLOWS: ScreenFlow[] = [
       await capture('count request');
     },
   },
+  {
+    name: 'supply in packages',
+    async run({ app, t, capture }) {
+      await app.openTab('medicines');
+      await app.pressRow('Metformin');
+      await app.pressRow(t('medicineEditor:supply.title'));
+      await app.toggleSwitch(t('medicineEditor:supply.packages'));
+      await capture('count request');
+    },
+  },
 ];

@@ -1,55 +1,21 @@
-import compact from 'lodash/compact';
-import isEqual from 'lodash/isEqual';
-import upperFirst from 'lodash/upperFirst';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-
-import { formatDoseRange } from '../../features/medicines/formatDose';
-import { describeAmounts } from '../../features/medicines/regimen/describeRegimenChange';
-import type { RegimenRules } from '../../features/medicines/regimen/regimen';
-import {
-  describeFrequency,
-  describeSchedule,
-  formatTimes,
-} from '../../features/medicines/schedule/describeSchedule';
-import { getDoseRange } from '../../features/medicines/schedule/doseRange';
-import { type Localization, useLocalization } from '../../shared/i18n/localization';
-import { createStyleHook } from '../../shared/theme/createStyleHook';
+import isEqual from 'lodash/isEqual';
 import { Icon } from '../../shared/ui/icons/Icon';
-import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
+import type { ReactNode } from 'react';
+import type { RegimenRules } from '../../features/medicines/regimen/regimen';
 import { Text } from '../../shared/ui/text/Text';
+import { View } from 'react-native';
+import { createStyleHook } from '../../shared/theme/createStyleHook';
+import { listRegimenLines } from './listRegimenLines';
+import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
+import { useLocalization } from '../../shared/i18n/localization';
+import { useTranslation } from 'react-i18next';
 
 interface RegimenComparisonProps {
   previous: RegimenRules;
   next: RegimenRules;
   startsNow: boolean;
-}
-
-/** The headline, then the lines under it. The strength and the times appear only if `other` differs. */
-function listRegimenLines(
-  regimen: RegimenRules,
-  other: RegimenRules,
-  localization: Localization,
-): string[] {
-  const { strength, schedule } = regimen;
-  const doseText = formatDoseRange(getDoseRange(regimen), localization);
-  const amountsText = describeAmounts(regimen, localization);
-  const timesText = formatTimes(schedule.doseTimes, localization);
-  const hasOwnTimes = timesText !== formatTimes(other.schedule.doseTimes, localization);
-  const headline = strength && other.strength && strength !== other.strength ? strength : doseText;
-  if (schedule.days.kind === 'asNeeded') {
-    return [headline, describeSchedule(regimen, localization)];
-  }
-  const frequencyText = describeFrequency(schedule, localization);
-  return compact([
-    headline,
-    strength !== headline && strength !== other.strength && strength,
-    amountsText === headline ? upperFirst(frequencyText) : `${amountsText}, ${frequencyText}`,
-    hasOwnTimes && timesText,
-  ]);
 }
 
 /** The regimen before and after a change, side by side. Renders nothing if they read the same. */

@@ -29,7 +29,7 @@ export function SaveQuestions({ plan, choices, onChange }: SaveQuestionsProps): 
   const { t } = useTranslation('regimenChange');
   const localization = useLocalization();
   const styles = useStyles();
-  const { firstDoseQuestion, stepOptions, time } = plan;
+  const { firstDoseQuestion, stepOptions } = plan;
   const { doseUnit } = getSavedVersion(plan);
 
   return (
@@ -60,7 +60,7 @@ export function SaveQuestions({ plan, choices, onChange }: SaveQuestionsProps): 
               options={FIRST_DOSE_CHOICES.map(choice => ({
                 value: choice,
                 label: upperFirst(
-                  describePlannedDose(firstDoseQuestion[choice], time.today, localization),
+                  describePlannedDose(firstDoseQuestion[choice], plan, localization),
                 ),
               }))}
               value={choices.firstDose}

@@ -1,20 +1,21 @@
+import uniqBy from 'lodash/uniqBy';
 import compact from 'lodash/compact';
-
-import type { Localization } from '../../../shared/i18n/localization';
-import { preventLineBreaks } from '../../../shared/i18n/preventLineBreaks';
 import { DAY_MS, MINUTE_MS } from '../../../shared/time/durations';
-import { countDaysBetween, type LocalDate } from '../../../shared/time/localDate';
-import { type LocalDateTime, toLocalDateTime } from '../../../shared/time/timeZone';
 import type { Dose } from '../../medicines/dose';
-import { formatDose } from '../../medicines/formatDose';
-import { getResumeDate } from '../../medicines/regimen/historyEdits';
-import { findPauseOnDate, listPlannedVersions } from '../../medicines/regimen/regimenHistory';
-import { getLastDate, hasCourseEnded } from '../../medicines/schedule/courseEnd';
+import { type DoseSnapshot, getTakenDose } from '../doseEvent';
+import { type LocalDate, countDaysBetween, isSameYear } from '../../../shared/time/localDate';
+import { type LocalDateTime, toLocalDateTime } from '../../../shared/time/timeZone';
+import type { Localization } from '../../../shared/i18n/localization';
+import { type SavePlan, getSavedVersion } from './savePlan';
+import { appendStrength } from '../../medicines/regimen/describeRegimen';
 import { describeSchedule } from '../../medicines/schedule/describeSchedule';
-import type { DoseSnapshot } from '../doseEvent';
-import { isInHistory } from '../doseStatus';
-import { getSavedVersion, type SavePlan } from './savePlan';
 import { findFirstDoseFrom, findLastDoseBefore } from './saveQuestions';
+import { findPauseOnDate, getVersionOnDate, listPlannedVersions } from '../../medicines/regimen/regimenHistory';
+import { formatDose } from '../../medicines/formatDose';
+import { getLastDate, hasCourseEnded } from '../../medicines/schedule/courseEnd';
+import { getResumeDate } from '../../medicines/regimen/historyEdits';
+import { isInHistory } from '../doseStatus';
+import { preventLineBreaks } from '../../../shared/i18n/preventLineBreaks';
 
 /** From this length on, a gap is given in days. */
 const MIN_GAP_IN_DAYS_MS = 2 * DAY_MS;
@@ -26,22 +27,30 @@ export function formatPlanDate(
   { formatter }: Localization,
 ): string {
   const dayCount = Math.abs(countDaysBetween(today, date));
-  const isSameYear = date.slice(0, 4) === today.slice(0, 4);
-  return dayCount > 1 && isSameYear
+  return dayCount > 1 && isSameYear(date, today)
     ? formatter.formatDate(date, 'shortWeekdayMonthDay')
     : formatter.formatInlineRelativeDate(date, today);
 }
 
-/** "tomorrow, 8:00 AM (20 mg)". */
+/** Whether "1 tablet" would stand for different amounts in the sentences about `plan`. */
+function hasSeveralStrengths(plan: SavePlan): boolean {
+  const { previous, lastTakenEvent, time } = plan;
+  const sources = [lastTakenEvent, previous && getVersionOnDate(previous, time.today), getSavedVersion(plan)];
+  return uniqBy(compact(sources), 'strength').length > 1;
+}
+
+/** "tomorrow, 8:00 AM (1 tablet)", or "(1 tablet of 20 mg)" around a change of strength. */
 export function describePlannedDose(
-  dose: LocalDateTime & Dose,
-  today: LocalDate,
+  dose: LocalDateTime & Dose & Pick<DoseSnapshot, 'strength'>,
+  plan: SavePlan,
   localization: Localization,
 ): string {
+  const doseText = preventLineBreaks(formatDose(dose, localization));
+  const strength = hasSeveralStrengths(plan) ? preventLineBreaks(dose.strength) : '';
   return localization.t('regimenChange:doseAt', {
-    date: formatPlanDate(dose.localDate, today, localization),
+    date: formatPlanDate(dose.localDate, plan.time.today, localization),
     time: preventLineBreaks(localization.formatter.formatTime(dose.localTime)),
-    dose: preventLineBreaks(formatDose(dose, localization)),
+    dose: appendStrength(doseText, { ...dose, strength }, localization),
   });
 }
 
@@ -65,19 +74,20 @@ export function getSaveTitle(plan: SavePlan, localization: Localization): string
 }
 
 function describeLastTaken(
-  { lastTakenEvent, time }: SavePlan,
+  plan: SavePlan,
   localization: Localization,
 ): string[] {
+  const { lastTakenEvent, time } = plan;
   if (lastTakenEvent === null) {
     return [];
   }
-  const { actedAt, actedTimeZone, takenAmount, doseAmount, doseUnit } = lastTakenEvent;
+  const { actedAt, actedTimeZone, strength } = lastTakenEvent;
   const takenDose = {
     ...toLocalDateTime(actedAt, actedTimeZone ?? time.timeZone),
-    doseAmount: takenAmount ?? doseAmount,
-    doseUnit,
+    ...getTakenDose(lastTakenEvent),
+    strength,
   };
-  const dose = describePlannedDose(takenDose, time.today, localization);
+  const dose = describePlannedDose(takenDose, plan, localization);
   return [localization.t('regimenChange:summary.lastTaken', { dose })];
 }
 
@@ -103,7 +113,7 @@ function describeNextDoses(plan: SavePlan, localization: Localization): string[]
   const { t } = localization;
   const { kind, changeDate, time } = plan;
   const describeDose = (dose: DoseSnapshot): { dose: string } => ({
-    dose: describePlannedDose(dose, time.today, localization),
+    dose: describePlannedDose(dose, plan, localization),
   });
   const lastDose = findLastDoseBefore(plan, changeDate);
   const firstDose = findFirstDoseFrom(plan, changeDate);
@@ -118,6 +128,18 @@ function describeNextDoses(plan: SavePlan, localization: Localization): string[]
       ? t(`regimenChange:summary.${firstDoseKey}`, describeDose(firstDose))
       : describeMissingDose(plan, localization),
   ]);
+}
+
+/** A picked start date is day 1 of the steps, also for a user who only meant to move a weekly dose. */
+function describeStepRestart(plan: SavePlan, { t }: Localization): string[] {
+  const { previous, stepOptions, time } = plan;
+  const previousStart = previous && getVersionOnDate(previous, plan.changeDate).schedule.stepsStart;
+  const nextStart = getSavedVersion(plan).schedule.stepsStart;
+  if (!previousStart || !nextStart || stepOptions !== null) {
+    return [];
+  }
+  const isRestart = previousStart.localDate < time.today && nextStart.localDate >= time.today;
+  return isRestart ? [t('regimenChange:summary.stepsRestart')] : [];
 }
 
 /** The versions that stay planned after the change, as they will be with it carried into them. */
@@ -138,7 +160,7 @@ export function describeSavePlan(plan: SavePlan, localization: Localization): st
   if (!plan.isComplete) {
     return describeLastTaken(plan, localization);
   }
-  return [describeLastTaken, describeNextDoses, describePlannedVersions, describeEnd].flatMap(
+  return [describeLastTaken, describeNextDoses, describeStepRestart, describePlannedVersions, describeEnd].flatMap(
     describePart => describePart(plan, localization),
   );
 }

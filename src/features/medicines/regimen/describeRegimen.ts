@@ -28,10 +28,10 @@ const UNITS_NAMING_FORM: Partial<Record<MedicineForm, DoseUnit>> = {
   spray: 'spray',
 };
 
-/** "1 tablet of 10 mg" or "5 ml (250 mg/5 ml)", given the `doseText` "1 tablet" or "5 ml". */
+/** "1 tablet of 10 mg" or "5 ml · 250 mg/5 ml", given the `doseText` "1 tablet" or "5 ml". */
 export function appendStrength(
   doseText: string,
-  { strength, doseUnit }: RegimenRules,
+  { strength, doseUnit }: Pick<RegimenRules, 'strength' | 'doseUnit'>,
   { t }: Localization,
 ): string {
   if (strength === '') {
@@ -39,7 +39,7 @@ export function appendStrength(
   }
   return isPillUnit(doseUnit)
     ? t('medicineOverview:doseOfStrength', { dose: doseText, strength })
-    : `${doseText} (${strength})`;
+    : `${doseText} · ${strength}`;
 }
 
 /** "1 tablet of 10 mg", with a range if the amount varies. */

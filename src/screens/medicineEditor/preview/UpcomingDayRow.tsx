@@ -1,13 +1,12 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-
 import type { DoseSnapshot } from '../../../features/doses/doseEvent';
+import { type LocalDate, isSameYear } from '../../../shared/time/localDate';
+import type { ReactNode } from 'react';
+import { Text } from '../../../shared/ui/text/Text';
+import { View } from 'react-native';
+import { createStyleHook } from '../../../shared/theme/createStyleHook';
 import { formatDose } from '../../../features/medicines/formatDose';
 import { useLocalization } from '../../../shared/i18n/localization';
-import { createStyleHook } from '../../../shared/theme/createStyleHook';
-import type { LocalDate } from '../../../shared/time/localDate';
 import { useToday } from '../../../shared/time/useClock';
-import { Text } from '../../../shared/ui/text/Text';
 
 interface UpcomingDayRowProps {
   date: LocalDate;
@@ -17,7 +16,7 @@ interface UpcomingDayRowProps {
 export function UpcomingDayRow({ date, doses }: UpcomingDayRowProps): ReactNode {
   const localization = useLocalization();
   const { formatDate, formatTime } = localization.formatter;
-  const isThisYear = date.slice(0, 4) === useToday().slice(0, 4);
+  const isThisYear = isSameYear(date, useToday());
   const styles = useStyles();
 
   return (

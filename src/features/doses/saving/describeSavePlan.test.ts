@@ -1,0 +1,44 @@
+import { buildLocalization } from '../../../../test/builders/buildLocalization';
+import { addMedicine, previewEdit, takeDoseOnTime } from '../../../../test/support/doses';
+import { TestApp } from '../../../../test/support/TestApp';
+import { describeSavePlan } from './describeSavePlan';
+
+const TABLET = { doseAmount: 1, doseUnit: 'tablet', strength: '10 mg', times: ['08:00'] };
+const WEEKLY_STEPS = {
+  times: ['08:00'],
+  days: { kind: 'weekly', intervalWeeks: 1 },
+  steps: [
+    { doseAmount: 0.25, dayCount: 7 },
+    { doseAmount: 0.5, dayCount: null },
+  ],
+};
+
+async function describeEdit(overrides, changes) {
+  const app = await TestApp.start();
+  const medicineId = await addMedicine(app, overrides);
+  await takeDoseOnTime(app, '02-08 08:00');
+  const plan = previewEdit(app, medicineId, { ...overrides, ...changes });
+  return describeSavePlan(plan, buildLocalization()).map(text => text.replace(/\s/g, ' '));
+}
+
+it('tells two strengths apart', async () => {
+  expect(await describeEdit(TABLET, { strength: '20 mg' })).toEqual([
+    'Last taken: today, 8:00 AM (1 tablet of 10 mg).',
+    'First new dose: tomorrow, 8:00 AM (1 tablet of 20 mg).',
+  ]);
+});
+
+it('omits a strength that stays', async () => {
+  expect(await describeEdit(TABLET, { doseAmount: 2 })).toContain(
+    'First new dose: tomorrow, 8:00 AM (2 tablets).',
+  );
+});
+
+it.each([
+  [{ startDate: '2027-02-16' }, true],
+  [{ times: ['09:00'] }, false],
+])('after the change %j, says that the steps restart: %p', async (changes, expected) => {
+  const sentences = await describeEdit(WEEKLY_STEPS, changes);
+
+  expect(sentences.includes('The steps start again from the first one.')).toBe(expected);
+});
