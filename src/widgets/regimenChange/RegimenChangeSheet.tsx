@@ -1,40 +1,30 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-
-import { saveMedicine } from '../../commands/medicines/saveMedicine';
-import { useCommand } from '../../commands/useCommand';
-import {
-  countRemovedDoses,
-  describeSavePlan,
-  getSaveTitle,
-} from '../../features/doses/saving/describeSavePlan';
-import { useSavePlan } from '../../features/doses/saving/medicineSave';
-import type { SaveKind } from '../../features/doses/saving/saveIntent';
-import {
-  getSavedVersion,
-  NO_CHOICES,
-  type SaveChoices,
-  type SavePlan,
-} from '../../features/doses/saving/savePlan';
-import type { Medicine, MedicineDraft } from '../../features/medicines/medicine';
-import type { RegimenVersion } from '../../features/medicines/regimen/regimen';
-import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
-import { useLocalization } from '../../shared/i18n/localization';
-import { createStyleHook } from '../../shared/theme/createStyleHook';
-import { addDays } from '../../shared/time/localDate';
-import { useToday } from '../../shared/time/useClock';
-import { Notice } from '../../shared/ui/feedback/Notice';
-import { Icon } from '../../shared/ui/icons/Icon';
 import { ConfirmSheet } from '../../shared/ui/sheets/ConfirmSheet';
-import { Text } from '../../shared/ui/text/Text';
+import { Icon } from '../../shared/ui/icons/Icon';
+import type { Medicine, MedicineDraft } from '../../features/medicines/medicine';
+import { NO_CHOICES, type SaveChoices, type SavePlan, getSavedVersion } from '../../features/doses/saving/savePlan';
+import { Notice } from '../../shared/ui/feedback/Notice';
+import { type ReactNode, useState } from 'react';
 import { RegimenComparison } from './RegimenComparison';
+import type { RegimenVersion } from '../../features/medicines/regimen/regimen';
 import { ResumeDateRow } from './ResumeDateRow';
+import type { SaveKind } from '../../features/doses/saving/saveIntent';
 import { SaveQuestions } from './SaveQuestions';
 import { StartChips } from './StartChips';
+import { Text } from '../../shared/ui/text/Text';
+import { View } from 'react-native';
+import { addDays } from '../../shared/time/localDate';
+import { countRemovedDoses, describeSavePlan, getSaveTitle } from '../../features/doses/saving/describeSavePlan';
+import { createStyleHook } from '../../shared/theme/createStyleHook';
+import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
+import { saveMedicine } from '../../commands/medicines/saveMedicine';
+import { useCommand } from '../../commands/useCommand';
+import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
+import { useLocalization } from '../../shared/i18n/localization';
+import { useSavePlan } from '../../features/doses/saving/medicineSave';
+import { useToday } from '../../shared/time/useClock';
+import { useTranslation } from 'react-i18next';
 
 export interface RegimenChangeSheetProps {
   /** A valid draft of a saved medicine. */
@@ -70,6 +60,7 @@ export function RegimenChangeSheet({
 }: RegimenChangeSheetProps): ReactNode {
   const { t } = useTranslation(['regimenChange', 'common']);
   const localization = useLocalization();
+  const isTextLarge = useIsTextLarge();
   const styles = useStyles();
   const saveDraft = useCommand(saveMedicine);
   const tomorrow = addDays(useToday(), 1);
@@ -142,8 +133,8 @@ export function RegimenChangeSheet({
         />
       )}
       <View aria-live="polite" style={[styles.summary, styles.inset]}>
-        <Icon icon={Bell} color="accent" size={20} />
-        <View style={styles.sentences}>
+        {!isTextLarge && <Icon icon={Bell} color="accent" size={20} />}
+        <View style={[styles.sentences, isTextLarge && styles.largeSentences]}>
           {describeSavePlan(plan, localization).map(sentence => (
             <Text key={sentence} variant="detail">
               {sentence}
@@ -158,5 +149,6 @@ export function RegimenChangeSheet({
 const useStyles = createStyleHook(({ spacing }) => ({
   inset: { paddingHorizontal: spacing.xs },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  sentences: { flex: 1, gap: 2 },
+  sentences: { flex: 1, gap: spacing.xs },
+  largeSentences: { gap: spacing.lg },
 }));
