@@ -1,30 +1,40 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Trash from 'lucide-react-native/icons/trash';
-import { ConfirmSheet } from '../../shared/ui/sheets/ConfirmSheet';
-import { Icon } from '../../shared/ui/icons/Icon';
-import type { Medicine, MedicineDraft } from '../../features/medicines/medicine';
-import { NO_CHOICES, type SaveChoices, type SavePlan, getSavedVersion } from '../../features/doses/saving/savePlan';
-import { Notice } from '../../shared/ui/feedback/Notice';
 import { type ReactNode, useState } from 'react';
-import { RegimenComparison } from './RegimenComparison';
-import type { RegimenVersion } from '../../features/medicines/regimen/regimen';
-import { ResumeDateRow } from './ResumeDateRow';
-import type { SaveKind } from '../../features/doses/saving/saveIntent';
-import { SaveQuestions } from './SaveQuestions';
-import { StartChips } from './StartChips';
-import { Text } from '../../shared/ui/text/Text';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { addDays } from '../../shared/time/localDate';
-import { countRemovedDoses, describeSavePlan, getSaveTitle } from '../../features/doses/saving/describeSavePlan';
-import { createStyleHook } from '../../shared/theme/createStyleHook';
-import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
+
 import { saveMedicine } from '../../commands/medicines/saveMedicine';
 import { useCommand } from '../../commands/useCommand';
-import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
-import { useLocalization } from '../../shared/i18n/localization';
+import {
+  countRemovedDoses,
+  describeSavePlan,
+  getSaveTitle,
+} from '../../features/doses/saving/describeSavePlan';
 import { useSavePlan } from '../../features/doses/saving/medicineSave';
+import type { SaveKind } from '../../features/doses/saving/saveIntent';
+import {
+  getSavedVersion,
+  NO_CHOICES,
+  type SaveChoices,
+  type SavePlan,
+} from '../../features/doses/saving/savePlan';
+import type { Medicine, MedicineDraft } from '../../features/medicines/medicine';
+import type { RegimenVersion } from '../../features/medicines/regimen/regimen';
+import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
+import { useLocalization } from '../../shared/i18n/localization';
+import { createStyleHook } from '../../shared/theme/createStyleHook';
+import { addDays } from '../../shared/time/localDate';
 import { useToday } from '../../shared/time/useClock';
-import { useTranslation } from 'react-i18next';
+import { Notice } from '../../shared/ui/feedback/Notice';
+import { Icon } from '../../shared/ui/icons/Icon';
+import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
+import { ConfirmSheet } from '../../shared/ui/sheets/ConfirmSheet';
+import { Text } from '../../shared/ui/text/Text';
+import { RegimenComparison } from './RegimenComparison';
+import { ResumeDateRow } from './ResumeDateRow';
+import { SaveQuestions } from './SaveQuestions';
+import { StartChips } from './StartChips';
 
 export interface RegimenChangeSheetProps {
   /** A valid draft of a saved medicine. */

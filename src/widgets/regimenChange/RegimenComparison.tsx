@@ -1,16 +1,17 @@
+import isEqual from 'lodash/isEqual';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import isEqual from 'lodash/isEqual';
-import { Icon } from '../../shared/ui/icons/Icon';
 import type { ReactNode } from 'react';
-import type { RegimenRules } from '../../features/medicines/regimen/regimen';
-import { Text } from '../../shared/ui/text/Text';
-import { View } from 'react-native';
-import { createStyleHook } from '../../shared/theme/createStyleHook';
-import { listRegimenLines } from './listRegimenLines';
-import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
-import { useLocalization } from '../../shared/i18n/localization';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { RegimenRules } from '../../features/medicines/regimen/regimen';
+import { useLocalization } from '../../shared/i18n/localization';
+import { createStyleHook } from '../../shared/theme/createStyleHook';
+import { Icon } from '../../shared/ui/icons/Icon';
+import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
+import { Text } from '../../shared/ui/text/Text';
+import { listRegimenLines } from './listRegimenLines';
 
 interface RegimenComparisonProps {
   previous: RegimenRules;

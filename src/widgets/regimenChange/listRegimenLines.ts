@@ -1,19 +1,28 @@
+import compact from 'lodash/compact';
 import filter from 'lodash/filter';
 import map from 'lodash/map';
-import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 import upperFirst from 'lodash/upperFirst';
-import type { Localization } from '../../shared/i18n/localization';
-import type { RegimenRules } from '../../features/medicines/regimen/regimen';
-import { describeFrequency, describeSchedule, describeSteps, formatTimes } from '../../features/medicines/schedule/describeSchedule';
-import { describeRegimenDose } from '../../features/medicines/regimen/describeRegimen';
-import { formatDose, formatDoseRange } from '../../features/medicines/formatDose';
-import { getDoseRange } from '../../features/medicines/schedule/doseRange';
+
 import { isCountedUnit } from '../../features/medicines/dose';
+import { formatDose, formatDoseRange } from '../../features/medicines/formatDose';
+import { describeRegimenDose } from '../../features/medicines/regimen/describeRegimen';
+import type { RegimenRules } from '../../features/medicines/regimen/regimen';
+import {
+  describeFrequency,
+  describeSchedule,
+  describeSteps,
+  formatTimes,
+} from '../../features/medicines/schedule/describeSchedule';
+import { getDoseRange } from '../../features/medicines/schedule/doseRange';
+import type { Localization } from '../../shared/i18n/localization';
 import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
 
 /** One line for each time, step or amount by weekday. None for a fixed amount. */
-function listAmountLines({ doseUnit, schedule }: RegimenRules, localization: Localization): string[] {
+function listAmountLines(
+  { doseUnit, schedule }: RegimenRules,
+  localization: Localization,
+): string[] {
   const { t, formatter } = localization;
   const { amounts, doseTimes } = schedule;
   const formatAmount = (doseAmount: number): string =>
@@ -31,7 +40,9 @@ function listAmountLines({ doseUnit, schedule }: RegimenRules, localization: Loc
     case 'byWeekday':
       return uniq(map(amounts.weekdayAmounts, 'doseAmount')).map(doseAmount =>
         t('medicines:schedule.daysWithDoses', {
-          days: formatter.formatWeekdays(map(filter(amounts.weekdayAmounts, { doseAmount }), 'weekday')),
+          days: formatter.formatWeekdays(
+            map(filter(amounts.weekdayAmounts, { doseAmount }), 'weekday'),
+          ),
           doses: formatAmount(doseAmount),
         }),
       );
@@ -43,7 +54,12 @@ function listAmountLines({ doseUnit, schedule }: RegimenRules, localization: Loc
 /** Whether the strength alone says how much is taken, as with "1 tablet, once a day". */
 function isFixedDoseOfStrength({ strength, doseUnit, schedule }: RegimenRules): boolean {
   const { amounts, days } = schedule;
-  return strength !== '' && isCountedUnit(doseUnit) && amounts.kind === 'fixed' && days.kind !== 'asNeeded';
+  return (
+    strength !== '' &&
+    isCountedUnit(doseUnit) &&
+    amounts.kind === 'fixed' &&
+    days.kind !== 'asNeeded'
+  );
 }
 
 /** The days and the number of doses a day or, for an as-needed regimen, its limits. */
@@ -65,14 +81,17 @@ export function listRegimenLines(
   const { strength, schedule } = regimen;
   const isDifferent = (describe: (rules: RegimenRules) => string): boolean =>
     describe(regimen) !== describe(other);
-  const getDose = (rules: RegimenRules): string => formatDoseRange(getDoseRange(rules), localization);
+  const getDose = (rules: RegimenRules): string =>
+    formatDoseRange(getDoseRange(rules), localization);
   const getFrequency = (rules: RegimenRules): string => describeRepetition(rules, localization);
-  const getTimes = (rules: RegimenRules): string => formatTimes(rules.schedule.doseTimes, localization);
+  const getTimes = (rules: RegimenRules): string =>
+    formatTimes(rules.schedule.doseTimes, localization);
 
   const dose = getDose(regimen);
   const frequency = getFrequency(regimen);
   const amountLines = listAmountLines(regimen, localization);
-  const timesLine = schedule.amounts.kind !== 'byTime' && isDifferent(getTimes) && getTimes(regimen);
+  const timesLine =
+    schedule.amounts.kind !== 'byTime' && isDifferent(getTimes) && getTimes(regimen);
   const hasOwnStrength = strength !== other.strength;
 
   if (hasOwnStrength && !isDifferent(getDose) && [regimen, other].every(isFixedDoseOfStrength)) {

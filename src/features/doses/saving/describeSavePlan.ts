@@ -1,21 +1,26 @@
-import uniqBy from 'lodash/uniqBy';
 import compact from 'lodash/compact';
-import { DAY_MS, MINUTE_MS } from '../../../shared/time/durations';
-import type { Dose } from '../../medicines/dose';
-import { type DoseSnapshot, getTakenDose } from '../doseEvent';
-import { type LocalDate, countDaysBetween, isSameYear } from '../../../shared/time/localDate';
-import { type LocalDateTime, toLocalDateTime } from '../../../shared/time/timeZone';
+import uniqBy from 'lodash/uniqBy';
+
 import type { Localization } from '../../../shared/i18n/localization';
-import { type SavePlan, getSavedVersion } from './savePlan';
-import { appendStrength } from '../../medicines/regimen/describeRegimen';
-import { describeSchedule } from '../../medicines/schedule/describeSchedule';
-import { findFirstDoseFrom, findLastDoseBefore } from './saveQuestions';
-import { findPauseOnDate, getVersionOnDate, listPlannedVersions } from '../../medicines/regimen/regimenHistory';
-import { formatDose } from '../../medicines/formatDose';
-import { getLastDate, hasCourseEnded } from '../../medicines/schedule/courseEnd';
-import { getResumeDate } from '../../medicines/regimen/historyEdits';
-import { isInHistory } from '../doseStatus';
 import { preventLineBreaks } from '../../../shared/i18n/preventLineBreaks';
+import { DAY_MS, MINUTE_MS } from '../../../shared/time/durations';
+import { countDaysBetween, isSameYear, type LocalDate } from '../../../shared/time/localDate';
+import { type LocalDateTime, toLocalDateTime } from '../../../shared/time/timeZone';
+import type { Dose } from '../../medicines/dose';
+import { formatDose } from '../../medicines/formatDose';
+import { appendStrength } from '../../medicines/regimen/describeRegimen';
+import { getResumeDate } from '../../medicines/regimen/historyEdits';
+import {
+  findPauseOnDate,
+  getVersionOnDate,
+  listPlannedVersions,
+} from '../../medicines/regimen/regimenHistory';
+import { getLastDate, hasCourseEnded } from '../../medicines/schedule/courseEnd';
+import { describeSchedule } from '../../medicines/schedule/describeSchedule';
+import { type DoseSnapshot, getTakenDose } from '../doseEvent';
+import { isInHistory } from '../doseStatus';
+import { getSavedVersion, type SavePlan } from './savePlan';
+import { findFirstDoseFrom, findLastDoseBefore } from './saveQuestions';
 
 /** From this length on, a gap is given in days. */
 const MIN_GAP_IN_DAYS_MS = 2 * DAY_MS;
@@ -35,7 +40,11 @@ export function formatPlanDate(
 /** Whether "1 tablet" would stand for different amounts in the sentences about `plan`. */
 function hasSeveralStrengths(plan: SavePlan): boolean {
   const { previous, lastTakenEvent, time } = plan;
-  const sources = [lastTakenEvent, previous && getVersionOnDate(previous, time.today), getSavedVersion(plan)];
+  const sources = [
+    lastTakenEvent,
+    previous && getVersionOnDate(previous, time.today),
+    getSavedVersion(plan),
+  ];
   return uniqBy(compact(sources), 'strength').length > 1;
 }
 
@@ -73,10 +82,7 @@ export function getSaveTitle(plan: SavePlan, localization: Localization): string
   });
 }
 
-function describeLastTaken(
-  plan: SavePlan,
-  localization: Localization,
-): string[] {
+function describeLastTaken(plan: SavePlan, localization: Localization): string[] {
   const { lastTakenEvent, time } = plan;
   if (lastTakenEvent === null) {
     return [];
@@ -160,9 +166,13 @@ export function describeSavePlan(plan: SavePlan, localization: Localization): st
   if (!plan.isComplete) {
     return describeLastTaken(plan, localization);
   }
-  return [describeLastTaken, describeNextDoses, describeStepRestart, describePlannedVersions, describeEnd].flatMap(
-    describePart => describePart(plan, localization),
-  );
+  return [
+    describeLastTaken,
+    describeNextDoses,
+    describeStepRestart,
+    describePlannedVersions,
+    describeEnd,
+  ].flatMap(describePart => describePart(plan, localization));
 }
 
 /** The doses that History lists now and would no longer list after the save. */

@@ -1,12 +1,13 @@
-import type { DoseSnapshot } from '../../../features/doses/doseEvent';
-import { type LocalDate, isSameYear } from '../../../shared/time/localDate';
 import type { ReactNode } from 'react';
-import { Text } from '../../../shared/ui/text/Text';
 import { View } from 'react-native';
-import { createStyleHook } from '../../../shared/theme/createStyleHook';
+
+import type { DoseSnapshot } from '../../../features/doses/doseEvent';
 import { formatDose } from '../../../features/medicines/formatDose';
 import { useLocalization } from '../../../shared/i18n/localization';
+import { createStyleHook } from '../../../shared/theme/createStyleHook';
+import { isSameYear, type LocalDate } from '../../../shared/time/localDate';
 import { useToday } from '../../../shared/time/useClock';
+import { Text } from '../../../shared/ui/text/Text';
 
 interface UpcomingDayRowProps {
   date: LocalDate;
