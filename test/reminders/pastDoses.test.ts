@@ -125,7 +125,7 @@ describe('a dose that is pending after its time', () => {
     await snoozeDoseUntil(app.context, getDose(app, '02-01 09:00').id, '12:00');
 
     expect((await listPending(app, 'snooze'))[0].body).toContain(
-      'The strength has since changed to 850 mg. The dose is now 1\u00a0tablet.',
+      'The strength has since changed to 850\u00a0mg. The dose is now 1\u00a0tablet.',
     );
   });
 

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 
 import type { Localization } from '../../shared/i18n/localization';
-import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
+import { joinNumbersToUnits, preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
 import { formatMedicineName } from '../../shared/text/formatMedicineName';
 import { MINUTE_MS } from '../../shared/time/durations';
 import type { LocalDate } from '../../shared/time/localDate';
@@ -49,9 +49,10 @@ export function formatDoseGap(
 
 export function describeChangedDose(changedDose: ChangedDose, localization: Localization): string {
   const dose = preventLineBreaks(formatDose(changedDose, localization));
-  return changedDose.newStrength === undefined
+  const { newStrength } = changedDose;
+  return newStrength === undefined
     ? localization.t('doses:changedDose', { dose })
-    : localization.t('doses:changedStrength', { dose, strength: changedDose.newStrength });
+    : localization.t('doses:changedStrength', { dose, strength: joinNumbersToUnits(newStrength) });
 }
 
 export function describeSnooze(

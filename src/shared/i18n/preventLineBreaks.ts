@@ -4,3 +4,8 @@ const NO_BREAK_SPACE = '\u00A0';
 export function preventLineBreaks(text: string): string {
   return text.replaceAll(' ', NO_BREAK_SPACE);
 }
+
+/** For a long `text`, such as a strength: a line can break anywhere but after a number. */
+export function joinNumbersToUnits(text: string): string {
+  return text.replace(/\d /g, preventLineBreaks);
+}

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
+import { joinNumbersToUnits } from '../../shared/i18n/preventLineBreaks';
 import type { NameWithStrength } from '../../shared/text/formatMedicineName';
 import { isolateDirection } from '../../shared/text/isolateDirection';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
@@ -20,15 +20,13 @@ export function MedicineName({
   ...textProps
 }: MedicineNameProps): ReactNode {
   const styles = useStyles();
-  // A line can break inside a long `strength`, but not between a number and its unit.
-  const strengthText = strength.replace(/\d /g, preventLineBreaks);
 
   return (
     <Text {...textProps} variant={variant} color={color}>
       {isolateDirection(name)}
       {strength !== '' && (
         <Text variant={variant} color={color ?? 'textSecondary'} style={styles.strength}>
-          {` ${strengthText}`}
+          {` ${joinNumbersToUnits(strength)}`}
         </Text>
       )}
     </Text>
