@@ -2,8 +2,7 @@ import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CsvKind } from '../../features/export/csv/csvAvailability';
-import { useHasCsvRows } from '../../features/export/csv/useHasCsvRows';
+import { type CsvKind, useHasCsvRows } from '../../features/export/csv/csvAvailability';
 import { Notice } from '../../shared/ui/feedback/Notice';
 import { ConfirmSheet } from '../../shared/ui/sheets/ConfirmSheet';
 import { CloudDriveNotice } from '../../widgets/export/CloudDriveNotice';

@@ -7,10 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDoseHighlight } from '../../features/doses/highlightSlice';
 import { isOverviewEmpty, useTodayOverview } from '../../features/doses/today/todayOverview';
-import { useReadingOccurrences } from '../../features/readings/reminders/readingOccurrences';
+import { useTodayReadingOccurrences } from '../../features/readings/reminders/readingOccurrences';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { spacing } from '../../shared/theme/tokens';
-import { useToday } from '../../shared/time/useClock';
 import { NoticeStack } from '../../shared/ui/feedback/NoticeStack';
 import { QueryView } from '../../shared/ui/feedback/QueryView';
 import { GradientHeader } from '../../shared/ui/layout/GradientHeader';
@@ -46,7 +45,7 @@ export function TodayScreen(): ReactNode {
   const { actions, retainedIds, sheetProps, questionProps } = useTodayActions();
   const query = useTodayOverview([...highlightedIds, ...retainedIds]);
   const overview = query.isSuccess ? query.data : null;
-  const readings = useReadingOccurrences(useToday());
+  const readings = useTodayReadingOccurrences();
   const groups = overview === null ? [] : createTodayGroups(overview.groups, readings);
   const { getGroupState, toggleGroup } = useGroupStates(groups, highlightedIds);
   const items = overview === null ? [] : createTodayItems(overview, groups, getGroupState);

@@ -64,15 +64,13 @@ export function ReadingReminderRow({ occurrence }: ReadingReminderRowProps): Rea
           : t('readings:reminder.latest', { reading: describeReading(latestReading) })
       }
       control={
-        occurrence.localDate <= today && (
-          <Button
-            variant="tinted"
-            isCompact
-            label={t('readings:reminder.log')}
-            accessibilityLabel={t('readings:reminder.logKind', { kind: kindName })}
-            onPress={() => navigation.navigate('ReadingEditor', { kindId: kind.id })}
-          />
-        )
+        <Button
+          variant="tinted"
+          isCompact
+          label={t('readings:reminder.log')}
+          accessibilityLabel={t('readings:reminder.logKind', { kind: kindName })}
+          onPress={() => navigation.navigate('ReadingEditor', { kindId: kind.id })}
+        />
       }
     />
   );

@@ -11,7 +11,6 @@ import {
   getRangeEndingOn,
   getWeekday,
   listDates,
-  type LocalDate,
 } from '../../../shared/time/localDate';
 import { type LocalDateTime, toInstant } from '../../../shared/time/timeZone';
 import { useTimeZone, useToday } from '../../../shared/time/useClock';
@@ -141,11 +140,10 @@ export function readReadingOccurrences(
   return listReadingOccurrences({ kinds, reminders, readings }, range, timeZone);
 }
 
-/** A past date has none, since a reminder keeps no history of its edits. */
-export function useReadingOccurrences(date: LocalDate): ReadingOccurrence[] {
+export function useTodayReadingOccurrences(): ReadingOccurrence[] {
   const timeZone = useTimeZone();
-  const isPast = date < useToday();
-  return useDatabaseValue(['readings', 'occurrences', date, timeZone, isPast], database =>
-    isPast ? [] : readReadingOccurrences(database, getRangeEndingOn(date, 1), timeZone),
+  const today = useToday();
+  return useDatabaseValue(['readings', 'occurrences', today, timeZone], database =>
+    readReadingOccurrences(database, getRangeEndingOn(today, 1), timeZone),
   );
 }
