@@ -8,6 +8,9 @@ export const INSIGHTS_FLOWS: ScreenFlow[] = [
       await capture('by day');
       await app.selectOption(t('insights:view.category'));
       await capture('blood pressure for 7 days');
+      await app.pressButton(t('insights:period.previous'));
+      await capture('single medicine change');
+      await app.pressButton(t('insights:period.next'));
       await app.selectOption(t('units:dayCount', { count: 30 }));
       await capture('medicine changes');
       await app.pressButton(t('insights:period.previous'));

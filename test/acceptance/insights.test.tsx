@@ -179,7 +179,7 @@ describe('with readings in each of the last two weeks', () => {
 describe('with medicine changes on four days', () => {
   beforeEach(async () => {
     const medicineId = await addMedicine(app);
-    for (const day of [2, 3, 4]) {
+    for (const day of [2, 3, 4, 5]) {
       await app.openAt(`02-0${day} 07:00`);
       await editMedicine(app, medicineId, { doseAmount: 100 * day });
     }
@@ -198,10 +198,20 @@ describe('with medicine changes on four days', () => {
   );
 
   it('shows the oldest change on request', async () => {
-    await pressButton('Show earlier changes (1)');
+    await pressButton('Show earlier changes (2)');
 
     expect(await screen.findByText('Metformin started, 500 mg')).toBeOnTheScreen();
   });
+});
+
+it('does not collapse a single change behind a button', async () => {
+  const steps = [40, 30, 20, 10].map(doseAmount => ({ doseAmount, dayCount: 2 }));
+  await addMedicine(app, { name: 'Prednisone', steps });
+  await app.openAt('02-07 07:00');
+
+  await openInsights('By category');
+
+  expect(await screen.findByText('Prednisone started, 40 mg')).toBeOnTheScreen();
 });
 
 it('lists the readings of the day chosen in the week strip', async () => {

@@ -171,9 +171,9 @@ describe('a medicine', () => {
   });
 
   it('is printed with its purpose', async () => {
-    await addMedicine(app, { purpose: 'Diabetes' });
+    await addMedicine(app, { purpose: 'diabetes' });
 
-    expect((await printMedicine()).name).toBe('Metformin Tablet · Diabetes');
+    expect((await printMedicine()).name).toBe('Metformin Tablet · for diabetes');
   });
 
   it('is marked if it was deleted during the period', async () => {

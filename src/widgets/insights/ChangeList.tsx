@@ -19,7 +19,9 @@ interface ChangeListProps {
 export function ChangeList({ changeDays, readings, hasMarkers }: ChangeListProps): ReactNode {
   const { t } = useTranslation('insights');
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleDays = changeDays.slice(isExpanded ? 0 : -COLLAPSED_CARD_COUNT).reverse();
+  // A button in place of a single card would save little height.
+  const isCollapsed = !isExpanded && changeDays.length > COLLAPSED_CARD_COUNT + 1;
+  const visibleDays = changeDays.slice(isCollapsed ? -COLLAPSED_CARD_COUNT : 0).reverse();
   const hiddenCount = changeDays.length - visibleDays.length;
 
   return (

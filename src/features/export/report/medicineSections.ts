@@ -154,12 +154,13 @@ function listMedicineRows(
   }
 
   const form = medicine.form !== 'other' && t(`medicines:form.${medicine.form}`);
+  const purpose = medicine.purpose && t('medicineOverview:purpose', { purpose: medicine.purpose });
   const [firstSpans = [], ...laterSpanGroups] = chunk(spans, MAX_SPANS_PER_ROW);
   return [
     [
       [
         { text: name, style: 'strong' },
-        { text: compact([form, medicine.purpose, medicine.notes]).join(' · '), style: 'detail' },
+        { text: compact([form, purpose, medicine.notes]).join(' · '), style: 'detail' },
         status !== 'current' && { text: t(`report:medicines.status.${status}`) },
       ],
       firstSpans.flatMap(describeSpan),
