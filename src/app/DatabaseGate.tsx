@@ -15,7 +15,7 @@ export function DatabaseGate(): ReactNode {
     return null;
   }
   return (
-    // The key clears the error of a render that met the damage.
+    // A new `status` resets the boundary, whose error can be from a read of the damaged file.
     <ErrorBoundary key={status} logger={logger}>
       <AppContent>{status === 'damaged' ? <RecoveryContent /> : <MainContent />}</AppContent>
     </ErrorBoundary>

@@ -15,7 +15,7 @@ export async function startCommandContext(
   onMigrationProgress: ProgressListener,
 ): Promise<CommandContext> {
   const database = createAppDatabase(services.databaseDriver, () => {
-    // Deferred, since the failing statement can be inside a transaction or a React render.
+    // `handleDamage` is deferred, since the failing statement can be in a transaction or a render.
     void Promise.resolve(context).then(handleDamage);
   });
   const context: CommandContext = createCommandContext(services, database);

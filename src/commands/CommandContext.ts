@@ -13,7 +13,7 @@ interface NotificationSyncState {
   appliedConfiguration: string | null;
   /** `headless` from a notification event until the user opens the app; `null` before either. */
   processMode: 'headless' | 'opened' | null;
-  /** What the last sync planned from. */
+  /** The input of the last sync, which the sync after `runRecordWrite` reuses. */
   snapshot: ScheduleSnapshot | null;
 }
 

@@ -20,11 +20,11 @@ describe('the order of dates', () => {
     [['03/04/2026', '13/04/2026'], 'dayFirst'],
     [['03/04/2026', '03/14/2026'], 'monthFirst'],
     [['14/12/26', '15/12/26'], 'dayFirst'],
-  ])('is settled by %j as %s', async (dateTexts, expectedOrder) => {
+  ])('is determined by %j as %s', async (dateTexts, expectedOrder) => {
     expect((await planDates(dateTexts)).dateOrder).toBe(expectedOrder);
   });
 
-  it('is settled by a format in the header', async () => {
+  it('is determined by a format in the header', async () => {
     expect((await planDates(['03/04/2026'], {}, 'Date (MM/DD/YYYY)')).dateOrder).toBe('monthFirst');
   });
 
@@ -91,7 +91,7 @@ describe('a unit that the file does not name', () => {
     ['Temperature', '98.6', 'temperature 37'],
     ['HbA1c', '48', 'hba1c 6.5'],
     ['Weight', '330', 'weight 149.7'],
-  ])('is settled for %s by the value %s', async (header, value, expected) => {
+  ])('is determined for %s by the value %s', async (header, value, expected) => {
     const { readings } = await planFile(app, [`Date,${header}`, `2026-12-14,${value}`]);
 
     expect(readings.map(summarizeReading)).toEqual([`2026-12-14 12:00 ${expected}`]);

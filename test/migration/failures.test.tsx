@@ -20,7 +20,7 @@ async function failStatements(services, shouldFail) {
 }
 
 describe('a migration that fails at each of its statements in turn', () => {
-  const harmfulStatements = [];
+  const violatingStatements = [];
   let referenceApp;
   let services;
 
@@ -40,13 +40,13 @@ describe('a migration that fails at each of its statements in turn', () => {
       const [result] = await Promise.allSettled([TestApp.startWithServices(services)]);
       executeSpy.mockRestore();
       if (result.status !== 'rejected' || !originalFile.equals(readDatabaseFile(services))) {
-        harmfulStatements.push(statements[failingIndex]);
+        violatingStatements.push(statements[failingIndex]);
       }
     }
   });
 
   it('leaves the file unchanged', () => {
-    expect(harmfulStatements).toEqual([]);
+    expect(violatingStatements).toEqual([]);
   });
 
   it('gives the same data when it runs again', async () => {

@@ -26,13 +26,13 @@ export function useNotificationNavigation(navigation: RootScreenProps<'Tabs'>['n
   }, [highlight, navigation]);
 
   useEffect(() => {
-    // Behind the lock, the editor's first field would take the focus from the password field.
+    // While `isContentHidden`, the editor would take the focus from the password field.
     if (kindId === null || isContentHidden) {
       return;
     }
     dispatch(setRequestedKindId(null));
     closeTopSheet();
-    // The system can report the tap that starts the app twice.
+    // The system can report the launch tap twice, so `topRoute` can already be this editor.
     const topRoute = navigation.getState().routes.at(-1);
     if (topRoute?.name !== 'ReadingEditor' || !isEqual(topRoute.params, { kindId })) {
       navigation.push('ReadingEditor', { kindId });

@@ -17,7 +17,7 @@ export async function createBackup(
   const { database, services } = context;
   const { nowMs: createdAt, today } = readCurrentTime(services.clock);
   const photoFileName = findProfile(database)?.photoFileName;
-  // The manifest cannot hold a photo file that is empty.
+  // The manifest rejects an empty `photoJpegBase64`, so an empty file becomes `null`.
   const photoJpegBase64 =
     (photoFileName && (await services.fileStore.readPhoto(photoFileName))) || null;
   const payload = await writePayload(database, { createdAt, photoJpegBase64 }, onProgress);

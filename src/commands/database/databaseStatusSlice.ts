@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 
-/** `checking` lasts from the statement that meets damage until the recovery screen can render. */
+/** `checking` lasts from the first `isDamageError` until the recovery screen can render. */
 type DatabaseStatus = 'intact' | 'checking' | 'damaged';
 
 const initialState: { status: DatabaseStatus } = { status: 'intact' };

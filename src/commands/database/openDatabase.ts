@@ -44,7 +44,7 @@ export async function openDatabase(
   }
 }
 
-/** Leads to the recovery screen after a statement has met damage. Never rejects. */
+/** Shows the recovery screen after a statement has failed with `isDamageError`. Never rejects. */
 export async function handleDamage(context: CommandContext): Promise<void> {
   const { queryClient, store } = context;
   if (store.getState().databaseStatus.status !== 'intact') {
@@ -56,7 +56,7 @@ export async function handleDamage(context: CommandContext): Promise<void> {
   store.dispatch(setDatabaseStatus('damaged'));
 }
 
-/** Leaves the recovery screen until a statement meets damage again. Returns false if it cannot. */
+/** Closes the recovery screen until the next `handleDamage`. Returns whether the file opened. */
 export async function reopenDatabase(context: CommandContext): Promise<boolean> {
   const isReadable = await openDatabase(context);
   if (isReadable) {

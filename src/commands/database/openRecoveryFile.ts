@@ -38,7 +38,7 @@ export async function openRecoveryFile({ database, services }: CommandContext): 
         ...previousLockState,
         lockMode: isLockOn ? 'password' : 'off',
       });
-      // The stored setting is unreadable, so a phone with a lock gets the private value.
+      // The stored `hidesMedicineNames` is unreadable, so it defaults to `isLockOn`.
       updateSettings(connection, { hidesMedicineNames: isLockOn });
     }),
   );

@@ -81,7 +81,7 @@ export async function importReadings(
       insertStagedImport(database, { id, fileName, importedAt: nowMs });
     });
   } finally {
-    // A failure here only retains memory, and must not report a committed import as failed.
+    // A failed `dropStagingTable` only retains memory, and must not fail a committed import.
     await runBestEffort(context, 'dropStagingTable', () => dropStagingTable(database));
   }
 }

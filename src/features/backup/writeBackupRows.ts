@@ -33,7 +33,7 @@ export async function writeBackupRows(
   const insertShare = formatVersion === SCHEMA_VERSION ? 1 : INSERT_SHARE_BEFORE_MIGRATION;
   await runInSchemaTransaction(database, async () => {
     createSchema(database, time, formatVersion);
-    // Removes the rows that a new install starts with.
+    // Deletes the default rows that the migrations insert, such as that of `settings`.
     getBackupTables(formatVersion).forEach(({ name }) => database.execute(`DELETE FROM ${name}`));
     for (const [index, batch] of batches.entries()) {
       insertBatch(database, batch);

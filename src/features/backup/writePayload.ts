@@ -45,7 +45,7 @@ function* iterateLines(database: Database, manifest: BackupManifest): Generator<
     const columns = Object.keys(table.columns);
     for (const batch of iterateRowBatches(database, table.name, columns)) {
       const rows = batch.map(row => columns.map(column => row[column]));
-      // A row that a restore would refuse fails the backup, while the data is still on the phone.
+      // `parseRow` throws on a row that a restore would reject, which fails the backup at once.
       rows.forEach(values => parseRow(table, values));
       rowCount += rows.length;
       yield {

@@ -63,7 +63,7 @@ function describeShortGap(
 
 function listDoseDetails(dose: UnresolvedDose, triggerAt: number, input: PlanInput): string[] {
   const medicine = input.medicinesById[dose.medicineId];
-  // A missed dose keeps its old amount, and can be snoozed after the amount has changed.
+  // A missed dose keeps its old `doseAmount`, and can be snoozed after the amount has changed.
   const changedDose = medicine && dose.snoozedUntil !== null && findChangedDose(dose, medicine);
   return compact([
     describeShortGap(dose, triggerAt, input),

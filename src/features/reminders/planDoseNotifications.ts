@@ -43,7 +43,7 @@ function listSnoozeTriggers(
     return catchUpAt === null || displayedDoseIds.includes(id) ? nowMs : catchUpAt;
   }
 
-  // A change of the clock can make a snoozed dose upcoming again; its own notification suffices.
+  // Only `dueDoses`: a snoozed dose that a clock change made upcoming has its own notification.
   const snoozedDoses = dueDoses.filter(dose => getTriggerAt(dose) > nowMs);
   return Object.values(groupBy(snoozedDoses, getTriggerAt))
     .flatMap(groupByInstant)

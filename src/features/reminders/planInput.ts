@@ -25,7 +25,7 @@ interface ShortGap {
 export interface PlanInput extends ScheduleSnapshot {
   /** The doses that a notification may name, in chronological order. */
   doseGroups: DoseGroup[];
-  /** Those of `doseGroups` whose time has come. */
+  /** The doses of `doseGroups` whose `scheduledAt` has passed. */
   dueDoses: UnresolvedDose[];
   /** One for each dose that is too close to the last one taken. */
   shortGaps: ShortGap[];

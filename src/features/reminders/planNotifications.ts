@@ -89,7 +89,7 @@ export function planNotifications(
     timeZone,
   );
   const doseNotifications = planDoseNotifications(input, displayedDoseIds);
-  // A reading at the time of a dose is a line in that notification.
+  // A reading at one of `doseInstants` is a line in that dose notification.
   const doseInstants = new Set(listDoseInstants(doseNotifications));
   const readings = listReadingNotifications(input).filter(
     ({ triggerAt }) => triggerAt > nowMs && !doseInstants.has(triggerAt),
@@ -98,7 +98,7 @@ export function planNotifications(
     ({ triggerAt }) => triggerAt > nowMs,
   );
 
-  // The nearest refill and the first renewal each have a reserved slot; the rest compete by time.
+  // `freeSlotCount` excludes the reserved slots of the nearest refill and the first renewal.
   const freeSlotCount = MAX_PENDING_COUNT - Math.min(refills.length, 1) - 1;
   const selectNearest = (candidates: PlannedNotification[]): PlannedNotification[] =>
     sortByTrigger(candidates).slice(0, freeSlotCount);

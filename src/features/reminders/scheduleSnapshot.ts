@@ -26,7 +26,7 @@ import {
   listResolvedLaterIds,
 } from './unresolvedDoses';
 
-/** What recording a dose of today or yesterday cannot change, so the sync after it need not read. */
+/** The data that recording a dose of today or yesterday cannot change, for reuse by its sync. */
 export interface ScheduleSnapshot {
   /** Changes with the date, the zone, a refresh, and any record or undo of a dose after today. */
   key: string;
@@ -72,7 +72,7 @@ export function readScheduleSnapshot(
   const settings = getSettings(database);
   const medicines = listMedicines(database, getFirstChangeableDate(today));
   const refreshDate = state.localDate ?? today;
-  // Reading reminders repeat weekly, so one more week holds the first occurrence after the horizon.
+  // Reading reminders repeat weekly, so `endDate` includes the first occurrence after the horizon.
   const endDate = addDays(getHorizonDate(today), WEEKDAYS.length);
   const occurrences = readReadingOccurrences(database, { startDate: today, endDate }, timeZone);
   return {

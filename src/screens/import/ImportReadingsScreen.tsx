@@ -21,7 +21,7 @@ export function ImportReadingsScreen(): ReactNode {
     }
   }
 
-  // The key discards the answers and column choices of the previous file.
+  // A new `pickCount` discards the answers and column choices of the previous file.
   return pickResult !== null && 'tables' in pickResult ? (
     <ReviewStep
       key={pickCount}

@@ -48,7 +48,7 @@ function QuestionCard<Value extends string>({
   );
 }
 
-/** Asks what the file does not settle. No answer is preselected. */
+/** Asks what the file leaves ambiguous. No answer is preselected. */
 export function QuestionCards({ plan, choices, onChange }: QuestionCardsProps): ReactNode {
   const localization = useLocalization();
   const { t, formatter } = localization;

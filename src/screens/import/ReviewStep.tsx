@@ -18,7 +18,7 @@ import { useUndoImport } from './useUndoImport';
 
 interface ReviewStepProps {
   file: ImportFile;
-  /** Of another file, which will replace `file`. */
+  /** The progress of reading another file, which will replace `file`. */
   readProgress: number | null;
   onChooseFile: () => Promise<void>;
 }

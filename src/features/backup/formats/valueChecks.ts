@@ -4,7 +4,7 @@ import memoize from 'lodash/memoize';
 
 import { localDateSchema, localTimeSchema } from '../../../shared/time/timeSchemas';
 
-// Released formats use these checks too, so none of them may become stricter.
+// Released formats use each `ValueCheck` of this file, so none may become stricter.
 
 /** A plain predicate, since a Joi schema for each of a million values is too slow on Hermes. */
 export type ValueCheck = (value: unknown) => boolean;

@@ -25,7 +25,7 @@ const getCalendarNames = once(() => {
   const listNames = (date: moment.Moment, pattern: string): string[] =>
     locales.flatMap(locale => splitWords(normalizeText(date.locale(locale).format(pattern))));
   return {
-    // A Russian month has another ending after a day.
+    // Russian declines the month in `D MMMM`.
     months: range(12).map(month =>
       ['MMMM MMM', 'D MMMM'].flatMap(pattern => listNames(moment.utc(0).month(month), pattern)),
     ),

@@ -35,7 +35,7 @@ function parseNumber(text: string, unit: UnitName | null): Quantity | null {
   if (/^\d+[.,]\d{4,} ?$/.test(text)) {
     return { value: Number(text.replace(',', '.')), unit };
   }
-  // A file has no known decimal separator, so three digits after either one are ambiguous.
+  // With an empty `decimalSeparator`, three digits after a comma or a point are ambiguous.
   const result = parseDecimal(text, '');
   switch (result.status) {
     case 'valid':

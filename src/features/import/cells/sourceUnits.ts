@@ -50,7 +50,7 @@ export function listSourceUnits({ supportedUnits }: ReadingField): SourceUnit[] 
 /** The units in which the median of `values` is a possible reading. A typo cannot move a median. */
 export function listPlausibleUnits(field: ReadingField, values: number[]): SourceUnit[] {
   const sortedValues = Float64Array.from(values.filter(value => value > 0)).sort();
-  // Both middle values count, so that one typo among two values does not settle the unit.
+  // `medians` holds both middle values, so that one typo among two does not determine the unit.
   const middleIndex = (sortedValues.length - 1) / 2;
   const medians = sortedValues.slice(Math.floor(middleIndex), Math.ceil(middleIndex) + 1);
   return listSourceUnits(field).filter(unit => {

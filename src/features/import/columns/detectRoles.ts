@@ -5,7 +5,7 @@ import { isPersonLabel, type LabelMeaning, parseLabel } from '../cells/parseLabe
 import { isCheckMark } from '../cells/parseQuantity';
 import { hasDate, parseTimeCell, parseTimestamp } from '../cells/parseTimestamp';
 import type { Subject } from '../cells/vocabulary';
-import { type Column, hasDates, hasMostly, type Table } from '../file/table';
+import { type Column, hasDates, matchesMostSamples, type Table } from '../file/table';
 import { type ColumnRole, findRoleKindId, isKindRole } from './columnRole';
 import {
   findNamedRole,
@@ -22,7 +22,7 @@ interface ColumnMatch extends RoleMatch {
 const SLEEP_SUBJECTS: Subject[] = ['sleep', 'sleepStart', 'sleepEnd'];
 
 function hasTimes(column: Column): boolean {
-  return hasMostly(column, cell => {
+  return matchesMostSamples(column, cell => {
     const timestamp = parseTimestamp(cell);
     return timestamp?.time !== undefined || timestamp?.instantMs !== undefined;
   });
@@ -49,16 +49,16 @@ function matchDateOrTime(column: Column): RoleMatch | undefined {
   const isWeak = !isNamed || !isFullyKnown;
   // Without a header to say so, 45000 is a step count and 7.30 a measurement.
   const isCandidate = (cell: string): boolean => isNamed || !/^\d{1,7}([.,]\d+)?$/.test(cell);
-  // One column can also have each date in a row of its own, above the times of that day.
+  // `column` can also hold each date in a row of its own, above the times of that day.
   const isTimestamp = (cell: string): boolean => isCandidate(cell) && parseTimestamp(cell) !== null;
-  if (hasMostly(column, isTimestamp) && column.samples.map(parseTimestamp).some(hasDate)) {
+  if (matchesMostSamples(column, isTimestamp) && column.samples.map(parseTimestamp).some(hasDate)) {
     return { role: 'date', isWeak };
   }
   const isDuration =
     subjects.includes('sleep') || (!isNamed && isFullyKnown && column.header !== '');
   const isTime = (cell: string): boolean => isCandidate(cell) && parseTimeCell(cell) !== null;
   const hasClockTime = column.samples.some(cell => parseTimeCell(cell)?.time !== undefined);
-  return !isDuration && hasClockTime && hasMostly(column, isTime)
+  return !isDuration && hasClockTime && matchesMostSamples(column, isTime)
     ? { role: 'time', isWeak }
     : undefined;
 }
@@ -91,7 +91,7 @@ function matchTextColumn(column: Column): RoleMatch | undefined {
     return { role: 'context' };
   }
   const isDayPart = (cell: string): boolean => !/\d/.test(cell) && parseTimestamp(cell) !== null;
-  return hasMostly(column, isDayPart) ? { role: 'dayPart' } : undefined;
+  return matchesMostSamples(column, isDayPart) ? { role: 'dayPart' } : undefined;
 }
 
 /** True for two dates that each lead values of their own, as in "Date, Weight, Day, Pulse". */
@@ -164,7 +164,7 @@ function removeConflicts(allMatches: ColumnMatch[], table: Table): ColumnMatch[]
   const isSleepLog = dateMatches.length === 0 && matches.some(({ role }) => role === 'sleepStart');
   const hasTimeInDate = dateMatches.some(({ column }) => hasTimes(column));
   return matches.filter(match => {
-    // A sleep tracker's pulse or oxygen is a statistic of the night.
+    // If `isSleepLog`, a pulse or oxygen column is a statistic of the night, not a reading.
     const isSleepStatistic = isSleepLog && ![null, 'sleep'].includes(findRoleKindId(match.role));
     const isOtherTime = hasTimeInDate && match.role === 'time' && match.isWeak;
     return (

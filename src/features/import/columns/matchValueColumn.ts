@@ -8,7 +8,7 @@ import { type ColumnRole, findRoleKindId } from './columnRole';
 
 export interface RoleMatch {
   role: ColumnRole;
-  /** A weak match gives way to a column whose header names the same role outright. */
+  /** If true, a column whose header names the same `role` explicitly takes precedence. */
   isWeak?: boolean;
 }
 
@@ -46,7 +46,7 @@ export function findStatedUnit({ meaning, groupMeaning, samples }: Column): Unit
   const cellUnits = new Set(samples.map(cell => parseQuantity(cell)?.unit));
   cellUnits.delete(undefined);
   const [cellUnit = null] = cellUnits.size === 1 ? cellUnits : [];
-  // The unit of a group does not apply to a column that names a kind of its own.
+  // `groupMeaning.unit` does not apply if `meaning` names a kind of its own.
   return meaning.unit ?? cellUnit ?? (findNamedRole(meaning) ? null : groupMeaning.unit);
 }
 

@@ -35,7 +35,7 @@ function isDataRow({ cells }: Row): boolean {
   if (valueCount > 1 || cells.some(cell => hasDate(parseTimestamp(cell)))) {
     return true;
   }
-  // A spreadsheet can have a figure, such as an average, beside its headers.
+  // A header row can have a `valueCount` of 1, such as an average beside the headers.
   return valueCount === 1 && countKnownHeaders(cells) < 2 && !findProfileName(cells);
 }
 
@@ -46,7 +46,7 @@ function findHeaderRow(textRows: Row[], dataRow: Row, previousRow?: Row): Row | 
   if (row === undefined || previousRow === undefined || countKnownHeaders(row.cells) > 1) {
     return row;
   }
-  // Unknown words inside a table are a remark, unless they span it and follow an empty row.
+  // A `row` of unknown words is a header only if it spans the table and `followsEmptyRow`.
   const followsEmptyRow = dataRow.number - previousRow.number > textRows.length + 1;
   return followsEmptyRow && countFilledCells(row) >= countFilledCells(dataRow) ? row : undefined;
 }
@@ -104,9 +104,9 @@ export async function findTables(rows: Row[], onProgress: ProgressListener): Pro
     titleName = findTitleName(nextSection.title) ?? titleName;
     // A header that repeats, as on each printed page, continues its table. Under a title that
     // names another subject, a header such as "Date, Value" has another meaning.
-    const describe = ({ title, headers, groupHeaders }: Section): string =>
+    const getSectionKey = ({ title, headers, groupHeaders }: Section): string =>
       JSON.stringify([parseLabel(title || section.title).subjects, headers, groupHeaders]);
-    if (describe(nextSection) !== describe(section)) {
+    if (getSectionKey(nextSection) !== getSectionKey(section)) {
       section = nextSection;
       sections.push(section);
     }

@@ -56,7 +56,7 @@ export function parseRows(fileText: string, onProgress: ProgressListener): Promi
       for (const cells of data) {
         rows.push({ number: rows.length + 1, cells: cells.map(cell => cell.trim()) });
       }
-      // A quotation mark that is not closed puts the following rows into its cell.
+      // An unclosed quotation mark puts the following rows into a cell of `damagedRow`.
       const damagedRow = errors
         .map(error => rows[firstIndex + (error.row ?? 0)])
         .find(row => row?.cells.some(cell => cell.includes('\n')));

@@ -9,7 +9,7 @@ import {
   type Column,
   createColumn,
   getCell,
-  hasMostly,
+  matchesMostSamples,
   removeFormulaEscape,
   type Row,
   type Table,
@@ -47,7 +47,7 @@ function findUserKind({ name, unit }: PivotColumn, t: Localization['t']): Column
 
 /** "Name" can head the names of kinds as well as those of people. */
 function isKindNameColumn(column: Column): boolean {
-  return column.meaning.isPerson && hasMostly(column, cell => parseLabel(cell).subjects.length > 0);
+  return column.meaning.isPerson && matchesMostSamples(column, cell => parseLabel(cell).subjects.length > 0);
 }
 
 /**
@@ -73,7 +73,7 @@ export function pivotTable(table: Table): Table {
     column => ![nameColumn, valueColumn, unitColumn].includes(column),
   );
   const keyColumns = keptColumns.filter(
-    column => column.meaning.isPerson || hasMostly(column, cell => parseTimestamp(cell) !== null),
+    column => column.meaning.isPerson || matchesMostSamples(column, cell => parseTimestamp(cell) !== null),
   );
   const pivotColumns = new Map<string, PivotColumn>();
   const unpairedPressureRows = new Map<string, Row>();
@@ -96,7 +96,7 @@ export function pivotTable(table: Table): Table {
     return pivotColumn;
   }
 
-  /** Returns the earlier row with the other part of the pressure, or else remembers `row`. */
+  /** Returns the earlier row with the other part of the pressure, or else stores `row`. */
   function pairPressureRow(row: Row, index: number): Row {
     const key = keyColumns.map(column => getCell(row, column)).join();
     const earlierRow = unpairedPressureRows.get(key);

@@ -5,7 +5,7 @@ import { decodeText } from './decodeText';
 import { findTables } from './findTables';
 import { parseRows } from './parseRows';
 import { pivotTable } from './pivotTable';
-import { hasDates, hasMostly, type Table } from './table';
+import { hasDates, matchesMostSamples, type Table } from './table';
 
 export const MAX_IMPORT_BYTE_COUNT = 20 * 1024 * 1024;
 
@@ -52,7 +52,7 @@ function canHoldReadings({ columns }: Table): boolean {
     ({ meaning }) => meaning.isFullyKnown && meaning.subjects.includes('dateOrTime'),
   );
   const numericColumnCount = candidates.filter(column =>
-    hasMostly(column, cell => /\d/.test(cell)),
+    matchesMostSamples(column, cell => /\d/.test(cell)),
   ).length;
   return hasDateHeader || (candidates.some(hasDates) && numericColumnCount > 1);
 }

@@ -91,7 +91,7 @@ function isRoundedFrom(value: number, exactValue: number, unit: ReadingUnit): bo
   return convertToDisplayValue(value, unit) === roundToDisplayValue(exactValue, unit);
 }
 
-/** Allows for a pulse that one of them lacks, and for values that an export rounded or converted. */
+/** Ignores a pulse that either reading lacks, and the rounding or conversion of an export. */
 function hasEquivalentValues(
   reading: FileReading,
   stored: StoredReading,
@@ -148,7 +148,7 @@ export async function findConflicts(
     }
   }
 
-  // Exact copies go first, so that a similar new reading cannot take the match of one.
+  // Equal `VALUE_COLUMNS` match first, so that a similar new reading cannot claim that stored one.
   await forEachInBatches(readings, scaleProgress(onProgress, 0, 0.5), reading =>
     markDuplicate(reading, listAtSameMinute(reading, getDays(reading)), stored =>
       VALUE_COLUMNS.every(column => reading[column] === stored[column]),

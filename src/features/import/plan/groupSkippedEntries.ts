@@ -12,7 +12,7 @@ export interface RowRange {
 
 export interface SkippedGroup {
   name: (typeof GROUP_NAMES)[number];
-  /** Of rows. */
+  /** The number of rows in `ranges`. */
   count: number;
   ranges: RowRange[];
 }

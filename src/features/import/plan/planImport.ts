@@ -24,9 +24,9 @@ import type {
   KindSummary,
   SkippedEntry,
 } from './importPlan';
-import { settleDateOrder } from './settleDateOrder';
-import { isPersonSettled, settlePerson } from './settlePerson';
-import { settleUnits } from './settleUnits';
+import { resolveDateOrder } from './resolveDateOrder';
+import { isPersonResolved, resolvePerson } from './resolvePerson';
+import { resolveUnits } from './resolveUnits';
 
 type Questions = Pick<
   ImportPlan,
@@ -60,13 +60,13 @@ function listValueSources(tables: AssignedTable[]): ValueSource[] {
   return tables.flatMap(({ groups, rows }) => groups.map(group => ({ group, rows })));
 }
 
-async function settleQuestions(
+async function resolveQuestions(
   tables: AssignedTable[],
   choices: ImportChoices,
   onProgress: ProgressListener,
 ): Promise<Questions> {
-  const order = await settleDateOrder(tables, scaleProgress(onProgress, 0, 0.5));
-  const units = await settleUnits(listValueSources(tables), choices, () => onProgress(0.5));
+  const order = await resolveDateOrder(tables, scaleProgress(onProgress, 0, 0.5));
+  const units = await resolveUnits(listValueSources(tables), choices, () => onProgress(0.5));
   if (order === null || typeof order === 'string') {
     return { ...units, dateOrder: order, dateOrderQuestion: null };
   }
@@ -88,7 +88,7 @@ function findBlocker(
     return 'noDateColumn';
   }
   const isAnswered =
-    isPersonSettled(personNames, person) &&
+    isPersonResolved(personNames, person) &&
     (dateOrderQuestion === null || dateOrder !== null) &&
     unitQuestions.every(({ kind, units }) => units.some(({ name }) => name === unitNames[kind.id]));
   return isAnswered ? null : 'unansweredQuestion';
@@ -137,7 +137,7 @@ function summarizeKinds(readings: FileReading[], kinds: ReadingKind[]): KindSumm
   });
 }
 
-/** Works out what importing `file` would store. It writes nothing. */
+/** Computes what importing `file` would store. Writes nothing. */
 export async function planImport(
   database: Database,
   time: CurrentTime,
@@ -146,8 +146,8 @@ export async function planImport(
   onProgress: ProgressListener,
 ): Promise<ImportPlan> {
   const { tables, kinds, newKinds } = assignColumns(database, file, choices);
-  const questions = await settleQuestions(tables, choices, scaleProgress(onProgress, 0, 0.2));
-  const { personNames, isOtherPerson } = settlePerson(listValueSources(tables), choices.person);
+  const questions = await resolveQuestions(tables, choices, scaleProgress(onProgress, 0, 0.2));
+  const { personNames, isOtherPerson } = resolvePerson(listValueSources(tables), choices.person);
   const blocker = findBlocker(tables, questions, personNames, choices);
 
   const assumptions = new Set<Assumption>();

@@ -10,7 +10,7 @@ import type { ColumnGroup } from '../columns/groupColumns';
 import { getCell, removeFormulaEscape, type Row } from '../file/table';
 import { type FileReading, isProblem, type RowProblem } from '../plan/importPlan';
 import { readSleep } from './readSleep';
-import { readTime, rememberDate, type RowTime } from './readTime';
+import { readTime, storePreviousDate, type RowTime } from './readTime';
 import { parseValue, readContextLabels, readMainValue, type ValueResult } from './readValue';
 import type { RowContext } from './RowContext';
 
@@ -136,7 +136,7 @@ function readNote(
     return note;
   }
   assumptions.add('shortenedNote');
-  // A cut must not leave the first half of a surrogate pair.
+  // `slice` can leave the first half of a surrogate pair.
   return `${note.slice(0, MAX_NOTE_LENGTH - 1).replace(/[\ud800-\udbff]$/, '')}…`;
 }
 
@@ -186,7 +186,7 @@ function readGroup(
 
 /** Returns at least one reading or problem. Rows must be read in their order. */
 export function readRow(row: Row, groups: ColumnGroup[], context: RowContext): RowResult {
-  groups.forEach(group => rememberDate(row, group, context));
+  groups.forEach(group => storePreviousDate(row, group, context));
   if (row.hasExtraCells) {
     return { readings: [], problems: [{ reason: 'extraCells' }] };
   }

@@ -79,7 +79,7 @@ function isTimeAlone(dateCell: string, { parseDateCell }: RowContext): boolean {
 }
 
 /** Keeps the row's date for the rows below it that have only a time. */
-export function rememberDate(row: Row, { date }: ColumnGroup, context: RowContext): void {
+export function storePreviousDate(row: Row, { date }: ColumnGroup, context: RowContext): void {
   const dateCell = getCell(row, date);
   if (date && dateCell !== '' && !isTimeAlone(dateCell, context)) {
     context.previousDateCells.set(date.id, dateCell);
@@ -100,7 +100,7 @@ function readTimestamp(
     return timePart;
   }
   let dateCell = hasTimeAsDate ? '' : getCell(row, group.date);
-  // A spreadsheet often gives the date in the first row of each day alone.
+  // A spreadsheet often fills `dateCell` only in the first row of each day.
   if (dateCell === '' && group.date && (timeCell !== '' || getCell(row, group.dayPart) !== '')) {
     dateCell = context.previousDateCells.get(group.date.id) ?? '';
     context.assumptions.add('dateFromAbove');

@@ -58,7 +58,7 @@ function createReadingCheck(type: ReadingKindType): (row: SqlRow) => boolean {
 const BUILT_IN_READING_CHECKS = Object.fromEntries(
   BUILT_IN_KIND_IDS.map(kindId => [kindId, createReadingCheck(kindId)]),
 );
-// A reading's row does not tell a symptom from a custom kind, whose limits are the wider ones.
+// A row's `kindId` does not distinguish `symptom` from `custom`, whose limits are the wider ones.
 const isUserKindReading = createReadingCheck('custom');
 
 export const READING_TABLES: readonly BackupTable[] = [

@@ -58,7 +58,7 @@ function replayLog(rows: ChangeLogRow[], today: LocalDate): Omit<ConvertedLog, '
   const pauses: Period[] = [];
   for (const row of rows) {
     const { id, kind } = row;
-    // Only a course's start and end are dated ahead by design; the others had a wrong clock.
+    // Except for a course's start or end, a `row.localDate` after `today` is from a wrong clock.
     const editDate = getEarlierDate(row.localDate, today);
     const previousDate = addDays(editDate, -1);
     const version = { id, startDate: editDate, endDate: null, ...getAmounts(row) };

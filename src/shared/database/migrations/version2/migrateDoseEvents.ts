@@ -55,7 +55,7 @@ const COPIED_COLUMNS = `id, medicineId, kind, doseTimeId, localDate, localTime, 
   medicineName, doseAmount, doseUnit, snoozedUntil, resolution, actedAt, actedTimeZone,
   supplyUnitsUsed`;
 
-// A key is dropped if its dose also has an event.
+// Omits each row of `deleted_dose_keys` whose dose also has an event.
 const REBUILD_DELETED_KEYS = [
   `CREATE TABLE new_deleted_dose_keys (
     medicineId TEXT NOT NULL REFERENCES medicines (id) ON DELETE CASCADE,
@@ -100,7 +100,7 @@ function removeDuplicates(database: Database, medicineId: string, nowMs: number)
       event => -event.scheduledAt,
     ]);
     for (const { id, resolution } of rankedEvents.slice(1)) {
-      // A second taken event records a dose that the user did take, so it gets its own identity.
+      // A second taken event is a real record, so it gets a `doseTimeId` of its own.
       database.execute(
         resolution === 'taken'
           ? 'UPDATE old_dose_events SET doseTimeId = id WHERE id = ?'

@@ -85,7 +85,7 @@ function findLastWriteAt(
   database: Database,
   { nowMs, timeZone, today }: CurrentTime,
 ): number | null {
-  // The log has no instants, and travel to the west can put its dates one day ahead.
+  // `medicine_changes` has no instants, and westward travel can put its dates one day ahead.
   const { lastEditDate } = selectRow<{ lastEditDate: LocalDate | null }>(
     database,
     `SELECT max(localDate) AS lastEditDate FROM medicine_changes
@@ -124,13 +124,13 @@ function insertHistory(database: Database, medicine: MedicineRow, time: CurrentT
     },
     time.today,
   );
-  // The log has dates but no instants.
+  // `medicine_changes` has dates but no instants.
   const estimateSavedAt = (date: LocalDate): number =>
     date === schedule.startDate ? createdAt : Math.min(Date.parse(date), time.nowMs);
 
   insertRows(database, 'regimen_versions', [
     {
-      // The medicine has no other version yet, so its id can serve.
+      // The medicine has no other version yet, so `medicineId` is unique here.
       id: medicineId,
       medicineId,
       position: 0,

@@ -48,7 +48,7 @@ async function findPossibleUnits(
  * Finds the unit of the values that name none themselves: from their header, or else from all such
  * values of their kind, or else from the user's answer.
  */
-export async function settleUnits(
+export async function resolveUnits(
   allSources: ValueSource[],
   { unitNames }: ImportChoices,
   onProgress: ProgressListener,

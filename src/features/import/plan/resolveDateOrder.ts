@@ -67,8 +67,8 @@ function listPossibleOrders(allDates: DatesByOrder[]): DateOrder[] {
   return (consistentOrders.some(isLikely) ? consistentOrders : usedOrders).filter(isLikely);
 }
 
-/** Returns the order that the whole file settles, a question, or `null` if no date depends on it. */
-export async function settleDateOrder(
+/** Returns the order that `tables` imply, a question, or `null` if no date depends on it. */
+export async function resolveDateOrder(
   tables: DatedTable[],
   onProgress: ProgressListener,
 ): Promise<DateOrder | DateOrderQuestion | null> {

@@ -48,7 +48,7 @@ function listCompetingNames(
 }
 
 /** Finds the people of a file: by the names of its rows, or else by those of its columns. */
-export function settlePerson(sources: ValueSource[], choice?: PersonChoice): PersonFilter {
+export function resolvePerson(sources: ValueSource[], choice?: PersonChoice): PersonFilter {
   const rowNames = listCompetingNames(sources, listRowNames);
   const hasRowNames = rowNames.length > 0;
   const personNames = hasRowNames
@@ -66,7 +66,7 @@ export function settlePerson(sources: ValueSource[], choice?: PersonChoice): Per
   return { personNames, isOtherPerson };
 }
 
-export function isPersonSettled(personNames: string[], choice?: PersonChoice): boolean {
+export function isPersonResolved(personNames: string[], choice?: PersonChoice): boolean {
   return (
     personNames.length === 0 ||
     choice === 'all' ||
