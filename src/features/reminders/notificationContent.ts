@@ -19,7 +19,7 @@ export function formatDateAndTime(
   { formatter }: Localization,
 ): { date: string; time: string } {
   return {
-    date: formatter.formatDate(localDate, 'shortWeekdayMonthDay'),
+    date: formatter.formatInlineDate(localDate, 'shortWeekdayMonthDay'),
     time: formatter.formatTime(localTime),
   };
 }

@@ -26,6 +26,17 @@ it.each([
 });
 
 it.each([
+  ['en-US', 'Mon, Feb 8'],
+  ['de-DE', 'Mo., 8. Feb.'],
+  ['fr-FR', 'lun. 8 févr.'],
+  ['ru-RU', 'пн, 8 февр.'],
+])('capitalizes an inline weekday as %s does', (localeTag, expectedText) => {
+  const { formatInlineDate } = buildFormatter(localeTag);
+
+  expect(formatInlineDate('2027-02-08', 'shortWeekdayMonthDay')).toBe(expectedText);
+});
+
+it.each([
   [false, '8:05 PM'],
   [true, '20:05'],
 ])('formats a time with uses24HourClock %s', (uses24HourClock, expectedText) => {

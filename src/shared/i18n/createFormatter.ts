@@ -49,6 +49,8 @@ export interface Formatter {
   formatPercent: (percent: number) => string;
   formatTime: (time: LocalTime) => string;
   formatDate: (date: LocalDate, style: DateStyle) => string;
+  /** Like `formatDate`, for the middle of a sentence: "lun. 8 févr.". */
+  formatInlineDate: (date: LocalDate, style: DateStyle) => string;
   /** "Jan 8", with its year if that differs from today's. */
   formatShortDate: (date: LocalDate, today: LocalDate) => string;
   /** "Today", "Tomorrow", "Yesterday", or else as `formatShortDate`. */
@@ -101,7 +103,7 @@ export function createFormatter(i18n: I18n, locale: FormatterLocale): Formatter 
   // A moment call costs over 0.1 ms on Hermes, and lists repeat the same few dates and times.
   const formatIsoText = memoize(
     (isoText: string, pattern: string) =>
-      upperFirst(moment.utc(isoText).locale(momentLocale).format(pattern)),
+      moment.utc(isoText).locale(momentLocale).format(pattern),
     (isoText, pattern) => `${isoText} ${pattern}`,
   );
 
@@ -109,9 +111,11 @@ export function createFormatter(i18n: I18n, locale: FormatterLocale): Formatter 
     return getNumberFormat(fractionDigits).format(value);
   }
 
-  function formatDate(date: LocalDate, style: DateStyle): string {
-    return formatIsoText(date, datePatterns[style]);
-  }
+  function formatInlineDate(date: LocalDate, style: DateStyle): string {
+ return formatIsoText(date, datePatterns[style]); }
+
+function formatDate(date: LocalDate, style: DateStyle): string {
+ return upperFirst(formatInlineDate(date, style)); }
 
   function formatShortDate(date: LocalDate, today: LocalDate): string {
     return formatDate(date, isSameYear(date, today) ? 'shortMonthDay' : 'medium');
@@ -124,7 +128,7 @@ export function createFormatter(i18n: I18n, locale: FormatterLocale): Formatter 
 
   function formatWeekday(weekday: Weekday, style: WeekdayStyle): string {
     const pattern = style === 'short' ? 'ddd' : 'dddd';
-    const name = formatIsoText(addDays(REFERENCE_SUNDAY, weekday), pattern);
+    const name = upperFirst(formatIsoText(addDays(REFERENCE_SUNDAY, weekday), pattern));
     return style === 'narrow' ? name.charAt(0) : name;
   }
 
@@ -150,7 +154,8 @@ export function createFormatter(i18n: I18n, locale: FormatterLocale): Formatter 
     formatTime: time =>
       formatIsoText(`${REFERENCE_SUNDAY}T${time}`, uses24HourClock ? 'HH:mm' : 'h:mm A'),
     formatDate,
-    formatShortDate,
+formatInlineDate,
+formatShortDate,
     formatRelativeDate: (date, today) => formatDay(date, today, 'day'),
     formatInlineRelativeDate: (date, today) => formatDay(date, today, 'inlineDay'),
     formatWeekday,
