@@ -154,9 +154,7 @@ export function createFakeReminderScheduler(
       throw new Error(`type must be open for an event without doseEventIds, received ${type}`);
     }
     removeDelivered(notificationId);
-    await Promise.all(
-      actionHandlers.emit({ type, notificationId, kind, doseEventIds, subjectIds }),
-    );
+    await Promise.all(actionHandlers.emit({ type, kind, doseEventIds, subjectIds }));
   }
 
   return {

@@ -45,8 +45,8 @@ export function createNotificationEventSource(
   ): Promise<void> {
     const event = readReminderEvent(notification);
     if (event) {
-      const { id, kind, doseEventIds, subjectIds } = event;
-      const action = { type, notificationId: id, kind, doseEventIds, subjectIds };
+      const { kind, doseEventIds, subjectIds } = event;
+      const action = { type, kind, doseEventIds, subjectIds };
       await Promise.all([...actionHandlers].map(handler => handler(action)));
     }
   }

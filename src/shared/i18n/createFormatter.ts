@@ -102,8 +102,7 @@ export function createFormatter(i18n: I18n, locale: FormatterLocale): Formatter 
 
   // A moment call costs over 0.1 ms on Hermes, and lists repeat the same few dates and times.
   const formatIsoText = memoize(
-    (isoText: string, pattern: string) =>
-      moment.utc(isoText).locale(momentLocale).format(pattern),
+    (isoText: string, pattern: string) => moment.utc(isoText).locale(momentLocale).format(pattern),
     (isoText, pattern) => `${isoText} ${pattern}`,
   );
 
@@ -112,10 +111,12 @@ export function createFormatter(i18n: I18n, locale: FormatterLocale): Formatter 
   }
 
   function formatInlineDate(date: LocalDate, style: DateStyle): string {
- return formatIsoText(date, datePatterns[style]); }
+    return formatIsoText(date, datePatterns[style]);
+  }
 
-function formatDate(date: LocalDate, style: DateStyle): string {
- return upperFirst(formatInlineDate(date, style)); }
+  function formatDate(date: LocalDate, style: DateStyle): string {
+    return upperFirst(formatInlineDate(date, style));
+  }
 
   function formatShortDate(date: LocalDate, today: LocalDate): string {
     return formatDate(date, isSameYear(date, today) ? 'shortMonthDay' : 'medium');
@@ -154,8 +155,8 @@ function formatDate(date: LocalDate, style: DateStyle): string {
     formatTime: time =>
       formatIsoText(`${REFERENCE_SUNDAY}T${time}`, uses24HourClock ? 'HH:mm' : 'h:mm A'),
     formatDate,
-formatInlineDate,
-formatShortDate,
+    formatInlineDate,
+    formatShortDate,
     formatRelativeDate: (date, today) => formatDay(date, today, 'day'),
     formatInlineRelativeDate: (date, today) => formatDay(date, today, 'inlineDay'),
     formatWeekday,

@@ -40,7 +40,6 @@ export interface ReminderAction extends Pick<
   'kind' | 'doseEventIds' | 'subjectIds'
 > {
   type: ReminderActionType;
-  notificationId: string;
 }
 
 export interface ReminderLabels {

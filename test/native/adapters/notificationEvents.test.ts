@@ -34,7 +34,6 @@ describe.each(PLATFORMS)('notification events on %s', platform => {
         [
           {
             type: expectedType,
-            notificationId: 'notification-1',
             kind: 'dose',
             doseEventIds: ['dose-1'],
             subjectIds: [],

@@ -98,9 +98,7 @@ describe.each(listPhones(SYSTEMS))('$name', ({ createPhone }) => {
 
     await services.reminderScheduler.pressAction('event', type);
 
-    expect(handleAction.mock.calls).toMatchObject([
-      [{ type, notificationId: 'event', doseEventIds: ['dose-1'] }],
-    ]);
+    expect(handleAction.mock.calls).toMatchObject([[{ type, doseEventIds: ['dose-1'] }]]);
   });
 });
 

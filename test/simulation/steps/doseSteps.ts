@@ -170,7 +170,7 @@ const staleActionStep = defineStep(
   async (simulation, { index, type }) => {
     const notification = selectItem(simulation.notificationHistory, index);
     if (notification) {
-      const action = { ...notification, type, notificationId: notification.id };
+      const action = { ...notification, type };
       await handleNotificationAction(simulation.app.context, action);
       simulation.hasAppRun = true;
       rememberAction(simulation, type, notification.doseEventIds);

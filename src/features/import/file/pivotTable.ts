@@ -47,7 +47,10 @@ function findUserKind({ name, unit }: PivotColumn, t: Localization['t']): Column
 
 /** "Name" can head the names of kinds as well as those of people. */
 function isKindNameColumn(column: Column): boolean {
-  return column.meaning.isPerson && matchesMostSamples(column, cell => parseLabel(cell).subjects.length > 0);
+  return (
+    column.meaning.isPerson &&
+    matchesMostSamples(column, cell => parseLabel(cell).subjects.length > 0)
+  );
 }
 
 /**
@@ -73,7 +76,8 @@ export function pivotTable(table: Table): Table {
     column => ![nameColumn, valueColumn, unitColumn].includes(column),
   );
   const keyColumns = keptColumns.filter(
-    column => column.meaning.isPerson || matchesMostSamples(column, cell => parseTimestamp(cell) !== null),
+    column =>
+      column.meaning.isPerson || matchesMostSamples(column, cell => parseTimestamp(cell) !== null),
   );
   const pivotColumns = new Map<string, PivotColumn>();
   const unpairedPressureRows = new Map<string, Row>();

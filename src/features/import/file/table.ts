@@ -78,7 +78,10 @@ export function createColumn(rows: Row[], index: number, header: string, groupHe
 }
 
 /** True if at least half of the samples pass, so that a typo or a totals row changes nothing. */
-export function matchesMostSamples({ samples }: Column, isMatch: (cell: string) => boolean): boolean {
+export function matchesMostSamples(
+  { samples }: Column,
+  isMatch: (cell: string) => boolean,
+): boolean {
   return samples.length > 0 && samples.filter(isMatch).length * 2 >= samples.length;
 }
 

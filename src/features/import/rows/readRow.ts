@@ -10,7 +10,7 @@ import type { ColumnGroup } from '../columns/groupColumns';
 import { getCell, removeFormulaEscape, type Row } from '../file/table';
 import { type FileReading, isProblem, type RowProblem } from '../plan/importPlan';
 import { readSleep } from './readSleep';
-import { readTime, storePreviousDate, type RowTime } from './readTime';
+import { readTime, type RowTime, storePreviousDate } from './readTime';
 import { parseValue, readContextLabels, readMainValue, type ValueResult } from './readValue';
 import type { RowContext } from './RowContext';
 
