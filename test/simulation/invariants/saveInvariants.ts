@@ -117,7 +117,7 @@ function assertEnteredDates(save: Save, events: DoseEvent[], takenDoses: DoseEve
   const startsLater = startDate !== null && startDate > today && choices.start === null;
   if (
     isLastVersion &&
-    !saved.isVersionPlanned &&
+    saved.editScope === 'medicine' &&
     startsLater &&
     changesDoses(save) &&
     takenDoses.length > 0 &&

@@ -207,7 +207,7 @@ export function rereadVersions(
 function findCombinedDate(save: Save, today: string): string | null {
   const { saved } = save;
   const changeDate = getChangeDate(save, today);
-  if (saved?.isVersionPlanned && saved.version.effectiveDate !== changeDate) {
+  if (saved?.editScope === 'plannedChange' && saved.version.effectiveDate !== changeDate) {
     return min([saved.version.effectiveDate, changeDate]) ?? changeDate;
   }
   return saved && getVersionOnDate(saved, changeDate) !== saved.version ? changeDate : null;

@@ -12,7 +12,10 @@ import { recordDoses } from '../../../src/commands/doses/recordDoses';
 import { handleNotificationAction } from '../../../src/commands/reminders/handleNotificationAction';
 import type { DoseEvent, DoseResolution } from '../../../src/features/doses/doseEvent';
 import { findDoseEvent } from '../../../src/features/doses/doseEventRepository';
-import type { ReminderActionType } from '../../../src/shared/platform/ReminderScheduler';
+import type {
+  ReminderActionType,
+  ReminderEvent,
+} from '../../../src/shared/platform/ReminderScheduler';
 import { addDays, MINUTE_MS, type ModelClock } from '../model/calendar';
 import { ensureAppHasRun, runStep } from '../runStep';
 import { getDoseKey, type Simulation } from '../Simulation';
@@ -138,6 +141,15 @@ function rememberAction(simulation: Simulation, type: ReminderActionType, eventI
   }
 }
 
+export async function pressNotification(
+  simulation: Simulation,
+  notification: ReminderEvent,
+  type: ReminderActionType,
+): Promise<void> {
+  await simulation.scheduler.pressAction(notification.id, type);
+  rememberAction(simulation, type, notification.doseEventIds);
+}
+
 const actionArbitraries = {
   index: indexArbitrary,
   type: fc.constantFrom<ReminderActionType>('taken', 'taken', 'snooze', 'snooze', 'open'),
@@ -148,8 +160,7 @@ const pressStep = defineStep('press', actionArbitraries, async (simulation, { in
   const notification = selectItem(delivered.reverse(), index);
   if (notification) {
     const availableType = notification.doseEventIds.length > 0 ? type : 'open';
-    await simulation.scheduler.pressAction(notification.id, availableType);
-    rememberAction(simulation, availableType, notification.doseEventIds);
+    await pressNotification(simulation, notification, availableType);
   }
 });
 

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import findLastIndex from 'lodash/findLastIndex';
 
 import {
   allowsAmountKind,
@@ -16,29 +17,29 @@ import {
   type NumberInput,
 } from '../../../src/features/medicines/editor/editorValues';
 import { changeFormOrStrength, pickUnit } from '../../../src/features/medicines/editor/unitChanges';
-import { addDays } from '../model/calendar';
+import { addDays, getTime, MINUTE_MS, type ModelClock } from '../model/calendar';
 
 /** One change that a control of the editor makes. */
 export interface FieldEdit {
-  getChanges: (values: EditorValues, today: string) => EditorChanges;
+  getChanges: (values: EditorValues, clock: ModelClock) => EditorChanges;
   toJSON: () => string;
 }
 
 function defineEdit<Input>(
   name: string,
   inputArbitrary: fc.Arbitrary<Input>,
-  getChanges: (values: EditorValues, input: Input, today: string) => EditorChanges,
+  getChanges: (values: EditorValues, input: Input, clock: ModelClock) => EditorChanges,
 ): fc.Arbitrary<FieldEdit> {
   return inputArbitrary.map(input => ({
-    getChanges: (values, today) => getChanges(values, input, today),
+    getChanges: (values, clock) => getChanges(values, input, clock),
     toJSON: () => `${name} ${JSON.stringify(input).replaceAll('"', '')}`,
   }));
 }
 
 /** The editor shows no times for an as-needed medicine. */
 const defineTimeEdit: typeof defineEdit = (name, inputArbitrary, getChanges) =>
-  defineEdit(name, inputArbitrary, (values, input, today) =>
-    hasDoseTimes(values) ? getChanges(values, input, today) : {},
+  defineEdit(name, inputArbitrary, (values, input, clock) =>
+    hasDoseTimes(values) ? getChanges(values, input, clock) : {},
   );
 
 function replaceItem<Item>(items: Item[], index: number, update: (item: Item) => Item): Item[] {
@@ -57,6 +58,17 @@ const moveTime = defineTimeEdit(
   'moveTime',
   fc.tuple(fc.nat(3), timeArbitrary),
   (values, [index, time]) => setDoseTime(values, index % values.doseTimes.length, time),
+);
+
+const delayDueTime = defineTimeEdit(
+  'delayDueTime',
+  fc.constantFrom(30, 150, 300),
+  (values, minuteCount, { nowMs, timeZone }) => {
+    const currentTime = getTime(nowMs, timeZone);
+    const index = findLastIndex(values.doseTimes, ({ localTime }) => localTime <= currentTime);
+    const newTime = getTime(nowMs + minuteCount * MINUTE_MS, timeZone);
+    return setDoseTime(values, Math.max(index, 0), newTime);
+  },
 );
 
 const addTime = defineTimeEdit('addTime', timeArbitrary, (values, time) =>
@@ -137,14 +149,18 @@ const strength = defineEdit('strength', fc.constantFrom('', '1%', '2%'), (values
 
 const unit = defineEdit('unit', fc.constantFrom('mg', 'ml'), pickUnit);
 
-const starts = defineEdit('starts', fc.integer({ min: -4, max: 8 }), (_, dayOffset, today) => ({
+const starts = defineEdit('starts', fc.integer({ min: -4, max: 8 }), (_, dayOffset, { today }) => ({
   startDate: addDays(today, dayOffset),
 }));
 
-const endsOnDate = defineEdit('ends', fc.integer({ min: -5, max: 20 }), (_, dayOffset, today) => ({
-  endDate: addDays(today, dayOffset),
-  courseUnit: null,
-}));
+const endsOnDate = defineEdit(
+  'ends',
+  fc.integer({ min: -5, max: 20 }),
+  (_, dayOffset, { today }) => ({
+    endDate: addDays(today, dayOffset),
+    courseUnit: null,
+  }),
+);
 
 const endsAfterCount = defineEdit(
   'endsAfter',
@@ -171,6 +187,8 @@ const trackSupply = defineEdit('trackSupply', typedInteger(0, 90), (_, remaining
 export function defineActiveEdit(isActive: boolean): fc.Arbitrary<FieldEdit> {
   return defineEdit('isActive', fc.constant(isActive), () => ({ isActive }));
 }
+
+export const dueDoseEditArbitrary = fc.oneof(delayDueTime, amount);
 
 export const fieldEditArbitrary = fc.oneof(
   { weight: 12, arbitrary: moveTime },
@@ -210,8 +228,12 @@ function fillBlankFields(values: EditorValues): EditorValues {
   };
 }
 
-export function applyEdits(values: EditorValues, edits: FieldEdit[], today: string): EditorValues {
+export function applyEdits(
+  values: EditorValues,
+  edits: FieldEdit[],
+  clock: ModelClock,
+): EditorValues {
   return fillBlankFields(
-    edits.reduce((edited, edit) => ({ ...edited, ...edit.getChanges(edited, today) }), values),
+    edits.reduce((edited, edit) => ({ ...edited, ...edit.getChanges(edited, clock) }), values),
   );
 }

@@ -11,7 +11,9 @@ import {
   listMedicineRecords,
 } from '../../../src/features/medicines/medicineRepository';
 import { listPlannedVersions } from '../../../src/features/medicines/regimen/regimenHistory';
+import type { ReminderActionType } from '../../../src/shared/platform/ReminderScheduler';
 import { assertSaveInvariants } from '../invariants/saveInvariants';
+import { MINUTE_MS } from '../model/calendar';
 import { EnteredMedicine } from '../model/EnteredMedicine';
 import {
   allowRemovalFrom,
@@ -19,9 +21,17 @@ import {
   rememberSave,
   rereadVersions,
 } from '../model/rememberSave';
+import { runStep } from '../runStep';
 import type { Simulation } from '../Simulation';
 import { confirmClockIfAsked } from './confirmClockIfAsked';
-import { defineActiveEdit, type FieldEdit, fieldEditArbitrary, timePreset } from './fieldEdits';
+import { pressNotification } from './doseSteps';
+import {
+  defineActiveEdit,
+  dueDoseEditArbitrary,
+  type FieldEdit,
+  fieldEditArbitrary,
+  timePreset,
+} from './fieldEdits';
 import { type Save, saveInEditor, sheetAnswersArbitrary } from './saveInEditor';
 import { defineStep, indexArbitrary, selectItem } from './step';
 
@@ -80,14 +90,49 @@ export const addStep = defineStep(
   },
 );
 
-function defineEditStep(stepName: string, edits: fc.Arbitrary<FieldEdit[]>) {
+function defineEditStep(
+  stepName: string,
+  edits: fc.Arbitrary<FieldEdit[]>,
+  { plansChange = false } = {},
+) {
   const inputArbitrary = fc.record({ edits, answers: sheetAnswersArbitrary });
   return defineMedicineStep(stepName, inputArbitrary, async (simulation, medicine, input) => {
     const { id: medicineId, name } = medicine;
-    const save = await saveInEditor(simulation, { medicineId }, { name, ...input });
+    const save = await saveInEditor(simulation, { medicineId, plansChange }, { name, ...input });
     handleSave(simulation, medicine, save);
   });
 }
+
+/** The next dose becomes due, and the user changes its medicine from now on a few minutes later. */
+const editDueDoseStep = defineStep(
+  'editDueDose',
+  {
+    action: fc.constantFrom<ReminderActionType>('taken', 'snooze', 'open'),
+    edits: combineEdits(dueDoseEditArbitrary),
+    answers: sheetAnswersArbitrary.map(answers => ({ ...answers, startOffset: null })),
+  },
+  async (simulation, { action, ...input }) => {
+    await confirmClockIfAsked(simulation);
+    const pending = await simulation.scheduler.listPending();
+    const notification = pending.find(({ kind }) => kind === 'dose');
+    const dose = simulation.listEvents().find(({ id }) => id === notification?.doseEventIds[0]);
+    const medicine = simulation.editableMedicines.find(({ id }) => id === dose?.medicineId);
+    if (!notification || !medicine || !simulation.areNotificationsAllowed) {
+      return;
+    }
+    await runStep(simulation, {
+      description: 'wait',
+      run: () => simulation.setClock(notification.triggerAt + 5 * MINUTE_MS),
+    });
+    await runStep(simulation, {
+      description: action,
+      run: () => pressNotification(simulation, notification, action),
+    });
+    const { id: medicineId, name } = medicine;
+    const save = await saveInEditor(simulation, { medicineId }, { name, ...input });
+    handleSave(simulation, medicine, save);
+  },
+);
 
 /** The planned changes that the medicine's overview offers to edit or cancel. */
 function readPlannedChanges({ app, clock }: Simulation, { id }: EnteredMedicine) {
@@ -158,7 +203,9 @@ const deleteStep = defineMedicineStep(
 
 export const MEDICINE_STEPS = [
   { weight: 3, arbitrary: addStep },
-  { weight: 26, arbitrary: defineEditStep('edit', editsArbitrary) },
+  { weight: 18, arbitrary: defineEditStep('edit', editsArbitrary) },
+  { weight: 12, arbitrary: editDueDoseStep },
+  { weight: 2, arbitrary: defineEditStep('planChange', editsArbitrary, { plansChange: true }) },
   { weight: 2, arbitrary: defineEditStep('pause', combineEdits(defineActiveEdit(false))) },
   { weight: 5, arbitrary: defineEditStep('resume', combineEdits(defineActiveEdit(true))) },
   { weight: 3, arbitrary: editPlannedStep },

@@ -89,7 +89,7 @@ export async function saveInEditor(
 ): Promise<Save | null> {
   const { app } = simulation;
   const { saved, initialValues } = readEditorSource(app.database, app.time, target);
-  const values = applyEdits({ ...initialValues, name }, edits, app.time.today);
+  const values = applyEdits({ ...initialValues, name }, edits, simulation.clock);
   const { draft, errors } = parseEditorValues(values, saved, app.time.today, localization);
   if (!isEmpty(errors)) {
     simulation.log.push(`  ${name}: invalid ${Object.keys(errors)}`);
@@ -97,7 +97,10 @@ export async function saveInEditor(
   }
 
   const previousEvents = simulation.listEvents();
-  const { choices, sheet } = fillInSheet(app, draft, answers);
+  // "Plan a change" preselects tomorrow.
+  const defaultOffset = target?.plansChange && values.startDate === null ? 1 : null;
+  const startOffset = answers.startOffset ?? defaultOffset;
+  const { choices, sheet } = fillInSheet(app, draft, { ...answers, startOffset });
   simulation.log.push(`  ${name}: ${sheet.kind} ${JSON.stringify(choices)}`);
   if ((await submitMedicine(app.context, draft)) === 'needsConfirmation') {
     await saveMedicine(app.context, draft, choices);
