@@ -58,6 +58,16 @@ describe('the choice of the following dose', () => {
     expect(describePendingDoses(app, 1)).toEqual(['02-10 08:00 750']);
   });
 
+  it('follows an earlier time that is carried into its planned change', async () => {
+    const id = await addMedicine(app, MONDAYS);
+    await takeDoseOnTime(app, '02-01 08:00');
+    await editMedicine(app, id, WEDNESDAYS, { ...startOn('02-02'), firstDose: 'following' });
+
+    await editMedicine(app, id, { ...MONDAYS, times: ['07:00'] });
+
+    expect(describePendingDoses(app, 1)).toEqual(['02-10 07:00 500']);
+  });
+
   it('is offered with the first step of a new taper', async () => {
     const id = await addMedicine(app, MONDAYS);
     await takeDoseOnTime(app, '02-01 08:00');

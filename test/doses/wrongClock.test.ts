@@ -59,6 +59,19 @@ it.each([
   expect(await readObservableState()).toEqual(expectedState);
 });
 
+it('keeps the doses from another zone after opening in 2000', async () => {
+  await addMedicine(app, { name: 'Aspirin', times: ['04:00'] });
+  await app.openAt('02-10 07:00');
+  app.services.clock.setTimeZone('Europe/London');
+  await app.openAt('02-10 13:00');
+  const expectedState = await readObservableState();
+
+  await openOn('2000-01-01');
+  await app.openAt('02-10 13:00');
+
+  expect(await readObservableState()).toEqual(expectedState);
+});
+
 it('fills in at most 366 closed days', async () => {
   await openOn('2099-06-01');
 

@@ -66,6 +66,8 @@ export function advanceDoseEvents(database: Database, time: CurrentTime): void {
   const firstDate = getFirstOutdatedDate(state, time);
   const isOffsetNew = hasOffsetChanged(state, time);
   const isClockTrusted = !isClockBehind(state, nowMs);
+  // A clock that is wrongly behind makes past doses from other zones look upcoming.
+  const keepsInstants = !isClockTrusted && state.timeZone === timeZone;
   const { deletedBeforeDate } = state;
   // After an ordinary change of date, `firstDate` is new to every daily medicine.
   const storedMedicineIds = listMedicineIdsWithStoredDoses(database, firstDate);
@@ -81,7 +83,7 @@ export function advanceDoseEvents(database: Database, time: CurrentTime): void {
     const stored = storedMedicineIds.includes(medicine.id)
       ? readStoredDoses(database, medicine.id, firstDate, endDate)
       : { events: [], deletedKeys: [], deletedBeforeDate, lastTakenEvent: null };
-    const scope = { startDate: getLaterDate(firstDate, firstPlannedDate) };
+    const scope = { startDate: getLaterDate(firstDate, firstPlannedDate), keepsInstants };
     return planDoseEvents(medicine, stored, scope, time);
   });
   applyDosePlan(database, mergeDosePlans(plans));

@@ -42,6 +42,8 @@ export interface PlanScope {
   clearedRanges?: DateRange[];
   /** A new medicine also gets the doses whose time is past, since the user may have taken them. */
   isNewMedicine?: boolean;
+  /** Leaves the events that have the instants of another zone as they are. */
+  keepsInstants?: boolean;
 }
 
 export interface DosePlan {
@@ -200,7 +202,10 @@ export function planDoseEvents(
       return null;
     }
     const lastTakenAt = stored.lastTakenEvent?.actedAt ?? null;
-    const dose = current && moveToCurrentZone(current, medicine, lastTakenAt, time);
+    const dose =
+      current && !scope.keepsInstants
+        ? moveToCurrentZone(current, medicine, lastTakenAt, time)
+        : current;
     if (event.localDate < startDate) {
       return dose;
     }

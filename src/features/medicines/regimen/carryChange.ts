@@ -105,16 +105,29 @@ export function carryChange<Own extends Regimen>(own: Own, base: Regimen, change
   return isConsistent(merged) ? merged : own;
 }
 
-/** Like `carryChange`: a newly chosen first dose also holds in a version that starts before it. */
-export function carryFirstDose(
+/** The version's own first dose, at the time that it has in `doseTimes`. */
+function moveFirstDose(
+  { firstDose, schedule }: RegimenVersion,
+  doseTimes: DoseTime[],
+): LocalDateTime | null {
+  const doseTimeId = schedule.doseTimes.find(time => time.localTime === firstDose?.localTime)?.id;
+  const localTime = doseTimes.find(({ id }) => id === doseTimeId)?.localTime;
+  return firstDose && { ...firstDose, localTime: localTime ?? firstDose.localTime };
+}
+
+/** Like `carryChange`. A newly chosen first dose also holds in a version that starts before it. */
+export function carryIntoLaterVersion(
   own: RegimenVersion,
   base: RegimenVersion,
-  { firstDose }: RegimenVersion,
-): LocalDateTime | null {
-  if (isEqual(firstDose, base.firstDose)) {
-    return own.firstDose;
+  changed: RegimenVersion,
+): RegimenVersion {
+  const merged = carryChange(own, base, changed);
+  const ownFirstDose = moveFirstDose(own, merged.schedule.doseTimes);
+  if (isEqual(changed.firstDose, base.firstDose)) {
+    return { ...merged, firstDose: ownFirstDose };
   }
-  const ownChoice = isEqual(own.firstDose, base.firstDose) ? null : own.firstDose;
+  const ownChoice = isEqual(own.firstDose, base.firstDose) ? null : ownFirstDose;
   const ownStart = ownChoice ?? { localDate: own.effectiveDate, localTime: START_OF_DAY };
-  return firstDose !== null && isBefore(ownStart, firstDose) ? firstDose : ownChoice;
+  const startsTooEarly = changed.firstDose !== null && isBefore(ownStart, changed.firstDose);
+  return { ...merged, firstDose: startsTooEarly ? changed.firstDose : ownChoice };
 }

@@ -6,7 +6,7 @@ import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 
 import { addDays, type LocalDate } from '../../../shared/time/localDate';
-import { carryChange, carryFirstDose } from './carryChange';
+import { carryIntoLaterVersion } from './carryChange';
 import type { Pause, RegimenHistory, RegimenVersion, RegimenVersions } from './regimen';
 import { getVersionOnDate } from './regimenHistory';
 
@@ -48,11 +48,7 @@ export function replaceVersion(
   replacements.forEach(appendVersion);
   let base = version;
   for (const laterVersion of history.versions.slice(index + 1)) {
-    const changed = versions.at(-1) ?? base;
-    appendVersion({
-      ...carryChange(laterVersion, base, changed),
-      firstDose: carryFirstDose(laterVersion, base, changed),
-    });
+    appendVersion(carryIntoLaterVersion(laterVersion, base, versions.at(-1) ?? base));
     base = laterVersion;
   }
   return { versions: toRegimenVersions(versions), pauses: history.pauses };
