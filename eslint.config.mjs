@@ -10,6 +10,7 @@ import { IMPORT_ZONES } from './eslint/importZones.mjs';
 import {
   BARREL_IMPORTS,
   DEVICE_API_IMPORTS,
+  FULL_TIME_ZONE_DATA_IMPORT,
   NATIVE_PACKAGE_IMPORTS,
   PHYSICAL_DIRECTION_SYNTAX,
   THEME_VALUE_SYNTAX,
@@ -109,7 +110,10 @@ export default defineConfig(
       'import/no-default-export': 'error',
       'no-restricted-imports': [
         'error',
-        { paths: [...BARREL_IMPORTS, ...DEVICE_API_IMPORTS], patterns: [NATIVE_PACKAGE_IMPORTS] },
+        {
+          paths: [...BARREL_IMPORTS, ...DEVICE_API_IMPORTS, FULL_TIME_ZONE_DATA_IMPORT],
+          patterns: [NATIVE_PACKAGE_IMPORTS],
+        },
       ],
     },
   },

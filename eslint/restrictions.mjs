@@ -12,6 +12,11 @@ export const BARREL_IMPORTS = [
   })),
 ];
 
+export const FULL_TIME_ZONE_DATA_IMPORT = {
+  name: 'moment-timezone',
+  message: 'This adds 0.7 MB of zone data to the bundle. Use shared/time/timeZone.',
+};
+
 export const NATIVE_PACKAGE_IMPORTS = {
   group: [
     '@bam.tech/react-native-image-resizer',

@@ -1,9 +1,12 @@
 import memoize from 'lodash/memoize';
-import moment from 'moment-timezone';
+import moment from 'moment-timezone/moment-timezone';
 
 import { DAY_MS, MINUTE_MS } from './durations';
 import type { LocalDate } from './localDate';
 import type { LocalTime } from './localTime';
+import timeZoneData from './timeZoneData.json';
+
+moment.tz.load(timeZoneData);
 
 export interface LocalDateTime {
   localDate: LocalDate;
@@ -27,6 +30,11 @@ function getFallbackOffsetMinutes(timeZone: string): number {
 }
 
 const findZone = memoize((timeZone: string) => moment.tz.zone(timeZone));
+
+/** The IANA spelling of `text`, which can be in any case, or `undefined` if it names no zone. */
+export function findTimeZoneName(text: string): string | undefined {
+  return moment.tz.zone(text)?.name;
+}
 
 /** Positive east of Greenwich. */
 export function getUtcOffsetMinutes(instantMs: number, timeZone: string): number {

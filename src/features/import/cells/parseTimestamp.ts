@@ -1,9 +1,9 @@
 import memoize from 'lodash/memoize';
-import moment from 'moment-timezone';
+import moment from 'moment';
 
 import { DAY_MS, SECOND_MS } from '../../../shared/time/durations';
 import type { LocalTime } from '../../../shared/time/localTime';
-import { toLocalDateTime } from '../../../shared/time/timeZone';
+import { findTimeZoneName, toLocalDateTime } from '../../../shared/time/timeZone';
 import { createUnambiguousDates, type DatesByOrder, parseDate } from './parseDate';
 import { normalizeText, parseLabel } from './parseLabel';
 import type { DayPart } from './vocabulary';
@@ -40,7 +40,7 @@ export function parseTimeZone(cell: string): string | undefined {
   if (sign) {
     return `GMT${sign}${hours.padStart(2, '0')}:${minutes}`;
   }
-  return text === 'z' ? UTC_ZONE : moment.tz.zone(text)?.name;
+  return text === 'z' ? UTC_ZONE : findTimeZoneName(text);
 }
 
 // A moment call costs over 0.1 ms on Hermes, and a day has only 1,440 minutes.
