@@ -26,7 +26,7 @@ export const EVERY_STATUS_MEDICINES: SampleMedicine[] = [
     doseAmount: 1,
     doseUnit: 'capsule',
     times: ['08:00'],
-    edit: { dayOffset: -40, changes: { isActive: false } },
+    edits: [{ dayOffset: -40, changes: { isActive: false } }],
   },
   {
     name: 'Amoxicillin',

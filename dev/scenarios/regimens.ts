@@ -1,11 +1,19 @@
+import range from 'lodash/range';
+
 import type { LocalTime } from '../../src/shared/time/localTime';
 import type { MedicineOverrides } from '../../test/builders/buildMedicineDraft';
+
+/** A save `dayOffset` days from today. Its `changes` add to those of the earlier saves. */
+interface SampleEdit {
+  dayOffset: number;
+  changes: MedicineOverrides;
+}
 
 export interface SampleMedicine extends MedicineOverrides {
   /** Defaults to the start of the scenario's history. */
   startDayOffset?: number;
-  /** A later save. Each offset counts days from today. */
-  edit?: { dayOffset: number; changes: MedicineOverrides };
+  /** In chronological order. Those before the medicine's start are part of its first save. */
+  edits?: SampleEdit[];
   /** The doses of an as-needed medicine. */
   loggedDoses?: { dayOffset: number; localTime: LocalTime }[];
 }
@@ -34,7 +42,7 @@ export const DEMO_MEDICINES: SampleMedicine[] = [
     doseUnit: 'tablet',
     purpose: 'blood pressure',
     times: ['08:00'],
-    edit: { dayOffset: LISINOPRIL_CHANGE_DAY_OFFSET, changes: { strength: '10 mg' } },
+    edits: [{ dayOffset: LISINOPRIL_CHANGE_DAY_OFFSET, changes: { strength: '10 mg' } }],
   },
   {
     name: 'Prednisone',
@@ -80,7 +88,7 @@ export const DEMO_MEDICINES: SampleMedicine[] = [
 ];
 
 const COMMON_MEDICINES: SampleMedicine[] = [
-  { name: 'Metformin', pillShape: 'oblong' },
+  { name: 'Metformin', pillShape: 'oblong', amountPerSupplyUnit: 500 },
   {
     name: 'Carvedilol',
     strength: '25 mg',
@@ -125,9 +133,26 @@ export const POLYPHARMACY_MEDICINES: SampleMedicine[] = COMMON_MEDICINES.map(med
   times: ['08:00', '12:00', '16:00', '20:00'],
 }));
 
+/** Ten years with two changes of dose and a week's pause every 180 days, up to `lastDayOffset`. */
+function listRecurringEdits(
+  { doseAmount = 500 }: SampleMedicine,
+  lastDayOffset: number,
+): SampleEdit[] {
+  return range(-19, 1).flatMap(cycleIndex => {
+    const endDayOffset = lastDayOffset + 180 * cycleIndex;
+    return [
+      { dayOffset: endDayOffset - 90, changes: { doseAmount: 2 * doseAmount } },
+      { dayOffset: endDayOffset - 45, changes: { isActive: false } },
+      { dayOffset: endDayOffset - 38, changes: { isActive: true } },
+      { dayOffset: endDayOffset, changes: { doseAmount } },
+    ];
+  });
+}
+
 export const TWELVE_DOSE_MEDICINES: SampleMedicine[] = COMMON_MEDICINES.slice(0, 6).map(
   (medicine, index) => ({
     ...medicine,
     supply: index < 2 ? { remainingUnits: 360, refillLeadDays: 7 } : null,
+    edits: listRecurringEdits(medicine, -15 * (index + 1)),
   }),
 );

@@ -1,3 +1,5 @@
+import partition from 'lodash/partition';
+
 import type { DoseEvent } from '../../src/features/doses/doseEvent';
 import { updateDoseEvent } from '../../src/features/doses/doseEventRepository';
 import { insertLoggedDose } from '../../src/features/doses/recording/doseResolution';
@@ -53,15 +55,16 @@ function replayMedicine(
   historyDayCount: number,
   time: CurrentTime,
 ): void {
-  const { startDayOffset = -historyDayCount, edit, loggedDoses = [], ...fields } = sample;
+  const { startDayOffset = -historyDayCount, edits = [], loggedDoses = [], ...fields } = sample;
+  const [laterEdits, earlierEdits] = partition(edits, edit => edit.dayOffset > startDayOffset);
+  earlierEdits.forEach(edit => Object.assign(fields, edit.changes));
   const startTime = getTimeOnDay(time, startDayOffset);
   const id = applyMedicineDraft(database, buildMedicineDraft(fields), NO_CHOICES, startTime);
-
-  if (edit) {
+  for (const edit of laterEdits) {
     const editTime = getTimeOnDay(time, edit.dayOffset, EDIT_TIME);
-    const draft = buildMedicineDraft({ ...fields, ...edit.changes, id });
+    Object.assign(fields, edit.changes);
     fillEvents(database, id, editTime);
-    applyMedicineDraft(database, draft, NO_CHOICES, editTime);
+    applyMedicineDraft(database, buildMedicineDraft({ ...fields, id }), NO_CHOICES, editTime);
   }
   fillEvents(database, id, time);
 
