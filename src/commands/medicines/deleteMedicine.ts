@@ -1,5 +1,5 @@
 import { applyMedicineChange } from '../../features/doses/scheduling/dosePlanRepository';
-import { deleteMedicineRow, getMedicine } from '../../features/medicines/medicineRepository';
+import { deleteMedicineRow, getMedicineForEdit } from '../../features/medicines/medicineRepository';
 import { stopRegimen } from '../../features/medicines/regimen/historyEdits';
 import { deleteSupply } from '../../features/medicines/supply/supplyRepository';
 import type { CommandContext } from '../CommandContext';
@@ -15,7 +15,7 @@ export function deleteMedicine(
       deleteMedicineRow(database, medicineId);
       return;
     }
-    const medicine = getMedicine(database, medicineId);
+    const medicine = getMedicineForEdit(database, medicineId, time.today);
     const changes = { ...stopRegimen(medicine, time.today), deletedAt: time.nowMs };
     applyMedicineChange(database, medicine, changes, time);
     deleteSupply(database, medicineId);

@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
-import minBy from 'lodash/minBy';
+import max from 'lodash/max';
+import min from 'lodash/min';
 import pick from 'lodash/pick';
 import uniq from 'lodash/uniq';
 
@@ -94,8 +95,9 @@ export function createDoseListItems(
   time: CurrentTime,
 ): DoseListItem[] {
   const medicineIds = uniq(events.map(event => event.medicineId));
-  const fromDate = minBy(events, event => event.localDate)?.localDate ?? time.today;
-  const medicinesById = keyBy(listMedicinesByIds(database, medicineIds, fromDate), 'id');
+  const dates = events.map(event => event.localDate);
+  const medicines = listMedicinesByIds(database, medicineIds, min(dates) ?? time.today, max(dates));
+  const medicinesById = keyBy(medicines, 'id');
   return events.flatMap(event => {
     const medicine = medicinesById[event.medicineId];
     return medicine ? [createDoseListItem(event, medicine, time)] : [];

@@ -1,9 +1,12 @@
 import isMatch from 'lodash/isMatch';
 
 import { findFirst } from '../../shared/collections/iterables';
+import type { Database } from '../../shared/platform/DatabaseDriver';
 import { addDays, getLaterDate, type LocalDate, WEEKDAYS } from '../../shared/time/localDate';
 import { isBefore, type LocalDateTime } from '../../shared/time/timeZone';
 import type { Dose } from '../medicines/dose';
+import type { Medicine } from '../medicines/medicine';
+import { getMedicine, listMedicinesByIds } from '../medicines/medicineRepository';
 import type { RegimenHistory } from '../medicines/regimen/regimen';
 import {
   getVersionOnDate,
@@ -22,8 +25,7 @@ export type DoseMarker = 'new' | 'last';
 
 export type MarkableDose = LocalDateTime & Dose & Pick<DoseEvent, 'doseTimeId' | 'strength'>;
 
-/** The `fromDate` with which a history must be read for `findDoseMarker`. */
-export function getFirstMarkerSearchDate(date: LocalDate): LocalDate {
+function getFirstSearchDate(date: LocalDate): LocalDate {
   return addDays(date, -SEARCH_DAY_COUNT);
 }
 
@@ -31,7 +33,7 @@ export function getFirstMarkerSearchDate(date: LocalDate): LocalDate {
 function listPreviousDoses(history: RegimenHistory, date: LocalDate): RegimenDose[] {
   const { amounts } = getVersionOnDate(history, date).schedule;
   const stepDayCount = amounts.kind === 'byWeekday' ? WEEKDAYS.length : 1;
-  const firstDate = getLaterDate(history.versions[0].effectiveDate, getFirstMarkerSearchDate(date));
+  const firstDate = getLaterDate(history.versions[0].effectiveDate, getFirstSearchDate(date));
 
   let previousDate = addDays(date, -stepDayCount);
   while (previousDate >= firstDate) {
@@ -67,6 +69,24 @@ function isLastDose(history: RegimenHistory, dose: MarkableDose): boolean {
     findCourseEnd(getVersionOnDate(history, dose.localDate).schedule) !== null &&
     findFirst(iterateDoses(resumedHistory, dose.localDate), isLater) === null
   );
+}
+
+/** Reads as much history as `findDoseMarker` needs for `date`: for most medicines, one week. */
+export function listMedicinesForMarkers(
+  database: Database,
+  medicineIds: string[],
+  date: LocalDate,
+): Medicine[] {
+  const fromDate = addDays(date, -WEEKDAYS.length);
+  return listMedicinesByIds(database, medicineIds, fromDate, date).map(medicine => {
+    const hasRecentDose = listPreviousDoses(medicine, date).some(
+      dose => dose.localDate >= fromDate,
+    );
+    const hasEnd = findCourseEnd(getVersionOnDate(medicine, date).schedule) !== null;
+    return hasRecentDose && !hasEnd
+      ? medicine
+      : getMedicine(database, medicine.id, getFirstSearchDate(date));
+  });
 }
 
 /** Returns `null` for a dose outside the schedule. */

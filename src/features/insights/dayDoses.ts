@@ -21,12 +21,12 @@ import { createDoseListItem, type DoseListItem } from '../doses/doseListItems';
 import {
   type DoseMarker,
   findDoseMarker,
-  getFirstMarkerSearchDate,
+  listMedicinesForMarkers,
   type MarkableDose,
 } from '../doses/doseMarker';
 import { getHorizonDate } from '../doses/scheduling/planDoseEvents';
 import type { Medicine } from '../medicines/medicine';
-import { listMedicines, listMedicinesByIds } from '../medicines/medicineRepository';
+import { listMedicineRecords, listMedicines } from '../medicines/medicineRepository';
 import { listDosesOnDate } from '../medicines/regimen/regimenHistory';
 import { countDosesByDay, type DailyDoseCounts, sumDoseCounts } from './adherence';
 
@@ -79,10 +79,10 @@ export function readDayDoses(database: Database, time: CurrentTime, date: LocalD
   const range = getRangeEndingOn(date, 1);
   const events = listDoseEvents(database, range);
   const isBeyondHorizon = date > getHorizonDate(time.today);
-  const fromDate = getFirstMarkerSearchDate(date);
-  const medicines = isBeyondHorizon
-    ? listMedicines(database, fromDate)
-    : listMedicinesByIds(database, uniq(map(events, 'medicineId')), fromDate);
+  const medicineIds = isBeyondHorizon
+    ? map(listMedicineRecords(database), 'id')
+    : uniq(map(events, 'medicineId'));
+  const medicines = listMedicinesForMarkers(database, medicineIds, date);
   const medicinesById = keyBy(medicines, 'id');
 
   const storedDoses = events.flatMap(event => {

@@ -5,11 +5,12 @@ import type { Medicine, MedicineRecord } from './medicine';
 import { sortByName } from './medicineNames';
 import {
   attachRegimenHistories,
+  getFromDateForEdit,
   updateRegimenHistory,
   WHOLE_HISTORY,
 } from './regimen/regimenRepository';
 
-// A `fromDate` is the earliest date about which the caller asks the medicines' histories.
+// `fromDate` and `toDate` bound the dates about which the caller asks the medicines' histories.
 
 function selectRecords(
   database: Database,
@@ -47,6 +48,7 @@ export function listMedicinesByIds(
   database: Database,
   medicineIds: string[],
   fromDate: LocalDate,
+  toDate?: LocalDate,
 ): Medicine[] {
   if (medicineIds.length === 0) {
     return [];
@@ -56,6 +58,7 @@ export function listMedicinesByIds(
     database,
     selectRecords(database, condition, medicineIds),
     fromDate,
+    toDate,
   );
 }
 
@@ -72,7 +75,20 @@ export function getMedicine(
   return medicine;
 }
 
-/** `previous` is the stored medicine with its whole history, or `null` if `medicine` is new. */
+/** Has as much history as a change of `firstEditedDate` and later dates needs. */
+export function getMedicineForEdit(
+  database: Database,
+  medicineId: string,
+  firstEditedDate: LocalDate,
+): Medicine {
+  return getMedicine(
+    database,
+    medicineId,
+    getFromDateForEdit(database, medicineId, firstEditedDate),
+  );
+}
+
+/** `previous` is the result of `getMedicineForEdit`, or `null` if `medicine` is new. */
 export function storeMedicine(
   database: Database,
   previous: Medicine | null,

@@ -3,6 +3,8 @@ import { DAY_MS } from './durations';
 /** A calendar date without a zone, as ASCII `YYYY-MM-DD`. String order is chronological order. */
 export type LocalDate = string;
 
+export const MAX_DATE: LocalDate = '9999-12-31';
+
 /** Both bounds are inclusive. */
 export interface DateRange {
   startDate: LocalDate;

@@ -6,9 +6,8 @@ import type { CurrentTime } from '../../../shared/time/currentTime';
 import { getEarlierDate, type LocalDate } from '../../../shared/time/localDate';
 import { toLocalDateTime } from '../../../shared/time/timeZone';
 import type { Medicine } from '../../medicines/medicine';
-import { listAllMedicines } from '../../medicines/medicineRepository';
+import { getMedicineForEdit } from '../../medicines/medicineRepository';
 import { stopRegimen } from '../../medicines/regimen/historyEdits';
-import { WHOLE_HISTORY } from '../../medicines/regimen/regimenRepository';
 import type { DoseEvent, DoseRecord } from '../doseEvent';
 import { deleteDoseEventRows, insertDoseEvents, updateDoseEvent } from '../doseEventRepository';
 import { getFirstChangeableDate, getMissedCutoffMs } from '../doseStatus';
@@ -127,8 +126,8 @@ export function acceptCurrentTime(database: Database, time: CurrentTime): void {
   });
 
   const wrongDate = toLocalDateTime(state.lastWriteAt, timeZone).localDate;
-  for (const medicine of listAllMedicines(database, WHOLE_HISTORY)) {
-    redateMedicine(database, medicine, wrongDate, time);
+  for (const { id } of database.execute<{ id: string }>('SELECT id FROM medicines')) {
+    redateMedicine(database, getMedicineForEdit(database, id, today), wrongDate, time);
   }
   postdatedEvents.forEach(event => moveRecordToToday(database, event, time));
 }

@@ -11,7 +11,7 @@ import {
   type LocalDate,
 } from '../../../shared/time/localDate';
 import type { Medicine } from '../../medicines/medicine';
-import { getMedicine } from '../../medicines/medicineRepository';
+import { getMedicineForEdit } from '../../medicines/medicineRepository';
 import { addPause, removePause } from '../../medicines/regimen/historyEdits';
 import type { Pause, RegimenHistory } from '../../medicines/regimen/regimen';
 import { findPauseOnDate } from '../../medicines/regimen/regimenHistory';
@@ -48,7 +48,7 @@ function planPauseEnd(
   time: CurrentTime,
 ): PauseEndPlan {
   const { today } = time;
-  const previous = getMedicine(database, medicineId);
+  const previous = getMedicineForEdit(database, medicineId, today);
   const storedPause = previous.pauses.find(({ id }) => id === pauseId);
   if (storedPause === undefined || (storedPause.endDate ?? today) < today) {
     throw new RefusalError('pauseNoLongerChangeable');

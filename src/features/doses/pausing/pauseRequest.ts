@@ -5,12 +5,11 @@ import { RefusalError } from '../../../shared/errors/RefusalError';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import { createUnchangedDraft } from '../../medicines/medicine';
-import { listMedicinesByIds } from '../../medicines/medicineRepository';
+import { getMedicineForEdit, listMedicineRecords } from '../../medicines/medicineRepository';
 import { getVersionOnDate } from '../../medicines/regimen/regimenHistory';
-import { WHOLE_HISTORY } from '../../medicines/regimen/regimenRepository';
 import { updateSupply } from '../../medicines/supply/supplyRepository';
 import { applySavePlan } from '../saving/medicineSave';
-import { planEdit } from '../saving/planEdit';
+import { getFirstEditedDate, planEdit } from '../saving/planEdit';
 import { NO_CHOICES, type SaveChoices, type SavePlan } from '../saving/savePlan';
 
 export type PauseMode = 'pause' | 'resume';
@@ -29,7 +28,10 @@ export function planPauseRequest(
   { mode, medicineIds, start, resumeDate, stepIndexes }: PauseRequest,
   time: CurrentTime,
 ): SavePlan[] {
-  const plans = listMedicinesByIds(database, medicineIds, WHOLE_HISTORY).map(medicine => {
+  const firstDate = getFirstEditedDate({ start }, null, time.today);
+  const records = listMedicineRecords(database).filter(({ id }) => medicineIds.includes(id));
+  const plans = records.map(({ id }) => {
+    const medicine = getMedicineForEdit(database, id, firstDate);
     const version = getVersionOnDate(medicine, time.today);
     // A plan neither reads nor writes the draft's `supply`.
     const draft = createUnchangedDraft(medicine, version, null, time.today);

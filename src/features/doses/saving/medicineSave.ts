@@ -3,12 +3,12 @@ import { RefusalError } from '../../../shared/errors/RefusalError';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import type { MedicineDraft } from '../../medicines/medicine';
-import { getMedicine, storeMedicine } from '../../medicines/medicineRepository';
+import { getMedicineForEdit, storeMedicine } from '../../medicines/medicineRepository';
 import { parseMedicineDraft } from '../../medicines/medicineSchema';
 import { applyDosePlan } from '../scheduling/dosePlanRepository';
 import { saveSupply } from '../supply/supplyCounts';
 import { planCreation } from './planCreation';
-import { planEdit } from './planEdit';
+import { getFirstEditedDate, planEdit } from './planEdit';
 import { NO_CHOICES, type SaveChoices, type SavePlan } from './savePlan';
 
 /** Works out what saving `draft` would do. Its regimen must be valid. Writes nothing. */
@@ -18,9 +18,12 @@ export function planMedicineSave(
   choices: SaveChoices,
   time: CurrentTime,
 ): SavePlan {
-  return draft.id === null
-    ? planCreation(draft, time)
-    : planEdit(database, getMedicine(database, draft.id), draft, choices, time);
+  if (draft.id === null) {
+    return planCreation(draft, time);
+  }
+  const firstDate = getFirstEditedDate(choices, draft.schedule.endDate, time.today);
+  const previous = getMedicineForEdit(database, draft.id, firstDate);
+  return planEdit(database, previous, draft, choices, time);
 }
 
 /** `null` without a draft, and until the first plan is read. */

@@ -4,7 +4,13 @@ import pick from 'lodash/pick';
 
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
-import { addDays, clampDate, type DateRange, type LocalDate } from '../../../shared/time/localDate';
+import {
+  addDays,
+  clampDate,
+  type DateRange,
+  getEarlierDate,
+  type LocalDate,
+} from '../../../shared/time/localDate';
 import { toLocalDateTime } from '../../../shared/time/timeZone';
 import { DETAIL_FIELDS, type Medicine, type MedicineDraft } from '../../medicines/medicine';
 import { removePause } from '../../medicines/regimen/historyEdits';
@@ -23,6 +29,16 @@ import {
 } from './saveQuestions';
 
 type EditResult = SaveResult & Omit<EditedHistory, 'history'> & { edit: HistoryEdit };
+
+/** Yesterday, or the earlier date of a pause or an end that lies in the past. */
+export function getFirstEditedDate(
+  { start }: Pick<SaveChoices, 'start'>,
+  endDate: LocalDate | null,
+  today: LocalDate,
+): LocalDate {
+  const startDate = start === 'now' ? null : start?.localDate;
+  return compact([startDate, endDate]).reduce(getEarlierDate, getFirstChangeableDate(today));
+}
 
 /** Returns `null` for now. */
 function getStartDate({ intent, time }: EditContext, { start }: SaveChoices): LocalDate | null {

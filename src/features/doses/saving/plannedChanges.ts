@@ -1,7 +1,7 @@
 import { RefusalError } from '../../../shared/errors/RefusalError';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
-import { getMedicine } from '../../medicines/medicineRepository';
+import { getMedicineForEdit } from '../../medicines/medicineRepository';
 import { removePause, replaceVersion } from '../../medicines/regimen/historyEdits';
 import { listPlannedVersions } from '../../medicines/regimen/regimenHistory';
 import { applyMedicineChange } from '../scheduling/dosePlanRepository';
@@ -14,7 +14,7 @@ export function removePlannedChange(
   time: CurrentTime,
 ): void {
   const { today } = time;
-  const medicine = getMedicine(database, medicineId);
+  const medicine = getMedicineForEdit(database, medicineId, today);
   const version = listPlannedVersions(medicine, today).find(({ id }) => id === changeId);
   const pause = medicine.pauses.find(({ id, startDate }) => id === changeId && startDate > today);
   if (version) {

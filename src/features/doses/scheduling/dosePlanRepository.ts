@@ -3,7 +3,7 @@ import chunk from 'lodash/chunk';
 import { createPlaceholders } from '../../../shared/database/rows';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
-import { addDays, type LocalDate } from '../../../shared/time/localDate';
+import { addDays, type LocalDate, MAX_DATE } from '../../../shared/time/localDate';
 import type { Medicine } from '../../medicines/medicine';
 import { storeMedicine } from '../../medicines/medicineRepository';
 import type { DoseKey } from '../../medicines/schedule/doseDays';
@@ -12,8 +12,6 @@ import { deleteDoseEventRows, findLastTakenEvent, updateDoseEvent } from '../dos
 import { getFirstChangeableDate } from '../doseStatus';
 import { getDoseState } from './doseState';
 import { type DosePlan, planDoseEvents, type StoredDoses } from './planDoseEvents';
-
-const MAX_DATE: LocalDate = '9999-12-31';
 
 /** Keeps a statement within SQLite's limit of 32,766 parameters. */
 const INSERT_BATCH_SERIES_COUNT = 1000;
