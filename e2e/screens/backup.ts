@@ -1,7 +1,7 @@
 import { TEST_PASSPHRASE } from '../../dev/scenarios/testPassword';
 import type { ScreenFlow } from './ScreenFlow';
 
-const BACKUP_PATH = 'test/backup/fixtures/format-1.doselight';
+export const BACKUP_PATH = 'test/backup/fixtures/format-1.doselight';
 
 export const BACKUP_FLOWS: ScreenFlow[] = [
   {

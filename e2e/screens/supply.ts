@@ -1,3 +1,5 @@
+import { TEST_PASSPHRASE } from '../../dev/scenarios/testPassword';
+import { BACKUP_PATH } from './backup';
 import type { ScreenFlow } from './ScreenFlow';
 
 export const SUPPLY_FLOWS: ScreenFlow[] = [
@@ -31,6 +33,23 @@ export const SUPPLY_FLOWS: ScreenFlow[] = [
       await app.pressRow(t('medicineEditor:supply.title'));
       await app.toggleSwitch(t('medicineEditor:supply.packages'));
       await capture('count request');
+    },
+  },
+  {
+    name: 'restored supply',
+    launchOptions: { now: '2027-02-06T12:00:00-05:00' },
+    async run({ app, t, capture }) {
+      await app.openTab('settings');
+      await app.pressRow(t('settings:backup.title'));
+      await app.pressButton(t('backup:restore.title'));
+      await app.chooseFile(t('backup:restore.choose'), BACKUP_PATH);
+      await app.fillField(t('backup:passphrase'), TEST_PASSPHRASE);
+      await app.pressButton(t('backup:restore.open'));
+      await app.pressButton(t('backup:restore.confirm'));
+      await app.pressButton(t('backup:replace.confirm'));
+      // The backup brings its own language, so `t` no longer applies.
+      await app.page.getByRole('heading', { name: /Zoë/ }).waitFor();
+      await capture('recount notice', 'list');
     },
   },
 ];

@@ -135,6 +135,28 @@ it('continues a taper with the chosen step', async () => {
   expect(describePendingDoses(app, 9)).toEqual(['02-08 09:00 20', '02-09 09:00 20']);
 });
 
+it('continues a taper after a planned pause that the new one overlaps', async () => {
+  const id = await addMedicine(app, TAPER);
+  const stepIndexes = { [id]: 1 };
+  await pauseMedicines([id], { ...startOn('02-03'), resumeDate: '2027-02-10', stepIndexes });
+
+  await pauseMedicines([id], { resumeDate: '2027-02-05', stepIndexes });
+
+  expect(describePendingDoses(app, 9)).toEqual(['02-10 09:00 20', '02-11 09:00 20']);
+});
+
+it.each([
+  ['02-04', '02-08'],
+  ['02-10', '02-10'],
+])('resumes a medicine that was already paused until %s on %s', async (ownDay, expectedDay) => {
+  const id = await addMedicine(app);
+  await pauseMedicines([id], { resumeDate: `2027-${ownDay}` });
+
+  await pauseMedicines([id], { resumeDate: '2027-02-08' });
+
+  expect(describePendingDoses(app, 1)).toEqual([`${expectedDay} 08:00 500`]);
+});
+
 it('keeps a planned change that falls in the pause', async () => {
   const id = await addMedicine(app);
   await editMedicine(app, id, { doseAmount: 850 }, startOn('02-04'));

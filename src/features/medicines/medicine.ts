@@ -112,6 +112,8 @@ export interface MedicineDraft extends MedicineDetails, RegimenDraft {
   replacesBaseVersion: boolean;
   /** A value that differs from the medicine's state today pauses or resumes it. */
   isActive: boolean;
+  /** Makes an `isActive` of false add a pause also to a medicine that is paused today. */
+  extendsPause?: boolean;
   /** `null` leaves the supply untracked. */
   supply: SupplyDraft | null;
   /** If false, a tracked supply keeps its count: a dose can be taken while the editor is open. */

@@ -13,8 +13,10 @@ import {
   type MedicineOverview,
   useMedicineOverviews,
 } from '../../features/doses/medicineOverviews';
+import { allowsPauseMode } from '../../features/doses/pausing/pauseRequest';
 import { matchesSearch } from '../../features/medicines/medicineNames';
 import { useRootNavigation } from '../../shared/navigation/routes';
+import { useToday } from '../../shared/time/useClock';
 import { IconButton } from '../../shared/ui/buttons/IconButton';
 import { ShortcutRow } from '../../shared/ui/buttons/ShortcutRow';
 import { EmptyState } from '../../shared/ui/feedback/EmptyState';
@@ -29,6 +31,7 @@ import { MedicineGroups } from './MedicineGroups';
 export function MedicinesScreen(): ReactNode {
   const { t } = useTranslation(['medicineList', 'currentMedicines', 'pauses']);
   const navigation = useRootNavigation();
+  const today = useToday();
   const query = useMedicineOverviews();
   const [searchText, setSearchText] = useState('');
   const [isSearchOpen, setIsSearchOpen] = useState(false);
@@ -40,7 +43,7 @@ export function MedicinesScreen(): ReactNode {
       label: t('currentMedicines:title'),
       onPress: () => navigation.navigate('MedicineList'),
     },
-    query.data?.some(({ status }) => status === 'active') && {
+    query.data?.some(overview => allowsPauseMode(overview, 'pause', today)) && {
       icon: CirclePause,
       label: t('pauses:pause.title'),
       onPress: () => navigation.navigate('PauseMedicines', { mode: 'pause' }),

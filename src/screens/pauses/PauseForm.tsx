@@ -17,6 +17,7 @@ import { countRemovedDoses } from '../../features/doses/saving/describeSavePlan'
 import type { SavePlan } from '../../features/doses/saving/savePlan';
 import type { Medicine } from '../../features/medicines/medicine';
 import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
+import { formatMedicineName } from '../../shared/text/formatMedicineName';
 import { Button } from '../../shared/ui/buttons/Button';
 import { Card } from '../../shared/ui/cards/Card';
 import { Notice } from '../../shared/ui/feedback/Notice';
@@ -69,13 +70,16 @@ export function PauseForm({ mode, medicines, initialMedicineId }: PauseFormProps
     changeDate,
     isComplete,
   }: SavePlan): ReactNode {
+    const { strength, doseUnit } = getVersionOnDate(medicine, resumeDate ?? changeDate);
     return (
       stepOptions && (
         <Card key={medicine.id}>
           <StepQuestion
-            title={t('stepQuestion', { name: medicine.name })}
+            title={t('stepQuestion', {
+              name: formatMedicineName({ name: medicine.name, strength }),
+            })}
             options={stepOptions}
-            doseUnit={getVersionOnDate(medicine, resumeDate ?? changeDate).doseUnit}
+            doseUnit={doseUnit}
             value={stepIndexes[medicine.id] ?? null}
             onChange={stepIndex =>
               setRequest({ ...request, stepIndexes: { ...stepIndexes, [medicine.id]: stepIndex } })

@@ -6,7 +6,12 @@ import {
   pressButton,
   pressControl,
 } from '../../../test/support/controls';
-import { addMedicine, describePendingDoses, describeToday } from '../../../test/support/doses';
+import {
+  addMedicine,
+  describePendingDoses,
+  describeToday,
+  editMedicine,
+} from '../../../test/support/doses';
 import { renderApp, renderTab, startAppWithProfile } from '../../../test/support/renderApp';
 
 const TAPER = {
@@ -67,6 +72,20 @@ it('leaves out a medicine that was deselected', async () => {
   await pressButton('Pause 2 medicines');
 
   expect(describeToday(app)).toEqual(['08:00 pending']);
+});
+
+it('offers a paused medicine only if it would resume by itself', async () => {
+  await addMedicine(app, { name: 'Aspirin', isActive: false });
+  await editMedicine(
+    app,
+    await addMedicine(app),
+    { isActive: false },
+    { resumeDate: '2027-02-04' },
+  );
+
+  await openPauseScreen();
+
+  expect(screen.getByRole('checkbox')).toHaveTextContent(/^Metformin/);
 });
 
 it('asks for a selection', async () => {

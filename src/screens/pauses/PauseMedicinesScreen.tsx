@@ -3,8 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMedicineOverviews } from '../../features/doses/medicineOverviews';
+import { allowsPauseMode } from '../../features/doses/pausing/pauseRequest';
 import type { Medicine } from '../../features/medicines/medicine';
 import type { RootScreenProps } from '../../shared/navigation/routes';
+import { useToday } from '../../shared/time/useClock';
 import { EmptyState } from '../../shared/ui/feedback/EmptyState';
 import { QueryView } from '../../shared/ui/feedback/QueryView';
 import { FormScreen } from '../../shared/ui/layout/FormScreen';
@@ -17,12 +19,14 @@ export function PauseMedicinesScreen({
   const { t } = useTranslation(['pauses', 'common']);
   const { mode, medicineId } = route.params;
   const query = useMedicineOverviews();
-  const status = mode === 'pause' ? 'active' : 'paused';
+  const today = useToday();
   // Kept from the first read, since a save changes each status before the screen has closed.
   const [medicines, setMedicines] = useState<Medicine[] | null>(null);
   if (medicines === null && query.data) {
     setMedicines(
-      query.data.filter(overview => overview.status === status).map(overview => overview.medicine),
+      query.data
+        .filter(overview => allowsPauseMode(overview, mode, today))
+        .map(overview => overview.medicine),
     );
   }
 

@@ -4,10 +4,12 @@ import { useDatabaseQuery } from '../../../shared/database/useDatabaseQuery';
 import { RefusalError } from '../../../shared/errors/RefusalError';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
+import type { LocalDate } from '../../../shared/time/localDate';
 import { createUnchangedDraft } from '../../medicines/medicine';
 import { getMedicineForEdit, listMedicineRecords } from '../../medicines/medicineRepository';
-import { getVersionOnDate } from '../../medicines/regimen/regimenHistory';
+import { findPauseOnDate, getVersionOnDate } from '../../medicines/regimen/regimenHistory';
 import { updateSupply } from '../../medicines/supply/supplyRepository';
+import type { MedicineOverview } from '../medicineOverviews';
 import { applySavePlan } from '../saving/medicineSave';
 import { getFirstEditedDate, planEdit } from '../saving/planEdit';
 import { NO_CHOICES, type SaveChoices, type SavePlan } from '../saving/savePlan';
@@ -22,7 +24,18 @@ export interface PauseRequest extends Pick<SaveChoices, 'start' | 'resumeDate'> 
   stepIndexes: Record<string, number>;
 }
 
-/** One plan for each medicine that is not yet in the requested state. Writes nothing. */
+/** A medicine whose pause has an end can be paused too, or it would resume during the new pause. */
+export function allowsPauseMode(
+  { medicine, status }: MedicineOverview,
+  mode: PauseMode,
+  today: LocalDate,
+): boolean {
+  return mode === 'resume'
+    ? status === 'paused'
+    : status !== 'finished' && findPauseOnDate(medicine, today)?.endDate !== null;
+}
+
+/** One plan for each medicine, except one that has resumed meanwhile. Writes nothing. */
 export function planPauseRequest(
   database: Database,
   { mode, medicineIds, start, resumeDate, stepIndexes }: PauseRequest,
@@ -41,7 +54,8 @@ export function planPauseRequest(
       resumeDate,
       stepIndex: stepIndexes[medicine.id] ?? null,
     };
-    return planEdit(database, medicine, { ...draft, isActive: mode === 'resume' }, choices, time);
+    const state = { isActive: mode === 'resume', extendsPause: true };
+    return planEdit(database, medicine, { ...draft, ...state }, choices, time);
   });
   return plans.filter(plan => plan.kind === mode);
 }

@@ -225,10 +225,12 @@ export function editHistory(context: EditContext, edit: HistoryEdit): EditedHist
   const { medicine, draft, intent, time } = context;
   let history: RegimenHistory = pick(medicine, 'versions', 'pauses');
 
-  const pause = createPause(context, edit);
-  if (pause !== null) {
-    history = addPause(removePause(history, pause, time.today), pause, time.today);
+  const addedPause = createPause(context, edit);
+  if (addedPause !== null) {
+    history = addPause(removePause(history, addedPause, time.today), addedPause, time.today);
   }
+  // `addPause` extends `addedPause` over the pauses that it overlaps, and omits an empty one.
+  const pause = history.pauses.find(({ id }) => id === addedPause?.id) ?? addedPause;
 
   const changeDate =
     intent.kind === 'postpone' && pause?.endDate

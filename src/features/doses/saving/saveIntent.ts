@@ -106,7 +106,7 @@ export function getSaveIntent(
     dateBounds: null,
   };
   const pause = findPauseOnDate(medicine, today);
-  if (pause === null && !draft.isActive) {
+  if ((pause === null || draft.extendsPause) && !draft.isActive) {
     return { ...intent, kind: 'pause', dateBounds: {} };
   }
   if (pause !== null && draft.isActive) {
