@@ -78,7 +78,7 @@ test('adds 21 doses every 8 hours from now within nine taps', async ({ page, pre
 test('deletes a medicine with a swipe', async ({ page, preview }) => {
   await preview.open({ scenario: 'demo' });
   await page.getByRole('tab', { name: 'Medicines' }).tap();
-  const row = page.getByRole('button', { name: /^Lisinopril Tablet/ });
+  const row = page.getByRole('button', { name: /^Lisinopril 10/ });
 
   await swipeElement(row, { deltaX: -150 });
   await page.getByRole('button', { name: 'Delete Lisinopril' }).click();
