@@ -71,6 +71,6 @@ export function listSubsets(database: Database, filter: ReadingFilter): ReadingS
     return listContextSubsets(database, filter);
   }
   const subsets = listDayPartSubsets(database, filter);
-  // A single subset repeats the overall figures. For a pressure, its time of day still matters.
+  // A single subset repeats the overall figures. For `bp`, its time of day still matters.
   return subsets.length > 1 || kind.type === 'bp' ? subsets : [];
 }

@@ -37,7 +37,7 @@ function getFlagBounds({ isInteger, unit }: ReadingField, thresholds: Thresholds
   function getRoundingBoundary(threshold: number, direction: -1 | 1): number {
     const shownThreshold = roundToDisplayValue(threshold, unit);
     if (isInteger) {
-      // Sleep is shown to the minute, although its thresholds are shown in hours.
+      // Sleep is displayed to the minute, although `shownThreshold` is in hours.
       return convertToStoredValue(shownThreshold, unit) + direction / 2;
     }
     const offset = (direction * 10 ** -unit.fractionDigits) / 2 - CONVERSION_TOLERANCE;

@@ -11,7 +11,7 @@ type SleepPeriod = Pick<ReadingDraft, 'measuredAt' | 'value1'>;
 
 const RECENT_SLEEP_COUNT = 10;
 const MIN_MAIN_SLEEP_MINUTES = 3 * MINUTES_PER_HOUR;
-/** Of the longest recent sleep. */
+/** Relative to the duration of the longest recent sleep. */
 const MIN_MAIN_SLEEP_RATIO = 0.5;
 /** A sleep lasts up to a day, and the local dates of two zones can differ by another. */
 const MAX_OVERLAP_DAY_DISTANCE = 2;

@@ -25,7 +25,7 @@ export function HealthScreen(): ReactNode {
   const dispatch = useDispatch();
   const kindOptions = useKindOptions();
   const listState = useReadingListState();
-  // The filter can name a kind that has since been disabled or deleted.
+  // `listState.kindId` can be that of a kind which has since been disabled or deleted.
   const kind = useReadingKinds().find(({ id, isEnabled }) => isEnabled && id === listState.kindId);
   const kindId = kind?.id ?? null;
   const query = useReadingPages(kindId);

@@ -52,7 +52,7 @@ export function BloodPressureFields({ form, autoFocus }: BloodPressureFieldsProp
         style={isPressure && !isTextLarge && styles.column}
         autoFocus={autoFocus && isSystolic}
         isInvalid={column in errors || (isSystolic && 'pressures' in errors)}
-        // The pressures' messages need the full width, and stand below both fields.
+        // With `isPressure`, the error is rendered at full width below both fields.
         error={isPressure ? undefined : errors[column]}
         onChangeText={handleChangeText}
         onNext={focusNextField}

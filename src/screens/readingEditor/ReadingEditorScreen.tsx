@@ -65,7 +65,7 @@ export function ReadingEditorScreen({
           />
         )
       }
-      // The key makes it a new control, so that a double tap does not save the next kind's form too.
+      // A new `kind.id` remounts the button, so that a double tap does not save the next form too.
       footer={
         <Button
           key={kind.id}

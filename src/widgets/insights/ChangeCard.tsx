@@ -54,7 +54,7 @@ export function ChangeCard({ day, readings, isNumbered }: ChangeCardProps): Reac
       <View style={!isTextLarge && styles.flexible}>
         <FigureTile
           label={t(`insights:change.${side}`, { count: dayCount })}
-          // Two numbers fill the tile without their unit.
+          // With two `kind.fields`, the tile has no space for the unit.
           value={
             kind.fields.length > 1
               ? formatFieldNumbers(kind.fields, average, localization)

@@ -50,7 +50,7 @@ export function DaySummaryCard({ date, counts }: DaySummaryCardProps): ReactNode
         size="large"
         color="chartPrimary"
         progress={getTakenShare(counts)}
-        // Adherence leaves out pending doses, so with any of them it would differ from the ring.
+        // With `hasPendingDoses`, `percentText` would differ from the ring, which counts them.
         label={hasPendingDoses ? `${counts.taken}/${getScheduledCount(counts)}` : percentText}
         accessibilityLabel={adherenceText}
       />

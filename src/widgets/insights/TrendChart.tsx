@@ -78,7 +78,7 @@ export function TrendChart({ trend, changeDays }: TrendChartProps): ReactNode {
           onResponderGrant={handleTouchStart}
           onResponderMove={selectNearestPoint}
           onResponderRelease={handleTouchEnd}
-          // The scroll view has taken the touch, which therefore was not meant to select a point.
+          // The scroll view has become the responder, so `pointBeforeTouch` is restored.
           onResponderTerminate={() => setTouchedPoint(pointBeforeTouch.current)}
           style={styles.touchArea}
         >

@@ -7,7 +7,7 @@ import { type Block, createTextBlock, type Paragraphs } from './textBlock';
 
 export interface Column {
   header: string;
-  /** Those of a table add up to 100. */
+  /** The values of a table's columns add up to 100. */
   widthPercent: number;
 }
 

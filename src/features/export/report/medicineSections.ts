@@ -133,7 +133,7 @@ function listMedicineRows(
 ): Cell[][] {
   const { t } = localization;
   const { medicine, spans, status } = entry;
-  // One strength follows the name. Several are each printed with their span.
+  // A `commonStrength` follows the name. Otherwise each span prints its own.
   const strengths = uniq(spans.map(span => getVersionStrength(span.version)));
   const commonStrength = strengths.length === 1 ? strengths.join() : '';
   const name = formatMedicineName({ name: medicine.name, strength: commonStrength });

@@ -83,7 +83,7 @@ function getReportStatus(
 ): ReportMedicine['status'] {
   const lastSpan = spans.at(-1);
   const nextDate = addDays(endDate, 1);
-  // A deletion makes its date the course's last one, although no dose follows it.
+  // The date of `deletedAt` is the course's last, although no dose follows the deletion.
   const isDeleted =
     medicine.deletedAt !== null &&
     hasCourseEnded(getVersionOnDate(medicine, nextDate).schedule, nextDate);
@@ -106,7 +106,7 @@ export function listReportMedicines(
   const countsById = groupBy(countDosesByMedicine(database, range, time.nowMs), 'medicineId');
   const skipReasonsById = groupBy(countSkipReasons(database, range), 'medicineId');
   const loggedDosesById = groupBy(sumLoggedDoses(database, range), 'medicineId');
-  // A later step leaves a span true, since the span prints all steps of its taper.
+  // A `stepped` change does not outdate a span, which prints all steps of its taper.
   const laterChanges = listMedicineChanges(database, {
     startDate: addDays(range.endDate, 1),
     endDate: time.today,

@@ -1,4 +1,4 @@
-// Pure code cannot measure text. This ratio is above the average of Latin and Cyrillic dates.
+// An estimate relative to `fontSize`, above the average of Latin and Cyrillic dates.
 const CHARACTER_WIDTH_EM = 0.64;
 
 /** The size of a chart and of its labels, in SVG units. */

@@ -36,10 +36,10 @@ export interface MedicineChange {
 }
 
 /** In the order in which they apply within one date. */
-const MILESTONE_KINDS = ['version', 'resume', 'pause', 'step', 'end'] as const;
+const CHANGE_POINT_KINDS = ['version', 'resume', 'pause', 'step', 'end'] as const;
 
-interface Milestone {
-  kind: (typeof MILESTONE_KINDS)[number];
+interface ChangePoint {
+  kind: (typeof CHANGE_POINT_KINDS)[number];
   localDate: LocalDate;
   /**
    * For the kind `version`: the version that begins, or `null` if none runs from then on. For the
@@ -48,27 +48,27 @@ interface Milestone {
   version?: AnyVersion | null;
 }
 
-function listVersionMilestones(version: AnyVersion, nextVersion?: AnyVersion): Milestone[] {
+function listVersionChangePoints(version: AnyVersion, nextVersion?: AnyVersion): ChangePoint[] {
   const { effectiveDate, schedule } = version;
   const startDate = getLaterDate(effectiveDate, schedule?.startDate ?? effectiveDate);
   const lastDate = schedule === null ? version.endDate : getLastDate(schedule);
   const nextDate = nextVersion?.effectiveDate;
-  const milestones: Milestone[] = [];
+  const changePoints: ChangePoint[] = [];
   if (startDate > effectiveDate) {
-    milestones.push({ kind: 'version', localDate: effectiveDate, version: null });
+    changePoints.push({ kind: 'version', localDate: effectiveDate, version: null });
   }
   if (startDate <= (lastDate ?? startDate) && startDate <= (nextDate ?? startDate)) {
-    milestones.push({ kind: 'version', localDate: startDate, version });
+    changePoints.push({ kind: 'version', localDate: startDate, version });
   }
   if (lastDate !== null && nextDate === undefined) {
-    milestones.push({ kind: 'end', localDate: lastDate });
+    changePoints.push({ kind: 'end', localDate: lastDate });
   } else if (lastDate !== null && (schedule === null || addDays(lastDate, 1) < (nextDate ?? ''))) {
-    milestones.push({ kind: 'version', localDate: lastDate, version: null });
+    changePoints.push({ kind: 'version', localDate: lastDate, version: null });
   }
-  return milestones;
+  return changePoints;
 }
 
-function listStepMilestones(version: RegimenVersion): Milestone[] {
+function listStepChangePoints(version: RegimenVersion): ChangePoint[] {
   return listStepChangeDates(version.schedule).map(localDate => ({
     kind: 'step',
     localDate,
@@ -77,7 +77,7 @@ function listStepMilestones(version: RegimenVersion): Milestone[] {
 }
 
 /** A pause between two doses, as of a monthly injection, changes nothing that a doctor would see. */
-function leavesOutDose({ versions }: RegimenHistory, { startDate, endDate }: Pause): boolean {
+function coversDose({ versions }: RegimenHistory, { startDate, endDate }: Pause): boolean {
   if (endDate === null || startDate < versions[0].effectiveDate) {
     return true;
   }
@@ -85,8 +85,8 @@ function leavesOutDose({ versions }: RegimenHistory, { startDate, endDate }: Pau
   return nextDose === null || nextDose.localDate <= endDate;
 }
 
-function listPauseMilestones(pause: Pause): Milestone[] {
-  const start: Milestone = { kind: 'pause', localDate: pause.startDate };
+function listPauseChangePoints(pause: Pause): ChangePoint[] {
+  const start: ChangePoint = { kind: 'pause', localDate: pause.startDate };
   const resumeDate = getResumeDate(pause);
   return resumeDate === null ? [start] : [start, { kind: 'resume', localDate: resumeDate }];
 }
@@ -97,22 +97,22 @@ function isRegimenChange(previous: AnyVersion, next: AnyVersion): boolean {
   return previous !== next && (isUnknown || listChangedAspects(previous, next).length > 0);
 }
 
-/** `before` and `after` are the versions in use around `milestone`. */
+/** `before` and `after` are the versions in use around `changePoint`. */
 function findChangeKind(
-  milestone: Milestone,
+  changePoint: ChangePoint,
   before: AnyVersion | null,
   after: AnyVersion | null,
 ): MedicineChangeKind | null {
-  if (milestone.kind === 'step') {
-    return before === milestone.version ? 'stepped' : null;
+  if (changePoint.kind === 'step') {
+    return before === changePoint.version ? 'stepped' : null;
   }
   if (before && after) {
     return isRegimenChange(before, after) ? 'changed' : null;
   }
   if (after) {
-    return milestone.kind === 'resume' ? 'resumed' : 'started';
+    return changePoint.kind === 'resume' ? 'resumed' : 'started';
   }
-  return before && (milestone.kind === 'pause' ? 'paused' : 'stopped');
+  return before && (changePoint.kind === 'pause' ? 'paused' : 'stopped');
 }
 
 function listChangesOfMedicine(
@@ -120,29 +120,30 @@ function listChangesOfMedicine(
   amountOnlyVersions: AmountOnlyVersion[],
 ): MedicineChange[] {
   const versions = [...amountOnlyVersions, ...medicine.versions];
-  const milestones = [
-    ...versions.flatMap((version, index) => listVersionMilestones(version, versions[index + 1])),
-    ...medicine.versions.flatMap(listStepMilestones),
-    ...medicine.pauses.filter(pause => leavesOutDose(medicine, pause)).flatMap(listPauseMilestones),
+  const changePoints = [
+    ...versions.flatMap((version, index) => listVersionChangePoints(version, versions[index + 1])),
+    ...medicine.versions.flatMap(listStepChangePoints),
+    ...medicine.pauses.filter(pause => coversDose(medicine, pause)).flatMap(listPauseChangePoints),
   ];
-  const getRank = (milestone: Milestone): number => MILESTONE_KINDS.indexOf(milestone.kind);
+  const getRank = (changePoint: ChangePoint): number =>
+    CHANGE_POINT_KINDS.indexOf(changePoint.kind);
 
   const changes: MedicineChange[] = [];
   let runningVersion: AnyVersion | null = null;
   let previousVersion: AnyVersion | null = null;
   let isPaused = false;
-  for (const milestone of sortBy(milestones, ['localDate', getRank])) {
+  for (const changePoint of sortBy(changePoints, ['localDate', getRank])) {
     const before = isPaused ? null : runningVersion;
-    if (milestone.kind === 'pause' || milestone.kind === 'resume') {
-      isPaused = milestone.kind === 'pause';
-    } else if (milestone.kind !== 'step') {
-      runningVersion = milestone.version ?? null;
+    if (changePoint.kind === 'pause' || changePoint.kind === 'resume') {
+      isPaused = changePoint.kind === 'pause';
+    } else if (changePoint.kind !== 'step') {
+      runningVersion = changePoint.version ?? null;
     }
     const after = isPaused ? null : runningVersion;
-    const kind = findChangeKind(milestone, before, after);
+    const kind = findChangeKind(changePoint, before, after);
     const version = after ?? before;
     if (kind !== null && version !== null) {
-      changes.push({ medicine, kind, localDate: milestone.localDate, version, previousVersion });
+      changes.push({ medicine, kind, localDate: changePoint.localDate, version, previousVersion });
     }
     previousVersion = version ?? previousVersion;
   }

@@ -13,7 +13,7 @@ export function splitPressureText(
   text: string,
 ): Partial<Record<ValueColumn, string>> {
   if (column !== 'value1') {
-    // The focus moves on after a complete number, so a separator typed next arrives in this field.
+    // The focus advances after a complete number, so `text` can start with its separator.
     return { [column]: text.replace(/^[\s/]+/, '') };
   }
   const [, systolic, diastolic, pulse] = PRESSURES_PATTERN.exec(normalizeDigits(text)) ?? [];

@@ -21,7 +21,7 @@ export interface ReadingField {
   min: number;
   /** Inclusive, in the stored unit. */
   max: number;
-  /** Of the stored value. */
+  /** Whether the stored value is a whole number. */
   isInteger: boolean;
   /** The unit in which the user sees and types the value. */
   unit: ReadingUnit;

@@ -92,7 +92,7 @@ function listKindOccurrences(
   return times
     .map((time, index) => {
       const { startMs, endMs } = getCompletionWindow(time, times[index - 1], timeZone);
-      // Sleep is dated by its end, which can lie many hours before it is logged.
+      // The `measuredAt` of a sleep is its end, which can be many hours before it is logged.
       const reading = readings.find(({ localDate, measuredAt }) =>
         kind.isDailyTotal
           ? localDate === time.localDate

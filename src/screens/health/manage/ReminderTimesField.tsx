@@ -21,7 +21,7 @@ interface ReminderTimesFieldProps {
 
 export function ReminderTimesField({ times, error, onChange }: ReminderTimesFieldProps): ReactNode {
   const { t, formatter } = useLocalization();
-  // An index past the last time adds one.
+  // A `pickerIndex` past the last time adds a time.
   const [pickerIndex, setPickerIndex] = useState<number | null>(null);
 
   function omitTime(omittedIndex: number): LocalTime[] {
