@@ -3,6 +3,7 @@ import type {
   DoseTimeDraft,
   ScheduleRules,
 } from '../../../src/features/medicines/schedule/schedule';
+import { getMinuteOfDay } from '../../../src/shared/time/localTime';
 import { addDays } from './calendar';
 
 /** A regimen as the user entered it. It has no day 1, which the app chooses. */
@@ -74,6 +75,5 @@ export function requiresDoses(schedule: ScheduleRules, date: string): boolean {
 
 /** A time that moves across midnight by 4 hours or less stands for the dose of another date. */
 export function crossesMidnight(oldTime: string, newTime: string): boolean {
-  const toMinutes = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-  return Math.abs(toMinutes(oldTime) - toMinutes(newTime)) >= 20 * 60;
+  return Math.abs(getMinuteOfDay(oldTime) - getMinuteOfDay(newTime)) >= 20 * 60;
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import findLastIndex from 'lodash/findLastIndex';
+import sortBy from 'lodash/sortBy';
 
 import {
   allowsAmountKind,
@@ -17,6 +18,7 @@ import {
   type NumberInput,
 } from '../../../src/features/medicines/editor/editorValues';
 import { changeFormOrStrength, pickUnit } from '../../../src/features/medicines/editor/unitChanges';
+import { getMinuteOfDay } from '../../../src/shared/time/localTime';
 import { addDays, getTime, MINUTE_MS, type ModelClock } from '../model/calendar';
 
 /** One change that a control of the editor makes. */
@@ -68,6 +70,18 @@ const delayDueTime = defineTimeEdit(
     const index = findLastIndex(values.doseTimes, ({ localTime }) => localTime <= currentTime);
     const newTime = getTime(nowMs + minuteCount * MINUTE_MS, timeZone);
     return setDoseTime(values, Math.max(index, 0), newTime);
+  },
+);
+
+const delayAllTimes = defineTimeEdit(
+  'delayAllTimes',
+  fc.constantFrom(150, 240, 420),
+  ({ doseTimes }, minuteCount) => {
+    const delayedTimes = doseTimes.map(row => ({
+      ...row,
+      localTime: getTime((getMinuteOfDay(row.localTime) + minuteCount) * MINUTE_MS, 'UTC'),
+    }));
+    return { doseTimes: sortBy(delayedTimes, 'localTime'), firstDoseTime: null };
   },
 );
 
@@ -188,7 +202,7 @@ export function defineActiveEdit(isActive: boolean): fc.Arbitrary<FieldEdit> {
   return defineEdit('isActive', fc.constant(isActive), () => ({ isActive }));
 }
 
-export const dueDoseEditArbitrary = fc.oneof(delayDueTime, amount);
+export const dueDoseEditArbitrary = fc.oneof(delayDueTime, delayAllTimes, amount);
 
 export const fieldEditArbitrary = fc.oneof(
   { weight: 12, arbitrary: moveTime },
