@@ -19,6 +19,11 @@ it.each([
     { timeAmounts: { '08:00': 18, '12:00': 6, '18:00': 12 } },
     ['18 / 6 / 10 → 18 / 6 / 12 mg'],
   ],
+  [
+    { doseUnit: 'tablet', timeAmounts: { '08:00': 0.5, '12:00': 1, '18:00': 0.5 } },
+    { doseUnit: 'tablet', timeAmounts: { '08:00': 1, '12:00': 0.5, '18:00': 0.5 } },
+    ['½ / 1 / ½ → 1 / ½ / ½ tablet'],
+  ],
 ])('describes the change from %j to %j as %j', (previous, next, expectedTexts) => {
   const texts = describeRegimenChange(
     buildMedicineDraft(previous),

@@ -5,7 +5,7 @@ import uniq from 'lodash/uniq';
 
 import type { Localization } from '../../../shared/i18n/localization';
 import { type LocalDate, WEEKDAYS } from '../../../shared/time/localDate';
-import { formatDose, formatDoseRange } from '../formatDose';
+import { formatDose, formatDoseAmount, formatDoseRange } from '../formatDose';
 import { describeFrequency, describeSteps } from '../schedule/describeSchedule';
 import { type DoseRange, getDoseRange, listDoseAmounts } from '../schedule/doseRange';
 import type { RegimenRules } from './regimen';
@@ -71,7 +71,7 @@ export function describeAmounts(regimen: RegimenRules, localization: Localizatio
   const texts = listedAmounts.map((doseAmount, index) =>
     index === listedAmounts.length - 1
       ? formatDose({ doseAmount, doseUnit }, localization)
-      : localization.formatter.formatNumber(doseAmount),
+      : formatDoseAmount({ doseAmount, doseUnit }, localization),
   );
   return texts.join(' / ');
 }
@@ -81,7 +81,7 @@ export function formatTransition(previousText: string, nextText: string): string
   const previousWords = previousText.split(/\s/);
   const nextWords = nextText.split(/\s/);
   const endsWithSharedWord = (): boolean =>
-    previousWords.at(-1) === nextWords.at(-1) && !/\d/.test(previousWords.at(-1) ?? '');
+    previousWords.at(-1) === nextWords.at(-1) && !/[\d¼-¾⅐-⅞]/.test(previousWords.at(-1) ?? '');
   while (previousWords.length > 1 && endsWithSharedWord()) {
     previousWords.pop();
     nextWords.pop();
