@@ -188,6 +188,10 @@ export function assertNotificationInvariants(
     doses
       .filter(dose => dose.scheduledAt <= nowMs && !simulation.wasMissedAtChange(dose))
       .filter(dose => listTriggers(previousAlarms, dose).includes(dose.scheduledAt))
-      .filter(dose => listTriggers(notifications.delivered, dose).length === 0),
+      .filter(
+        dose =>
+          listTriggers([...notifications.delivered, ...filterByKind(alarms, 'snooze')], dose)
+            .length === 0,
+      ),
   );
 }

@@ -70,7 +70,9 @@ function assertCombinedChanges(save: Save): void {
   const [planned] = plannedVersions;
   const changes = planned.effectiveDate > sheet.changeDate ? [draft, planned] : [planned, draft];
   const regimens = [saved.version, ...changes];
-  if (!regimens.some(hasDependentFields)) {
+  // Day 1 of an interval or a cycle is part of its days.
+  const keepsDayOne = planned.schedule.anchorDate === saved.version.schedule.anchorDate;
+  if (keepsDayOne && draft.schedule.startDate === null && !regimens.some(hasDependentFields)) {
     const [base, earlier, later] = regimens.map(listIndependentFields);
     assertEqual(
       'an earlier change carries into each field that a later one left alone',

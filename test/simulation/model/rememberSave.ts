@@ -53,12 +53,17 @@ function getChangeDate({ choices, sheet }: Save, today: string): string {
  * midnight, nor one whose old time was added again.
  */
 function listKeptTimes({ saved, draft: { schedule } }: Save): DoseTimeDraft[] {
+  const earlierRows = saved?.versions.flatMap(version => version.schedule.doseTimes);
   return schedule.doseTimes.filter(({ id, localTime }) => {
     const oldTime = find(saved?.version.schedule.doseTimes, row => row.id === id)?.localTime;
     return (
       oldTime !== undefined &&
       !crossesMidnight(oldTime, localTime) &&
-      !schedule.doseTimes.some(row => row.id === null && row.localTime === oldTime)
+      !schedule.doseTimes.some(
+        row =>
+          row.id === null &&
+          find(earlierRows, other => other.id === id && other.localTime === row.localTime),
+      )
     );
   });
 }
@@ -133,7 +138,10 @@ function allowEditedRemovals(
 ): void {
   const { schedule } = save.draft;
   const changesDates =
-    changesField(save, 'days') || schedule.startDate !== null || isCounted(schedule);
+    changesField(save, 'days') ||
+    schedule.amounts.kind === 'byWeekday' ||
+    schedule.startDate !== null ||
+    isCounted(schedule);
   const keptTimes = listKeptTimes(save);
   const firstDoseAt = getFirstDoseAt(save, fromDate);
   allowRemovalFrom(simulation, medicine, fromDate, ({ localDate, doseTimeId }) => {

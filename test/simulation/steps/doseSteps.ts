@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
 import fc from 'fast-check';
+import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 
 import {
@@ -125,12 +126,14 @@ const logStep = defineStep('logDose', { index: indexArbitrary }, async (simulati
   }
 });
 
-/** The user acts on the doses as they were last listed, which is what the notification stated. */
-function rememberAction(simulation: Simulation, type: ReminderActionType, eventIds: string[]) {
-  const { clock, listedDoses, snoozes } = simulation;
-  const doses = [...listedDoses.values()].filter(
-    dose => eventIds.includes(dose.id) && dose.resolution === null && isChangeable(dose, clock),
+function listChangeableDoses(simulation: Simulation, { doseEventIds }: ReminderEvent): DoseEvent[] {
+  return compact(doseEventIds.map(id => findDoseEvent(simulation.app.database, id))).filter(
+    dose => dose.resolution === null && isChangeable(dose, simulation.clock),
   );
+}
+
+function rememberAction(simulation: Simulation, type: ReminderActionType, doses: DoseEvent[]) {
+  const { clock, snoozes } = simulation;
   for (const dose of doses) {
     if (type === 'taken') {
       rememberResolution(simulation, dose, 'taken');
@@ -146,8 +149,9 @@ export async function pressNotification(
   notification: ReminderEvent,
   type: ReminderActionType,
 ): Promise<void> {
+  const doses = listChangeableDoses(simulation, notification);
   await simulation.scheduler.pressAction(notification.id, type);
-  rememberAction(simulation, type, notification.doseEventIds);
+  rememberAction(simulation, type, doses);
 }
 
 const actionArbitraries = {
@@ -182,9 +186,10 @@ const staleActionStep = defineStep(
     const notification = selectItem(simulation.notificationHistory, index);
     if (notification) {
       const action = { ...notification, type };
+      const doses = listChangeableDoses(simulation, notification);
       await handleNotificationAction(simulation.app.context, action);
       simulation.hasAppRun = true;
-      rememberAction(simulation, type, notification.doseEventIds);
+      rememberAction(simulation, type, doses);
     }
   },
 );
