@@ -72,6 +72,17 @@ it('keeps the doses from another zone after opening in 2000', async () => {
   expect(await readObservableState()).toEqual(expectedState);
 });
 
+it('adds no dose of a planned change beyond the horizon after opening yesterday', async () => {
+  const days = { kind: 'monthly', intervalMonths: 1, dayOfMonth: 25 };
+  await editMedicine(app, medicineId, { days }, { ...startOn('02-10'), firstDose: 'first' });
+  const expectedState = await readObservableState();
+
+  await openOn('2027-02-04');
+  await app.openAt('02-05 07:00');
+
+  expect(await readObservableState()).toEqual(expectedState);
+});
+
 it('fills in at most 366 closed days', async () => {
   await openOn('2099-06-01');
 

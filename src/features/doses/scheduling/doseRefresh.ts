@@ -72,7 +72,7 @@ export function advanceDoseEvents(database: Database, time: CurrentTime): void {
   // After an ordinary change of date, `firstDate` is new to every daily medicine.
   const storedMedicineIds = listMedicineIdsWithStoredDoses(database, firstDate);
 
-  const plans = listMedicines(database, firstDate).map(medicine => {
+  const plans = listMedicines(database, getEarlierDate(firstDate, today)).map(medicine => {
     // A zone to the west can make a dose pending again that was missed at the last change.
     const firstPlannedDate =
       isOffsetNew && isClockTrusted
