@@ -1,4 +1,3 @@
-import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
 import max from 'lodash/max';
 import min from 'lodash/min';
@@ -53,7 +52,7 @@ export function findChangedDose(
   if (strength !== '' && strength !== event.strength) {
     return { ...currentDose, newStrength: strength };
   }
-  return isEqual(currentDose, pick(event, 'doseAmount', 'doseUnit')) ? null : currentDose;
+  return dose.doseAmount === event.doseAmount && doseUnit === event.doseUnit ? null : currentDose;
 }
 
 function findSnoozeTime(

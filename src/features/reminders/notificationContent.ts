@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize';
+
 import type { Localization } from '../../shared/i18n/localization';
 import { memoizeText } from '../../shared/i18n/memoizeText';
 import type { ReminderLabels } from '../../shared/platform/ReminderScheduler';
@@ -35,15 +37,18 @@ const formatReadingBody = memoizeText<LocalDateTime>(
   ({ localDate, localTime }) => `${localDate} ${localTime}`,
 );
 
-export function getReminderLabels({ t }: Localization): ReminderLabels {
-  return {
-    channelName: t('notifications:channelName'),
-    insistentChannelName: t('notifications:insistentChannelName'),
-    taken: t('notifications:action.taken'),
-    allTaken: t('notifications:action.allTaken'),
-    snooze: t('notifications:action.snooze', { minutes: SNOOZE_MINUTES }),
-  };
-}
+const formatRenewalText = memoizeText<'title' | 'body' | 'stoppedBody'>(
+  (key, { t }) => t(`notifications:renewal.${key}`),
+  String,
+);
+
+export const getReminderLabels = memoize(({ t }: Localization): ReminderLabels => ({
+  channelName: t('notifications:channelName'),
+  insistentChannelName: t('notifications:insistentChannelName'),
+  taken: t('notifications:action.taken'),
+  allTaken: t('notifications:action.allTaken'),
+  snooze: t('notifications:action.snooze', { minutes: SNOOZE_MINUTES }),
+}));
 
 function createPlainContent(
   title: string,
@@ -83,9 +88,12 @@ export function createRefillContent(
   return createPlainContent(title, t('notifications:refill.body'), [id]);
 }
 
-export function createRenewalContent(isDoseDue: boolean, { t }: Localization): NotificationContent {
-  const body = t(isDoseDue ? 'notifications:renewal.body' : 'notifications:renewal.stoppedBody');
-  return createPlainContent(t('notifications:renewal.title'), body);
+export function createRenewalContent(
+  isDoseDue: boolean,
+  localization: Localization,
+): NotificationContent {
+  const body = formatRenewalText(isDoseDue ? 'body' : 'stoppedBody', localization);
+  return createPlainContent(formatRenewalText('title', localization), body);
 }
 
 export function createFixedContent(
