@@ -10,7 +10,7 @@ import {
   MAX_DOSE_NOTE_LENGTH,
   useDoseDetails,
 } from '../../features/doses/recording/doseDetails';
-import { findEditWarning } from '../../features/doses/recording/doseWarnings';
+import { findAmountEditWarning } from '../../features/doses/recording/loggedDoseWarnings';
 import { formatDoseAmount, formatUnitName } from '../../features/medicines/formatDose';
 import { parseDoseAmount } from '../../features/medicines/parseAmountText';
 import { useLocalization } from '../../shared/i18n/localization';
@@ -53,7 +53,7 @@ function DoseRecordForm({ dose, focusedField }: DoseRecordFormProps): ReactNode 
       const doseAmount = parseDoseAmount(amountText, dose.doseUnit, localization).value;
       if (doseAmount !== null) {
         await confirmWarning(
-          context => findEditWarning(context, dose, { doseAmount }),
+          context => findAmountEditWarning(context, dose, doseAmount),
           () => saveRecord(doseAmount, note.trim()),
         );
       }

@@ -27,15 +27,18 @@ import { DoseQuestionSheet } from '../../widgets/doses/DoseQuestionSheet';
 import { useLogDoseForm } from './useLogDoseForm';
 
 interface LogDoseFormProps {
-  source: LogDoseSource;
+  initialSource: LogDoseSource;
   initialMedicineId: string | null;
 }
 
-export function LogDoseForm({ source, initialMedicineId }: LogDoseFormProps): ReactNode {
+export function LogDoseForm({ initialSource, initialMedicineId }: LogDoseFormProps): ReactNode {
   const localization = useLocalization();
   const { t, formatter } = localization;
   const today = useToday();
-  const { form, entry, saveStatus, questionProps } = useLogDoseForm(source, initialMedicineId);
+  const { form, source, entry, saveStatus, questionProps } = useLogDoseForm(
+    initialSource,
+    initialMedicineId,
+  );
 
   const { medicine, usualDose, taken, nearbyEvents, event } = entry;
   const errors = form.submitCount > 0 ? form.errors : {};
@@ -51,7 +54,7 @@ export function LogDoseForm({ source, initialMedicineId }: LogDoseFormProps): Re
   }
 
   const medicineOptions = source.medicines.map(option => {
-    const version = getVersionOnDate(option, today);
+    const version = getVersionOnDate(option, taken.localDate);
     return {
       value: option.id,
       label: formatMedicineName({ name: option.name, strength: version.strength }),

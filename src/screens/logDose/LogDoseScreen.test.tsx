@@ -4,6 +4,7 @@ import { fillField, pickValue, pressButton, pressControl } from '../../../test/s
 import {
   addMedicine,
   describeHistory,
+  editMedicine,
   failDoseWrites,
   getDose,
   takeDoseOnTime,
@@ -80,6 +81,33 @@ it('warns of a dose under the minimum gap', async () => {
   ).toBeOnTheScreen();
 });
 
+it('asks before a dose that was just taken is logged again', async () => {
+  await addMedicine(app);
+  await takeDoseOnTime(app, '02-01 08:00');
+  await openForm();
+
+  await pressButton('Log dose');
+
+  expect(await screen.findByText('Close to another dose')).toBeOnTheScreen();
+});
+
+it('logs a past dose under the regimen of its date', async () => {
+  const medicineId = await addMedicine(app, {
+    strength: '5 mg',
+    doseAmount: 2,
+    doseUnit: 'tablet',
+  });
+  await app.openAt('02-06 12:00');
+  await editMedicine(app, medicineId, { strength: '20 mg', doseAmount: 1, doseUnit: 'tablet' });
+  await app.openAt('02-10 12:00');
+  await openForm();
+
+  await pickValue('Date', '2027-02-03');
+  await pressButton('Log dose');
+
+  expect(getDose(app, '02-03 12:00')).toMatchObject({ strength: '5 mg', doseAmount: 2 });
+});
+
 describe('at 07:10, after the 20:00 dose was left unanswered', () => {
   beforeEach(async () => {
     await addMedicine(app);
@@ -103,7 +131,7 @@ describe('at 07:10, after the 20:00 dose was left unanswered', () => {
   });
 });
 
-describe('when it is opened at 21:00, then saved at 07:30', () => {
+describe('when a form opened at 21:00 is saved at 07:30', () => {
   beforeEach(async () => {
     const days = { kind: 'asNeeded', minGapMinutes: 240, maxDosesPer24Hours: null };
     await addMedicine(app, { days });

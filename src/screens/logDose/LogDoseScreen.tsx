@@ -11,7 +11,7 @@ import { LogDoseForm } from './LogDoseForm';
 
 export function LogDoseScreen({ route }: RootScreenProps<'LogDose'>): ReactNode {
   const { t } = useTranslation('doses');
-  const query = useLogDoseSource();
+  const query = useLogDoseSource(null);
 
   const source = query.data;
   const onlyMedicine = source?.medicines.length === 1 ? source.medicines[0] : undefined;
@@ -20,7 +20,7 @@ export function LogDoseScreen({ route }: RootScreenProps<'LogDose'>): ReactNode 
     <StackScreen title={t('logForm.title')}>
       {source && source.medicines.length > 0 ? (
         <LogDoseForm
-          source={source}
+          initialSource={source}
           initialMedicineId={route.params?.medicineId ?? onlyMedicine?.id ?? null}
         />
       ) : (

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { logDose } from '../../commands/doses/logDose';
 import { recordDoses } from '../../commands/doses/recordDoses';
 import { useCommand } from '../../commands/useCommand';
-import { findIntakeWarning, findLimitWarning } from '../../features/doses/recording/doseWarnings';
+import { findIntakeWarning } from '../../features/doses/recording/doseWarnings';
 import {
   DEFAULT_LOG_DOSE_VALUES,
   type LogDoseEntry,
@@ -13,8 +13,10 @@ import {
   type ParsedLogDose,
   parseLogDoseEntry,
   resolveLogDoseEntry,
+  useLogDoseSource,
   type ValidLogDose,
 } from '../../features/doses/recording/logDoseForm';
+import { findLoggedDoseWarning } from '../../features/doses/recording/loggedDoseWarnings';
 import { formatDose } from '../../features/medicines/formatDose';
 import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
 import { useLocalization } from '../../shared/i18n/localization';
@@ -32,6 +34,8 @@ type SaveStatus = 'unsaved' | 'saving' | 'saved';
 
 interface LogDoseFormState {
   form: FormikProps<LogDoseValues>;
+  /** Its medicines have the versions of the form's date. */
+  source: LogDoseSource;
   /** What the form shows: its values, with the defaults of the current minute. */
   entry: LogDoseEntry;
   saveStatus: SaveStatus;
@@ -39,7 +43,7 @@ interface LogDoseFormState {
 }
 
 export function useLogDoseForm(
-  source: LogDoseSource,
+  initialSource: LogDoseSource,
   initialMedicineId: string | null,
 ): LogDoseFormState {
   const { clock, haptics } = useServices();
@@ -57,7 +61,13 @@ export function useLogDoseForm(
     return parseLogDoseEntry(entry, currentTime, localization);
   }
 
-  async function saveDose({ medicine, event, takenAt, ...dose }: ValidLogDose): Promise<void> {
+  async function saveDose({
+    medicine,
+    event,
+    taken,
+    takenAt,
+    ...dose
+  }: ValidLogDose): Promise<void> {
     const { doseAmount } = dose;
     setSaveStatus('saving');
     const result =
@@ -74,7 +84,7 @@ export function useLogDoseForm(
     setSaveStatus(result.isSuccess ? 'saved' : 'unsaved');
 
     if (result.isSuccess) {
-      const { strength } = event ?? getVersionOnDate(medicine, time.today);
+      const { strength } = event ?? getVersionOnDate(medicine, taken.localDate);
       const name = formatMedicineName({ name: medicine.name, strength });
       const values = { name, dose: formatDose(dose, localization) };
       haptics.playLightImpact();
@@ -91,7 +101,7 @@ export function useLogDoseForm(
     await confirmWarning(
       context =>
         event === null
-          ? findLimitWarning(context, { medicineId: medicine.id, doseAmount, takenAt })
+          ? findLoggedDoseWarning(context, { medicineId: medicine.id, doseAmount, takenAt })
           : findIntakeWarning(context, [{ event, takenAt }]),
       () => saveDose(dose),
     );
@@ -103,6 +113,7 @@ export function useLogDoseForm(
     onSubmit: submitValues,
   });
 
+  const source = useLogDoseSource(form.values.localDate).data ?? initialSource;
   const entry = resolveLogDoseEntry(source, form.values, time, localization);
-  return { form, entry, saveStatus, questionProps };
+  return { form, source, entry, saveStatus, questionProps };
 }

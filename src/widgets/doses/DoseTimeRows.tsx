@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { recordDoses, snoozeDoseUntil } from '../../commands/doses/recordDoses';
 import { useCommand } from '../../commands/useCommand';
 import type { DoseListItem } from '../../features/doses/doseListItems';
-import { findEditWarning } from '../../features/doses/recording/doseWarnings';
+import { findTimeEditWarning } from '../../features/doses/recording/loggedDoseWarnings';
 import { findTakenDateTime } from '../../features/doses/recording/takenTime';
 import { useLocalization } from '../../shared/i18n/localization';
 import { MINUTE_MS } from '../../shared/time/durations';
@@ -30,7 +30,7 @@ export function TakenTimeRow({ dose }: DoseTimeRowProps): ReactNode {
   async function saveTakenAt(takenAt: number): Promise<void> {
     if (takenAt !== dose.actedAt) {
       await confirmWarning(
-        context => findEditWarning(context, dose, { takenAt }),
+        context => findTimeEditWarning(context, dose, takenAt),
         () => runRecordDoses([{ doseEventId: dose.id, resolution: 'taken', actedAt: takenAt }]),
       );
     }

@@ -8,11 +8,8 @@ import { type CommandResult, useCommand } from '../../commands/useCommand';
 import { formatDayAndTime, formatMedicineNames } from '../../features/doses/describeDose';
 import type { DoseEvent } from '../../features/doses/doseEvent';
 import type { AsNeededUsage } from '../../features/doses/recording/asNeededUsage';
-import {
-  findIntakeWarning,
-  findLimitWarning,
-  findSkipWarning,
-} from '../../features/doses/recording/doseWarnings';
+import { findIntakeWarning, findSkipWarning } from '../../features/doses/recording/doseWarnings';
+import { findLoggedDoseWarning } from '../../features/doses/recording/loggedDoseWarnings';
 import { needsTakenTime } from '../../features/doses/recording/takenTime';
 import { formatDose } from '../../features/medicines/formatDose';
 import { useLocalization } from '../../shared/i18n/localization';
@@ -134,7 +131,7 @@ export function useDoseActions({ offersUndo }: { offersUndo: boolean }): DoseAct
         const dose = formatDose(usualDose, localization);
         const message = t('doses:logged', { name, dose });
         return confirmWarning(
-          context => findLimitWarning(context, loggedDose),
+          context => findLoggedDoseWarning(context, loggedDose),
           async () => {
             haptics.playLightImpact();
             reportResult(await runLogDose(loggedDose), message);

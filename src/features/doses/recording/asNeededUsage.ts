@@ -115,7 +115,7 @@ export function findAsNeededUsage(
   };
 }
 
-interface LimitedIntake extends Dose {
+export interface LimitedIntake extends Dose {
   /** The event that this intake replaces, or `null` for a further dose. */
   id: string | null;
   strength: string;

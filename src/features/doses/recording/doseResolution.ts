@@ -111,7 +111,7 @@ export interface LoggedDose {
   takenAt?: number;
 }
 
-/** Records a dose outside the schedule, and returns the id of its event. */
+/** Records a dose outside the schedule, under the version of its date. Returns its event's id. */
 export function insertLoggedDose(
   database: Database,
   { medicineId, doseAmount, takenAt }: LoggedDose,
@@ -119,8 +119,8 @@ export function insertLoggedDose(
 ): string {
   const actedAt = takenAt ?? time.nowMs;
   const localDateTime = toLocalDateTime(actedAt, time.timeZone);
-  const medicine = getMedicine(database, medicineId, time.today);
-  const version = getVersionOnDate(medicine, time.today);
+  const medicine = getMedicine(database, medicineId, localDateTime.localDate);
+  const version = getVersionOnDate(medicine, localDateTime.localDate);
   const event: DoseEvent = {
     ...createSnapshot(medicine, { ...localDateTime, version, doseAmount }, time.timeZone),
     ...EMPTY_RECORD,

@@ -1,18 +1,15 @@
-import compact from 'lodash/compact';
-import isMatch from 'lodash/isMatch';
 import minBy from 'lodash/minBy';
 import unionBy from 'lodash/unionBy';
 import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
 
 import { RefusalError } from '../../../shared/errors/RefusalError';
 import type { Localization } from '../../../shared/i18n/localization';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
-import { formatMedicineName } from '../../../shared/text/formatMedicineName';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import { countMinutesBetween, DAY_MS } from '../../../shared/time/durations';
 import type { Medicine } from '../../medicines/medicine';
-import { getMedicine, listMedicinesByIds } from '../../medicines/medicineRepository';
-import { getVersionOnDate } from '../../medicines/regimen/regimenHistory';
+import { listMedicinesByIds } from '../../medicines/medicineRepository';
 import {
   formatDayAndTime,
   formatDoseGap,
@@ -23,8 +20,6 @@ import type { DoseEvent } from '../doseEvent';
 import { listTakenEvents, type TakenDoseEvent } from '../doseEventRepository';
 import { type DoseGap, findTooCloseGap, findUsualGapMs } from '../doseGap';
 import { getFirstChangeableDate, isTooEarlyToTake } from '../doseStatus';
-import { type LimitViolation, listLimitViolations } from './asNeededUsage';
-import type { LoggedDose } from './doseResolution';
 
 /** The texts of a question that is asked before a dose is recorded. */
 export interface DoseWarning {
@@ -46,26 +41,35 @@ interface Intake {
 }
 
 /** A future time is refused at once, so that no question precedes the refusal. */
-function getTakenAt(takenAt: number | undefined, { nowMs }: CurrentTime): number {
+export function getTakenAt(takenAt: number | undefined, { nowMs }: CurrentTime): number {
   if (takenAt !== undefined && takenAt > nowMs) {
     throw new RefusalError('futureTime');
   }
   return takenAt ?? nowMs;
 }
 
-/** `events` are due at the same time. */
+/** One line for each due time. `events` that share a due time also share their `actedAt`. */
 function describeEarlyDoses(
   { time, localization }: WarningContext,
-  events: [DoseEvent, ...DoseEvent[]],
-  actedAt: number,
-): string {
+  events: TakenDoseEvent[],
+): string[] {
+  return uniqBy(events, 'scheduledAt').map(event => {
+    const { actedAt, scheduledAt } = event;
+    return localization.t(
+      actedAt === time.nowMs ? 'doses:earlyWarning.message' : 'doses:earlyWarning.pastMessage',
+      {
+        names: formatMedicineNames(events.filter(other => other.scheduledAt === scheduledAt)),
+        ...formatDayAndTime(event, time.today, localization),
+        duration: formatGapMinutes(countMinutesBetween(actedAt, scheduledAt), localization),
+      },
+    );
+  });
+}
+
+export function describeShortGap(name: string, gap: DoseGap, localization: Localization): string {
   return localization.t(
-    actedAt === time.nowMs ? 'doses:earlyWarning.message' : 'doses:earlyWarning.pastMessage',
-    {
-      names: formatMedicineNames(events),
-      ...formatDayAndTime(events[0], time.today, localization),
-      duration: formatGapMinutes(countMinutesBetween(actedAt, events[0].scheduledAt), localization),
-    },
+    gap.gapMinutes === 0 ? 'doses:gapWarning.sameTime' : 'doses:gapWarning.message',
+    { name, ...formatDoseGap(gap, localization) },
   );
 }
 
@@ -108,16 +112,8 @@ function describeShortGaps(context: WarningContext, events: TakenDoseEvent[]): s
       event => findShortGap(context, medicine, event, events) ?? [],
     );
     const gap = minBy(gaps, 'gapMinutes');
-    if (gap === undefined) {
-      return [];
-    }
-    return localization.t(
-      gap.gapMinutes === 0 ? 'doses:gapWarning.sameTime' : 'doses:gapWarning.message',
-      {
-        name: formatMedicineNames(medicineEvents.slice(0, 1)),
-        ...formatDoseGap(gap, localization),
-      },
-    );
+    const name = formatMedicineNames(medicineEvents.slice(0, 1));
+    return gap ? describeShortGap(name, gap, localization) : [];
   });
 }
 
@@ -128,20 +124,16 @@ export function findIntakeWarning(context: WarningContext, intakes: Intake[]): D
     ...event,
     actedAt: getTakenAt(takenAt, context.time),
   }));
-  const [earlyEvent, ...otherEarlyEvents] = events.filter(event =>
-    isTooEarlyToTake(event, event.actedAt),
-  );
-
-  const lines = compact([
-    earlyEvent &&
-      describeEarlyDoses(context, [earlyEvent, ...otherEarlyEvents], earlyEvent.actedAt),
+  const earlyEvents = events.filter(event => isTooEarlyToTake(event, event.actedAt));
+  const lines = [
+    ...describeEarlyDoses(context, earlyEvents),
     ...describeShortGaps(context, events),
-  ]);
+  ];
   if (lines.length === 0) {
     return null;
   }
   return {
-    title: t(earlyEvent ? 'doses:earlyWarning.title' : 'doses:gapWarning.title'),
+    title: t(earlyEvents.length > 0 ? 'doses:earlyWarning.title' : 'doses:gapWarning.title'),
     message: lines.join('\n\n'),
     confirmLabel: t('doses:earlyWarning.confirm'),
   };
@@ -155,72 +147,7 @@ export function findSkipWarning(context: WarningContext, event: DoseEvent): Dose
   }
   return {
     title: t('doses:skipWarning.title'),
-    message: describeEarlyDoses(context, [event], nowMs),
+    message: describeEarlyDoses(context, [{ ...event, actedAt: nowMs }]).join('\n\n'),
     confirmLabel: t('doses:skipWarning.confirm'),
   };
-}
-
-function describeLimitViolation(violation: LimitViolation, { t, formatter }: Localization): string {
-  if (violation.kind === 'maximum') {
-    return t('doses:limitWarning.maximum', {
-      count: violation.doseCount,
-      amount: formatter.formatNumber(violation.doseCount),
-      maximum: violation.maxDoseCount,
-    });
-  }
-  const minimum = formatter.formatDuration(violation.minGapMinutes);
-  return violation.gapMinutes === 0
-    ? t('doses:limitWarning.sameTime', { minimum })
-    : t('doses:limitWarning.gap', { gap: formatter.formatDuration(violation.gapMinutes), minimum });
-}
-
-/** `editedEvent` is the stored dose that `loggedDose` corrects. */
-export function findLimitWarning(
-  { database, time, localization }: WarningContext,
-  { medicineId, doseAmount, takenAt }: LoggedDose,
-  editedEvent?: DoseEvent,
-): DoseWarning | null {
-  const medicine = getMedicine(database, medicineId, time.today);
-  const version = getVersionOnDate(medicine, time.today);
-  const { doseUnit, strength } = editedEvent ?? version;
-  const violations = listLimitViolations(database, medicineId, version, {
-    id: editedEvent?.id ?? null,
-    doseAmount,
-    doseUnit,
-    strength,
-    takenAt: getTakenAt(takenAt, time),
-  });
-  if (violations.length === 0) {
-    return null;
-  }
-
-  const { t } = localization;
-  return {
-    title: t('doses:limitWarning.title', {
-      name: formatMedicineName({ name: medicine.name, strength }),
-    }),
-    message: violations
-      .map(violation => describeLimitViolation(violation, localization))
-      .join('\n\n'),
-    confirmLabel: t('doses:limitWarning.confirm'),
-  };
-}
-
-/** The question before the time or the amount of a taken dose is changed. */
-export function findEditWarning(
-  context: WarningContext,
-  event: DoseEvent,
-  changes: { takenAt: number } | { doseAmount: number },
-): DoseWarning | null {
-  if (event.kind === 'scheduled') {
-    return 'takenAt' in changes ? findIntakeWarning(context, [{ event, ...changes }]) : null;
-  }
-  const loggedDose = {
-    medicineId: event.medicineId,
-    doseAmount: event.doseAmount,
-    takenAt: event.scheduledAt,
-  };
-  return isMatch(loggedDose, changes)
-    ? null
-    : findLimitWarning(context, { ...loggedDose, ...changes }, event);
 }

@@ -38,16 +38,23 @@ export interface LogDoseSource {
   events: DoseEvent[];
 }
 
-export function readLogDoseSource(database: Database, { today }: CurrentTime): LogDoseSource {
+/** `pickedDate` is `null` while the form's date follows the clock. */
+export function readLogDoseSource(
+  database: Database,
+  { today }: CurrentTime,
+  pickedDate: LocalDate | null = null,
+): LogDoseSource {
   const range = { startDate: getFirstChangeableDate(today), endDate: addDays(today, 1) };
   return {
-    medicines: listMedicines(database, today),
+    medicines: listMedicines(database, pickedDate ?? today),
     events: listDoseEvents(database, range).filter(event => event.kind === 'scheduled'),
   };
 }
 
-export function useLogDoseSource(): UseQueryResult<LogDoseSource> {
-  return useDatabaseQuery(['doses', 'logDoseSource'], readLogDoseSource);
+export function useLogDoseSource(pickedDate: LocalDate | null): UseQueryResult<LogDoseSource> {
+  return useDatabaseQuery(['doses', 'logDoseSource', pickedDate], (database, time) =>
+    readLogDoseSource(database, time, pickedDate),
+  );
 }
 
 /** A field is `null` until the user sets it. Until then, it follows its default. */
@@ -110,17 +117,17 @@ function getDefaultAmountText(usualDose: DoseRange | null, localization: Localiz
 export function resolveLogDoseEntry(
   source: LogDoseSource,
   values: LogDoseValues,
-  { nowMs, timeZone, today }: CurrentTime,
+  { nowMs, timeZone }: CurrentTime,
   localization: Localization,
 ): LogDoseEntry {
   const medicine = source.medicines.find(({ id }) => id === values.medicineId) ?? null;
-  const version = medicine && getVersionOnDate(medicine, today);
 
   const now = toLocalDateTime(nowMs, timeZone);
   const taken = {
     localDate: values.localDate ?? now.localDate,
     localTime: values.localTime ?? now.localTime,
   };
+  const version = medicine && getVersionOnDate(medicine, taken.localDate);
   const takenAt = (values.localDate ?? values.localTime) ? toInstant(taken, timeZone) : undefined;
 
   const events = source.events.filter(event => event.medicineId === medicine?.id);
@@ -143,7 +150,7 @@ export function resolveLogDoseEntry(
   };
 }
 
-export interface ValidLogDose extends Dose, Pick<LogDoseEntry, 'event' | 'takenAt'> {
+export interface ValidLogDose extends Dose, Pick<LogDoseEntry, 'event' | 'taken' | 'takenAt'> {
   medicine: Medicine;
 }
 
@@ -154,7 +161,7 @@ export interface ParsedLogDose {
 }
 
 export function parseLogDoseEntry(
-  { medicine, usualDose, amountText, takenAt, event }: LogDoseEntry,
+  { medicine, usualDose, amountText, taken, takenAt, event }: LogDoseEntry,
   { nowMs }: CurrentTime,
   localization: Localization,
 ): ParsedLogDose {
@@ -175,6 +182,6 @@ export function parseLogDoseEntry(
   if (amount.value === null) {
     return { dose: null, errors: { ...errors, amountText: amount.error } };
   }
-  const dose = { medicine, event, takenAt, doseAmount: amount.value, doseUnit };
+  const dose = { medicine, event, taken, takenAt, doseAmount: amount.value, doseUnit };
   return { dose: isEmpty(errors) ? dose : null, errors };
 }
