@@ -23,7 +23,7 @@ export const HistoryDoseRow = memo(function HistoryDoseRow({
   const deleteDose = useDeleteDose();
 
   return (
-    <GroupRow isFirst={isFirst} isLast={isLast}>
+    <GroupRow isFirst={isFirst} isLast={isLast} hasDivider>
       <SwipeToDeleteRow
         itemKey={dose.id}
         deleteLabel={t('deleteLabel', {

@@ -17,34 +17,51 @@ import type { DoseActions } from '../../widgets/doses/useDoseActions';
 import { MedicineName } from '../../widgets/medicines/MedicineName';
 import { MedicineShape } from '../../widgets/medicines/MedicineShape';
 
-function listUsageLines(
-  { doseCount, limits, lastTaken, gapEnd, usedDayCount }: AsNeededUsage,
+function formatInstant(
+  dateTime: LocalDateTime,
   today: LocalDate,
   localization: Localization,
-): string[] {
+): string {
+  const { day, time } = formatDayAndTime(dateTime, today, localization);
+  const unbrokenTime = preventLineBreaks(time);
+  return dateTime.localDate === today
+    ? unbrokenTime
+    : localization.t('doses:dayAndTime', { day, time: unbrokenTime });
+}
+
+function describeDoseCount(
+  { doseCount, limits, lastTaken }: AsNeededUsage,
+  today: LocalDate,
+  localization: Localization,
+): string {
   const { t, formatter } = localization;
-
-  function formatInstant(dateTime: LocalDateTime): string {
-    const { day, time } = formatDayAndTime(dateTime, today, localization);
-    const unbrokenTime = preventLineBreaks(time);
-    return dateTime.localDate === today
-      ? unbrokenTime
-      : t('doses:dayAndTime', { day, time: unbrokenTime });
-  }
-
   const amount = formatter.formatNumber(doseCount);
   const countText =
     limits.maxDosesPer24Hours === null
       ? t('today:asNeeded.count', { count: doseCount, amount })
       : t('today:asNeeded.countOfMaximum', { amount, maximum: limits.maxDosesPer24Hours });
-  const lastTakenText = lastTaken && t('today:asNeeded.last', { time: formatInstant(lastTaken) });
+  if (lastTaken === null) {
+    return countText;
+  }
+  // The time of day matters only while the dose counts towards `doseCount`.
+  const time =
+    doseCount > 0
+      ? formatInstant(lastTaken, today, localization)
+      : preventLineBreaks(formatter.formatInlineRelativeDate(lastTaken.localDate, today));
+  return `${countText} · ${t('today:asNeeded.last', { time })}`;
+}
 
+function listNoteLines(
+  { limits, gapEnd, usedDayCount }: AsNeededUsage,
+  today: LocalDate,
+  localization: Localization,
+): string[] {
+  const { t } = localization;
   return compact([
-    compact([countText, lastTakenText]).join(' · '),
     gapEnd &&
       t('today:asNeeded.gapEnd', {
         gap: formatGapMinutes(limits.minGapMinutes ?? 0, localization),
-        time: formatInstant(gapEnd),
+        time: formatInstant(gapEnd, today, localization),
       }),
     usedDayCount > 0 && t('today:asNeeded.usedDays', { usedDayCount, dayCount: USAGE_DAY_COUNT }),
   ]);
@@ -68,13 +85,14 @@ export const AsNeededRow = memo(function AsNeededRow({
   const { medicine, strength, usualDose } = usage;
   const name = formatMedicineName({ name: medicine.name, strength });
   const doseText = formatDose(usualDose, localization);
+  const instructions = compact([doseText, medicine.notes]).join(' · ');
 
   return (
     <ItemRow
       leading={<MedicineShape appearance={medicine} />}
       title={<MedicineName name={medicine.name} strength={strength} />}
-      subtitle={compact([doseText, medicine.notes]).join(' · ')}
-      note={listUsageLines(usage, today, localization).join('\n')}
+      subtitle={`${instructions}\n${describeDoseCount(usage, today, localization)}`}
+      note={listNoteLines(usage, today, localization).join('\n')}
       onPress={() => navigation.navigate('LogDose', { medicineId: medicine.id })}
       control={
         <Button

@@ -35,6 +35,9 @@ function summarizeGroup(
       text: t('today:summary.incompleteReadings', { count: incompleteCount }),
     };
   }
+  if (doses.length === 0) {
+    return { status: 'taken', text: t('today:readingCount', { count: readings.length }) };
+  }
   if (status === undefined) {
     return { status: 'taken', text: t('today:summary.taken', { doseCount: counts.taken ?? 0 }) };
   }
@@ -63,7 +66,6 @@ function CollapsedGroup({ group, isNarrow, onExpand }: CollapsedGroupProps): Rea
   const summary = summarizeGroup(group, localization);
   const { icon, tone } = STATUS_APPEARANCE[summary.status];
   const color = TONE_COLORS[tone].foreground;
-  const chevron = <Icon icon={ChevronDown} color="iconMuted" size={20} />;
 
   return (
     <Touchable
@@ -73,14 +75,7 @@ function CollapsedGroup({ group, isNarrow, onExpand }: CollapsedGroupProps): Rea
       style={[styles.group, isNarrow && styles.narrowGroup]}
     >
       <View style={[styles.texts, !isNarrow && styles.wideTexts]}>
-        {isNarrow ? (
-          <View style={styles.narrowTitleLine}>
-            <Text variant="labelStrong">{title}</Text>
-            {chevron}
-          </View>
-        ) : (
-          <Text variant="bodyStrong">{title}</Text>
-        )}
+        <Text variant={isNarrow ? 'labelStrong' : 'bodyStrong'}>{title}</Text>
         <View style={styles.summary}>
           <Icon icon={icon} color={color} size={15} strokeWidth={2.2} />
           <Text variant={isNarrow ? 'caption' : 'label'} color={color}>
@@ -89,7 +84,7 @@ function CollapsedGroup({ group, isNarrow, onExpand }: CollapsedGroupProps): Rea
         </View>
       </View>
       {!isTextLarge && !isNarrow && <ShapeStack doses={group.doses} size={SHAPE_SIZE} />}
-      {!isNarrow && chevron}
+      <Icon icon={ChevronDown} color="iconMuted" size={20} />
     </Touchable>
   );
 }
@@ -132,8 +127,13 @@ const useStyles = createStyleHook(({ colors, radius, sizes, spacing }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.groupHeader,
   },
-  narrowGroup: { flex: 1 },
-  narrowTitleLine: { flexDirection: 'row', justifyContent: 'space-between' },
+  narrowGroup: {
+    flex: 1,
+    gap: 0,
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.sm,
+    paddingVertical: 6,
+  },
   texts: { flex: 1 },
   wideTexts: {
     flexDirection: 'row',

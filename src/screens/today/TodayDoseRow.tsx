@@ -39,6 +39,8 @@ function useTakenTransition({ id, status }: TodayDose): SharedValue<number> {
       progress.set(0);
       progress.set(withTiming(1, { duration: motion.longDurationMs }));
     }
+    // A transition that is still running must not continue on the row's next dose.
+    return () => progress.set(1);
   }, [id, progress, status]);
 
   return progress;
@@ -91,7 +93,15 @@ export const TodayDoseRow = memo(function TodayDoseRow({
 });
 
 const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
-  takenTint: { position: 'absolute', inset: 0, backgroundColor: colors.successSubtle },
+  // Also covers the padding of a group's first and last `GroupRow`, which clips it.
+  takenTint: {
+    position: 'absolute',
+    top: -spacing.xs,
+    bottom: -spacing.xs,
+    start: 0,
+    end: 0,
+    backgroundColor: colors.successSubtle,
+  },
   chip: { maxWidth: '100%' },
   outline: {
     position: 'absolute',

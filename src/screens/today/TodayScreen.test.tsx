@@ -157,6 +157,21 @@ describe('after a flight to Tokyo', () => {
   });
 });
 
+it('lists different gaps after a flight under one heading', async () => {
+  await addMedicine(app, { times: ['09:00', '21:00'] });
+  await addMedicine(app, { name: 'Lisinopril', times: ['22:00'] });
+  await takeDoseOnTime(app, '02-01 21:00');
+  await takeDoseOnTime(app, '02-01 22:00');
+  app.services.clock.setTimeZone('Asia/Tokyo');
+  app.setClock('02-02 15:30');
+
+  await renderApp(app);
+
+  expect(screen.getByText(/^From the last dose/)).toHaveTextContent(
+    'From the last dose to the next: • Lisinopril: 10 h (usually 24 h) • Metformin: 10 h (usually 12 h)',
+  );
+});
+
 describe('when a notification is tapped', () => {
   beforeEach(async () => {
     await addMedicine(app, { times: ['20:00'] });

@@ -25,21 +25,23 @@ export function TravelGapNotice({ notices }: TravelGapNoticeProps): ReactNode {
   // Medicines with the same gaps share a line.
   const getGapKey = (notice: TravelNotice): string =>
     `${notice.gapMinutes} ${notice.usualGapMinutes}`;
-  const lines = uniqBy(notices, getGapKey).map(notice =>
-    t('today:travel.gap', {
-      name: notices
-        .filter(other => getGapKey(other) === getGapKey(notice))
-        .map(other => other.medicineName)
-        .join(', '),
-      ...formatDoseGap(notice, localization),
-    }),
-  );
+  const gaps = uniqBy(notices, getGapKey).map(notice => ({
+    name: notices
+      .filter(other => getGapKey(other) === getGapKey(notice))
+      .map(other => other.medicineName)
+      .join(', '),
+    ...formatDoseGap(notice, localization),
+  }));
+  const lines =
+    gaps.length === 1
+      ? gaps.map(gap => t('today:travel.gap', gap))
+      : [t('today:travel.listHeading'), ...gaps.map(gap => t('today:travel.listItem', gap))];
 
   return (
     <Notice
       icon={Plane}
       title={t('today:travel.title')}
-      message={lines.join('\n\n')}
+      message={lines.join('\n')}
       onDismiss={dismissNotices}
     />
   );

@@ -21,7 +21,7 @@ beforeEach(async () => {
   app = await startAppWithProfile();
 });
 
-describe('with four medicines at 08:00 and 20:00', () => {
+describe('with four twice-daily medicines', () => {
   beforeEach(async () => {
     for (const name of NAMES) {
       await addMedicine(app, { name });
@@ -85,6 +85,15 @@ describe('with four medicines at 08:00 and 20:00', () => {
     await renderApp(app);
 
     expect(screen.getByText('4 doses, 1 reading')).toBeOnTheScreen();
+  });
+
+  it('collapses an earlier group that has only a reading', async () => {
+    await saveReadingReminder(app.context, buildReadingReminder({ times: ['12:00'] }));
+    app.setClock('02-01 20:00');
+
+    await renderApp(app);
+
+    expect(screen.getByRole('button', { name: '12:00 PM, 1 reading to log' })).toBeCollapsed();
   });
 
   describe('after the morning group is taken on screen', () => {

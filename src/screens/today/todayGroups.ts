@@ -51,7 +51,6 @@ export function listOpenGroupKeys(
     .filter(
       group =>
         group.key >= firstOpenKey ||
-        group.doses.length === 0 ||
         hasPendingDose(group) ||
         hasPendingReading(group) ||
         group.doses.some(dose => highlightedIds.includes(dose.id)),

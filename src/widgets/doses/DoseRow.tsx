@@ -77,9 +77,12 @@ export function DoseRow({
       leading={<MedicineShape appearance={dose} />}
       title={<MedicineName name={dose.medicineName} strength={dose.strength} />}
       subtitle={
-        <DoseSubtitle details={`${doseText} · ${preventLineBreaks(shownTime)}`} marker={marker} />
+        <>
+          <DoseSubtitle details={`${doseText} · ${preventLineBreaks(shownTime)}`} marker={marker} />
+          {takenLine && `\n${takenLine}`}
+        </>
       }
-      note={compact([takenLine, ...recordLines]).join('\n')}
+      note={recordLines.join('\n')}
       trailing={chip}
       accessibilityLabel={compact([
         formatMedicineNames([dose]),

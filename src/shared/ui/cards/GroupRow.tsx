@@ -4,6 +4,9 @@ import { View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { Divider } from './Divider';
 
+/** In points. FlashList ignores a size difference of one pixel, which leaves a gap between cells. */
+const MAX_CELL_GAP = 1;
+
 interface GroupRowProps {
   isFirst: boolean;
   /** The last row also leaves the gap before the next group. */
@@ -25,6 +28,7 @@ export function GroupRow({
   return (
     <View style={isLast && styles.groupEnd}>
       {isFirst && <View style={styles.headerExtension} />}
+      {!isLast && <View style={styles.surfaceExtension} />}
       <View style={[styles.surface, isFirst && styles.first, isLast && styles.last]}>
         {hasDivider && !isFirst && <Divider isInset />}
         {children}
@@ -37,11 +41,19 @@ const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
   groupEnd: { paddingBottom: spacing.md },
   headerExtension: {
     position: 'absolute',
-    top: 0,
+    top: -MAX_CELL_GAP,
     start: 0,
     end: 0,
     height: radius.card,
     backgroundColor: colors.groupHeader,
+  },
+  surfaceExtension: {
+    position: 'absolute',
+    bottom: -MAX_CELL_GAP,
+    start: 0,
+    end: 0,
+    height: MAX_CELL_GAP,
+    backgroundColor: colors.surface,
   },
   surface: { backgroundColor: colors.surface, overflow: 'hidden' },
   first: {

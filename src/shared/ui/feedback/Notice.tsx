@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,7 @@ import { type Tone, TONE_COLORS } from '../../theme/tones';
 import type { Action } from '../buttons/Action';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
-import type { PressHandler } from '../buttons/Touchable';
+import { type PressHandler, Touchable } from '../buttons/Touchable';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { useIsTextLarge } from '../layout/useIsTextLarge';
 import { WrappingRow } from '../layout/WrappingRow';
@@ -22,7 +23,7 @@ interface NoticeProps {
   icon: IconComponent;
   title?: string;
   message: string;
-  /** Buttons under the message. */
+  /** Buttons under the message. With a `title`, a single one is a text button beside it. */
   actions?: Action[];
   /** Adds a button labeled "Dismiss". */
   onDismiss?: PressHandler;
@@ -42,7 +43,8 @@ export function Notice({
   const { isHidden, toggleProps } = useStackedNotice();
   const styles = useStyles();
   const { foreground, background } = TONE_COLORS[tone];
-  const hasActions = actions.length > 0;
+  const inlineAction = title && actions.length === 1 && !isTextLarge ? actions[0] : undefined;
+  const hasButtons = actions.length > 0 && inlineAction === undefined;
 
   if (isHidden) {
     return null;
@@ -52,9 +54,24 @@ export function Notice({
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <View style={[styles.summary, isTextLarge ? styles.stacked : styles.inline]}>
         <Icon icon={icon} color={foreground} />
-        <View style={styles.texts}>
+        <View style={[styles.texts, inlineAction && styles.wideTexts]}>
           {title ? <Text variant="bodyStrong">{title}</Text> : null}
-          <Text variant={hasActions && !title ? 'body' : 'detail'}>{message}</Text>
+          <View style={inlineAction && styles.messageLine}>
+            <Text variant={hasButtons && !title ? 'body' : 'detail'}>{message}</Text>
+            {inlineAction && (
+              <Touchable
+                actionKey={inlineAction.label}
+                aria-label={inlineAction.accessibilityLabel}
+                onPress={inlineAction.onPress}
+                style={styles.inlineAction}
+              >
+                <Text variant="labelStrong" color={foreground}>
+                  {inlineAction.label}
+                </Text>
+                <Icon icon={ChevronRight} color={foreground} size={16} strokeWidth={2.2} />
+              </Touchable>
+            )}
+          </View>
         </View>
         {onDismiss && (
           <IconButton
@@ -66,7 +83,7 @@ export function Notice({
           />
         )}
       </View>
-      {hasActions && (
+      {hasButtons && (
         <View style={styles.actions}>
           <WrappingRow>
             {actions.map(action => (
@@ -86,7 +103,7 @@ export function Notice({
   );
 }
 
-const useStyles = createStyleHook(({ radius, spacing }) => ({
+const useStyles = createStyleHook(({ radius, sizes, spacing }) => ({
   notice: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -103,6 +120,17 @@ const useStyles = createStyleHook(({ radius, spacing }) => ({
   stacked: { width: '100%', gap: spacing.sm, paddingTop: spacing.xs },
   actions: { flexGrow: 1, maxWidth: '100%' },
   texts: { flexShrink: 1, justifyContent: 'center', gap: 2 },
+  wideTexts: { flexGrow: 1 },
+  messageLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  // The negative margin keeps the touch target from adding to the notice's height.
+  inlineAction: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    marginStart: 'auto',
+    marginVertical: -spacing.md,
+  },
   dismiss: { margin: -spacing.md, marginStart: 'auto' },
   cornerDismiss: { position: 'absolute', top: spacing.xs, end: 0 },
 }));

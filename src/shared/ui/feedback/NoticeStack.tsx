@@ -12,6 +12,7 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
 import { Touchable } from '../buttons/Touchable';
@@ -107,25 +108,26 @@ export function NoticeStackToggle({
   const styles = useStyles();
 
   return (
-    <Touchable
-      aria-expanded={isExpanded}
-      onPress={() => onChange(!isExpanded)}
-      style={styles.toggle}
-    >
-      <Text variant="labelStrong">{t('moreNotices', { count: otherNoticeCount })}</Text>
-      <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} strokeWidth={2} />
-    </Touchable>
+    <View style={styles.toggleLine}>
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={() => onChange(!isExpanded)}
+        style={styles.toggle}
+      >
+        <Text variant="labelStrong">{t('moreNotices', { count: otherNoticeCount })}</Text>
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} strokeWidth={2} />
+      </Touchable>
+    </View>
   );
 }
 
 const useStyles = createStyleHook(({ sizes, spacing }) => ({
+  toggleLine: { alignItems: 'center', width: '100%', marginVertical: -spacing.md },
   toggle: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    width: '100%',
     minHeight: sizes.touchTarget,
-    marginVertical: -spacing.md,
   },
 }));
