@@ -106,3 +106,16 @@ test('loads older days as History is scrolled', async ({ app, page, preview }) =
     });
   }).toPass({ intervals: [0] });
 });
+
+test('closes a swiped row when History recycles it', async ({ app, page, preview }) => {
+  const deleteButtons = page.getByRole('button', { name: /^Delete .*M$/ });
+  await preview.open({ scenario: 'demo' });
+  await openHistory(app);
+  await app.revealDeleteButton('Metformin');
+  await deleteButtons.waitFor();
+
+  await page.getByRole('heading', { name: 'Yesterday' }).hover();
+  await page.mouse.wheel(0, 2500);
+
+  await expect(deleteButtons).toHaveCount(0);
+});

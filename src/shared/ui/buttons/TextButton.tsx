@@ -1,12 +1,27 @@
 import type { ReactNode } from 'react';
 
+import type { ColorName } from '../../theme/colors';
 import { createStyleHook } from '../../theme/createStyleHook';
+import { Icon, type IconComponent } from '../icons/Icon';
 import { Text } from '../text/Text';
 import type { Action } from './Action';
 import { Touchable } from './Touchable';
 
+interface TextButtonProps extends Action {
+  /** Defaults to `accent`. */
+  color?: ColorName;
+  /** Follows the label. */
+  icon?: IconComponent;
+}
+
 /** A button that is only its label, without padding, so that it lines up with the text around it. */
-export function TextButton({ label, accessibilityLabel, onPress }: Action): ReactNode {
+export function TextButton({
+  label,
+  accessibilityLabel,
+  onPress,
+  color = 'accent',
+  icon,
+}: TextButtonProps): ReactNode {
   const styles = useStyles();
 
   return (
@@ -16,9 +31,10 @@ export function TextButton({ label, accessibilityLabel, onPress }: Action): Reac
       onPress={onPress}
       style={styles.target}
     >
-      <Text variant="labelStrong" color="accent">
+      <Text variant="labelStrong" color={color}>
         {label}
       </Text>
+      {icon && <Icon icon={icon} color={color} size={16} strokeWidth={2.2} />}
     </Touchable>
   );
 }
@@ -28,6 +44,7 @@ const useStyles = createStyleHook(({ sizes }) => ({
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
   },
 }));

@@ -10,7 +10,8 @@ import { type Tone, TONE_COLORS } from '../../theme/tones';
 import type { Action } from '../buttons/Action';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
-import { type PressHandler, Touchable } from '../buttons/Touchable';
+import { TextButton } from '../buttons/TextButton';
+import type { PressHandler } from '../buttons/Touchable';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { useIsTextLarge } from '../layout/useIsTextLarge';
 import { WrappingRow } from '../layout/WrappingRow';
@@ -59,17 +60,9 @@ export function Notice({
           <View style={inlineAction && styles.messageLine}>
             <Text variant={hasButtons && !title ? 'body' : 'detail'}>{message}</Text>
             {inlineAction && (
-              <Touchable
-                actionKey={inlineAction.label}
-                aria-label={inlineAction.accessibilityLabel}
-                onPress={inlineAction.onPress}
-                style={styles.inlineAction}
-              >
-                <Text variant="labelStrong" color={foreground}>
-                  {inlineAction.label}
-                </Text>
-                <Icon icon={ChevronRight} color={foreground} size={16} strokeWidth={2.2} />
-              </Touchable>
+              <View style={styles.inlineAction}>
+                <TextButton {...inlineAction} color={foreground} icon={ChevronRight} />
+              </View>
             )}
           </View>
         </View>
@@ -103,7 +96,7 @@ export function Notice({
   );
 }
 
-const useStyles = createStyleHook(({ radius, sizes, spacing }) => ({
+const useStyles = createStyleHook(({ radius, spacing }) => ({
   notice: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -123,14 +116,7 @@ const useStyles = createStyleHook(({ radius, sizes, spacing }) => ({
   wideTexts: { flexGrow: 1 },
   messageLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   // The negative margin keeps the touch target from adding to the notice's height.
-  inlineAction: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: sizes.touchTarget,
-    maxWidth: '100%',
-    marginStart: 'auto',
-    marginVertical: -spacing.md,
-  },
+  inlineAction: { maxWidth: '100%', marginStart: 'auto', marginVertical: -spacing.md },
   dismiss: { margin: -spacing.md, marginStart: 'auto' },
   cornerDismiss: { position: 'absolute', top: spacing.xs, end: 0 },
 }));
