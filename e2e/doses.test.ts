@@ -7,6 +7,12 @@ async function openHistory(app) {
   await app.pressButton('History');
 }
 
+/** The sticky header lies outside the scroll view, so a wheel event over it scrolls nothing. */
+async function hoverOverRows(page) {
+  const { width, height } = page.viewportSize();
+  await page.mouse.move(width / 2, height / 2);
+}
+
 async function tapNotificationAt(device, isoInstant) {
   await expect.poll(() => device.listPendingNotifications()).not.toEqual([]);
   await device.setTime(isoInstant);
@@ -97,7 +103,7 @@ test('scrolls to the dose of a notification tapped while locked, once unlocked',
 test('loads older days as History is scrolled', async ({ app, page, preview }) => {
   await preview.open({ scenario: 'demo' });
   await openHistory(app);
-  await page.getByRole('heading', { name: 'Yesterday' }).hover();
+  await hoverOverRows(page);
 
   await expect(async () => {
     await page.mouse.wheel(0, 1500);
@@ -114,7 +120,7 @@ test('closes a swiped row when History recycles it', async ({ app, page, preview
   await app.revealDeleteButton('Metformin');
   await deleteButtons.waitFor();
 
-  await page.getByRole('heading', { name: 'Yesterday' }).hover();
+  await hoverOverRows(page);
   await page.mouse.wheel(0, 2500);
 
   await expect(deleteButtons).toHaveCount(0);
