@@ -14,7 +14,7 @@ export function readDeviceRecord(): DeviceRecord | null {
   return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? 'null') as DeviceRecord | null;
 }
 
-/** This page's autosave then stops, since the stored record is no longer its own. */
+/** Stops this page's autosave, since `record` replaces the one that the page has stored. */
 export function replaceDeviceRecord(record: DeviceRecord): void {
   localStorage.setItem(STORAGE_KEY, JSON.stringify(record));
 }

@@ -78,7 +78,7 @@ export class Simulation {
     return listDoseEvents(this.app.database, { startDate, endDate: '9999-12-31' });
   }
 
-  rememberRecord(record: DoseEvent): void {
+  trackRecord(record: DoseEvent): void {
     this.records.set(getDoseKey(record), record);
     this.listedDoses.set(getDoseKey(record), record);
   }
@@ -94,7 +94,7 @@ export class Simulation {
   }
 
   /** A dose that is missed at a change stays as it is, even if the clock later makes it pending. */
-  rememberMissedDoses(medicineId: string): void {
+  trackMissedDoses(medicineId: string): void {
     const { nowMs } = this.clock;
     this.listEvents()
       .filter(event => event.medicineId === medicineId && isPastGracePeriod(event, nowMs))

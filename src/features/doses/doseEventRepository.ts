@@ -24,7 +24,7 @@ export function updateDoseEvent(
   updateRow(database, 'dose_events', changes);
 }
 
-/** Leaves no key behind, so the events can be planned again. */
+/** Adds no row to `deleted_dose_keys`, so `events` can be planned again. */
 export function deleteDoseEventRows(database: Database, events: Pick<DoseEvent, 'id'>[]): void {
   for (const batch of chunk(events, BATCH_ROW_COUNT)) {
     database.execute(

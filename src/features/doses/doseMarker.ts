@@ -60,7 +60,7 @@ function isNewDose(history: RegimenHistory, dose: MarkableDose): boolean {
 }
 
 function isLastDose(history: RegimenHistory, dose: MarkableDose): boolean {
-  // The dose before an open-ended pause is not the last: the user can resume.
+  // A pause without `endDate` can be resumed, so the dose before it is not the last.
   const resumedHistory = { ...history, pauses: history.pauses.filter(pause => pause.endDate) };
   const isLater = (other: RegimenDose): boolean =>
     other.localDate > dose.localDate ||

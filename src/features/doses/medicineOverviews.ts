@@ -63,7 +63,7 @@ function countRemainingDoses(
   if (schedule.courseLength?.unit !== 'doses') {
     return null;
   }
-  // A planned version can change the frequency, and with it the last date of the same course.
+  // A later version with the same `countStart` can change the frequency, and so the last date.
   const lastVersion = findLast(medicine.versions, version =>
     isEqual(version.schedule.countStart, schedule.countStart),
   );

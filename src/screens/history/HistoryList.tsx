@@ -25,7 +25,7 @@ export function HistoryList({
 }: HistoryListProps): ReactNode {
   const { paddingHorizontal, paddingBottom } = useContentPadding();
 
-  // Each item has the gutter, since the sticky header is rendered outside the content container.
+  // Each item has `paddingHorizontal`, since the sticky header is outside the content container.
   function renderItem({ item }: ListRenderItemInfo<HistoryItem>): ReactElement {
     return (
       <View style={{ paddingHorizontal }}>

@@ -30,7 +30,7 @@ export function LockScreen(): ReactNode {
     unlockWithPassword(context, currentPassword),
   );
 
-  // The countdown needs the room of the message at large text sizes.
+  // With `isTextLarge`, the countdown needs the space of the message.
   const isMessageHidden = isTextLarge && form.remainingBlockSeconds > 0;
 
   // Neither the back button nor the keyboard may reach the hidden screens.

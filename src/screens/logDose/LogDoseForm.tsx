@@ -117,7 +117,7 @@ export function LogDoseForm({ initialSource, initialMedicineId }: LogDoseFormPro
           title={t('doses:logForm.time')}
           value={taken.localTime}
           error={errors.localTime}
-          // With a picked time, the date must stop following the clock too.
+          // With a picked `localTime`, `localDate` must stop following the clock too.
           onChange={localTime => changeValues({ localDate: taken.localDate, localTime })}
         />
       </Card>

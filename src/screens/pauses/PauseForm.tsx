@@ -104,7 +104,7 @@ export function PauseForm({ mode, medicines, initialMedicineId }: PauseFormProps
     >
       <PauseDatesCard
         request={request}
-        // The steps on offer depend on the dates, so other dates need new answers.
+        // `stepOptions` depend on `dates`, so `stepIndexes` is reset.
         onChange={dates => setRequest({ ...request, ...dates, stepIndexes: {} })}
       />
       {removedDoseCount > 0 && (

@@ -20,7 +20,7 @@ export function PauseMedicinesScreen({
   const { mode, medicineId } = route.params;
   const query = useMedicineOverviews();
   const today = useToday();
-  // Kept from the first read, since a save changes each status before the screen has closed.
+  // Keeps the first `query.data`, since a save changes each status before the screen has closed.
   const [medicines, setMedicines] = useState<Medicine[] | null>(null);
   if (medicines === null && query.data) {
     setMedicines(

@@ -75,7 +75,7 @@ const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
     backgroundColor: colors.gradientOverlay,
   },
   linkCard: { paddingEnd: spacing.lg },
-  // The content takes almost all free space, so the button grows only on a line of its own.
+  // With this `flexGrow`, `button` grows only on a line of its own.
   content: { flexGrow: 100, flexBasis: 170, flexDirection: 'row', alignItems: 'center', gap: 10 },
   texts: { flex: 1 },
   button: { flexGrow: 1, minWidth: 78 },

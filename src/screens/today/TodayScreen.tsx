@@ -117,7 +117,7 @@ export function TodayScreen(): ReactNode {
         getItemType={item => item.type}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
-        // With it, a group that appears above the first item would scroll the header out of view.
+        // Unless `disabled`, a group inserted above the first item scrolls the header out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         bounces={false}
         onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}

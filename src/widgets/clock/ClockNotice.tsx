@@ -9,7 +9,7 @@ import {
 } from '../../features/doses/clock/clockQuestion';
 import { Notice } from '../../shared/ui/feedback/Notice';
 
-/** Leads back to the question about the clock after the user has put it aside. */
+/** Reopens `ClockQuestionSheet` after the user has dismissed it. */
 export function ClockNotice(): ReactNode {
   const { t } = useTranslation('clock');
   const dispatch = useDispatch();

@@ -30,7 +30,7 @@ export function ClockQuestionSheet(): ReactNode {
   const openSettings = useCommand(openSystemSettings);
   const isAsked = question !== null;
 
-  // A dismissal holds only until the clock is right again.
+  // A dismissal lasts only while `isAsked`.
   useEffect(() => {
     if (!isAsked) {
       dispatch(setClockQuestionDismissed(false));

@@ -28,7 +28,7 @@ export function DoseQuestionSheet({ question, onClose }: DoseQuestionSheetProps)
   }
   return (
     <ConfirmSheet
-      // A question that follows another slides in as a sheet of its own.
+      // A new `question.title` remounts the sheet, so that it slides in again.
       key={question.title}
       isOpen
       onClose={onClose}

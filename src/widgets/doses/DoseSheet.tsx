@@ -47,7 +47,7 @@ export function DoseSheet({
   const localization = useLocalization();
   const { t, formatter } = localization;
   const navigation = useRootNavigation();
-  // The sheet gives way to the screen that edits its amount and note, and then returns.
+  // The sheet is hidden while `DoseRecordEditorScreen` has the focus.
   const isScreenFocused = useIsFocused();
   const today = useToday();
   const dose = useDoseDetails(doseEventId);

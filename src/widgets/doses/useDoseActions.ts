@@ -19,7 +19,7 @@ import { type CurrentTime, readCurrentTime } from '../../shared/time/currentTime
 import { showToast } from '../../shared/ui/toasts/showToast';
 import { type DoseQuestionSheetProps, useDoseQuestions } from './DoseQuestionSheet';
 
-/** Each action first asks what it has to. The object keeps its identity between renders. */
+/** Each action first opens any `DoseQuestion` that applies. Stable between renders. */
 export interface DoseActions {
   takeDoses: (doses: DoseEvent[]) => Promise<void>;
   skipDose: (dose: DoseEvent) => Promise<void>;

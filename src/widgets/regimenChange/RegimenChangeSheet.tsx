@@ -79,7 +79,7 @@ export function RegimenChangeSheet({
   );
   const plan = useSavePlan(draft, choices);
 
-  // The answers concern particular doses, so other dates need new answers.
+  // The answers in `choices` concern particular doses, so new `dates` reset them.
   function changeDates(dates: Pick<SaveChoices, 'start' | 'resumeDate'>): void {
     setChoices({ ...NO_CHOICES, ...dates });
   }

@@ -20,7 +20,7 @@ interface MedicineDoses {
   /** Includes the doses that the user has deleted. */
   doses: DoseEvent[];
   /** Taken, skipped or deleted. */
-  closedDoses: DoseEvent[];
+  finalizedDoses: DoseEvent[];
   /** The pending doses that have to follow the latest save. */
   pendingDoses: DoseEvent[];
 }
@@ -31,11 +31,11 @@ function findDoseTime(medicine: EnteredMedicine, { localDate, localTime }: DoseE
 }
 
 /** A dose is identified by the editor's row for its time, whatever id the app gave its event. */
-function assertNoRepeatedDose({ medicine, closedDoses, pendingDoses }: MedicineDoses): void {
+function assertNoRepeatedDose({ medicine, finalizedDoses, pendingDoses }: MedicineDoses): void {
   assertNoViolations(
     'a taken, skipped or deleted dose is never asked for again',
     pendingDoses.filter(dose =>
-      closedDoses.some(
+      finalizedDoses.some(
         ({ localDate, doseTimeId }) =>
           localDate === dose.localDate && doseTimeId === findDoseTime(medicine, dose)?.id,
       ),
@@ -75,7 +75,7 @@ function assertPendingDosesPrescribed({ medicine, pendingDoses }: MedicineDoses)
 }
 
 function assertPrescribedDosesExist(
-  { medicine, fromDate, doses, closedDoses }: MedicineDoses,
+  { medicine, fromDate, doses, finalizedDoses }: MedicineDoses,
   horizonDate: string,
 ): void {
   const dueTimes = new Set(doses.map(formatDateTime));
@@ -89,7 +89,7 @@ function assertPrescribedDosesExist(
       return [];
     }
     return prescription.schedule.doseTimes
-      .filter(({ id }) => !closedDoses.some(dose => isMatch(dose, { localDate, doseTimeId: id })))
+      .filter(({ id }) => !finalizedDoses.some(dose => isMatch(dose, { localDate, doseTimeId: id })))
       .map(({ localTime }) => formatDateTime({ localDate, localTime }))
       .filter(dueTime => dueTime > medicine.savedAt && dueTime >= prescription.firstDoseAt)
       .filter(dueTime => !dueTimes.has(dueTime))
@@ -98,15 +98,15 @@ function assertPrescribedDosesExist(
   assertNoViolations('every prescribed dose exists', absentDoses);
 }
 
-function assertAnnouncedDoseExists(
-  { medicine: { announcedDose }, fromDate, doses }: MedicineDoses,
+function assertPreviewedDoseExists(
+  { medicine: { previewedDose }, fromDate, doses }: MedicineDoses,
   horizonDate: string,
 ): void {
-  if (announcedDose && announcedDose.localDate >= fromDate) {
-    const isListed = doses.some(dose => isMatch(dose, pick(announcedDose, DOSE_FIELDS)));
+  if (previewedDose && previewedDose.localDate >= fromDate) {
+    const isListed = doses.some(dose => isMatch(dose, pick(previewedDose, DOSE_FIELDS)));
     assertNoViolations(
       'the first dose that the sheet announced is asked for',
-      isListed || announcedDose.localDate > horizonDate ? [] : [announcedDose],
+      isListed || previewedDose.localDate > horizonDate ? [] : [previewedDose],
     );
   }
 }
@@ -127,7 +127,7 @@ function assertMedicineDoses(
     medicine,
     fromDate,
     doses: [...ownEvents, ...deletedDoses],
-    closedDoses: [...ownEvents.filter(event => event.resolution !== null), ...deletedDoses],
+    finalizedDoses: [...ownEvents.filter(event => event.resolution !== null), ...deletedDoses],
     pendingDoses: ownEvents.filter(
       event =>
         isPending(event, nowMs) &&
@@ -139,7 +139,7 @@ function assertMedicineDoses(
   assertDoseCounts(medicineDoses);
   assertPendingDosesPrescribed(medicineDoses);
   assertPrescribedDosesExist(medicineDoses, addDays(today, HORIZON_DAY_COUNT));
-  assertAnnouncedDoseExists(medicineDoses, addDays(today, HORIZON_DAY_COUNT));
+  assertPreviewedDoseExists(medicineDoses, addDays(today, HORIZON_DAY_COUNT));
 }
 
 function assertDosesPersist(simulation: Simulation, events: DoseEvent[], fromDate: string): void {

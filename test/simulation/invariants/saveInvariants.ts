@@ -9,7 +9,7 @@ import type { RegimenRules } from '../../../src/features/medicines/regimen/regim
 import { getVersionOnDate } from '../../../src/features/medicines/regimen/regimenHistory';
 import { formatDateTime } from '../model/calendar';
 import type { EnteredMedicine } from '../model/EnteredMedicine';
-import { changesDoses } from '../model/rememberSave';
+import { changesDoses } from '../model/trackSave';
 import { isPending, type Simulation } from '../Simulation';
 import type { Save } from '../steps/saveInEditor';
 import { assertNoViolations } from './assertNoViolations';
@@ -24,17 +24,17 @@ function formatDose(dose: DoseSnapshot | null | undefined): string {
 
 function assertFirstDose({ sheet, choices }: Save, events: DoseEvent[]): void {
   const { changeDate, firstDoseQuestion, time } = sheet;
-  const announcedDose = formatDose(findFirstDoseFrom(sheet, changeDate));
+  const previewedDose = formatDose(findFirstDoseFrom(sheet, changeDate));
   const firstEvent = events.find(
     event => isPending(event, time.nowMs) && event.localDate >= changeDate,
   );
-  // A first dose beyond the horizon has no event yet. `assertAnnouncedDoseExists` checks it later.
+  // A first dose beyond the horizon has no event yet. `assertPreviewedDoseExists` checks it later.
   if (firstEvent) {
-    assertEqual('the sheet announces the first new dose', announcedDose, formatDose(firstEvent));
+    assertEqual('the sheet announces the first new dose', previewedDose, formatDose(firstEvent));
   }
   if (firstDoseQuestion && choices.firstDose) {
     const chosenDose = formatDose(firstDoseQuestion[choices.firstDose]);
-    assertEqual('the first new dose is the one that the user chose', announcedDose, chosenDose);
+    assertEqual('the first new dose is the one that the user chose', previewedDose, chosenDose);
   }
 }
 
@@ -43,10 +43,10 @@ function assertRemovedCount({ sheet, previousEvents }: Save, events: DoseEvent[]
     ({ medicineId, isEarlier, scheduledAt }) =>
       medicineId === sheet.medicine.id && !isEarlier && scheduledAt <= sheet.time.nowMs,
   );
-  const announcedCount = sheet.kind === 'immediate' ? 0 : countRemovedDoses(sheet);
+  const previewedCount = sheet.kind === 'immediate' ? 0 : countRemovedDoses(sheet);
   assertNoViolations(
     'the sheet counts every dose that leaves History',
-    removedEvents.slice(announcedCount),
+    removedEvents.slice(previewedCount),
   );
 }
 

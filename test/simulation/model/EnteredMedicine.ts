@@ -36,7 +36,7 @@ export class EnteredMedicine {
   /** `YYYY-MM-DD HH:mm` of the latest save. */
   savedAt = '';
   /** The first dose according to the sheet of the latest save. */
-  announcedDose: DoseSnapshot | null = null;
+  previewedDose: DoseSnapshot | null = null;
   /** By date, the most doses that any of its prescriptions had. */
   maxDoseCounts: Record<string, number> = {};
   /** One entry for each time that moved across midnight onto or off that date. */

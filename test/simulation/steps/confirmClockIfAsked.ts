@@ -10,7 +10,7 @@ import { getMedicine } from '../../../src/features/medicines/medicineRepository'
 import { getVersionOnDate } from '../../../src/features/medicines/regimen/regimenHistory';
 import { assertNoViolations } from '../invariants/assertNoViolations';
 import { addDays, formatDateTime, formatNow, getTime } from '../model/calendar';
-import { getDoseFields, rememberChangeTime, rereadVersions } from '../model/rememberSave';
+import { getDoseFields, trackChangeTime, rereadVersions } from '../model/trackSave';
 import { ensureAppHasRun, runStep } from '../runStep';
 import { getDoseKey, type Simulation } from '../Simulation';
 
@@ -31,7 +31,7 @@ function rereadPostdatedRecords(simulation: Simulation): void {
       Number(record.actedAt) > clock.nowMs && record.localDate >= addDays(clock.today, -1);
     const { nowMs: actedAt, timeZone } = clock;
     const localTime = record.kind === 'scheduled' ? record.localTime : getTime(actedAt, timeZone);
-    simulation.rememberRecord(isPostdated ? { ...record, actedAt, localTime } : record);
+    simulation.trackRecord(isPostdated ? { ...record, actedAt, localTime } : record);
   }
 
   const isCountKept =
@@ -62,7 +62,7 @@ function rereadPostdatedMedicines(simulation: Simulation): void {
       );
       medicine.pauses = stored.pauses;
       rereadVersions(simulation, medicine, clock.today);
-      rememberChangeTime(simulation, medicine);
+      trackChangeTime(simulation, medicine);
     }
   }
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { saveSettings } from '../../../src/commands/settings/saveSettings';
 import { addDays, DAY_MS, MINUTE_MS } from '../model/calendar';
-import { rereadVersions } from '../model/rememberSave';
+import { rereadVersions } from '../model/trackSave';
 import { ensureAppHasRun } from '../runStep';
 import { defineStep } from './step';
 

@@ -28,7 +28,7 @@ function isChangeable(dose: DoseEvent, { today }: ModelClock): boolean {
   return dose.kind !== 'scheduled' || dose.localDate >= addDays(today, -1);
 }
 
-function rememberResolution(
+function trackResolution(
   simulation: Simulation,
   dose: DoseEvent,
   resolution: DoseResolution | null,
@@ -36,9 +36,9 @@ function rememberResolution(
   if (resolution === null) {
     // The changes since the record now apply to the dose, and may remove it.
     simulation.allowRemoval(({ id }) => id === dose.id);
-    simulation.rememberMissedDoses(dose.medicineId);
+    simulation.trackMissedDoses(dose.medicineId);
   } else {
-    simulation.rememberRecord({ ...dose, resolution, actedAt: simulation.clock.nowMs });
+    simulation.trackRecord({ ...dose, resolution, actedAt: simulation.clock.nowMs });
   }
 }
 
@@ -74,7 +74,7 @@ function defineRecordStep(name: string, resolution: DoseResolution | null) {
     const result = recordDoses(simulation.app.context, [{ doseEventId: dose.id, resolution }]);
     if (isChangeable(dose, simulation.clock)) {
       await result;
-      rememberResolution(simulation, dose, resolution);
+      trackResolution(simulation, dose, resolution);
     } else {
       await assert.rejects(result, /doseNoLongerChangeable/);
     }
@@ -93,7 +93,7 @@ const deleteDoseStep = defineStep(
       return;
     }
     await deleteDoseEvent(simulation.app.context, dose.id);
-    rememberResolution(simulation, dose, null);
+    trackResolution(simulation, dose, null);
     if (isDue(dose)) {
       simulation.deletedDoses.set(getDoseKey(dose), dose);
     }
@@ -122,7 +122,7 @@ const logStep = defineStep('logDose', { index: indexArbitrary }, async (simulati
     const [{ doseEventId }] = await logDose(context, { medicineId: medicine.id, doseAmount: 7 });
     const dose = findDoseEvent(database, doseEventId);
     assert.ok(dose);
-    rememberResolution(simulation, { ...dose, doseAmount: 7 }, 'taken');
+    trackResolution(simulation, { ...dose, doseAmount: 7 }, 'taken');
   }
 });
 
@@ -132,11 +132,11 @@ function listChangeableDoses(simulation: Simulation, { doseEventIds }: ReminderE
   );
 }
 
-function rememberAction(simulation: Simulation, type: ReminderActionType, doses: DoseEvent[]) {
+function trackAction(simulation: Simulation, type: ReminderActionType, doses: DoseEvent[]) {
   const { clock, snoozes } = simulation;
   for (const dose of doses) {
     if (type === 'taken') {
-      rememberResolution(simulation, dose, 'taken');
+      trackResolution(simulation, dose, 'taken');
     } else if (type === 'snooze') {
       const snoozedUntil = clock.nowMs + 10 * MINUTE_MS;
       snoozes.set(dose.id, { scheduledAt: dose.scheduledAt, snoozedUntil });
@@ -151,7 +151,7 @@ export async function pressNotification(
 ): Promise<void> {
   const doses = listChangeableDoses(simulation, notification);
   await simulation.scheduler.pressAction(notification.id, type);
-  rememberAction(simulation, type, doses);
+  trackAction(simulation, type, doses);
 }
 
 const actionArbitraries = {
@@ -189,7 +189,7 @@ const staleActionStep = defineStep(
       const doses = listChangeableDoses(simulation, notification);
       await handleNotificationAction(simulation.app.context, action);
       simulation.hasAppRun = true;
-      rememberAction(simulation, type, doses);
+      trackAction(simulation, type, doses);
     }
   },
 );

@@ -48,7 +48,7 @@ function replaceItem<Item>(items: Item[], index: number, update: (item: Item) =>
   return items.map((item, itemIndex) => (itemIndex === index % items.length ? update(item) : item));
 }
 
-const typedInteger = (min: number, max: number) => fc.integer({ min, max }).map(String);
+const createIntegerTextArbitrary = (min: number, max: number) => fc.integer({ min, max }).map(String);
 
 // Few times, so that edits and medicines collide. DST skips or repeats the last four in some zone.
 const timeArbitrary = fc.constantFrom(
@@ -137,17 +137,17 @@ const repeatArbitrary = fc.oneof<fc.MaybeWeightedArbitrary<EditorChanges>[]>(
     repeatKind: fc.constant('weekdays'),
     weekdays: fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }),
   }),
-  fc.record({ repeatKind: fc.constant('interval'), intervalDays: typedInteger(2, 30) }),
-  fc.record({ repeatKind: fc.constant('weekly'), intervalWeeks: typedInteger(1, 4) }),
+  fc.record({ repeatKind: fc.constant('interval'), intervalDays: createIntegerTextArbitrary(2, 30) }),
+  fc.record({ repeatKind: fc.constant('weekly'), intervalWeeks: createIntegerTextArbitrary(1, 4) }),
   fc.record({
     repeatKind: fc.constant('monthly'),
-    intervalMonths: typedInteger(1, 2),
+    intervalMonths: createIntegerTextArbitrary(1, 2),
     dayOfMonth: fc.constantFrom('1', '15', '29', '31'),
   }),
   fc.record({
     repeatKind: fc.constant('cycle'),
-    onDayCount: typedInteger(1, 21),
-    offDayCount: typedInteger(1, 7),
+    onDayCount: createIntegerTextArbitrary(1, 21),
+    offDayCount: createIntegerTextArbitrary(1, 7),
   }),
   fc.constant({ repeatKind: 'asNeeded' }),
 );
@@ -178,7 +178,7 @@ const endsOnDate = defineEdit(
 
 const endsAfterCount = defineEdit(
   'endsAfter',
-  fc.tuple(typedInteger(1, 12), fc.constantFrom('days', 'doses')),
+  fc.tuple(createIntegerTextArbitrary(1, 12), fc.constantFrom('days', 'doses')),
   (values, [courseCount, courseUnit]) => ({
     endDate: null,
     courseCount,
@@ -193,7 +193,7 @@ const endsNever = defineEdit('ends', fc.constant('never'), () => ({
 
 const notes = defineEdit('notes', fc.constantFrom('', 'With food'), (_, text) => ({ notes: text }));
 
-const trackSupply = defineEdit('trackSupply', typedInteger(0, 90), (_, remainingUnits) => ({
+const trackSupply = defineEdit('trackSupply', createIntegerTextArbitrary(0, 90), (_, remainingUnits) => ({
   isSupplyTracked: true,
   remainingUnits,
 }));

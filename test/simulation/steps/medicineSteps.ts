@@ -17,10 +17,10 @@ import { MINUTE_MS } from '../model/calendar';
 import { EnteredMedicine } from '../model/EnteredMedicine';
 import {
   allowRemovalFrom,
-  rememberChangeTime,
-  rememberSave,
+  trackChangeTime,
+  trackSave,
   rereadVersions,
-} from '../model/rememberSave';
+} from '../model/trackSave';
 import { runStep } from '../runStep';
 import type { Simulation } from '../Simulation';
 import { confirmClockIfAsked } from './confirmClockIfAsked';
@@ -49,8 +49,8 @@ function combineEdits(firstEdit: fc.Arbitrary<FieldEdit>): fc.Arbitrary<FieldEdi
 function handleSave(simulation: Simulation, medicine: EnteredMedicine, save: Save | null): void {
   if (save) {
     assertSaveInvariants(simulation, medicine, save);
-    rememberSave(simulation, medicine, save);
-    medicine.announcedDose = findFirstDoseFrom(save.sheet, save.sheet.changeDate);
+    trackSave(simulation, medicine, save);
+    medicine.previewedDose = findFirstDoseFrom(save.sheet, save.sheet.changeDate);
   }
 }
 
@@ -165,7 +165,7 @@ const cancelVersionStep = defineMedicineStep(
       simulation.log.push(`  ${medicine.name} ${version.effectiveDate}`);
       await cancelPlannedChange(simulation.app.context, medicine.id, version.id);
       rereadVersions(simulation, medicine, version.effectiveDate);
-      rememberChangeTime(simulation, medicine);
+      trackChangeTime(simulation, medicine);
     }
   },
 );
@@ -180,7 +180,7 @@ const cancelPauseStep = defineMedicineStep(
       await cancelPlannedChange(simulation.app.context, medicine.id, pause.id);
       medicine.pauses = medicine.pauses.filter(({ startDate }) => startDate !== pause.startDate);
       rereadVersions(simulation, medicine, pause.startDate);
-      rememberChangeTime(simulation, medicine);
+      trackChangeTime(simulation, medicine);
     }
   },
 );
@@ -191,7 +191,7 @@ const deleteStep = defineMedicineStep(
   async (simulation, medicine, options) => {
     await deleteMedicine(simulation.app.context, medicine.id, options);
     medicine.isDeleted = true;
-    rememberChangeTime(simulation, medicine);
+    trackChangeTime(simulation, medicine);
     if (options.keepsHistory) {
       allowRemovalFrom(simulation, medicine, simulation.clock.today);
     } else {

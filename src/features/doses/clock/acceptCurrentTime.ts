@@ -17,8 +17,8 @@ import { createAvailableDoseTest } from '../scheduling/planDoseEvents';
 import { POSTDATED_RECORD_SQL } from './clockQuestion';
 import { redateHistory } from './redateHistory';
 
-/** Lowers each stored instant that only the wrong clock can have produced. */
-function lowerInstants(database: Database, { nowMs, timeZone, today }: CurrentTime): void {
+/** Clamps to `nowMs`, or clears, each stored value that only the wrong clock can have produced. */
+function clampStoredInstants(database: Database, { nowMs, timeZone, today }: CurrentTime): void {
   const { localTime } = toLocalDateTime(nowMs, timeZone);
   const firstDate = getFirstChangeableDate(today);
   const updateEvents = (sql: string, ...parameters: (string | number)[]): unknown =>
@@ -65,7 +65,7 @@ function redateMedicine(
   applyMedicineChange(database, medicine, changes, time, { isNewMedicine: createdAt > nowMs });
 }
 
-/** The user acted on some dose at an unknown time, so the record moves to the dose that is due. */
+/** The real `actedAt` of `event` is unknown, so its record moves to the dose that is due today. */
 function moveRecordToToday(database: Database, event: DoseEvent, time: CurrentTime): void {
   const { nowMs, timeZone, today } = time;
   const record: DoseRecord = {
@@ -119,7 +119,7 @@ export function acceptCurrentTime(database: Database, time: CurrentTime): void {
     [today, nowMs],
   );
   deleteDoseEventRows(database, postdatedEvents);
-  lowerInstants(database, time);
+  clampStoredInstants(database, time);
   updateDoseState(database, {
     lastWriteAt: nowMs,
     deletedBeforeDate: state.deletedBeforeDate && getEarlierDate(state.deletedBeforeDate, today),

@@ -43,7 +43,7 @@ export function useClockQuestion(): ClockQuestion | null {
   return useDatabaseQuery(['doses', 'clockQuestion'], findClockQuestion).data ?? null;
 }
 
-/** The question can be put aside, so that doses can be recorded. A refused write brings it back. */
+/** The question can be dismissed in order to record doses. `assertClockTrusted` shows it again. */
 export const clockQuestionSlice = createSlice({
   name: 'clockQuestion',
   initialState: { isDismissed: false },

@@ -13,8 +13,8 @@ export interface RedateContext extends Pick<RegimenChange, 'lastDoseDate' | 'can
   time: CurrentTime;
 }
 
-/** A date that had been reached under the wrong clock becomes today. */
-function redate(date: LocalDate, { wrongDate, time }: RedateContext): LocalDate {
+/** Returns `time.today` for a `date` after it and up to `wrongDate`. */
+function clampPostdatedDate(date: LocalDate, { wrongDate, time }: RedateContext): LocalDate {
   return date > time.today && date <= wrongDate ? time.today : date;
 }
 
@@ -24,8 +24,8 @@ function redatePause(pause: Pause, context: RedateContext): Pause {
     return pause;
   }
   const resumeDate = getResumeDate(pause);
-  const endDate = resumeDate && addDays(redate(resumeDate, context), -1);
-  return { ...pause, startDate: redate(pause.startDate, context), endDate, savedAt: nowMs };
+  const endDate = resumeDate && addDays(clampPostdatedDate(resumeDate, context), -1);
+  return { ...pause, startDate: clampPostdatedDate(pause.startDate, context), endDate, savedAt: nowMs };
 }
 
 /** Removes from `previous` the starts that `schedule` did not inherit, so that those begin anew. */
@@ -43,7 +43,7 @@ function replayVersion(
   context: RedateContext,
 ): RegimenHistory {
   const { lastDoseDate, canBeTaken, time } = context;
-  const startDate = redate(version.schedule.startDate, context);
+  const startDate = clampPostdatedDate(version.schedule.startDate, context);
   const hasOwnStartDate =
     version === baseVersion
       ? startDate !== version.schedule.startDate
@@ -78,7 +78,7 @@ export function redateHistory(
     .filter(isKept)
     .map(version =>
       isPostdated(version)
-        ? { ...version, effectiveDate: redate(version.effectiveDate, context) }
+        ? { ...version, effectiveDate: clampPostdatedDate(version.effectiveDate, context) }
         : version,
     );
   let history: RegimenHistory = { versions: toRegimenVersions(keptVersions), pauses: [] };

@@ -78,7 +78,7 @@ export function applyPauseRequest(
     }
     applySavePlan(database, plan);
     if (plan.kind === 'resume') {
-      // Plans the refill notification again, as resuming in the editor does.
+      // A `refillNotificationAt` of `null` is planned again, as after resuming in the editor.
       updateSupply(database, { id: plan.medicine.id, refillNotificationAt: null });
     }
   }

@@ -49,7 +49,7 @@ function createRecord(event: DoseEvent, change: ResolutionChange, time: CurrentT
   };
 }
 
-/** Applies the changes that passed the event by while it was taken or skipped. */
+/** Applies `event.undoState`, which holds the changes made while it was taken or skipped. */
 function restoreUnresolvedEvent(database: Database, event: DoseEvent): void {
   const snapshot = getUnresolvedSnapshot(event);
   if (snapshot === null) {
@@ -90,7 +90,7 @@ export function setDoseResolution(
     }
     return;
   }
-  // A logged dose has no schedule: it exists only as taken, with the time and amount taken.
+  // An event whose `kind` is not `scheduled` exists only as taken, with its time and amount.
   if (resolution === 'taken' && actedAt !== null) {
     updateDoseEvent(database, {
       id: event.id,

@@ -91,7 +91,7 @@ function findShortGap(
   const gaps = unionBy(newEvents, storedEvents, 'id')
     .filter(other => other.medicineId === medicineId && other.id !== event.id)
     .flatMap(other => {
-      // The usual gap of a pair is that of the dose taken later, and a logged dose has none.
+      // `usualGapMs` is that of the dose taken later. Only a `scheduled` dose has one.
       const isOtherLater = other.kind === 'scheduled' && other.actedAt > actedAt;
       const usualGapMs =
         (isOtherLater ? findUsualGapMs(medicine, other, time.timeZone) : null) ?? ownUsualGapMs;

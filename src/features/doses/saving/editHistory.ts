@@ -126,12 +126,12 @@ function applyDraftRegimen(
 ): RegimenHistory {
   const { draft, intent, doseTimes, canBeTaken, time } = context;
   const { baseVersion } = intent;
-  // A planned version that moves to another date counts its days anew, as when it was first planned.
+  // With a new `changeDate`, a planned version counts its days as when it was first planned.
   const isMoved = intent.replacesBaseVersion && changeDate !== baseVersion.effectiveDate;
   const previousVersion = isMoved
     ? getVersionOnDate(history, addDays(baseVersion.effectiveDate, -1))
     : baseVersion;
-  // The date chosen in the sheet overrides a start date that does not lie in the past.
+  // `changeDate` overrides an `intent.pickedStartDate` of today or later.
   const followsChangeDate =
     ['change', 'resume'].includes(intent.kind) && (intent.pickedStartDate ?? '') >= time.today;
   const pickedStartDate = followsChangeDate ? changeDate : intent.pickedStartDate;

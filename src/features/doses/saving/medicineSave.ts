@@ -11,7 +11,7 @@ import { planCreation } from './planCreation';
 import { getFirstEditedDate, planEdit } from './planEdit';
 import { NO_CHOICES, type SaveChoices, type SavePlan } from './savePlan';
 
-/** Works out what saving `draft` would do. Its regimen must be valid. Writes nothing. */
+/** Computes the result of saving `draft`, whose regimen must be valid. Writes nothing. */
 export function planMedicineSave(
   database: Database,
   draft: MedicineDraft,

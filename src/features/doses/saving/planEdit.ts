@@ -85,7 +85,7 @@ function changesYesterday({ dosePlan, time }: SaveResult): boolean {
   return [...inserts, ...updates, ...deletions].some(event => event.localDate < time.today);
 }
 
-/** A pause that is over, and in which no dose fell, leaves no trace. */
+/** Removes `result.pause` if it has ended without covering any dose. */
 function dropEmptyPause(result: EditResult, stored: StoredDoses): Medicine {
   const { medicine, pause, time } = result;
   const isOver = pause !== null && (pause.endDate ?? time.today) < time.today;
@@ -94,7 +94,7 @@ function dropEmptyPause(result: EditResult, stored: StoredDoses): Medicine {
     : medicine;
 }
 
-/** Works out what saving `draft` over `previous` would do, and what the user must be asked. */
+/** Computes the result of saving `draft` over `previous`, with the questions for the user. */
 export function planEdit(
   database: Database,
   previous: Medicine,
@@ -145,7 +145,7 @@ export function planEdit(
   if (firstDoseQuestion) {
     const firstDose = pick(firstDoseQuestion.following, 'localDate', 'localTime');
     const laterResult = evaluateEdit({ ...result.edit, firstDose });
-    // A new taper that begins with the following dose gives it the amount of the first step.
+    // If a new taper starts with `following`, that dose has the amount of the first step.
     const following =
       findFirstDoseFrom(laterResult, result.changeDate) ?? firstDoseQuestion.following;
     firstDoseQuestion = { ...firstDoseQuestion, following };

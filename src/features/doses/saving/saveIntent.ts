@@ -70,7 +70,7 @@ function getChangeDateBounds(
   return maximumDate && maximumDate < minimumDate ? null : { minimumDate, maximumDate };
 }
 
-/** Works out what the user means by `draft`. `hasTakenDose` is about the medicine's whole history. */
+/** Classifies the edit in `draft`. `hasTakenDose` covers the whole history of `medicine`. */
 export function getSaveIntent(
   medicine: Medicine,
   draft: MedicineDraft,
@@ -111,7 +111,7 @@ export function getSaveIntent(
   }
   if (pause !== null && draft.isActive) {
     const defaultDate = futureStartDate ?? today;
-    // A counted course that was paused before its first dose begins when it is resumed.
+    // A course whose `countStart` lies within `pause` starts when it is resumed.
     const beginsCourse =
       !hasTakenDose &&
       (baseVersion.schedule.countStart?.localDate ?? '') >= pause.startDate &&

@@ -116,7 +116,7 @@ export function applyDosePlan(database: Database, plan: DosePlan): void {
   insertPlannedEvents(database, plan.inserts);
 }
 
-/** A change decides which of today's doses exist, so no refresh may fill in today afterwards. */
+/** A change determines which doses of `today` exist, so later refreshes start on the next date. */
 export function getFillFromDateAfterChange(today: LocalDate): LocalDate {
   return addDays(today, 1);
 }

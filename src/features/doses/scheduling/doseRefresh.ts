@@ -41,7 +41,7 @@ export function isRefreshCurrent(database: Database, time: CurrentTime): boolean
 /** The first date on which events can be missing, or can have the instants of another zone. */
 function getFirstOutdatedDate(state: DoseState, { today, timeZone }: CurrentTime): LocalDate {
   const firstFilledDate = addDays(today, -MAX_FILLED_DAY_COUNT);
-  // A refresh under a clock that was this far ahead did not fill in the dates around today.
+  // A refresh more than `MAX_FILLED_DAY_COUNT` days ahead did not fill the dates around `today`.
   if (state.localDate === null || countDaysBetween(today, state.localDate) > MAX_FILLED_DAY_COUNT) {
     return firstFilledDate;
   }
@@ -73,7 +73,7 @@ export function advanceDoseEvents(database: Database, time: CurrentTime): void {
   const storedMedicineIds = listMedicineIdsWithStoredDoses(database, firstDate);
 
   const plans = listMedicines(database, getEarlierDate(firstDate, today)).map(medicine => {
-    // A zone to the west can make a dose pending again that was missed at the last change.
+    // With `isOffsetNew`, a dose that was missed at the last change can be pending again.
     const firstPlannedDate =
       isOffsetNew && isClockTrusted
         ? getEarlierDate(medicine.fillFromDate, getFirstChangeableDate(today))

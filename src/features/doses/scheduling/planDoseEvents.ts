@@ -59,7 +59,7 @@ export function getHorizonDate(today: LocalDate): LocalDate {
 
 /** The horizon or, if it is later, the date of the medicine's next dose. */
 export function getLastPlannedDate(medicine: Medicine, today: LocalDate): LocalDate {
-  // Tomorrow's dose does not count as the next one, since it can be taken before midnight.
+  // `nextDose` skips tomorrow, whose dose can be taken before midnight.
   const nextDose = findFirst(iterateDoses(medicine, addDays(today, 2)));
   return getLaterDate(getHorizonDate(today), nextDose?.localDate ?? today);
 }
@@ -134,7 +134,7 @@ function listExpectedDoses(
   return dates.flatMap(date => listDosesOnDate(medicine, date));
 }
 
-/** What becomes of an unresolved dose, given what the regimen history now expects in its place. */
+/** The new state of the unresolved `dose`, given what the regimen history now expects. */
 function followRegimen(
   dose: DoseSnapshot | null,
   expected: DoseSnapshot | null,
@@ -184,7 +184,7 @@ function planInsert(
 }
 
 /**
- * Lists the writes that bring a medicine's events into line with its regimen history and with the
+ * Lists the writes that reconcile a medicine's events with its regimen history and with the
  * current zone. Pure. `stored` must start no later than the dates of `scope`.
  */
 export function planDoseEvents(

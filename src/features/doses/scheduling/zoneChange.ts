@@ -49,7 +49,7 @@ export function moveToCurrentZone(
   if (scheduledAt > time.nowMs) {
     return { ...dose, scheduledAt, isEarlier: 0, snoozedUntil: null };
   }
-  // A dose that was already missed in the previous zone was asked for, so it stays missed.
+  // Unless `wasPending`, the dose was already notified in the previous zone, so it stays missed.
   const wasPending = dose.scheduledAt > getMissedCutoffMs(time.nowMs);
   const becomesEarlier = wasPending && isTooCloseToTakeNow(dose, history, lastTakenAt, time);
   return { ...dose, scheduledAt, isEarlier: becomesEarlier ? 1 : dose.isEarlier };

@@ -28,7 +28,7 @@ function isAlreadyNotified({ supply, refillDate }: SupplyForecast, time: Current
 
 /** Keeps `refillNotificationAt` at one notification for each time that a supply becomes low. */
 export function updateRefillNotifications(database: Database, time: CurrentTime): void {
-  // A forecast from a date in the past would discard what is known about delivered notifications.
+  // A forecast under a clock that is behind would discard a delivered `refillNotificationAt`.
   if (isClockBehind(getDoseState(database), time.nowMs)) {
     return;
   }

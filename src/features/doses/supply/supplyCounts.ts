@@ -17,7 +17,7 @@ import { hasOwnSupplyUnit } from '../../medicines/supply/supplyUnits';
 import { getFirstChangeableDate } from '../doseStatus';
 import type { SavePlan } from '../saving/savePlan';
 
-/** A count is true at its instant, so no dose that was taken before it can return to the supply. */
+/** Sets `countedAt` and clears `supplyUnitsUsed`, so that no earlier dose returns to the supply. */
 export function storeSupplyCount(
   database: Database,
   supply: Supply,

@@ -110,7 +110,7 @@ function createWeekGrid(week: DateRange, localization: Localization): Grid {
             time: null,
           };
         }
-        // The row's unit and strength don't apply to a dose of this planned version.
+        // `doseVersion` is planned, and has another unit or strength than the row.
         const fullDose = appendStrength(dose, doseVersion, localization);
         return { amount: fullDose, dose: fullDose, time: null };
       },

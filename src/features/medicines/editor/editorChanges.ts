@@ -28,14 +28,14 @@ export const TIME_PRESETS = {
 
 export type TimePreset = keyof typeof TIME_PRESETS;
 
-/** Each divides a day, so that every day has the same times. */
+/** Each divides 24, so that every day has the same times. */
 export const HOUR_INTERVALS = [3, 4, 6, 8, 12];
 
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const FIRST_DOSE_STEP_MINUTES = 5;
 const NOTE_SEPARATOR = '. ';
 
-/** A time that stays keeps its id and its amount. No amount is guessed for a new one. */
+/** Each of `localTimes` that is in `doseTimes` keeps its id and amount. A new one has no amount. */
 function replaceTimes({ doseTimes }: EditorValues, localTimes: LocalTime[]): DoseTimeInput[] {
   return localTimes.map(
     localTime =>
@@ -102,7 +102,7 @@ export function setDoseTime(
   };
 }
 
-/** Steps stay with every repeat that has times. Amounts by weekday say which days by themselves. */
+/** Keeps `steps` unless `repeatKind` is `asNeeded`. Drops `byWeekday`, which has its own days. */
 export function selectRepeatKind(values: EditorValues, repeatKind: RepeatKind): EditorChanges {
   if (repeatKind === 'asNeeded') {
     const courseUnit = values.courseUnit === 'doses' ? null : values.courseUnit;

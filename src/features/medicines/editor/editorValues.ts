@@ -107,7 +107,7 @@ export function hasDoseTimes({ repeatKind }: EditorValues): boolean {
   return repeatKind !== 'asNeeded';
 }
 
-/** A saved count is void once the supply is counted in something else, such as pens for units. */
+/** The count of `saved` is invalid once the supply is counted in another item, such as pens. */
 export function needsSupplyCount(values: EditorValues, saved: SavedMedicine | null): boolean {
   return (
     !saved?.supply ||

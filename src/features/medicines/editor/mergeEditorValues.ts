@@ -5,7 +5,7 @@ import type { EditorValues } from './editorValues';
 
 type EditorField = keyof EditorValues;
 
-/** An amount has its meaning only together with these fields, so they are merged as one. */
+/** These fields together define an amount, so they are merged as one. */
 const DOSE_FIELDS: EditorField[] = [
   'strength',
   'doseUnit',

@@ -92,7 +92,7 @@ export function findAlternativeUnit(
   localization: Localization,
 ): DoseUnit | null {
   const { form, strength, doseUnit, isUnitPicked } = values;
-  // A stored dose in mg is true for every form and strength.
+  // A stored dose in mg is valid for any `form` and `strength`.
   const isStoredSubstanceDose =
     !isCountedUnit(doseUnit) && listEnteredAmounts(values).every(isStoredNumber);
   if (isUnitPicked || isStoredSubstanceDose || doseUnit === FORM_UNITS[form]) {

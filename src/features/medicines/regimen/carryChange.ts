@@ -74,7 +74,7 @@ export function carryChange<Own extends Regimen>(own: Own, base: Regimen, change
     return pick(pickSource(({ schedule }) => pick(schedule, fields)).schedule, fields);
   }
 
-  // An amount has no meaning in another unit, so the two always come from one regimen.
+  // `doseUnit` and `schedule.amounts` must come from the same regimen.
   const doseSource = pickSource(({ doseUnit, schedule }) => [
     doseUnit,
     schedule.amounts,

@@ -48,12 +48,12 @@ function getFrequencyValue({ schedule: { days, amounts, doseTimes } }: RegimenRu
   return [weekdayCount, lengths, doseTimes.length];
 }
 
-/** What a doctor would call a change. A reminder that has only moved is none. */
+/** The clinical differences between `previous` and `next`. A moved time is none. */
 export function listChangedAspects(previous: RegimenRules, next: RegimenRules): RegimenAspect[] {
   const hasChanged = (getValue: (regimen: RegimenRules) => unknown): boolean =>
     !isEqual(getValue(previous), getValue(next));
   return compact([
-    // Entering a strength for the first time only completes the record.
+    // An empty `previous.strength` means unknown, so entering one is no change.
     previous.strength && next.strength && previous.strength !== next.strength && 'strength',
     hasChanged(getDoseValue) && 'dose',
     hasChanged(getFrequencyValue) && 'frequency',

@@ -28,7 +28,7 @@ export interface RegimenVersion extends Regimen {
   savedAt: number;
   /** The version has no dose before this. */
   firstDose: LocalDateTime | null;
-  /** Set if the version was planned for the end of that pause, and is void if the pause changes. */
+  /** The pause for whose end the version was planned. Changing that pause removes the version. */
   pauseId: string | null;
 }
 

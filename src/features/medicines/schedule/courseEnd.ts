@@ -47,7 +47,7 @@ function findEndOfCount(schedule: Schedule): LocalDateTime | null {
   return null;
 }
 
-// Counting a course's doses takes time in proportion to its length, and each date asks for the end.
+// The end of a `Schedule` takes time in proportion to its length, and is needed for each date.
 const courseEndCache = new WeakMap<Schedule, LocalDateTime | null>();
 
 /** Returns `null` for a course that has no end. */

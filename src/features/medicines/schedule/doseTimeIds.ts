@@ -30,7 +30,7 @@ function getShortestDistance(move: TimeMove): number {
   return Math.min(getDistanceWithinDay(move), MINUTES_PER_DAY - getDistanceWithinDay(move));
 }
 
-/** Such a move puts the dose on another date, so the time is no longer the same dose of the day. */
+/** If true, `move` puts the dose on another date, so the time needs a new id. */
 function crossesMidnight(move: TimeMove): boolean {
   return MINUTES_PER_DAY - getDistanceWithinDay(move) <= MAX_MIDNIGHT_MOVE_MINUTES;
 }

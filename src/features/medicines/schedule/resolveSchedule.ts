@@ -60,7 +60,7 @@ function resolveAnchorDate(
     : fromDate;
 }
 
-/** A course begins with its first dose that can still be taken, so that its total is true. */
+/** The first dose of `pattern` that can still be taken, so that the course's total is exact. */
 function getNewCourseStart(
   pattern: DosePattern,
   fromDate: LocalDate,
@@ -141,7 +141,7 @@ function resolveCourseEnd(
     return { endDate, courseLength, countStart: inheritedStart };
   }
 
-  // At another frequency, the days that are over would count as another number of doses.
+  // `count` excludes the elapsed doses, whose days would give another number at a new frequency.
   const count = courseLength.count - countElapsedDoses(previous, previous.countStart, context);
   return count > 0
     ? { endDate, courseLength: { unit: 'doses', count }, countStart: newStart }

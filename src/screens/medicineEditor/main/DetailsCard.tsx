@@ -25,7 +25,7 @@ export function DetailsCard(): ReactNode {
   const { saved, values, errors, changeValues, otherMedicineNames } = useEditorForm();
   const localization = useLocalization();
   const duplicateName = otherMedicineNames.find(name => isSameName(name, values.name));
-  // Two strengths of one medicine share their name on purpose.
+  // Only `isNewName` warns of a duplicate, since two strengths of one medicine share their name.
   const isNewName = saved === null || !isSameName(saved.name, values.name);
 
   return (

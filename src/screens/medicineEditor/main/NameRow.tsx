@@ -30,7 +30,7 @@ export function NameRow(): ReactNode {
     values.name.length <= MAX_INLINE_NAME_LENGTH &&
     values.strength.length <= MAX_INLINE_STRENGTH_LENGTH;
 
-  // The strength is optional, so Next moves to the dose from both fields.
+  // `strength` is optional, so Next moves from both fields to the dose.
   const hasDoseInput = values.amountKind === 'fixed';
   const inputProps = {
     autoCorrect: false,

@@ -29,7 +29,7 @@ export function RepeatControl(): ReactNode {
   const navigation = useEditorNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { repeatKind, amountKind } = values;
-  // Amounts by weekday can leave days out, which "Daily" would contradict.
+  // `byWeekday` amounts can omit days, which the segment `daily` would contradict.
   const selectedSegment = SEGMENTS.find(
     segment => segment === repeatKind && amountKind !== 'byWeekday',
   );

@@ -27,7 +27,7 @@ export function TimelineCard({ overview: { medicine, status } }: TimelineCardPro
   const styles = useStyles();
   const [dateCount, setDateCount] = useState(FIRST_PAGE_DATE_COUNT);
   const query = useTimeline(medicine.id, dateCount);
-  // A save before the medicine's start corrects its first version, so it cannot plan a change.
+  // A save before the first `effectiveDate` corrects that version, so it cannot plan a change.
   const canPlanChange = status !== 'finished' && medicine.versions[0].effectiveDate <= today;
 
   return (

@@ -65,7 +65,7 @@ export function ScheduleSummary(): ReactNode {
   const { tone, text } = summarizeReminders(plan);
   const regimenText = t('summary.regimen', {
     dose: formatDoseRange(getDoseRange(draft), localization),
-    // An abbreviated weekday can end with a period of its own.
+    // `frequency` can end with the period of an abbreviated weekday, which the text would double.
     frequency: describeFrequency(draft.schedule, localization).replace(/\.$/, ''),
   });
 

@@ -15,7 +15,7 @@ export function FirstDayCard(): ReactNode {
   const { values, startDate, changeValues } = useEditorForm();
   const { formatInlineRelativeDate } = useFormatter();
   const today = useToday();
-  // Edited steps still count from the saved first day, which a new prescription has to replace.
+  // Edited `steps` still count from the saved start, which a new prescription has to replace.
   const explainsPastDate = values.startDate !== null || values.amountKind === 'steps';
 
   return (

@@ -47,7 +47,7 @@ export function isTouchGuardActive(): boolean {
 /** Returns the function that unregisters `control`. */
 export function registerControl(control: Control): () => void {
   mountedControls.add(control);
-  // A sheet or screen can mount several frames after the tap, and still gets the full duration.
+  // A sheet or screen can mount several frames after the tap, and still gets `GUARD_DURATION_MS`.
   if (isTouchGuardActive()) {
     restartTimer();
   }

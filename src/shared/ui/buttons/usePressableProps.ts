@@ -59,7 +59,7 @@ export function usePressableProps({
     return result;
   }
 
-  // The guard can expire while the finger is down, so the start of the touch is checked too.
+  // The guard can expire before `onPress`, so the start of the touch is checked too.
   function handlePressIn(event: GestureResponderEvent): void {
     const point = getTouchPoint(event);
     wasPressInIgnoredRef.current = point !== null && shouldIgnoreTouch(control, point);

@@ -70,7 +70,7 @@ export function TabBarItem({
           </View>
         )}
         <Text
-          // A translation of the same width would not be measured without a new key.
+          // Without a new `key`, `onLayout` would not fire for another `label` of the same width.
           key={label}
           variant="tabLabel"
           color={isSelected ? 'accent' : 'textSecondary'}

@@ -7,7 +7,7 @@ import { SurfaceContext } from '../cards/SurfaceContext';
 import { useIsTextLarge } from '../layout/useIsTextLarge';
 import { Text } from '../text/Text';
 
-/** Screen readers offer actions only on the focused element, so a wrapper hands them to its row. */
+/** Screen readers offer actions only on the focused element, which is the `ItemRow`. */
 export const RowActionsContext = createContext<AccessibilityProps>({});
 
 interface ItemRowProps {

@@ -102,7 +102,7 @@ export function allowRemovalFrom(
   );
 }
 
-function rememberPause(simulation: Simulation, medicine: EnteredMedicine, pause: PauseDates): void {
+function trackPause(simulation: Simulation, medicine: EnteredMedicine, pause: PauseDates): void {
   medicine.addPause(pause);
   allowRemovalFrom(
     simulation,
@@ -112,21 +112,21 @@ function rememberPause(simulation: Simulation, medicine: EnteredMedicine, pause:
   );
 }
 
-function rememberPauses(simulation: Simulation, medicine: EnteredMedicine, save: Save): void {
+function trackPauses(simulation: Simulation, medicine: EnteredMedicine, save: Save): void {
   const { today } = simulation.clock;
   const { kind, startDate, resumeDate, lastTakenEvent } = save.sheet;
   if (kind === 'pause') {
     const endDate = resumeDate && addDays(resumeDate, -1);
-    rememberPause(simulation, medicine, { startDate: startDate ?? today, endDate });
+    trackPause(simulation, medicine, { startDate: startDate ?? today, endDate });
   } else if (kind === 'resume') {
     const endDate = addDays(startDate ?? today, -1);
     const [pause] = remove(medicine.pauses, other => coversDate(other, today));
     if (pause.startDate <= endDate) {
-      rememberPause(simulation, medicine, { startDate: pause.startDate, endDate });
+      trackPause(simulation, medicine, { startDate: pause.startDate, endDate });
     }
   } else if (kind === 'postpone' && lastTakenEvent !== null) {
     const endDate = addDays(save.draft.schedule.startDate ?? today, -1);
-    rememberPause(simulation, medicine, { startDate: today, endDate });
+    trackPause(simulation, medicine, { startDate: today, endDate });
   }
 }
 
@@ -150,7 +150,7 @@ function allowEditedRemovals(
   });
 }
 
-function rememberMidnightMoves(medicine: EnteredMedicine, save: Save, today: string): void {
+function trackMidnightMoves(medicine: EnteredMedicine, save: Save, today: string): void {
   const keptTimes = listKeptTimes(save);
   const oldTimes = save.saved?.version.schedule.doseTimes ?? [];
   for (const { localTime } of difference(save.draft.schedule.doseTimes, keptTimes)) {
@@ -160,7 +160,7 @@ function rememberMidnightMoves(medicine: EnteredMedicine, save: Save, today: str
   }
 }
 
-function rememberPrescription(simulation: Simulation, medicine: EnteredMedicine, save: Save): void {
+function trackPrescription(simulation: Simulation, medicine: EnteredMedicine, save: Save): void {
   const { today } = simulation.clock;
   const { draft } = save;
   const fromDate = getChangeDate(save, today);
@@ -187,12 +187,12 @@ function rememberPrescription(simulation: Simulation, medicine: EnteredMedicine,
 }
 
 /** Call after every command that changes the medicine's regimen or pauses. */
-export function rememberChangeTime(simulation: Simulation, medicine: EnteredMedicine): void {
+export function trackChangeTime(simulation: Simulation, medicine: EnteredMedicine): void {
   const { today } = simulation.clock;
   medicine.savedAt = formatNow(simulation.clock);
-  medicine.announcedDose = null;
+  medicine.previewedDose = null;
   medicine.raiseMaxDoseCount(addDays(today, -1), medicine.findPrescription(today));
-  simulation.rememberMissedDoses(medicine.id);
+  simulation.trackMissedDoses(medicine.id);
 }
 
 /** The user reads the regimen from `fromDate` on, where the app has combined several changes. */
@@ -227,7 +227,7 @@ function concernsResumedTaper({ saved, sheet }: Save, today: string): boolean {
   return sheet.stepOptions !== null || plannedVersions.some(({ pauseId }) => pauseId !== null);
 }
 
-export function rememberSave(simulation: Simulation, medicine: EnteredMedicine, save: Save): void {
+export function trackSave(simulation: Simulation, medicine: EnteredMedicine, save: Save): void {
   const { today } = simulation.clock;
   const { startDate, endDate } = save.draft.schedule;
   const changesRegimen = changesDoses(save) || startDate !== null || save.sheet.kind === 'change';
@@ -235,12 +235,12 @@ export function rememberSave(simulation: Simulation, medicine: EnteredMedicine, 
   const replacesCurrentRegimen = changesRegimen && getChangeDate(save, today) === today;
   const combinedDate = findCombinedDate(save, today);
 
-  rememberPauses(simulation, medicine, save);
-  rememberMidnightMoves(medicine, save, today);
+  trackPauses(simulation, medicine, save);
+  trackMidnightMoves(medicine, save, today);
   if (changesRegimen && combinedDate !== null) {
     rereadVersions(simulation, medicine, combinedDate);
   } else if (changesRegimen) {
-    rememberPrescription(simulation, medicine, save);
+    trackPrescription(simulation, medicine, save);
   }
   if ((changesEnd && !replacesCurrentRegimen) || concernsResumedTaper(save, today)) {
     rereadVersions(simulation, medicine, today);
@@ -248,5 +248,5 @@ export function rememberSave(simulation: Simulation, medicine: EnteredMedicine, 
   if (changesEnd && endDate !== null) {
     allowRemovalFrom(simulation, medicine, addDays(endDate, 1));
   }
-  rememberChangeTime(simulation, medicine);
+  trackChangeTime(simulation, medicine);
 }
