@@ -30,6 +30,7 @@ export type DateStyle =
   | 'shortMonthDay' // Jan 8
   | 'weekdayMonthDay' // Friday, January 8
   | 'shortWeekdayMonthDay' // Fri, Jan 8
+  | 'shortWeekday' // Fri
   | 'shortMonth' // Jan
   | 'shortMonthYear' // Jan 2027
   | 'monthYear'; // January 2027
@@ -84,6 +85,7 @@ export function createFormatter(i18n: I18n, locale: FormatterLocale): Formatter 
   const { momentLocale, weekdaySeparator, ...patterns } = getDateLocale(language, region);
   const datePatterns: Record<DateStyle, string> = {
     ...patterns,
+    shortWeekday: 'ddd',
     shortMonth: 'MMM',
     shortMonthYear: 'MMM YYYY',
     weekdayMonthDay: `dddd${weekdaySeparator}${patterns.monthDay}`,

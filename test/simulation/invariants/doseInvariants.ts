@@ -89,7 +89,9 @@ function assertPrescribedDosesExist(
       return [];
     }
     return prescription.schedule.doseTimes
-      .filter(({ id }) => !finalizedDoses.some(dose => isMatch(dose, { localDate, doseTimeId: id })))
+      .filter(
+        ({ id }) => !finalizedDoses.some(dose => isMatch(dose, { localDate, doseTimeId: id })),
+      )
       .map(({ localTime }) => formatDateTime({ localDate, localTime }))
       .filter(dueTime => dueTime > medicine.savedAt && dueTime >= prescription.firstDoseAt)
       .filter(dueTime => !dueTimes.has(dueTime))

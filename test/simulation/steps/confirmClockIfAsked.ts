@@ -10,7 +10,7 @@ import { getMedicine } from '../../../src/features/medicines/medicineRepository'
 import { getVersionOnDate } from '../../../src/features/medicines/regimen/regimenHistory';
 import { assertNoViolations } from '../invariants/assertNoViolations';
 import { addDays, formatDateTime, formatNow, getTime } from '../model/calendar';
-import { getDoseFields, trackChangeTime, rereadVersions } from '../model/trackSave';
+import { getDoseFields, rereadVersions, trackChangeTime } from '../model/trackSave';
 import { ensureAppHasRun, runStep } from '../runStep';
 import { getDoseKey, type Simulation } from '../Simulation';
 

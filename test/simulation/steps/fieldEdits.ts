@@ -48,7 +48,8 @@ function replaceItem<Item>(items: Item[], index: number, update: (item: Item) =>
   return items.map((item, itemIndex) => (itemIndex === index % items.length ? update(item) : item));
 }
 
-const createIntegerTextArbitrary = (min: number, max: number) => fc.integer({ min, max }).map(String);
+const createIntegerTextArbitrary = (min: number, max: number) =>
+  fc.integer({ min, max }).map(String);
 
 // Few times, so that edits and medicines collide. DST skips or repeats the last four in some zone.
 const timeArbitrary = fc.constantFrom(
@@ -137,7 +138,10 @@ const repeatArbitrary = fc.oneof<fc.MaybeWeightedArbitrary<EditorChanges>[]>(
     repeatKind: fc.constant('weekdays'),
     weekdays: fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }),
   }),
-  fc.record({ repeatKind: fc.constant('interval'), intervalDays: createIntegerTextArbitrary(2, 30) }),
+  fc.record({
+    repeatKind: fc.constant('interval'),
+    intervalDays: createIntegerTextArbitrary(2, 30),
+  }),
   fc.record({ repeatKind: fc.constant('weekly'), intervalWeeks: createIntegerTextArbitrary(1, 4) }),
   fc.record({
     repeatKind: fc.constant('monthly'),
@@ -193,10 +197,14 @@ const endsNever = defineEdit('ends', fc.constant('never'), () => ({
 
 const notes = defineEdit('notes', fc.constantFrom('', 'With food'), (_, text) => ({ notes: text }));
 
-const trackSupply = defineEdit('trackSupply', createIntegerTextArbitrary(0, 90), (_, remainingUnits) => ({
-  isSupplyTracked: true,
-  remainingUnits,
-}));
+const trackSupply = defineEdit(
+  'trackSupply',
+  createIntegerTextArbitrary(0, 90),
+  (_, remainingUnits) => ({
+    isSupplyTracked: true,
+    remainingUnits,
+  }),
+);
 
 export function defineActiveEdit(isActive: boolean): fc.Arbitrary<FieldEdit> {
   return defineEdit('isActive', fc.constant(isActive), () => ({ isActive }));

@@ -15,12 +15,7 @@ import type { ReminderActionType } from '../../../src/shared/platform/ReminderSc
 import { assertSaveInvariants } from '../invariants/saveInvariants';
 import { MINUTE_MS } from '../model/calendar';
 import { EnteredMedicine } from '../model/EnteredMedicine';
-import {
-  allowRemovalFrom,
-  trackChangeTime,
-  trackSave,
-  rereadVersions,
-} from '../model/trackSave';
+import { allowRemovalFrom, rereadVersions, trackChangeTime, trackSave } from '../model/trackSave';
 import { runStep } from '../runStep';
 import type { Simulation } from '../Simulation';
 import { confirmClockIfAsked } from './confirmClockIfAsked';

@@ -25,7 +25,12 @@ function redatePause(pause: Pause, context: RedateContext): Pause {
   }
   const resumeDate = getResumeDate(pause);
   const endDate = resumeDate && addDays(clampPostdatedDate(resumeDate, context), -1);
-  return { ...pause, startDate: clampPostdatedDate(pause.startDate, context), endDate, savedAt: nowMs };
+  return {
+    ...pause,
+    startDate: clampPostdatedDate(pause.startDate, context),
+    endDate,
+    savedAt: nowMs,
+  };
 }
 
 /** Removes from `previous` the starts that `schedule` did not inherit, so that those begin anew. */

@@ -1,7 +1,7 @@
 import { buildLocalization } from '../../../../test/builders/buildLocalization';
 import { addMedicine, previewEdit, takeDoseOnTime } from '../../../../test/support/doses';
 import { TestApp } from '../../../../test/support/TestApp';
-import { describeSavePlan } from './describeSavePlan';
+import { describeSavePlan, formatPlanDate } from './describeSavePlan';
 
 const TABLET = { doseAmount: 1, doseUnit: 'tablet', strength: '10 mg', times: ['08:00'] };
 const WEEKLY_STEPS = {
@@ -41,4 +41,18 @@ it.each([
   const sentences = await describeEdit(WEEKLY_STEPS, changes);
 
   expect(sentences.includes('The steps start again from the first one.')).toBe(expected);
+});
+
+it.each([
+  ['en', '2027-02-08', 'Pause until Mon, Feb 8?'],
+  ['es', '2027-02-02', '¿Pausar hasta mañana?'],
+  ['es', '2027-02-08', '¿Pausar hasta el lun. 8 feb.?'],
+  ['fr', '2028-01-03', 'Faire une pause jusqu’à lun. 3 janv. 2028\u00a0?'],
+  ['ru', '2027-02-08', 'Сделать паузу и возобновить 8 февр. (пн)?'],
+])('words a date in %s so that %s fits its sentence', (language, localDate, expectedText) => {
+  const localization = buildLocalization({ language });
+
+  const date = formatPlanDate(localDate, '2027-02-01', localization);
+
+  expect(localization.t('regimenChange:title.pauseUntil', { date })).toBe(expectedText);
 });

@@ -4,7 +4,7 @@ import uniqBy from 'lodash/uniqBy';
 import type { Localization } from '../../../shared/i18n/localization';
 import { preventLineBreaks } from '../../../shared/i18n/preventLineBreaks';
 import { DAY_MS, MINUTE_MS } from '../../../shared/time/durations';
-import { countDaysBetween, isSameYear, type LocalDate } from '../../../shared/time/localDate';
+import { countDaysBetween, type LocalDate } from '../../../shared/time/localDate';
 import { type LocalDateTime, toLocalDateTime } from '../../../shared/time/timeZone';
 import type { Dose } from '../../medicines/dose';
 import { formatDose } from '../../medicines/formatDose';
@@ -29,12 +29,15 @@ const MIN_GAP_IN_DAYS_MS = 2 * DAY_MS;
 export function formatPlanDate(
   date: LocalDate,
   today: LocalDate,
-  { formatter }: Localization,
+  { t, formatter }: Localization,
 ): string {
-  const dayCount = Math.abs(countDaysBetween(today, date));
-  return dayCount > 1 && isSameYear(date, today)
-    ? formatter.formatDate(date, 'shortWeekdayMonthDay')
-    : formatter.formatInlineRelativeDate(date, today);
+  if (Math.abs(countDaysBetween(today, date)) <= 1) {
+    return formatter.formatInlineRelativeDate(date, today);
+  }
+  return t('regimenChange:dateWithWeekday', {
+    weekday: formatter.formatInlineDate(date, 'shortWeekday'),
+    date: formatter.formatShortDate(date, today),
+  });
 }
 
 /** Whether "1 tablet" would stand for different amounts in the sentences about `plan`. */
