@@ -31,7 +31,7 @@ export const SCENARIO_NAMES = [
 
 export type ScenarioName = (typeof SCENARIO_NAMES)[number];
 
-export interface Scenario {
+interface Scenario {
   /** Defaults to Alex Rivera. */
   profileName?: string;
   medicines: SampleMedicine[];

@@ -19,7 +19,7 @@ import type { BackupManifest } from './writePayload';
 
 const LINE_FEED = 0x0a;
 
-export interface BackupSummary {
+interface BackupSummary {
   profileName: string;
   /** Without deleted medicines. */
   medicineCount: number;

@@ -22,7 +22,7 @@ export interface ComparisonWindow extends ReadingStatistics {
 
 export type ChangeComparison = Record<'before' | 'after', ComparisonWindow>;
 
-export interface ComparisonFilter extends Omit<ReadingFilter, 'range'> {
+interface ComparisonFilter extends Omit<ReadingFilter, 'range'> {
   changeDate: LocalDate;
   latestDate: LocalDate;
 }

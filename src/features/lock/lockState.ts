@@ -11,7 +11,7 @@ export interface LockState {
   eraseStartedAt: number | null;
 }
 
-export type LockFailure =
+type LockFailure =
   | 'incorrectPassword'
   | 'blocked' // the backoff is running
   | 'checkFailed' // the keychain or the database failed before the password was verified

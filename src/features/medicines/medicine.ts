@@ -66,7 +66,7 @@ export function getDrawing(appearance: MedicineAppearance): Drawing {
 }
 
 /** What a medicine is. An edit of these fields applies at once and has no history. */
-export interface MedicineDetails extends MedicineAppearance {
+interface MedicineDetails extends MedicineAppearance {
   name: string;
   notes: string;
   /** What it is taken for, such as "blood pressure". Empty if not given. */

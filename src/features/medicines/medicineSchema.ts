@@ -142,7 +142,7 @@ export const scheduleRulesSchema = Joi.object({
 export const supplyCountSchema = Joi.number().min(0);
 export const refillUnitsSchema = Joi.number().positive();
 
-export const medicineDraftSchema = Joi.object<MedicineDraft>({
+const medicineDraftSchema = Joi.object<MedicineDraft>({
   id: Joi.string().allow(null),
   ...TEXT_FIELD_SCHEMAS,
   form: Joi.valid(...MEDICINE_FORMS),

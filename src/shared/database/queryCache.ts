@@ -4,7 +4,7 @@ import { QueryClient } from '@tanstack/react-query';
  * The first element of every query key, by which writes invalidate queries. `doses` covers
  * medicines too, and is also invalidated each minute, since a dose's status follows the clock.
  */
-export const QUERY_SCOPES = ['doses', 'readings', 'profile', 'settings', 'lock'] as const;
+const QUERY_SCOPES = ['doses', 'readings', 'profile', 'settings', 'lock'] as const;
 
 export type QueryScope = (typeof QUERY_SCOPES)[number];
 

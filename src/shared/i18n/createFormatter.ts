@@ -23,7 +23,7 @@ export interface FormatterLocale {
   uses24HourClock: boolean;
 }
 
-export type DateStyle =
+type DateStyle =
   | 'long' // January 8, 2027
   | 'medium' // Jan 8, 2027
   | 'monthDay' // January 8
@@ -35,7 +35,7 @@ export type DateStyle =
   | 'shortMonthYear' // Jan 2027
   | 'monthYear'; // January 2027
 
-export type WeekdayStyle = 'long' | 'short' | 'narrow';
+type WeekdayStyle = 'long' | 'short' | 'narrow';
 
 export interface Formatter {
   language: Language;

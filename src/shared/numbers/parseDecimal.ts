@@ -1,7 +1,7 @@
 import type { Localization } from '../i18n/localization';
 import { normalizeDigits } from './normalizeDigits';
 
-export type DecimalError =
+type DecimalError =
   | { status: 'empty' | 'malformed' | 'negative' }
   | { status: 'ambiguous'; asThousands: number; asDecimal: number };
 

@@ -10,7 +10,7 @@ import { ConfirmSheet } from '../../shared/ui/sheets/ConfirmSheet';
 import { TakenTimePicker, type TakenTimePickerProps } from './TakenTimePicker';
 
 /** What the user is asked before a dose is recorded. */
-export type DoseQuestion =
+type DoseQuestion =
   | { kind: 'choice'; title: string; message: string; answers: Action[] }
   | ({ kind: 'time' } & Omit<TakenTimePickerProps, 'onClose'>);
 

@@ -36,7 +36,7 @@ import { ResumeDateRow } from './ResumeDateRow';
 import { SaveQuestions } from './SaveQuestions';
 import { StartChips } from './StartChips';
 
-export interface RegimenChangeSheetProps {
+interface RegimenChangeSheetProps {
   /** A valid draft of a saved medicine. */
   draft: MedicineDraft;
   /** Preselects tomorrow, or the earliest possible date after it, instead of now. */

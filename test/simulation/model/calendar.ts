@@ -14,7 +14,7 @@ export function addDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
-export function countDays(fromDate: string, toDate: string): number {
+function countDays(fromDate: string, toDate: string): number {
   return (Date.parse(toDate) - Date.parse(fromDate)) / DAY_MS;
 }
 

@@ -26,7 +26,7 @@ import { applyEdits, type FieldEdit } from './fieldEdits';
 const localization = buildLocalization();
 
 /** What the user would answer to each question of the change sheet. */
-export interface SheetAnswers {
+interface SheetAnswers {
   /** Days from today. `null` keeps the preselected start. */
   startOffset: number | null;
   pausedDayCount: number | null;

@@ -13,7 +13,7 @@ export const POSTDATED_RECORD_SQL =
   "resolution IN ('taken', 'skipped') AND localDate > ? AND actedAt > ?";
 
 /** What the user needs in order to say whether the clock is right. */
-export interface ClockQuestion {
+interface ClockQuestion {
   now: LocalDateTime;
   lastWrite: LocalDateTime;
   /** The records that "Yes" would move to today. */

@@ -7,7 +7,7 @@ import { addPause, getResumeDate, toRegimenVersions } from '../../medicines/regi
 import type { Pause, RegimenHistory, RegimenVersion } from '../../medicines/regimen/regimen';
 import type { Schedule } from '../../medicines/schedule/schedule';
 
-export interface RedateContext extends Pick<RegimenChange, 'lastDoseDate' | 'canBeTaken'> {
+interface RedateContext extends Pick<RegimenChange, 'lastDoseDate' | 'canBeTaken'> {
   /** The latest date that the wrong clock showed during a save. */
   wrongDate: LocalDate;
   time: CurrentTime;

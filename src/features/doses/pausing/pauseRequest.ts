@@ -36,7 +36,7 @@ export function allowsPauseMode(
 }
 
 /** One plan for each medicine, except one that has resumed meanwhile. Writes nothing. */
-export function planPauseRequest(
+function planPauseRequest(
   database: Database,
   { mode, medicineIds, start, resumeDate, stepIndexes }: PauseRequest,
   time: CurrentTime,

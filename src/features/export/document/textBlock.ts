@@ -32,7 +32,7 @@ export interface Block {
   height: number;
 }
 
-export interface Paragraph {
+interface Paragraph {
   /** Its line breaks are printed, but not its blank lines. */
   text: string;
   /** Defaults to `body`. */

@@ -20,7 +20,7 @@ import { getVersionOnDate } from '../../medicines/regimen/regimenHistory';
 import { hasCourseEnded } from '../../medicines/schedule/courseEnd';
 import { listRegimenSpans, type RegimenSpan } from './regimenSpans';
 
-export interface SkipReasonCount {
+interface SkipReasonCount {
   medicineId: string;
   skipReason: SkipReason;
   doseCount: number;

@@ -4,7 +4,7 @@ import { MINUTES_PER_HOUR } from '../../../shared/time/durations';
 import { normalizeText, parseLabel } from './parseLabel';
 import type { UnitName } from './vocabulary';
 
-export interface Quantity {
+interface Quantity {
   value: number;
   /** The other meaning of a text such as `1,250`, whose `value` is 1.25. */
   valueAsThousands?: number;

@@ -6,7 +6,7 @@ export type DetailRole =
   'date' | 'time' | 'dayPart' | 'timeZone' | 'context' | 'unit' | 'note' | 'person';
 
 /** The whole value of a kind: `120/80` for `kind:bp`, and a duration for `kind:sleep`. */
-export type KindRole = `kind:${string}`;
+type KindRole = `kind:${string}`;
 
 /** `newKind` imports the column as a kind of the user's own, which the import creates. */
 export type ColumnRole =

@@ -7,7 +7,7 @@ import { parseQuantity } from '../cells/parseQuantity';
 import { parseTimestamp } from '../cells/parseTimestamp';
 import type { Row } from './table';
 
-export type RowsResult = { rows: Row[] } | { unclosedQuoteRowNumber: number };
+type RowsResult = { rows: Row[] } | { unclosedQuoteRowNumber: number };
 
 const DELIMITERS = ['\t', ';', '|', ','] as const;
 const PREVIEW_ROW_COUNT = 60;

@@ -15,7 +15,7 @@ const HALF_DAY_MINUTES = 12 * MINUTES_PER_HOUR;
 /** "11:00 – 6:30" is longer than this, so its start is on a 12-hour clock. */
 const MAX_NIGHT_MINUTES = 16 * MINUTES_PER_HOUR;
 
-export interface Sleep {
+interface Sleep {
   end: RowTime;
   minuteCount: number;
 }

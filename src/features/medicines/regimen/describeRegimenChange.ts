@@ -61,7 +61,7 @@ export function listChangedAspects(previous: RegimenRules, next: RegimenRules): 
 }
 
 /** Every amount in order: "500 mg", "18 / 6 / 10 units" or "40 mg for 3 days, then 20 mg". */
-export function describeAmounts(regimen: RegimenRules, localization: Localization): string {
+function describeAmounts(regimen: RegimenRules, localization: Localization): string {
   const { schedule, doseUnit } = regimen;
   if (schedule.amounts.kind === 'steps') {
     return describeSteps(schedule.amounts.steps, doseUnit, localization);

@@ -19,8 +19,7 @@ import type { Pause, RegimenHistory, RegimenVersion } from './regimen';
 import { iterateDoses } from './regimenHistory';
 
 /** `stepped` is a taper's move to its next step. */
-export type MedicineChangeKind =
-  'started' | 'changed' | 'stepped' | 'paused' | 'resumed' | 'stopped';
+type MedicineChangeKind = 'started' | 'changed' | 'stepped' | 'paused' | 'resumed' | 'stopped';
 
 export type AnyVersion = RegimenVersion | AmountOnlyVersion;
 

@@ -16,7 +16,7 @@ export interface ScheduledDose extends DoseKey {
   doseAmount: number;
 }
 
-export interface StepPosition {
+interface StepPosition {
   step: TaperStep;
   stepIndex: number;
   /** The whole days of `step` that are over. */

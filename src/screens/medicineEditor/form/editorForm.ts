@@ -20,7 +20,7 @@ import { useToday } from '../../../shared/time/useClock';
 import type { EditorSection } from './editorSections';
 import type { SaveFlow } from './useSaveFlow';
 
-export interface EditorForm extends Omit<EditorSource, 'initialValues'> {
+interface EditorForm extends Omit<EditorSource, 'initialValues'> {
   values: EditorValues;
   /** The picked start date, or else the one that applies without a choice. */
   startDate: LocalDate;
