@@ -10,6 +10,8 @@ const IGNORED_MESSAGES = [
   'An update to BottomTabView inside a test was not wrapped in act',
   // The toast library's Animated view does the same when its mocked animation ends after 16 ms.
   'An update to ForwardRef inside a test was not wrapped in act',
+  // FlashList commits its layout in a timer after a scroll to a row.
+  'An update to ViewHolderCollection inside a test was not wrapped in act',
 ];
 
 // A test that expects output replaces the method: jest.spyOn(console, 'error').mockImplementation().
