@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { SystemSettingsPage } from '../../src/shared/platform/SystemSettings';
+import type { SystemSettingsPage } from '../../src/shared/platform/permissions';
 import type { Simulator } from '../device/createSimulator';
 import { SystemDialog } from '../standIns/SystemDialog';
 

@@ -1,5 +1,4 @@
-import type { ColorScheme } from '../../src/shared/platform/AppearanceSource';
-import type { AppStateStatus } from '../../src/shared/platform/AppStateSource';
+import type { AppStateStatus, ColorScheme } from '../../src/shared/platform/deviceSources';
 import type {
   ReminderActionType,
   ReminderEvent,

@@ -1,4 +1,4 @@
-import type { ReminderPermissionStatus } from '../../src/shared/platform/ReminderPermissions';
+import type { ReminderPermissionStatus } from '../../src/shared/platform/permissions';
 import { isTouchGuardActive } from '../../src/shared/ui/buttons/touchGuard';
 import type { FakeServices } from '../../test/fakes/createFakeServices';
 import { restartPreview } from '../launchOptions';

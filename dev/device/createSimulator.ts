@@ -1,5 +1,5 @@
+import type { Unsubscribe } from '../../src/shared/platform/deviceSources';
 import type { PlatformServices } from '../../src/shared/platform/PlatformServices';
-import type { Unsubscribe } from '../../src/shared/platform/Unsubscribe';
 import { MINUTE_MS } from '../../src/shared/time/durations';
 import {
   createFakeServicesFromState,

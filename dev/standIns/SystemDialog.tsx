@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 
-import type { ColorScheme } from '../../src/shared/platform/AppearanceSource';
+import type { ColorScheme } from '../../src/shared/platform/deviceSources';
 import { getElement } from '../getElement';
 
 interface SystemDialogProps {

@@ -5,7 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { FatalErrorScreen } from '../screens/errors/FatalErrorScreen';
 import { MigrationScreen } from '../screens/startup/MigrationScreen';
-import { ServicesContext } from '../shared/platform/ServicesContext';
+import { ServicesContext } from '../shared/platform/PlatformServices';
 import { LargeTextProvider } from '../shared/ui/layout/useIsTextLarge';
 import type { AppRuntime } from './createAppRuntime';
 import { DatabaseGate } from './DatabaseGate';

@@ -3,7 +3,7 @@ import { type ReactNode, useLayoutEffect } from 'react';
 import { useEraseStatus } from '../commands/erase/eraseStatusSlice';
 import { useSettings } from '../features/settings/settingsRepository';
 import { EraseProgressScreen } from '../screens/lock/EraseProgressScreen';
-import { useServices } from '../shared/platform/ServicesContext';
+import { useServices } from '../shared/platform/PlatformServices';
 import { ErrorBoundary } from './ErrorBoundary';
 import { AppearanceProvider } from './providers/AppearanceProvider';
 

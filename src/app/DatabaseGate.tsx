@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useDatabaseStatus } from '../commands/database/databaseStatusSlice';
-import { useServices } from '../shared/platform/ServicesContext';
+import { useServices } from '../shared/platform/PlatformServices';
 import { AppContent } from './AppContent';
 import { ErrorBoundary } from './ErrorBoundary';
 import { MainContent } from './MainContent';

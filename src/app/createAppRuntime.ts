@@ -1,8 +1,8 @@
 import type { CommandContext } from '../commands/CommandContext';
 import { cacheUntilRejected } from '../shared/async/cacheUntilRejected';
 import type { ProgressListener } from '../shared/async/progress';
+import type { Unsubscribe } from '../shared/platform/deviceSources';
 import type { PlatformServices } from '../shared/platform/PlatformServices';
-import type { Unsubscribe } from '../shared/platform/Unsubscribe';
 import { registerNotificationHandlers } from './registerNotificationHandlers';
 import { startCommandContext } from './startCommandContext';
 

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { handleClockTick } from '../commands/doses/handleClockTick';
-import { refreshDoseEvents } from '../commands/doses/refreshDoseEvents';
+import { handleClockTick, refreshDoseEvents } from '../commands/doses/refreshDoseEvents';
 import { handleAppOpen } from '../commands/reminders/handleAppOpen';
 import { useCommandContext } from '../commands/useCommand';
 

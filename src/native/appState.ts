@@ -2,8 +2,7 @@ import { useAppState as useNativeAppState } from '@react-native-community/hooks'
 import { useSyncExternalStore } from 'react';
 import { AppState, type AppStateStatus as NativeAppStateStatus } from 'react-native';
 
-import type { AppStateSource, AppStateStatus } from '../shared/platform/AppStateSource';
-import type { Unsubscribe } from '../shared/platform/Unsubscribe';
+import type { AppStateSource, AppStateStatus, Unsubscribe } from '../shared/platform/deviceSources';
 
 /** iOS also reports `unknown` while it launches. */
 function toAppStateStatus(status: NativeAppStateStatus): AppStateStatus {

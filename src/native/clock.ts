@@ -1,6 +1,6 @@
 import { getTimeZone } from 'react-native-localize';
 
-import type { Clock } from '../shared/platform/Clock';
+import type { Clock } from '../shared/platform/deviceSources';
 import { MINUTE_MS } from '../shared/time/durations';
 import { appState } from './appState';
 

@@ -1,6 +1,6 @@
 import { Appearance } from 'react-native';
 
-import type { AppearanceSource, ThemePreference } from '../shared/platform/AppearanceSource';
+import type { AppearanceSource, ThemePreference } from '../shared/platform/deviceSources';
 import { appState } from './appState';
 
 export function createAppearance(): AppearanceSource {

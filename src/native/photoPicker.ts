@@ -14,7 +14,7 @@ import {
   type PhotoPickResult,
   type PhotoSource,
 } from '../shared/platform/PhotoPicker';
-import { runWithTemporaryFiles } from './storage/runWithTemporaryFiles';
+import { runWithTemporaryFiles } from './storage/directories';
 
 const JPEG_QUALITY_PERCENT = 85;
 

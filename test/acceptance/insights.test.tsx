@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { logDose } from '../../src/commands/doses/logDose';
+import { logDose } from '../../src/commands/doses/recordDoses';
 import { saveReading } from '../../src/commands/readings/saveReading';
 import { addDays } from '../../src/shared/time/localDate';
 import { buildReading } from '../builders/buildReading';

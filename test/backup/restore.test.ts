@@ -3,7 +3,7 @@ import noop from 'lodash/noop';
 import { restoreBackup } from '../../src/commands/backup/restoreBackup';
 import { saveProfile } from '../../src/commands/profile/saveProfile';
 import { saveSettings } from '../../src/commands/settings/saveSettings';
-import { getLockState, updateLockState } from '../../src/features/lock/lockStateRepository';
+import { getLockState, updateLockState } from '../../src/features/lock/lockState';
 import { listMedicineRecords } from '../../src/features/medicines/medicineRepository';
 import { getSettings } from '../../src/features/settings/settingsRepository';
 import { decryptFile, readFormat1File, restoreFile, saveBackupFile } from '../support/backup';

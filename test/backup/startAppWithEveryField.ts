@@ -2,7 +2,7 @@ import {
   deleteDoseEvent,
   deleteDoseEventsBefore,
 } from '../../src/commands/doses/deleteDoseHistory';
-import { logDose } from '../../src/commands/doses/logDose';
+import { logDose } from '../../src/commands/doses/recordDoses';
 import { deleteMedicine } from '../../src/commands/medicines/deleteMedicine';
 import { saveProfile } from '../../src/commands/profile/saveProfile';
 import { saveSettings } from '../../src/commands/settings/saveSettings';

@@ -1,4 +1,4 @@
-import { dismissTravelNotices } from '../../src/commands/doses/dismissTravelNotices';
+import { dismissTravelNotices } from '../../src/commands/doses/refreshDoseEvents';
 import { readTodayOverview } from '../../src/features/doses/today/todayOverview';
 import {
   addMedicine,

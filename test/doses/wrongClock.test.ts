@@ -2,7 +2,7 @@ import {
   deleteDoseEvent,
   deleteDoseEventsBefore,
 } from '../../src/commands/doses/deleteDoseHistory';
-import { confirmClock } from '../../src/commands/doses/handleClockTick';
+import { confirmClock } from '../../src/commands/doses/refreshDoseEvents';
 import { deleteMedicine } from '../../src/commands/medicines/deleteMedicine';
 import { findClockQuestion } from '../../src/features/doses/clock/clockQuestion';
 import {

@@ -1,8 +1,7 @@
 import noop from 'lodash/noop';
 import Papa from 'papaparse';
 
-import { logDose } from '../../src/commands/doses/logDose';
-import { recordDoses } from '../../src/commands/doses/recordDoses';
+import { logDose, recordDoses } from '../../src/commands/doses/recordDoses';
 import { exportCsv } from '../../src/commands/export/exportCsv';
 import { upsertUserKind } from '../../src/features/readings/kinds/kindRepository';
 import { updateSettings } from '../../src/features/settings/settingsRepository';

@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 
-import { logDose } from '../../src/commands/doses/logDose';
+import { logDose } from '../../src/commands/doses/recordDoses';
 import { deleteMedicine } from '../../src/commands/medicines/deleteMedicine';
 import { insertRow } from '../../src/shared/database/rows';
 import { addMedicine, editMedicine, resolveDose, takeDose } from '../support/doses';

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import type { AppStateSource, AppStateStatus } from '../../src/shared/platform/AppStateSource';
+import type { AppStateSource, AppStateStatus } from '../../src/shared/platform/deviceSources';
 import { createListenerSet } from './createListenerSet';
 
 export interface FakeAppState extends AppStateSource {

@@ -2,7 +2,7 @@ import type {
   AppearanceSource,
   ColorScheme,
   ThemePreference,
-} from '../../src/shared/platform/AppearanceSource';
+} from '../../src/shared/platform/deviceSources';
 import { createListenerSet } from './createListenerSet';
 import type { DeviceState } from './DeviceState';
 

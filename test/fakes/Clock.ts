@@ -1,4 +1,4 @@
-import type { Clock } from '../../src/shared/platform/Clock';
+import type { Clock } from '../../src/shared/platform/deviceSources';
 import type { FakeAppState } from './AppStateSource';
 import { createListenerSet } from './createListenerSet';
 import { type DeviceState, parseInstant } from './DeviceState';

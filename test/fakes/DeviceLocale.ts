@@ -1,4 +1,4 @@
-import type { DeviceLocale } from '../../src/shared/platform/DeviceLocale';
+import type { DeviceLocale } from '../../src/shared/platform/deviceSources';
 import type { DeviceState } from './DeviceState';
 
 export interface FakeDeviceLocale extends DeviceLocale {

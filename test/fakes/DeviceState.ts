@@ -1,7 +1,7 @@
-import type { ColorScheme } from '../../src/shared/platform/AppearanceSource';
-import type { FlagName } from '../../src/shared/platform/FlagStore';
-import type { ReminderPermissionStatus } from '../../src/shared/platform/ReminderPermissions';
+import type { ColorScheme } from '../../src/shared/platform/deviceSources';
+import type { ReminderPermissionStatus } from '../../src/shared/platform/permissions';
 import type { ReminderEvent, ReminderLabels } from '../../src/shared/platform/ReminderScheduler';
+import type { FlagName } from '../../src/shared/platform/stores';
 
 export type DevicePlatform = 'ios' | 'android';
 

@@ -1,6 +1,6 @@
 import pickBy from 'lodash/pickBy';
 
-import type { FileStore } from '../../src/shared/platform/FileStore';
+import type { FileStore } from '../../src/shared/platform/stores';
 import type { DeviceState } from './DeviceState';
 
 export interface FakeFileStore extends FileStore {

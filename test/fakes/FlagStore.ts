@@ -1,4 +1,4 @@
-import type { FlagStore } from '../../src/shared/platform/FlagStore';
+import type { FlagStore } from '../../src/shared/platform/stores';
 import type { DeviceState } from './DeviceState';
 
 export function createFakeFlagStore(state: DeviceState): FlagStore {

@@ -1,4 +1,4 @@
-import type { Keychain } from '../../src/shared/platform/Keychain';
+import type { Keychain } from '../../src/shared/platform/stores';
 import type { DeviceState } from './DeviceState';
 
 export function createFakeKeychain(state: DeviceState): Keychain {

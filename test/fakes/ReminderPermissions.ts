@@ -1,7 +1,7 @@
 import type {
   ReminderPermissions,
   ReminderPermissionStatus,
-} from '../../src/shared/platform/ReminderPermissions';
+} from '../../src/shared/platform/permissions';
 import type { DeviceState, PermissionAnswer } from './DeviceState';
 
 export interface FakeReminderPermissions extends ReminderPermissions {

@@ -1,6 +1,6 @@
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 
-import type { Clock } from '../../src/shared/platform/Clock';
+import type { Clock } from '../../src/shared/platform/deviceSources';
 import type {
   ReminderAction,
   ReminderActionType,

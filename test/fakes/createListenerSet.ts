@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../../src/shared/platform/Unsubscribe';
+import type { Unsubscribe } from '../../src/shared/platform/deviceSources';
 
 interface ListenerSet<Payload, Result> {
   add: (listener: (payload: Payload) => Result) => Unsubscribe;

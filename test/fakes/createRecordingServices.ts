@@ -1,10 +1,10 @@
+import type { SystemSettings, SystemSettingsPage } from '../../src/shared/platform/permissions';
 import type {
   Haptics,
   LaunchScreen,
   Logger,
   ScreenPrivacy,
 } from '../../src/shared/platform/PlatformServices';
-import type { SystemSettings, SystemSettingsPage } from '../../src/shared/platform/SystemSettings';
 
 /** The services that return nothing to the app. Their fakes only record the calls. */
 export interface RecordingServices {

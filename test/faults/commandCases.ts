@@ -16,11 +16,13 @@ import {
   deleteDoseEventsBefore,
   restoreDoseEvent,
 } from '../../src/commands/doses/deleteDoseHistory';
-import { dismissTravelNotices } from '../../src/commands/doses/dismissTravelNotices';
-import { confirmClock, handleClockTick } from '../../src/commands/doses/handleClockTick';
-import { logDose } from '../../src/commands/doses/logDose';
-import { recordDoses, snoozeDoseUntil } from '../../src/commands/doses/recordDoses';
-import { refreshDoseEvents } from '../../src/commands/doses/refreshDoseEvents';
+import { logDose, recordDoses, snoozeDoseUntil } from '../../src/commands/doses/recordDoses';
+import {
+  confirmClock,
+  dismissTravelNotices,
+  handleClockTick,
+  refreshDoseEvents,
+} from '../../src/commands/doses/refreshDoseEvents';
 import { eraseAllData } from '../../src/commands/erase/eraseAllData';
 import { exportCsv } from '../../src/commands/export/exportCsv';
 import { saveMedicineList } from '../../src/commands/export/saveMedicineList';
@@ -30,9 +32,9 @@ import {
   pickImportFile,
   undoImport,
 } from '../../src/commands/import/importReadings';
-import { capBackoff } from '../../src/commands/lock/capBackoff';
 import { changeLockMode, enableLock } from '../../src/commands/lock/changeLockMode';
 import { changePassword } from '../../src/commands/lock/changePassword';
+import { capBackoff } from '../../src/commands/lock/saveLockState';
 import { unlockWithBiometrics, unlockWithPassword } from '../../src/commands/lock/unlockApp';
 import { addRefill, correctSupplyCount } from '../../src/commands/medicines/changeSupplyCount';
 import { deleteMedicine } from '../../src/commands/medicines/deleteMedicine';
@@ -62,7 +64,7 @@ import { handleNotificationAction } from '../../src/commands/reminders/handleNot
 import { requestNotificationPermission } from '../../src/commands/reminders/requestNotificationPermission';
 import { openSystemSettings } from '../../src/commands/settings/openSystemSettings';
 import { saveSettings } from '../../src/commands/settings/saveSettings';
-import { updateLockState } from '../../src/features/lock/lockStateRepository';
+import { updateLockState } from '../../src/features/lock/lockState';
 import { getMedicine } from '../../src/features/medicines/medicineRepository';
 import { buildMedicineDraft } from '../builders/buildMedicineDraft';
 import { buildReading, buildReadingReminder } from '../builders/buildReading';

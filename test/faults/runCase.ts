@@ -2,9 +2,9 @@ import omit from 'lodash/omit';
 import sortBy from 'lodash/sortBy';
 
 import { NEW_TEST_PASSWORD, TEST_PASSWORD } from '../../dev/scenarios/testPassword';
-import { getLockState } from '../../src/features/lock/lockStateRepository';
+import { getLockState } from '../../src/features/lock/lockState';
 import { isPasswordCorrect } from '../../src/features/lock/passwordRecord';
-import { FLAG_NAMES } from '../../src/shared/platform/FlagStore';
+import { FLAG_NAMES } from '../../src/shared/platform/stores';
 import { readAllData } from '../support/backup';
 import { listDelivered } from '../support/notifications';
 import type { TestApp } from '../support/TestApp';

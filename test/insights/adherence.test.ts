@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 
-import { logDose } from '../../src/commands/doses/logDose';
+import { logDose } from '../../src/commands/doses/recordDoses';
 import { getAdherencePercent, sumDoseCounts } from '../../src/features/insights/adherence';
 import { readPeriodAdherence } from '../../src/features/insights/periodAdherence';
 import { getRangeEndingOn } from '../../src/shared/time/localDate';

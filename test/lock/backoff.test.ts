@@ -2,7 +2,7 @@ import { NEW_TEST_PASSWORD, TEST_PASSWORD } from '../../dev/scenarios/testPasswo
 import { changeLockMode } from '../../src/commands/lock/changeLockMode';
 import { changePassword } from '../../src/commands/lock/changePassword';
 import { unlockWithBiometrics, unlockWithPassword } from '../../src/commands/lock/unlockApp';
-import { getLockState } from '../../src/features/lock/lockStateRepository';
+import { getLockState } from '../../src/features/lock/lockState';
 import { advanceClock, failAttempt, startLockedApp } from '../support/lock';
 
 const PROMPT = { title: 'Unlock', cancelLabel: 'Cancel' };

@@ -1,6 +1,6 @@
 import { eraseAllData } from '../../src/commands/erase/eraseAllData';
 import { saveSettings } from '../../src/commands/settings/saveSettings';
-import { FLAG_NAMES } from '../../src/shared/platform/FlagStore';
+import { FLAG_NAMES } from '../../src/shared/platform/stores';
 import { addMedicine, describeToday } from '../support/doses';
 import { startLockedApp } from '../support/lock';
 import { listPendingTimes } from '../support/notifications';

@@ -4,7 +4,7 @@ import { NEW_TEST_PASSWORD, TEST_PASSWORD } from '../../dev/scenarios/testPasswo
 import { changeLockMode, enableLock } from '../../src/commands/lock/changeLockMode';
 import { changePassword } from '../../src/commands/lock/changePassword';
 import { unlockWithPassword } from '../../src/commands/lock/unlockApp';
-import { getLockState } from '../../src/features/lock/lockStateRepository';
+import { getLockState } from '../../src/features/lock/lockState';
 import { createFakeDatabaseDriver } from '../fakes/DatabaseDriver';
 import { startLockedApp } from '../support/lock';
 import { TestApp } from '../support/TestApp';

@@ -1,5 +1,4 @@
-import { logDose } from '../../src/commands/doses/logDose';
-import { recordDoses } from '../../src/commands/doses/recordDoses';
+import { logDose, recordDoses } from '../../src/commands/doses/recordDoses';
 import { addMedicine, describeHistory, getDose } from '../support/doses';
 import { TestApp } from '../support/TestApp';
 

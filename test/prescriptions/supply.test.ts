@@ -1,6 +1,5 @@
 import { deleteDoseEvent } from '../../src/commands/doses/deleteDoseHistory';
-import { logDose } from '../../src/commands/doses/logDose';
-import { recordDoses } from '../../src/commands/doses/recordDoses';
+import { logDose, recordDoses } from '../../src/commands/doses/recordDoses';
 import { addRefill, correctSupplyCount } from '../../src/commands/medicines/changeSupplyCount';
 import { listSupplyForecasts } from '../../src/features/doses/supply/supplyForecast';
 import { findSupply } from '../../src/features/medicines/supply/supplyRepository';

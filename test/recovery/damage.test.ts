@@ -5,7 +5,7 @@ import { restoreBackup } from '../../src/commands/backup/restoreBackup';
 import { eraseAllData } from '../../src/commands/erase/eraseAllData';
 import { unlockWithPassword } from '../../src/commands/lock/unlockApp';
 import { saveProfile } from '../../src/commands/profile/saveProfile';
-import { getLockState } from '../../src/features/lock/lockStateRepository';
+import { getLockState } from '../../src/features/lock/lockState';
 import { findProfile } from '../../src/features/profile/profileRepository';
 import { decryptFile, readAllData, readFormat1File } from '../support/backup';
 import { damageDatabase, readDatabaseFile, writeDatabaseFile } from '../support/databaseFile';

@@ -4,9 +4,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { FormatterContext } from '../../src/shared/i18n/FormatterContext';
-import { getI18n } from '../../src/shared/i18n/localization';
-import { ServicesContext } from '../../src/shared/platform/ServicesContext';
+import { FormatterContext, getI18n } from '../../src/shared/i18n/localization';
+import { ServicesContext } from '../../src/shared/platform/PlatformServices';
 import { SheetUnderlay } from '../../src/shared/ui/sheets/SheetUnderlay';
 import { buildLocalization } from '../builders/buildLocalization';
 import { createFakeServices } from '../fakes/createFakeServices';

@@ -8,7 +8,7 @@ import { mockAndroidBackButton } from '../../../test/support/mockAndroidBackButt
 import { TestApp } from '../../../test/support/TestApp';
 import { saveLockState } from '../../commands/lock/saveLockState';
 import { confirmAuthentication } from '../../features/lock/authenticationSlice';
-import { ServicesContext } from '../../shared/platform/ServicesContext';
+import { ServicesContext } from '../../shared/platform/PlatformServices';
 import { Button } from '../../shared/ui/buttons/Button';
 import { TextField } from '../../shared/ui/fields/TextField';
 import { DateTimePickerModal } from '../../shared/ui/pickers/DateTimePickerModal';

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { useAuthentication } from '../../features/lock/authenticationSlice';
-import { useLockMode } from '../../features/lock/useLockMode';
+import { useLockMode } from '../../features/lock/lockState';
 import { LockScreen } from '../../screens/lock/LockScreen';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { ContentHiddenContext } from '../../shared/ui/layout/ContentHiddenContext';

@@ -1,7 +1,7 @@
 import { type ReactNode, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
-import { useServices } from '../../shared/platform/ServicesContext';
+import { useServices } from '../../shared/platform/PlatformServices';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { GradientFill } from '../../shared/ui/graphics/GradientFill';
 import { LogoMark } from '../../shared/ui/icons/LogoMark';

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
-import { useProfile } from '../../features/profile/useProfile';
+import { useProfile } from '../../features/profile/profileRepository';
 import { BackupAndExportScreen } from '../../screens/backup/BackupAndExportScreen';
 import { CreateBackupScreen } from '../../screens/backup/CreateBackupScreen';
 import { RestoreBackupScreen } from '../../screens/backup/RestoreBackupScreen';

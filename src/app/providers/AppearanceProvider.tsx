@@ -2,9 +2,8 @@ import { type ReactNode, useSyncExternalStore } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import type { Settings } from '../../features/settings/settings';
-import { FormatterContext } from '../../shared/i18n/FormatterContext';
-import { getI18n, getLocalization } from '../../shared/i18n/localization';
-import { useServices } from '../../shared/platform/ServicesContext';
+import { FormatterContext, getI18n, getLocalization } from '../../shared/i18n/localization';
+import { useServices } from '../../shared/platform/PlatformServices';
 import { ThemeProvider } from '../../shared/theme/ThemeProvider';
 
 interface AppearanceProviderProps extends Pick<Settings, 'language' | 'theme'> {

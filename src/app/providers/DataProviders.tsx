@@ -4,7 +4,7 @@ import { Provider as StoreProvider } from 'react-redux';
 
 import type { CommandContext } from '../../commands/CommandContext';
 import { CommandReactContext } from '../../commands/useCommand';
-import { DatabaseContext } from '../../shared/database/DatabaseContext';
+import { DatabaseContext } from '../../shared/database/useDatabaseQuery';
 
 interface DataProvidersProps {
   context: CommandContext;

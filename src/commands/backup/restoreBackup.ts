@@ -7,7 +7,7 @@ import { listDoseEvents } from '../../features/doses/doseEventRepository';
 import { getFirstChangeableDate } from '../../features/doses/doseStatus';
 import { advanceRestoredEvents } from '../../features/doses/scheduling/doseRefresh';
 import { resetRestoredSupplies } from '../../features/doses/supply/supplyCounts';
-import { getLockState, updateLockState } from '../../features/lock/lockStateRepository';
+import { getLockState, updateLockState } from '../../features/lock/lockState';
 import type { DraftPhoto } from '../../features/profile/profileDraft';
 import { findProfile } from '../../features/profile/profileRepository';
 import { getSettings, updateSettings } from '../../features/settings/settingsRepository';

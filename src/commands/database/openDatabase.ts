@@ -1,6 +1,6 @@
 import noop from 'lodash/noop';
 
-import { getLockState } from '../../features/lock/lockStateRepository';
+import { getLockState } from '../../features/lock/lockState';
 import { findProfile } from '../../features/profile/profileRepository';
 import { getSettings } from '../../features/settings/settingsRepository';
 import type { ProgressListener } from '../../shared/async/progress';

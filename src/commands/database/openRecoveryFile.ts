@@ -1,6 +1,6 @@
 import difference from 'lodash/difference';
 
-import { getLockState, updateLockState } from '../../features/lock/lockStateRepository';
+import { getLockState, updateLockState } from '../../features/lock/lockState';
 import { updateSettings } from '../../features/settings/settingsRepository';
 import { createSchema } from '../../shared/database/migrations/migrateDatabase';
 import { runInSchemaTransaction } from '../../shared/database/runInTransaction';

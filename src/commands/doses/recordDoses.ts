@@ -3,6 +3,8 @@ import pick from 'lodash/pick';
 import { findDoseEvent, updateDoseEvent } from '../../features/doses/doseEventRepository';
 import { getSnoozeInstant } from '../../features/doses/recording/doseDetails';
 import {
+  insertLoggedDose,
+  type LoggedDose,
   RECORD_FIELDS,
   type ResolutionChange,
   setDoseResolution,
@@ -42,4 +44,11 @@ export function snoozeDoseUntil(
   return runScheduleWrite(context, (database, time) =>
     updateDoseEvent(database, { id: doseEventId, snoozedUntil: getSnoozeInstant(localTime, time) }),
   );
+}
+
+/** Records a dose outside the schedule. Returns the changes with which `recordDoses` undoes it. */
+export function logDose(context: CommandContext, dose: LoggedDose): Promise<DoseChange[]> {
+  return runScheduleWrite(context, (database, time) => [
+    { doseEventId: insertLoggedDose(database, dose, time), resolution: null },
+  ]);
 }

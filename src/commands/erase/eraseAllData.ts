@@ -1,10 +1,10 @@
 import noop from 'lodash/noop';
 
 import { clearHighlight } from '../../features/doses/highlightSlice';
-import { getLockState, updateLockState } from '../../features/lock/lockStateRepository';
+import { getLockState, updateLockState } from '../../features/lock/lockState';
 import { migrateDatabase } from '../../shared/database/migrations/migrateDatabase';
 import { invalidateAllScopes } from '../../shared/database/queryCache';
-import { FLAG_NAMES } from '../../shared/platform/FlagStore';
+import { FLAG_NAMES } from '../../shared/platform/stores';
 import { readCurrentTime } from '../../shared/time/currentTime';
 import type { CommandContext } from '../CommandContext';
 import { setDatabaseStatus } from '../database/databaseStatusSlice';

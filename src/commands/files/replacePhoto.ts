@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import type { DraftPhoto } from '../../features/profile/profileDraft';
-import type { FileStore } from '../../shared/platform/FileStore';
+import type { FileStore } from '../../shared/platform/stores';
 import type { CommandContext } from '../CommandContext';
 import { deleteUnusedFiles } from './deleteUnusedFiles';
 

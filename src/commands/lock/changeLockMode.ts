@@ -1,6 +1,10 @@
 import { confirmAuthentication } from '../../features/lock/authenticationSlice';
-import type { LockMode, LockResult } from '../../features/lock/lockState';
-import { getLockState, updateLockState } from '../../features/lock/lockStateRepository';
+import {
+  getLockState,
+  type LockMode,
+  type LockResult,
+  updateLockState,
+} from '../../features/lock/lockState';
 import { createPasswordRecord, storePasswordRecord } from '../../features/lock/passwordRecord';
 import { readLocalization, updateSettings } from '../../features/settings/settingsRepository';
 import type { CommandContext } from '../CommandContext';

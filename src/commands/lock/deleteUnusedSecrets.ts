@@ -1,4 +1,4 @@
-import { getLockState } from '../../features/lock/lockStateRepository';
+import { getLockState } from '../../features/lock/lockState';
 import type { CommandContext } from '../CommandContext';
 import { runBestEffort } from '../runBestEffort';
 

@@ -1,5 +1,5 @@
 import { invalidateScope } from '../../shared/database/queryCache';
-import type { ReminderPermissionStatus } from '../../shared/platform/ReminderPermissions';
+import type { ReminderPermissionStatus } from '../../shared/platform/permissions';
 import type { CommandContext } from '../CommandContext';
 import { runBestEffort } from '../runBestEffort';
 import { syncNotifications } from './syncNotifications';

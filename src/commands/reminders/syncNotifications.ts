@@ -13,8 +13,8 @@ import { updateReminderStatus } from '../../features/reminders/reminderStatusSli
 import { readScheduleSnapshot } from '../../features/reminders/scheduleSnapshot';
 import { invalidateScope } from '../../shared/database/queryCache';
 import { runInTransaction } from '../../shared/database/runInTransaction';
+import type { ReminderPermissionStatus } from '../../shared/platform/permissions';
 import type { PlatformServices } from '../../shared/platform/PlatformServices';
-import type { ReminderPermissionStatus } from '../../shared/platform/ReminderPermissions';
 import { MAX_PENDING_COUNT } from '../../shared/platform/ReminderScheduler';
 import { readCurrentTime } from '../../shared/time/currentTime';
 import type { CommandContext } from '../CommandContext';

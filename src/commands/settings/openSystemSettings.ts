@@ -1,4 +1,4 @@
-import type { SystemSettingsPage } from '../../shared/platform/SystemSettings';
+import type { SystemSettingsPage } from '../../shared/platform/permissions';
 import type { CommandContext } from '../CommandContext';
 
 export function openSystemSettings(

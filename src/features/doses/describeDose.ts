@@ -1,12 +1,12 @@
 import compact from 'lodash/compact';
 
 import type { Localization } from '../../shared/i18n/localization';
-import { joinNumbersToUnits, preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
-import { formatMedicineName } from '../../shared/text/formatMedicineName';
+import { joinNumbersToUnits, preventLineBreaks } from '../../shared/text/invisibleCharacters';
 import { MINUTE_MS } from '../../shared/time/durations';
 import type { LocalDate } from '../../shared/time/localDate';
 import type { LocalDateTime } from '../../shared/time/timeZone';
 import { formatDose } from '../medicines/formatDose';
+import { formatMedicineName } from '../medicines/medicineNames';
 import type { DoseEvent } from './doseEvent';
 import type { DoseGap } from './doseGap';
 import type { ChangedDose, DoseListItem } from './doseListItems';

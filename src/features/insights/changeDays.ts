@@ -3,11 +3,11 @@ import groupBy from 'lodash/groupBy';
 
 import { useDatabaseQuery } from '../../shared/database/useDatabaseQuery';
 import type { Localization } from '../../shared/i18n/localization';
-import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
 import type { Database } from '../../shared/platform/DatabaseDriver';
-import { formatMedicineName } from '../../shared/text/formatMedicineName';
+import { preventLineBreaks } from '../../shared/text/invisibleCharacters';
 import { addDays, type DateRange, type LocalDate } from '../../shared/time/localDate';
 import { formatDose, formatDoseRange } from '../medicines/formatDose';
+import { formatMedicineName } from '../medicines/medicineNames';
 import {
   describeRegimenChange,
   formatTransition,

@@ -1,5 +1,5 @@
 import type { Localization } from '../../shared/i18n/localization';
-import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
+import { preventLineBreaks } from '../../shared/text/invisibleCharacters';
 import {
   type DateRange,
   getRangeEndingOn,

@@ -1,7 +1,7 @@
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../shared/time/currentTime';
 import { MINUTE_MS, SECOND_MS } from '../../shared/time/durations';
-import { getLockState, updateLockState } from './lockStateRepository';
+import { getLockState, updateLockState } from './lockState';
 
 const ATTEMPTS_PER_BLOCK = 5;
 const FIRST_BLOCK_MS = 30 * SECOND_MS;

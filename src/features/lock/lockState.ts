@@ -1,3 +1,7 @@
+import { selectRow, SINGLE_ROW_ID, updateRow } from '../../shared/database/rows';
+import { useDatabaseValue } from '../../shared/database/useDatabaseQuery';
+import type { Database } from '../../shared/platform/DatabaseDriver';
+
 /** `biometric` accepts the password too. */
 export type LockMode = 'off' | 'password' | 'biometric';
 
@@ -19,3 +23,22 @@ type LockFailure =
   | 'biometricsFailed';
 
 export type LockResult = 'success' | LockFailure;
+
+export function getLockState(database: Database): LockState {
+  return selectRow(
+    database,
+    'SELECT lockMode, failedAttempts, lockedUntil, eraseStartedAt FROM lock_state',
+  );
+}
+
+export function updateLockState(database: Database, changes: Partial<LockState>): void {
+  updateRow(database, 'lock_state', { id: SINGLE_ROW_ID, ...changes });
+}
+
+export function useLockState(): LockState {
+  return useDatabaseValue(['lock'], getLockState);
+}
+
+export function useLockMode(): LockMode {
+  return useLockState().lockMode;
+}

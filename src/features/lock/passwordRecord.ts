@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 
 import { createPbkdf2Parameters, deriveKeyBytes } from '../../shared/crypto/pbkdf2';
 import type { CryptoProvider } from '../../shared/platform/CryptoProvider';
-import type { Keychain } from '../../shared/platform/Keychain';
+import type { Keychain } from '../../shared/platform/stores';
 import { listInvalidPasswordFields, PASSWORD_LENGTH } from './passwordSchema';
 
 /** Kept in the keychain as JSON. `salt` and `hash` are byte values. */

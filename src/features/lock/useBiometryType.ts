@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { BiometryType } from '../../shared/platform/Biometrics';
-import { useServices } from '../../shared/platform/ServicesContext';
+import { useServices } from '../../shared/platform/PlatformServices';
 
 /** `undefined` until the device has answered; `null` if biometrics are unavailable. */
 export function useBiometryType(): BiometryType | null | undefined {

@@ -6,8 +6,7 @@ import {
   FORM_DRAWINGS,
   type PillShape,
 } from '../../shared/theme/drawings';
-import type { ShapeColor } from '../../shared/theme/shapeColors';
-import type { ShapeName } from '../../shared/theme/shapeNames';
+import type { ShapeColor, ShapeName } from '../../shared/theme/shapes';
 import type { LocalDate } from '../../shared/time/localDate';
 import type { RegimenDraft, RegimenHistory, RegimenVersion } from './regimen/regimen';
 import { findPauseOnDate } from './regimen/regimenHistory';

@@ -1,6 +1,8 @@
 import deburr from 'lodash/deburr';
 import sortBy from 'lodash/sortBy';
 
+import { isolateDirection } from '../../shared/text/invisibleCharacters';
+
 // Decomposing first lets deburr remove the accents of letters outside the Latin script too.
 function normalizeName(name: string): string {
   return deburr(name.toLowerCase().normalize('NFKD')).replace(/\s+/g, '');
@@ -19,4 +21,16 @@ export function isSameName(firstName: string, secondName: string): boolean {
 /** Unlike SQLite's NOCASE, which folds only ASCII, it sorts "É" with "e". */
 export function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
   return sortBy(items, item => normalizeName(item.name));
+}
+
+export interface NameWithStrength {
+  name: string;
+  /** Empty if the medicine has none. */
+  strength: string;
+}
+
+/** "Metformin 500 mg", for plain text such as a notification or an accessibility label. */
+export function formatMedicineName({ name, strength }: NameWithStrength): string {
+  const isolatedName = isolateDirection(name);
+  return strength === '' ? isolatedName : `${isolatedName} ${isolateDirection(strength)}`;
 }

@@ -1,9 +1,8 @@
 import Joi from 'joi';
 
-import { hasVisibleText } from '../../shared/text/hasVisibleText';
+import { hasVisibleText } from '../../shared/text/invisibleCharacters';
 import { DRAWING_COLORS, PILL_SHAPES } from '../../shared/theme/drawings';
-import { SHAPE_COLORS } from '../../shared/theme/shapeColors';
-import { SHAPE_NAMES } from '../../shared/theme/shapeNames';
+import { SHAPE_COLORS, SHAPE_NAMES } from '../../shared/theme/shapes';
 import { MINUTES_PER_HOUR } from '../../shared/time/durations';
 import { WEEKDAYS } from '../../shared/time/localDate';
 import { localDateSchema, localTimeSchema } from '../../shared/time/timeSchemas';

@@ -1,7 +1,7 @@
 import Joi from 'joi';
 
-import type { FileStore } from '../../shared/platform/FileStore';
-import { hasVisibleText } from '../../shared/text/hasVisibleText';
+import type { FileStore } from '../../shared/platform/stores';
+import { hasVisibleText } from '../../shared/text/invisibleCharacters';
 import type { Profile } from './profileRepository';
 
 export const MAX_PROFILE_NAME_LENGTH = 60;

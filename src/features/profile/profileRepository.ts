@@ -1,4 +1,5 @@
 import { insertRow } from '../../shared/database/rows';
+import { useDatabaseValue } from '../../shared/database/useDatabaseQuery';
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { LocalDate } from '../../shared/time/localDate';
 
@@ -20,4 +21,9 @@ export function findProfile(database: Database): Profile | null {
 export function replaceProfile(database: Database, profile: Profile): void {
   database.execute('DELETE FROM profile');
   insertRow(database, 'profile', profile);
+}
+
+/** Returns `null` until the first launch is complete. */
+export function useProfile(): Profile | null {
+  return useDatabaseValue(['profile'], findProfile);
 }

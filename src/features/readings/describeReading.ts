@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 
 import type { Localization } from '../../shared/i18n/localization';
-import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
+import { preventLineBreaks } from '../../shared/text/invisibleCharacters';
 import {
   formatChange,
   formatFieldNumber,

@@ -4,8 +4,8 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-import { useDatabase } from '../../shared/database/DatabaseContext';
 import type { ScopedQueryKey } from '../../shared/database/queryCache';
+import { useDatabase } from '../../shared/database/useDatabaseQuery';
 import type { Database, SqlValue } from '../../shared/platform/DatabaseDriver';
 import type { ListedReading, Reading } from './reading';
 import { NEWEST_FIRST_SQL, SELECT_LISTED_READINGS_SQL } from './readingRepository';

@@ -2,13 +2,13 @@ import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 
 import { memoizeText } from '../../shared/i18n/memoizeText';
-import { formatMedicineName } from '../../shared/text/formatMedicineName';
-import { isolateDirection } from '../../shared/text/isolateDirection';
+import { isolateDirection } from '../../shared/text/invisibleCharacters';
 import { type LocalDateTime, toLocalDateTime } from '../../shared/time/timeZone';
 import { describeChangedDose, formatDoseGap } from '../doses/describeDose';
 import { findTooCloseGap } from '../doses/doseGap';
 import { findChangedDose } from '../doses/doseListItems';
 import { formatDose } from '../medicines/formatDose';
+import { formatMedicineName } from '../medicines/medicineNames';
 import { formatDateAndTime, formatReadingTitle } from './notificationContent';
 import type { PlanInput } from './planInput';
 import type { NotificationContent } from './plannedNotification';

@@ -1,4 +1,4 @@
-import type { ReminderPermissionStatus } from '../../shared/platform/ReminderPermissions';
+import type { ReminderPermissionStatus } from '../../shared/platform/permissions';
 import type { ReminderStatus } from './reminderStatusSlice';
 
 /** `degraded` notifications are allowed, but may arrive late or be incomplete. */

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
 import { useSelector } from 'react-redux';
 
-import type { ReminderPermissionStatus } from '../../shared/platform/ReminderPermissions';
+import type { ReminderPermissionStatus } from '../../shared/platform/permissions';
 
 /** The outcome of the last notification sync. */
 export interface ReminderStatus {

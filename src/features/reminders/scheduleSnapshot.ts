@@ -3,7 +3,7 @@ import keyBy from 'lodash/keyBy';
 import { findFirst } from '../../shared/collections/iterables';
 import { getLocalization, type Localization } from '../../shared/i18n/localization';
 import type { Database } from '../../shared/platform/DatabaseDriver';
-import type { DeviceLocale } from '../../shared/platform/DeviceLocale';
+import type { DeviceLocale } from '../../shared/platform/deviceSources';
 import type { CurrentTime } from '../../shared/time/currentTime';
 import { addDays, type LocalDate, WEEKDAYS } from '../../shared/time/localDate';
 import { toInstant } from '../../shared/time/timeZone';

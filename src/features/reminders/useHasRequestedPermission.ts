@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import type { ScopedQueryKey } from '../../shared/database/queryCache';
-import { useServices } from '../../shared/platform/ServicesContext';
+import { useServices } from '../../shared/platform/PlatformServices';
 
 const QUERY_KEY: ScopedQueryKey = ['settings', 'hasRequestedNotificationPermission'];
 

@@ -1,5 +1,5 @@
 import type { Language } from '../../shared/i18n/languages';
-import type { ThemePreference } from '../../shared/platform/AppearanceSource';
+import type { ThemePreference } from '../../shared/platform/deviceSources';
 import { type UnitSettings } from './units';
 
 export const THEME_PREFERENCES: readonly ThemePreference[] = ['system', 'light', 'dark'];

@@ -4,7 +4,7 @@ import { selectRow, SINGLE_ROW_ID, updateRow } from '../../shared/database/rows'
 import { useDatabaseValue } from '../../shared/database/useDatabaseQuery';
 import { getLocalization, type Localization } from '../../shared/i18n/localization';
 import type { Database } from '../../shared/platform/DatabaseDriver';
-import { type DeviceLocale } from '../../shared/platform/DeviceLocale';
+import { type DeviceLocale } from '../../shared/platform/deviceSources';
 import { type LocalDate } from '../../shared/time/localDate';
 import { toLocalDateTime } from '../../shared/time/timeZone';
 import { useTimeZone } from '../../shared/time/useClock';

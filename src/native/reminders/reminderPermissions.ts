@@ -1,7 +1,7 @@
 import notifee, { AndroidNotificationSetting, AuthorizationStatus } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
-import type { ReminderPermissions } from '../../shared/platform/ReminderPermissions';
+import type { ReminderPermissions } from '../../shared/platform/permissions';
 import { CHANNEL_IDS } from './notificationContent';
 
 interface SchedulingPermissions {

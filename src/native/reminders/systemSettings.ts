@@ -1,7 +1,7 @@
 import notifee from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 
-import type { SystemSettings, SystemSettingsPage } from '../../shared/platform/SystemSettings';
+import type { SystemSettings, SystemSettingsPage } from '../../shared/platform/permissions';
 import { findBlockedChannelId } from './reminderPermissions';
 
 async function openAndroidPage(page: SystemSettingsPage): Promise<void> {

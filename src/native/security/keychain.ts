@@ -6,7 +6,7 @@ import {
   STORAGE_TYPE,
 } from 'react-native-keychain';
 
-import type { Keychain } from '../../shared/platform/Keychain';
+import type { Keychain } from '../../shared/platform/stores';
 import { logger } from '../logger';
 
 const PRIMARY_SERVICE = 'app.doselight.password';

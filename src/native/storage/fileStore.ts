@@ -10,8 +10,8 @@ import {
   writeFile,
 } from 'react-native-fs';
 
-import type { FileStore } from '../../shared/platform/FileStore';
-import { createDataDirectory, DATA_DIRECTORY_PATH } from './dataDirectory';
+import type { FileStore } from '../../shared/platform/stores';
+import { createDataDirectory, DATA_DIRECTORY_PATH } from './directories';
 
 const PHOTO_DIRECTORY_PATH = `${DATA_DIRECTORY_PATH}/photos`;
 

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { FlagStore } from '../../shared/platform/FlagStore';
+import type { FlagStore } from '../../shared/platform/stores';
 
 // The default storage is excluded from iCloud backups, so no flag reaches a restored phone.
 export const flagStore: FlagStore = {

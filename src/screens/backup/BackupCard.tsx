@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLastBackupDate } from '../../features/settings/settingsRepository';
-import { useFormatter } from '../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../shared/i18n/localization';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { useToday } from '../../shared/time/useClock';
 import { Button } from '../../shared/ui/buttons/Button';

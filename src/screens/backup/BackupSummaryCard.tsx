@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Backup } from '../../features/backup/parsePayload';
 import { toJpegDataUri } from '../../features/profile/profileDraft';
-import { useFormatter } from '../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../shared/i18n/localization';
 import { sizes } from '../../shared/theme/tokens';
 import { toLocalDateTime } from '../../shared/time/timeZone';
 import { useTimeZone, useToday } from '../../shared/time/useClock';

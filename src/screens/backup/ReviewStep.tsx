@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { restoreBackup } from '../../commands/backup/restoreBackup';
 import { useCommand, useCommandContext } from '../../commands/useCommand';
 import type { Backup } from '../../features/backup/parsePayload';
-import { useProfile } from '../../features/profile/useProfile';
+import { useProfile } from '../../features/profile/profileRepository';
 import { readLocalization } from '../../features/settings/settingsRepository';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { Button } from '../../shared/ui/buttons/Button';

@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import type { ListedReading } from '../../features/readings/reading';
 import type { ReadingPage } from '../../features/readings/readingPages';
 import { formatDateDetail } from '../../shared/i18n/formatDateDetail';
-import { useFormatter } from '../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../shared/i18n/localization';
 import { useToday } from '../../shared/time/useClock';
 import { GroupHeader } from '../../shared/ui/cards/GroupHeader';
 import { GroupRow } from '../../shared/ui/cards/GroupRow';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { deleteDoseEventsBefore } from '../../commands/doses/deleteDoseHistory';
 import { useCommand } from '../../commands/useCommand';
 import { useEventCountBefore } from '../../features/doses/history/doseDeletion';
-import { useFormatter } from '../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../shared/i18n/localization';
 import type { LocalDate } from '../../shared/time/localDate';
 import { useToday } from '../../shared/time/useClock';
 import { Notice } from '../../shared/ui/feedback/Notice';

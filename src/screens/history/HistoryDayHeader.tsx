@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { HistoryDayItem } from '../../features/doses/history/historyItems';
 import { formatDateDetail } from '../../shared/i18n/formatDateDetail';
-import { useFormatter } from '../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { useToday } from '../../shared/time/useClock';
 import type { Action } from '../../shared/ui/buttons/Action';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatMedicineNames } from '../../features/doses/describeDose';
 import type { HistoryDoseItem } from '../../features/doses/history/historyItems';
-import { useFormatter } from '../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../shared/i18n/localization';
 import { GroupRow } from '../../shared/ui/cards/GroupRow';
 import { SwipeToDeleteRow } from '../../shared/ui/rows/SwipeToDeleteRow';
 import { DoseRow } from '../../widgets/doses/DoseRow';

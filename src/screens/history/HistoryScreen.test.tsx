@@ -19,7 +19,7 @@ import {
 import { listDoseRowLabels, renderHistory } from '../../../test/support/doseScreens';
 import { listPendingTimes } from '../../../test/support/notifications';
 import { startAppWithProfile } from '../../../test/support/renderApp';
-import { logDose } from '../../commands/doses/logDose';
+import { logDose } from '../../commands/doses/recordDoses';
 import { deleteMedicine } from '../../commands/medicines/deleteMedicine';
 import { findSupply } from '../../features/medicines/supply/supplyRepository';
 

@@ -5,9 +5,8 @@ import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { LockMode } from '../../features/lock/lockState';
+import { type LockMode, useLockMode } from '../../features/lock/lockState';
 import { useBiometryType } from '../../features/lock/useBiometryType';
-import { useLockMode } from '../../features/lock/useLockMode';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { Card } from '../../shared/ui/cards/Card';
 import type { ChoiceOption } from '../../shared/ui/choices/ChoiceProps';

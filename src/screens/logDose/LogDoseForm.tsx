@@ -7,10 +7,10 @@ import {
   type LogDoseValues,
 } from '../../features/doses/recording/logDoseForm';
 import { formatDoseRange, formatUnitName } from '../../features/medicines/formatDose';
+import { formatMedicineName } from '../../features/medicines/medicineNames';
 import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
 import { getDoseRange } from '../../features/medicines/schedule/doseRange';
 import { useLocalization } from '../../shared/i18n/localization';
-import { formatMedicineName } from '../../shared/text/formatMedicineName';
 import { useToday } from '../../shared/time/useClock';
 import { Button } from '../../shared/ui/buttons/Button';
 import { Card } from '../../shared/ui/cards/Card';

@@ -10,7 +10,7 @@ import {
   takeDoseOnTime,
 } from '../../../test/support/doses';
 import { renderApp, startAppWithProfile } from '../../../test/support/renderApp';
-import { logDose } from '../../commands/doses/logDose';
+import { logDose } from '../../commands/doses/recordDoses';
 
 let app;
 

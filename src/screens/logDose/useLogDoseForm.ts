@@ -1,8 +1,7 @@
 import { type FormikProps, useFormik } from 'formik';
 import { useState } from 'react';
 
-import { logDose } from '../../commands/doses/logDose';
-import { recordDoses } from '../../commands/doses/recordDoses';
+import { logDose, recordDoses } from '../../commands/doses/recordDoses';
 import { useCommand } from '../../commands/useCommand';
 import { findIntakeWarning } from '../../features/doses/recording/doseWarnings';
 import {
@@ -18,10 +17,10 @@ import {
 } from '../../features/doses/recording/logDoseForm';
 import { findLoggedDoseWarning } from '../../features/doses/recording/loggedDoseWarnings';
 import { formatDose } from '../../features/medicines/formatDose';
+import { formatMedicineName } from '../../features/medicines/medicineNames';
 import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
 import { useLocalization } from '../../shared/i18n/localization';
-import { useServices } from '../../shared/platform/ServicesContext';
-import { formatMedicineName } from '../../shared/text/formatMedicineName';
+import { useServices } from '../../shared/platform/PlatformServices';
 import { readCurrentTime } from '../../shared/time/currentTime';
 import { useCurrentMinuteMs, useTimeZone, useToday } from '../../shared/time/useClock';
 import {

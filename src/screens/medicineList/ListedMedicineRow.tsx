@@ -11,7 +11,7 @@ import {
 import { describeSchedule } from '../../features/medicines/schedule/describeSchedule';
 import { type Localization, useLocalization } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
-import { getImageAccessibilityProps } from '../../shared/ui/graphics/getImageAccessibilityProps';
+import { getImageAccessibilityProps } from '../../shared/ui/graphics/svgProps';
 import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import { Text } from '../../shared/ui/text/Text';
 import { MedicineName } from '../../widgets/medicines/MedicineName';

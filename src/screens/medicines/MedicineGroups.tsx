@@ -7,9 +7,9 @@ import {
   type MedicineStatus,
 } from '../../features/doses/medicineOverviews';
 import type { Medicine } from '../../features/medicines/medicine';
+import { formatMedicineName } from '../../features/medicines/medicineNames';
 import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
 import { useRootNavigation } from '../../shared/navigation/routes';
-import { formatMedicineName } from '../../shared/text/formatMedicineName';
 import { useToday } from '../../shared/time/useClock';
 import { GroupCard } from '../../shared/ui/cards/GroupCard';
 import { SwipeToDeleteRow } from '../../shared/ui/rows/SwipeToDeleteRow';

@@ -8,6 +8,7 @@ import { addRefill, correctSupplyCount } from '../../commands/medicines/changeSu
 import { useCommand } from '../../commands/useCommand';
 import type { SupplyOverview } from '../../features/doses/medicineOverviews';
 import type { Medicine } from '../../features/medicines/medicine';
+import { formatMedicineName } from '../../features/medicines/medicineNames';
 import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
 import {
   parseSupplyChange,
@@ -21,7 +22,6 @@ import {
   getRegimenSupplyUnit,
 } from '../../features/medicines/supply/supplyUnits';
 import { useLocalization } from '../../shared/i18n/localization';
-import { formatMedicineName } from '../../shared/text/formatMedicineName';
 import { useToday } from '../../shared/time/useClock';
 import { Button } from '../../shared/ui/buttons/Button';
 import { Card } from '../../shared/ui/cards/Card';

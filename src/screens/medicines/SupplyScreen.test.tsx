@@ -4,7 +4,7 @@ import { restoreFile, saveBackupFile } from '../../../test/support/backup';
 import { fillField, pressButton, pressControl } from '../../../test/support/controls';
 import { addMedicine } from '../../../test/support/doses';
 import { renderTab, startAppWithProfile } from '../../../test/support/renderApp';
-import { logDose } from '../../commands/doses/logDose';
+import { logDose } from '../../commands/doses/recordDoses';
 
 let app;
 let medicineId;

@@ -16,8 +16,8 @@ import {
 import { countRemovedDoses } from '../../features/doses/saving/describeSavePlan';
 import type { SavePlan } from '../../features/doses/saving/savePlan';
 import type { Medicine } from '../../features/medicines/medicine';
+import { formatMedicineName } from '../../features/medicines/medicineNames';
 import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
-import { formatMedicineName } from '../../shared/text/formatMedicineName';
 import { Button } from '../../shared/ui/buttons/Button';
 import { Card } from '../../shared/ui/cards/Card';
 import { Notice } from '../../shared/ui/feedback/Notice';

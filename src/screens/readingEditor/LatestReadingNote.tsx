@@ -4,7 +4,7 @@ import { formatReading } from '../../features/readings/formatReading';
 import { type ReadingKind } from '../../features/readings/kinds/readingKind';
 import type { Reading } from '../../features/readings/reading';
 import { useLocalization } from '../../shared/i18n/localization';
-import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
+import { preventLineBreaks } from '../../shared/text/invisibleCharacters';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { useToday } from '../../shared/time/useClock';
 import { Text } from '../../shared/ui/text/Text';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { readEditorData } from '../../features/readings/form/readEditorData';
 import { formatLabel } from '../../features/readings/kinds/label';
 import { MAX_NOTE_LENGTH } from '../../features/readings/reading';
-import { useDatabase } from '../../shared/database/DatabaseContext';
+import { useDatabase } from '../../shared/database/useDatabaseQuery';
 import { useLocalization } from '../../shared/i18n/localization';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { useToday } from '../../shared/time/useClock';

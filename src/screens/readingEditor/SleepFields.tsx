@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormatter } from '../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { getLaterDate } from '../../shared/time/localDate';
 import { useToday } from '../../shared/time/useClock';

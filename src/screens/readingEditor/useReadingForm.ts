@@ -29,9 +29,9 @@ import {
   type ValueColumn,
 } from '../../features/readings/reading';
 import { findNewSleepOverlap } from '../../features/readings/sleep';
-import { useDatabase } from '../../shared/database/DatabaseContext';
+import { useDatabase } from '../../shared/database/useDatabaseQuery';
 import { useLocalization } from '../../shared/i18n/localization';
-import { useServices } from '../../shared/platform/ServicesContext';
+import { useServices } from '../../shared/platform/PlatformServices';
 import { readCurrentTime } from '../../shared/time/currentTime';
 import { showToast } from '../../shared/ui/toasts/showToast';
 

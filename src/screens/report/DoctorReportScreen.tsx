@@ -8,7 +8,7 @@ import { useCommand } from '../../commands/useCommand';
 import { getDefaultPaperSize } from '../../features/export/document/paperSize';
 import { useLatestDate } from '../../features/insights/period';
 import type { PaperSize } from '../../shared/platform/PdfExporter';
-import { useServices } from '../../shared/platform/ServicesContext';
+import { useServices } from '../../shared/platform/PlatformServices';
 import { getRangeEndingOn } from '../../shared/time/localDate';
 import { Button } from '../../shared/ui/buttons/Button';
 import { Card } from '../../shared/ui/cards/Card';

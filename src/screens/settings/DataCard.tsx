@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLastBackupDate } from '../../features/settings/settingsRepository';
-import { useFormatter } from '../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../shared/i18n/localization';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { useToday } from '../../shared/time/useClock';
 import { Card } from '../../shared/ui/cards/Card';

@@ -7,7 +7,7 @@ import { useCommand } from '../../commands/useCommand';
 import { useSettings } from '../../features/settings/settingsRepository';
 import { LANGUAGES, NATIVE_LANGUAGE_NAMES } from '../../shared/i18n/languages';
 import { getLocalization } from '../../shared/i18n/localization';
-import { useServices } from '../../shared/platform/ServicesContext';
+import { useServices } from '../../shared/platform/PlatformServices';
 import { ChoiceRow } from './ChoiceRow';
 
 export function LanguageRow(): ReactNode {

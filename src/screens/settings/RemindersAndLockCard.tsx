@@ -4,7 +4,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLockMode } from '../../features/lock/useLockMode';
+import { useLockMode } from '../../features/lock/lockState';
 import { getReminderState } from '../../features/reminders/reminderState';
 import { useReminderStatus } from '../../features/reminders/reminderStatusSlice';
 import { useRootNavigation } from '../../shared/navigation/routes';

@@ -9,7 +9,7 @@ import { saveSettings } from '../../commands/settings/saveSettings';
 import { useCommand } from '../../commands/useCommand';
 import { THEME_PREFERENCES } from '../../features/settings/settings';
 import { useSettings } from '../../features/settings/settingsRepository';
-import type { ThemePreference } from '../../shared/platform/AppearanceSource';
+import type { ThemePreference } from '../../shared/platform/deviceSources';
 import type { IconComponent } from '../../shared/ui/icons/Icon';
 import { ChoiceRow } from './ChoiceRow';
 

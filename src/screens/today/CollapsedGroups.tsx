@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import type { DoseStatus } from '../../features/doses/doseEvent';
 import { type Localization, useLocalization } from '../../shared/i18n/localization';
+import { TONE_COLORS } from '../../shared/theme/colors';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
-import { TONE_COLORS } from '../../shared/theme/tones';
 import { useToday } from '../../shared/time/useClock';
 import { Touchable } from '../../shared/ui/buttons/Touchable';
 import { Icon } from '../../shared/ui/icons/Icon';

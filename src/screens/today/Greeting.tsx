@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { DoseProgress } from '../../features/doses/doseProgress';
-import { useProfile } from '../../features/profile/useProfile';
+import { useProfile } from '../../features/profile/profileRepository';
 import { useLocalization } from '../../shared/i18n/localization';
-import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
 import { useRootNavigation } from '../../shared/navigation/routes';
+import { preventLineBreaks } from '../../shared/text/invisibleCharacters';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { useToday } from '../../shared/time/useClock';
 import { IconButton } from '../../shared/ui/buttons/IconButton';

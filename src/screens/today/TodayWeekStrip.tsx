@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useDailyDoseCounts } from '../../features/insights/dayDoses';
-import { useFormatter } from '../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../shared/i18n/localization';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { getWeekRange } from '../../shared/time/localDate';

@@ -2,7 +2,7 @@ import uniqBy from 'lodash/uniqBy';
 import Plane from 'lucide-react-native/icons/plane';
 import type { ReactNode } from 'react';
 
-import { dismissTravelNotices } from '../../commands/doses/dismissTravelNotices';
+import { dismissTravelNotices } from '../../commands/doses/refreshDoseEvents';
 import { useCommand } from '../../commands/useCommand';
 import { formatDoseGap } from '../../features/doses/describeDose';
 import type { TravelNotice } from '../../features/doses/today/travelNotices';

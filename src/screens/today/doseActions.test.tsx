@@ -4,7 +4,7 @@ import { pressButton } from '../../../test/support/controls';
 import { addMedicine, describeToday, failDoseWrites } from '../../../test/support/doses';
 import { listDoseRowLabels } from '../../../test/support/doseScreens';
 import { renderApp, startAppWithProfile } from '../../../test/support/renderApp';
-import { logDose } from '../../commands/doses/logDose';
+import { logDose } from '../../commands/doses/recordDoses';
 
 let app;
 

@@ -4,7 +4,7 @@ import union from 'lodash/union';
 import xor from 'lodash/xor';
 import { useEffect, useState } from 'react';
 
-import { useServices } from '../../shared/platform/ServicesContext';
+import { useServices } from '../../shared/platform/PlatformServices';
 import { readCurrentTime } from '../../shared/time/currentTime';
 import { listOpenGroupKeys, type TodayGroup } from './todayGroups';
 

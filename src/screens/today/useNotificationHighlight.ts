@@ -7,7 +7,7 @@ import {
   type DoseHighlight,
   useDoseHighlight,
 } from '../../features/doses/highlightSlice';
-import { useServices } from '../../shared/platform/ServicesContext';
+import { useServices } from '../../shared/platform/PlatformServices';
 import { ContentHiddenContext } from '../../shared/ui/layout/ContentHiddenContext';
 import { closeTopSheet } from '../../shared/ui/sheets/sheetStack';
 

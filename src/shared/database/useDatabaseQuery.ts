@@ -1,9 +1,10 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { createContext } from 'react';
 
 import type { Database } from '../platform/DatabaseDriver';
-import { useServices } from '../platform/ServicesContext';
+import { useServices } from '../platform/PlatformServices';
+import { useRequiredContext } from '../react/useRequiredContext';
 import { type CurrentTime, readCurrentTime } from '../time/currentTime';
-import { useDatabase } from './DatabaseContext';
 import type { ScopedQueryKey } from './queryCache';
 
 /**
@@ -34,4 +35,10 @@ export function useDatabaseValue<Data>(
   const database = useDatabase();
   const queryFn = (): Data => readData(database);
   return useQuery({ queryKey, queryFn, initialData: queryFn }).data as Data;
+}
+
+export const DatabaseContext = createContext<Database | null>(null);
+
+export function useDatabase(): Database {
+  return useRequiredContext(DatabaseContext, 'DatabaseContext');
 }

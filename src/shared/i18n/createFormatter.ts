@@ -13,8 +13,7 @@ import {
   WEEKDAYS,
 } from '../time/localDate';
 import type { LocalTime } from '../time/localTime';
-import { getDateLocale } from './dateLocales';
-import { getFirstWeekday } from './getFirstWeekday';
+import { getDateLocale, getFirstWeekday } from './dateLocales';
 import type { Language } from './languages';
 
 export interface FormatterLocale {

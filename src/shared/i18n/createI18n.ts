@@ -1,6 +1,6 @@
 import { createInstance, type i18n as I18n } from 'i18next';
 
-import { isolateDirection } from '../text/isolateDirection';
+import { isolateDirection } from '../text/invisibleCharacters';
 import { DEFAULT_LANGUAGE, type Language } from './languages';
 import { de } from './locales/de';
 import { en } from './locales/en';

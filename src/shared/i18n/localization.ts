@@ -1,12 +1,12 @@
 import type { i18n as I18n } from 'i18next';
 import memoize from 'lodash/memoize';
-import { useMemo } from 'react';
+import { createContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { DeviceLocale } from '../platform/DeviceLocale';
+import type { DeviceLocale } from '../platform/deviceSources';
+import { useRequiredContext } from '../react/useRequiredContext';
 import { createFormatter, type Formatter, type FormatterLocale } from './createFormatter';
 import { createI18n } from './createI18n';
-import { useFormatter } from './FormatterContext';
 import { DEFAULT_LANGUAGE, type Language, LANGUAGES } from './languages';
 
 /** What a function needs to produce text, inside or outside React. Keys of `t` name a namespace. */
@@ -42,4 +42,10 @@ export function useLocalization(): Localization {
   const { t } = useTranslation().i18n;
   const formatter = useFormatter();
   return useMemo(() => ({ t, formatter }), [t, formatter]);
+}
+
+export const FormatterContext = createContext<Formatter | null>(null);
+
+export function useFormatter(): Formatter {
+  return useRequiredContext(FormatterContext, 'FormatterContext');
 }

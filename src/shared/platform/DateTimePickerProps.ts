@@ -1,6 +1,6 @@
 import type { LocalDate } from '../time/localDate';
 import type { LocalTime } from '../time/localTime';
-import type { ColorScheme } from './AppearanceSource';
+import type { ColorScheme } from './deviceSources';
 
 /** The picker is a modal that is open while it is mounted. */
 export interface DateTimePickerProps {

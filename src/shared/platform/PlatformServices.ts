@@ -1,22 +1,17 @@
-import type { ComponentType } from 'react';
+import { type ComponentType, createContext } from 'react';
 
-import type { AppearanceSource } from './AppearanceSource';
-import type { AppStateSource } from './AppStateSource';
+import { useRequiredContext } from '../react/useRequiredContext';
 import type { Biometrics } from './Biometrics';
-import type { Clock } from './Clock';
 import type { CryptoProvider } from './CryptoProvider';
 import type { DatabaseDriver } from './DatabaseDriver';
 import type { DateTimePickerProps } from './DateTimePickerProps';
-import type { DeviceLocale } from './DeviceLocale';
+import type { AppearanceSource, AppStateSource, Clock, DeviceLocale } from './deviceSources';
 import type { FileDialogs } from './FileDialogs';
-import type { FileStore } from './FileStore';
-import type { FlagStore } from './FlagStore';
-import type { Keychain } from './Keychain';
 import type { PdfExporter } from './PdfExporter';
+import type { ReminderPermissions, SystemSettings } from './permissions';
 import type { PhotoPicker } from './PhotoPicker';
-import type { ReminderPermissions } from './ReminderPermissions';
 import type { ReminderScheduler } from './ReminderScheduler';
-import type { SystemSettings } from './SystemSettings';
+import type { FileStore, FlagStore, Keychain } from './stores';
 
 export interface Haptics {
   playLightImpact(): void;
@@ -61,4 +56,10 @@ export interface PlatformServices {
   reminderScheduler: ReminderScheduler;
   screenPrivacy: ScreenPrivacy;
   systemSettings: SystemSettings;
+}
+
+export const ServicesContext = createContext<PlatformServices | null>(null);
+
+export function useServices(): PlatformServices {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
 }

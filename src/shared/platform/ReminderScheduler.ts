@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './Unsubscribe';
+import type { Unsubscribe } from './deviceSources';
 
 /** iOS silently drops pending notifications beyond this count. */
 export const MAX_PENDING_COUNT = 64;

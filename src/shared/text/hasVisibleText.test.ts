@@ -1,4 +1,4 @@
-import { hasVisibleText } from './hasVisibleText';
+import { hasVisibleText } from './invisibleCharacters';
 
 it.each([
   ['an empty string', ''],

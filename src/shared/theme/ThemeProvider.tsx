@@ -1,6 +1,6 @@
 import { createContext, type ReactNode, useContext } from 'react';
 
-import type { ColorScheme } from '../platform/AppearanceSource';
+import type { ColorScheme } from '../platform/deviceSources';
 import { type Theme, themes } from './themes';
 
 const ThemeContext = createContext(themes.light);

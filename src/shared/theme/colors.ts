@@ -1,4 +1,4 @@
-import type { ShapeColor } from './shapeColors';
+import type { ShapeColor } from './shapes';
 
 export const lightColors = {
   background: '#F7F6FB',
@@ -102,4 +102,14 @@ export const shapePalette: Record<ShapeColor, string> = {
   blue: '#238EEB',
   indigo: '#6459F8',
   magenta: '#D848CE',
+};
+
+export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'danger';
+
+export const TONE_COLORS: Record<Tone, { foreground: ColorName; background: ColorName }> = {
+  neutral: { foreground: 'textSecondary', background: 'surfaceMuted' },
+  info: { foreground: 'accent', background: 'accentSubtle' },
+  success: { foreground: 'success', background: 'successSubtle' },
+  warning: { foreground: 'warning', background: 'warningSubtle' },
+  danger: { foreground: 'danger', background: 'dangerSubtle' },
 };

@@ -1,4 +1,4 @@
-import type { ColorScheme } from '../platform/AppearanceSource';
+import type { ColorScheme } from '../platform/deviceSources';
 import {
   type ColorName,
   darkColors,

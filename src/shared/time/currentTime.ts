@@ -1,4 +1,4 @@
-import type { Clock } from '../platform/Clock';
+import type { Clock } from '../platform/deviceSources';
 import type { LocalDate } from './localDate';
 import { toLocalDateTime } from './timeZone';
 

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import { useServices } from '../platform/ServicesContext';
+import { useServices } from '../platform/PlatformServices';
 import { type CurrentTime, readCurrentTime } from './currentTime';
 import { MINUTE_MS } from './durations';
 import type { LocalDate } from './localDate';

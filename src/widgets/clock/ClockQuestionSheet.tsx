@@ -1,11 +1,10 @@
 import compact from 'lodash/compact';
-import type { ReactNode } from 'react';
-import { useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { confirmClock } from '../../commands/doses/handleClockTick';
+import { confirmClock } from '../../commands/doses/refreshDoseEvents';
 import { openSystemSettings } from '../../commands/settings/openSystemSettings';
 import { useCommand } from '../../commands/useCommand';
 import {
@@ -13,7 +12,7 @@ import {
   useClockQuestion,
   useIsClockQuestionDismissed,
 } from '../../features/doses/clock/clockQuestion';
-import { useFormatter } from '../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { ConfirmSheet } from '../../shared/ui/sheets/ConfirmSheet';
 import { Text } from '../../shared/ui/text/Text';

@@ -12,7 +12,7 @@ import type { DoseListItem } from '../../features/doses/doseListItems';
 import type { DoseMarker } from '../../features/doses/doseMarker';
 import { formatDose } from '../../features/medicines/formatDose';
 import { useLocalization } from '../../shared/i18n/localization';
-import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
+import { preventLineBreaks } from '../../shared/text/invisibleCharacters';
 import { useToday } from '../../shared/time/useClock';
 import { ItemRow } from '../../shared/ui/rows/ItemRow';
 import { Text } from '../../shared/ui/text/Text';

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DoseStatus } from '../../features/doses/doseEvent';
-import type { Tone } from '../../shared/theme/tones';
+import type { Tone } from '../../shared/theme/colors';
 import { StatusChip } from '../../shared/ui/feedback/StatusChip';
 import type { IconComponent } from '../../shared/ui/icons/Icon';
 

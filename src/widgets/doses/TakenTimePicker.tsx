@@ -8,7 +8,7 @@ import {
   type TakenTimeDraft,
 } from '../../features/doses/recording/takenTime';
 import { useLocalization } from '../../shared/i18n/localization';
-import { useServices } from '../../shared/platform/ServicesContext';
+import { useServices } from '../../shared/platform/PlatformServices';
 import { addDays } from '../../shared/time/localDate';
 import { toInstant, toLocalDateTime } from '../../shared/time/timeZone';
 import { useTimeZone } from '../../shared/time/useClock';

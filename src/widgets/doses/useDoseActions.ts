@@ -2,8 +2,7 @@ import uniqBy from 'lodash/uniqBy';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { logDose } from '../../commands/doses/logDose';
-import { type DoseChange, recordDoses } from '../../commands/doses/recordDoses';
+import { type DoseChange, logDose, recordDoses } from '../../commands/doses/recordDoses';
 import { type CommandResult, useCommand } from '../../commands/useCommand';
 import { formatDayAndTime, formatMedicineNames } from '../../features/doses/describeDose';
 import type { DoseEvent } from '../../features/doses/doseEvent';
@@ -12,9 +11,9 @@ import { findIntakeWarning, findSkipWarning } from '../../features/doses/recordi
 import { findLoggedDoseWarning } from '../../features/doses/recording/loggedDoseWarnings';
 import { needsTakenTime } from '../../features/doses/recording/takenTime';
 import { formatDose } from '../../features/medicines/formatDose';
+import { formatMedicineName } from '../../features/medicines/medicineNames';
 import { useLocalization } from '../../shared/i18n/localization';
-import { useServices } from '../../shared/platform/ServicesContext';
-import { formatMedicineName } from '../../shared/text/formatMedicineName';
+import { useServices } from '../../shared/platform/PlatformServices';
 import { type CurrentTime, readCurrentTime } from '../../shared/time/currentTime';
 import { showToast } from '../../shared/ui/toasts/showToast';
 import { type DoseQuestionSheetProps, useDoseQuestions } from './DoseQuestionSheet';

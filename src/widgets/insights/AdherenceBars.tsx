@@ -4,9 +4,9 @@ import Svg, { G, Rect } from 'react-native-svg';
 
 import { createAdherenceGeometry } from '../../features/insights/charts/adherenceGeometry';
 import type { PeriodAdherence } from '../../features/insights/periodAdherence';
-import { useFormatter } from '../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../shared/i18n/localization';
 import { useTheme } from '../../shared/theme/ThemeProvider';
-import { getImageAccessibilityProps } from '../../shared/ui/graphics/getImageAccessibilityProps';
+import { getImageAccessibilityProps } from '../../shared/ui/graphics/svgProps';
 import { ChartLabels } from './ChartLabels';
 import { useChartFrame } from './useChartFrame';
 

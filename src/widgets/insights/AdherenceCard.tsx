@@ -10,7 +10,7 @@ import {
 } from '../../features/insights/adherence';
 import { hasWeeklyBars } from '../../features/insights/charts/adherenceGeometry';
 import type { PeriodAdherence } from '../../features/insights/periodAdherence';
-import { useFormatter } from '../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { Card } from '../../shared/ui/cards/Card';
 import { DividedList } from '../../shared/ui/cards/DividedList';

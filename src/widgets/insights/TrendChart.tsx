@@ -18,7 +18,7 @@ import type { Trend } from '../../features/insights/trend';
 import { formatLabel } from '../../features/readings/kinds/label';
 import { useLocalization } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
-import { getImageAccessibilityProps } from '../../shared/ui/graphics/getImageAccessibilityProps';
+import { getImageAccessibilityProps } from '../../shared/ui/graphics/svgProps';
 import { ChartLegend, ChartNote } from './ChartLegend';
 import { PointTooltip } from './PointTooltip';
 import { TrendCursor } from './TrendCursor';

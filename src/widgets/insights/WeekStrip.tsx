@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { useDailyDoseCounts } from '../../features/insights/dayDoses';
 import { useLatestDate } from '../../features/insights/period';
-import { useFormatter } from '../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { addDays, getEarlierDate, getWeekRange, type LocalDate } from '../../shared/time/localDate';
 import { IconButton } from '../../shared/ui/buttons/IconButton';

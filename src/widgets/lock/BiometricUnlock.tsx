@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 
 import { unlockWithBiometrics } from '../../commands/lock/unlockApp';
 import { useCommand } from '../../commands/useCommand';
+import { useLockMode } from '../../features/lock/lockState';
 import { useBiometryType } from '../../features/lock/useBiometryType';
-import { useLockMode } from '../../features/lock/useLockMode';
 import type { BiometricResult, BiometryType } from '../../shared/platform/Biometrics';
-import { useServices } from '../../shared/platform/ServicesContext';
+import { useServices } from '../../shared/platform/PlatformServices';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { Button } from '../../shared/ui/buttons/Button';
 import { Notice } from '../../shared/ui/feedback/Notice';

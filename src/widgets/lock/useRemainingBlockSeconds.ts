@@ -1,11 +1,11 @@
 import { useEffect, useSyncExternalStore } from 'react';
 
-import { capBackoff } from '../../commands/lock/capBackoff';
+import { capBackoff } from '../../commands/lock/saveLockState';
 import { useCommand } from '../../commands/useCommand';
 import { getBlockDurationMs } from '../../features/lock/backoff';
-import { useLockState } from '../../features/lock/useLockState';
-import { useServices } from '../../shared/platform/ServicesContext';
-import type { Unsubscribe } from '../../shared/platform/Unsubscribe';
+import { useLockState } from '../../features/lock/lockState';
+import type { Unsubscribe } from '../../shared/platform/deviceSources';
+import { useServices } from '../../shared/platform/PlatformServices';
 import { SECOND_MS } from '../../shared/time/durations';
 
 // Shorter than a second, so that timer drift never skips a displayed value.

@@ -1,8 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import { joinNumbersToUnits } from '../../shared/i18n/preventLineBreaks';
-import type { NameWithStrength } from '../../shared/text/formatMedicineName';
-import { isolateDirection } from '../../shared/text/isolateDirection';
+import type { NameWithStrength } from '../../features/medicines/medicineNames';
+import { isolateDirection, joinNumbersToUnits } from '../../shared/text/invisibleCharacters';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { Text } from '../../shared/ui/text/Text';
 

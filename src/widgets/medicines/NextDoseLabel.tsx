@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { MedicineOverview } from '../../features/doses/medicineOverviews';
 import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
 import { getLastDate } from '../../features/medicines/schedule/courseEnd';
-import { useFormatter } from '../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { useToday } from '../../shared/time/useClock';
 import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';

@@ -6,11 +6,11 @@ import {
   type SupplyForecast,
   useSuppliesNeedingAction,
 } from '../../features/doses/supply/supplyForecast';
+import { formatMedicineName } from '../../features/medicines/medicineNames';
 import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
 import { formatSupplyCount } from '../../features/medicines/supply/supplyUnits';
-import { useFormatter } from '../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../shared/i18n/localization';
 import { useRootNavigation } from '../../shared/navigation/routes';
-import { formatMedicineName } from '../../shared/text/formatMedicineName';
 import { useToday } from '../../shared/time/useClock';
 import { Notice } from '../../shared/ui/feedback/Notice';
 

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 
 import { getDraftPhotoUri, type ProfileDraft } from '../../features/profile/profileDraft';
-import { useServices } from '../../shared/platform/ServicesContext';
+import { useServices } from '../../shared/platform/PlatformServices';
 import { Avatar } from '../../shared/ui/graphics/Avatar';
 
 export interface DraftAvatarProps extends Pick<

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { createProfileDraft } from '../../features/profile/profileDraft';
-import { useProfile } from '../../features/profile/useProfile';
+import { useProfile } from '../../features/profile/profileRepository';
 import { DraftAvatar, type DraftAvatarProps } from './DraftAvatar';
 
 type ProfileAvatarProps = Omit<DraftAvatarProps, 'draft'>;

@@ -9,7 +9,7 @@ import {
   MAX_PROFILE_NAME_LENGTH,
   type ProfileDraft,
 } from '../../features/profile/profileDraft';
-import { useProfile } from '../../features/profile/useProfile';
+import { useProfile } from '../../features/profile/profileRepository';
 
 export type ProfileForm = FormikProps<ProfileDraft>;
 

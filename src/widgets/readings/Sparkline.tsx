@@ -4,7 +4,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { shapePalette } from '../../shared/theme/colors';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
-import type { ShapeColor } from '../../shared/theme/shapeColors';
+import type { ShapeColor } from '../../shared/theme/shapes';
 
 const HEIGHT = 34;
 const POINT_RADIUS = 3.5;

@@ -12,7 +12,7 @@ import Wind from 'lucide-react-native/icons/wind';
 import Zap from 'lucide-react-native/icons/zap';
 
 import type { ReadingKind, ReadingKindType } from '../../features/readings/kinds/readingKind';
-import type { ShapeColor } from '../../shared/theme/shapeColors';
+import type { ShapeColor } from '../../shared/theme/shapes';
 import type { IconComponent } from '../../shared/ui/icons/Icon';
 
 interface KindAppearance {

@@ -16,7 +16,7 @@ import {
 } from '../../features/medicines/schedule/describeSchedule';
 import { getDoseRange } from '../../features/medicines/schedule/doseRange';
 import type { Localization } from '../../shared/i18n/localization';
-import { preventLineBreaks } from '../../shared/i18n/preventLineBreaks';
+import { preventLineBreaks } from '../../shared/text/invisibleCharacters';
 
 /** One line for each time, step or amount by weekday. None for a fixed amount. */
 function listAmountLines(

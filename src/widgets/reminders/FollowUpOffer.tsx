@@ -9,7 +9,7 @@ import { getReminderState } from '../../features/reminders/reminderState';
 import { useReminderStatus } from '../../features/reminders/reminderStatusSlice';
 import { DEFAULT_FOLLOW_UP_COUNT } from '../../features/settings/settings';
 import { useSettings } from '../../features/settings/settingsRepository';
-import { useFormatter } from '../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../shared/i18n/localization';
 import { Notice } from '../../shared/ui/feedback/Notice';
 import { showToast } from '../../shared/ui/toasts/showToast';
 

@@ -1,4 +1,4 @@
-import type { AppearanceSource } from '../../../src/shared/platform/AppearanceSource';
+import type { AppearanceSource } from '../../../src/shared/platform/deviceSources';
 import { loadAdapter, mockAppState, mockPlatform, PLATFORMS } from '../mocks/mockPlatform';
 
 describe.each(PLATFORMS)('appearance on %s', platform => {

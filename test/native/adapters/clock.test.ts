@@ -1,4 +1,4 @@
-import type { Clock } from '../../../src/shared/platform/Clock';
+import type { Clock } from '../../../src/shared/platform/deviceSources';
 import { loadAdapter, mockAppState, mockPlatform, PLATFORMS } from '../mocks/mockPlatform';
 
 describe.each(PLATFORMS)('clock on %s', platform => {

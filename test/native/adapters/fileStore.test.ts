@@ -1,4 +1,4 @@
-import type { FileStore } from '../../../src/shared/platform/FileStore';
+import type { FileStore } from '../../../src/shared/platform/stores';
 import { createFileSystemModule } from '../mocks/createFileSystemModule';
 import { loadAdapter, mockPlatform, PLATFORMS } from '../mocks/mockPlatform';
 

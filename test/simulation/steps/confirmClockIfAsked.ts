@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import isEqual from 'lodash/isEqual';
 
 import { deleteDoseEventsBefore } from '../../../src/commands/doses/deleteDoseHistory';
-import { confirmClock } from '../../../src/commands/doses/handleClockTick';
+import { confirmClock } from '../../../src/commands/doses/refreshDoseEvents';
 import { findClockQuestion } from '../../../src/features/doses/clock/clockQuestion';
 import type { DoseEvent } from '../../../src/features/doses/doseEvent';
 import { getMedicine } from '../../../src/features/medicines/medicineRepository';

@@ -8,8 +8,7 @@ import {
   deleteDoseEvent,
   deleteDoseEventsBefore,
 } from '../../../src/commands/doses/deleteDoseHistory';
-import { logDose } from '../../../src/commands/doses/logDose';
-import { recordDoses } from '../../../src/commands/doses/recordDoses';
+import { logDose, recordDoses } from '../../../src/commands/doses/recordDoses';
 import { handleNotificationAction } from '../../../src/commands/reminders/handleNotificationAction';
 import type { DoseEvent, DoseResolution } from '../../../src/features/doses/doseEvent';
 import { findDoseEvent } from '../../../src/features/doses/doseEventRepository';

@@ -6,9 +6,9 @@ import {
 } from '@tanstack/react-query';
 import groupBy from 'lodash/groupBy';
 
-import { useDatabase } from '../../../shared/database/DatabaseContext';
 import type { ScopedQueryKey } from '../../../shared/database/queryCache';
-import { useServices } from '../../../shared/platform/ServicesContext';
+import { useDatabase } from '../../../shared/database/useDatabaseQuery';
+import { useServices } from '../../../shared/platform/PlatformServices';
 import { readCurrentTime } from '../../../shared/time/currentTime';
 import type { LocalDate } from '../../../shared/time/localDate';
 import type { DoseListItem } from '../doseListItems';

@@ -1,6 +1,6 @@
 import { addMedicine } from '../../../../test/support/doses';
 import { TestApp } from '../../../../test/support/TestApp';
-import { logDose } from '../../../commands/doses/logDose';
+import { logDose } from '../../../commands/doses/recordDoses';
 import { getMedicine } from '../../medicines/medicineRepository';
 import { readTodayOverview } from '../today/todayOverview';
 import { listLimitViolations } from './asNeededUsage';

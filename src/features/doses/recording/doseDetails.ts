@@ -3,7 +3,7 @@ import compact from 'lodash/compact';
 import { useDatabaseValue } from '../../../shared/database/useDatabaseQuery';
 import { RefusalError } from '../../../shared/errors/RefusalError';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
-import { useServices } from '../../../shared/platform/ServicesContext';
+import { useServices } from '../../../shared/platform/PlatformServices';
 import { type CurrentTime, readCurrentTime } from '../../../shared/time/currentTime';
 import { HOUR_MS } from '../../../shared/time/durations';
 import { addDays } from '../../../shared/time/localDate';

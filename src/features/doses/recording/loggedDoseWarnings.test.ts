@@ -1,7 +1,7 @@
 import { buildLocalization } from '../../../../test/builders/buildLocalization';
 import { addMedicine, getDose, takeDoseOnTime } from '../../../../test/support/doses';
 import { TestApp } from '../../../../test/support/TestApp';
-import { logDose } from '../../../commands/doses/logDose';
+import { logDose } from '../../../commands/doses/recordDoses';
 import {
   findAmountEditWarning,
   findLoggedDoseWarning,

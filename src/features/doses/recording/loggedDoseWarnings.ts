@@ -2,9 +2,9 @@ import minBy from 'lodash/minBy';
 
 import { findFirst } from '../../../shared/collections/iterables';
 import type { Localization } from '../../../shared/i18n/localization';
-import { formatMedicineName } from '../../../shared/text/formatMedicineName';
 import { isBefore, toLocalDateTime } from '../../../shared/time/timeZone';
 import type { Medicine } from '../../medicines/medicine';
+import { formatMedicineName } from '../../medicines/medicineNames';
 import { getMedicine } from '../../medicines/medicineRepository';
 import type { RegimenVersion } from '../../medicines/regimen/regimen';
 import { getVersionOnDate, iterateDoses } from '../../medicines/regimen/regimenHistory';

@@ -2,7 +2,7 @@ import compact from 'lodash/compact';
 import uniqBy from 'lodash/uniqBy';
 
 import type { Localization } from '../../../shared/i18n/localization';
-import { preventLineBreaks } from '../../../shared/i18n/preventLineBreaks';
+import { preventLineBreaks } from '../../../shared/text/invisibleCharacters';
 import { DAY_MS, MINUTE_MS } from '../../../shared/time/durations';
 import { countDaysBetween, type LocalDate } from '../../../shared/time/localDate';
 import { type LocalDateTime, toLocalDateTime } from '../../../shared/time/timeZone';

@@ -4,7 +4,7 @@ import sumBy from 'lodash/sumBy';
 import { seedDatabase } from '../../../../dev/scenarios/seedScenario';
 import { addMedicine, editMedicine, resolveDose, takeDose } from '../../../../test/support/doses';
 import { TestApp } from '../../../../test/support/TestApp';
-import { logDose } from '../../../commands/doses/logDose';
+import { logDose } from '../../../commands/doses/recordDoses';
 import { deleteMedicine } from '../../../commands/medicines/deleteMedicine';
 import { readTodayOverview } from './todayOverview';
 

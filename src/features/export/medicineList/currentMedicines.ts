@@ -22,7 +22,7 @@ import {
   listScheduledDoses,
   type ScheduledDose,
 } from '../../medicines/schedule/scheduledDoses';
-import { useProfile } from '../../profile/useProfile';
+import { useProfile } from '../../profile/profileRepository';
 import { type Patient, readPatient } from '../document/patient';
 
 export const SECTION_KINDS = ['daily', 'varying', 'asNeeded', 'upcoming', 'paused'] as const;

@@ -2,7 +2,7 @@ import compact from 'lodash/compact';
 
 import { findFirst } from '../../../shared/collections/iterables';
 import type { Localization } from '../../../shared/i18n/localization';
-import { preventLineBreaks } from '../../../shared/i18n/preventLineBreaks';
+import { preventLineBreaks } from '../../../shared/text/invisibleCharacters';
 import { type DateRange, getLaterDate, type LocalDate } from '../../../shared/time/localDate';
 import { formatDose } from '../../medicines/formatDose';
 import {

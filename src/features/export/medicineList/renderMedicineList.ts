@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 
 import type { Localization } from '../../../shared/i18n/localization';
-import { formatMedicineName } from '../../../shared/text/formatMedicineName';
+import { formatMedicineName } from '../../medicines/medicineNames';
 import { findFormName } from '../../medicines/regimen/describeRegimen';
 import { describeSchedule } from '../../medicines/schedule/describeSchedule';
 import {

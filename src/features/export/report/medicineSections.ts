@@ -3,8 +3,7 @@ import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 
 import type { Localization } from '../../../shared/i18n/localization';
-import { preventLineBreaks } from '../../../shared/i18n/preventLineBreaks';
-import { formatMedicineName } from '../../../shared/text/formatMedicineName';
+import { preventLineBreaks } from '../../../shared/text/invisibleCharacters';
 import type { LocalDate } from '../../../shared/time/localDate';
 import { START_OF_DAY } from '../../../shared/time/localTime';
 import {
@@ -17,6 +16,7 @@ import { getVersionStrength } from '../../insights/changeDays';
 import { formatDateRange } from '../../insights/describeTrend';
 import { describeLoggedTotal } from '../../insights/loggedDoses';
 import { formatDose, formatDoseRange } from '../../medicines/formatDose';
+import { formatMedicineName } from '../../medicines/medicineNames';
 import type { AnyVersion } from '../../medicines/regimen/medicineChanges';
 import { getLastDate } from '../../medicines/schedule/courseEnd';
 import { describeSchedule } from '../../medicines/schedule/describeSchedule';

@@ -1,8 +1,8 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 
-import { useDatabase } from '../../../shared/database/DatabaseContext';
-import { useServices } from '../../../shared/platform/ServicesContext';
+import { useDatabase } from '../../../shared/database/useDatabaseQuery';
+import { useServices } from '../../../shared/platform/PlatformServices';
 import { readCurrentTime } from '../../../shared/time/currentTime';
 import type { ImportFile } from '../file/readImportFile';
 import type { ImportChoices, ImportPlan } from './importPlan';

@@ -4,8 +4,7 @@ import pick from 'lodash/pick';
 
 import { useDatabaseQuery } from '../../../shared/database/useDatabaseQuery';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
-import type { ShapeColor } from '../../../shared/theme/shapeColors';
-import { SHAPE_NAMES } from '../../../shared/theme/shapeNames';
+import { SHAPE_NAMES, type ShapeColor } from '../../../shared/theme/shapes';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import type { LocalDate } from '../../../shared/time/localDate';
 import { DETAIL_FIELDS, type Medicine } from '../medicine';

@@ -1,5 +1,5 @@
-import { hasVisibleText } from '../../../shared/text/hasVisibleText';
 import type { Localization } from '../../../shared/i18n/localization';
+import { hasVisibleText } from '../../../shared/text/invisibleCharacters';
 import type { UserKind } from './kindRepository';
 import { formatLabel } from './label';
 import type { ReadingKind } from './readingKind';

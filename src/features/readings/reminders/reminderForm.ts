@@ -2,7 +2,7 @@ import compact from 'lodash/compact';
 import { v4 as createUuid } from 'uuid';
 
 import type { Localization } from '../../../shared/i18n/localization';
-import { preventLineBreaks } from '../../../shared/i18n/preventLineBreaks';
+import { preventLineBreaks } from '../../../shared/text/invisibleCharacters';
 import {
   addDays,
   getEarlierDate,

@@ -7,8 +7,8 @@ import { useCommand } from '../../../commands/useCommand';
 import type { SavedMedicine } from '../../../features/medicines/editor/editorValues';
 import { hasUnusualPillCount } from '../../../features/medicines/editor/unitChanges';
 import type { MedicineDraft } from '../../../features/medicines/medicine';
+import { formatMedicineName } from '../../../features/medicines/medicineNames';
 import { getLargestDose } from '../../../features/medicines/schedule/doseRange';
-import { formatMedicineName } from '../../../shared/text/formatMedicineName';
 import { showToast } from '../../../shared/ui/toasts/showToast';
 
 /** A valid draft that waits for the user's answer in a sheet. */

@@ -10,7 +10,7 @@ import {
   type TimePreset,
 } from '../../../features/medicines/editor/editorChanges';
 import { MEDICINE_LIMITS } from '../../../features/medicines/medicineSchema';
-import { useFormatter } from '../../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../../shared/i18n/localization';
 import { createStyleHook } from '../../../shared/theme/createStyleHook';
 import { IconButton } from '../../../shared/ui/buttons/IconButton';
 import { Touchable } from '../../../shared/ui/buttons/Touchable';

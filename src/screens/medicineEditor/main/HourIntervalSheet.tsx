@@ -9,9 +9,9 @@ import {
   HOUR_INTERVALS,
   listIntervalTimes,
 } from '../../../features/medicines/editor/editorChanges';
-import { useFormatter } from '../../../shared/i18n/FormatterContext';
-import { preventLineBreaks } from '../../../shared/i18n/preventLineBreaks';
-import { useServices } from '../../../shared/platform/ServicesContext';
+import { useFormatter } from '../../../shared/i18n/localization';
+import { useServices } from '../../../shared/platform/PlatformServices';
+import { preventLineBreaks } from '../../../shared/text/invisibleCharacters';
 import { readCurrentTime } from '../../../shared/time/currentTime';
 import { MINUTES_PER_HOUR } from '../../../shared/time/durations';
 import { toLocalDateTime } from '../../../shared/time/timeZone';

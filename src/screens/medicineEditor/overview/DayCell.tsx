@@ -7,12 +7,12 @@ import {
   type MedicineDay,
 } from '../../../features/insights/medicineDays';
 import { useLocalization } from '../../../shared/i18n/localization';
+import { TONE_COLORS } from '../../../shared/theme/colors';
 import { createStyleHook } from '../../../shared/theme/createStyleHook';
 import { useTheme } from '../../../shared/theme/ThemeProvider';
-import { TONE_COLORS } from '../../../shared/theme/tones';
 import { getDayOfMonth } from '../../../shared/time/localDate';
 import { useToday } from '../../../shared/time/useClock';
-import { getImageAccessibilityProps } from '../../../shared/ui/graphics/getImageAccessibilityProps';
+import { getImageAccessibilityProps } from '../../../shared/ui/graphics/svgProps';
 import { Icon } from '../../../shared/ui/icons/Icon';
 import { useIsTextLarge } from '../../../shared/ui/layout/useIsTextLarge';
 import { Text } from '../../../shared/ui/text/Text';

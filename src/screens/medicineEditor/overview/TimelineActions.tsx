@@ -6,7 +6,7 @@ import { cancelPlannedChange } from '../../../commands/medicines/saveMedicine';
 import { useCommand } from '../../../commands/useCommand';
 import type { Medicine } from '../../../features/medicines/medicine';
 import type { TimelineEntry } from '../../../features/medicines/regimen/timeline';
-import { useFormatter } from '../../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../../shared/i18n/localization';
 import { useRootNavigation } from '../../../shared/navigation/routes';
 import { createStyleHook } from '../../../shared/theme/createStyleHook';
 import { useToday } from '../../../shared/time/useClock';

@@ -2,7 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatter } from '../../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../../shared/i18n/localization';
 import { useToday } from '../../../shared/time/useClock';
 import { Card } from '../../../shared/ui/cards/Card';
 import { Notice } from '../../../shared/ui/feedback/Notice';

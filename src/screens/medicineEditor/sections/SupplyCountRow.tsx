@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useMedicineOverviews } from '../../../features/doses/medicineOverviews';
 import { formatSupplyCount } from '../../../features/medicines/supply/supplyUnits';
-import { useFormatter } from '../../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../../shared/i18n/localization';
 import { useRootNavigation } from '../../../shared/navigation/routes';
 import { ListRow } from '../../../shared/ui/rows/ListRow';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectAmountKind } from '../../../features/medicines/editor/editorChanges';
-import { useFormatter } from '../../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../../shared/i18n/localization';
 import { Card } from '../../../shared/ui/cards/Card';
 import { SwitchRow } from '../../../shared/ui/rows/SwitchRow';
 import { useEditorForm } from '../form/editorForm';

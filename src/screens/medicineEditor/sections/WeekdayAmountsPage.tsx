@@ -2,7 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatter } from '../../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../../shared/i18n/localization';
 import { WEEKDAYS } from '../../../shared/time/localDate';
 import { Card } from '../../../shared/ui/cards/Card';
 import { Notice } from '../../../shared/ui/feedback/Notice';

@@ -13,7 +13,7 @@ import {
   MAX_FOLLOW_UP_COUNT,
 } from '../../../features/settings/settings';
 import { useSettings } from '../../../features/settings/settingsRepository';
-import { useFormatter } from '../../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../../shared/i18n/localization';
 import { Card } from '../../../shared/ui/cards/Card';
 import { SwitchRow } from '../../../shared/ui/rows/SwitchRow';
 import { ChoiceRow } from '../ChoiceRow';

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { openSystemSettings } from '../../../commands/settings/openSystemSettings';
 import { useCommand } from '../../../commands/useCommand';
-import type { ReminderPermissionStatus } from '../../../shared/platform/ReminderPermissions';
+import type { ReminderPermissionStatus } from '../../../shared/platform/permissions';
 import { GroupCard } from '../../../shared/ui/cards/GroupCard';
 import { useEnableNotificationsAction } from '../../../widgets/reminders/useEnableNotificationsAction';
 import { PermissionRow } from './PermissionRow';

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { getReminderState, type ReminderState } from '../../../features/reminders/reminderState';
 import { useReminderStatus } from '../../../features/reminders/reminderStatusSlice';
-import { useFormatter } from '../../../shared/i18n/FormatterContext';
+import { useFormatter } from '../../../shared/i18n/localization';
 import { createStyleHook } from '../../../shared/theme/createStyleHook';
-import type { ShapeColor } from '../../../shared/theme/shapeColors';
+import type { ShapeColor } from '../../../shared/theme/shapes';
 import { toLocalDateTime } from '../../../shared/time/timeZone';
 import { useTimeZone } from '../../../shared/time/useClock';
 import { Card } from '../../../shared/ui/cards/Card';

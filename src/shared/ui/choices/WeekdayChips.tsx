@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import xor from 'lodash/xor';
 import type { ReactNode } from 'react';
 
-import { useFormatter } from '../../i18n/FormatterContext';
+import { useFormatter } from '../../i18n/localization';
 import type { Weekday } from '../../time/localDate';
 import { Chip } from './Chip';
 import { ChipGrid } from './ChipGrid';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
-import type { ShapeColor } from '../../theme/shapeColors';
+import type { ShapeColor } from '../../theme/shapes';
 import type { Action } from '../buttons/Action';
 import { Button } from '../buttons/Button';
 import { ShapeIllustration } from '../graphics/ShapeIllustration';

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { type Tone, TONE_COLORS } from '../../theme/colors';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/ThemeProvider';
-import { type Tone, TONE_COLORS } from '../../theme/tones';
 import type { Action } from '../buttons/Action';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { type Tone, TONE_COLORS } from '../../theme/colors';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/ThemeProvider';
-import { type Tone, TONE_COLORS } from '../../theme/tones';
 import { type PressHandler, Touchable } from '../buttons/Touchable';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { Text } from '../text/Text';

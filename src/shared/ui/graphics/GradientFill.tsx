@@ -5,7 +5,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import type { Gradients } from '../../theme/colors';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/ThemeProvider';
-import { useSvgId } from './useSvgId';
+import { useSvgId } from './svgProps';
 
 interface GradientFillProps {
   gradient: keyof Gradients;

@@ -4,13 +4,12 @@ import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { shapePalette } from '../../theme/colors';
 import { createStyleHook } from '../../theme/createStyleHook';
-import type { ShapeColor } from '../../theme/shapeColors';
-import type { ShapeName } from '../../theme/shapeNames';
+import type { ShapeColor, ShapeName } from '../../theme/shapes';
 import { useTheme } from '../../theme/ThemeProvider';
 import { sizes } from '../../theme/tokens';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { SHAPE_GRID_SIZE, SHAPE_PATHS } from './shapePaths';
-import { useSvgId } from './useSvgId';
+import { useSvgId } from './svgProps';
 
 const ICON_SIZE_RATIO = 0.48;
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
-import type { ShapeColor } from '../../theme/shapeColors';
+import type { ShapeColor } from '../../theme/shapes';
 import type { IconComponent } from '../icons/Icon';
 import { GradientShape } from './GradientShape';
 

@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 
-import type { ShapeName } from '../../theme/shapeNames';
+import type { ShapeName } from '../../theme/shapes';
 
 /** The side of the square that every path is drawn in. */
 export const SHAPE_GRID_SIZE = 48;

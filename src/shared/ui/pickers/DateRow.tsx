@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormatter } from '../../i18n/FormatterContext';
+import { useFormatter } from '../../i18n/localization';
 import type { DateTimePickerProps } from '../../platform/DateTimePickerProps';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { clampDate, type LocalDate } from '../../time/localDate';

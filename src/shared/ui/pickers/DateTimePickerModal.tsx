@@ -1,9 +1,9 @@
 import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatter } from '../../i18n/FormatterContext';
+import { useFormatter } from '../../i18n/localization';
 import type { DateTimePickerProps } from '../../platform/DateTimePickerProps';
-import { useServices } from '../../platform/ServicesContext';
+import { useServices } from '../../platform/PlatformServices';
 import { useTheme } from '../../theme/ThemeProvider';
 import { ContentHiddenContext } from '../layout/ContentHiddenContext';
 

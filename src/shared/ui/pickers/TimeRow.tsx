@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { useFormatter } from '../../i18n/FormatterContext';
+import { useFormatter } from '../../i18n/localization';
 import type { LocalTime } from '../../time/localTime';
 import type { IconComponent } from '../icons/Icon';
 import { ListRow } from '../rows/ListRow';

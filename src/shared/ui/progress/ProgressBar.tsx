@@ -2,9 +2,9 @@ import clamp from 'lodash/clamp';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { type Tone, TONE_COLORS } from '../../theme/colors';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/ThemeProvider';
-import { type Tone, TONE_COLORS } from '../../theme/tones';
 import { Text } from '../text/Text';
 
 interface ProgressBarProps {

@@ -6,7 +6,7 @@ import Svg, { Circle } from 'react-native-svg';
 import type { ColorName } from '../../theme/colors';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/ThemeProvider';
-import { getImageAccessibilityProps } from '../graphics/getImageAccessibilityProps';
+import { getImageAccessibilityProps } from '../graphics/svgProps';
 import { Text } from '../text/Text';
 
 const RING_SIZES = {

@@ -5,8 +5,7 @@ import { View } from 'react-native';
 
 import type { MedicineAppearance } from '../../../features/medicines/medicine';
 import { createStyleHook } from '../../../shared/theme/createStyleHook';
-import { SHAPE_COLORS } from '../../../shared/theme/shapeColors';
-import { SHAPE_NAMES } from '../../../shared/theme/shapeNames';
+import { SHAPE_COLORS, SHAPE_NAMES } from '../../../shared/theme/shapes';
 import { Button } from '../../../shared/ui/buttons/Button';
 import { Touchable } from '../../../shared/ui/buttons/Touchable';
 import type { ChoiceProps } from '../../../shared/ui/choices/ChoiceProps';

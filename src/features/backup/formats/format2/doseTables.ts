@@ -3,8 +3,7 @@ import mapValues from 'lodash/mapValues';
 
 import type { SqlRow } from '../../../../shared/platform/DatabaseDriver';
 import { DRAWING_COLORS, PILL_SHAPES } from '../../../../shared/theme/drawings';
-import { SHAPE_COLORS } from '../../../../shared/theme/shapeColors';
-import { SHAPE_NAMES } from '../../../../shared/theme/shapeNames';
+import { SHAPE_COLORS, SHAPE_NAMES } from '../../../../shared/theme/shapes';
 import { localDateSchema, localTimeSchema } from '../../../../shared/time/timeSchemas';
 import {
   DOSE_EVENT_KINDS,

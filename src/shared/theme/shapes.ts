@@ -1,3 +1,14 @@
+export const SHAPE_NAMES = [
+  'scallop',
+  'square',
+  'hexagon',
+  'circle',
+  'diamond',
+  'triangle',
+] as const;
+
+export type ShapeName = (typeof SHAPE_NAMES)[number];
+
 export const SHAPE_COLORS = [
   'red',
   'orange',

@@ -12,3 +12,16 @@ export interface ReminderPermissions {
   /** Shows the system prompt, unless the user has already answered it. */
   requestNotificationPermission(): Promise<void>;
 }
+
+export type SystemSettingsPage =
+  | 'app'
+  | 'notifications'
+  | 'notificationChannel'
+  | 'exactAlarms'
+  | 'batteryOptimization'
+  | 'dateAndTime';
+
+export interface SystemSettings {
+  /** iOS opens the app's own page for every value. */
+  openPage(page: SystemSettingsPage): Promise<void>;
+}
