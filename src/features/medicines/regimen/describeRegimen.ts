@@ -48,9 +48,10 @@ export function describeRegimenDose(regimen: DescribedRegimen, localization: Loc
   return regimen.schedule === null ? doseText : appendStrength(doseText, regimen, localization);
 }
 
-/** "Every day at 8:00 AM". */
+/** "Every day at 8:00 AM", or "At 8:00 AM (21 days on, 7 days off)" for a `cycle`. */
 export function describeDaysAndTimes(schedule: ScheduleRules, localization: Localization): string {
-  return localization.t('medicineOverview:daysAtTimes', {
+  const key = schedule.days.kind === 'cycle' ? 'cycleAtTimes' : 'daysAtTimes';
+  return localization.t(`medicineOverview:${key}`, {
     days: describeDays(schedule, localization),
     times: formatTimes(schedule.doseTimes, localization),
   });
