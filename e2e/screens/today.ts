@@ -37,7 +37,11 @@ export const TODAY_FLOWS: ScreenFlow[] = [
       await capture('evening', 'list');
 
       await app.page.getByRole('button', { expanded: false }).last().click();
-      await app.pressRow(t('doses:takeAll.label'));
+      // The list recycles its cells, so the first button in the DOM need not be the topmost one.
+      await app.page
+        .getByRole('button', { name: /\b(4|16):00/ })
+        .filter({ hasText: t('doses:takeAll.label') })
+        .click();
       await capture('when taken', 'sheet');
       await app.pressButton(t('doses:when.justNow'));
       await capture('group taken', 'toast');

@@ -32,11 +32,14 @@ export function LicenseRow({ asset }: LicenseRowProps): ReactNode {
           <Button variant="muted" label={t('common:close')} onPress={() => setIsOpen(false)} />
         }
       >
-        {paragraphs.map(paragraph => (
-          <Text key={paragraph} variant="detail" color="textSecondary" style={styles.paragraph}>
-            {paragraph}
-          </Text>
-        ))}
+        {/* Focusable, so that a hardware keyboard can scroll the text. */}
+        <View tabIndex={0} style={styles.paragraphs}>
+          {paragraphs.map(paragraph => (
+            <Text key={paragraph} variant="detail" color="textSecondary">
+              {paragraph}
+            </Text>
+          ))}
+        </View>
       </BottomSheet>
     </View>
   );
@@ -44,5 +47,5 @@ export function LicenseRow({ asset }: LicenseRowProps): ReactNode {
 
 const useStyles = createStyleHook(({ spacing }) => ({
   row: { paddingHorizontal: spacing.lg },
-  paragraph: { paddingHorizontal: spacing.xs },
+  paragraphs: { gap: spacing.md, paddingHorizontal: spacing.xs },
 }));
