@@ -5,6 +5,9 @@ import { COMMAND_CASES } from './commandCases';
 import { PROCESS_CASES } from './processCases';
 import { readStateWithoutCommand, runCase } from './runCase';
 
+// Each test runs its command once for each of the command's calls.
+jest.setTimeout(180_000);
+
 const TITLED_CASES = [...COMMAND_CASES, ...PROCESS_CASES].map(commandCase => [
   [commandCase.command.name, commandCase.variant].filter(Boolean).join(', '),
   commandCase,
@@ -17,6 +20,11 @@ function continuesSqlSequence(call: string, previousCall = ''): boolean {
     previousCall.startsWith('execute') &&
     previousCall !== 'execute COMMIT'
   );
+}
+
+/** A new file's schema is created in one transaction. test/migration fails each of its statements. */
+function continuesSchemaChange(call: string, previousCall = ''): boolean {
+  return [call, previousCall].every(text => /^execute (ALTER|CREATE|DROP)/.test(text));
 }
 
 describe.each(TITLED_CASES)('%s', (_title, commandCase) => {
@@ -59,7 +67,8 @@ describe.each(TITLED_CASES)('%s', (_title, commandCase) => {
   async function listViolations(isPersistent, findViolation): Promise<string[]> {
     const violations = [];
     for (const [callIndex, call] of referenceRun.calls.entries()) {
-      if (isPersistent && continuesSqlSequence(call, referenceRun.calls[callIndex - 1])) {
+      const repeatsPreviousFault = isPersistent ? continuesSqlSequence : continuesSchemaChange;
+      if (repeatsPreviousFault(call, referenceRun.calls[callIndex - 1])) {
         continue;
       }
       const violation = findViolation(await runCase(commandCase, { callIndex, isPersistent }));

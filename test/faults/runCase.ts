@@ -12,7 +12,8 @@ import type { CommandCase } from './commandCases';
 import { runOnFixtureDevice } from './fixture';
 import { type Fault, injectFault } from './injectFault';
 
-const UUID_PATTERN = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
+/** A UUID, or an import id, which is the last group of one. */
+const UUID_PATTERN = /([\da-f]{8}(-[\da-f]{4}){3}-|(?<="))[\da-f]{12}/g;
 
 /** A rejection, and the results that a screen shows as a failure. */
 const FAILURE_STATUSES = ['rejected', 'checkFailed', 'wrongPassphrase'];

@@ -8,6 +8,9 @@ import { overwritePage, readDatabaseFile } from '../support/databaseFile';
 import { TestApp } from '../support/TestApp';
 import { createSchema1Device } from './schema1Device';
 
+// The first `beforeAll` runs the migration once for each of its statements.
+jest.setTimeout(180_000);
+
 async function failStatements(services, shouldFail) {
   const connection = await services.databaseDriver.open(0);
   const { execute } = connection;
