@@ -26,8 +26,7 @@ module.exports = {
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/e2e/'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: [
-    '<rootDir>/test/setup/mockNativeViews.ts',
-    '<rootDir>/test/setup/configureQueryCache.ts',
+    '<rootDir>/test/setup/configureLibraries.ts',
     '<rootDir>/test/setup/failOnConsoleOutput.ts',
   ],
   transform: { '\\.mjs$': 'babel-jest' },

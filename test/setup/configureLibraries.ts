@@ -1,0 +1,19 @@
+import { environmentManager, notifyManager } from '@tanstack/react-query';
+
+// By default the cache notifies React in a timer, which would fire outside a test's `act` scope.
+notifyManager.setScheduler(queueMicrotask);
+
+// In server mode the cache sets no garbage-collection timers, which would keep Jest running.
+environmentManager.setIsServer(() => true);
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// React's development build captures a stack for each element. Jest's limit is 100, Node's is 10.
+Error.stackTraceLimit = 10;
