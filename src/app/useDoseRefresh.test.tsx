@@ -10,7 +10,7 @@ let app;
 beforeEach(async () => {
   app = await startAppWithProfile();
   await addMedicine(app);
-  await app.advanceTo('02-20 08:00');
+  await app.advanceTo('02-16 08:00');
 });
 
 async function renderInBackground() {

@@ -5,7 +5,7 @@ import {
   upgradeSchema,
 } from '../../shared/database/migrations/migrateDatabase';
 import { createPlaceholders } from '../../shared/database/rows';
-import { runInSchemaTransaction } from '../../shared/database/runInTransaction';
+import { assertForeignKeys, runInSchemaTransaction } from '../../shared/database/runInTransaction';
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../shared/time/currentTime';
 import { getBackupTables } from './formats/backupFormats';
@@ -38,6 +38,10 @@ export async function writeBackupRows(
     for (const [index, batch] of batches.entries()) {
       insertBatch(database, batch);
       await reportProgress(onProgress, (insertShare * (index + 1)) / batches.length);
+    }
+    if (formatVersion < SCHEMA_VERSION) {
+      // A migration's joins would drop a row that references nothing, instead of failing on it.
+      assertForeignKeys(database);
     }
     await upgradeSchema(database, time, formatVersion, progress =>
       onProgress(insertShare + (1 - insertShare) * progress),

@@ -20,7 +20,7 @@ export function runInTransaction<Result>(database: Database, write: () => Result
   }
 }
 
-function assertForeignKeys(database: Database): void {
+export function assertForeignKeys(database: Database): void {
   const [violation] = database.execute<{ table: string; parent: string }>(
     'PRAGMA foreign_key_check',
   );
