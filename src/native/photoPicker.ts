@@ -14,7 +14,7 @@ import {
   type PhotoPickResult,
   type PhotoSource,
 } from '../shared/platform/PhotoPicker';
-import { runWithTemporaryFiles } from './storage/directories';
+import { runWithTemporaryFiles } from './storage/runWithTemporaryFiles';
 
 const JPEG_QUALITY_PERCENT = 85;
 

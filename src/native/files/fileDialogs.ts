@@ -3,7 +3,7 @@ import { appendFile, CachesDirectoryPath, read, stat, writeFile } from 'react-na
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 
 import type { FileDialogs, OpenResult } from '../../shared/platform/FileDialogs';
-import { runWithTemporaryFiles } from '../storage/directories';
+import { runWithTemporaryFiles } from '../storage/runWithTemporaryFiles';
 import { catchCancellation, showSaveDialog } from './documentPicker';
 
 // react-native-fs transfers base64 strings, and a whole file in one could exhaust Android's heap.

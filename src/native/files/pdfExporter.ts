@@ -7,7 +7,7 @@ import {
   type PdfExporter,
 } from '../../shared/platform/PdfExporter';
 import { lightColors } from '../../shared/theme/colors';
-import { runWithTemporaryFiles } from '../storage/directories';
+import { runWithTemporaryFiles } from '../storage/runWithTemporaryFiles';
 import { showSaveDialog } from './documentPicker';
 
 const ANDROID_PAGE_STYLE = `<style>@page { margin: ${PAGE_MARGIN_PT}pt; }</style>`;

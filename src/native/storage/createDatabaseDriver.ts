@@ -7,7 +7,7 @@ import type {
   DatabaseFileId,
   SqlValue,
 } from '../../shared/platform/DatabaseDriver';
-import { createDataDirectory, DATA_DIRECTORY_NAME, DATA_DIRECTORY_PATH } from './directories';
+import { createDataDirectory, DATA_DIRECTORY_NAME, DATA_DIRECTORY_PATH } from './dataDirectory';
 
 const FILE_NAME_PATTERN = /^doselight(?:-(\d+|recovery))?\.sqlite(-journal|-wal|-shm)?$/;
 

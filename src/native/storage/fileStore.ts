@@ -11,7 +11,7 @@ import {
 } from 'react-native-fs';
 
 import type { FileStore } from '../../shared/platform/stores';
-import { createDataDirectory, DATA_DIRECTORY_PATH } from './directories';
+import { createDataDirectory, DATA_DIRECTORY_PATH } from './dataDirectory';
 
 const PHOTO_DIRECTORY_PATH = `${DATA_DIRECTORY_PATH}/photos`;
 

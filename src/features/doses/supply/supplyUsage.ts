@@ -1,10 +1,10 @@
-import type { Database } from '../../../shared/platform/DatabaseDriver';
-import type { DoseEvent, DoseRecord } from '../doseEvent';
-import { type Supply, findSupply, updateSupply } from '../../medicines/supply/supplyRepository';
-import { getDoseVersion } from '../doseGap';
-import { getMedicine } from '../../medicines/medicineRepository';
-import { getUnitsForDose } from '../../medicines/supply/supplyUnits';
 import { roundAmount } from '../../../shared/numbers/roundAmount';
+import type { Database } from '../../../shared/platform/DatabaseDriver';
+import { getMedicine } from '../../medicines/medicineRepository';
+import { findSupply, type Supply, updateSupply } from '../../medicines/supply/supplyRepository';
+import { getUnitsForDose } from '../../medicines/supply/supplyUnits';
+import type { DoseEvent, DoseRecord } from '../doseEvent';
+import { getDoseVersion } from '../doseGap';
 
 type SupplyRecord = Pick<DoseRecord, 'resolution' | 'actedAt' | 'takenAmount'>;
 

@@ -1,8 +1,5 @@
 import { DocumentDirectoryPath, mkdir } from 'react-native-fs';
 
-import { logger } from '../logger';
-import { fileStore } from './fileStore';
-
 /** The subdirectory of the documents directory that holds the database and the photos. */
 export const DATA_DIRECTORY_NAME = 'data';
 
@@ -14,17 +11,4 @@ export const DATA_DIRECTORY_PATH = `${DocumentDirectoryPath}/${DATA_DIRECTORY_NA
  */
 export function createDataDirectory(): Promise<void> {
   return mkdir(DATA_DIRECTORY_PATH, { NSURLIsExcludedFromBackupKey: true });
-}
-
-/** A failed deletion leaves the result of `operation` intact; the next start deletes again. */
-export async function runWithTemporaryFiles<Result>(
-  operation: () => Promise<Result>,
-): Promise<Result> {
-  try {
-    return await operation();
-  } finally {
-    await fileStore
-      .deleteTemporaryFiles()
-      .catch((error: unknown) => logger.logError('deleteTemporaryFiles', error));
-  }
 }
