@@ -83,6 +83,21 @@ it('adds no dose of a planned change beyond the horizon after opening yesterday'
   expect(await readObservableState()).toEqual(expectedState);
 });
 
+it.each([[['2027-02-04']], [['2027-02-02', '2027-02-04']], [['2000-01-01']]])(
+  'keeps deleted history deleted after opening on %j',
+  async dates => {
+    await deleteDoseEventsBefore(app.context, '2027-02-05');
+    const expectedState = await readObservableState();
+
+    for (const date of dates) {
+      await openOn(date);
+    }
+    await app.openAt('02-05 07:00');
+
+    expect(await readObservableState()).toEqual(expectedState);
+  },
+);
+
 it('fills in at most 366 closed days', async () => {
   await openOn('2099-06-01');
 
@@ -139,6 +154,7 @@ describe('after a write under a clock that was a month ahead', () => {
   }
 
   const takeWrongDose = () => takeDose(app, '03-05 08:00');
+  const deleteHistory = () => deleteDoseEventsBefore(app.context, '2027-03-01');
 
   it('asks whether the clock is right', async () => {
     await writeAndCorrectClock(takeWrongDose);
@@ -150,6 +166,28 @@ describe('after a write under a clock that was a month ahead', () => {
     await writeAndCorrectClock(takeWrongDose);
 
     expect((await listPendingTimes(app, 'dose'))[0]).toBe('02-05 08:00');
+  });
+
+  it('keeps the notifications of deleted dates before the answer', async () => {
+    await writeAndCorrectClock(deleteHistory);
+
+    expect((await listPendingTimes(app, 'dose'))[0]).toBe('02-05 08:00');
+  });
+
+  it('extends the notifications of deleted dates while there is no answer', async () => {
+    await writeAndCorrectClock(deleteHistory);
+
+    await app.openAt('02-25 07:00');
+
+    expect((await listPendingTimes(app, 'dose'))[0]).toBe('02-25 08:00');
+  });
+
+  it("does not ask again for today's deleted record before the answer", async () => {
+    await takeDoseOnTime(app, '02-05 08:00');
+
+    await writeAndCorrectClock(deleteHistory, '02-05 08:30');
+
+    expect(describePendingDoses(app, 1)).toEqual(['02-05 20:00 500']);
   });
 
   it('stops asking after Yes', async () => {
@@ -169,7 +207,7 @@ describe('after a write under a clock that was a month ahead', () => {
     ['a deletion', () => deleteMedicine(app.context, medicineId, { keepsHistory: true }), []],
     [
       'deleted history',
-      () => deleteDoseEventsBefore(app.context, '2027-03-01'),
+      deleteHistory,
       ['08:00 pending', '20:00 pending'],
     ],
   ])('applies %s from now after Yes', async (_, write, expectedDoses) => {
@@ -207,7 +245,7 @@ describe('after a write under a clock that was a month ahead', () => {
     await takeDoseOnTime(app, '02-05 08:00');
 
     await writeAndConfirmClock(
-      () => deleteDoseEventsBefore(app.context, '2027-03-01'),
+      deleteHistory,
       '02-05 08:30',
     );
 

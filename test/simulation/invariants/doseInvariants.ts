@@ -3,6 +3,7 @@ import isMatch from 'lodash/isMatch';
 import max from 'lodash/max';
 import pick from 'lodash/pick';
 
+import { findClockQuestion } from '../../../src/features/doses/clock/clockQuestion';
 import type { DoseEvent } from '../../../src/features/doses/doseEvent';
 import { addDays, formatDateTime, getInstant, listDates } from '../model/calendar';
 import type { EnteredMedicine } from '../model/EnteredMedicine';
@@ -150,6 +151,11 @@ function assertDosesPersist(simulation: Simulation, events: DoseEvent[], fromDat
   // An earlier date shortens the horizon. The doses beyond it are listed again in time.
   const horizonDate = addDays(simulation.clock.today, HORIZON_DAY_COUNT);
   simulation.allowRemoval(dose => dose.localDate > horizonDate && dose.resolution === null);
+  // The dates before `deletedBeforeDate` have doses only while the app asks about the clock.
+  const hasClockQuestion = findClockQuestion(simulation.app.database, simulation.app.time) !== null;
+  const isUnresolvedOnDeletedDate = (dose: DoseEvent) =>
+    dose.localDate < deletedBeforeDate && dose.resolution === null;
+  simulation.allowRemoval(isUnresolvedOnDeletedDate);
 
   assertNoViolations(
     'no dose disappears unless the user removed it',
@@ -162,7 +168,7 @@ function assertDosesPersist(simulation: Simulation, events: DoseEvent[], fromDat
     events.filter(
       event =>
         deletedDoses.has(getDoseKey(event)) ||
-        (event.kind === 'scheduled' && event.localDate < deletedBeforeDate),
+        (isUnresolvedOnDeletedDate(event) && !hasClockQuestion),
     ),
   );
   assertNoViolations(

@@ -56,6 +56,34 @@ function hasOffsetChanged(state: DoseState, { nowMs, timeZone }: CurrentTime): b
   return previousOffset !== getUtcOffsetMinutes(nowMs, timeZone);
 }
 
+/**
+ * History that was deleted under a clock that was ahead can cover the real `today`. While the clock
+ * is behind, the upcoming doses before `deletedBeforeDate` therefore get events, so that their
+ * notifications continue. The unresolved ones are deleted again once the clock has moved forward.
+ */
+function refreshDeletedDates(database: Database, state: DoseState, time: CurrentTime): void {
+  const { deletedBeforeDate, localDate } = state;
+  const { nowMs, today } = time;
+  if (deletedBeforeDate === null) {
+    return;
+  }
+
+  if (today < deletedBeforeDate && isClockBehind(state, nowMs)) {
+    const plans = listMedicines(database, today).map(medicine => {
+      const stored = { ...readStoredDoses(database, medicine.id, today), deletedBeforeDate: null };
+      return planDoseEvents(medicine, stored, { startDate: today }, time);
+    });
+    const inserts = mergeDosePlans(plans).inserts.filter(
+      event => event.localDate < deletedBeforeDate,
+    );
+    applyDosePlan(database, { inserts, updates: [], deletions: [] });
+  } else if (localDate !== null && localDate < deletedBeforeDate) {
+    database.execute('DELETE FROM dose_events WHERE resolution IS NULL AND localDate < ?', [
+      deletedBeforeDate,
+    ]);
+  }
+}
+
 /** Brings the stored events up to the current date and zone. Writes nothing if neither changed. */
 export function advanceDoseEvents(database: Database, time: CurrentTime): void {
   const state = getDoseState(database);
@@ -87,6 +115,7 @@ export function advanceDoseEvents(database: Database, time: CurrentTime): void {
     return planDoseEvents(medicine, stored, scope, time);
   });
   applyDosePlan(database, mergeDosePlans(plans));
+  refreshDeletedDates(database, state, time);
   const offsetChangedAt = isOffsetNew ? nowMs : state.offsetChangedAt;
   updateDoseState(database, { localDate: today, timeZone, offsetChangedAt });
 }
