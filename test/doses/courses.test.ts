@@ -1,5 +1,7 @@
 import { countRemovedDoses } from '../../src/features/doses/saving/describeSavePlan';
+import { readEditorSource } from '../../src/features/medicines/editor/editorSource';
 import { listMedicineChanges } from '../../src/features/medicines/regimen/medicineChanges';
+import { restoreFile, saveBackupFile } from '../support/backup';
 import {
   addMedicine,
   describeHistory,
@@ -156,6 +158,65 @@ describe('a course of 21 doses, every 8 hours from 14:00', () => {
     await app.openAt('02-03 05:00');
 
     await editMedicine(app, id, { ...course, ...overrides });
+
+    expect(listAllDoses(app)).toHaveLength(21);
+  });
+
+  describe('after a change to twice a day, with 5 doses elapsed', () => {
+    const changedCourse = { ...course, times: ['08:00', '20:00'] };
+
+    beforeEach(async () => {
+      await app.openAt('02-03 05:00');
+      await editMedicine(app, id, changedCourse);
+    });
+
+    it('shows 21 doses in the editor', () => {
+      const { initialValues } = readEditorSource(app.database, app.time, { medicineId: id });
+
+      expect(initialValues.courseCount).toBe(21);
+    });
+
+    it('still has 21 events after another change of frequency', async () => {
+      await app.openAt('02-05 05:00');
+
+      await editMedicine(app, id, course);
+
+      expect(listAllDoses(app)).toHaveLength(21);
+    });
+
+    it('has 21 pending doses when it is started again', async () => {
+      await app.openAt('03-01 07:00');
+
+      await editMedicine(app, id, { ...changedCourse, startDate: '2027-03-01' });
+
+      expect(listPendingAmounts()).toHaveLength(21);
+    });
+
+    it('still has 21 events after an edit of its restored backup', async () => {
+      await restoreFile(app, await saveBackupFile(app));
+
+      await editMedicine(app, id, { ...changedCourse, doseAmount: 250 });
+
+      expect(listAllDoses(app)).toHaveLength(21);
+    });
+
+    it.each([
+      [24, 24],
+      [5, 5],
+      [3, 5],
+    ])('with the count set to %i has %i events', async (count, expectedCount) => {
+      await editMedicine(app, id, { ...changedCourse, courseLength: { unit: 'doses', count } });
+
+      expect(listAllDoses(app)).toHaveLength(expectedCount);
+    });
+  });
+
+  it('still has 21 events when a time moves after a midday change of frequency', async () => {
+    await takeDoseOnTime(app, '02-03 06:00');
+    await editMedicine(app, id, { ...course, times: ['06:00', '22:00'] });
+    await app.openAt('02-05 05:00');
+
+    await editMedicine(app, id, { ...course, times: ['06:00', '21:00'] });
 
     expect(listAllDoses(app)).toHaveLength(21);
   });

@@ -205,11 +205,7 @@ describe('after a write under a clock that was a month ahead', () => {
     ['an edit', () => editMedicine(app, medicineId, { times: ['09:00'] }), ['09:00 pending']],
     ['a pause', () => editMedicine(app, medicineId, { isActive: false }), []],
     ['a deletion', () => deleteMedicine(app.context, medicineId, { keepsHistory: true }), []],
-    [
-      'deleted history',
-      deleteHistory,
-      ['08:00 pending', '20:00 pending'],
-    ],
+    ['deleted history', deleteHistory, ['08:00 pending', '20:00 pending']],
   ])('applies %s from now after Yes', async (_, write, expectedDoses) => {
     await writeAndConfirmClock(write);
 
@@ -244,10 +240,7 @@ describe('after a write under a clock that was a month ahead', () => {
   it("does not ask again for today's taken dose after the history was deleted", async () => {
     await takeDoseOnTime(app, '02-05 08:00');
 
-    await writeAndConfirmClock(
-      deleteHistory,
-      '02-05 08:30',
-    );
+    await writeAndConfirmClock(deleteHistory, '02-05 08:30');
 
     expect(describePendingDoses(app, 1)).toEqual(['02-05 20:00 500']);
   });

@@ -34,7 +34,10 @@ function findEndOfCount(schedule: Schedule): LocalDateTime | null {
   if (courseLength.unit === 'days') {
     return getEndAfterDays(countStart, courseLength.count);
   }
-  let doseCount = 0;
+  let doseCount = countStart.elapsedDoseCount ?? 0;
+  if (doseCount >= courseLength.count) {
+    return countStart;
+  }
   for (const dose of iterateDoseKeys(schedule, countStart.localDate)) {
     doseCount += isBefore(dose, countStart) ? 0 : 1;
     if (doseCount === courseLength.count) {

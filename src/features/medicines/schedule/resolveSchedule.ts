@@ -101,7 +101,7 @@ function followDoseTimes(
   const isInCourse = ({ id }: DoseTime): boolean =>
     previous.doseTimes.some(time => time.id === id && time.localTime >= start.localTime);
   const localTime = min(doseTimes.filter(isInCourse).map(time => time.localTime));
-  return { localDate: start.localDate, localTime: localTime ?? start.localTime };
+  return { ...start, localTime: localTime ?? start.localTime };
 }
 
 /** Returns `null` if the course starts anew: it is new, has not begun, or has a picked start. */
@@ -135,16 +135,20 @@ function resolveCourseEnd(
   }
   const inheritedStart = findInheritedStart('countStart', rules, context);
   if (inheritedStart === null || !previous?.countStart) {
-    return { endDate, courseLength, countStart: newStart };
+    // An edit before the first dose of a new frequency keeps that change's `elapsedDoseCount`.
+    const continuedStart = context.pickedStartDate === null ? previous?.countStart : null;
+    return { endDate, courseLength, countStart: { ...continuedStart, ...newStart } };
   }
   if (courseLength.unit === 'days' || hasSameFrequency(rules, previous)) {
     return { endDate, courseLength, countStart: inheritedStart };
   }
 
-  // `count` excludes the elapsed doses, whose days would give another number at a new frequency.
-  const count = courseLength.count - countElapsedDoses(previous, previous.countStart, context);
-  return count > 0
-    ? { endDate, courseLength: { unit: 'doses', count }, countStart: newStart }
+  // `elapsedDoseCount` is stored, since the elapsed days give another number at the new frequency.
+  const elapsedDoseCount =
+    (previous.countStart.elapsedDoseCount ?? 0) +
+    countElapsedDoses(previous, previous.countStart, context);
+  return elapsedDoseCount < courseLength.count
+    ? { endDate, courseLength, countStart: { ...newStart, elapsedDoseCount } }
     : { endDate: getLastDate({ ...previous, courseLength }), courseLength: null, countStart: null };
 }
 

@@ -64,6 +64,11 @@ export interface CourseLength {
   count: number;
 }
 
+interface CountStart extends LocalDateTime {
+  /** The doses of `courseLength` before this start. Only a change of frequency sets it. */
+  elapsedDoseCount?: number;
+}
+
 /** The part of a schedule that the user enters. `days` and `amounts` combine freely. */
 export interface ScheduleRules<Time extends DoseTimeDraft = DoseTimeDraft> {
   days: DayRule;
@@ -98,5 +103,5 @@ export interface Schedule extends ScheduleRules<DoseTime> {
   /** When the first step begins; `null` without steps. Each later step begins at the same time of day. */
   stepsStart: LocalDateTime | null;
   /** From when `courseLength` counts; `null` without one. */
-  countStart: LocalDateTime | null;
+  countStart: CountStart | null;
 }

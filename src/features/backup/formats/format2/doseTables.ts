@@ -42,7 +42,9 @@ const isScheduleJson = createJsonCheck(
     startDate: localDateSchema,
     anchorDate: localDateSchema.allow(null),
     stepsStart: localDateTimeSchema.allow(null),
-    countStart: localDateTimeSchema.allow(null),
+    countStart: localDateTimeSchema
+      .keys({ elapsedDoseCount: Joi.number().integer().min(0).optional() })
+      .allow(null),
   }),
 );
 const isPosition = createIntegerCheck(0, Number.MAX_SAFE_INTEGER);
