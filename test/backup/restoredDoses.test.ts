@@ -11,6 +11,7 @@ import {
   describeToday,
   editMedicine,
   getDose,
+  listAllDoses,
   takeDose,
 } from '../support/doses';
 import { listPendingTimes, pressLastDelivered } from '../support/notifications';
@@ -33,6 +34,18 @@ beforeEach(async () => {
   medicineId = await addMedicine(app);
   await app.openAt('02-01 12:00');
   backup = await createPlainBackup();
+});
+
+it('keeps the total of a counted course whose frequency changed', async () => {
+  const course = { name: 'Cefalexin', courseLength: { unit: 'doses', count: 10 } };
+  const courseId = await addMedicine(app, course);
+  await app.openAt('02-03 07:00');
+  await editMedicine(app, courseId, { ...course, times: ['08:00'] });
+
+  await restoreBackup(app.context, await createPlainBackup(), noop);
+  await editMedicine(app, courseId, { ...course, times: ['09:00'] });
+
+  expect(listAllDoses(app).filter(dose => dose.medicineId === courseId)).toHaveLength(10);
 });
 
 describe('a restore five days after the backup', () => {

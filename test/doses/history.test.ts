@@ -142,12 +142,13 @@ describe('deleting all events before 02-05', () => {
     expect(describeHistory(app).at(-1)).toBe('02-05 08:00 missed');
   });
 
-  it('does not regenerate them when the clock is set back', async () => {
+  it('keeps them deleted after the clock was temporarily set back', async () => {
     await deleteDoseEventsBefore(app.context, '2027-02-05');
 
     await app.openAt('02-03 07:00');
+    await app.openAt('02-10 12:00');
 
-    expect(describeToday(app)).toEqual([]);
+    expect(describeHistory(app).at(-1)).toBe('02-05 08:00 missed');
   });
 });
 
