@@ -12,6 +12,7 @@ const IGNORED_MESSAGES = [
   'An update to ForwardRef inside a test was not wrapped in act',
   // FlashList commits its layout in a timer after a scroll to a row.
   'An update to ViewHolderCollection inside a test was not wrapped in act',
+  'An update to ForwardRef(FlashList) inside a test was not wrapped in act',
 ];
 
 // A test that expects output replaces the method: jest.spyOn(console, 'error').mockImplementation().
