@@ -2,9 +2,9 @@ import { v4 as createUuid } from 'uuid';
 
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../shared/time/currentTime';
-import { type DoseEvent, EMPTY_RECORD } from '../doses/doseEvent';
+import { type DoseEvent, EMPTY_RECORD, getTakenDose } from '../doses/doseEvent';
 import { insertDoseEvents, updateDoseEvent } from '../doses/doseEventRepository';
-import { setDoseResolution } from '../doses/recording/doseResolution';
+import { type ResolutionChange, setDoseResolution } from '../doses/recording/doseResolution';
 import { listMedicineRecords } from '../medicines/medicineRepository';
 
 /** The same dose can have another `id` in a backup. */
@@ -34,9 +34,27 @@ function insertExtraDose(database: Database, event: DoseEvent): DoseEvent | null
   return extraEvent;
 }
 
+function copyTakenRecord(
+  database: Database,
+  event: DoseEvent,
+  restoredEvent: DoseEvent,
+  time: CurrentTime,
+): void {
+  const { doseAmount, doseUnit } = getTakenDose(event);
+  const change: ResolutionChange = {
+    resolution: 'taken',
+    // `actedAt` is after `nowMs` if it was recorded under a clock that was ahead.
+    actedAt: Math.min(event.actedAt ?? time.nowMs, time.nowMs),
+    takenAmount: doseUnit === restoredEvent.doseUnit ? doseAmount : null,
+    note: event.note,
+  };
+  setDoseResolution(database, restoredEvent, change, time);
+}
+
 /**
- * Repeats in the restored `database` each Taken and Snooze that a notification applied to the old
- * file during the restore. The two lists hold the old file's events at its start and at its end.
+ * Marks in the restored `database` each changeable dose that the old file has as taken, so that it
+ * is not asked for again, and repeats each Snooze that arrived during the restore. The two lists
+ * hold the old file's events at the restore's start and at its end.
  */
 export function copyDoseActions(
   database: Database,
@@ -46,16 +64,15 @@ export function copyDoseActions(
 ): void {
   for (const event of finalEvents) {
     const initialEvent = initialEvents.find(({ id }) => id === event.id);
-    if (initialEvent?.resolution !== null) {
-      continue;
-    }
+    const wasUnresolved = initialEvent?.resolution === null;
+
     if (event.resolution === 'taken') {
-      const restoredEvent = findSameDose(database, event) ?? insertExtraDose(database, event);
-      if (restoredEvent) {
-        const change = { resolution: event.resolution, actedAt: event.actedAt };
-        setDoseResolution(database, restoredEvent, change, time);
+      const restoredEvent =
+        findSameDose(database, event) ?? (wasUnresolved ? insertExtraDose(database, event) : null);
+      if (restoredEvent && restoredEvent.resolution !== 'taken') {
+        copyTakenRecord(database, event, restoredEvent, time);
       }
-    } else if (event.snoozedUntil !== initialEvent.snoozedUntil) {
+    } else if (wasUnresolved && event.snoozedUntil !== initialEvent.snoozedUntil) {
       const restoredEvent = findSameDose(database, event);
       if (restoredEvent) {
         updateDoseEvent(database, { id: restoredEvent.id, snoozedUntil: event.snoozedUntil });
