@@ -10,7 +10,7 @@ let app;
 beforeEach(async () => {
   app = await startAppWithProfile();
   await addMedicine(app);
-  await app.advanceTo('02-16 08:00');
+  await app.advanceTo('02-20 08:00');
 });
 
 async function renderInBackground() {
@@ -24,11 +24,12 @@ it('clears a delivered renewal when the UI mounts in the foreground', async () =
   expect(await listDelivered(app)).toEqual([]);
 });
 
-it('keeps a delivered renewal when the UI mounts in the background', async () => {
+it('keeps both delivered renewals when the UI mounts in the background', async () => {
   await renderInBackground();
 
   expect(await listDelivered(app)).toMatchObject([
-    { title: 'Open Doselight to keep your reminders' },
+    { kind: 'renewal', triggerAt: app.parseTime('02-16 08:00') },
+    { kind: 'renewal', triggerAt: app.parseTime('02-17 08:00') },
   ]);
 });
 
