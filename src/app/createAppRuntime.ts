@@ -1,5 +1,4 @@
 import type { CommandContext } from '../commands/CommandContext';
-import { cacheUntilRejected } from '../shared/async/cacheUntilRejected';
 import type { ProgressListener } from '../shared/async/progress';
 import type { Unsubscribe } from '../shared/platform/deviceSources';
 import type { PlatformServices } from '../shared/platform/PlatformServices';
@@ -12,6 +11,18 @@ export interface AppRuntime {
   /** Opens the database on the first call. After a rejection, the next call tries again. */
   getContext: () => Promise<CommandContext>;
   onMigrationProgress: (listener: ProgressListener) => Unsubscribe;
+}
+
+/** Every call of the result shares one call of `load`. After a rejection, the next one retries. */
+export function cacheUntilRejected<Value>(load: () => Promise<Value>): () => Promise<Value> {
+  let promise: Promise<Value> | null = null;
+  return () => {
+    promise ??= load().catch((error: unknown) => {
+      promise = null;
+      throw error;
+    });
+    return promise;
+  };
 }
 
 /** Call once in each process, before any UI, so that a background action finds its handler. */

@@ -5,7 +5,7 @@ import { restoreBackup } from '../../src/commands/backup/restoreBackup';
 import { decryptPayload } from '../../src/features/backup/backupFile';
 import { getBackupTables } from '../../src/features/backup/formats/backupFormats';
 import { parsePayload } from '../../src/features/backup/parsePayload';
-import { encodeUtf8 } from '../../src/shared/text/encodeUtf8';
+import { encodeUtf8 } from '../../src/shared/text/bytes';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { readFormat1File } from '../support/backup';
 import { TestApp } from '../support/TestApp';

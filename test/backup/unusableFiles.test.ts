@@ -4,7 +4,7 @@ import { TEST_PASSPHRASE } from '../../dev/scenarios/testPassword';
 import { decryptBackup } from '../../src/commands/backup/decryptBackup';
 import { pickBackupFile } from '../../src/commands/backup/pickBackupFile';
 import { encryptPayload } from '../../src/features/backup/backupFile';
-import { encodeUtf8 } from '../../src/shared/text/encodeUtf8';
+import { encodeUtf8 } from '../../src/shared/text/bytes';
 import { readFormat1File } from '../support/backup';
 import { TestApp } from '../support/TestApp';
 

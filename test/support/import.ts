@@ -12,7 +12,7 @@ import { planImport } from '../../src/features/import/plan/planImport';
 import type { Reading } from '../../src/features/readings/reading';
 import { getLocalization } from '../../src/shared/i18n/localization';
 import type { FileContents } from '../../src/shared/platform/FileDialogs';
-import { encodeUtf8 } from '../../src/shared/text/encodeUtf8';
+import { encodeUtf8 } from '../../src/shared/text/bytes';
 import { TestApp } from './TestApp';
 
 export function buildFile(lines: string[], fileName = 'export.csv'): FileContents {

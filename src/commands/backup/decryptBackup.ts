@@ -1,5 +1,5 @@
 import { decryptPayload, readFormatVersion } from '../../features/backup/backupFile';
-import { InvalidPayloadError } from '../../features/backup/InvalidPayloadError';
+import { InvalidPayloadError } from '../../features/backup/formats/parseRow';
 import { type Backup, parsePayload } from '../../features/backup/parsePayload';
 import type { ProgressListener } from '../../shared/async/progress';
 import type { FileContents } from '../../shared/platform/FileDialogs';

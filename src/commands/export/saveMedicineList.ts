@@ -1,9 +1,9 @@
 import { createPageContext } from '../../features/export/document/pages';
-import { getDefaultPaperSize } from '../../features/export/document/paperSize';
 import { readMedicineList } from '../../features/export/medicineList/currentMedicines';
 import { renderMedicineList } from '../../features/export/medicineList/renderMedicineList';
 import { readLocalization } from '../../features/settings/settingsRepository';
 import type { SaveResult } from '../../shared/platform/FileDialogs';
+import { getDefaultPaperSize } from '../../shared/platform/PdfExporter';
 import { readCurrentTime } from '../../shared/time/currentTime';
 import type { CommandContext } from '../CommandContext';
 

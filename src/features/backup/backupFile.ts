@@ -10,8 +10,7 @@ import {
   type CryptoKeyHandle,
   type CryptoProvider,
 } from '../../shared/platform/CryptoProvider';
-import { encodeUtf8 } from '../../shared/text/encodeUtf8';
-import { concatenateBytes } from '../export/concatenateBytes';
+import { concatenateBytes, encodeUtf8 } from '../../shared/text/bytes';
 import { normalizePassphrase } from './passphraseForm';
 
 export const MAX_BACKUP_BYTE_COUNT = 100_000_000;

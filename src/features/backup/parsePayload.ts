@@ -12,9 +12,8 @@ import type { PlatformServices } from '../../shared/platform/PlatformServices';
 import type { TextChunk } from '../export/snapshot';
 import { getBackupTables } from './formats/backupFormats';
 import type { BackupTable } from './formats/BackupTable';
-import { parseRow } from './formats/parseRow';
+import { InvalidPayloadError, parseRow } from './formats/parseRow';
 import { isInstant, toJoiSchema } from './formats/valueChecks';
-import { InvalidPayloadError } from './InvalidPayloadError';
 import type { BackupManifest } from './writePayload';
 
 const LINE_FEED = 0x0a;

@@ -1,8 +1,7 @@
 import { type ProgressListener, reportProgress } from '../../shared/async/progress';
 import { selectRow } from '../../shared/database/rows';
 import type { Database } from '../../shared/platform/DatabaseDriver';
-import { encodeUtf8 } from '../../shared/text/encodeUtf8';
-import { concatenateBytes } from './concatenateBytes';
+import { concatenateBytes, encodeUtf8 } from '../../shared/text/bytes';
 
 const MAX_ATTEMPT_COUNT = 10;
 

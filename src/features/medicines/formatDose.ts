@@ -1,6 +1,5 @@
 import type { Localization } from '../../shared/i18n/localization';
-import { formatFraction } from '../../shared/numbers/parseAmount';
-import { roundAmount } from '../../shared/numbers/roundAmount';
+import { formatFraction, roundAmount } from '../../shared/numbers/amounts';
 import { type Dose, type DoseUnit, PILL_UNITS } from './dose';
 import type { DoseRange } from './schedule/doseRange';
 

@@ -1,7 +1,7 @@
 import type { NumberSchema } from 'joi';
 
 import type { Localization } from '../../shared/i18n/localization';
-import { parseAmount } from '../../shared/numbers/parseAmount';
+import { parseAmount } from '../../shared/numbers/amounts';
 import { describeDecimalError } from '../../shared/numbers/parseDecimal';
 import { describeViolation } from './describeViolation';
 import { DOSE_UNITS, type DoseUnit, SUBSTANCE_UNITS } from './dose';

@@ -3,7 +3,6 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 
 import type { ListedReading } from '../../features/readings/reading';
 import type { ReadingPage } from '../../features/readings/readingPages';
-import { formatDateDetail } from '../../shared/i18n/formatDateDetail';
 import { useFormatter } from '../../shared/i18n/localization';
 import { useToday } from '../../shared/time/useClock';
 import { GroupHeader } from '../../shared/ui/cards/GroupHeader';
@@ -33,7 +32,7 @@ export function ReadingList({ header, pages, onEndReached }: ReadingListProps): 
         {isFirst && (
           <GroupHeader
             title={formatter.formatRelativeDate(localDate, today)}
-            subtitle={formatDateDetail(localDate, today, formatter)}
+            subtitle={formatter.formatDateDetail(localDate, today)}
           />
         )}
         <GroupRow

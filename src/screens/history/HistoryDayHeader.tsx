@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { HistoryDayItem } from '../../features/doses/history/historyItems';
-import { formatDateDetail } from '../../shared/i18n/formatDateDetail';
 import { useFormatter } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { useToday } from '../../shared/time/useClock';
-import type { Action } from '../../shared/ui/buttons/Action';
+import type { Action } from '../../shared/ui/buttons/Touchable';
 import { GroupHeader } from '../../shared/ui/cards/GroupHeader';
 import type { DoseActions } from '../../widgets/doses/useDoseActions';
 
@@ -28,7 +27,7 @@ export function HistoryDayHeader({
   const today = useToday();
   const styles = useStyles();
 
-  const dateDetail = formatDateDetail(localDate, today, formatter);
+  const dateDetail = formatter.formatDateDetail(localDate, today);
   const summary =
     isStatusFiltered || scheduledCount === 0
       ? t('doseCount', { count: doseCount })

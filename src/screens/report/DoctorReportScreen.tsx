@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { saveReport } from '../../commands/export/saveReport';
 import { useCommand } from '../../commands/useCommand';
-import { getDefaultPaperSize } from '../../features/export/document/paperSize';
 import { useLatestDate } from '../../features/insights/period';
 import type { PaperSize } from '../../shared/platform/PdfExporter';
+import { getDefaultPaperSize } from '../../shared/platform/PdfExporter';
 import { useServices } from '../../shared/platform/PlatformServices';
 import { getRangeEndingOn } from '../../shared/time/localDate';
 import { Button } from '../../shared/ui/buttons/Button';

@@ -7,13 +7,13 @@ import { useProfile } from '../../features/profile/profileRepository';
 import { useLocalization } from '../../shared/i18n/localization';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { preventLineBreaks } from '../../shared/text/invisibleCharacters';
+import { getGreetingName } from '../../shared/text/personName';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { useToday } from '../../shared/time/useClock';
 import { IconButton } from '../../shared/ui/buttons/IconButton';
 import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import { Text } from '../../shared/ui/text/Text';
 import { ProfileAvatar } from '../../widgets/profile/ProfileAvatar';
-import { getGreetingName } from './getGreetingName';
 
 /** Between the avatar and the calendar button, a larger greeting would break inside a word. */
 const MAX_INLINE_SCALE = 1.15;

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyleHook } from '../../shared/theme/createStyleHook';
-import type { Action } from '../../shared/ui/buttons/Action';
 import { Button } from '../../shared/ui/buttons/Button';
-import { type PressHandler, Touchable } from '../../shared/ui/buttons/Touchable';
+import { type Action, type PressHandler, Touchable } from '../../shared/ui/buttons/Touchable';
 import { Icon, type IconComponent } from '../../shared/ui/icons/Icon';
 import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import { Text } from '../../shared/ui/text/Text';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { type Localization, useLocalization } from '../../shared/i18n/localization';
 import type { LocalDate } from '../../shared/time/localDate';
 import { useToday } from '../../shared/time/useClock';
-import type { Action } from '../../shared/ui/buttons/Action';
+import type { Action } from '../../shared/ui/buttons/Touchable';
 import { GroupHeader } from '../../shared/ui/cards/GroupHeader';
 import type { DoseActions } from '../../widgets/doses/useDoseActions';
 import type { TodayGroup } from './todayGroups';

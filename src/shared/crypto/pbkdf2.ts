@@ -1,5 +1,5 @@
 import type { CryptoProvider } from '../platform/CryptoProvider';
-import { encodeUtf8 } from '../text/encodeUtf8';
+import { encodeUtf8 } from '../text/bytes';
 
 // OWASP's recommendation for PBKDF2-HMAC-SHA256.
 const ITERATION_COUNT = 600_000;

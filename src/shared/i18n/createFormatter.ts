@@ -7,6 +7,7 @@ import { MINUTES_PER_HOUR } from '../time/durations';
 import {
   addDays,
   countDaysBetween,
+  getWeekday,
   isSameYear,
   type LocalDate,
   type Weekday,
@@ -57,6 +58,8 @@ export interface Formatter {
   formatRelativeDate: (date: LocalDate, today: LocalDate) => string;
   /** Like `formatRelativeDate`, for the middle of a sentence. */
   formatInlineRelativeDate: (date: LocalDate, today: LocalDate) => string;
+  /** What `formatRelativeDate` omits: the date beside "Today", or the weekday beside a date. */
+  formatDateDetail: (date: LocalDate, today: LocalDate) => string;
   formatWeekday: (weekday: Weekday, style: WeekdayStyle) => string;
   /** "Mon, Wed, Fri", starting with the region's first weekday. */
   formatWeekdays: (weekdays: readonly Weekday[]) => string;
@@ -160,6 +163,10 @@ export function createFormatter(i18n: I18n, locale: FormatterLocale): Formatter 
     formatShortDate,
     formatRelativeDate: (date, today) => formatDay(date, today, 'day'),
     formatInlineRelativeDate: (date, today) => formatDay(date, today, 'inlineDay'),
+    formatDateDetail: (date, today) =>
+      RELATIVE_DAY_KEYS.has(countDaysBetween(today, date))
+        ? formatDate(date, 'monthDay')
+        : formatWeekday(getWeekday(date), 'long'),
     formatWeekday,
     formatWeekdays: weekdays =>
       orderedWeekdays

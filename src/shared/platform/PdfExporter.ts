@@ -9,6 +9,8 @@ export const PAPER_SIZES_PT: Record<PaperSize, { width: number; height: number }
 
 export const PAGE_MARGIN_PT = 40;
 
+const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
+
 export interface PdfDocument {
   /** Ends with `.pdf`. */
   fileName: string;
@@ -23,4 +25,8 @@ export interface PdfDocument {
 export interface PdfExporter {
   /** Prints the HTML and opens the save dialog. Rejects on failure; leaves no temporary file. */
   savePdf(pdfDocument: PdfDocument): Promise<SaveResult>;
+}
+
+export function getDefaultPaperSize(region: string): PaperSize {
+  return LETTER_REGIONS.includes(region) ? 'Letter' : 'A4';
 }

@@ -5,7 +5,7 @@ import { useCommand } from '../../commands/useCommand';
 import type { DoseWarning, WarningContext } from '../../features/doses/recording/doseWarnings';
 import { type Localization, useLocalization } from '../../shared/i18n/localization';
 import { readCurrentTime } from '../../shared/time/currentTime';
-import type { Action } from '../../shared/ui/buttons/Action';
+import type { Action } from '../../shared/ui/buttons/Touchable';
 import { ConfirmSheet } from '../../shared/ui/sheets/ConfirmSheet';
 import { TakenTimePicker, type TakenTimePickerProps } from './TakenTimePicker';
 

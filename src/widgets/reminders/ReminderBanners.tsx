@@ -8,7 +8,7 @@ import { useCommand } from '../../commands/useCommand';
 import { getReminderState } from '../../features/reminders/reminderState';
 import { useReminderStatus } from '../../features/reminders/reminderStatusSlice';
 import { useHasRequestedPermission } from '../../features/reminders/useHasRequestedPermission';
-import type { Action } from '../../shared/ui/buttons/Action';
+import type { Action } from '../../shared/ui/buttons/Touchable';
 import { Notice } from '../../shared/ui/feedback/Notice';
 import { SyncFailureNotice } from './SyncFailureNotice';
 import { useEnableNotificationsAction } from './useEnableNotificationsAction';

@@ -4,7 +4,7 @@ import { requestNotificationPermission } from '../../commands/reminders/requestN
 import { openSystemSettings } from '../../commands/settings/openSystemSettings';
 import { useCommand } from '../../commands/useCommand';
 import { useHasRequestedPermission } from '../../features/reminders/useHasRequestedPermission';
-import type { Action } from '../../shared/ui/buttons/Action';
+import type { Action } from '../../shared/ui/buttons/Touchable';
 
 /** Shows the prompt if it was never shown, since iOS has no notification switch before then. */
 export function useEnableNotificationsAction(): Action {

@@ -1,8 +1,15 @@
 import memoize from 'lodash/memoize';
 
 import type { SqlRow, SqlValue } from '../../../shared/platform/DatabaseDriver';
-import { InvalidPayloadError } from '../InvalidPayloadError';
 import type { BackupTable } from './BackupTable';
+
+/** `subject` names a part of the payload. It must hold no text from the file, since it is logged. */
+export class InvalidPayloadError extends Error {
+  constructor(subject: string) {
+    super(`The backup payload has an invalid ${subject}`);
+    this.name = 'InvalidPayloadError';
+  }
+}
 
 const listColumns = memoize((table: BackupTable) =>
   Object.entries(table.columns).map(([name, isValid]) => ({ name, isValid })),

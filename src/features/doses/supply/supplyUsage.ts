@@ -1,4 +1,4 @@
-import { roundAmount } from '../../../shared/numbers/roundAmount';
+import { roundAmount } from '../../../shared/numbers/amounts';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import { getMedicine } from '../../medicines/medicineRepository';
 import { findSupply, type Supply, updateSupply } from '../../medicines/supply/supplyRepository';

@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy';
 
-import { roundAmount } from '../../../shared/numbers/roundAmount';
+import { roundAmount } from '../../../shared/numbers/amounts';
 import { countDaysBetween, listDates, type LocalDate } from '../../../shared/time/localDate';
 import { isBefore } from '../../../shared/time/timeZone';
 import type { Dose } from '../dose';

@@ -3,7 +3,7 @@ import round from 'lodash/round';
 
 import type { Formatter } from '../../../shared/i18n/createFormatter';
 import type { Localization } from '../../../shared/i18n/localization';
-import { roundAmount } from '../../../shared/numbers/roundAmount';
+import { roundAmount } from '../../../shared/numbers/amounts';
 import { type Dose, type DoseUnit, isCountedUnit, isPillUnit } from '../dose';
 import { formatDose, formatUnitName } from '../formatDose';
 import { isPillForm, type MedicineForm, type SupplyDraft } from '../medicine';

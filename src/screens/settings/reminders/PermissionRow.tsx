@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStyleHook } from '../../../shared/theme/createStyleHook';
-import type { Action } from '../../../shared/ui/buttons/Action';
 import { Button } from '../../../shared/ui/buttons/Button';
+import type { Action } from '../../../shared/ui/buttons/Touchable';
 import { StatusChip } from '../../../shared/ui/feedback/StatusChip';
 import type { IconComponent } from '../../../shared/ui/icons/Icon';
 import { ListRow } from '../../../shared/ui/rows/ListRow';

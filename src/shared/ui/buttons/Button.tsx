@@ -10,8 +10,8 @@ import { Icon, type IconComponent } from '../icons/Icon';
 import { SubmitEndContext } from '../layout/errorScrolling';
 import { useIsTextLarge } from '../layout/useIsTextLarge';
 import { Text } from '../text/Text';
-import type { Action } from './Action';
 import { BUTTON_COLORS, type ButtonVariant } from './buttonVariants';
+import type { Action } from './Touchable';
 import { Touchable } from './Touchable';
 
 interface ButtonProps extends Action {

@@ -4,7 +4,7 @@ import type { ColorName } from '../../theme/colors';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { Text } from '../text/Text';
-import type { Action } from './Action';
+import type { Action } from './Touchable';
 import { Touchable } from './Touchable';
 
 interface TextButtonProps extends Action {

@@ -6,6 +6,14 @@ import { type PressOptions, usePressableProps } from './usePressableProps';
 
 export type PressHandler = PressOptions['onPress'];
 
+/** Describes a button that another component renders. */
+export interface Action {
+  label: string;
+  onPress: PressHandler;
+  /** Replaces `label` for screen readers, for example to name the medicine. */
+  accessibilityLabel?: string;
+}
+
 interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'>, PressOptions {
   style?: StyleProp<ViewStyle>;
 }

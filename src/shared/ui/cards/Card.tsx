@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
+import { createContext } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
 import { DividedList } from './DividedList';
-import { SurfaceContext } from './SurfaceContext';
+
+/** True inside a `Card` or sheet: rows are already padded, and controls need a muted fill. */
+export const SurfaceContext = createContext(false);
 
 interface CardProps {
   /** `padded`, the default, spaces its children. `list` puts dividers between `ListRow`s. */

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
-import type { Action } from '../buttons/Action';
 import { TextButton } from '../buttons/TextButton';
+import type { Action } from '../buttons/Touchable';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';

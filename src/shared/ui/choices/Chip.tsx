@@ -3,9 +3,9 @@ import { type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
-import type { Action } from '../buttons/Action';
+import type { Action } from '../buttons/Touchable';
 import { Touchable } from '../buttons/Touchable';
-import { SurfaceContext } from '../cards/SurfaceContext';
+import { SurfaceContext } from '../cards/Card';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { Text } from '../text/Text';
 

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
-import type { Action } from '../buttons/Action';
-import { type PressHandler, Touchable } from '../buttons/Touchable';
+import { type Action, type PressHandler, Touchable } from '../buttons/Touchable';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
 

@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { createStyleHook } from '../../theme/createStyleHook';
 import { spacing } from '../../theme/tokens';
-import { SurfaceContext } from '../cards/SurfaceContext';
+import { SurfaceContext } from '../cards/Card';
 
 /** How much of the previous chip stays visible, to show that the row scrolls. */
 const PREVIOUS_CHIP_VISIBLE_WIDTH = 72;

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
 import type { ShapeColor } from '../../theme/shapes';
-import type { Action } from '../buttons/Action';
 import { Button } from '../buttons/Button';
+import type { Action } from '../buttons/Touchable';
 import { ShapeIllustration } from '../graphics/ShapeIllustration';
 import type { IconComponent } from '../icons/Icon';
 import { useIsTextLarge } from '../layout/useIsTextLarge';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createStyleHook } from '../../theme/createStyleHook';
 import { Touchable } from '../buttons/Touchable';
-import { SurfaceContext } from '../cards/SurfaceContext';
+import { SurfaceContext } from '../cards/Card';
 import type { ChoiceProps, ChoiceValue } from '../choices/ChoiceProps';
 import { Icon } from '../icons/Icon';
 import { useIsTextLarge } from '../layout/useIsTextLarge';

@@ -4,7 +4,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/ThemeProvider';
-import { SurfaceContext } from '../cards/SurfaceContext';
+import { SurfaceContext } from '../cards/Card';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { ContentHiddenContext } from '../layout/ContentHiddenContext';
 import { useIsTextLarge } from '../layout/useIsTextLarge';

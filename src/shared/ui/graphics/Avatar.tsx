@@ -2,11 +2,11 @@ import User from 'lucide-react-native/icons/user';
 import { type ReactNode, useState } from 'react';
 import { Image, View } from 'react-native';
 
+import { getInitials } from '../../text/personName';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { sizes } from '../../theme/tokens';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
-import { getInitials } from './getInitials';
 import { GradientFill } from './GradientFill';
 
 const LARGE_INITIALS_MIN_SIZE = 72;

@@ -3,7 +3,7 @@ import { type AccessibilityProps, View } from 'react-native';
 
 import { createStyleHook } from '../../theme/createStyleHook';
 import { type PressHandler, Touchable } from '../buttons/Touchable';
-import { SurfaceContext } from '../cards/SurfaceContext';
+import { SurfaceContext } from '../cards/Card';
 import { useIsTextLarge } from '../layout/useIsTextLarge';
 import { Text } from '../text/Text';
 

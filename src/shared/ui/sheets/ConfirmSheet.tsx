@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Action } from '../buttons/Action';
 import { Button } from '../buttons/Button';
 import type { ButtonVariant } from '../buttons/buttonVariants';
+import type { Action } from '../buttons/Touchable';
 import { BottomSheet, type BottomSheetProps } from './BottomSheet';
 
 interface ConfirmSheetProps extends Omit<BottomSheetProps, 'footer'> {

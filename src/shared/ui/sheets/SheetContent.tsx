@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook } from '../../theme/createStyleHook';
 import { spacing } from '../../theme/tokens';
-import { SurfaceContext } from '../cards/SurfaceContext';
+import { SurfaceContext } from '../cards/Card';
 import { useIsTextLarge } from '../layout/useIsTextLarge';
 import { useAndroidBackHandler } from '../navigation/useAndroidBackHandler';
 import { Text } from '../text/Text';

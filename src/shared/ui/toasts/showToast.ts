@@ -1,6 +1,6 @@
 import Toast from 'react-native-toast-message';
 
-import type { Action } from '../buttons/Action';
+import type { Action } from '../buttons/Touchable';
 
 const SHORT_VISIBILITY_MS = 4000;
 const LONG_VISIBILITY_MS = 8000;

@@ -1,21 +1,16 @@
 import { combineMigrations, type Migration } from '../Migration';
+import { addColumns } from './addColumns';
 import { migrateDoseEvents } from './migrateDoseEvents';
 import { migrateImports } from './migrateImports';
-import { migrateMedicineDetails } from './migrateMedicineDetails';
-import { migrateProfile } from './migrateProfile';
 import { migrateReadings } from './migrateReadings';
 import { migrateRegimens } from './migrateRegimens';
-import { migrateReminders } from './migrateReminders';
 
-/** One step for each area. */
 const STEPS: Migration[] = [
   migrateRegimens,
   migrateDoseEvents,
-  migrateMedicineDetails,
   migrateReadings,
   migrateImports,
-  migrateProfile,
-  migrateReminders,
+  addColumns,
 ];
 
 /** These steps copy years of rows. */

@@ -1,16 +1,20 @@
 import type { Database } from '../../../platform/DatabaseDriver';
 
-// NULL in the three drawing columns stands for the drawing of the medicine's form.
 const STATEMENTS = [
+  // NULL in these three columns stands for the drawing of the medicine's form.
   'ALTER TABLE medicines ADD COLUMN pillShape TEXT',
   'ALTER TABLE medicines ADD COLUMN primaryColor TEXT',
   'ALTER TABLE medicines ADD COLUMN secondaryColor TEXT',
   "ALTER TABLE medicines ADD COLUMN purpose TEXT NOT NULL DEFAULT ''",
   'ALTER TABLE supplies ADD COLUMN needsRecount INTEGER NOT NULL DEFAULT 0',
+  'ALTER TABLE profile ADD COLUMN birthDate TEXT',
+  "ALTER TABLE profile ADD COLUMN allergies TEXT NOT NULL DEFAULT ''",
+  'ALTER TABLE dose_events ADD COLUMN catchUpAt INTEGER',
+  'ALTER TABLE settings ADD COLUMN notificationsAllowedSince INTEGER DEFAULT 0',
 ];
 
-/** Must run after `migrateRegimens`, which rebuilds the same tables. */
-export function* migrateMedicineDetails(database: Database): Generator<number, void> {
+/** Must run after the steps that rebuild these tables. */
+export function* addColumns(database: Database): Generator<number, void> {
   STATEMENTS.forEach(statement => database.execute(statement));
   yield 1;
 }

@@ -1,4 +1,4 @@
-import { formatFraction, parseAmount } from './parseAmount';
+import { formatFraction, parseAmount } from './amounts';
 
 it.each([
   ['1/2', 0.5],

@@ -1,3 +1,5 @@
+import round from 'lodash/round';
+
 import { normalizeDigits } from './normalizeDigits';
 import { type DecimalResult, parseDecimal } from './parseDecimal';
 
@@ -15,6 +17,8 @@ const MIXED_NUMBER_PATTERN = /^(?:(\d{1,9})[\s-]+)?(\d\/\d)$/;
 const SLASH_PATTERN = /\s*[/\u2044\u2215]\s*/;
 // Half of the last decimal place that `parseDecimal` accepts, so that no typed digit is lost.
 const FRACTION_TOLERANCE = 5e-7;
+// As many as `parseDecimal` accepts, so rounding a sum of typed amounts loses no digit.
+const FRACTION_DIGITS = 6;
 
 /** Like `parseDecimal`, and also accepts `1/2`, `1 1/2` and `1½`. */
 export function parseAmount(text: string, decimalSeparator: string): DecimalResult {
@@ -37,4 +41,9 @@ export function formatFraction(value: number): string | null {
     candidate => Math.abs(value - wholePart - candidate.value) < FRACTION_TOLERANCE,
   );
   return fraction ? `${wholePart === 0 ? '' : wholePart}${fraction.glyph}` : null;
+}
+
+/** Removes the floating-point error that a sum of fractional amounts accumulates. */
+export function roundAmount(amount: number): number {
+  return round(amount, FRACTION_DIGITS);
 }
