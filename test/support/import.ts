@@ -1,8 +1,8 @@
 import noop from 'lodash/noop';
 
-import { importReadings } from '../../src/commands/import/importReadings';
+import { importReadings, pickImportFile } from '../../src/commands/import/importReadings';
 import { describeProblem } from '../../src/features/import/describeImport';
-import { readImportFile } from '../../src/features/import/file/readImportFile';
+import type { FileProblem, ImportFile } from '../../src/features/import/file/readImportFile';
 import {
   type ImportChoices,
   type ImportPlan,
@@ -20,14 +20,22 @@ export function buildFile(lines: string[], fileName = 'export.csv'): FileContent
 }
 
 /** `source` is a file, or the lines of one. */
+export function pickFile(
+  app: TestApp,
+  source: FileContents | string[],
+): Promise<ImportFile | FileProblem | null> {
+  app.services.fileDialogs.setNextFile(Array.isArray(source) ? buildFile(source) : source);
+  return pickImportFile(app.context, noop);
+}
+
 export async function planFile(
   app: TestApp,
   source: FileContents | string[],
   choices: Partial<ImportChoices> = {},
 ): Promise<ImportPlan> {
-  const file = await readImportFile(Array.isArray(source) ? buildFile(source) : source, noop);
-  if ('reason' in file) {
-    throw new Error(`source was refused with reason ${file.reason}`);
+  const file = await pickFile(app, source);
+  if (file === null || 'reason' in file) {
+    throw new Error(`source was refused with reason ${file?.reason}`);
   }
   return planImport(app.database, app.time, file, { ...NO_CHOICES, ...choices }, noop);
 }

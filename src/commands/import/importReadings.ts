@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk';
 
+import { getCodePage } from '../../features/import/file/decodeText';
 import {
   type FileProblem,
   type ImportFile,
@@ -16,6 +17,7 @@ import {
 import type { FileReading, ImportPlan } from '../../features/import/plan/importPlan';
 import { enableKind, upsertUserKind } from '../../features/readings/kinds/kindRepository';
 import type { Reading } from '../../features/readings/reading';
+import { getSettings } from '../../features/settings/settingsRepository';
 import {
   BATCH_ROW_COUNT,
   type ProgressListener,
@@ -31,12 +33,13 @@ const INDEX_DIGIT_COUNT = 7;
 
 /** Shows the open dialog. Returns `null` if it is cancelled. */
 export async function pickImportFile(
-  { services }: CommandContext,
+  { database, services }: CommandContext,
   onProgress: ProgressListener,
 ): Promise<ImportFile | FileProblem | null> {
   const result = await services.fileDialogs.openFile(MAX_IMPORT_BYTE_COUNT);
   if (result.status === 'opened') {
-    return readImportFile(result.file, onProgress);
+    const codePage = getCodePage(services.locale, getSettings(database).language);
+    return readImportFile(result.file, codePage, onProgress);
   }
   return result.status === 'tooLarge' ? { reason: 'tooLarge' } : null;
 }

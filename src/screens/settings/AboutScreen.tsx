@@ -46,7 +46,6 @@ export function AboutScreen(): ReactNode {
         <GroupCard title={t('about.licenses.title')} hasDividers>
           <LicenseRow asset="font" />
           <LicenseRow asset="icons" />
-          <LicenseRow asset="encodingDetector" />
         </GroupCard>
       </ScreenScrollView>
     </StackScreen>

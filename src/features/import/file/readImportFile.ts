@@ -1,7 +1,7 @@
 import type { ProgressListener } from '../../../shared/async/progress';
 import type { FileContents } from '../../../shared/platform/FileDialogs';
 import { scaleProgress } from '../forEachInBatches';
-import { decodeText } from './decodeText';
+import { type CodePage, decodeText } from './decodeText';
 import { findTables } from './findTables';
 import { parseRows } from './parseRows';
 import { pivotTable } from './pivotTable';
@@ -59,13 +59,14 @@ function canHoldReadings({ columns }: Table): boolean {
 
 export async function readImportFile(
   file: FileContents,
+  codePage: CodePage,
   onProgress: ProgressListener,
 ): Promise<ImportFile | FileProblem> {
   const binaryFormat = findBinaryFormat(file);
   if (binaryFormat) {
     return { reason: binaryFormat };
   }
-  const text = decodeText(file.bytes);
+  const text = decodeText(file.bytes, codePage);
   if (!/\S/.test(text)) {
     return { reason: 'empty' };
   }
