@@ -1,11 +1,13 @@
 import isEqual from 'lodash/isEqual';
 
 import type { CurrentTime } from '../../../shared/time/currentTime';
-import { addDays, type LocalDate } from '../../../shared/time/localDate';
+import { addDays, getEarlierDate, type LocalDate } from '../../../shared/time/localDate';
+import { toLocalDateTime } from '../../../shared/time/timeZone';
 import { changeRegimen, type RegimenChange } from '../../medicines/regimen/changeRegimen';
 import { addPause, getResumeDate, toRegimenVersions } from '../../medicines/regimen/historyEdits';
 import type { Pause, RegimenHistory, RegimenVersion } from '../../medicines/regimen/regimen';
 import type { Schedule } from '../../medicines/schedule/schedule';
+import { CLOCK_TOLERANCE_MS } from '../scheduling/doseState';
 
 interface RedateContext extends Pick<RegimenChange, 'lastDoseDate' | 'canBeTaken'> {
   /** The latest date that the wrong clock showed during a save. */
@@ -13,9 +15,24 @@ interface RedateContext extends Pick<RegimenChange, 'lastDoseDate' | 'canBeTaken
   time: CurrentTime;
 }
 
-/** Returns `time.today` for a `date` after it and up to `wrongDate`. */
-function clampPostdatedDate(date: LocalDate, { wrongDate, time }: RedateContext): LocalDate {
-  return date > time.today && date <= wrongDate ? time.today : date;
+/**
+ * The dates after today and up to the result were reached only by the clock that showed `savedAt`.
+ * If that clock was at most slightly ahead, `wrongDate` is from another, later error.
+ */
+function getLastWrongDate(savedAt: number, { wrongDate, time }: RedateContext): LocalDate {
+  if (savedAt <= time.nowMs) {
+    return time.today;
+  }
+  const savedDate = toLocalDateTime(savedAt, time.timeZone).localDate;
+  const wasFarAhead = savedDate > time.today && savedAt - time.nowMs > CLOCK_TOLERANCE_MS;
+  return wasFarAhead ? wrongDate : savedDate;
+}
+
+/** Returns today for a `date` that took effect under the wrong clock that showed `savedAt`. */
+function clampPostdatedDate(date: LocalDate, savedAt: number, context: RedateContext): LocalDate {
+  return date <= getLastWrongDate(savedAt, context)
+    ? getEarlierDate(date, context.time.today)
+    : date;
 }
 
 function redatePause(pause: Pause, context: RedateContext): Pause {
@@ -24,10 +41,10 @@ function redatePause(pause: Pause, context: RedateContext): Pause {
     return pause;
   }
   const resumeDate = getResumeDate(pause);
-  const endDate = resumeDate && addDays(clampPostdatedDate(resumeDate, context), -1);
+  const endDate = resumeDate && addDays(clampPostdatedDate(resumeDate, pause.savedAt, context), -1);
   return {
     ...pause,
-    startDate: clampPostdatedDate(pause.startDate, context),
+    startDate: clampPostdatedDate(pause.startDate, pause.savedAt, context),
     endDate,
     savedAt: nowMs,
   };
@@ -48,7 +65,7 @@ function replayVersion(
   context: RedateContext,
 ): RegimenHistory {
   const { lastDoseDate, canBeTaken, time } = context;
-  const startDate = clampPostdatedDate(version.schedule.startDate, context);
+  const startDate = clampPostdatedDate(version.schedule.startDate, version.savedAt, context);
   const hasOwnStartDate =
     version === baseVersion
       ? startDate !== version.schedule.startDate
@@ -75,7 +92,7 @@ export function redateHistory(
 ): RegimenHistory {
   const { nowMs, today } = context.time;
   const isPostdated = (version: RegimenVersion): boolean =>
-    version.savedAt > nowMs && version.effectiveDate <= context.wrongDate;
+    version.savedAt > nowMs && version.effectiveDate <= getLastWrongDate(version.savedAt, context);
   const isKept = (version: RegimenVersion, index: number): boolean =>
     index === 0 || version.effectiveDate <= today || !isPostdated(version);
 
@@ -83,8 +100,8 @@ export function redateHistory(
     .filter(isKept)
     .map(version =>
       isPostdated(version)
-        ? { ...version, effectiveDate: clampPostdatedDate(version.effectiveDate, context) }
-        : version,
+        ? { ...version, effectiveDate: getEarlierDate(version.effectiveDate, today) }
+        : { ...version, savedAt: Math.min(version.savedAt, nowMs) },
     );
   let history: RegimenHistory = { versions: toRegimenVersions(keptVersions), pauses: [] };
   for (const [index, version] of versions.entries()) {

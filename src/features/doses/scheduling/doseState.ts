@@ -3,7 +3,7 @@ import type { Database } from '../../../shared/platform/DatabaseDriver';
 import { HOUR_MS } from '../../../shared/time/durations';
 import type { LocalDate } from '../../../shared/time/localDate';
 
-const CLOCK_TOLERANCE_MS = 2 * HOUR_MS;
+export const CLOCK_TOLERANCE_MS = 2 * HOUR_MS;
 
 /** `localDate` and `timeZone` are those of the last refresh, or `null` before the first. */
 export interface DoseState {
