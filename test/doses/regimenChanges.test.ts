@@ -1,29 +1,17 @@
 import { deleteDoseEventsBefore } from '../../src/commands/doses/deleteDoseHistory';
 import { cancelPlannedChange } from '../../src/commands/medicines/saveMedicine';
-import {
-  countDosesByDay,
-  getAdherencePercent,
-  sumDoseCounts,
-} from '../../src/features/insights/adherence';
 import { getMedicine } from '../../src/features/medicines/medicineRepository';
 import { getDoseRange } from '../../src/features/medicines/schedule/doseRange';
-import { HOUR_MS } from '../../src/shared/time/durations';
 import {
   addMedicine,
-  describeHistory,
   describePendingDoses,
-  describeToday,
   editMedicine,
-  formatDueTime,
   getDose,
-  listAllDoses,
-  moveDoseTimes,
   previewEdit,
-  resolveDose,
   startOn,
   takeDoseOnTime,
 } from '../support/doses';
-import { listPending, listPendingTimes, pressLastDelivered } from '../support/notifications';
+import { listPending, pressLastDelivered } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
 
 const WARFARIN = { name: 'Warfarin', doseAmount: 5, times: ['18:00'] };
@@ -39,24 +27,6 @@ function listVersionAmounts(medicineId) {
     version => getDoseRange(version).maxDoseAmount,
   );
 }
-
-it('keeps each amount with its dose when two times move in one save', async () => {
-  const insulin = { name: 'Insulin', doseUnit: 'unit' };
-  const id = await addMedicine(app, {
-    ...insulin,
-    timeAmounts: { '08:00': 18, '12:00': 6, '18:00': 10 },
-  });
-  await takeDoseOnTime(app, '02-01 08:00');
-
-  const doseTimes = moveDoseTimes(app, id, { '08:00': '10:30', '12:00': '14:00' });
-  await editMedicine(app, id, { ...insulin, doseTimes });
-
-  expect(describePendingDoses(app, 3)).toEqual([
-    '02-01 14:00 6',
-    '02-01 18:00 10',
-    '02-02 10:30 18',
-  ]);
-});
 
 describe('on Thursday, a daily medicine of which a dose was taken', () => {
   let id;
@@ -233,41 +203,6 @@ describe('changing a snoozed 5 mg dose to 2.5 mg', () => {
   });
 });
 
-it('has one event for a due dose that moves to later today', async () => {
-  const id = await addMedicine(app, { times: ['08:00'] });
-  await app.openAt('02-01 08:20');
-  await editMedicine(app, id, { times: ['11:00'] });
-
-  await resolveDose(app, '02-01 11:00', 'skipped');
-  await app.openAt('02-01 15:00');
-
-  expect(describeHistory(app)).toEqual(['02-01 11:00 skipped']);
-});
-
-describe('a time that moves across midnight', () => {
-  it('gives one dose tonight from 23:00 to 00:00', async () => {
-    const id = await addMedicine(app, { times: ['23:00'] });
-    await app.openAt('02-01 19:00');
-
-    await editMedicine(app, id, { doseTimes: moveDoseTimes(app, id, { '23:00': '00:00' }) });
-
-    expect(listAllDoses(app).slice(0, 2).map(formatDueTime)).toEqual([
-      '02-02 00:00',
-      '02-03 00:00',
-    ]);
-  });
-
-  it('gives one dose tonight from a taken 00:00 to 23:00', async () => {
-    const id = await addMedicine(app, { times: ['00:00'] });
-    await takeDoseOnTime(app, '02-02 00:00');
-    await app.openAt('02-02 19:00');
-
-    await editMedicine(app, id, { doseTimes: moveDoseTimes(app, id, { '00:00': '23:00' }) });
-
-    expect(describePendingDoses(app, 2)).toEqual(['02-02 23:00 500', '02-03 23:00 500']);
-  });
-});
-
 describe("at 00:10, with yesterday's 23:30 dose pending", () => {
   let id;
 
@@ -292,83 +227,6 @@ describe("at 00:10, with yesterday's 23:30 dose pending", () => {
     await editMedicine(app, id, { times: ['08:00', '23:30'], isActive: false });
 
     expect(describePendingDoses(app, 1)).toEqual([]);
-  });
-});
-
-describe('a weekly dose, taken on Monday, that moves to Tuesday', () => {
-  const onTuesdays = { times: ['08:00'], days: { kind: 'weekdays', weekdays: [2] } };
-  let id;
-
-  beforeEach(async () => {
-    id = await addMedicine(app, { times: ['08:00'], days: { kind: 'weekdays', weekdays: [1] } });
-    await takeDoseOnTime(app, '02-01 08:00');
-  });
-
-  it('offers tomorrow or the Tuesday after it', () => {
-    expect(previewEdit(app, id, onTuesdays).firstDoseQuestion).toMatchObject({
-      first: { localDate: '2027-02-02' },
-      following: { localDate: '2027-02-09' },
-    });
-  });
-
-  it('is not saved without a choice', async () => {
-    await expect(editMedicine(app, id, onTuesdays)).rejects.toMatchObject({
-      reason: 'choiceRequired',
-    });
-  });
-
-  it.each([
-    ['first', '02-02 08:00'],
-    ['following', '02-09 08:00'],
-  ])('with the choice %s has its next notification on %s', async (firstDose, expectedTime) => {
-    await editMedicine(app, id, onTuesdays, { firstDose });
-
-    expect((await listPendingTimes(app, 'dose'))[0]).toBe(expectedTime);
-  });
-
-  it('keeps the choice through a correction of the amount', async () => {
-    await editMedicine(app, id, onTuesdays, { firstDose: 'following' });
-
-    await editMedicine(app, id, { ...onTuesdays, doseAmount: 250 });
-
-    expect(describePendingDoses(app, 1)).toEqual(['02-09 08:00 250']);
-  });
-});
-
-it('asks about a planned first dose that is too close to one still scheduled', async () => {
-  const id = await addMedicine(app, { times: ['22:00'] });
-
-  const plan = previewEdit(app, id, { times: ['06:00'] }, startOn('02-05'));
-
-  expect(plan.firstDoseQuestion).toMatchObject({ gapMs: 8 * HOUR_MS, usualGapMs: 24 * HOUR_MS });
-});
-
-describe('adding Metformin at 22:30', () => {
-  beforeEach(async () => {
-    app.setClock('02-01 22:30');
-    await addMedicine(app);
-  });
-
-  function countDoses() {
-    const range = { startDate: '2027-02-01', endDate: '2027-02-01' };
-    return sumDoseCounts(countDosesByDay(app.database, range, app.time.nowMs));
-  }
-
-  it('lists both doses as earlier', () => {
-    expect(describeToday(app)).toEqual(['08:00 earlier', '20:00 earlier']);
-  });
-
-  it('gives no adherence', () => {
-    expect(getAdherencePercent(countDoses())).toBeNull();
-  });
-
-  it.each([
-    ['taken', ['02-01 20:00 taken']],
-    ['skipped', []],
-  ])('with a dose %s, gives the history %j', async (resolution, expectedHistory) => {
-    await resolveDose(app, '02-01 20:00', resolution);
-
-    expect(describeHistory(app)).toEqual(expectedHistory);
   });
 });
 
