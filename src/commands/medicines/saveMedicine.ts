@@ -1,8 +1,7 @@
-import { applyMedicineDraft, planMedicineSave } from '../../features/doses/saving/medicineSave';
+import { applyMedicineDraft, needsConfirmation } from '../../features/doses/saving/medicineSave';
 import { removePlannedChange } from '../../features/doses/saving/plannedChanges';
 import { NO_CHOICES, type SaveChoices } from '../../features/doses/saving/savePlan';
 import type { MedicineDraft } from '../../features/medicines/medicine';
-import { parseMedicineDraft } from '../../features/medicines/medicineSchema';
 import { readCurrentTime } from '../../shared/time/currentTime';
 import type { CommandContext } from '../CommandContext';
 import { assertClockTrusted, runDatedWrite } from '../runWrite';
@@ -26,8 +25,7 @@ export async function submitMedicine(
   const { database, services } = context;
   const time = readCurrentTime(services.clock);
   assertClockTrusted(context, time);
-  const { kind } = planMedicineSave(database, parseMedicineDraft(draft), NO_CHOICES, time);
-  if (kind !== 'immediate') {
+  if (needsConfirmation(database, draft, time.today)) {
     return 'needsConfirmation';
   }
   await saveMedicine(context, draft);

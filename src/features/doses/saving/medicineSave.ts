@@ -2,13 +2,17 @@ import { useDatabaseQuery } from '../../../shared/database/useDatabaseQuery';
 import { RefusalError } from '../../../shared/errors/RefusalError';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
+import type { LocalDate } from '../../../shared/time/localDate';
 import type { MedicineDraft } from '../../medicines/medicine';
 import { getMedicineForEdit, storeMedicine } from '../../medicines/medicineRepository';
 import { parseMedicineDraft } from '../../medicines/medicineSchema';
+import { findLastTakenEvent } from '../doseEventRepository';
+import { getFirstChangeableDate } from '../doseStatus';
 import { applyDosePlan } from '../scheduling/dosePlanRepository';
 import { saveSupply } from '../supply/supplyCounts';
 import { planCreation } from './planCreation';
 import { getFirstEditedDate, planEdit } from './planEdit';
+import { getSaveIntent } from './saveIntent';
 import { NO_CHOICES, type SaveChoices, type SavePlan } from './savePlan';
 
 /** Computes the result of saving `draft`, whose regimen must be valid. Writes nothing. */
@@ -24,6 +28,20 @@ export function planMedicineSave(
   const firstDate = getFirstEditedDate(choices, draft.schedule.endDate, time.today);
   const previous = getMedicineForEdit(database, draft.id, firstDate);
   return planEdit(database, previous, draft, choices, time);
+}
+
+/** Whether the change sheet has to precede the save of `draft`. Plans no event. */
+export function needsConfirmation(
+  database: Database,
+  draft: MedicineDraft,
+  today: LocalDate,
+): boolean {
+  if (draft.id === null) {
+    return false;
+  }
+  const medicine = getMedicineForEdit(database, draft.id, getFirstChangeableDate(today));
+  const hasTakenDose = findLastTakenEvent(database, draft.id) !== null;
+  return getSaveIntent(medicine, draft, hasTakenDose, today).kind !== 'immediate';
 }
 
 /** `null` without a draft, and until the first plan is read. */
@@ -51,8 +69,9 @@ export function applyMedicineDraft(
   choices: SaveChoices,
   time: CurrentTime,
 ): string {
-  const plan = planMedicineSave(database, parseMedicineDraft(draft), choices, time);
+  const parsedDraft = parseMedicineDraft(draft);
+  const plan = planMedicineSave(database, parsedDraft, choices, time);
   applySavePlan(database, plan);
-  saveSupply(database, plan, draft);
+  saveSupply(database, plan, parsedDraft);
   return plan.medicine.id;
 }

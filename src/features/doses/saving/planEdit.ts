@@ -1,5 +1,4 @@
 import compact from 'lodash/compact';
-import min from 'lodash/min';
 import pick from 'lodash/pick';
 
 import type { Database } from '../../../shared/platform/DatabaseDriver';
@@ -102,16 +101,16 @@ export function planEdit(
   choices: SaveChoices,
   time: CurrentTime,
 ): SavePlan {
-  const context = readEditContext(database, previous, draft, time);
+  const firstEditedDate = getFirstEditedDate(choices, draft.schedule.endDate, time.today);
+  const firstDate = findPauseOnDate(previous, firstEditedDate)?.startDate ?? firstEditedDate;
+  const stored = readStoredDoses(database, previous.id, firstDate);
+  const context = readEditContext(database, previous, draft, stored, time);
   const { intent } = context;
   const yesterday = getFirstChangeableDate(time.today);
   const startDate = getStartDate(context, choices);
   const resumeDate =
     (choices.resumeDate ?? '') > (startDate ?? time.today) ? choices.resumeDate : null;
   const clearedRanges = listClearedRanges(context, startDate, resumeDate);
-  const affectedRanges = compact([findPauseOnDate(previous, time.today), ...clearedRanges]);
-  const firstDate = min([yesterday, ...affectedRanges.map(range => range.startDate)]) ?? yesterday;
-  const stored = readStoredDoses(database, previous.id, firstDate);
 
   function evaluateEdit(edit: HistoryEdit): EditResult {
     const { history, ...details } = editHistory(context, edit);

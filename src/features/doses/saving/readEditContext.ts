@@ -7,8 +7,7 @@ import type { Medicine, MedicineDraft } from '../../medicines/medicine';
 import type { RegimenVersion } from '../../medicines/regimen/regimen';
 import { getVersionOnDate } from '../../medicines/regimen/regimenHistory';
 import { assignDoseTimeIds, type PreviousTime } from '../../medicines/schedule/doseTimeIds';
-import { getFirstChangeableDate, getMissedCutoffMs, STATUS_SQL } from '../doseStatus';
-import { readStoredDoses } from '../scheduling/dosePlanRepository';
+import { getMissedCutoffMs, STATUS_SQL } from '../doseStatus';
 import { createAvailableDoseTest, type StoredDoses } from '../scheduling/planDoseEvents';
 import type { EditContext } from './editHistory';
 import { getSaveIntent } from './saveIntent';
@@ -61,14 +60,15 @@ function listPreviousTimes(
   ];
 }
 
+/** `stored` must start no later than yesterday. */
 export function readEditContext(
   database: Database,
   medicine: Medicine,
   draft: MedicineDraft,
+  stored: StoredDoses,
   time: CurrentTime,
 ): EditContext {
   const { today } = time;
-  const stored = readStoredDoses(database, medicine.id, getFirstChangeableDate(today));
   const hasTakenDose = stored.lastTakenEvent !== null;
   const intent = getSaveIntent(medicine, draft, hasTakenDose, today);
   const previousTimes = listPreviousTimes(medicine, intent.baseVersion, stored, today);
