@@ -4,11 +4,11 @@ import { useWindowDimensions, View } from 'react-native';
 
 import type { GridColumn, MedicineListRow } from '../../features/export/medicineList/listSections';
 import { formatUnitName } from '../../features/medicines/formatDose';
+import { findFormName } from '../../features/medicines/regimen/describeRegimen';
 import {
   describeDaysAndTimes,
-  findFormName,
-} from '../../features/medicines/regimen/describeRegimen';
-import { describeSchedule } from '../../features/medicines/schedule/describeSchedule';
+  describeSchedule,
+} from '../../features/medicines/schedule/describeSchedule';
 import { type Localization, useLocalization } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { getImageAccessibilityProps } from '../../shared/ui/graphics/svgProps';

@@ -1,10 +1,18 @@
 import isEqual from 'lodash/isEqual';
 
+import type { Localization } from '../../../shared/i18n/localization';
+import { preventLineBreaks } from '../../../shared/text/invisibleCharacters';
 import { HOUR_MS } from '../../../shared/time/durations';
 import { addDays } from '../../../shared/time/localDate';
 import type { LocalTime } from '../../../shared/time/localTime';
-import { type LocalDateTime, toInstant, toLocalDateTime } from '../../../shared/time/timeZone';
+import {
+  getUtcOffsetMinutes,
+  type LocalDateTime,
+  toInstant,
+  toLocalDateTime,
+} from '../../../shared/time/timeZone';
 import { type DoseEvent, EMPTY_RECORD } from '../doseEvent';
+import type { TakenDoseEvent } from '../doseEventRepository';
 import { getMissedCutoffMs } from '../doseStatus';
 
 const MAX_MIDNIGHT_SHIFT_MS = 6 * HOUR_MS;
@@ -25,6 +33,23 @@ export function findTakenDateTime({
   return resolution === 'taken' && actedAt !== null && actedTimeZone !== null
     ? toLocalDateTime(actedAt, actedTimeZone)
     : null;
+}
+
+/** "10:02 PM", or "10:02 PM New York time" if `currentTimeZone` has another time at `actedAt`. */
+export function formatTakenTime(
+  { actedAt, actedTimeZone }: TakenDoseEvent,
+  currentTimeZone: string,
+  { t, formatter }: Localization,
+): string {
+  const timeZone = actedTimeZone ?? currentTimeZone;
+  const time = preventLineBreaks(
+    formatter.formatTime(toLocalDateTime(actedAt, timeZone).localTime),
+  );
+  if (getUtcOffsetMinutes(actedAt, timeZone) === getUtcOffsetMinutes(actedAt, currentTimeZone)) {
+    return time;
+  }
+  const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  return t('doses:timeInZone', { time, city });
 }
 
 /** Whether Taken has to ask when, because "now" is unlikely to be the answer. */

@@ -13,12 +13,15 @@ const WEEKLY_STEPS = {
   ],
 };
 
+function describePlan(plan) {
+  return describeSavePlan(plan, buildLocalization()).map(text => text.replace(/\s/g, ' '));
+}
+
 async function describeEdit(overrides, changes) {
   const app = await TestApp.start();
   const medicineId = await addMedicine(app, overrides);
   await takeDoseOnTime(app, '02-08 08:00');
-  const plan = previewEdit(app, medicineId, { ...overrides, ...changes });
-  return describeSavePlan(plan, buildLocalization()).map(text => text.replace(/\s/g, ' '));
+  return describePlan(previewEdit(app, medicineId, { ...overrides, ...changes }));
 }
 
 it('tells two strengths apart', async () => {
@@ -32,6 +35,20 @@ it('omits a strength that stays', async () => {
   expect(await describeEdit(TABLET, { doseAmount: 2 })).toContain(
     'First new dose: tomorrow, 8:00 AM (2 tablets).',
   );
+});
+
+it.each([
+  ['America/Los_Angeles', 'Last taken: today, 8:00 AM New York time (500 mg).'],
+  ['America/Toronto', 'Last taken: today, 8:00 AM (500 mg).'],
+])('describes a dose from New York in %s as "%s"', async (timeZone, expectedText) => {
+  const app = await TestApp.start();
+  const medicineId = await addMedicine(app);
+  await takeDoseOnTime(app, '02-01 08:00');
+  app.services.clock.setTimeZone(timeZone);
+
+  const [sentence] = describePlan(previewEdit(app, medicineId, { doseAmount: 250 }));
+
+  expect(sentence).toBe(expectedText);
 });
 
 it.each([

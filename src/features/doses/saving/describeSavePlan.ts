@@ -19,6 +19,7 @@ import { getLastDate, hasCourseEnded } from '../../medicines/schedule/courseEnd'
 import { describeSchedule } from '../../medicines/schedule/describeSchedule';
 import { type DoseSnapshot, getTakenDose } from '../doseEvent';
 import { isInHistory } from '../doseStatus';
+import { formatTakenTime } from '../recording/takenTime';
 import { getSavedVersion, type SavePlan } from './savePlan';
 import { findFirstDoseFrom, findLastDoseBefore } from './saveQuestions';
 
@@ -56,12 +57,13 @@ export function describePlannedDose(
   dose: LocalDateTime & Dose & Pick<DoseSnapshot, 'strength'>,
   plan: SavePlan,
   localization: Localization,
+  timeText = preventLineBreaks(localization.formatter.formatTime(dose.localTime)),
 ): string {
   const doseText = preventLineBreaks(formatDose(dose, localization));
   const strength = hasSeveralStrengths(plan) ? preventLineBreaks(dose.strength) : '';
   return localization.t('regimenChange:doseAt', {
     date: formatPlanDate(dose.localDate, plan.time.today, localization),
-    time: preventLineBreaks(localization.formatter.formatTime(dose.localTime)),
+    time: timeText,
     dose: appendStrength(doseText, { ...dose, strength }, localization),
   });
 }
@@ -96,7 +98,8 @@ function describeLastTaken(plan: SavePlan, localization: Localization): string[]
     ...getTakenDose(lastTakenEvent),
     strength,
   };
-  const dose = describePlannedDose(takenDose, plan, localization);
+  const timeText = formatTakenTime(lastTakenEvent, time.timeZone, localization);
+  const dose = describePlannedDose(takenDose, plan, localization, timeText);
   return [localization.t('regimenChange:summary.lastTaken', { dose })];
 }
 

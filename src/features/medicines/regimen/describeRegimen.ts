@@ -7,13 +7,11 @@ import { type DoseUnit, isPillUnit } from '../dose';
 import { formatDoseRange } from '../formatDose';
 import type { MedicineForm } from '../medicine';
 import {
-  describeDays,
+  describeDaysAndTimes,
   describeFrequency,
   describeSchedule,
-  formatTimes,
 } from '../schedule/describeSchedule';
 import { getDoseRange } from '../schedule/doseRange';
-import type { ScheduleRules } from '../schedule/schedule';
 import { type DescribedRegimen, getRegimenDoseRange } from './describeRegimenChange';
 import { getResumeDate } from './historyEdits';
 import type { Pause, RegimenHistory, RegimenRules } from './regimen';
@@ -46,15 +44,6 @@ export function appendStrength(
 export function describeRegimenDose(regimen: DescribedRegimen, localization: Localization): string {
   const doseText = formatDoseRange(getRegimenDoseRange(regimen), localization);
   return regimen.schedule === null ? doseText : appendStrength(doseText, regimen, localization);
-}
-
-/** "Every day at 8:00 AM", or "At 8:00 AM (21 days on, 7 days off)" for a `cycle`. */
-export function describeDaysAndTimes(schedule: ScheduleRules, localization: Localization): string {
-  const key = schedule.days.kind === 'cycle' ? 'cycleAtTimes' : 'daysAtTimes';
-  return localization.t(`medicineOverview:${key}`, {
-    days: describeDays(schedule, localization),
-    times: formatTimes(schedule.doseTimes, localization),
-  });
 }
 
 /** What `describeRegimenDose` omits: the days and times, with any varying amounts or limits. */

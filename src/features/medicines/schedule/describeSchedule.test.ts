@@ -1,5 +1,6 @@
 import { buildLocalization } from '../../../../test/builders/buildLocalization';
 import { buildMedicineDraft } from '../../../../test/builders/buildMedicineDraft';
+import { describeDaysAndTimes } from '../regimen/describeRegimen';
 import { describeSchedule } from './describeSchedule';
 
 const localization = buildLocalization();
@@ -27,6 +28,13 @@ it.each([
     { steps: [40, 30, 20].map(doseAmount => ({ doseAmount, dayCount: 3 })) },
     'Every day at 8:00 AM: 40 mg for 3 days, then 30 mg for 3 days, then 20 mg for 3 days',
   ],
+  [
+    {
+      days: { kind: 'cycle', onDayCount: 21, offDayCount: 7 },
+      steps: [{ doseAmount: 40, dayCount: 28 }],
+    },
+    'At 8:00 AM (21 days on, 7 days off): 40 mg for 28 days',
+  ],
 ])('describes %j', (overrides, expectedText) => {
   const draft = buildMedicineDraft({ ...overrides, times: ['08:00'] });
 
@@ -53,4 +61,18 @@ it.each([
   });
 
   expect(describeSchedule(draft, localization)).toBe(expectedText);
+});
+
+it.each([
+  [{ kind: 'daily' }, 'Every day at 10:00 PM'],
+  [{ kind: 'weekdays', weekdays: [1, 4] }, 'Mon, Thu at 10:00 PM'],
+  [{ kind: 'interval', intervalDays: 3 }, 'Every 3 days at 10:00 PM'],
+  [{ kind: 'weekly', intervalWeeks: 1 }, 'Every week at 10:00 PM'],
+  [{ kind: 'cycle', onDayCount: 21, offDayCount: 7 }, 'At 10:00 PM (21 days on, 7 days off)'],
+])('describes the days %j as "%s"', (days, expectedText) => {
+  const { schedule } = buildMedicineDraft({ days, times: ['22:00'] });
+
+  const text = describeDaysAndTimes(schedule, buildLocalization());
+
+  expect(text).toBe(expectedText);
 });

@@ -67,6 +67,15 @@ export function describeDays({ days, amounts }: ScheduleRules, localization: Loc
   }
 }
 
+/** "Every day at 8:00 AM", or "At 8:00 AM (21 days on, 7 days off)" for a `cycle`. */
+export function describeDaysAndTimes(schedule: ScheduleRules, localization: Localization): string {
+  const key = schedule.days.kind === 'cycle' ? 'cycleAtTimes' : 'daysAtTimes';
+  return localization.t(`medicineOverview:${key}`, {
+    days: describeDays(schedule, localization),
+    times: formatTimes(schedule.doseTimes, localization),
+  });
+}
+
 function describeTimesPerDay(timeCount: number, { t }: Localization): string {
   if (timeCount > 2) {
     return t('medicines:frequency.times', { count: timeCount });
@@ -158,7 +167,7 @@ function describeAsNeeded(
  * "Every day: 500 mg at 8:00 AM and 8:00 PM".
  */
 export function describeSchedule(regimen: RegimenRules, localization: Localization): string {
-  const { days, amounts, doseTimes } = regimen.schedule;
+  const { days, amounts } = regimen.schedule;
   const doseRange = getDoseRange(regimen);
   if (days.kind === 'asNeeded') {
     return describeAsNeeded(days, formatDoseRange(doseRange, localization), localization);
@@ -169,14 +178,13 @@ export function describeSchedule(regimen: RegimenRules, localization: Localizati
       ? amountsText
       : `${describeDays(regimen.schedule, localization)}; ${amountsText}`;
   }
-  const daysText = describeDays(regimen.schedule, localization);
   if (amounts.kind === 'steps') {
-    return localization.t('medicines:schedule.taper', {
-      days: daysText,
-      times: formatTimes(doseTimes, localization),
-      steps: describeSteps(amounts.steps, regimen.doseUnit, localization),
+    return localization.t('medicines:schedule.daysWithDoses', {
+      days: describeDaysAndTimes(regimen.schedule, localization),
+      doses: describeSteps(amounts.steps, regimen.doseUnit, localization),
     });
   }
+  const daysText = describeDays(regimen.schedule, localization);
   return describeDaysWithDoses(daysText, doseRange.maxDoseAmount, regimen, localization);
 }
 
