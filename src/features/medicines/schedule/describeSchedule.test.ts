@@ -1,7 +1,6 @@
 import { buildLocalization } from '../../../../test/builders/buildLocalization';
 import { buildMedicineDraft } from '../../../../test/builders/buildMedicineDraft';
-import { describeDaysAndTimes } from '../regimen/describeRegimen';
-import { describeSchedule } from './describeSchedule';
+import { describeDaysAndTimes, describeSchedule } from './describeSchedule';
 
 const localization = buildLocalization();
 
@@ -72,7 +71,7 @@ it.each([
 ])('describes the days %j as "%s"', (days, expectedText) => {
   const { schedule } = buildMedicineDraft({ days, times: ['22:00'] });
 
-  const text = describeDaysAndTimes(schedule, buildLocalization());
+  const text = describeDaysAndTimes(schedule, localization);
 
   expect(text).toBe(expectedText);
 });
