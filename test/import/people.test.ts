@@ -21,6 +21,31 @@ describe.each([
   ],
   ['a column of numbers', '2', [`${HEADER},User No.`, `${LUIS_ROW},1`, `${ANA_ROW},2`]],
   ['a column with blanks', '', [`${HEADER},Quem`, `${LUIS_ROW},Luis`, `${ANA_ROW},`]],
+  ['a column of memories', '2', [`${HEADER},Memory`, `${LUIS_ROW},1`, `${ANA_ROW},2`]],
+  ['a column of letters', 'B', [`${HEADER},Speicher`, `${LUIS_ROW},A`, `${ANA_ROW},B`]],
+  ['a column without a header', 'Mum', [`${HEADER},`, `${LUIS_ROW},Dad`, `${ANA_ROW},Mum`]],
+  ['headers of different kinds', 'Ana', ['Date,Luis SpO2,Ana BP', '2026-12-14,97,118/76/70']],
+  ['possessive headers', 'Ana', ["Date,Luis's SpO2,Ana’s BP", '2026-12-14,97,118/76/70']],
+  [
+    'a header beside a part of the day',
+    'Ana',
+    ['Date,PM BP,BP (Ana)', '2026-12-14,142/88,118/76/70'],
+  ],
+  [
+    'headers that split into known words',
+    'Ella',
+    ['Date,Dale BP,Ella BP', '2026-12-14,142/88,118/76/70'],
+  ],
+  [
+    'headers beside a column of unknown words',
+    'Ana',
+    ['Date,Sky,Luis BP,Ana BP', '2026-12-14,Sunny,,118/76/70', '2026-12-15,Cloudy,142/88,'],
+  ],
+  [
+    'titles of different kinds',
+    'Ana',
+    ['Luis', 'Date,SpO2', '2026-12-14,97', 'Ana', HEADER, ANA_ROW],
+  ],
   ['headers', 'Ana', ['Date,Luis BP,Ana BP,Ana pulse', '2026-12-14,142/88,118/76,70']],
   ['one header', 'Ana', ['Date,TA,TA (Ana)', '2026-12-14,142/88/61,118/76/70']],
   ['group headers', 'Mama', [',Papa,,Mama,', `${HEADER},BP,Pulse`, `${LUIS_ROW},118/76,70`]],
@@ -67,21 +92,64 @@ it('ignores the letter case of a name', async () => {
   expect((await planFile(app, lines, { person: 'name:Ana' })).readings).toHaveLength(2);
 });
 
-it("pairs a systolic row with the same person's diastolic row", async () => {
-  const rows = ['A,Sys,142', 'B,Sys,118', 'A,Dia,88', 'B,Dia,76'].map(row => `2026-12-14,${row}`);
+it('finds two people who take turns in a long file', async () => {
+  const rows = Array(40)
+    .fill([`${LUIS_ROW},A`, `${ANA_ROW},B`])
+    .flat();
 
-  const plan = await planFile(app, ['Date,User,Type,Value', ...rows], { person: 'name:B' });
+  const plan = await planFile(app, [`${HEADER},Memory`, ...rows]);
 
-  expect(plan.readings.map(summarizeReading)).toEqual(['2026-12-14 12:00 bp 118/76']);
+  expect(plan.personNames).toEqual(['A', 'B']);
 });
+
+it("does not add one person's pulse to another's pressure", async () => {
+  const plan = await planFile(app, ['Date,Luis BP,Ana pulse', LUIS_ROW], { person: 'name:Luis' });
+
+  expect(plan.readings.map(summarizeReading)).toEqual(['2026-12-14 12:00 bp 142/88']);
+});
+
+it.each(['User', 'Memory'])(
+  'pairs a systolic row with the diastolic row of its %s',
+  async header => {
+    const rows = ['A,Sys,142', 'B,Sys,118', 'A,Dia,88', 'B,Dia,76'].map(row => `2026-12-14,${row}`);
+
+    const plan = await planFile(app, [`Date,${header},Type,Value`, ...rows], { person: 'name:B' });
+
+    expect(plan.readings.map(summarizeReading)).toEqual(['2026-12-14 12:00 bp 118/76']);
+  },
+);
 
 it.each([
   ['one user above a totals row', [`${HEADER},User`, `${ANA_ROW},Ana`, 'Average,118/76,70,']],
   ['two devices', [`${HEADER},Device name`, `${ANA_ROW},M3`, `${ANA_ROW},M7`]],
+  ['two sources', [`${HEADER},Data source`, `${ANA_ROW},Typed`, `${ANA_ROW},Bluetooth`]],
+  ['a flag in words', [`${HEADER},IHB`, `${ANA_ROW},Yes`, `${ANA_ROW},No`]],
+  ['a flag in digits', [`${HEADER},IHB`, `${ANA_ROW},0`, `${ANA_ROW},1`]],
+  ['weekdays', [`${HEADER},`, `${ANA_ROW},Mon`, `${ANA_ROW},Tue`]],
+  [
+    'occasional remarks',
+    [`${HEADER},Misc`, `${ANA_ROW},dizzy`, `${ANA_ROW},tired`, ANA_ROW, ANA_ROW],
+  ],
+  ['one name in every header', ['Date,Ana SpO2,Ana heart rate', '2026-12-14,97,70']],
+  [
+    'a title for each kind',
+    ['Pressure log', HEADER, ANA_ROW, 'Oxygen diary', 'Date,SpO2', '2026-12-14,97'],
+  ],
   ['two arms', ['Date,Left arm,Right arm', '2026-12-14,142/88,138/86']],
   ['repeated measurements', ['Date,First reading,2nd reading', '2026-12-14,142/88,138/86']],
   ['a title for each month', ['November', HEADER, ANA_ROW, '', 'December', HEADER, ANA_ROW]],
   ['names of kinds', ['Date,Name,Value', '2026-12-14,SpO2,97', '2026-12-14,Pulse,66']],
 ])('asks nothing about %s', async (_, lines) => {
   expect((await planFile(app, lines)).blocker).toBeNull();
+});
+
+it('does not take the headers of an unknown language for names', async () => {
+  const roles = { '2:1': 'kind:bp', '2:2': 'kind:pulse', '2:3': 'kind:oxygen' };
+
+  const plan = await planFile(app, ['Päivä,Verenpaine,Syke,Happi', `${ANA_ROW},97`], { roles });
+
+  expect(plan.readings.map(summarizeReading)).toEqual([
+    '2026-12-14 12:00 bp 118/76/70',
+    '2026-12-14 12:00 oxygen 97',
+  ]);
 });

@@ -48,6 +48,10 @@ export function findMonth(word: string): number | null {
   return otherMonth === undefined ? (month ?? null) : null;
 }
 
+export function isWeekday(word: string): boolean {
+  return getCalendarNames().weekdays.includes(word.replace('.', ''));
+}
+
 function isIgnoredWord(word: string): boolean {
   return (
     FILLER_WORDS.includes(word) || getCalendarNames().weekdays.some(name => name.startsWith(word))

@@ -36,6 +36,7 @@ interface Term {
   unit?: UnitName;
   dayPart?: DayPart;
   marker?: keyof typeof MARKER_WORDS | 'unknown';
+  unknownToken?: string;
 }
 
 const MAX_PHRASE_TOKEN_COUNT = 4;
@@ -43,7 +44,10 @@ const MIN_COMPOUND_PART_LENGTH = 2;
 /** Longer text is a sentence, and only its start is examined. */
 const MAX_LABEL_LENGTH = 80;
 const TOKEN_PATTERN = /[a-z\u00df-\u1fff\u3040-\uffff]+|\d+/g;
+const WORD_PATTERN = /[a-z\u00c0-\u1fff\u3040-\uffff]+/gi;
 const CAMEL_CASE_PATTERN = /([a-z]{2})(?=[A-Z][a-z]{2})/g;
+/** Its "s" would otherwise be the unit of seconds. */
+const POSSESSIVE_PATTERN = /['’]s\b/gi;
 const BRACKET_PATTERN = /[([].*?[)\]]/g;
 
 /** Lower case, without accents, and with compatibility characters such as `℃` spelled out. */
@@ -113,8 +117,30 @@ function listTerms(tokens: string[]): Term[] {
       return [term, ...listTerms(tokens.slice(count))];
     }
   }
-  const terms = /^\d/.test(firstToken) ? [] : splitCompound(firstToken);
-  return [...(terms ?? [{ marker: 'unknown' }]), ...listTerms(otherTokens)];
+  if (/^\d/.test(firstToken)) {
+    return listTerms(otherTokens);
+  }
+  const terms = splitCompound(firstToken);
+  // "Ella" is not the fillers "el" and "la".
+  const isKnown = terms !== null && terms.some(({ marker }) => marker !== 'filler');
+  const unknownTerm: Term = { marker: 'unknown', unknownToken: firstToken };
+  return [...(isKnown ? terms : [unknownTerm]), ...listTerms(otherTokens)];
+}
+
+function separateWords(text: string): string {
+  return text
+    .slice(0, MAX_LABEL_LENGTH)
+    .replace(CAMEL_CASE_PATTERN, '$1 ')
+    .replace(POSSESSIVE_PATTERN, ' ');
+}
+
+/** The words of `text` that are not in the vocabulary, as it spells them. */
+export function listUnknownWords(text: string): string[] {
+  const separatedText = separateWords(text);
+  const terms = listTerms(splitTokens(normalizeText(separatedText)));
+  return (separatedText.match(WORD_PATTERN) ?? []).filter(word =>
+    terms.some(({ unknownToken }) => unknownToken === normalizeText(word)),
+  );
 }
 
 function findContext(markers: Term['marker'][]): ReadingContext | null {
@@ -143,9 +169,7 @@ function findDayPart(terms: Term[]): DayPart | null {
 }
 
 export function parseLabel(text: string): LabelMeaning {
-  const normalizedText = normalizeText(
-    text.slice(0, MAX_LABEL_LENGTH).replace(CAMEL_CASE_PATTERN, '$1 '),
-  );
+  const normalizedText = normalizeText(separateWords(text));
   const mainTerms = listTerms(splitTokens(normalizedText.replace(BRACKET_PATTERN, ' ')));
   const bracketTerms = listTerms(splitTokens(normalizedText.match(BRACKET_PATTERN)?.join() ?? ''));
   const terms = [...mainTerms, ...bracketTerms.filter(({ marker }) => marker !== 'unknown')];

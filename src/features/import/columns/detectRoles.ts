@@ -5,7 +5,13 @@ import { isPersonLabel, type LabelMeaning, parseLabel } from '../cells/parseLabe
 import { isCheckMark } from '../cells/parseQuantity';
 import { hasDate, parseTimeCell, parseTimestamp } from '../cells/parseTimestamp';
 import type { Subject } from '../cells/vocabulary';
-import { type Column, hasDates, matchesMostSamples, type Table } from '../file/table';
+import {
+  type Column,
+  hasDates,
+  hasUnlabeledNames,
+  matchesMostSamples,
+  type Table,
+} from '../file/table';
 import { type ColumnRole, findRoleKindId, isKindRole } from './columnRole';
 import {
   findNamedRole,
@@ -92,6 +98,12 @@ function matchTextColumn(column: Column): RoleMatch | undefined {
   }
   const isDayPart = (cell: string): boolean => !/\d/.test(cell) && parseTimestamp(cell) !== null;
   return matchesMostSamples(column, isDayPart) ? { role: 'dayPart' } : undefined;
+}
+
+function matchNameColumn(column: Column, { rows, isOwnExport }: Table): RoleMatch | undefined {
+  return !isOwnExport && hasUnlabeledNames(column, rows)
+    ? { role: 'person', isWeak: true }
+    : undefined;
 }
 
 /** True for two dates that each lead values of their own, as in "Date, Weight, Day, Pulse". */
@@ -203,7 +215,8 @@ export function detectRoles(
       matchSleepTime(column, isAboutSleep) ??
       matchDateOrTime(column) ??
       matchTextColumn(column) ??
-      matchValueColumn(column, titles, kinds)
+      matchValueColumn(column, titles, kinds) ??
+      matchNameColumn(column, table)
     );
   }
 

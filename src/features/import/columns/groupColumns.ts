@@ -38,6 +38,11 @@ export function findDayPart({ meaning, groupMeaning }: Column): DayPart | null {
   return meaning.dayPart ?? groupMeaning.dayPart;
 }
 
+/** False if the header's unknown words can name its kind, as in an unsupported language. */
+export function hasKnownKind({ meaning, role }: AssignedColumn): boolean {
+  return meaning.isFullyKnown || findNamedRole(meaning) === role;
+}
+
 /** False for "Evening pulse" beside "Morning BP", and for "Weight unit" beside "Glucose". */
 function isCompatible(candidate: AssignedColumn, main: AssignedColumn): boolean {
   const [dayPart, mainDayPart] = [candidate, main].map(findDayPart);
@@ -56,7 +61,10 @@ function listRelated(
   const siblings = columns.filter(column => column.role === main.role);
   const candidates = columns.filter(column => column.role === role);
   const counterpart = candidates.length === siblings.length && candidates[siblings.indexOf(main)];
-  const otherNames = siblings.flatMap(({ personName }) =>
+  // "Ana pulse" is not that of "Luis BP", even if no sibling is Ana's.
+  const namedPulses =
+    role === 'kind:pulse' && main.personName ? candidates.filter(hasKnownKind) : [];
+  const otherNames = [...siblings, ...namedPulses].flatMap(({ personName }) =>
     personName && personName !== main.personName ? personName : [],
   );
   const compatibleCandidates = candidates.filter(

@@ -9,6 +9,7 @@ import {
   type Column,
   createColumn,
   getCell,
+  hasUnlabeledNames,
   matchesMostSamples,
   removeFormulaEscape,
   type Row,
@@ -77,7 +78,9 @@ export function pivotTable(table: Table): Table {
   );
   const keyColumns = keptColumns.filter(
     column =>
-      column.meaning.isPerson || matchesMostSamples(column, cell => parseTimestamp(cell) !== null),
+      column.meaning.isPerson ||
+      hasUnlabeledNames(column, table.rows) ||
+      matchesMostSamples(column, cell => parseTimestamp(cell) !== null),
   );
   const pivotColumns = new Map<string, PivotColumn>();
   const unpairedPressureRows = new Map<string, Row>();

@@ -1,5 +1,8 @@
+import toLower from 'lodash/toLower';
+import uniqBy from 'lodash/uniqBy';
+
 import type { UserKind } from '../../readings/kinds/kindRepository';
-import { findHeaderName } from '../cells/findPersonName';
+import { canBeNames, findHeaderName, isUnknownHeader } from '../cells/findPersonName';
 import { type LabelMeaning, parseLabel } from '../cells/parseLabel';
 import { isBlankCell } from '../cells/parseQuantity';
 import { hasDate, parseTimestamp } from '../cells/parseTimestamp';
@@ -41,6 +44,7 @@ export interface Table {
 }
 
 const MAX_SAMPLE_COUNT = 40;
+const MAX_HOUSEHOLD_SIZE = 8;
 
 export function getCell(row: Row, column: Pick<Column, 'index'> | undefined): string {
   return column === undefined ? '' : (row.cells[column.index] ?? '');
@@ -87,4 +91,16 @@ export function matchesMostSamples(
 
 export function hasDates(column: Column): boolean {
   return matchesMostSamples(column, cell => hasDate(parseTimestamp(cell)));
+}
+
+/** True if `column` has an unknown header, and gives most of `rows` one of a few possible names. */
+export function hasUnlabeledNames(column: Column, rows: Row[]): boolean {
+  if (!isUnknownHeader(column.header)) {
+    return false;
+  }
+  // Where two people take turns, `column.samples` can all be one's.
+  const cells = rows.map(row => getCell(row, column)).filter(cell => !isBlankCell(cell));
+  const labels = uniqBy(cells, toLower);
+  const hasFewLabels = labels.length > 1 && labels.length <= MAX_HOUSEHOLD_SIZE;
+  return hasFewLabels && cells.length * 2 > rows.length && canBeNames(labels);
 }

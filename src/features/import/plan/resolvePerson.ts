@@ -1,8 +1,9 @@
+import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
 import toLower from 'lodash/toLower';
 import uniqBy from 'lodash/uniqBy';
 
-import { type ColumnGroup, findDayPart, type ValueSource } from '../columns/groupColumns';
+import { type ColumnGroup, hasKnownKind, type ValueSource } from '../columns/groupColumns';
 import { getCell, type Row } from '../file/table';
 import type { PersonChoice } from './importPlan';
 
@@ -12,22 +13,28 @@ export interface PersonFilter {
   isOtherPerson: (row: Row, group: ColumnGroup) => boolean;
 }
 
-function findRowName(row: Row, { nameParts }: ColumnGroup): string | undefined {
+/** Returns `undefined` where the file has no such name, as opposed to a blank one. */
+type NameFinder = (row: Row, group: ColumnGroup) => string | undefined;
+
+function findCellName(row: Row, { nameParts }: ColumnGroup): string | undefined {
   const cells = nameParts.map(column => getCell(row, column));
-  return cells.length === 0 ? row.personName : cells.join(' ').trim();
+  return cells.length === 0 ? undefined : cells.join(' ').trim();
 }
 
-/** "BP" beside "BP (Ana)" has a blank name, whereas "Fasting" beside "Random" has none. */
-function findColumnName({ main }: ColumnGroup): string | undefined {
-  const isQualified = findDayPart(main) !== null || main.meaning.context !== null;
-  return main.personName ?? (isQualified ? undefined : '');
+function findSectionName(row: Row): string | undefined {
+  return row.personName;
+}
+
+/** "BP" beside "BP (Ana)" has a blank name. */
+function findColumnName(_row: Row, { main }: ColumnGroup): string {
+  return main.personName ?? '';
 }
 
 /** Ignores rows without a date or time, such as totals. */
-function listRowNames({ group, rows }: ValueSource): string[] {
+function listNames({ group, rows }: ValueSource, findName: NameFinder): string[] {
   const names = new Set<string>();
   for (const row of rows) {
-    const name = findRowName(row, group);
+    const name = findName(row, group);
     const isNewName = name !== undefined && !names.has(name);
     if (isNewName && /\d/.test(getCell(row, group.date) + getCell(row, group.time))) {
       names.add(name);
@@ -36,34 +43,39 @@ function listRowNames({ group, rows }: ValueSource): string[] {
   return [...names];
 }
 
-/** Names tell people apart only where one kind has several. */
-function listCompetingNames(
-  sources: ValueSource[],
-  listNames: (source: ValueSource) => string | string[],
-): string[] {
-  const nameLists = Object.values(groupBy(sources, ({ group }) => group.kind.id)).map(kindSources =>
-    uniqBy(kindSources.flatMap(listNames), toLower),
+function mergeNames(nameLists: { names: string[] }[]): string[] {
+  return uniqBy(
+    nameLists.flatMap(({ names }) => names),
+    toLower,
   );
+}
+
+/** Within one kind, any two names tell people apart. Between kinds, a blank one does not. */
+function listCompetingNames(sources: ValueSource[], findName: NameFinder): string[] {
+  const groups = sources.map(source => ({ ...source.group, names: listNames(source, findName) }));
+  const nameLists = [
+    ...Object.values(groupBy(groups, ({ kind }) => kind.id)).map(mergeNames),
+    compact(mergeNames(groups.filter(({ main }) => hasKnownKind(main)))),
+  ];
   return uniqBy(nameLists.filter(names => names.length > 1).flat(), toLower);
 }
 
-/** Finds the people of a file: by the names of its rows, or else by those of its columns. */
+/** Finds the people of a file by the names in its cells, above its tables and in its headers. */
 export function resolvePerson(sources: ValueSource[], choice?: PersonChoice): PersonFilter {
-  const rowNames = listCompetingNames(sources, listRowNames);
-  const hasRowNames = rowNames.length > 0;
-  const personNames = hasRowNames
-    ? rowNames
-    : listCompetingNames(sources, ({ group }) => findColumnName(group) ?? []);
-  const otherNames = new Set(
-    personNames.filter(name => choice !== 'all' && choice !== `name:${name}`).map(toLower),
-  );
+  const results = [findCellName, findSectionName, findColumnName].map((findName: NameFinder) => ({
+    findName,
+    names: listCompetingNames(sources, findName),
+  }));
+  const isChosen = (name: string): boolean => toLower(choice) === toLower(`name:${name}`);
+  const chosenResult = results.find(({ names }) => names.some(isChosen));
+  const otherNames = new Set(chosenResult?.names.filter(name => !isChosen(name)).map(toLower));
 
   function isOtherPerson(row: Row, group: ColumnGroup): boolean {
-    const name = hasRowNames ? findRowName(row, group) : findColumnName(group);
+    const name = chosenResult?.findName(row, group);
     return name !== undefined && otherNames.has(toLower(name));
   }
 
-  return { personNames, isOtherPerson };
+  return { personNames: mergeNames(results), isOtherPerson };
 }
 
 export function isPersonResolved(personNames: string[], choice?: PersonChoice): boolean {
