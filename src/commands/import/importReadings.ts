@@ -62,7 +62,11 @@ export async function importReadings(
 ): Promise<void> {
   const { database, services } = context;
   const kindIds = kindSummaries.map(({ kind }) => kind.id);
-  const batches = chunk(readings, BATCH_ROW_COUNT);
+  // In this order, the final transaction appends to each index of `readings`, which is fastest.
+  const sortedReadings = [...readings].sort(
+    (first, second) => first.measuredAt - second.measuredAt,
+  );
+  const batches = chunk(sortedReadings, BATCH_ROW_COUNT);
   try {
     createStagingTable(database);
     for (const [batchIndex, batch] of batches.entries()) {
