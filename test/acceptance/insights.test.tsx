@@ -94,6 +94,16 @@ it('includes a reading that is saved while it is open', async () => {
   expect(await screen.findByLabelText('Average, 130/85 mmHg')).toBeOnTheScreen();
 });
 
+it('opens the day of a reading that is dated tomorrow after a flight west', async () => {
+  app.setClock('02-01 12:00');
+  insertReadings(app, { localDate: '2027-02-02', localTime: '00:30', timeZone: 'Asia/Tokyo' });
+  await openInsights();
+
+  await pressControl('radio', /February 2\b/);
+
+  expect(await screen.findByRole('button', { name: /^Blood pressure.*12:30/ })).toBeOnTheScreen();
+});
+
 it('puts adherence before the empty state while there is no reading', async () => {
   await openInsights('By category');
   await screen.findByText('Adherence');
