@@ -36,6 +36,26 @@ export const IMPORT_FLOWS: ScreenFlow[] = [
     },
   },
   {
+    name: 'import after a deletion',
+    launchOptions: { scenario: 'demo' },
+    async run({ app, t, capture }) {
+      const lines = ['Date,INR', '2026-12-14 08:00,2.5'];
+      await openImport(app);
+      await chooseImportFile(app, lines);
+      await app.pressButton(t('import:confirm', { count: 1 }));
+      await app.selectOption(t('readings:kind.inr'));
+      await app.pressRow(t('readings:kind.inr'));
+      await app.pressButton(t('readings:editor.delete'));
+      await openImport(app);
+      await app.pressButton(t('import:undo.actionFor', { fileName: 'diary.csv' }));
+      await capture('undo', 'sheet');
+      await app.closeSheet();
+      await chooseImportFile(app, lines);
+      await app.pressRow(t('import:leftOut.deleted', { count: 1 }));
+      await capture('rows left out', 'sheet');
+    },
+  },
+  {
     name: 'import problems',
     async run({ app, t, capture }) {
       await openImport(app);
@@ -56,6 +76,9 @@ export const IMPORT_FLOWS: ScreenFlow[] = [
       await app.waitForText(t('import:warning.noValueColumn.title'));
       await capture('no headers');
 
+      await chooseImportFile(app, ['Date,BP', 'Dec 14,142/88']);
+      await app.waitForText(t('import:warning.noDateColumn.title'));
+      await capture('no dates');
       // The dialog is left open, which holds the progress card.
       const chooserPromise = app.page.waitForEvent('filechooser');
       await app.pressButton(t('import:chooseAnother'));

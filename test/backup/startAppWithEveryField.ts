@@ -89,7 +89,7 @@ function addReadings({ database }: TestApp): void {
   database.execute("INSERT INTO reading_imports VALUES ('import', 'waist.csv', 1801479600000)");
   database.execute(
     `INSERT INTO imported_originals
-     SELECT id, kindId, measuredAt, localDate, localTime, 148, 92, 61
+     SELECT id, 'import', kindId, measuredAt, localDate, localTime, 148, 92, 61
      FROM readings WHERE kindId = 'bp'`,
   );
   setLastReadingKindId(database, 'sleep');

@@ -1,6 +1,9 @@
 import noop from 'lodash/noop';
 
 import { importReadings, undoImport } from '../../src/commands/import/importReadings';
+import { saveProfile } from '../../src/commands/profile/saveProfile';
+import { deleteUserKind } from '../../src/commands/readings/changeReadingKinds';
+import { deleteReading, undoDeleteReading } from '../../src/commands/readings/deleteReading';
 import { saveReading } from '../../src/commands/readings/saveReading';
 import { listPastImports } from '../../src/features/import/importRepository';
 import { listReadingKinds } from '../../src/features/readings/kinds/kindRepository';
@@ -121,7 +124,79 @@ describe('duplicates', () => {
   });
 });
 
+describe('a deleted reading', () => {
+  /** Returns the deleted reading, which is the first one of `lines`. */
+  async function importThenDelete(lines, choices) {
+    await importFile(app, lines, choices);
+    const [{ id }] = app.database.execute('SELECT id FROM readings');
+    return deleteReading(app.context, id);
+  }
+
+  it('stays deleted when its file has grown', async () => {
+    await importThenDelete([HEADER, ROW]);
+
+    await importFile(app, [HEADER, ROW, '2027-01-21 07:00,130/85,']);
+
+    expect(listStoredSummaries(app)).toEqual(['2027-01-21 07:00 bp 130/85']);
+  });
+
+  it('is listed as left out', async () => {
+    await importThenDelete([HEADER, ROW]);
+
+    const { skippedEntries } = await planFile(app, [HEADER, ROW]);
+
+    expect(skippedEntries).toEqual([{ reason: 'deleted', rowNumber: 2 }]);
+  });
+
+  it.each([
+    [HEADER, ROW, '2027-01-20 07:00,128/80,60'],
+    ['Date,Bedtime,Woke up', '2027-01-20,21:30,06:45', '2027-01-20,23:30,06:45'],
+  ])('under "%s" gives way to a corrected row', async (header, row, correctedRow) => {
+    await importThenDelete([header, row]);
+
+    expect((await planFile(app, [header, correctedRow])).readings).toHaveLength(1);
+  });
+
+  it('accounts for one row after its deletion is undone', async () => {
+    await saveProfile(app.context, { name: 'Alex', birthDate: null, allergies: '', photo: null });
+    await undoDeleteReading(app.context, await importThenDelete([HEADER, ROW]));
+
+    const { skippedEntries } = await planFile(app, [HEADER, ROW, ROW]);
+
+    expect(skippedEntries).toEqual([{ reason: 'duplicate', rowNumber: 2 }]);
+  });
+
+  it('is new again after its import is undone', async () => {
+    await importThenDelete([HEADER, ROW]);
+    const [{ id }] = listPastImports(app.database, app.time);
+
+    await undoImport(app.context, id);
+
+    expect((await planFile(app, [HEADER, ROW])).readings).toHaveLength(1);
+  });
+
+  it('leaves no original once its kind is deleted', async () => {
+    const { kindId } = await importThenDelete(['Date,Waist', '2027-01-20,91'], {
+      roles: { '2:1': 'newKind' },
+    });
+
+    await deleteUserKind(app.context, kindId);
+
+    expect(app.database.execute('SELECT * FROM imported_originals')).toEqual([]);
+  });
+});
+
 describe('importReadings', () => {
+  it('keeps the order of the rows within one minute', async () => {
+    await importFile(app, [HEADER, '2027-01-21 07:00,140/90,', '2027-01-21 07:00,130/85,', ROW]);
+
+    expect(listStoredSummaries(app)).toEqual([
+      '2027-01-20 07:00 bp 120/80/60',
+      '2027-01-21 07:00 bp 140/90',
+      '2027-01-21 07:00 bp 130/85',
+    ]);
+  });
+
   it('stores nothing before the last batch is staged', async () => {
     const storedCounts = [];
     const plan = await planFile(app, LONG_FILE);

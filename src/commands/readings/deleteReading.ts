@@ -1,3 +1,4 @@
+import { insertImportedOriginal } from '../../features/import/importRepository';
 import { findProfile } from '../../features/profile/profileRepository';
 import type { Reading } from '../../features/readings/reading';
 import {
@@ -12,6 +13,7 @@ import { runReadingWrite } from './runReadingWrite';
 export function deleteReading(context: CommandContext, readingId: string): Promise<Reading | null> {
   return runReadingWrite(context, database => {
     const reading = findReading(database, readingId);
+    insertImportedOriginal(database, readingId);
     deleteReadingRow(database, readingId);
     return reading;
   });

@@ -14,7 +14,7 @@ interface ImportRow {
 }
 
 export interface PastImport extends ImportRow, LocalDateTime {
-  /** Of those that the user has not deleted since. At least 1. */
+  /** Of those that the user has not deleted since. */
   readingCount: number;
 }
 
@@ -41,18 +41,19 @@ export function insertStagedImport(database: Database, row: ImportRow): void {
 }
 
 /**
- * Call before an edit, so that a later import of the file still recognizes the reading's row. Does
- * nothing for a reading that was typed, or that was edited before.
+ * Call before an edit or a deletion, so that a later import of the file still recognizes the
+ * reading's row. Does nothing for a reading that was typed, or whose original is already stored.
  */
 export function insertImportedOriginal(database: Database, readingId: string): void {
   database.execute(
     `INSERT OR IGNORE INTO imported_originals
-     SELECT id, kindId, measuredAt, localDate, localTime, value1, value2, value3
-     FROM readings WHERE id = ? AND importId IS NOT NULL`,
+     SELECT id, importId, kindId, measuredAt, localDate, localTime, value1, value2, value3
+     FROM readings WHERE id = ? AND importId IN (SELECT id FROM reading_imports)`,
     [readingId],
   );
 }
 
+/** Also deletes the import's `imported_originals`, so that all its rows are new again. */
 export function deleteImport(database: Database, importId: string): void {
   database.execute('DELETE FROM readings WHERE importId = ?', [importId]);
   database.execute('DELETE FROM reading_imports WHERE id = ?', [importId]);
@@ -65,7 +66,6 @@ export function listPastImports(database: Database, { timeZone }: CurrentTime): 
       `SELECT *, (SELECT count(*) FROM readings WHERE importId = reading_imports.id) AS readingCount
        FROM reading_imports ORDER BY importedAt DESC, rowid DESC`,
     )
-    .filter(({ readingCount }) => readingCount > 0)
     .map(row => ({ ...row, ...toLocalDateTime(row.importedAt, timeZone) }));
 }
 

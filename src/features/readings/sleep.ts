@@ -7,7 +7,7 @@ import { createReadingTime, type Reading, type ReadingDraft, type ReadingTime } 
 import { NEWEST_FIRST_SQL } from './readingRepository';
 
 /** `measuredAt` is the end, and `value1` the duration in minutes. */
-type SleepPeriod = Pick<ReadingDraft, 'measuredAt' | 'value1'>;
+export type SleepPeriod = Pick<ReadingDraft, 'measuredAt' | 'value1'>;
 
 const RECENT_SLEEP_COUNT = 10;
 const MIN_MAIN_SLEEP_MINUTES = 3 * MINUTES_PER_HOUR;

@@ -17,6 +17,7 @@ export function PastImportsCard({ pastImports }: PastImportsCardProps): ReactNod
   const { t, formatter } = useLocalization();
   const undoImport = useUndoImport();
   const [selectedImport, setSelectedImport] = useState<PastImport | null>(null);
+  const hasReadings = selectedImport?.readingCount !== 0;
 
   return (
     <>
@@ -47,13 +48,13 @@ export function PastImportsCard({ pastImports }: PastImportsCardProps): ReactNod
           isOpen
           onClose={() => setSelectedImport(null)}
           title={t('import:undo.title')}
-          message={t('import:undo.message', {
+          message={t(hasReadings ? 'import:undo.message' : 'import:undo.emptyMessage', {
             count: selectedImport.readingCount,
             fileName: selectedImport.fileName,
           })}
           actions={[
             {
-              label: t('import:undo.confirm'),
+              label: t(hasReadings ? 'import:undo.confirm' : 'import:undo.emptyConfirm'),
               variant: 'danger',
               onPress: () => undoImport(selectedImport.id),
             },

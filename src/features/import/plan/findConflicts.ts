@@ -12,18 +12,23 @@ import {
   roundToDisplayValue,
 } from '../../readings/kinds/readingUnits';
 import { type Reading, type ReadingValues, VALUE_COLUMNS } from '../../readings/reading';
-import { hasSleepOverlap } from '../../readings/sleep';
+import { hasSleepOverlap, type SleepPeriod } from '../../readings/sleep';
 import { forEachInBatches, scaleProgress } from '../forEachInBatches';
 import type { FileReading } from './importPlan';
 
-type Conflict = 'duplicate' | 'sleepOverlap';
-type StoredReading = ReadingValues & Pick<Reading, 'measuredAt' | 'localTime'>;
+type Conflict = 'duplicate' | 'deleted' | 'sleepOverlap';
+/** A reading, or the original of an imported one, which has the same `id`. */
+interface StoredReading extends ReadingValues, Pick<Reading, 'id' | 'measuredAt' | 'localTime'> {
+  status: 'current' | 'edited' | 'deleted';
+}
 
 /** The readings of one kind on one date. An oximeter can have one for each second. */
 interface Day {
   readings: StoredReading[];
   /** Each reading is listed under its epoch minute and under its local time. */
   readingsByMinute: Map<number | LocalTime, StoredReading[]>;
+  /** What a sleep must not overlap: the current readings, and the sleeps that the file adds. */
+  sleeps: SleepPeriod[];
 }
 
 /** A date, then those before and after it, on which the same instant can lie in another zone. */
@@ -32,17 +37,18 @@ type NearbyDays = [Day, Day, Day];
 /** How far from its default time a reading marked "morning" or "evening" can have been taken. */
 const DAY_PART_TOLERANCE_MINUTES = 4 * MINUTES_PER_HOUR;
 
-function getEpochMinute({ measuredAt }: StoredReading): number {
+function getEpochMinute({ measuredAt }: StoredReading | FileReading): number {
   return Math.floor(measuredAt / MINUTE_MS);
 }
 
 function readDay(database: Database, kindId: string, date: LocalDate): Day {
   const readings = database.execute<StoredReading>(
-    `SELECT measuredAt, localTime, value1, value2, value3 FROM readings
-     WHERE kindId = ? AND localDate = ?
+    `SELECT id, measuredAt, localTime, value1, value2, value3, 'current' AS status
+     FROM readings WHERE kindId = ? AND localDate = ?
      UNION ALL
-     SELECT measuredAt, localTime, value1, value2, value3 FROM imported_originals
-     WHERE kindId = ? AND localDate = ?`,
+     SELECT readingId, measuredAt, localTime, value1, value2, value3,
+       iif(EXISTS (SELECT 1 FROM readings WHERE id = readingId), 'edited', 'deleted')
+     FROM imported_originals WHERE kindId = ? AND localDate = ?`,
     [kindId, date, kindId, date],
   );
   const readingsByMinute: Day['readingsByMinute'] = new Map();
@@ -51,7 +57,8 @@ function readDay(database: Database, kindId: string, date: LocalDate): Day {
       readingsByMinute.set(minute, (readingsByMinute.get(minute) ?? []).concat(reading));
     }
   }
-  return { readings, readingsByMinute };
+  const sleeps = kindId === 'sleep' ? readings.filter(({ status }) => status === 'current') : [];
+  return { readings, readingsByMinute, sleeps };
 }
 
 /** The result reads each day once, and only the days that it is asked for. */
@@ -111,8 +118,8 @@ function hasEquivalentValues(
 }
 
 /**
- * Finds the readings that the database already has. Each stored reading accounts for at most one
- * of them, so equal rows of a file are all kept. As in the editor, no two sleeps may overlap.
+ * Finds the readings that the database has, or had until the user deleted them. Each stored one
+ * accounts for at most one row, so equal rows of a file are all kept. No two sleeps may overlap.
  */
 export async function findConflicts(
   database: Database,
@@ -121,7 +128,7 @@ export async function findConflicts(
   onProgress: ProgressListener,
 ): Promise<Map<FileReading, Conflict>> {
   const conflicts = new Map<FileReading, Conflict>();
-  const matchedReadings = new Set<StoredReading>();
+  const matchedIds = new Set<string>();
   const getDayReader = memoize((kindId: string) => createDayReader(database, kindId));
   const getDays = ({ kindId, localDate }: FileReading): NearbyDays =>
     getDayReader(kindId)(localDate);
@@ -131,20 +138,18 @@ export async function findConflicts(
     candidates: StoredReading[],
     isMatch: (stored: StoredReading) => boolean,
   ): void {
-    const match = candidates.find(stored => !matchedReadings.has(stored) && isMatch(stored));
+    const match = candidates.find(stored => !matchedIds.has(stored.id) && isMatch(stored));
     if (match) {
-      matchedReadings.add(match);
-      conflicts.set(reading, 'duplicate');
+      matchedIds.add(match.id);
+      conflicts.set(reading, match.status === 'deleted' ? 'deleted' : 'duplicate');
     }
   }
 
   function markOverlap(sleep: FileReading, days: NearbyDays): void {
-    if (days.some(day => day.readings.some(other => hasSleepOverlap(sleep, other)))) {
+    if (days.some(day => day.sleeps.some(other => hasSleepOverlap(sleep, other)))) {
       conflicts.set(sleep, 'sleepOverlap');
     } else {
-      // Later sleeps of the file are checked against `sleep`, but cannot be its duplicate.
-      days[0].readings.push(sleep);
-      matchedReadings.add(sleep);
+      days[0].sleeps.push(sleep);
     }
   }
 

@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 
 import type { SkippedEntry } from './importPlan';
 
-const GROUP_NAMES = ['duplicate', 'otherPerson', 'unreadable', 'noReading'] as const;
+const GROUP_NAMES = ['duplicate', 'deleted', 'otherPerson', 'unreadable', 'noReading'] as const;
 
 /** Consecutive rows that are left out for the reason of `firstEntry`. */
 export interface RowRange {
@@ -19,6 +19,7 @@ export interface SkippedGroup {
 
 const GROUP_NAMES_BY_REASON: Partial<Record<SkippedEntry['reason'], SkippedGroup['name']>> = {
   duplicate: 'duplicate',
+  deleted: 'deleted',
   otherPerson: 'otherPerson',
   noReading: 'noReading',
   controlTest: 'noReading',

@@ -54,7 +54,7 @@ export type Assumption =
   DefaultTimeName | 'dateFromAbove' | 'wakingDate' | 'unknownZone' | 'shortenedNote' | 'cmHg';
 
 export type RowProblem =
-  | { reason: 'duplicate' | 'otherPerson' | 'noReading' | 'controlTest' }
+  | { reason: 'duplicate' | 'deleted' | 'otherPerson' | 'noReading' | 'controlTest' }
   | { reason: 'noDate' | 'extraCells' | 'future' | 'sleepOverlap' }
   | {
       reason:

@@ -18,6 +18,7 @@ export const IMPORT_TABLES: readonly BackupTable[] = [
     name: 'imported_originals',
     columns: {
       readingId: isNonEmptyText,
+      importId: isNonEmptyText,
       kindId: isNonEmptyText,
       measuredAt: isInstant,
       localDate: isLocalDate,

@@ -7,10 +7,11 @@ export function* migrateImports(database: Database): Generator<number, void> {
     fileName TEXT NOT NULL,
     importedAt INTEGER NOT NULL
   ) STRICT`);
-  // An imported reading as its file had it, for each one that was edited since.
+  // An imported reading as its file had it, for each one that was edited or deleted since.
   database.execute(`CREATE TABLE imported_originals (
-    readingId TEXT PRIMARY KEY REFERENCES readings (id) ON DELETE CASCADE,
-    kindId TEXT NOT NULL,
+    readingId TEXT PRIMARY KEY,
+    importId TEXT NOT NULL REFERENCES reading_imports (id) ON DELETE CASCADE,
+    kindId TEXT NOT NULL REFERENCES reading_kinds (id) ON DELETE CASCADE,
     measuredAt INTEGER NOT NULL,
     localDate TEXT NOT NULL,
     localTime TEXT NOT NULL,
