@@ -82,11 +82,15 @@ export function findLastTakenEvent(database: Database, medicineId: string): Take
   return database.execute<TakenDoseEvent>(sql, [medicineId, medicineId])[0] ?? null;
 }
 
-/** The `actedAt` of `findLastTakenEvent` for each medicine that is not deleted, by its id. */
-export function getLastTakenInstants(database: Database): Map<string, number | null> {
+/** The `actedAt` of `findLastTakenEvent` for each of `medicineIds`. */
+export function getLastTakenInstants(
+  database: Database,
+  medicineIds: string[],
+): Map<string, number | null> {
   const rows = database.execute<{ id: string; actedAt: number | null }>(
     `SELECT id, (SELECT actedAt ${createLastTakenSql('medicines.id')}) AS actedAt
-     FROM medicines WHERE deletedAt IS NULL`,
+     FROM medicines WHERE id IN (${createPlaceholders(medicineIds.length)})`,
+    medicineIds,
   );
   return new Map(rows.map(({ id, actedAt }) => [id, actedAt]));
 }

@@ -10,7 +10,7 @@ import type { CurrentTime } from '../../shared/time/currentTime';
 import type { LocalDate } from '../../shared/time/localDate';
 import type { LocalDateTime } from '../../shared/time/timeZone';
 import type { Medicine } from '../medicines/medicine';
-import { listMedicines } from '../medicines/medicineRepository';
+import { listMedicinesIncludingEnded } from '../medicines/medicineRepository';
 import {
   findPauseOnDate,
   getVersionOnDate,
@@ -68,7 +68,11 @@ function countRemainingDoses(
     isEqual(version.schedule.countStart, schedule.countStart),
   );
   const lastDate = getLastDate(lastVersion?.schedule ?? schedule) ?? time.today;
-  const { events } = readStoredDoses(database, medicine.id, getFirstChangeableDate(time.today));
+  const firstDate = getFirstChangeableDate(time.today);
+  if (lastDate < firstDate) {
+    return 0;
+  }
+  const { events } = readStoredDoses(database, medicine.id, firstDate);
   const doses = iteratePendingDoses({ medicine, events: sortBy(events, 'scheduledAt'), time });
   return listWhile(doses, dose => dose.localDate <= lastDate).length;
 }
@@ -89,8 +93,10 @@ function listSupplyOverviews(database: Database, time: CurrentTime): SupplyOverv
 export function listMedicineOverviews(database: Database, time: CurrentTime): MedicineOverview[] {
   const supplies = listSupplyOverviews(database, time);
   const missedCutoffMs = getMissedCutoffMs(time.nowMs);
-  return listMedicines(database, time.today).map(medicine => {
-    const nextDose = findNextDoseEvent(database, medicine.id, missedCutoffMs, time.today);
+  return listMedicinesIncludingEnded(database, time.today).map(medicine => {
+    const nextDose = isFinishedOnDate(medicine, getFirstChangeableDate(time.today))
+      ? null
+      : findNextDoseEvent(database, medicine.id, missedCutoffMs, time.today);
     return {
       medicine,
       status: getMedicineStatus(medicine, nextDose !== null, time.today),

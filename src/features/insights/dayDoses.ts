@@ -26,7 +26,7 @@ import {
 } from '../doses/doseMarker';
 import { getHorizonDate } from '../doses/scheduling/planDoseEvents';
 import type { Medicine } from '../medicines/medicine';
-import { listMedicineRecords, listMedicines } from '../medicines/medicineRepository';
+import { listMedicines } from '../medicines/medicineRepository';
 import { listDosesOnDate } from '../medicines/regimen/regimenHistory';
 import { countDosesByDay, type DailyDoseCounts, sumDoseCounts } from './adherence';
 
@@ -80,7 +80,7 @@ export function readDayDoses(database: Database, time: CurrentTime, date: LocalD
   const events = listDoseEvents(database, range);
   const isBeyondHorizon = date > getHorizonDate(time.today);
   const medicineIds = isBeyondHorizon
-    ? map(listMedicineRecords(database), 'id')
+    ? map(listMedicines(database, date), 'id')
     : uniq(map(events, 'medicineId'));
   const medicines = listMedicinesForMarkers(database, medicineIds, date);
   const medicinesById = keyBy(medicines, 'id');

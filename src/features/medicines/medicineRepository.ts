@@ -1,8 +1,9 @@
 import { createPlaceholders, insertRow, updateRow } from '../../shared/database/rows';
 import type { Database, SqlValue } from '../../shared/platform/DatabaseDriver';
-import type { LocalDate } from '../../shared/time/localDate';
+import { addDays, getLaterDate, type LocalDate } from '../../shared/time/localDate';
 import type { Medicine, MedicineRecord } from './medicine';
 import { sortByName } from './medicineNames';
+import { getLastDateWithPauses } from './regimen/regimenHistory';
 import {
   attachRegimenHistories,
   getFromDateForEdit,
@@ -33,14 +34,43 @@ export function listMedicinesWithEvents(database: Database, fromDate: LocalDate)
   return attachRegimenHistories(database, selectRecords(database, condition), fromDate);
 }
 
-/** Includes medicines that are paused, have ended or have not started. */
+/** Omits each medicine whose history and events all precede the day before `fromDate`. */
+function selectMedicinesFromDate(
+  database: Database,
+  condition: string,
+  fromDate: LocalDate,
+): Medicine[] {
+  const firstDate = addDays(fromDate, -1);
+  const records = selectRecords(
+    database,
+    `${condition} AND (historyEndDate IS NULL OR historyEndDate >= ?
+       OR EXISTS (SELECT 1 FROM dose_events WHERE medicineId = medicines.id AND localDate >= ?))`,
+    [firstDate, firstDate],
+  );
+  return attachRegimenHistories(database, records, fromDate);
+}
+
+/** Includes medicines that are paused or have not started, but not those that ended earlier. */
 export function listMedicines(database: Database, fromDate: LocalDate): Medicine[] {
+  return selectMedicinesFromDate(database, 'deletedAt IS NULL', fromDate);
+}
+
+/** Those of `listMedicines` whose supply is tracked. */
+export function listMedicinesWithSupply(database: Database, fromDate: LocalDate): Medicine[] {
+  return selectMedicinesFromDate(database, 'id IN (SELECT id FROM supplies)', fromDate);
+}
+
+export function listMedicinesIncludingDeleted(database: Database, fromDate: LocalDate): Medicine[] {
+  return selectMedicinesFromDate(database, 'TRUE', fromDate);
+}
+
+/** Its cost grows with every past course, so use it only for a list that displays them. */
+export function listMedicinesIncludingEnded(database: Database, fromDate: LocalDate): Medicine[] {
   return attachRegimenHistories(database, listMedicineRecords(database), fromDate);
 }
 
-/** Includes medicines that were deleted with their history kept. */
-export function listAllMedicines(database: Database, fromDate: LocalDate): Medicine[] {
-  return attachRegimenHistories(database, selectRecords(database, 'TRUE'), fromDate);
+export function hasAnyMedicine(database: Database): boolean {
+  return database.execute('SELECT 1 FROM medicines WHERE deletedAt IS NULL LIMIT 1').length > 0;
 }
 
 /** Includes medicines that were deleted with their history kept. */
@@ -88,6 +118,13 @@ export function getMedicineForEdit(
   );
 }
 
+/** No dose, version or save of `medicine` is dated after the result; `null` if it has no end. */
+function getHistoryEndDate(medicine: Medicine): LocalDate | null {
+  const { effectiveDate, schedule } = medicine.versions.at(-1) ?? medicine.versions[0];
+  const lastDate = getLastDateWithPauses(medicine, schedule);
+  return lastDate && [lastDate, effectiveDate, medicine.fillFromDate].reduce(getLaterDate);
+}
+
 /** `previous` is the result of `getMedicineForEdit`, or `null` if `medicine` is new. */
 export function storeMedicine(
   database: Database,
@@ -95,10 +132,11 @@ export function storeMedicine(
   medicine: Medicine,
 ): void {
   const { versions, pauses, ...record } = medicine;
+  const row = { ...record, historyEndDate: getHistoryEndDate(medicine) };
   if (previous === null) {
-    insertRow(database, 'medicines', record);
+    insertRow(database, 'medicines', row);
   } else {
-    updateRow(database, 'medicines', record);
+    updateRow(database, 'medicines', row);
   }
   updateRegimenHistory(database, medicine.id, previous ?? { versions: [], pauses: [] }, medicine);
 }

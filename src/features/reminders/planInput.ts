@@ -79,7 +79,7 @@ export function readPlanInput(
     dose => !isSuperseded(dose, medicinesById[dose.medicineId], time.nowMs),
   );
   const doseGroups = [...groupByInstant(recentDoses), ...laterDoseGroups];
-  const lastTakenInstants = getLastTakenInstants(database);
+  const lastTakenInstants = getLastTakenInstants(database, Object.keys(medicinesById));
   const shortGaps = Object.values(medicinesById).flatMap(medicine => {
     const lastTakenAt = lastTakenInstants.get(medicine.id) ?? null;
     return lastTakenAt === null ? [] : listShortGaps(medicine, lastTakenAt, doseGroups, time);

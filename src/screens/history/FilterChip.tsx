@@ -5,8 +5,15 @@ import { Chip } from '../../shared/ui/choices/Chip';
 import type { ChoiceProps } from '../../shared/ui/choices/ChoiceProps';
 import { ChoiceSheetTrigger } from '../../shared/ui/sheets/ChoiceSheetTrigger';
 
+interface FilterChipProps<Value> extends ChoiceProps<Value> {
+  onOpen?: () => void;
+}
+
 /** The option whose value is `null` turns the filter off. */
-export function FilterChip<Value extends string | null>(props: ChoiceProps<Value>): ReactNode {
+export function FilterChip<Value extends string | null>({
+  onOpen,
+  ...props
+}: FilterChipProps<Value>): ReactNode {
   const { t } = useTranslation();
   const { label, value } = props;
 
@@ -18,7 +25,10 @@ export function FilterChip<Value extends string | null>(props: ChoiceProps<Value
           accessibilityLabel={t('labelWithValue', { label, value: valueLabel })}
           isDropdown
           isSelected={value !== null}
-          onPress={openSheet}
+          onPress={() => {
+            onOpen?.();
+            openSheet();
+          }}
         />
       )}
     </ChoiceSheetTrigger>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { type CountedStatus, DOSE_STATUSES } from '../../features/doses/doseEvent';
 import { type HistoryFilter, useHistoryMedicines } from '../../features/doses/history/doseHistory';
@@ -20,7 +20,8 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): React
   const localization = useLocalization();
   const { t } = localization;
   const today = useToday();
-  const medicineOptions = useHistoryMedicines(today).map(medicine => {
+  const [wasMedicineSheetOpened, setWasMedicineSheetOpened] = useState(false);
+  const medicineOptions = useHistoryMedicines(today, wasMedicineSheetOpened).map(medicine => {
     const version = getVersionOnDate(medicine, today);
     const name = formatMedicineName({ name: medicine.name, strength: version.strength });
     return {
@@ -40,6 +41,7 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): React
         label={t('history:filter.medicine')}
         options={[{ value: null, label: t('history:filter.allMedicines') }, ...medicineOptions]}
         value={filter.medicineId}
+        onOpen={() => setWasMedicineSheetOpened(true)}
         onChange={medicineId => onChange({ ...filter, medicineId })}
       />
       <FilterChip<CountedStatus | null>

@@ -6,7 +6,10 @@ import type { CurrentTime } from '../../../shared/time/currentTime';
 import { getEarlierDate, type LocalDate } from '../../../shared/time/localDate';
 import { toLocalDateTime } from '../../../shared/time/timeZone';
 import type { Medicine } from '../../medicines/medicine';
-import { getMedicineForEdit } from '../../medicines/medicineRepository';
+import {
+  getMedicineForEdit,
+  listMedicinesIncludingDeleted,
+} from '../../medicines/medicineRepository';
 import { stopRegimen } from '../../medicines/regimen/historyEdits';
 import type { DoseEvent, DoseRecord } from '../doseEvent';
 import { deleteDoseEventRows, insertDoseEvents, updateDoseEvent } from '../doseEventRepository';
@@ -126,7 +129,7 @@ export function acceptCurrentTime(database: Database, time: CurrentTime): void {
   });
 
   const wrongDate = toLocalDateTime(state.lastWriteAt, timeZone).localDate;
-  for (const { id } of database.execute<{ id: string }>('SELECT id FROM medicines')) {
+  for (const { id } of listMedicinesIncludingDeleted(database, today)) {
     redateMedicine(database, getMedicineForEdit(database, id, today), wrongDate, time);
   }
   postdatedEvents.forEach(event => moveRecordToToday(database, event, time));

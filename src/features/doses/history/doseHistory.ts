@@ -92,8 +92,9 @@ export function listHistoryPage(
   return { doses: createDoseListItems(database, events, time), nextBeforeDate: firstDate };
 }
 
-export function useHistoryMedicines(today: LocalDate): Medicine[] {
-  return useDatabaseValue(['doses', 'historyMedicines', today], database =>
-    listMedicinesWithEvents(database, today),
+/** The result has every past course, so it is read only while `isEnabled`. */
+export function useHistoryMedicines(today: LocalDate, isEnabled: boolean): Medicine[] {
+  return useDatabaseValue(['doses', 'historyMedicines', today, isEnabled], database =>
+    isEnabled ? listMedicinesWithEvents(database, today) : [],
   );
 }

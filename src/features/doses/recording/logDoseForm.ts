@@ -15,7 +15,7 @@ import { type LocalDateTime, toInstant, toLocalDateTime } from '../../../shared/
 import type { Dose } from '../../medicines/dose';
 import { formatDoseAmount } from '../../medicines/formatDose';
 import type { Medicine } from '../../medicines/medicine';
-import { listMedicines } from '../../medicines/medicineRepository';
+import { listMedicinesIncludingEnded } from '../../medicines/medicineRepository';
 import { parseDoseAmount } from '../../medicines/parseAmountText';
 import { getVersionOnDate } from '../../medicines/regimen/regimenHistory';
 import { type DoseRange, getDoseRange } from '../../medicines/schedule/doseRange';
@@ -46,7 +46,7 @@ export function readLogDoseSource(
 ): LogDoseSource {
   const range = { startDate: getFirstChangeableDate(today), endDate: addDays(today, 1) };
   return {
-    medicines: listMedicines(database, pickedDate ?? today),
+    medicines: listMedicinesIncludingEnded(database, pickedDate ?? today),
     events: listDoseEvents(database, range).filter(event => event.kind === 'scheduled'),
   };
 }

@@ -3,7 +3,7 @@ import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import { addDays, type LocalDate } from '../../../shared/time/localDate';
 import type { Medicine } from '../../medicines/medicine';
-import { listMedicinesByIds } from '../../medicines/medicineRepository';
+import { listMedicinesWithSupply } from '../../medicines/medicineRepository';
 import {
   getVersionOnDate,
   isInUseOnDate,
@@ -82,8 +82,8 @@ function forecastSupply(
 /** Returns a forecast for each medicine whose supply is tracked. */
 export function listSupplyForecasts(database: Database, time: CurrentTime): SupplyForecast[] {
   const supplies = listSupplies(database);
-  const medicineIds = supplies.map(supply => supply.id);
-  return listMedicinesByIds(database, medicineIds, time.today).flatMap(medicine => {
+  const medicines = supplies.length === 0 ? [] : listMedicinesWithSupply(database, time.today);
+  return medicines.flatMap(medicine => {
     const supply = supplies.find(({ id }) => id === medicine.id);
     return supply ? [forecastSupply(database, medicine, supply, time)] : [];
   });

@@ -28,6 +28,14 @@ it('groups the doses by due time', async () => {
   ]);
 });
 
+it('has medicines when the only course ended weeks ago', async () => {
+  await addMedicine(app, { endDate: '2027-02-04' });
+
+  await app.openAt('03-01 09:00');
+
+  expect(readOverview().hasMedicines).toBe(true);
+});
+
 describe('progress', () => {
   it('leaves out a logged dose', async () => {
     const medicineId = await addMedicine(app);

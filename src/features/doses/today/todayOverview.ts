@@ -10,7 +10,11 @@ import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import type { LocalDate } from '../../../shared/time/localDate';
 import type { Medicine } from '../../medicines/medicine';
-import { listMedicines, listMedicinesByIds } from '../../medicines/medicineRepository';
+import {
+  hasAnyMedicine,
+  listMedicines,
+  listMedicinesByIds,
+} from '../../medicines/medicineRepository';
 import type { DoseEvent } from '../doseEvent';
 import type { DoseListItem } from '../doseListItems';
 import { type DoseProgress, getDoseProgress } from '../doseProgress';
@@ -95,7 +99,7 @@ export function readTodayOverview(
     asNeededUsage: medicines.flatMap(medicine => findAsNeededUsage(database, medicine, time) ?? []),
     notDueMedicines: listNotDueMedicines(medicines, events, today),
     travelNotices: listTravelNotices(database, medicines, time),
-    hasMedicines: medicines.length > 0,
+    hasMedicines: medicines.length > 0 || hasAnyMedicine(database),
   };
 }
 

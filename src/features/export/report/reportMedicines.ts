@@ -14,7 +14,7 @@ import {
 } from '../../insights/adherence';
 import { type LoggedDoseTotal, sumLoggedDoses } from '../../insights/loggedDoses';
 import type { Medicine } from '../../medicines/medicine';
-import { listAllMedicines } from '../../medicines/medicineRepository';
+import { listMedicinesIncludingDeleted } from '../../medicines/medicineRepository';
 import { listMedicineChanges, type MedicineChange } from '../../medicines/regimen/medicineChanges';
 import { getVersionOnDate } from '../../medicines/regimen/regimenHistory';
 import { hasCourseEnded } from '../../medicines/schedule/courseEnd';
@@ -111,7 +111,7 @@ export function listReportMedicines(
     startDate: addDays(range.endDate, 1),
     endDate: time.today,
   }).filter((change): change is LaterChange => change.kind !== 'stepped');
-  const entries = listAllMedicines(database, range.startDate).map(medicine => {
+  const entries = listMedicinesIncludingDeleted(database, range.startDate).map(medicine => {
     const spans = listRegimenSpans(database, medicine, range);
     return {
       medicine,

@@ -10,7 +10,7 @@ import {
   type LocalDate,
 } from '../../../shared/time/localDate';
 import type { Medicine } from '../medicine';
-import { listAllMedicines } from '../medicineRepository';
+import { listMedicinesIncludingDeleted } from '../medicineRepository';
 import { getLastDate } from '../schedule/courseEnd';
 import { listStepChangeDates } from '../schedule/scheduledDoses';
 import { type AmountOnlyVersion, listChangedAspects } from './describeRegimenChange';
@@ -170,7 +170,7 @@ export function listAmountOnlyVersions(
 
 /** The changes of all medicines, deleted ones too, in chronological order. */
 export function listMedicineChanges(database: Database, range: DateRange): MedicineChange[] {
-  const changes = listAllMedicines(database, range.startDate).flatMap(medicine =>
+  const changes = listMedicinesIncludingDeleted(database, range.startDate).flatMap(medicine =>
     listChangesOfMedicine(medicine, listAmountOnlyVersions(database, medicine, range.startDate)),
   );
   return sortBy(changes, 'localDate').filter(change => isDateInRange(change.localDate, range));

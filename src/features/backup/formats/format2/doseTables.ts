@@ -91,6 +91,7 @@ export const DOSE_TABLES: readonly BackupTable[] = [
       purpose: isText,
       reminderStyle: createEnumCheck(REMINDER_STYLES),
       fillFromDate: isLocalDate,
+      historyEndDate: allowNull(isLocalDate),
       createdAt: isInstant,
       deletedAt: allowNull(isInstant),
     },
