@@ -8,6 +8,7 @@ import {
   editMedicine,
   getDose,
   listAllDoses,
+  listPendingAmounts,
   previewEdit,
   takeDoseOnTime,
 } from '../support/doses';
@@ -21,12 +22,6 @@ let app;
 beforeEach(async () => {
   app = await TestApp.start();
 });
-
-function listPendingAmounts() {
-  return listAllDoses(app)
-    .filter(dose => dose.status === 'pending')
-    .map(dose => dose.doseAmount);
-}
 
 describe('an interval of 14 days, last taken on 02-15', () => {
   const buildInterval = intervalDays => ({
@@ -85,7 +80,7 @@ describe('a new taper', () => {
 
     await editMedicine(app, id, { times: ['08:00'], steps: STEPS });
 
-    expect(listPendingAmounts()).toEqual([40, 40, 40, 20, 20, 20]);
+    expect(listPendingAmounts(app)).toEqual([40, 40, 40, 20, 20, 20]);
   });
 
   it('has whole steps when it starts with the evening dose', async () => {
@@ -188,7 +183,7 @@ describe('a course of 21 doses, every 8 hours from 14:00', () => {
 
       await editMedicine(app, id, { ...changedCourse, startDate: '2027-03-01' });
 
-      expect(listPendingAmounts()).toHaveLength(21);
+      expect(listPendingAmounts(app)).toHaveLength(21);
     });
 
     it.each([

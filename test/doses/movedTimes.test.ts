@@ -1,3 +1,4 @@
+import { getMedicine } from '../../src/features/medicines/medicineRepository';
 import {
   addMedicine,
   describeHistory,
@@ -67,5 +68,66 @@ describe('a time that moves across midnight', () => {
     await editMedicine(app, id, { doseTimes: moveDoseTimes(app, id, { '00:00': '23:00' }) });
 
     expect(describePendingDoses(app, 2)).toEqual(['02-02 23:00 500', '02-03 23:00 500']);
+  });
+});
+
+describe.each([
+  { kind: 'weekly', intervalWeeks: 1 },
+  { kind: 'weekdays', weekdays: [1] },
+  { kind: 'cycle', onDayCount: 1, offDayCount: 6 },
+])('a pending 23:00 on the days %j that moves past midnight', days => {
+  it.each(['02-01 19:00', '02-02 00:10'])('keeps that dose in a save at %s', async saveTime => {
+    const id = await addMedicine(app, { days, times: ['23:00'] });
+    await app.openAt(saveTime);
+
+    await editMedicine(app, id, { days, doseTimes: moveDoseTimes(app, id, { '23:00': '00:30' }) });
+
+    expect(describePendingDoses(app, 2)).toEqual(['02-01 23:00 500', '02-08 00:30 500']);
+  });
+});
+
+describe('on Saturday 02-06, a weekly dose that was taken on Monday', () => {
+  const WEEKLY = { times: ['08:00'], days: { kind: 'weekly', intervalWeeks: 1 } };
+  const STEPS = [
+    { doseAmount: 0.25, dayCount: 4 },
+    { doseAmount: 0.5, dayCount: null },
+  ];
+
+  async function moveDay(course, changes) {
+    const id = await addMedicine(app, { ...WEEKLY, ...course });
+    await takeDoseOnTime(app, '02-01 08:00');
+    await app.openAt('02-06 07:00');
+    await editMedicine(app, id, { ...WEEKLY, ...course, ...changes });
+    return id;
+  }
+
+  it.each(['02-06', '02-07', '02-11', '02-14'])(
+    'continues its steps on the picked start %s',
+    async day => {
+      await moveDay({ steps: STEPS }, { startDate: `2027-${day}` });
+
+      expect(describePendingDoses(app, 1)).toEqual([`${day} 08:00 0.5`]);
+    },
+  );
+
+  it('continues its steps when its time moves with its day', async () => {
+    await moveDay({ steps: STEPS }, { startDate: '2027-02-07', times: ['20:00'] });
+
+    expect(describePendingDoses(app, 1)).toEqual(['02-07 20:00 0.5']);
+  });
+
+  it('keeps the total of its course on another day', async () => {
+    await moveDay({ courseLength: { unit: 'doses', count: 3 } }, { startDate: '2027-02-11' });
+
+    expect(describePendingDoses(app, 9)).toEqual(['02-11 08:00 500', '02-18 08:00 500']);
+  });
+
+  it.each([
+    ['2027-02-11', 0],
+    ['2027-02-18', 1],
+  ])('with the picked start %s has %i pauses', async (startDate, expectedCount) => {
+    const id = await moveDay({}, { startDate });
+
+    expect(getMedicine(app.database, id).pauses).toHaveLength(expectedCount);
   });
 });

@@ -143,3 +143,9 @@ export function describePendingDoses(app: TestApp, maxCount: number): string[] {
     .slice(0, maxCount)
     .map(dose => `${formatDueTime(dose)} ${dose.doseAmount}`);
 }
+
+export function listPendingAmounts(app: TestApp): number[] {
+  return listAllDoses(app)
+    .filter(dose => dose.status === 'pending')
+    .map(dose => dose.doseAmount);
+}

@@ -6,7 +6,6 @@ import { toLocalDateTime } from '../../../shared/time/timeZone';
 import { changeRegimen, type RegimenChange } from '../../medicines/regimen/changeRegimen';
 import { addPause, getResumeDate, toRegimenVersions } from '../../medicines/regimen/historyEdits';
 import type { Pause, RegimenHistory, RegimenVersion } from '../../medicines/regimen/regimen';
-import type { Schedule } from '../../medicines/schedule/schedule';
 import { CLOCK_TOLERANCE_MS } from '../scheduling/doseState';
 
 interface RedateContext extends Pick<RegimenChange, 'lastDoseDate' | 'canBeTaken'> {
@@ -50,13 +49,6 @@ function redatePause(pause: Pause, context: RedateContext): Pause {
   };
 }
 
-/** Removes from `previous` the starts that `schedule` did not inherit, so that those begin anew. */
-function omitReplacedStarts(previous: Schedule, schedule: Schedule): Schedule {
-  const getStart = (field: 'stepsStart' | 'countStart'): Schedule[typeof field] =>
-    isEqual(previous[field]?.localDate, schedule[field]?.localDate) ? previous[field] : null;
-  return { ...previous, stepsStart: getStart('stepsStart'), countStart: getStart('countStart') };
-}
-
 /** Applies the change from `baseVersion` to `version` again, starting now. */
 function replayVersion(
   history: RegimenHistory,
@@ -70,13 +62,20 @@ function replayVersion(
     version === baseVersion
       ? startDate !== version.schedule.startDate
       : version.schedule.startDate !== baseVersion.schedule.startDate;
+  const { days, anchorDate } = version.schedule;
+  const movesDoseDay =
+    !hasOwnStartDate &&
+    isEqual(days, baseVersion.schedule.days) &&
+    anchorDate !== baseVersion.schedule.anchorDate;
   const change = {
     rules: version,
     baseVersion,
     replacedVersion: history.versions.find(({ id }) => id === version.id) ?? null,
     pauseId: null,
-    previous: omitReplacedStarts(baseVersion.schedule, version.schedule),
+    // A version with a `pauseId` holds the rest of a course, which has not begun yet.
+    previous: (version.pauseId === null ? baseVersion : version).schedule,
     pickedStartDate: hasOwnStartDate ? startDate : null,
+    pickedAnchorDate: movesDoseDay ? anchorDate : null,
     changeDate: time.today,
     lastDoseDate,
     firstDose: null,

@@ -10,8 +10,9 @@ import { getMedicineForEdit, listMedicineRecords } from '../../medicines/medicin
 import { findPauseOnDate, getVersionOnDate } from '../../medicines/regimen/regimenHistory';
 import { updateSupply } from '../../medicines/supply/supplyRepository';
 import type { MedicineOverview } from '../medicineOverviews';
+import { getFirstEditedDate } from '../saving/editDates';
 import { applySavePlan } from '../saving/medicineSave';
-import { getFirstEditedDate, planEdit } from '../saving/planEdit';
+import { planEdit } from '../saving/planEdit';
 import { NO_CHOICES, type SaveChoices, type SavePlan } from '../saving/savePlan';
 
 export type PauseMode = 'pause' | 'resume';

@@ -52,7 +52,9 @@ it.each([
 });
 
 it.each([
-  [{ startDate: '2027-02-16' }, true],
+  [{ startDate: '2027-02-23' }, true],
+  [{ startDate: '2027-02-07' }, true],
+  [{ startDate: '2027-02-16' }, false],
   [{ times: ['09:00'] }, false],
 ])('after the change %j, says that the steps restart: %p', async (changes, expected) => {
   const sentences = await describeEdit(WEEKLY_STEPS, changes);

@@ -142,16 +142,16 @@ function describeNextDoses(plan: SavePlan, localization: Localization): string[]
   ]);
 }
 
-/** A picked start date is day 1 of the steps, also for a user who only meant to move a weekly dose. */
+/** A picked start date is day 1 of the steps, also if they are under way. */
 function describeStepRestart(plan: SavePlan, { t }: Localization): string[] {
-  const { previous, stepOptions, time } = plan;
-  const previousStart = previous && getVersionOnDate(previous, plan.changeDate).schedule.stepsStart;
-  const nextStart = getSavedVersion(plan).schedule.stepsStart;
-  if (!previousStart || !nextStart || stepOptions !== null) {
-    return [];
-  }
-  const isRestart = previousStart.localDate < time.today && nextStart.localDate >= time.today;
-  return isRestart ? [t('regimenChange:summary.stepsRestart')] : [];
+  const { previous, changeDate, time } = plan;
+  const oldSchedule = previous && getVersionOnDate(previous, changeDate).schedule;
+  const oldStartDate = oldSchedule?.stepsStart?.localDate ?? time.today;
+  const { startDate, stepsStart } = getSavedVersion(plan).schedule;
+  const hasLaterStart = startDate !== oldSchedule?.startDate && startDate > oldStartDate;
+  return stepsStart && hasLaterStart && oldStartDate < time.today
+    ? [t('regimenChange:summary.stepsRestart')]
+    : [];
 }
 
 /** The versions that stay planned after the change, as they will be with it carried into them. */

@@ -2,10 +2,9 @@ import pick from 'lodash/pick';
 import { v4 as createUuid } from 'uuid';
 
 import { listWhile } from '../../../shared/collections/iterables';
-import type { CurrentTime } from '../../../shared/time/currentTime';
 import { addDays, getLaterDate, type LocalDate } from '../../../shared/time/localDate';
+import { START_OF_DAY } from '../../../shared/time/localTime';
 import type { LocalDateTime } from '../../../shared/time/timeZone';
-import type { Medicine, MedicineDraft } from '../../medicines/medicine';
 import { changeRegimen } from '../../medicines/regimen/changeRegimen';
 import {
   addPause,
@@ -20,30 +19,11 @@ import {
   iterateDoses,
 } from '../../medicines/regimen/regimenHistory';
 import { hasCourseEnded } from '../../medicines/schedule/courseEnd';
-import type { DoseKey } from '../../medicines/schedule/doseDays';
+import type { ScheduleContext } from '../../medicines/schedule/courseStart';
 import { resolveSchedule } from '../../medicines/schedule/resolveSchedule';
-import {
-  type DoseTime,
-  SCHEDULE_RULE_FIELDS,
-  type TaperStep,
-} from '../../medicines/schedule/schedule';
-import type { SaveIntent } from './saveIntent';
-
-/** Everything that an edit of a saved medicine depends on, apart from the user's choices. */
-export interface EditContext {
-  medicine: Medicine;
-  draft: MedicineDraft;
-  intent: SaveIntent;
-  /** The draft's times, with their ids. */
-  doseTimes: DoseTime[];
-  /** Whether a dose was taken, skipped, missed or deleted under the version in force. */
-  isVersionUsed: boolean;
-  hasTakenDose: boolean;
-  /** The date of the last scheduled dose that was taken. */
-  lastTakenDate: LocalDate | null;
-  canBeTaken: (dose: DoseKey) => boolean;
-  time: CurrentTime;
-}
+import { SCHEDULE_RULE_FIELDS, type TaperStep } from '../../medicines/schedule/schedule';
+import { losesDoseAtMidnight } from './editDates';
+import type { EditContext } from './readEditContext';
 
 export interface HistoryEdit {
   /** The first date of a change that starts now: yesterday while a dose of it can be pending. */
@@ -91,15 +71,16 @@ function findLastDoseDate(context: EditContext, changeDate: LocalDate): LocalDat
 
 function findReplacedVersion(
   history: RegimenHistory,
-  { intent, isVersionUsed, time }: EditContext,
+  context: EditContext,
   changeDate: LocalDate,
 ): RegimenVersion | null {
+  const { intent, isVersionUsed, time } = context;
   if (intent.replacesBaseVersion) {
     return history.versions.find(({ id }) => id === intent.baseVersion.id) ?? null;
   }
   const version = getVersionOnDate(history, changeDate);
-  const isCorrection =
-    changeDate <= time.today ? !isVersionUsed : version.effectiveDate >= changeDate;
+  const isNeeded = isVersionUsed || losesDoseAtMidnight(context, addDays(time.today, -1));
+  const isCorrection = changeDate <= time.today ? !isNeeded : version.effectiveDate >= changeDate;
   return isCorrection || version.effectiveDate > changeDate ? version : null;
 }
 
@@ -118,6 +99,26 @@ function extendUntilChange(
   return replaceVersion(history, version, [{ ...version, schedule }]);
 }
 
+/** What the draft's start date and first dose time stand for in a change from `changeDate` on. */
+function getDraftStart(
+  { draft, intent, time }: EditContext,
+  changeDate: LocalDate,
+): Pick<ScheduleContext, 'pickedStartDate' | 'pickedAnchorDate' | 'firstDose'> {
+  // A `changeDate` from the sheet overrides an `intent.pickedStartDate` of today or later.
+  const followsChangeDate =
+    intent.dateBounds !== null &&
+    intent.kind !== 'pause' &&
+    (intent.pickedStartDate ?? '') >= time.today;
+  const pickedDate = followsChangeDate ? changeDate : intent.pickedStartDate;
+  const localDate = pickedDate ?? getLaterDate(changeDate, time.today);
+  const localTime = draft.schedule.firstDoseTime;
+  if (intent.movesDoseDay) {
+    const firstDose = { localDate, localTime: localTime ?? START_OF_DAY };
+    return { pickedStartDate: null, pickedAnchorDate: pickedDate, firstDose };
+  }
+  return { pickedStartDate: pickedDate, firstDose: localTime ? { localDate, localTime } : null };
+}
+
 function applyDraftRegimen(
   history: RegimenHistory,
   context: EditContext,
@@ -131,18 +132,7 @@ function applyDraftRegimen(
   const previousVersion = isMoved
     ? getVersionOnDate(history, addDays(baseVersion.effectiveDate, -1))
     : baseVersion;
-  // `changeDate` overrides an `intent.pickedStartDate` of today or later.
-  const followsChangeDate =
-    ['change', 'resume'].includes(intent.kind) && (intent.pickedStartDate ?? '') >= time.today;
-  const pickedStartDate = followsChangeDate ? changeDate : intent.pickedStartDate;
-  const { firstDoseTime } = draft.schedule;
-  const draftFirstDose =
-    firstDoseTime === null
-      ? null
-      : {
-          localDate: pickedStartDate ?? getLaterDate(changeDate, time.today),
-          localTime: firstDoseTime,
-        };
+  const draftStart = getDraftStart(context, changeDate);
 
   const change = {
     rules: { ...draft, schedule: { ...draft.schedule, doseTimes } },
@@ -150,10 +140,10 @@ function applyDraftRegimen(
     replacedVersion: findReplacedVersion(history, context, changeDate),
     pauseId: intent.kind === 'postpone' ? (pause?.id ?? null) : null,
     previous: previousVersion.schedule,
-    pickedStartDate,
+    ...draftStart,
     changeDate,
     lastDoseDate: findLastDoseDate(context, changeDate),
-    firstDose: firstDose ?? draftFirstDose,
+    firstDose: firstDose ?? draftStart.firstDose,
     canBeTaken,
   };
   const changedHistory = changeRegimen(history, change, time);

@@ -10,8 +10,9 @@ import { findLastTakenEvent } from '../doseEventRepository';
 import { getFirstChangeableDate } from '../doseStatus';
 import { applyDosePlan } from '../scheduling/dosePlanRepository';
 import { saveSupply } from '../supply/supplyCounts';
+import { getFirstEditedDate } from './editDates';
 import { planCreation } from './planCreation';
-import { getFirstEditedDate, planEdit } from './planEdit';
+import { planEdit } from './planEdit';
 import { getSaveIntent } from './saveIntent';
 import { NO_CHOICES, type SaveChoices, type SavePlan } from './savePlan';
 

@@ -1,23 +1,21 @@
-import compact from 'lodash/compact';
 import pick from 'lodash/pick';
 
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
-import {
-  addDays,
-  clampDate,
-  type DateRange,
-  getEarlierDate,
-  type LocalDate,
-} from '../../../shared/time/localDate';
-import { toLocalDateTime } from '../../../shared/time/timeZone';
+import type { LocalDate } from '../../../shared/time/localDate';
 import { DETAIL_FIELDS, type Medicine, type MedicineDraft } from '../../medicines/medicine';
 import { removePause } from '../../medicines/regimen/historyEdits';
-import { findPauseOnDate, getVersionOnDate } from '../../medicines/regimen/regimenHistory';
-import { getFirstChangeableDate, getMissedCutoffMs } from '../doseStatus';
+import { findPauseOnDate } from '../../medicines/regimen/regimenHistory';
+import { getFirstChangeableDate } from '../doseStatus';
 import { getFillFromDateAfterChange, readStoredDoses } from '../scheduling/dosePlanRepository';
 import type { StoredDoses } from '../scheduling/planDoseEvents';
-import { type EditContext, type EditedHistory, editHistory, type HistoryEdit } from './editHistory';
+import {
+  canIncludeYesterday,
+  getFirstEditedDate,
+  getStartDate,
+  listClearedRanges,
+} from './editDates';
+import { type EditedHistory, editHistory, type HistoryEdit } from './editHistory';
 import { readEditContext } from './readEditContext';
 import { createSaveResult, type SaveChoices, type SavePlan, type SaveResult } from './savePlan';
 import {
@@ -28,56 +26,6 @@ import {
 } from './saveQuestions';
 
 type EditResult = SaveResult & Omit<EditedHistory, 'history'> & { edit: HistoryEdit };
-
-/** Yesterday, or the earlier date of a pause or an end that lies in the past. */
-export function getFirstEditedDate(
-  { start }: Pick<SaveChoices, 'start'>,
-  endDate: LocalDate | null,
-  today: LocalDate,
-): LocalDate {
-  const startDate = start === 'now' ? null : start?.localDate;
-  return compact([startDate, endDate]).reduce(getEarlierDate, getFirstChangeableDate(today));
-}
-
-/** Returns `null` for now. */
-function getStartDate({ intent, time }: EditContext, { start }: SaveChoices): LocalDate | null {
-  const { dateBounds, defaultDate } = intent;
-  const chosenDate = start === 'now' ? time.today : start?.localDate;
-  const startDate =
-    dateBounds && chosenDate
-      ? clampDate(chosenDate, dateBounds.minimumDate, dateBounds.maximumDate)
-      : defaultDate;
-  return startDate === time.today ? null : startDate;
-}
-
-/** The dates up to today that an end or a pause in the past covers. */
-function listClearedRanges(
-  { draft, intent, time }: EditContext,
-  startDate: LocalDate | null,
-  resumeDate: LocalDate | null,
-): DateRange[] {
-  const { today } = time;
-  const { endDate } = draft.schedule;
-  const ranges: DateRange[] = [];
-  if (intent.hasEndEdit && endDate !== null && endDate < today) {
-    ranges.push({ startDate: addDays(endDate, 1), endDate: today });
-  }
-  if (intent.kind === 'pause' && startDate !== null && startDate < today) {
-    ranges.push({ startDate, endDate: resumeDate === null ? today : addDays(resumeDate, -1) });
-  }
-  return ranges;
-}
-
-/** Shortly after midnight, a change that starts now can also concern a dose of yesterday. */
-function canIncludeYesterday({ medicine, draft, intent, time }: EditContext): boolean {
-  const { localDate } = toLocalDateTime(getMissedCutoffMs(time.nowMs), time.timeZone);
-  const { effectiveDate, schedule } = getVersionOnDate(medicine, time.today);
-  const isNewCycle = draft.schedule.days.kind === 'cycle' && schedule.days.kind !== 'cycle';
-  const regimenStartsToday =
-    intent.changesRegimen &&
-    (isNewCycle || intent.pickedStartDate === time.today || effectiveDate >= time.today);
-  return localDate < time.today && !regimenStartsToday;
-}
 
 function changesYesterday({ dosePlan, time }: SaveResult): boolean {
   const { inserts, updates, deletions } = dosePlan;

@@ -6,11 +6,28 @@ import { toLocalDateTime } from '../../../shared/time/timeZone';
 import type { Medicine, MedicineDraft } from '../../medicines/medicine';
 import type { RegimenVersion } from '../../medicines/regimen/regimen';
 import { getVersionOnDate } from '../../medicines/regimen/regimenHistory';
+import type { DoseKey } from '../../medicines/schedule/doseDays';
 import { assignDoseTimeIds, type PreviousTime } from '../../medicines/schedule/doseTimeIds';
+import type { DoseTime } from '../../medicines/schedule/schedule';
 import { getMissedCutoffMs, STATUS_SQL } from '../doseStatus';
 import { createAvailableDoseTest, type StoredDoses } from '../scheduling/planDoseEvents';
-import type { EditContext } from './editHistory';
-import { getSaveIntent } from './saveIntent';
+import { getSaveIntent, type SaveIntent } from './saveIntent';
+
+/** Everything that an edit of a saved medicine depends on, apart from the user's choices. */
+export interface EditContext {
+  medicine: Medicine;
+  draft: MedicineDraft;
+  intent: SaveIntent;
+  /** The draft's times, with their ids. */
+  doseTimes: DoseTime[];
+  /** Whether a dose was taken, skipped, missed or deleted under the version in force. */
+  isVersionUsed: boolean;
+  hasTakenDose: boolean;
+  /** The date of the last scheduled dose that was taken. */
+  lastTakenDate: LocalDate | null;
+  canBeTaken: (dose: DoseKey) => boolean;
+  time: CurrentTime;
+}
 
 function isCurrentVersionUsed(
   database: Database,

@@ -12,6 +12,7 @@ import {
   listPlannedVersions,
 } from '../../medicines/regimen/regimenHistory';
 import { getCourseStartDate, hasCourseEnded } from '../../medicines/schedule/courseEnd';
+import { findDoseDay } from '../../medicines/schedule/doseDays';
 
 /**
  * What a save does, as the user is told before it. `immediate` needs no confirmation: the medicine
@@ -34,6 +35,8 @@ export interface SaveIntent {
   changesRegimen: boolean;
   hasEndEdit: boolean;
   pickedStartDate: LocalDate | null;
+  /** If true, `pickedStartDate` only gives an interval another day, and its course continues. */
+  movesDoseDay: boolean;
   /** When the save applies unless the user chooses otherwise. Today stands for now. */
   defaultDate: LocalDate;
   /** The dates that the user can choose instead, or `null` if there is no choice. */
@@ -51,6 +54,29 @@ function listEndValues({ schedule }: RegimenRules): unknown[] {
 
 function countsFromStart({ schedule }: RegimenVersion): boolean {
   return Boolean(schedule.anchorDate ?? schedule.stepsStart ?? schedule.countStart);
+}
+
+/** Whether the draft's start date takes the place of an interval's next dose. */
+function isDoseDayMove(
+  { schedule }: RegimenVersion,
+  draft: MedicineDraft,
+  today: LocalDate,
+): boolean {
+  const { startDate, days, amounts } = draft.schedule;
+  const isInterval = [days, schedule.days].every(
+    ({ kind }) => kind === 'weekly' || kind === 'interval',
+  );
+  if (
+    !isInterval ||
+    startDate === null ||
+    startDate < today ||
+    !isEqual(amounts, schedule.amounts)
+  ) {
+    return false;
+  }
+  const nextDate = findDoseDay(schedule, addDays(today, 1), 1);
+  const followingDate = nextDate && findDoseDay(schedule, addDays(nextDate, 1), 1);
+  return followingDate !== null && startDate < followingDate;
 }
 
 /** A planned version stays between its neighbors, and no change starts after its own end. */
@@ -95,6 +121,9 @@ export function getSaveIntent(
   const changesRegimen =
     hasDoseEdit || pickedStartDate !== null || restartsCourse || replacesBaseVersion;
 
+  const isUnderWay = hasTakenDose && !isBasePlanned && isInUseOnDate(medicine, today);
+  const movesDoseDay =
+    isUnderWay && hasStartEdit && !hasEndEdit && isDoseDayMove(baseVersion, draft, today);
   const intent: SaveIntent = {
     kind: 'immediate',
     baseVersion,
@@ -102,6 +131,7 @@ export function getSaveIntent(
     changesRegimen,
     hasEndEdit,
     pickedStartDate,
+    movesDoseDay,
     defaultDate: today,
     dateBounds: null,
   };
@@ -130,12 +160,10 @@ export function getSaveIntent(
   if (futureStartDate !== null && !isBasePlanned && !hasTakenDose) {
     return { ...intent, kind: 'postpone' };
   }
-  if (
-    futureStartDate !== null &&
-    !isBasePlanned &&
-    !hasDoseEdit &&
-    isInUseOnDate(medicine, today)
-  ) {
+  if (movesDoseDay && !hasDoseEdit) {
+    return { ...intent, kind: 'change' };
+  }
+  if (futureStartDate !== null && isUnderWay && !hasDoseEdit) {
     return { ...intent, kind: 'postpone', changesRegimen: countsFromStart(baseVersion) };
   }
   if (!changesRegimen) {

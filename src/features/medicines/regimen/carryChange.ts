@@ -3,7 +3,13 @@ import pick from 'lodash/pick';
 
 import { START_OF_DAY } from '../../../shared/time/localTime';
 import { isBefore, type LocalDateTime } from '../../../shared/time/timeZone';
-import type { DoseTime } from '../schedule/schedule';
+import { resolveSchedule } from '../schedule/resolveSchedule';
+import {
+  type CourseStart,
+  type DoseTime,
+  type Schedule,
+  SCHEDULE_RULE_FIELDS,
+} from '../schedule/schedule';
 import type { Regimen, RegimenVersion } from './regimen';
 
 /** Returns the regimen from which the field that `getField` reads is taken. */
@@ -33,21 +39,20 @@ function mergeDoseTimes(doseSource: Regimen, pickSource: SourcePicker): DoseTime
   });
 }
 
-/** The time of a course's start follows the dose times, so it is carried apart from the date. */
-function mergeStartTime(
+/**
+ * `ruleSource` supplies the steps or the length that the start belongs to. The start's time follows
+ * the dose times, so it is carried apart from its date.
+ */
+function mergeCourseStart(
   field: 'stepsStart' | 'countStart',
-  dateSource: Regimen,
+  ruleSource: Regimen,
   pickSource: SourcePicker,
-): LocalDateTime | null {
-  const start = dateSource.schedule[field];
-  const movedStart = pickSource(({ schedule }) => schedule[field]).schedule[field];
-  return movedStart?.localDate === start?.localDate ? movedStart : start;
-}
-
-function mergeStepsStart({ schedule }: Regimen, pickSource: SourcePicker): LocalDateTime | null {
-  const dateSource = pickSource(regimen => regimen.schedule.stepsStart?.localDate);
-  const start = mergeStartTime('stepsStart', dateSource, pickSource) ?? schedule.stepsStart;
-  return schedule.amounts.kind === 'steps' ? start : null;
+): CourseStart | null {
+  const datedStart = pickSource(({ schedule }) => schedule[field]?.localDate).schedule[field];
+  const timedStart = pickSource(({ schedule }) => schedule[field]).schedule[field];
+  const start = timedStart?.localDate === datedStart?.localDate ? timedStart : datedStart;
+  const ruleStart = ruleSource.schedule[field];
+  return ruleStart && (start ?? ruleStart);
 }
 
 function isConsistent({ schedule: { days, amounts, doseTimes } }: Regimen): boolean {
@@ -80,10 +85,11 @@ export function carryChange<Own extends Regimen>(own: Own, base: Regimen, change
     schedule.amounts,
     schedule.doseTimes.flatMap(doseTime => doseTime.doseAmount ?? []),
   ]);
+  // A `courseLength` with another `startDate` is that of another course.
   const endSource = pickSource(({ schedule }) => [
     schedule.endDate,
     schedule.courseLength,
-    schedule.countStart?.localDate,
+    schedule.courseLength && schedule.startDate,
   ]);
   const supplySource = pickSource(regimen => regimen.amountPerSupplyUnit);
   const merged = {
@@ -94,11 +100,11 @@ export function carryChange<Own extends Regimen>(own: Own, base: Regimen, change
       .amountPerSupplyUnit,
     schedule: {
       amounts: doseSource.schedule.amounts,
-      stepsStart: mergeStepsStart(doseSource, pickSource),
+      stepsStart: mergeCourseStart('stepsStart', doseSource, pickSource),
       ...pickFields('days', 'anchorDate'),
       ...pickFields('startDate'),
       ...pick(endSource.schedule, 'endDate', 'courseLength'),
-      countStart: mergeStartTime('countStart', endSource, pickSource),
+      countStart: mergeCourseStart('countStart', endSource, pickSource),
       doseTimes: mergeDoseTimes(doseSource, pickSource),
     },
   };
@@ -115,19 +121,59 @@ function moveFirstDose(
   return firstDose && { ...firstDose, localTime: localTime ?? firstDose.localTime };
 }
 
-/** Like `carryChange`. A newly chosen first dose also holds in a version that starts before it. */
+/** A first dose that `changed` has newly chosen also holds in a version that starts before it. */
+function mergeFirstDose(
+  own: RegimenVersion,
+  base: RegimenVersion,
+  changed: RegimenVersion,
+  doseTimes: DoseTime[],
+): LocalDateTime | null {
+  const ownFirstDose = moveFirstDose(own, doseTimes);
+  if (isEqual(changed.firstDose, base.firstDose)) {
+    return ownFirstDose;
+  }
+  const ownChoice = isEqual(own.firstDose, base.firstDose) ? null : ownFirstDose;
+  const ownStart = ownChoice ?? { localDate: own.effectiveDate, localTime: START_OF_DAY };
+  const startsTooEarly = changed.firstDose !== null && isBefore(ownStart, changed.firstDose);
+  return startsTooEarly ? changed.firstDose : ownChoice;
+}
+
+/** The schedule of `version`, with each day 1 as if it were planned anew after `previous`. */
+function resolveAfter(
+  { schedule, effectiveDate, firstDose }: RegimenVersion,
+  previous: Schedule,
+): Schedule {
+  return resolveSchedule(pick(schedule, SCHEDULE_RULE_FIELDS), {
+    previous,
+    pickedStartDate: null,
+    pickedAnchorDate: previous.startDate < effectiveDate ? schedule.anchorDate : null,
+    changeDate: effectiveDate,
+    lastDoseDate: null,
+    firstDose,
+    canBeTaken: () => true,
+  });
+}
+
+/** Like `carryChange`, for a version that follows `changed`. Its course keeps its total. */
 export function carryIntoLaterVersion(
   own: RegimenVersion,
   base: RegimenVersion,
   changed: RegimenVersion,
 ): RegimenVersion {
   const merged = carryChange(own, base, changed);
-  const ownFirstDose = moveFirstDose(own, merged.schedule.doseTimes);
-  if (isEqual(changed.firstDose, base.firstDose)) {
-    return { ...merged, firstDose: ownFirstDose };
+  const { schedule } = merged;
+  const version = { ...merged, firstDose: mergeFirstDose(own, base, changed, schedule.doseTimes) };
+  const hasOwnStart = own.pauseId !== null || schedule.startDate !== changed.schedule.startDate;
+  if (hasOwnStart) {
+    return version;
   }
-  const ownChoice = isEqual(own.firstDose, base.firstDose) ? null : ownFirstDose;
-  const ownStart = ownChoice ?? { localDate: own.effectiveDate, localTime: START_OF_DAY };
-  const startsTooEarly = changed.firstDose !== null && isBefore(ownStart, changed.firstDose);
-  return { ...merged, firstDose: startsTooEarly ? changed.firstDose : ownChoice };
+  if (schedule.startDate !== own.schedule.startDate) {
+    return { ...version, schedule: resolveAfter(version, changed.schedule) };
+  }
+  const [baseStart, changedStart] = [base.schedule.countStart, changed.schedule.countStart];
+  if (baseStart && changedStart && !isEqual(baseStart, changedStart)) {
+    const { countStart } = resolveAfter(version, changed.schedule);
+    return { ...version, schedule: { ...schedule, countStart } };
+  }
+  return version;
 }

@@ -26,7 +26,7 @@ function findEndOfSteps({ amounts, stepsStart }: Schedule): LocalDateTime | null
   return dayCount === Infinity ? null : getEndAfterDays(stepsStart, dayCount);
 }
 
-function findEndOfCount(schedule: Schedule): LocalDateTime | null {
+export function findEndOfCount(schedule: Schedule): LocalDateTime | null {
   const { courseLength, countStart, doseTimes } = schedule;
   if (courseLength === null || countStart === null) {
     return null;

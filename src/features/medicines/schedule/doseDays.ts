@@ -103,6 +103,11 @@ export function findDoseDay(
   return null;
 }
 
+export function listDoseKeys(pattern: DosePattern, localDate: LocalDate): DoseKey[] {
+  const doseTimes = isDoseDay(pattern, localDate) ? pattern.doseTimes : [];
+  return doseTimes.map(({ id, localTime }) => ({ doseTimeId: id, localDate, localTime }));
+}
+
 /** Yields the pattern's doses from `fromDate` on, without end. */
 export function* iterateDoseKeys(
   pattern: DosePattern,
@@ -110,9 +115,7 @@ export function* iterateDoseKeys(
 ): Generator<DoseKey, void> {
   let localDate = findDoseDay(pattern, fromDate, 1);
   while (localDate !== null) {
-    for (const { id, localTime } of pattern.doseTimes) {
-      yield { doseTimeId: id, localDate, localTime };
-    }
+    yield* listDoseKeys(pattern, localDate);
     localDate = findDoseDay(pattern, addDays(localDate, 1), 1);
   }
 }

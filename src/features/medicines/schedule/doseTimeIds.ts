@@ -35,6 +35,16 @@ function crossesMidnight(move: TimeMove): boolean {
   return MINUTES_PER_DAY - getDistanceWithinDay(move) <= MAX_MIDNIGHT_MOVE_MINUTES;
 }
 
+/** Whether `doseTimes` replaces `previous` with a time shortly after the next midnight. */
+export function movesPastMidnight(previous: PreviousTime, doseTimes: DoseTime[]): boolean {
+  return (
+    !doseTimes.some(({ id }) => id === previous.id) &&
+    doseTimes.some(
+      ({ localTime }) => localTime < previous.localTime && crossesMidnight({ previous, localTime }),
+    )
+  );
+}
+
 /** A move across midnight continues no time, unless it returns to one that was left there. */
 function findContinuedTime(
   move: TimeMove,

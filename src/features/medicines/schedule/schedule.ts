@@ -64,8 +64,17 @@ export interface CourseLength {
   count: number;
 }
 
-interface CountStart extends LocalDateTime {
-  /** The doses of `courseLength` before this start. Only a change of frequency sets it. */
+/** From when the days and doses of a course count. */
+export interface CourseStart extends LocalDateTime {
+  /**
+   * The time of the course's first dose, if it precedes `localTime`. That dose stands in for a later
+   * one of `localDate`, which was recorded before the course began.
+   */
+  firstDoseTime?: LocalTime;
+}
+
+export interface CountStart extends CourseStart {
+  /** The doses of `courseLength` before this start. A change of days or frequency sets it. */
   elapsedDoseCount?: number;
 }
 
@@ -101,7 +110,7 @@ export interface Schedule extends ScheduleRules<DoseTime> {
   /** Day 1 of an interval or a cycle; `null` for the other kinds of `days`. */
   anchorDate: LocalDate | null;
   /** When the first step begins; `null` without steps. Each later step begins at the same time of day. */
-  stepsStart: LocalDateTime | null;
+  stepsStart: CourseStart | null;
   /** From when `courseLength` counts; `null` without one. */
   countStart: CountStart | null;
 }

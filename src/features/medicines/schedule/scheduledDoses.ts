@@ -9,6 +9,7 @@ import {
 import { START_OF_DAY } from '../../../shared/time/localTime';
 import { isBefore, type LocalDateTime } from '../../../shared/time/timeZone';
 import { findCourseEnd } from './courseEnd';
+import { isBeforeCourse } from './courseStart';
 import { type DoseKey, isDoseDay } from './doseDays';
 import type { DoseTime, Schedule, TaperStep } from './schedule';
 
@@ -26,16 +27,14 @@ interface StepPosition {
 /** Returns `null` without steps, before the first step and after the last. */
 export function findStepPosition(
   { amounts, stepsStart }: Schedule,
-  { localDate, localTime }: LocalDateTime,
+  dose: LocalDateTime,
 ): StepPosition | null {
-  if (amounts.kind !== 'steps' || stepsStart === null) {
+  if (amounts.kind !== 'steps' || stepsStart === null || isBeforeCourse(dose, stepsStart)) {
     return null;
   }
+  const dayCount = countDaysBetween(stepsStart.localDate, dose.localDate);
   let elapsedDayCount =
-    countDaysBetween(stepsStart.localDate, localDate) - (localTime < stepsStart.localTime ? 1 : 0);
-  if (elapsedDayCount < 0) {
-    return null;
-  }
+    dose.localTime < stepsStart.localTime ? Math.max(dayCount - 1, 0) : dayCount;
   for (const [stepIndex, step] of amounts.steps.entries()) {
     if (step.dayCount === null || elapsedDayCount < step.dayCount) {
       return { step, stepIndex, elapsedDayCount };

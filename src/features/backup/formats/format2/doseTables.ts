@@ -36,13 +36,17 @@ import {
 } from '../valueChecks';
 
 const isDoseUnit = createEnumCheck(DOSE_UNITS);
-const localDateTimeSchema = Joi.object({ localDate: localDateSchema, localTime: localTimeSchema });
+const courseStartSchema = Joi.object({
+  localDate: localDateSchema,
+  localTime: localTimeSchema,
+  firstDoseTime: localTimeSchema.optional(),
+});
 const isScheduleJson = createJsonCheck(
   scheduleRulesSchema.keys({
     startDate: localDateSchema,
     anchorDate: localDateSchema.allow(null),
-    stepsStart: localDateTimeSchema.allow(null),
-    countStart: localDateTimeSchema
+    stepsStart: courseStartSchema.allow(null),
+    countStart: courseStartSchema
       .keys({ elapsedDoseCount: Joi.number().integer().min(0).optional() })
       .allow(null),
   }),
