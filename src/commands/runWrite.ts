@@ -77,6 +77,21 @@ export async function runRecordWrite<Result>(
   return result;
 }
 
+/** A faster `runScheduleWrite`, for a refresh alone. */
+export async function runRefresh(context: CommandContext): Promise<void> {
+  const { database, queryClient, services } = context;
+  const time = readCurrentTime(services.clock);
+  const medicines = runInTransaction(database, () => {
+    const plannedMedicines = advanceDoseEvents(database, time);
+    updateRefillNotifications(database, time);
+    return plannedMedicines;
+  });
+  await Promise.all([
+    invalidateScope(queryClient, 'doses'),
+    syncNotifications(context, { medicines }),
+  ]);
+}
+
 /** Throws while the user has to say whether the clock is right, and shows that question again. */
 export function assertClockTrusted({ database, store }: CommandContext, time: CurrentTime): void {
   if (isClockBehind(getDoseState(database), time.nowMs)) {

@@ -44,6 +44,15 @@ describe('content', () => {
     },
   );
 
+  it('sorts an accented name among the others', async () => {
+    await addMedicine(app, { name: 'Zinc' });
+    await addMedicine(app, { name: 'Ésoméprazole' });
+
+    const [notification] = await listPending(app, 'dose');
+
+    expect(notification.body).toBe('Ésoméprazole 500 mg\nZinc 500 mg\nDue Mon, Feb 1 at 8:00 AM');
+  });
+
   it('states the whole prescription of a single dose', async () => {
     await addMedicine(app, {
       strength: '500 mg',

@@ -48,6 +48,16 @@ it('creates no duplicates when syncs overlap', async () => {
   expect(await listPending(app, 'dose')).toHaveLength(30);
 });
 
+it('applies an edit that overlaps the refresh of a new day', async () => {
+  const medicineId = await addMedicine(app);
+  app.setClock('02-02 07:00');
+
+  await Promise.all([app.open(), editMedicine(app, medicineId, { notes: 'With food' })]);
+
+  const [notification] = await listPending(app, 'dose');
+  expect(notification.body).toBe('With food\nDue Tue, Feb 2 at 8:00 AM');
+});
+
 it('refills the notifications on each delivery', async () => {
   await addMedicine(app);
 

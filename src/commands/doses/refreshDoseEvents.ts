@@ -1,5 +1,3 @@
-import noop from 'lodash/noop';
-
 import { acceptCurrentTime } from '../../features/doses/clock/acceptCurrentTime';
 import { isRefreshCurrent } from '../../features/doses/scheduling/doseRefresh';
 import { updateDoseState } from '../../features/doses/scheduling/doseState';
@@ -7,13 +5,12 @@ import { invalidateScope } from '../../shared/database/queryCache';
 import { readCurrentTime } from '../../shared/time/currentTime';
 import type { CommandContext } from '../CommandContext';
 import { reportSyncFailure } from '../reminders/syncNotifications';
-import { runScheduleWrite } from '../runWrite';
+import { runRefresh, runScheduleWrite } from '../runWrite';
 
 /** Refills events and notifications. Never rejects: the reminder status reports a failure. */
 export async function refreshDoseEvents(context: CommandContext): Promise<void> {
   try {
-    // Every `runScheduleWrite` includes the refresh, so an empty write is a refresh alone.
-    await runScheduleWrite(context, noop);
+    await runRefresh(context);
   } catch (error) {
     reportSyncFailure(context, error);
   }

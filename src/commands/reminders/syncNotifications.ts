@@ -1,6 +1,7 @@
 import takeWhile from 'lodash/takeWhile';
 
 import { postponeOverdueRefills } from '../../features/doses/supply/refillNotifications';
+import type { Medicine } from '../../features/medicines/medicine';
 import { diffNotifications, type SchedulerCall } from '../../features/reminders/diffNotifications';
 import { classifyEvents, listDueEvents } from '../../features/reminders/dueNotifications';
 import { updateAllowedSince } from '../../features/reminders/missedReminder';
@@ -23,6 +24,8 @@ import { runBestEffort } from '../runBestEffort';
 interface SyncOptions {
   /** The write before this sync changed no medicine, setting or reading. */
   isAfterRecord?: boolean;
+  /** The result of `advanceDoseEvents`. No write may lie between that call and this one. */
+  medicines?: Medicine[] | null;
 }
 
 // Android can end a headless process at any moment, and starts a task for each trigger that is
@@ -69,7 +72,10 @@ async function storeDeliveryState(
   }
 }
 
-async function runSync(context: CommandContext, { isAfterRecord }: SyncOptions): Promise<void> {
+async function runSync(
+  context: CommandContext,
+  { isAfterRecord, medicines = null }: SyncOptions,
+): Promise<void> {
   const { database, notificationSync, services, store } = context;
   if (!isAfterRecord) {
     notificationSync.snapshot = null;
@@ -84,7 +90,10 @@ async function runSync(context: CommandContext, { isAfterRecord }: SyncOptions):
 
   // Reading the clock after the lists keeps a notification that has just fired out of the plan.
   const time = readCurrentTime(services.clock);
-  const snapshot = readScheduleSnapshot(database, services.locale, time, notificationSync.snapshot);
+  const snapshot = readScheduleSnapshot(database, services.locale, time, {
+    snapshot: notificationSync.snapshot,
+    medicines,
+  });
   notificationSync.snapshot = snapshot;
   const input = readPlanInput(database, snapshot, time);
   const labels = getReminderLabels(input.localization);

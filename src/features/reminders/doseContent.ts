@@ -12,11 +12,11 @@ import { formatMedicineName } from '../medicines/medicineNames';
 import { formatDateAndTime, formatReadingTitle } from './notificationContent';
 import type { PlanInput } from './planInput';
 import type { NotificationContent } from './plannedNotification';
-import type { DoseGroup, UnresolvedDose } from './unresolvedDoses';
+import type { DoseGroup, DoseSeries, UnresolvedDose } from './unresolvedDoses';
 
 const SEPARATOR = ' · ';
 
-const contentByGroup = new WeakMap<DoseGroup, NotificationContent>();
+const lineBySeries = new WeakMap<DoseSeries, string>();
 
 /** "Metformin 500 mg" or, with a strength, "Metformin 500 mg · 2 tablets". */
 const formatDoseName = memoizeText<UnresolvedDose>(
@@ -48,7 +48,7 @@ function describeShortGap(
   triggerAt: number,
   { shortGaps, localization, time }: PlanInput,
 ): string | null {
-  const shortGap = shortGaps.find(gap => gap.dose === dose);
+  const shortGap = shortGaps.get(dose);
   if (shortGap === undefined) {
     return null;
   }
@@ -72,6 +72,24 @@ function listDoseDetails(dose: UnresolvedDose, triggerAt: number, input: PlanInp
   ]);
 }
 
+function createDoseLine(dose: UnresolvedDose, triggerAt: number, input: PlanInput): string {
+  const details = listDoseDetails(dose, triggerAt, input);
+  return [formatDoseName(dose, input.localization), ...details].join(SEPARATOR);
+}
+
+/**
+ * Without a snooze or a short gap, the line depends only on `dose.series` and the
+ * `ScheduleSnapshot`. No series outlives its snapshot, so the series can key the cache.
+ */
+function getDoseLine(dose: UnresolvedDose, triggerAt: number, input: PlanInput): string {
+  if (dose.snoozedUntil !== null || input.shortGaps.has(dose)) {
+    return createDoseLine(dose, triggerAt, input);
+  }
+  const line = lineBySeries.get(dose.series) ?? createDoseLine(dose, triggerAt, input);
+  lineBySeries.set(dose.series, line);
+  return line;
+}
+
 function listDoseLines(doses: DoseGroup, triggerAt: number, input: PlanInput): string[] {
   if (input.settings.hidesMedicineNames) {
     return uniq(compact(doses.map(dose => describeShortGap(dose, triggerAt, input))));
@@ -79,14 +97,10 @@ function listDoseLines(doses: DoseGroup, triggerAt: number, input: PlanInput): s
   if (doses.length === 1) {
     return listDoseDetails(doses[0], triggerAt, input);
   }
-  return doses.map(dose =>
-    [formatDoseName(dose, input.localization), ...listDoseDetails(dose, triggerAt, input)].join(
-      SEPARATOR,
-    ),
-  );
+  return doses.map(dose => getDoseLine(dose, triggerAt, input));
 }
 
-function createDoseContent(
+export function createDoseContent(
   doses: DoseGroup,
   triggerAt: number,
   input: PlanInput,
@@ -110,21 +124,4 @@ function createDoseContent(
     subjectIds: [],
     isInsistent: doses.some(dose => isInsistentDose(dose, input)),
   };
-}
-
-/**
- * Without a short gap, the content depends only on `doses` and the `ScheduleSnapshot`. No group
- * outlives its snapshot, so the group can key the cache.
- */
-export function getDoseContent(
-  doses: DoseGroup,
-  triggerAt: number,
-  input: PlanInput,
-): NotificationContent {
-  if (input.shortGaps.some(gap => doses.includes(gap.dose))) {
-    return createDoseContent(doses, triggerAt, input);
-  }
-  const content = contentByGroup.get(doses) ?? createDoseContent(doses, triggerAt, input);
-  contentByGroup.set(doses, content);
-  return content;
 }

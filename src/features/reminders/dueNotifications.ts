@@ -3,7 +3,7 @@ import minBy from 'lodash/minBy';
 import partition from 'lodash/partition';
 
 import type { ReminderEvent } from '../../shared/platform/ReminderScheduler';
-import { getDoseContent } from './doseContent';
+import { createDoseContent } from './doseContent';
 import type { PlanInput } from './planInput';
 import { createReminderEvent, getNotificationKey, sortByTrigger } from './plannedNotification';
 import { listReadingNotifications, listRefillNotifications } from './planNotifications';
@@ -60,7 +60,7 @@ function updateDueEvent(
     const doses = namedDoses.filter(dose => dose.scheduledAt === keptDose?.scheduledAt);
     const triggerAt = Math.min(event.triggerAt, input.time.nowMs);
     return hasDoses(doses)
-      ? { ...event, triggerAt, ...getDoseContent(doses, triggerAt, input) }
+      ? { ...event, triggerAt, ...createDoseContent(doses, triggerAt, input) }
       : null;
   }
   if (event.kind === 'reading' || event.kind === 'refill') {

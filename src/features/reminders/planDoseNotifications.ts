@@ -6,7 +6,7 @@ import unionBy from 'lodash/unionBy';
 
 import { MINUTE_MS } from '../../shared/time/durations';
 import { DEFAULT_FOLLOW_UP_COUNT } from '../settings/settings';
-import { getDoseContent, isInsistentDose } from './doseContent';
+import { createDoseContent, isInsistentDose } from './doseContent';
 import type { PlanInput } from './planInput';
 import { type PlannedNotification, sortByTrigger } from './plannedNotification';
 import {
@@ -121,6 +121,6 @@ export function planDoseNotifications(
   ].map(({ kind, triggerAt, doses }) => ({
     kind,
     triggerAt,
-    ...getDoseContent(doses, triggerAt, input),
+    ...createDoseContent(doses, triggerAt, input),
   }));
 }

@@ -8,12 +8,7 @@ import type { Medicine } from '../medicines/medicine';
 import { findPauseOnDate } from '../medicines/regimen/regimenHistory';
 import { listSupplies, type Supply } from '../medicines/supply/supplyRepository';
 import type { ScheduleSnapshot } from './scheduleSnapshot';
-import {
-  type DoseGroup,
-  groupByInstant,
-  listRecentDoses,
-  type UnresolvedDose,
-} from './unresolvedDoses';
+import { type DoseGroup, groupByInstant, type UnresolvedDose } from './unresolvedDoses';
 
 interface ShortGap {
   dose: UnresolvedDose;
@@ -28,7 +23,7 @@ export interface PlanInput extends ScheduleSnapshot {
   /** The doses of `doseGroups` whose `scheduledAt` has passed. */
   dueDoses: UnresolvedDose[];
   /** One for each dose that is too close to the last one taken. */
-  shortGaps: ShortGap[];
+  shortGaps: Map<UnresolvedDose, ShortGap>;
   supplies: Supply[];
   time: CurrentTime;
 }
@@ -74,11 +69,11 @@ export function readPlanInput(
   snapshot: ScheduleSnapshot,
   time: CurrentTime,
 ): PlanInput {
-  const { laterDoseGroups, medicinesById } = snapshot;
-  const recentDoses = listRecentDoses(database, time.today).filter(
-    dose => !isSuperseded(dose, medicinesById[dose.medicineId], time.nowMs),
+  const { laterDoseGroups, medicinesById, recentDoses } = snapshot;
+  const recentDoseGroups = groupByInstant(
+    recentDoses.filter(dose => !isSuperseded(dose, medicinesById[dose.medicineId], time.nowMs)),
   );
-  const doseGroups = [...groupByInstant(recentDoses), ...laterDoseGroups];
+  const doseGroups = [...recentDoseGroups, ...laterDoseGroups];
   const lastTakenInstants = getLastTakenInstants(database, Object.keys(medicinesById));
   const shortGaps = Object.values(medicinesById).flatMap(medicine => {
     const lastTakenAt = lastTakenInstants.get(medicine.id) ?? null;
@@ -87,8 +82,8 @@ export function readPlanInput(
   return {
     ...snapshot,
     doseGroups,
-    dueDoses: recentDoses.filter(dose => dose.scheduledAt <= time.nowMs),
-    shortGaps,
+    dueDoses: recentDoseGroups.flat().filter(dose => dose.scheduledAt <= time.nowMs),
+    shortGaps: new Map(shortGaps.map(gap => [gap.dose, gap])),
     supplies: listSupplies(database),
     time,
   };

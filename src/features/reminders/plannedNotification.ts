@@ -36,7 +36,7 @@ export function createReminderEvent(
   notification: PlannedNotification,
   id: string = createUuid(),
 ): ReminderEvent {
-  return { ...notification, id };
+  return { id, ...notification };
 }
 
 export function sortByTrigger<Item extends { triggerAt: number }>(items: Item[]): Item[] {

@@ -22,15 +22,19 @@ import { getSettings } from '../settings/settingsRepository';
 import {
   type DoseGroup,
   groupByInstant,
-  listLaterDoses,
+  listRecentDoses,
   listResolvedLaterIds,
+  listUnresolvedDoses,
+  type UnresolvedDose,
 } from './unresolvedDoses';
 
-/** The data that recording a dose of today or yesterday cannot change, for reuse by its sync. */
+/** Recording a dose of today or yesterday changes only `recentDoses`, so its sync reuses the rest. */
 export interface ScheduleSnapshot {
   /** Changes with the date, the zone, a refresh, and any record or undo of a dose after today. */
   key: string;
   medicinesById: Record<string, Medicine>;
+  /** The doses of yesterday and today. */
+  recentDoses: UnresolvedDose[];
   /** The doses after today, in chronological order. */
   laterDoseGroups: DoseGroup[];
   /** For each medicine with notifications, the instant of its first dose that has no event yet. */
@@ -39,6 +43,14 @@ export interface ScheduleSnapshot {
   readingOccurrences: ReadingOccurrence[];
   settings: Settings;
   localization: Localization;
+}
+
+/** Data that the caller knows to be current. */
+interface KnownSchedule {
+  /** The previous snapshot, if nothing but doses was recorded since. */
+  snapshot: ScheduleSnapshot | null;
+  /** With their histories from yesterday on. */
+  medicines: Medicine[] | null;
 }
 
 function listUnplannedInstants(
@@ -55,22 +67,22 @@ function listUnplannedInstants(
     });
 }
 
-/** Pass `previous` only if nothing but doses was recorded since. It is returned if it still holds. */
 export function readScheduleSnapshot(
   database: Database,
   deviceLocale: DeviceLocale,
   time: CurrentTime,
-  previous: ScheduleSnapshot | null,
+  known: KnownSchedule,
 ): ScheduleSnapshot {
   const { timeZone, today } = time;
   const state = getDoseState(database);
   const resolvedIds = listResolvedLaterIds(database, today);
   const key = [today, timeZone, state.localDate, state.timeZone, ...resolvedIds].join(' ');
-  if (previous?.key === key) {
-    return previous;
+  if (known.snapshot?.key === key) {
+    return { ...known.snapshot, recentDoses: listRecentDoses(database, today) };
   }
   const settings = getSettings(database);
-  const medicines = listMedicines(database, getFirstChangeableDate(today));
+  const medicines = known.medicines ?? listMedicines(database, getFirstChangeableDate(today));
+  const doses = listUnresolvedDoses(database, today);
   const refreshDate = state.localDate ?? today;
   // Reading reminders repeat weekly, so `endDate` includes the first occurrence after the horizon.
   const endDate = addDays(getHorizonDate(today), WEEKDAYS.length);
@@ -78,7 +90,8 @@ export function readScheduleSnapshot(
   return {
     key,
     medicinesById: keyBy(medicines, 'id'),
-    laterDoseGroups: groupByInstant(listLaterDoses(database, today)),
+    recentDoses: doses.filter(dose => dose.localDate <= today),
+    laterDoseGroups: groupByInstant(doses.filter(dose => dose.localDate > today)),
     unplannedInstants: listUnplannedInstants(medicines, refreshDate, timeZone),
     readingOccurrences: occurrences.filter(occurrence => occurrence.reading === null),
     settings,

@@ -1,14 +1,16 @@
+import flatten from 'lodash/flatten';
 import zipObject from 'lodash/zipObject';
 
 import type { Database, SqlValue } from '../../shared/platform/DatabaseDriver';
 import type { LocalDate } from '../../shared/time/localDate';
-import type { DoseEvent } from '../doses/doseEvent';
+import type { ScheduledEvent } from '../doses/doseEvent';
 import { getFirstChangeableDate } from '../doses/doseStatus';
+import { DOSE_IDENTITY_SQL, getDoseIdentity } from '../doses/scheduling/planDoseEvents';
+import { sortByName } from '../medicines/medicineNames';
 
 export const MAX_DOSE_NOTIFICATION_COUNT = 60;
 
-/** A series is the doses that share these columns and `catchUpAt`: usually one time on many dates. */
-const SERIES_EVENT_COLUMNS = [
+const SERIES_COLUMNS = [
   'doseTimeId',
   'medicineId',
   'versionId',
@@ -18,66 +20,85 @@ const SERIES_EVENT_COLUMNS = [
   'doseUnit',
   'localTime',
   'snoozedUntil',
+  'catchUpAt',
 ] as const;
-const SERIES_COLUMNS = [...SERIES_EVENT_COLUMNS, 'catchUpAt'];
 
-type EventColumn = (typeof SERIES_EVENT_COLUMNS)[number] | 'id' | 'localDate' | 'scheduledAt';
-type DoseSeries = [
-  seriesValues: SqlValue[],
-  occurrences: [id: string, localDate: LocalDate, scheduledAt: number][],
-];
-
-export interface UnresolvedDose extends Pick<DoseEvent, EventColumn> {
+interface EventRow extends ScheduledEvent {
   /** See `runWithCatchUps`. */
   catchUpAt: number | null;
 }
 
+/** The fields of doses that differ only in their date. */
+export type DoseSeries = Pick<EventRow, (typeof SERIES_COLUMNS)[number]>;
+
+export interface UnresolvedDose
+  extends DoseSeries, Pick<EventRow, 'id' | 'localDate' | 'scheduledAt'> {
+  /** The same object for each dose of the series. */
+  series: DoseSeries;
+}
+
 /** Doses with the same `scheduledAt`, which share one notification. */
 export type DoseGroup = [UnresolvedDose, ...UnresolvedDose[]];
+
+type EncodedSeries = [
+  values: SqlValue[],
+  /** The id of an event from schema 1. Every other id is the event's `getDoseIdentity`. */
+  migratedId: string | null,
+  instantsByDate: Record<LocalDate, number>,
+];
 
 /** The events that can have a notification. */
 const SOURCE_SQL = `dose_events
   WHERE resolution IS NULL AND NOT isEarlier
     AND medicineId IN (SELECT id FROM medicines WHERE deletedAt IS NULL AND reminderStyle <> 'none')`;
 
-function expandSeries([seriesValues, occurrences]: DoseSeries): UnresolvedDose[] {
-  const fields = zipObject(SERIES_COLUMNS, seriesValues);
-  return occurrences.map(
-    ([id, localDate, scheduledAt]) => ({ id, localDate, scheduledAt, ...fields }) as UnresolvedDose,
-  );
+function expandSeries([values, migratedId, instantsByDate]: EncodedSeries): UnresolvedDose[] {
+  const series = zipObject(SERIES_COLUMNS, values) as DoseSeries;
+  return Object.keys(instantsByDate).map(localDate => ({
+    id: migratedId ?? getDoseIdentity({ localDate, doseTimeId: series.doseTimeId }),
+    localDate,
+    scheduledAt: instantsByDate[localDate] as number,
+    series,
+    ...series,
+  }));
 }
 
-/** Reads one JSON text for each series, since a driver is slow to convert many rows and columns. */
+/** In order of name. Reads one row for each series, since a driver is slow to convert many rows. */
 function selectDoses(
   database: Database,
   condition: string,
   parameters: SqlValue[],
 ): UnresolvedDose[] {
-  const rows = database.execute<{ seriesJson: string }>(
-    `SELECT json_array(
-       json_array(${SERIES_COLUMNS.join()}),
-       json_group_array(json_array(id, localDate, scheduledAt))) AS seriesJson
+  const columnsSql = SERIES_COLUMNS.join();
+  const migratedIdSql = `nullif(id, ${DOSE_IDENTITY_SQL})`;
+  const rows = database.execute<{ name: string; seriesJson: string }>(
+    `SELECT medicineName AS name,
+       json_array(
+         json_array(${columnsSql}), ${migratedIdSql}, json_group_object(localDate, scheduledAt)
+       ) AS seriesJson
      FROM ${SOURCE_SQL} AND ${condition}
-     GROUP BY ${SERIES_COLUMNS.join()} ORDER BY medicineName COLLATE NOCASE, doseTimeId`,
+     GROUP BY ${columnsSql}, ${migratedIdSql}`,
     parameters,
   );
-  const doses = rows.flatMap(row => expandSeries(JSON.parse(row.seriesJson) as DoseSeries));
-  return doses.sort((first, second) => first.scheduledAt - second.scheduledAt);
+  return flatten(
+    sortByName(rows).map(row => expandSeries(JSON.parse(row.seriesJson) as EncodedSeries)),
+  );
 }
 
-/** The doses of yesterday and today, in chronological order. */
+/** The doses of yesterday and today. */
 export function listRecentDoses(database: Database, today: LocalDate): UnresolvedDose[] {
   return selectDoses(database, 'localDate BETWEEN ? AND ?', [getFirstChangeableDate(today), today]);
 }
 
-/** The doses after `today`, in chronological order, through the first instant without a slot. */
-export function listLaterDoses(database: Database, today: LocalDate): UnresolvedDose[] {
+/** The doses from yesterday through the first instant after `today` that cannot have a slot. */
+export function listUnresolvedDoses(database: Database, today: LocalDate): UnresolvedDose[] {
   return selectDoses(
     database,
-    `localDate > ? AND scheduledAt IN (
-       SELECT DISTINCT scheduledAt FROM ${SOURCE_SQL} AND localDate > ?
-       ORDER BY scheduledAt LIMIT ${MAX_DOSE_NOTIFICATION_COUNT + 1})`,
-    [today, today],
+    `localDate >= ? AND scheduledAt <= coalesce(
+       (SELECT DISTINCT scheduledAt FROM ${SOURCE_SQL} AND localDate > ?
+        ORDER BY scheduledAt LIMIT 1 OFFSET ${MAX_DOSE_NOTIFICATION_COUNT}),
+       scheduledAt)`,
+    [getFirstChangeableDate(today), today],
   );
 }
 
@@ -94,16 +115,18 @@ export function hasDoses(doses: UnresolvedDose[]): doses is DoseGroup {
   return doses.length > 0;
 }
 
-/** `doses` must be in chronological order. */
+/** The groups are in chronological order, and each keeps the order of `doses`. */
 export function groupByInstant(doses: UnresolvedDose[]): DoseGroup[] {
-  const groups: DoseGroup[] = [];
+  const groupsByInstant = new Map<number, DoseGroup>();
   for (const dose of doses) {
-    const group = groups[groups.length - 1];
-    if (group?.[0].scheduledAt === dose.scheduledAt) {
+    const group = groupsByInstant.get(dose.scheduledAt);
+    if (group) {
       group.push(dose);
     } else {
-      groups.push([dose]);
+      groupsByInstant.set(dose.scheduledAt, [dose]);
     }
   }
-  return groups;
+  return [...groupsByInstant.values()].sort(
+    (first, second) => first[0].scheduledAt - second[0].scheduledAt,
+  );
 }

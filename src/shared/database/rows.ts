@@ -64,5 +64,5 @@ export function selectRow<Row>(
   return row;
 }
 
-/** The `id` of the only row of `settings`, `lock_state` and `dose_refresh_state`. */
+/** The `id` of the only row of `settings`, `lock_state` and `dose_state`. */
 export const SINGLE_ROW_ID = 1;

@@ -29,7 +29,13 @@ function getFallbackOffsetMinutes(timeZone: string): number {
     : -new Date().getTimezoneOffset();
 }
 
-const findZone = memoize((timeZone: string) => moment.tz.zone(timeZone));
+/** Returns a function from an instant to the zone's UTC offset in milliseconds. */
+const getOffsetFunction = memoize((timeZone: string): ((instantMs: number) => number) => {
+  const zone = moment.tz.zone(timeZone);
+  return zone
+    ? instantMs => -zone.utcOffset(instantMs) * MINUTE_MS
+    : () => getFallbackOffsetMinutes(timeZone) * MINUTE_MS;
+});
 
 /** The IANA spelling of `text`, which can be in any case, or `undefined` if it names no zone. */
 export function findTimeZoneName(text: string): string | undefined {
@@ -38,16 +44,11 @@ export function findTimeZoneName(text: string): string | undefined {
 
 /** Positive east of Greenwich. */
 export function getUtcOffsetMinutes(instantMs: number, timeZone: string): number {
-  const zone = findZone(timeZone);
-  return zone ? -zone.utcOffset(instantMs) : getFallbackOffsetMinutes(timeZone);
-}
-
-function getOffsetMs(instantMs: number, timeZone: string): number {
-  return getUtcOffsetMinutes(instantMs, timeZone) * MINUTE_MS;
+  return getOffsetFunction(timeZone)(instantMs) / MINUTE_MS;
 }
 
 export function toLocalDateTime(instantMs: number, timeZone: string): LocalDateTime {
-  const isoText = new Date(instantMs + getOffsetMs(instantMs, timeZone)).toISOString();
+  const isoText = new Date(instantMs + getOffsetFunction(timeZone)(instantMs)).toISOString();
   return { localDate: isoText.slice(0, 10), localTime: isoText.slice(11, 16) };
 }
 
@@ -56,11 +57,12 @@ export function toLocalDateTime(instantMs: number, timeZone: string): LocalDateT
  * that occurs twice resolves to its first occurrence.
  */
 export function toInstant({ localDate, localTime }: LocalDateTime, timeZone: string): number {
+  const getOffsetMs = getOffsetFunction(timeZone);
   const wallClockMs = Date.parse(`${localDate}T${localTime}:00Z`);
   // moment-timezone's own `parse` scans every transition of the zone; offsets are a binary search.
-  const previousOffsetMs = getOffsetMs(wallClockMs - DAY_MS, timeZone);
-  const offsetMs = getOffsetMs(wallClockMs - previousOffsetMs, timeZone);
+  const previousOffsetMs = getOffsetMs(wallClockMs - DAY_MS);
+  const offsetMs = getOffsetMs(wallClockMs - previousOffsetMs);
   const isSkippedTime =
-    offsetMs !== previousOffsetMs && getOffsetMs(wallClockMs - offsetMs, timeZone) !== offsetMs;
+    offsetMs !== previousOffsetMs && getOffsetMs(wallClockMs - offsetMs) !== offsetMs;
   return wallClockMs - (isSkippedTime ? previousOffsetMs : offsetMs);
 }

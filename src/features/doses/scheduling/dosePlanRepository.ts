@@ -11,22 +11,18 @@ import type { ScheduledEvent } from '../doseEvent';
 import { deleteDoseEventRows, findLastTakenEvent, updateDoseEvent } from '../doseEventRepository';
 import { getFirstChangeableDate } from '../doseStatus';
 import { getDoseState } from './doseState';
-import { type DosePlan, planDoseEvents, type StoredDoses } from './planDoseEvents';
+import {
+  DOSE_IDENTITY_SQL,
+  type DosePlan,
+  planDoseEvents,
+  type StoredDoses,
+} from './planDoseEvents';
 
 /** Keeps a statement within SQLite's limit of 32,766 parameters. */
 const INSERT_BATCH_SERIES_COUNT = 1000;
 
-const SERIES_COLUMNS = [
-  'medicineId',
-  'versionId',
-  'doseTimeId',
-  'localTime',
-  'medicineName',
-  'strength',
-  'doseAmount',
-  'doseUnit',
-  'isEarlier',
-] as const;
+/** A new event takes its name, strength and unit from its stored medicine and version. */
+const SERIES_COLUMNS = ['versionId', 'doseTimeId', 'localTime', 'doseAmount', 'isEarlier'] as const;
 
 /** New events with the same `SERIES_COLUMNS`. */
 interface EventSeries {
@@ -80,7 +76,7 @@ export function mergeDosePlans(plans: DosePlan[]): DosePlan {
 function groupIntoSeries(events: ScheduledEvent[]): EventSeries[] {
   const seriesByKey = new Map<string, EventSeries>();
   for (const event of events) {
-    // `versionId` and `doseTimeId` determine the other `SERIES_COLUMNS`.
+    // `versionId` and `doseTimeId` determine `localTime`.
     const key = `${event.versionId} ${event.doseTimeId} ${event.doseAmount} ${event.isEarlier}`;
     const series = seriesByKey.get(key) ?? { firstEvent: event, instantsByDate: {} };
     series.instantsByDate[event.localDate] = event.scheduledAt;
@@ -91,17 +87,22 @@ function groupIntoSeries(events: ScheduledEvent[]): EventSeries[] {
 
 /**
  * Binds each series once, since binding every column of a year's events takes several times as
- * long as inserting them. The `id` is the SQL equivalent of `getDoseIdentity`.
+ * long as inserting them. With LEFT JOIN, an unknown `versionId` fails instead of losing events.
  */
 function insertPlannedEvents(database: Database, events: ScheduledEvent[]): void {
   const columnsSql = SERIES_COLUMNS.join();
   const rowSql = `(${createPlaceholders(SERIES_COLUMNS.length + 1)})`;
   for (const batch of chunk(groupIntoSeries(events), INSERT_BATCH_SERIES_COUNT)) {
     database.execute(
-      `WITH series (${columnsSql}, instantsByDate) AS (VALUES ${batch.map(() => rowSql).join()})
-       INSERT INTO dose_events (id, localDate, scheduledAt, kind, supplyUnitsUsed, ${columnsSql})
-       SELECT entry.key || ':' || doseTimeId, entry.key, entry.value, 'scheduled', 0, ${columnsSql}
-       FROM series, json_each(instantsByDate) AS entry`,
+      `WITH series (${columnsSql}, instantsByDate) AS (VALUES ${batch.map(() => rowSql).join()}),
+         planned AS (
+           SELECT ${columnsSql}, key AS localDate, value AS scheduledAt
+           FROM series, json_each(instantsByDate))
+       INSERT INTO dose_events (${columnsSql}, localDate, scheduledAt,
+         id, kind, supplyUnitsUsed, medicineId, medicineName, strength, doseUnit)
+       SELECT planned.*, ${DOSE_IDENTITY_SQL}, 'scheduled', 0, medicineId, name, strength, doseUnit
+       FROM planned LEFT JOIN regimen_versions ON regimen_versions.id = versionId
+         LEFT JOIN medicines ON medicines.id = medicineId`,
       batch.flatMap(({ firstEvent, instantsByDate }) => [
         ...SERIES_COLUMNS.map(column => firstEvent[column]),
         JSON.stringify(instantsByDate),

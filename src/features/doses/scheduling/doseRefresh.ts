@@ -8,6 +8,7 @@ import {
   type LocalDate,
 } from '../../../shared/time/localDate';
 import { getUtcOffsetMinutes } from '../../../shared/time/timeZone';
+import type { Medicine } from '../../medicines/medicine';
 import { listMedicines } from '../../medicines/medicineRepository';
 import { getFirstChangeableDate, getMissedCutoffMs } from '../doseStatus';
 import {
@@ -84,11 +85,14 @@ function refreshDeletedDates(database: Database, state: DoseState, time: Current
   }
 }
 
-/** Brings the stored events up to the current date and zone. Writes nothing if neither changed. */
-export function advanceDoseEvents(database: Database, time: CurrentTime): void {
+/**
+ * Brings the stored events up to the current date and zone. Returns the medicines that it read, or
+ * `null` if neither changed.
+ */
+export function advanceDoseEvents(database: Database, time: CurrentTime): Medicine[] | null {
   const state = getDoseState(database);
   if (isStateCurrent(state, time)) {
-    return;
+    return null;
   }
   const { nowMs, timeZone, today } = time;
   const firstDate = getFirstOutdatedDate(state, time);
@@ -100,7 +104,11 @@ export function advanceDoseEvents(database: Database, time: CurrentTime): void {
   // After an ordinary change of date, `firstDate` is new to every daily medicine.
   const storedMedicineIds = listMedicineIdsWithStoredDoses(database, firstDate);
 
-  const plans = listMedicines(database, getEarlierDate(firstDate, today)).map(medicine => {
+  const medicines = listMedicines(
+    database,
+    getEarlierDate(firstDate, getFirstChangeableDate(today)),
+  );
+  const plans = medicines.map(medicine => {
     // With `isOffsetNew`, a dose that was missed at the last change can be pending again.
     const firstPlannedDate =
       isOffsetNew && isClockTrusted
@@ -118,6 +126,7 @@ export function advanceDoseEvents(database: Database, time: CurrentTime): void {
   refreshDeletedDates(database, state, time);
   const offsetChangedAt = isOffsetNew ? nowMs : state.offsetChangedAt;
   updateDoseState(database, { localDate: today, timeZone, offsetChangedAt });
+  return medicines;
 }
 
 /**

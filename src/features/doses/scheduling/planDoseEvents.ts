@@ -65,9 +65,12 @@ export function getLastPlannedDate(medicine: Medicine, today: LocalDate): LocalD
 }
 
 /** Also the id of a new event, so that a notification outlives its event being planned again. */
-export function getDoseIdentity({ localDate, doseTimeId }: DoseKey): string {
+export function getDoseIdentity({ localDate, doseTimeId }: Omit<DoseKey, 'localTime'>): string {
   return `${localDate}:${doseTimeId}`;
 }
+
+/** `getDoseIdentity` as an SQL expression. */
+export const DOSE_IDENTITY_SQL = "localDate || ':' || doseTimeId";
 
 function getTimeIdentity({ localDate, localTime }: LocalDateTime): string {
   return `${localDate} ${localTime}`;

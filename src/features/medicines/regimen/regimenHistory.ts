@@ -1,6 +1,12 @@
 import findLast from 'lodash/findLast';
 
-import { addDays, getLaterDate, type LocalDate } from '../../../shared/time/localDate';
+import {
+  addDays,
+  getEarlierDate,
+  getLaterDate,
+  type LocalDate,
+  MAX_DATE,
+} from '../../../shared/time/localDate';
 import { isBefore } from '../../../shared/time/timeZone';
 import { getLastDate, hasCourseEnded, isWithinCourse } from '../schedule/courseEnd';
 import { findDoseDay } from '../schedule/doseDays';
@@ -45,7 +51,7 @@ export function listDosesOnDate(history: RegimenHistory, date: LocalDate): Regim
   const { firstDose, schedule } = version;
   return listScheduledDoses(schedule, date)
     .filter(dose => firstDose === null || !isBefore(dose, firstDose))
-    .map(dose => ({ ...dose, version }));
+    .map(dose => ({ version, ...dose }));
 }
 
 /** Yields the doses from `fromDate` on, endlessly if the medicine has no end. */
@@ -55,12 +61,13 @@ export function* iterateDoses(
 ): Generator<RegimenDose, void> {
   const openPause = history.pauses.find(pause => pause.endDate === null);
   for (const [index, { effectiveDate, schedule }] of history.versions.entries()) {
-    const stopDates = [history.versions[index + 1]?.effectiveDate, openPause?.startDate];
-    const isOver = (date: LocalDate): boolean =>
-      hasCourseEnded(schedule, date) || stopDates.some(stopDate => stopDate && date >= stopDate);
+    const stopDate = getEarlierDate(
+      history.versions[index + 1]?.effectiveDate ?? MAX_DATE,
+      openPause?.startDate ?? MAX_DATE,
+    );
 
     let date = findDoseDay(schedule, getLaterDate(fromDate, effectiveDate), 1);
-    while (date !== null && !isOver(date)) {
+    while (date !== null && date < stopDate && !hasCourseEnded(schedule, date)) {
       yield* listDosesOnDate(history, date);
       date = findDoseDay(schedule, addDays(date, 1), 1);
     }
