@@ -16,6 +16,12 @@ export default defineConfig({
       testMatch: 'captureScreens.ts',
       timeout: 600_000,
     },
+    {
+      name: 'benchmark',
+      testDir: 'benchmarks/screens',
+      testMatch: 'measureScreens.ts',
+      timeout: 600_000,
+    },
   ],
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,

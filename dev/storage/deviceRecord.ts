@@ -47,7 +47,7 @@ export async function startAutosave(
 
   // In this order, the stored record refers to an existing snapshot wherever a reload interrupts.
   async function saveDevice(): Promise<void> {
-    if (database.hasUnfinishedWrite()) {
+    if (isRecordReplaced() || database.hasUnfinishedWrite()) {
       return;
     }
     await database.compactPatch();

@@ -37,20 +37,32 @@ export class AppDriver {
     await this.getButton(name).last().click();
   }
 
+  getOption(name: string): Locator {
+    return this.page.getByRole('radio', { name, exact: true });
+  }
+
   async selectOption(name: string): Promise<void> {
-    await this.page.getByRole('radio', { name, exact: true }).last().click();
+    await this.getOption(name).last().click();
+  }
+
+  getSwitch(name: string): Locator {
+    return this.page.getByRole('switch', { name, exact: true });
   }
 
   async toggleSwitch(name: string): Promise<void> {
-    await this.page.getByRole('switch', { name, exact: true }).click();
+    await this.getSwitch(name).click();
   }
 
   async fillField(name: string, text: string): Promise<void> {
     await this.page.getByRole('textbox', { name, exact: true }).fill(text);
   }
 
+  getTab(tab: TabName): Locator {
+    return this.page.getByRole('tab', { name: this.t(`navigation:${tab}`) });
+  }
+
   async openTab(tab: TabName): Promise<void> {
-    await this.page.getByRole('tab', { name: this.t(`navigation:${tab}`) }).click();
+    await this.getTab(tab).click();
   }
 
   async goBack(): Promise<void> {
