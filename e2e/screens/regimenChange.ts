@@ -59,6 +59,25 @@ export const REGIMEN_CHANGE_FLOWS: ScreenFlow[] = [
     },
   },
   {
+    name: 'paused course',
+    async run({ app, t, capture }) {
+      const saveDraft = (): Promise<void> => app.pressButton(t('medicineEditor:save'));
+      await app.openTab('medicines');
+
+      await app.pressRow('Lisinopril');
+      await app.pressRow(t('medicineEditor:ends'));
+      await app.selectOption(t('medicineEditor:end.kind.doses'));
+      await app.fillField(t('medicineEditor:end.count.doses'), '5');
+      await app.toggleSwitch(t('medicineEditor:active'));
+      await saveDraft();
+      await app.pressRow(t('regimenChange:resumeDate'));
+      await app.pickDateTime('2027-01-20');
+      await capture('question', 'sheet');
+      await app.selectOption(t('regimenChange:keepCourseEnd'));
+      await capture('ends in the pause', 'sheet');
+    },
+  },
+  {
     name: 'later start',
     async run({ app, t, capture }) {
       await app.openTab('medicines');

@@ -154,17 +154,17 @@ describe('resuming a taper that was paused after the first day of its second ste
   it.each([
     [1, [30, 30, 20, 20, 20]],
     [2, [20, 20, 20]],
-  ])('continues from step index %i with %j', async (stepIndex, expectedAmounts) => {
-    await editMedicine(app, id, taper, { stepIndex });
+  ])('continues from step index %i with %j', async (resumeOptionIndex, expectedAmounts) => {
+    await editMedicine(app, id, taper, { resumeOptionIndex });
 
     const doses = listAllDoses(app).filter(dose => dose.status === 'pending');
     expect(doses.map(dose => dose.doseAmount)).toEqual(expectedAmounts);
   });
 
   it('does not repeat the steps on a resume date that was brought forward', async () => {
-    await editMedicine(app, id, taper, { ...startOn('02-25'), stepIndex: 2 });
+    await editMedicine(app, id, taper, { ...startOn('02-25'), resumeOptionIndex: 2 });
 
-    await editMedicine(app, id, taper, { stepIndex: 2 });
+    await editMedicine(app, id, taper, { resumeOptionIndex: 2 });
 
     expect(describePendingDoses(app, 9).at(-1)).toBe('02-22 08:00 20');
   });

@@ -26,13 +26,19 @@ beforeEach(async () => {
 });
 
 function pauseMedicines(medicineIds, overrides) {
-  const request = { mode: 'pause', medicineIds, start: 'now', resumeDate: null, stepIndexes: {} };
+  const request = {
+    mode: 'pause',
+    medicineIds,
+    start: 'now',
+    resumeDate: null,
+    resumeOptionIndexes: {},
+  };
   return savePauses(app.context, { ...request, ...overrides });
 }
 
-function changeEnd(medicineId, resumeDate, stepIndex = null) {
+function changeEnd(medicineId, resumeDate, resumeOptionIndex = null) {
   const pauseId = getMedicine(app.database, medicineId).pauses[0].id;
-  return changePauseEnd(app.context, { medicineId, pauseId, resumeDate, stepIndex });
+  return changePauseEnd(app.context, { medicineId, pauseId, resumeDate, resumeOptionIndex });
 }
 
 describe('pausing two medicines', () => {
@@ -130,17 +136,21 @@ describe('pausing two medicines', () => {
 it('continues a taper with the chosen step', async () => {
   const id = await addMedicine(app, TAPER);
 
-  await pauseMedicines([id], { resumeDate: '2027-02-08', stepIndexes: { [id]: 1 } });
+  await pauseMedicines([id], { resumeDate: '2027-02-08', resumeOptionIndexes: { [id]: 1 } });
 
   expect(describePendingDoses(app, 9)).toEqual(['02-08 09:00 20', '02-09 09:00 20']);
 });
 
 it('continues a taper after a planned pause that the new one overlaps', async () => {
   const id = await addMedicine(app, TAPER);
-  const stepIndexes = { [id]: 1 };
-  await pauseMedicines([id], { ...startOn('02-03'), resumeDate: '2027-02-10', stepIndexes });
+  const resumeOptionIndexes = { [id]: 1 };
+  await pauseMedicines([id], {
+    ...startOn('02-03'),
+    resumeDate: '2027-02-10',
+    resumeOptionIndexes,
+  });
 
-  await pauseMedicines([id], { resumeDate: '2027-02-05', stepIndexes });
+  await pauseMedicines([id], { resumeDate: '2027-02-05', resumeOptionIndexes });
 
   expect(describePendingDoses(app, 9)).toEqual(['02-10 09:00 20', '02-11 09:00 20']);
 });
@@ -210,7 +220,7 @@ describe('changing the end of a pause', () => {
 
   it('moves the rest of a taper', async () => {
     const id = await addMedicine(app, TAPER);
-    await pauseMedicines([id], { resumeDate: '2027-02-08', stepIndexes: { [id]: 0 } });
+    await pauseMedicines([id], { resumeDate: '2027-02-08', resumeOptionIndexes: { [id]: 0 } });
 
     await changeEnd(id, '2027-02-10', 1);
 
@@ -248,7 +258,7 @@ it('resumes a taper after its last date has passed in the pause', async () => {
   await pauseMedicines([id]);
   await app.openAt('02-10 07:00');
 
-  await pauseMedicines([id], { mode: 'resume', stepIndexes: { [id]: 1 } });
+  await pauseMedicines([id], { mode: 'resume', resumeOptionIndexes: { [id]: 1 } });
 
   expect(describePendingDoses(app, 9)).toEqual(['02-10 09:00 20', '02-11 09:00 20']);
 });

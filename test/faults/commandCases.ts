@@ -103,7 +103,7 @@ const buildPauseRequest = app => ({
   medicineIds: [getMedicineId(app)],
   start: 'now',
   resumeDate: null,
-  stepIndexes: {},
+  resumeOptionIndexes: {},
 });
 const changeTimeZone = app => app.services.clock.setTimeZone('Europe/London');
 
@@ -144,7 +144,7 @@ export const COMMAND_CASES: CommandCase[] = [
       const medicineId = getMedicineId(app);
       await savePauses(app.context, buildPauseRequest(app));
       const pauseId = getMedicine(app.database, medicineId).pauses[0].id;
-      return [{ medicineId, pauseId, resumeDate: '2027-02-03', stepIndex: null }];
+      return [{ medicineId, pauseId, resumeDate: '2027-02-03', resumeOptionIndex: null }];
     },
   },
   {

@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import findLast from 'lodash/findLast';
-import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 
 import { listWhile } from '../../shared/collections/iterables';
@@ -63,9 +62,11 @@ function countRemainingDoses(
   if (schedule.courseLength?.unit !== 'doses') {
     return null;
   }
-  // A later version with the same `countStart` can change the frequency, and so the last date.
-  const lastVersion = findLast(medicine.versions, version =>
-    isEqual(version.schedule.countStart, schedule.countStart),
+  // A later version with the same `startDate` continues the course, until another last date.
+  const lastVersion = findLast(
+    medicine.versions,
+    ({ schedule: { startDate, courseLength } }) =>
+      startDate === schedule.startDate && courseLength !== null,
   );
   const lastDate = getLastDate(lastVersion?.schedule ?? schedule) ?? time.today;
   const firstDate = getFirstChangeableDate(time.today);

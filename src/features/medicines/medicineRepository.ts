@@ -3,7 +3,7 @@ import type { Database, SqlValue } from '../../shared/platform/DatabaseDriver';
 import { addDays, getLaterDate, type LocalDate } from '../../shared/time/localDate';
 import type { Medicine, MedicineRecord } from './medicine';
 import { sortByName } from './medicineNames';
-import { getLastDateWithPauses } from './regimen/regimenHistory';
+import { getLastDateWithPauses, getLastVersion } from './regimen/regimenHistory';
 import {
   attachRegimenHistories,
   getFromDateForEdit,
@@ -120,8 +120,8 @@ export function getMedicineForEdit(
 
 /** No dose, version or save of `medicine` is dated after the result; `null` if it has no end. */
 function getHistoryEndDate(medicine: Medicine): LocalDate | null {
-  const { effectiveDate, schedule } = medicine.versions.at(-1) ?? medicine.versions[0];
-  const lastDate = getLastDateWithPauses(medicine, schedule);
+  const { effectiveDate } = getLastVersion(medicine);
+  const lastDate = getLastDateWithPauses(medicine);
   return lastDate && [lastDate, effectiveDate, medicine.fillFromDate].reduce(getLaterDate);
 }
 

@@ -59,7 +59,7 @@ export function MedicineChecklist({
           <MedicineName name={medicine.name} strength={version.strength} />
           <Text variant="detail" color="textSecondary">
             {pause
-              ? describePause(pause, today, localization)
+              ? describePause(medicine, pause, today, localization)
               : describeFormAndDose(medicine.form, version, localization)}
           </Text>
         </View>

@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
 import map from 'lodash/map';
 import sumBy from 'lodash/sumBy';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,11 +14,15 @@ import {
   type PauseRequest,
   usePausePlans,
 } from '../../features/doses/pausing/pauseRequest';
-import { countRemovedDoses } from '../../features/doses/saving/describeSavePlan';
+import {
+  countRemovedDoses,
+  describeEndInPause,
+} from '../../features/doses/saving/describeSavePlan';
 import type { SavePlan } from '../../features/doses/saving/savePlan';
 import type { Medicine } from '../../features/medicines/medicine';
 import { formatMedicineName } from '../../features/medicines/medicineNames';
 import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
+import { useLocalization } from '../../shared/i18n/localization';
 import { Button } from '../../shared/ui/buttons/Button';
 import { Card } from '../../shared/ui/cards/Card';
 import { Notice } from '../../shared/ui/feedback/Notice';
@@ -25,7 +30,7 @@ import { FieldError } from '../../shared/ui/fields/FieldError';
 import { FormScreen } from '../../shared/ui/layout/FormScreen';
 import { DiscardChangesGuard } from '../../shared/ui/navigation/DiscardChangesGuard';
 import { showToast } from '../../shared/ui/toasts/showToast';
-import { StepQuestion } from '../../widgets/regimenChange/StepQuestion';
+import { ResumeQuestion } from '../../widgets/regimenChange/ResumeQuestion';
 import { MedicineChecklist } from './MedicineChecklist';
 import { PauseDatesCard } from './PauseDatesCard';
 
@@ -38,19 +43,20 @@ interface PauseFormProps {
 
 export function PauseForm({ mode, medicines, initialMedicineId }: PauseFormProps): ReactNode {
   const { t } = useTranslation(['pauses', 'regimenChange']);
+  const localization = useLocalization();
   const runSavePauses = useCommand(savePauses);
   const initialRequest: PauseRequest = {
     mode,
     medicineIds: medicines.length === 1 ? map(medicines, 'id') : compact([initialMedicineId]),
     start: 'now',
     resumeDate: null,
-    stepIndexes: {},
+    resumeOptionIndexes: {},
   };
   const [request, setRequest] = useState(initialRequest);
   const [showsErrors, setShowsErrors] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
   const { data: plans = [] } = usePausePlans(request);
-  const { medicineIds, stepIndexes } = request;
+  const { medicineIds, resumeOptionIndexes } = request;
   const count = medicineIds.length;
   const removedDoseCount = sumBy(plans, countRemovedDoses);
 
@@ -63,31 +69,26 @@ export function PauseForm({ mode, medicines, initialMedicineId }: PauseFormProps
     }
   }
 
-  function renderStepQuestion({
-    medicine,
-    stepOptions,
-    resumeDate,
-    changeDate,
-    isComplete,
-  }: SavePlan): ReactNode {
-    const { strength, doseUnit } = getVersionOnDate(medicine, resumeDate ?? changeDate);
+  function renderCourseEnd({ medicine, resumeOptions, isComplete, time }: SavePlan): ReactNode {
+    const { id } = medicine;
+    const { strength } = getVersionOnDate(medicine, time.today);
+    const name = formatMedicineName({ name: medicine.name, strength });
+    if (resumeOptions === null) {
+      const message = describeEndInPause(medicine, time.today, localization);
+      return message && <Notice key={id} icon={CalendarX} title={name} message={message} />;
+    }
     return (
-      stepOptions && (
-        <Card key={medicine.id}>
-          <StepQuestion
-            title={t('stepQuestion', {
-              name: formatMedicineName({ name: medicine.name, strength }),
-            })}
-            options={stepOptions}
-            doseUnit={doseUnit}
-            value={stepIndexes[medicine.id] ?? null}
-            onChange={stepIndex =>
-              setRequest({ ...request, stepIndexes: { ...stepIndexes, [medicine.id]: stepIndex } })
-            }
-          />
-          {showsErrors && !isComplete && <FieldError message={t('noStep')} />}
-        </Card>
-      )
+      <Card key={id}>
+        <ResumeQuestion
+          medicineName={name}
+          options={resumeOptions}
+          value={resumeOptionIndexes[id] ?? null}
+          onChange={index =>
+            setRequest({ ...request, resumeOptionIndexes: { ...resumeOptionIndexes, [id]: index } })
+          }
+        />
+        {showsErrors && !isComplete && <FieldError message={t('noOption')} />}
+      </Card>
     );
   }
 
@@ -104,8 +105,8 @@ export function PauseForm({ mode, medicines, initialMedicineId }: PauseFormProps
     >
       <PauseDatesCard
         request={request}
-        // `stepOptions` depend on `dates`, so `stepIndexes` is reset.
-        onChange={dates => setRequest({ ...request, ...dates, stepIndexes: {} })}
+        // `resumeOptions` depend on `dates`, so `resumeOptionIndexes` is reset.
+        onChange={dates => setRequest({ ...request, ...dates, resumeOptionIndexes: {} })}
       />
       {removedDoseCount > 0 && (
         <Notice
@@ -120,7 +121,7 @@ export function PauseForm({ mode, medicines, initialMedicineId }: PauseFormProps
         value={medicineIds}
         onChange={selectedIds => setRequest({ ...request, medicineIds: selectedIds })}
       />
-      {plans.map(renderStepQuestion)}
+      {plans.map(renderCourseEnd)}
       <DiscardChangesGuard hasChanges={!isEqual(request, initialRequest)} isFinished={isFinished} />
     </FormScreen>
   );

@@ -127,7 +127,7 @@ describe('with a taper', () => {
 
     await pressButton('Pause 1 medicine');
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Choose a step');
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose how it continues');
   });
 
   it('saves the chosen step', async () => {

@@ -61,6 +61,14 @@ function getPreviousVersion(plan: SavePlan, previous: Medicine): RegimenVersion 
     : getVersionOnDate(plan.medicine, addDays(plan.changeDate, -1));
 }
 
+/** The saved version or, if that holds only the rest of a resumed course, the one before it. */
+function getComparedVersion(plan: SavePlan): RegimenVersion {
+  const { versions } = plan.medicine;
+  const version = getSavedVersion(plan);
+  const isResumption = plan.resumeOptions?.some(option => option.version.id === version.id);
+  return isResumption ? (versions[versions.indexOf(version) - 1] ?? version) : version;
+}
+
 /** Asks when a change, a pause or a resumption starts, shows what it will do, and saves it. */
 export function RegimenChangeSheet({
   draft,
@@ -105,13 +113,11 @@ export function RegimenChangeSheet({
       actions={[{ label: saveLabel, isDisabled: !plan.isComplete, onPress: saveChange }]}
       cancelLabel={t('common:discardChanges.keepEditing')}
     >
-      {plan.stepOptions === null && (
-        <RegimenComparison
-          previous={getPreviousVersion(plan, plan.previous)}
-          next={getSavedVersion(plan)}
-          startsNow={plan.changeDate <= today}
-        />
-      )}
+      <RegimenComparison
+        previous={getPreviousVersion(plan, plan.previous)}
+        next={getComparedVersion(plan)}
+        startsNow={plan.changeDate <= today}
+      />
       {plan.dateBounds && (
         <StartChips
           label={title}

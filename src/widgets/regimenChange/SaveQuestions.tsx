@@ -5,16 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { describePlannedDose, formatGap } from '../../features/doses/saving/describeSavePlan';
-import {
-  getSavedVersion,
-  type SaveChoices,
-  type SavePlan,
-} from '../../features/doses/saving/savePlan';
+import type { SaveChoices, SavePlan } from '../../features/doses/saving/savePlan';
 import { useLocalization } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { RadioList } from '../../shared/ui/choices/RadioList';
 import { Notice } from '../../shared/ui/feedback/Notice';
-import { StepQuestion } from './StepQuestion';
+import { ResumeQuestion } from './ResumeQuestion';
 
 interface SaveQuestionsProps {
   plan: SavePlan;
@@ -29,18 +25,16 @@ export function SaveQuestions({ plan, choices, onChange }: SaveQuestionsProps): 
   const { t } = useTranslation('regimenChange');
   const localization = useLocalization();
   const styles = useStyles();
-  const { firstDoseQuestion, stepOptions } = plan;
-  const { doseUnit } = getSavedVersion(plan);
+  const { firstDoseQuestion, resumeOptions } = plan;
 
   return (
     <>
-      {stepOptions && (
-        <StepQuestion
-          title={t('stepQuestion')}
-          options={stepOptions}
-          doseUnit={doseUnit}
-          value={choices.stepIndex}
-          onChange={stepIndex => onChange({ stepIndex })}
+      {resumeOptions && (
+        <ResumeQuestion
+          options={resumeOptions}
+
+          value={choices.resumeOptionIndex}
+          onChange={resumeOptionIndex => onChange({ resumeOptionIndex })}
         />
       )}
       {firstDoseQuestion && (

@@ -224,7 +224,7 @@ function findCombinedDate(save: Save, today: string): string | null {
 /** Whether a taper continues after a pause, in a version that the app plans by itself. */
 function concernsResumedTaper({ saved, sheet }: Save, today: string): boolean {
   const plannedVersions = saved ? listPlannedVersions(saved, today) : [];
-  return sheet.stepOptions !== null || plannedVersions.some(({ pauseId }) => pauseId !== null);
+  return sheet.resumeOptions !== null || plannedVersions.some(({ pauseId }) => pauseId !== null);
 }
 
 export function trackSave(simulation: Simulation, medicine: EnteredMedicine, save: Save): void {

@@ -31,7 +31,7 @@ interface SheetAnswers {
   startOffset: number | null;
   pausedDayCount: number | null;
   firstDose: 'first' | 'following';
-  stepIndex: number;
+  resumeOptionIndex: number;
 }
 
 export const sheetAnswersArbitrary: fc.Arbitrary<SheetAnswers> = fc.record({
@@ -42,7 +42,7 @@ export const sheetAnswersArbitrary: fc.Arbitrary<SheetAnswers> = fc.record({
   ),
   pausedDayCount: fc.option(fc.integer({ min: 1, max: 10 }), { freq: 2 }),
   firstDose: fc.constantFrom('first', 'following'),
-  stepIndex: fc.nat(1),
+  resumeOptionIndex: fc.nat(1),
 });
 
 /** Everything that the user entered and was shown in one save. */
@@ -72,8 +72,8 @@ function fillInSheet({ database, time }: TestApp, draft: MedicineDraft, answers:
   if (sheet.kind === 'pause' && answers.pausedDayCount !== null) {
     applyChoice({ resumeDate: addDays(sheet.startDate ?? time.today, answers.pausedDayCount) });
   }
-  if (sheet.stepOptions) {
-    applyChoice({ stepIndex: answers.stepIndex % sheet.stepOptions.length });
+  if (sheet.resumeOptions) {
+    applyChoice({ resumeOptionIndex: answers.resumeOptionIndex % sheet.resumeOptions.length });
   }
   if (sheet.firstDoseQuestion) {
     applyChoice({ firstDose: answers.firstDose });

@@ -13,14 +13,12 @@ import {
 import type { Medicine } from '../../medicines/medicine';
 import { getMedicineForEdit } from '../../medicines/medicineRepository';
 import { addPause, removePause } from '../../medicines/regimen/historyEdits';
-import type { Pause, RegimenHistory } from '../../medicines/regimen/regimen';
+import type { Pause } from '../../medicines/regimen/regimen';
 import { findPauseOnDate } from '../../medicines/regimen/regimenHistory';
 import { getFirstChangeableDate } from '../doseStatus';
-import { continueTaper } from '../saving/editHistory';
 import { createSaveResult, type SavePlan } from '../saving/savePlan';
-import { findStepOptions } from '../saving/saveQuestions';
 import { applyMedicineChange, readStoredDoses } from '../scheduling/dosePlanRepository';
-import { createAvailableDoseTest } from '../scheduling/planDoseEvents';
+import { planResumption } from './resumeOptions';
 
 /** Gives a pause that is not over another end. */
 export interface PauseEndRequest {
@@ -28,13 +26,13 @@ export interface PauseEndRequest {
   pauseId: string;
   /** The first date after the pause. With `null`, it lasts until the user resumes. */
   resumeDate: LocalDate | null;
-  /** An index into the plan's `stepOptions`. */
-  stepIndex: number | null;
+  /** An index into the plan's `resumeOptions`. */
+  resumeOptionIndex: number | null;
 }
 
-interface PauseEndPlan extends Pick<SavePlan, 'stepOptions' | 'isComplete'> {
+interface PauseEndPlan extends Pick<SavePlan, 'resumeOptions' | 'isComplete'> {
   previous: Medicine;
-  history: RegimenHistory;
+  medicine: Medicine;
 }
 
 /** An earlier date would resume the medicine at once, or cancel a planned pause. */
@@ -44,7 +42,7 @@ export function getEarliestResumeDate(pause: Pause, today: LocalDate): LocalDate
 
 function planPauseEnd(
   database: Database,
-  { medicineId, pauseId, resumeDate, stepIndex }: PauseEndRequest,
+  { medicineId, pauseId, resumeDate, resumeOptionIndex }: PauseEndRequest,
   time: CurrentTime,
 ): PauseEndPlan {
   const { today } = time;
@@ -66,18 +64,7 @@ function planPauseEnd(
   const startDate = getFirstChangeableDate(today);
   const stored = readStoredDoses(database, medicineId, getEarlierDate(startDate, pause.startDate));
   const result = createSaveResult({ ...previous, ...history }, stored, { startDate }, time);
-  const stepOptions = findStepOptions(result, stored, pause);
-  const steps = stepIndex === null ? undefined : stepOptions?.[stepIndex]?.steps;
-  if (steps === undefined || pause.endDate === null) {
-    return { previous, history, stepOptions, isComplete: stepOptions === null };
-  }
-  const context = { canBeTaken: createAvailableDoseTest(stored, time), time };
-  return {
-    previous,
-    history: continueTaper(history, context, { ...pause, endDate: pause.endDate }, steps),
-    stepOptions,
-    isComplete: true,
-  };
+  return { previous, ...planResumption(result, stored, pause, resumeOptionIndex) };
 }
 
 export function usePauseEndPlan(request: PauseEndRequest): UseQueryResult<PauseEndPlan> {
@@ -91,9 +78,9 @@ export function applyPauseEnd(
   request: PauseEndRequest,
   time: CurrentTime,
 ): void {
-  const { previous, history, isComplete } = planPauseEnd(database, request, time);
+  const { previous, medicine, isComplete } = planPauseEnd(database, request, time);
   if (!isComplete) {
     throw new RefusalError('choiceRequired');
   }
-  applyMedicineChange(database, previous, history, time);
+  applyMedicineChange(database, previous, medicine, time);
 }

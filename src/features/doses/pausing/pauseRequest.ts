@@ -21,8 +21,8 @@ export type PauseMode = 'pause' | 'resume';
 export interface PauseRequest extends Pick<SaveChoices, 'start' | 'resumeDate'> {
   mode: PauseMode;
   medicineIds: string[];
-  /** By medicine id: an index into the `stepOptions` of that medicine's plan. */
-  stepIndexes: Record<string, number>;
+  /** By medicine id: an index into the `resumeOptions` of that medicine's plan. */
+  resumeOptionIndexes: Record<string, number>;
 }
 
 /** A medicine whose pause has an end can be paused too, or it would resume during the new pause. */
@@ -39,7 +39,7 @@ export function allowsPauseMode(
 /** One plan for each medicine, except one that has resumed meanwhile. Writes nothing. */
 function planPauseRequest(
   database: Database,
-  { mode, medicineIds, start, resumeDate, stepIndexes }: PauseRequest,
+  { mode, medicineIds, start, resumeDate, resumeOptionIndexes }: PauseRequest,
   time: CurrentTime,
 ): SavePlan[] {
   const firstDate = getFirstEditedDate({ start }, null, time.today);
@@ -53,7 +53,7 @@ function planPauseRequest(
       ...NO_CHOICES,
       start,
       resumeDate,
-      stepIndex: stepIndexes[medicine.id] ?? null,
+      resumeOptionIndex: resumeOptionIndexes[medicine.id] ?? null,
     };
     const state = { isActive: mode === 'resume', extendsPause: true };
     return planEdit(database, medicine, { ...draft, ...state }, choices, time);

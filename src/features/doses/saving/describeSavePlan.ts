@@ -4,18 +4,27 @@ import uniqBy from 'lodash/uniqBy';
 import type { Localization } from '../../../shared/i18n/localization';
 import { preventLineBreaks } from '../../../shared/text/invisibleCharacters';
 import { DAY_MS, MINUTE_MS } from '../../../shared/time/durations';
-import { countDaysBetween, type LocalDate } from '../../../shared/time/localDate';
+import {
+  countDaysBetween,
+  getLaterDate,
+  type LocalDate,
+  MAX_DATE,
+} from '../../../shared/time/localDate';
 import { type LocalDateTime, toLocalDateTime } from '../../../shared/time/timeZone';
 import type { Dose } from '../../medicines/dose';
 import { formatDose } from '../../medicines/formatDose';
 import { appendStrength } from '../../medicines/regimen/describeRegimen';
 import { getResumeDate } from '../../medicines/regimen/historyEdits';
+import type { RegimenHistory } from '../../medicines/regimen/regimen';
 import {
+  findFinalPause,
   findPauseOnDate,
+  getLastDateWithPauses,
+  getLastVersion,
   getVersionOnDate,
   listPlannedVersions,
 } from '../../medicines/regimen/regimenHistory';
-import { getLastDate, hasCourseEnded } from '../../medicines/schedule/courseEnd';
+import { findCourseEnd, hasCourseEnded } from '../../medicines/schedule/courseEnd';
 import { describeSchedule } from '../../medicines/schedule/describeSchedule';
 import { type DoseSnapshot, getTakenDose } from '../doseEvent';
 import { isInHistory } from '../doseStatus';
@@ -103,18 +112,46 @@ function describeLastTaken(plan: SavePlan, localization: Localization): string[]
   return [localization.t('regimenChange:summary.lastTaken', { dose })];
 }
 
-function describeEnd(plan: SavePlan, localization: Localization): string[] {
-  const lastDate = getLastDate(getSavedVersion(plan).schedule);
-  if (lastDate === null || (plan.kind === 'pause' && plan.resumeDate === null)) {
-    return plan.kind === 'end' ? [localization.t('regimenChange:summary.noEnd')] : [];
+/** Returns `null` unless the medicine ends during a pause. */
+export function describeEndInPause(
+  history: RegimenHistory,
+  today: LocalDate,
+  localization: Localization,
+): string | null {
+  const pause = findFinalPause(history);
+  const lastDate = getLastDateWithPauses(history);
+  if (pause === null || lastDate === null) {
+    return null;
   }
-  const date = formatPlanDate(lastDate, plan.time.today, localization);
-  return [localization.t('regimenChange:summary.lastDay', { date })];
+  const key = pause.endDate === null ? 'endsWhilePaused' : 'endsInPause';
+  return localization.t(`regimenChange:summary.${key}`, {
+    date: formatPlanDate(lastDate, today, localization),
+  });
 }
 
-function describeMissingDose(plan: SavePlan, { t }: Localization): string {
+function describeEnd({ medicine, kind, time }: SavePlan, localization: Localization): string[] {
+  const { t } = localization;
+  const lastDate = getLastDateWithPauses(medicine);
+  if (lastDate !== null) {
+    const date = formatPlanDate(lastDate, time.today, localization);
+    return [
+      describeEndInPause(medicine, time.today, localization) ??
+        t('regimenChange:summary.lastDay', { date }),
+    ];
+  }
+  if (findCourseEnd(getLastVersion(medicine).schedule) !== null) {
+    return [t('regimenChange:summary.courseUndecided')];
+  }
+  return kind === 'end' ? [t('regimenChange:summary.noEnd')] : [];
+}
+
+/** Returns `null` where `describeEndInPause` gives the reason. */
+function describeMissingDose(plan: SavePlan, { t }: Localization): string | null {
   if (plan.medicine.pauses.some(pause => pause.endDate === null)) {
     return t('regimenChange:summary.untilResumed');
+  }
+  if (findFinalPause(plan.medicine) !== null) {
+    return null;
   }
   return getSavedVersion(plan).schedule.days.kind === 'asNeeded'
     ? t('medicineEditor:summary.asNeeded')
@@ -142,16 +179,22 @@ function describeNextDoses(plan: SavePlan, localization: Localization): string[]
   ]);
 }
 
-/** A picked start date is day 1 of the steps, also if they are under way. */
-function describeStepRestart(plan: SavePlan, { t }: Localization): string[] {
-  const { previous, changeDate, time } = plan;
-  const oldSchedule = previous && getVersionOnDate(previous, changeDate).schedule;
-  const oldStartDate = oldSchedule?.stepsStart?.localDate ?? time.today;
-  const { startDate, stepsStart } = getSavedVersion(plan).schedule;
-  const hasLaterStart = startDate !== oldSchedule?.startDate && startDate > oldStartDate;
-  return stepsStart && hasLaterStart && oldStartDate < time.today
-    ? [t('regimenChange:summary.stepsRestart')]
-    : [];
+/** A picked start date is day 1 of the steps and of the count, also if they are under way. */
+function describeRestart(plan: SavePlan, { t }: Localization): string[] {
+  const { previous, changeDate, lastTakenEvent } = plan;
+  if (previous === null || lastTakenEvent === null) {
+    return [];
+  }
+  const oldSchedule = getVersionOnDate(previous, changeDate).schedule;
+  const { schedule } = getSavedVersion(plan);
+  const isRestarted = (field: 'stepsStart' | 'countStart'): boolean =>
+    schedule[field] !== null &&
+    schedule.startDate >
+      getLaterDate(oldSchedule.startDate, oldSchedule[field]?.localDate ?? MAX_DATE);
+  if (isRestarted('stepsStart')) {
+    return [t('regimenChange:summary.stepsRestart')];
+  }
+  return isRestarted('countStart') ? [t('regimenChange:summary.countRestart')] : [];
 }
 
 /** The versions that stay planned after the change, as they will be with it carried into them. */
@@ -159,6 +202,7 @@ function describePlannedVersions(plan: SavePlan, localization: Localization): st
   const { medicine, changeDate, time } = plan;
   return listPlannedVersions(medicine, changeDate)
     .filter(version => !hasCourseEnded(version.schedule, version.effectiveDate))
+    .filter(version => version.pauseId === null || version.schedule.stepsStart !== null)
     .map(version =>
       localization.t('regimenChange:summary.planned', {
         date: formatPlanDate(version.effectiveDate, time.today, localization),
@@ -175,7 +219,7 @@ export function describeSavePlan(plan: SavePlan, localization: Localization): st
   return [
     describeLastTaken,
     describeNextDoses,
-    describeStepRestart,
+    describeRestart,
     describePlannedVersions,
     describeEnd,
   ].flatMap(describePart => describePart(plan, localization));

@@ -21,7 +21,7 @@ import {
 import { hasCourseEnded } from '../../medicines/schedule/courseEnd';
 import type { ScheduleContext } from '../../medicines/schedule/courseStart';
 import { resolveSchedule } from '../../medicines/schedule/resolveSchedule';
-import { SCHEDULE_RULE_FIELDS, type TaperStep } from '../../medicines/schedule/schedule';
+import { SCHEDULE_RULE_FIELDS } from '../../medicines/schedule/schedule';
 import { losesDoseAtMidnight } from './editDates';
 import type { EditContext } from './readEditContext';
 
@@ -33,13 +33,11 @@ export interface HistoryEdit {
   /** The first date after a new pause, or `null` if that has no end. */
   resumeDate: LocalDate | null;
   firstDose: LocalDateTime | null;
-  /** The steps with which a taper continues after the pause. */
-  remainingSteps: TaperStep[] | null;
 }
 
 export interface EditedHistory {
   history: RegimenHistory;
-  /** The pause that the edit adds or ends. */
+  /** The pause that the edit adds or ends, or after which the edited course has to continue. */
   pause: Pause | null;
   /** The date from which the draft's regimen applies. */
   changeDate: LocalDate;
@@ -61,6 +59,23 @@ function createPause(context: EditContext, edit: HistoryEdit): Pause | null {
     return createNewPause(intent.pickedStartDate);
   }
   return intent.kind === 'pause' ? createNewPause(edit.resumeDate) : null;
+}
+
+/** The next pause with an end whose resumption the change precedes, unless a new course follows it. */
+function findInterruptingPause(
+  { medicine, intent, time }: EditContext,
+  edit: HistoryEdit,
+): Pause | null {
+  const firstDate = [addDays(edit.startDate, -1), intent.baseVersion.effectiveDate].reduce(
+    getLaterDate,
+    time.today,
+  );
+  const pause = medicine.pauses.find(({ endDate }) => endDate !== null && endDate >= firstDate);
+  if (!pause?.endDate || (intent.kind !== 'change' && intent.kind !== 'end')) {
+    return null;
+  }
+  const { schedule } = getVersionOnDate(medicine, addDays(pause.endDate, 1));
+  return schedule.startDate <= pause.endDate ? pause : null;
 }
 
 function findLastDoseDate(context: EditContext, changeDate: LocalDate): LocalDate | null {
@@ -182,41 +197,14 @@ function amendVersion(history: RegimenHistory, context: EditContext): RegimenHis
   ]);
 }
 
-/** Adds the version with which a taper continues after `pause`. */
-export function continueTaper(
-  history: RegimenHistory,
-  { canBeTaken, time }: Pick<EditContext, 'canBeTaken' | 'time'>,
-  pause: Pause & { endDate: LocalDate },
-  steps: TaperStep[],
-): RegimenHistory {
-  const changeDate = addDays(pause.endDate, 1);
-  const baseVersion = getVersionOnDate(history, changeDate);
-  const { schedule } = baseVersion;
-  const change = {
-    rules: {
-      ...baseVersion,
-      schedule: { ...schedule, amounts: { kind: 'steps' as const, steps } },
-    },
-    baseVersion,
-    replacedVersion: null,
-    pauseId: pause.id,
-    previous: { ...schedule, stepsStart: null },
-    pickedStartDate: null,
-    changeDate,
-    lastDoseDate: null,
-    firstDose: null,
-    canBeTaken,
-  };
-  return changeRegimen(history, change, time);
-}
-
 /** Applies the draft to the medicine's versions and pauses. */
 export function editHistory(context: EditContext, edit: HistoryEdit): EditedHistory {
   const { medicine, draft, intent, time } = context;
   let history: RegimenHistory = pick(medicine, 'versions', 'pauses');
 
-  const addedPause = createPause(context, edit);
+  const addedPause = createPause(context, edit) ?? findInterruptingPause(context, edit);
   if (addedPause !== null) {
+    // `removePause` also drops an earlier answer to how the course continues after `addedPause`.
     history = addPause(removePause(history, addedPause, time.today), addedPause, time.today);
   }
   // `addPause` extends `addedPause` over the pauses that it overlaps, and omits an empty one.
@@ -234,9 +222,6 @@ export function editHistory(context: EditContext, edit: HistoryEdit): EditedHist
   if (intent.hasEndEdit && endDate !== null) {
     history = endEarlierVersions(history, getVersionOnDate(history, changeDate), endDate);
   }
-  if (pause?.endDate && edit.remainingSteps !== null) {
-    const endedPause = { ...pause, endDate: pause.endDate };
-    history = continueTaper(history, context, endedPause, edit.remainingSteps);
-  }
+
   return { history, pause, changeDate };
 }

@@ -68,7 +68,7 @@ export function planCreation(draft: MedicineDraft, time: CurrentTime): SavePlan 
     changeDate: today,
     lastTakenEvent: null,
     firstDoseQuestion: null,
-    stepOptions: null,
+    resumeOptions: null,
     isComplete: true,
   };
 }

@@ -7,6 +7,7 @@ import { DETAIL_FIELDS, type Medicine, type MedicineDraft } from '../../medicine
 import { removePause } from '../../medicines/regimen/historyEdits';
 import { findPauseOnDate } from '../../medicines/regimen/regimenHistory';
 import { getFirstChangeableDate } from '../doseStatus';
+import { hasPausedDose, planResumption } from '../pausing/resumeOptions';
 import { getFillFromDateAfterChange, readStoredDoses } from '../scheduling/dosePlanRepository';
 import type { StoredDoses } from '../scheduling/planDoseEvents';
 import {
@@ -18,14 +19,15 @@ import {
 import { type EditedHistory, editHistory, type HistoryEdit } from './editHistory';
 import { readEditContext } from './readEditContext';
 import { createSaveResult, type SaveChoices, type SavePlan, type SaveResult } from './savePlan';
-import {
-  findFirstDoseFrom,
-  findFirstDoseQuestion,
-  findFirstPausedDose,
-  findStepOptions,
-} from './saveQuestions';
+import { findFirstDoseFrom, findFirstDoseQuestion } from './saveQuestions';
 
-type EditResult = SaveResult & Omit<EditedHistory, 'history'> & { edit: HistoryEdit };
+interface EditResult
+  extends
+    SaveResult,
+    Omit<EditedHistory, 'history'>,
+    Pick<SavePlan, 'resumeOptions' | 'isComplete'> {
+  edit: HistoryEdit;
+}
 
 function changesYesterday({ dosePlan, time }: SaveResult): boolean {
   const { inserts, updates, deletions } = dosePlan;
@@ -36,7 +38,7 @@ function changesYesterday({ dosePlan, time }: SaveResult): boolean {
 function dropEmptyPause(result: EditResult, stored: StoredDoses): Medicine {
   const { medicine, pause, time } = result;
   const isOver = pause !== null && (pause.endDate ?? time.today) < time.today;
-  return isOver && findFirstPausedDose(result, stored, pause) === null
+  return isOver && !hasPausedDose(result, stored, pause)
     ? { ...medicine, ...removePause(medicine, pause, time.today) }
     : medicine;
 }
@@ -65,25 +67,29 @@ export function planEdit(
     const fillFromDate = getFillFromDateAfterChange(time.today);
     const medicine = { ...previous, ...pick(draft, DETAIL_FIELDS), ...history, fillFromDate };
     const scope = { startDate: yesterday, clearedRanges };
-    return { ...createSaveResult(medicine, stored, scope, time), ...details, edit };
+    const editedResult = createSaveResult(medicine, stored, scope, time);
+    const resumption = planResumption(
+      editedResult,
+      stored,
+      details.pause,
+      choices.resumeOptionIndex,
+    );
+    const result =
+      resumption.medicine === medicine
+        ? editedResult
+        : createSaveResult(resumption.medicine, stored, scope, time);
+    return { ...result, ...resumption, ...details, edit };
   }
 
   function evaluateFrom(nowDate: LocalDate): EditResult {
     const dates = { nowDate, startDate: startDate ?? nowDate, resumeDate };
-    return evaluateEdit({ ...dates, firstDose: null, remainingSteps: null });
+    return evaluateEdit({ ...dates, firstDose: null });
   }
 
   const fromYesterday =
     startDate === null && canIncludeYesterday(context) && evaluateFrom(yesterday);
   let result =
     fromYesterday && changesYesterday(fromYesterday) ? fromYesterday : evaluateFrom(time.today);
-
-  const stepOptions = result.pause && findStepOptions(result, stored, result.pause);
-  const remainingSteps =
-    choices.stepIndex === null ? undefined : stepOptions?.[choices.stepIndex]?.steps;
-  if (remainingSteps) {
-    result = evaluateEdit({ ...result.edit, remainingSteps });
-  }
 
   let firstDoseQuestion =
     intent.changesRegimen && intent.kind !== 'immediate'
@@ -100,7 +106,7 @@ export function planEdit(
   }
 
   return {
-    ...pick(result, 'dosePlan', 'events', 'time', 'changeDate'),
+    ...pick(result, 'dosePlan', 'events', 'time', 'changeDate', 'resumeOptions'),
     ...pick(intent, 'kind', 'dateBounds'),
     medicine: intent.kind === 'resume' ? dropEmptyPause(result, stored) : result.medicine,
     previous,
@@ -108,9 +114,6 @@ export function planEdit(
     resumeDate,
     lastTakenEvent: stored.lastTakenEvent,
     firstDoseQuestion,
-    stepOptions,
-    isComplete:
-      (stepOptions === null || remainingSteps !== undefined) &&
-      (firstDoseQuestion === null || choices.firstDose !== null),
+    isComplete: result.isComplete && (firstDoseQuestion === null || choices.firstDose !== null),
   };
 }

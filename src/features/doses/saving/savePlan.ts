@@ -27,15 +27,15 @@ export interface SaveChoices {
   /** The first date after a new pause. Without one, the pause lasts until the user resumes. */
   resumeDate: LocalDate | null;
   firstDose: 'first' | 'following' | null;
-  /** An index into the plan's `stepOptions`. */
-  stepIndex: number | null;
+  /** An index into the plan's `resumeOptions`. */
+  resumeOptionIndex: number | null;
 }
 
 export const NO_CHOICES: SaveChoices = {
   start: null,
   resumeDate: null,
   firstDose: null,
-  stepIndex: null,
+  resumeOptionIndex: null,
 };
 
 /** A medicine and its events as they would be after a save. */
@@ -55,12 +55,18 @@ export interface FirstDoseQuestion {
   following: DoseSnapshot;
 }
 
-export interface StepOption {
-  /** What remains of the taper if this step comes next. */
-  steps: TaperStep[];
-  /** Whether the pause began in this step. */
-  isInterrupted: boolean;
+interface BaseResumeOption {
+  /** Follows the pause. It is not stored if it changes nothing. */
+  version: RegimenVersion;
+  /** Whether the course continues where the pause interrupted it. */
+  isInterruptionPoint: boolean;
 }
+
+/** One way to continue a taper or a counted course after a pause. */
+export type ResumeOption =
+  | (BaseResumeOption & { kind: 'step'; step: TaperStep })
+  /** `doseCount` doses follow the pause. With none, `lastDate` is `null`. */
+  | (BaseResumeOption & { kind: 'count'; doseCount: number; lastDate: LocalDate | null });
 
 export interface SavePlan extends SaveResult {
   kind: SaveKind;
@@ -75,9 +81,9 @@ export interface SavePlan extends SaveResult {
   changeDate: LocalDate;
   lastTakenEvent: TakenDoseEvent | null;
   firstDoseQuestion: FirstDoseQuestion | null;
-  /** One for each step of a taper that resumes. */
-  stepOptions: StepOption[] | null;
-  /** False while `firstDoseQuestion` or `stepOptions` lacks its answer. */
+  /** `null` unless a pause with an end interrupts a taper or a counted course. */
+  resumeOptions: ResumeOption[] | null;
+  /** False while `firstDoseQuestion` or `resumeOptions` lacks its answer. */
   isComplete: boolean;
 }
 

@@ -4,13 +4,13 @@ import { findFirst } from '../../../shared/collections/iterables';
 import { addDays, type LocalDate } from '../../../shared/time/localDate';
 import type { LocalDateTime } from '../../../shared/time/timeZone';
 import type { Medicine } from '../../medicines/medicine';
-import { getResumeDate } from '../../medicines/regimen/historyEdits';
 import {
+  findActualResumeDate,
   findPauseOnDate,
   getVersionOnDate,
+  isFinishedOnDate,
   iterateDoses,
 } from '../../medicines/regimen/regimenHistory';
-import { hasCourseEnded } from '../../medicines/schedule/courseEnd';
 import type { DoseEvent } from '../doseEvent';
 
 type NotDueReason =
@@ -32,8 +32,8 @@ function findReason(
 ): NotDueReason | null {
   const { schedule } = getVersionOnDate(medicine, today);
   const pause = findPauseOnDate(medicine, today);
-  if (pause !== null && !hasCourseEnded(schedule, today)) {
-    const localDate = getResumeDate(pause);
+  if (pause !== null && !isFinishedOnDate(medicine, today)) {
+    const localDate = findActualResumeDate(medicine, pause);
     return localDate === null ? { kind: 'paused' } : { kind: 'resumes', localDate };
   }
   if (schedule.days.kind === 'asNeeded') {

@@ -13,9 +13,8 @@ import {
 } from '../schedule/describeSchedule';
 import { getDoseRange } from '../schedule/doseRange';
 import { type DescribedRegimen, getRegimenDoseRange } from './describeRegimenChange';
-import { getResumeDate } from './historyEdits';
 import type { Pause, RegimenHistory, RegimenRules } from './regimen';
-import { findPauseOnDate, listPlannedVersions } from './regimenHistory';
+import { findActualResumeDate, findPauseOnDate, listPlannedVersions } from './regimenHistory';
 
 /** The unit whose name also names the form, as in "2 tablets". */
 const UNITS_NAMING_FORM: Partial<Record<MedicineForm, DoseUnit>> = {
@@ -80,11 +79,12 @@ export function describeFormAndDose(
 
 /** "Paused since Feb 1 · Resumes on Feb 8", for a pause that is not over. */
 export function describePause(
+  history: RegimenHistory,
   pause: Pause,
   today: LocalDate,
   { t, formatter }: Localization,
 ): string {
-  const resumeDate = getResumeDate(pause);
+  const resumeDate = findActualResumeDate(history, pause);
   return compact([
     t(pause.startDate > today ? 'pauses:startsOn' : 'pauses:since', {
       date: formatter.formatShortDate(pause.startDate, today),
@@ -105,7 +105,7 @@ export function describePlannedDates(
     version => version.pauseId === null,
   );
   const plannedDates = [
-    { key: 'pauses:resumesOn', date: currentPause && getResumeDate(currentPause) },
+    { key: 'pauses:resumesOn', date: currentPause && findActualResumeDate(history, currentPause) },
     { key: 'pauses:startsOn', date: plannedPause?.startDate },
     { key: 'medicineList:planned.change', date: plannedVersion?.effectiveDate },
   ] as const;

@@ -10,7 +10,6 @@ import {
 import { isBefore } from '../../../shared/time/timeZone';
 import { getLastDate, hasCourseEnded, isWithinCourse } from '../schedule/courseEnd';
 import { findDoseDay } from '../schedule/doseDays';
-import type { Schedule } from '../schedule/schedule';
 import { listScheduledDoses, type ScheduledDose } from '../schedule/scheduledDoses';
 import type { Pause, RegimenHistory, RegimenVersion } from './regimen';
 
@@ -21,6 +20,10 @@ export interface RegimenDose extends ScheduledDose {
 /** The version in force on `date`. Before the medicine's start, it is the first version. */
 export function getVersionOnDate({ versions }: RegimenHistory, date: LocalDate): RegimenVersion {
   return findLast(versions, version => version.effectiveDate <= date) ?? versions[0];
+}
+
+export function getLastVersion({ versions }: RegimenHistory): RegimenVersion {
+  return versions.at(-1) ?? versions[0];
 }
 
 /** The versions that follow the one in force on `today`. */
@@ -75,22 +78,35 @@ export function* iterateDoses(
 }
 
 /**
- * Like `getLastDate`, except that steps which run out during a pause don't end the course, since
- * resuming asks which step comes next.
+ * Like `getLastDate`, except that steps or a count which run out during a pause don't end the
+ * course if it continues afterwards, or if the user has yet to say whether it does.
  */
 export function getLastDateWithPauses(
   history: RegimenHistory,
-  schedule: Schedule,
+  schedule = getLastVersion(history).schedule,
 ): LocalDate | null {
   const lastDate = getLastDate(schedule);
-  const endsInPause = lastDate !== null && findPauseOnDate(history, lastDate) !== null;
-  return endsInPause ? getLastDate({ ...schedule, stepsStart: null }) : lastDate;
+  const pause = lastDate === null ? null : findPauseOnDate(history, lastDate);
+  const canContinue =
+    pause !== null &&
+    (pause.endDate === null || history.versions.some(({ pauseId }) => pauseId === pause.id));
+  return canContinue ? schedule.endDate : lastDate;
+}
+
+/** The pause in which the medicine ends, so that no dose follows it. */
+export function findFinalPause(history: RegimenHistory): Pause | null {
+  const lastDate = getLastDateWithPauses(history);
+  return lastDate === null ? null : findPauseOnDate(history, lastDate);
+}
+
+/** The date on which the medicine resumes by itself after `pause`, or `null` if it doesn't. */
+export function findActualResumeDate(history: RegimenHistory, pause: Pause): LocalDate | null {
+  return pause.endDate === null || pause === findFinalPause(history)
+    ? null
+    : addDays(pause.endDate, 1);
 }
 
 /** Whether the course of the last version ended before `date`. */
 export function isFinishedOnDate(history: RegimenHistory, date: LocalDate): boolean {
-  const { schedule } = history.versions.at(-1) ?? history.versions[0];
-  const isPaused = findPauseOnDate(history, date) !== null;
-  const lastDate = isPaused ? getLastDateWithPauses(history, schedule) : getLastDate(schedule);
-  return lastDate !== null && lastDate < date;
+  return (getLastDateWithPauses(history) ?? date) < date;
 }

@@ -4,7 +4,7 @@ import min from 'lodash/min';
 import reject from 'lodash/reject';
 import sumBy from 'lodash/sumBy';
 
-import { findFirst, listWhile } from '../../../shared/collections/iterables';
+import { findFirst } from '../../../shared/collections/iterables';
 import { addDays, getLaterDate, type LocalDate } from '../../../shared/time/localDate';
 import { START_OF_DAY } from '../../../shared/time/localTime';
 import { isBefore, type LocalDateTime } from '../../../shared/time/timeZone';
@@ -14,6 +14,7 @@ import {
   findDoseDay,
   iterateDoseKeys,
   listDoseKeys,
+  listDoseKeysBetween,
 } from './doseDays';
 import type { CourseStart, DoseTime, Schedule } from './schedule';
 
@@ -36,9 +37,16 @@ export interface ScheduleContext {
 
 type AvailabilityContext = Pick<ScheduleContext, 'changeDate' | 'firstDose' | 'canBeTaken'>;
 
+export function getFirstCourseDose({
+  localDate,
+  localTime,
+  firstDoseTime,
+}: CourseStart): LocalDateTime {
+  return { localDate, localTime: min([firstDoseTime, localTime]) ?? localTime };
+}
+
 export function isBeforeCourse(dose: LocalDateTime, start: CourseStart): boolean {
-  const { localDate, localTime, firstDoseTime = localTime } = start;
-  return isBefore(dose, start) && isBefore(dose, { localDate, localTime: firstDoseTime });
+  return isBefore(dose, getFirstCourseDose(start));
 }
 
 function isAvailable(dose: DoseKey, { firstDose, canBeTaken }: AvailabilityContext): boolean {
@@ -86,12 +94,9 @@ export function countElapsedDoses(
   const fromDate = getLaterDate(start.localDate, context.changeDate);
   const nextStart = getNewCourseStart(previous, fromDate, {
     ...context,
-    firstDose: { localDate: start.localDate, localTime: start.firstDoseTime ?? start.localTime },
+    firstDose: getFirstCourseDose(start),
   });
-  const doses = listWhile(iterateDoseKeys(previous, start.localDate), dose =>
-    isBefore(dose, nextStart),
-  );
-  return doses.filter(dose => !isBefore(dose, start)).length;
+  return listDoseKeysBetween(previous, start, nextStart).length;
 }
 
 /**

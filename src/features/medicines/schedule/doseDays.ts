@@ -1,3 +1,4 @@
+import { listWhile } from '../../../shared/collections/iterables';
 import {
   addDays,
   countDaysBetween,
@@ -8,7 +9,7 @@ import {
   type LocalDate,
   WEEKDAYS,
 } from '../../../shared/time/localDate';
-import type { LocalDateTime } from '../../../shared/time/timeZone';
+import { isBefore, type LocalDateTime } from '../../../shared/time/timeZone';
 import type { CycleRule, Schedule } from './schedule';
 
 /** A dose of one medicine. `localDate` and `doseTimeId` identify it. */
@@ -118,4 +119,14 @@ export function* iterateDoseKeys(
     yield* listDoseKeys(pattern, localDate);
     localDate = findDoseDay(pattern, addDays(localDate, 1), 1);
   }
+}
+
+/** `start` is inclusive, and `end` exclusive. */
+export function listDoseKeysBetween(
+  pattern: DosePattern,
+  start: LocalDateTime,
+  end: LocalDateTime,
+): DoseKey[] {
+  const doses = listWhile(iterateDoseKeys(pattern, start.localDate), dose => isBefore(dose, end));
+  return doses.filter(dose => !isBefore(dose, start));
 }

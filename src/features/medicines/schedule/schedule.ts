@@ -74,7 +74,7 @@ export interface CourseStart extends LocalDateTime {
 }
 
 export interface CountStart extends CourseStart {
-  /** The doses of `courseLength` before this start. A change of days or frequency sets it. */
+  /** The doses of `courseLength` before this start. A change of frequency or a pause sets it. */
   elapsedDoseCount?: number;
 }
 

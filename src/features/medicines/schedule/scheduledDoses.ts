@@ -17,7 +17,7 @@ export interface ScheduledDose extends DoseKey {
   doseAmount: number;
 }
 
-interface StepPosition {
+export interface StepPosition {
   step: TaperStep;
   stepIndex: number;
   /** The whole days of `step` that are over. */

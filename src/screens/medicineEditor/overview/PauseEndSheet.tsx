@@ -1,3 +1,4 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,15 +9,17 @@ import {
   type PauseEndRequest,
   usePauseEndPlan,
 } from '../../../features/doses/pausing/pauseEnd';
+import { describeEndInPause } from '../../../features/doses/saving/describeSavePlan';
 import type { Medicine } from '../../../features/medicines/medicine';
 import { getResumeDate } from '../../../features/medicines/regimen/historyEdits';
 import type { Pause } from '../../../features/medicines/regimen/regimen';
-import { getVersionOnDate } from '../../../features/medicines/regimen/regimenHistory';
+import { useLocalization } from '../../../shared/i18n/localization';
 import { useToday } from '../../../shared/time/useClock';
+import { Notice } from '../../../shared/ui/feedback/Notice';
 import { ConfirmSheet } from '../../../shared/ui/sheets/ConfirmSheet';
 import { showToast } from '../../../shared/ui/toasts/showToast';
 import { ResumeDateRow } from '../../../widgets/regimenChange/ResumeDateRow';
-import { StepQuestion } from '../../../widgets/regimenChange/StepQuestion';
+import { ResumeQuestion } from '../../../widgets/regimenChange/ResumeQuestion';
 
 interface PauseEndSheetProps {
   medicine: Medicine;
@@ -28,16 +31,18 @@ interface PauseEndSheetProps {
 /** Open while it is mounted. */
 export function PauseEndSheet({ medicine, pause, onClose }: PauseEndSheetProps): ReactNode {
   const { t } = useTranslation(['pauses', 'regimenChange']);
+  const localization = useLocalization();
   const today = useToday();
   const runChangeEnd = useCommand(changePauseEnd);
   const [request, setRequest] = useState<PauseEndRequest>({
     medicineId: medicine.id,
     pauseId: pause.id,
     resumeDate: getResumeDate(pause),
-    stepIndex: null,
+    resumeOptionIndex: null,
   });
   const { data: plan } = usePauseEndPlan(request);
   const isIncomplete = plan?.isComplete === false;
+  const endText = plan?.isComplete && describeEndInPause(plan.medicine, today, localization);
 
   async function saveEnd(): Promise<void> {
     if ((await runChangeEnd(request)).isSuccess) {
@@ -61,17 +66,17 @@ export function PauseEndSheet({ medicine, pause, onClose }: PauseEndSheetProps):
       <ResumeDateRow
         value={request.resumeDate}
         minimumDate={getEarliestResumeDate(pause, today)}
-        onChange={resumeDate => setRequest({ ...request, resumeDate, stepIndex: null })}
+        onChange={resumeDate => setRequest({ ...request, resumeDate, resumeOptionIndex: null })}
       />
-      {plan?.stepOptions && (
-        <StepQuestion
-          title={t('regimenChange:stepQuestion')}
-          options={plan.stepOptions}
-          doseUnit={getVersionOnDate(medicine, request.resumeDate ?? today).doseUnit}
-          value={request.stepIndex}
-          onChange={stepIndex => setRequest({ ...request, stepIndex })}
+      {plan?.resumeOptions && (
+        <ResumeQuestion
+          options={plan.resumeOptions}
+
+          value={request.resumeOptionIndex}
+          onChange={resumeOptionIndex => setRequest({ ...request, resumeOptionIndex })}
         />
       )}
+      {endText && <Notice icon={CalendarX} message={endText} />}
     </ConfirmSheet>
   );
 }

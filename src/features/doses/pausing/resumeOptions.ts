@@ -1,0 +1,222 @@
+import differenceBy from 'lodash/differenceBy';
+import { v4 as createUuid } from 'uuid';
+
+import { findFirst } from '../../../shared/collections/iterables';
+import { addDays, type LocalDate } from '../../../shared/time/localDate';
+import type { Medicine } from '../../medicines/medicine';
+import { getResumeDate, replaceVersion } from '../../medicines/regimen/historyEdits';
+import type { Pause, RegimenVersion } from '../../medicines/regimen/regimen';
+import {
+  getVersionOnDate,
+  iterateDoses,
+  type RegimenDose,
+} from '../../medicines/regimen/regimenHistory';
+import { findCourseEnd, findEndOfCount } from '../../medicines/schedule/courseEnd';
+import {
+  getFirstCourseDose,
+  getNewCourseStart,
+  isBeforeCourse,
+} from '../../medicines/schedule/courseStart';
+import { listDoseKeysBetween } from '../../medicines/schedule/doseDays';
+import type {
+  AmountRule,
+  CountStart,
+  CourseStart,
+  Schedule,
+  TaperStep,
+} from '../../medicines/schedule/schedule';
+import { findStepPosition, type StepPosition } from '../../medicines/schedule/scheduledDoses';
+import { getDoseStatus } from '../doseStatus';
+import type { ResumeOption, SavePlan, SaveResult } from '../saving/savePlan';
+import {
+  createAvailableDoseTest,
+  getDoseIdentity,
+  type StoredDoses,
+} from '../scheduling/planDoseEvents';
+
+/** A medicine as it would be after a save, with a pause of it that has an end. */
+interface EndedPause extends SaveResult {
+  stored: StoredDoses;
+  pause: Pause;
+  resumeDate: LocalDate;
+}
+
+/** Returns `null` unless there is a `pause` with an end. */
+function findEndedPause(
+  result: SaveResult,
+  stored: StoredDoses,
+  pause: Pause | null,
+): EndedPause | null {
+  const resumeDate = pause && getResumeDate(pause);
+  return pause && resumeDate ? { ...result, stored, pause, resumeDate } : null;
+}
+
+/** Yields the doses that the pause leaves out, also those whose time was past at the resumption. */
+function* iteratePausedDoses(endedPause: EndedPause): Generator<RegimenDose, void> {
+  const { medicine, events, stored, pause, resumeDate, time } = endedPause;
+  const keptIdentities = new Set([...events, ...stored.deletedKeys].map(getDoseIdentity));
+  for (const dose of iterateDoses({ versions: medicine.versions, pauses: [] }, pause.startDate)) {
+    if (dose.localDate >= resumeDate && dose.localDate > time.today) {
+      return;
+    }
+    if (!keptIdentities.has(getDoseIdentity(dose))) {
+      yield dose;
+    }
+  }
+}
+
+/** The doses that the counted course of `schedule` had left when the pause interrupted it, or 0. */
+function countInterruptedDoses(
+  endedPause: EndedPause,
+  { startDate, courseLength }: Schedule,
+): number {
+  const { events, stored, time } = endedPause;
+  const isInCourse = (dose: RegimenDose): boolean => {
+    const { schedule } = dose.version;
+    return (
+      schedule.startDate === startDate &&
+      schedule.countStart !== null &&
+      !isBeforeCourse(dose, schedule.countStart)
+    );
+  };
+  const pausedDose = courseLength && findFirst(iteratePausedDoses(endedPause), isInCourse);
+  if (pausedDose === null) {
+    return 0;
+  }
+  const schedule = { ...pausedDose.version.schedule, courseLength };
+  const courseEnd = findEndOfCount(schedule) ?? pausedDose;
+  const remainingDoses = listDoseKeysBetween(schedule, pausedDose, courseEnd);
+  const elapsedEvents = events.filter(event => getDoseStatus(event, time.nowMs) !== 'pending');
+  return differenceBy(remainingDoses, [...elapsedEvents, ...stored.deletedKeys], getDoseIdentity)
+    .length;
+}
+
+/** The `countStart` with which `schedule` has `doseCount` doses left from `start` on. */
+function getResumedCountStart(
+  schedule: Schedule,
+  start: CourseStart,
+  doseCount: number,
+): CountStart | null {
+  const { courseLength, countStart } = schedule;
+  if (courseLength === null || doseCount === 0) {
+    return countStart;
+  }
+  if (courseLength.unit === 'doses') {
+    return { ...start, elapsedDoseCount: Math.max(courseLength.count - doseCount, 0) };
+  }
+  const end = findEndOfCount({
+    ...schedule,
+    courseLength: { unit: 'doses', count: doseCount },
+    countStart: start,
+  });
+  return (
+    end && { localDate: addDays(end.localDate, -courseLength.count), localTime: end.localTime }
+  );
+}
+
+/** One option for each step. The interrupted one lasts for its remaining days. */
+function listStepOptions(
+  version: RegimenVersion,
+  steps: TaperStep[],
+  position: StepPosition | null,
+): ResumeOption[] {
+  return steps.map(({ doseAmount, dayCount }, index) => {
+    const isInterruptionPoint = index === position?.stepIndex;
+    const elapsedDayCount = isInterruptionPoint ? position.elapsedDayCount : 0;
+    const step = { doseAmount, dayCount: dayCount === null ? null : dayCount - elapsedDayCount };
+    const amounts: AmountRule = { kind: 'steps', steps: [step, ...steps.slice(index + 1)] };
+    const schedule = { ...version.schedule, amounts };
+    return { kind: 'step', step, version: { ...version, schedule }, isInterruptionPoint };
+  });
+}
+
+function createCountOption(
+  version: RegimenVersion,
+  start: CourseStart,
+  isInterruptionPoint: boolean,
+): ResumeOption {
+  const { schedule } = version;
+  const doses = listDoseKeysBetween(schedule, start, findCourseEnd(schedule) ?? start);
+  const lastDate = doses.at(-1)?.localDate ?? null;
+  return { kind: 'count', doseCount: doses.length, lastDate, version, isInterruptionPoint };
+}
+
+/** Returns `null` unless the pause has interrupted the steps or the count that apply at its end. */
+function findResumeOptions(endedPause: EndedPause): ResumeOption[] | null {
+  const { medicine, stored, pause, resumeDate, time } = endedPause;
+  const baseVersion = getVersionOnDate(medicine, resumeDate);
+  const { schedule, firstDose } = baseVersion;
+  const { amounts, stepsStart, endDate } = schedule;
+  const canContinue =
+    (stepsStart ?? schedule.countStart) !== null && (endDate ?? resumeDate) >= resumeDate;
+  const pausedDose = canContinue ? findFirst(iteratePausedDoses(endedPause)) : null;
+  if (pausedDose === null) {
+    return null;
+  }
+  const canBeTaken = createAvailableDoseTest(stored, time);
+  const start = getNewCourseStart(schedule, resumeDate, {
+    changeDate: resumeDate,
+    firstDose,
+    canBeTaken,
+  });
+  const doseCount = countInterruptedDoses(endedPause, schedule);
+  const countStart = getResumedCountStart(schedule, start, doseCount);
+  // `firstDose` keeps a second pause on the same date from counting its paused doses again.
+  const startsAfterPausedDose = findFirst(
+    iteratePausedDoses(endedPause),
+    dose => dose.localDate === start.localDate,
+  );
+  const createVersion = (changes: Partial<Schedule>): RegimenVersion => ({
+    ...baseVersion,
+    schedule: { ...schedule, ...changes },
+    id: createUuid(),
+    effectiveDate: resumeDate,
+    savedAt: time.nowMs,
+    firstDose: startsAfterPausedDose ? getFirstCourseDose(start) : firstDose,
+    pauseId: pause.id,
+  });
+
+  if (amounts.kind === 'steps' && stepsStart !== null && stepsStart.localDate < resumeDate) {
+    const version = createVersion({ stepsStart: start, countStart });
+    return listStepOptions(version, amounts.steps, findStepPosition(schedule, pausedDose));
+  }
+  return doseCount === 0
+    ? null
+    : [
+        createCountOption(createVersion({ countStart }), start, true),
+        createCountOption({ ...createVersion({}), firstDose }, start, false),
+      ];
+}
+
+interface Resumption extends Pick<SavePlan, 'resumeOptions' | 'isComplete'> {
+  /** Until the user has chosen, the course continues where `pause` interrupted it. */
+  medicine: Medicine;
+}
+
+/** Continues a taper or a counted course after `pause` with the option at `optionIndex`. */
+export function planResumption(
+  result: SaveResult,
+  stored: StoredDoses,
+  pause: Pause | null,
+  optionIndex: number | null,
+): Resumption {
+  const { medicine } = result;
+  const endedPause = findEndedPause(result, stored, pause);
+  const resumeOptions = endedPause && findResumeOptions(endedPause);
+  const chosenOption = resumeOptions?.find((_, index) => index === optionIndex);
+  const option = chosenOption ?? resumeOptions?.find(other => other.isInterruptionPoint);
+  const isComplete = resumeOptions === null || chosenOption !== undefined;
+  if (option === undefined) {
+    return { medicine, resumeOptions, isComplete };
+  }
+  const baseVersion = getVersionOnDate(medicine, option.version.effectiveDate);
+  const history = replaceVersion(medicine, baseVersion, [baseVersion, option.version]);
+  return { medicine: { ...medicine, ...history }, resumeOptions, isComplete };
+}
+
+/** Whether `pause` has an end, and a dose that it leaves out on one of its dates. */
+export function hasPausedDose(result: SaveResult, stored: StoredDoses, pause: Pause): boolean {
+  const endedPause = findEndedPause(result, stored, pause);
+  const dose = endedPause && findFirst(iteratePausedDoses(endedPause));
+  return dose !== null && dose.localDate <= (pause.endDate ?? '');
+}
