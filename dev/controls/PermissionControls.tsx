@@ -11,7 +11,8 @@ interface PermissionControlsProps {
 export function PermissionControls({
   simulator: { state, device },
 }: PermissionControlsProps): ReactElement {
-  const { areNotificationsAllowed, areExactAlarmsAllowed } = state.permissionStatus;
+  const { areNotificationsAllowed, areExactAlarmsAllowed, isInsistentChannelAllowed } =
+    state.permissionStatus;
 
   return (
     <section>
@@ -26,6 +27,13 @@ export function PermissionControls({
           label="Exact alarms"
           isGranted={areExactAlarmsAllowed}
           onChange={device.setExactAlarmPermission}
+        />
+      )}
+      {isInsistentChannelAllowed !== null && (
+        <PermissionSwitch
+          label="Insistent reminders"
+          isGranted={isInsistentChannelAllowed}
+          onChange={device.setInsistentChannelPermission}
         />
       )}
       <PermissionSwitch

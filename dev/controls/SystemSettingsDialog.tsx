@@ -12,6 +12,7 @@ const PAGE_NAMES: Record<SystemSettingsPage, string> = {
   app: 'app permissions',
   notifications: 'notifications',
   notificationChannel: 'the reminder category',
+  insistentChannel: 'the insistent reminder category',
   exactAlarms: 'alarms and reminders',
   batteryOptimization: 'battery use',
   dateAndTime: 'date and time',
@@ -35,6 +36,8 @@ export function SystemSettingsDialog({
       device.setNotificationPermission('granted');
     } else if (page === 'exactAlarms') {
       device.setExactAlarmPermission('granted');
+    } else if (page === 'insistentChannel') {
+      device.setInsistentChannelPermission('granted');
     } else if (page === 'app') {
       device.setPhotoPermission('granted');
     }

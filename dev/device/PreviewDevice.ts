@@ -23,6 +23,8 @@ export interface PreviewDevice {
   setLocale: (localeTag: string) => void;
   setNotificationPermission: (answer: PermissionAnswer) => void;
   setExactAlarmPermission: (answer: PermissionAnswer) => void;
+  /** Android only. */
+  setInsistentChannelPermission: (answer: PermissionAnswer) => void;
   setPhotoPermission: (answer: PermissionAnswer) => void;
   setBiometricOutcome: (outcome: BiometricOutcome) => void;
   /** Lasts through restarts, until it is set to `none`. */

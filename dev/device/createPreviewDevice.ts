@@ -30,6 +30,12 @@ export function createPreviewDevice(
     appState.setStatus(previousAppStatus);
   }
 
+  function assertAndroid(): void {
+    if (state.platform !== 'android') {
+      throw new Error(`This permission requires the platform android, received ${state.platform}`);
+    }
+  }
+
   return {
     async setTime(isoInstant) {
       clock.setTime(isoInstant);
@@ -47,13 +53,15 @@ export function createPreviewDevice(
       setPermissionStatus({ areNotificationsAllowed: answer === 'granted' });
     },
     setExactAlarmPermission(answer) {
-      if (state.platform !== 'android') {
-        throw new Error(`Exact alarms require the platform android, received ${state.platform}`);
-      }
+      assertAndroid();
       if (answer === 'denied' && state.permissionStatus.areExactAlarmsAllowed) {
         reminderScheduler.dropAlarms();
       }
       setPermissionStatus({ areExactAlarmsAllowed: answer === 'granted' });
+    },
+    setInsistentChannelPermission(answer) {
+      assertAndroid();
+      setPermissionStatus({ isInsistentChannelAllowed: answer === 'granted' });
     },
     setPhotoPermission(answer) {
       state.isPhotoAccessAllowed = answer === 'granted';

@@ -10,6 +10,7 @@ export const FIRST_LAUNCH_FLOWS: ScreenFlow[] = [
       await app.pressButton(t('profile:onboarding.continue'));
       await capture('missing name');
       await device.setExactAlarmPermission('denied');
+      await device.setInsistentChannelPermission('denied');
       await app.completeOnboarding();
       await capture('exact alarms', 'sheet');
       await app.pressButton(t('profile:notNow'));

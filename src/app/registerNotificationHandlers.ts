@@ -57,5 +57,5 @@ export function registerNotificationHandlers(
     handleAction(action).catch((error: unknown) => logger.logError('displayActionFailure', error)),
   );
   reminderScheduler.onDelivery(refreshNotifications);
-  reminderScheduler.onTimeChange(refreshNotifications);
+  reminderScheduler.onSystemChange(refreshNotifications);
 }

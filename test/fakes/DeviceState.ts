@@ -74,6 +74,7 @@ export function createDeviceState({
     permissionStatus: {
       areNotificationsAllowed: notificationPermission === 'granted',
       isChannelAllowed: isAndroid ? true : null,
+      isInsistentChannelAllowed: isAndroid ? true : null,
       areExactAlarmsAllowed: isAndroid ? true : null,
       isBatteryOptimized: isAndroid ? false : null,
     },

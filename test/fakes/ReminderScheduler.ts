@@ -48,7 +48,7 @@ export function createFakeReminderScheduler(
 ): FakeReminderScheduler {
   const actionHandlers = createListenerSet<ReminderAction, Promise<void>>();
   const deliveryHandlers = createListenerSet<void, Promise<void>>();
-  const timeChangeHandlers = createListenerSet<void, Promise<void>>();
+  const systemChangeHandlers = createListenerSet<void, Promise<void>>();
   const calls: FakeReminderScheduler['calls'] = { schedule: [], cancel: [] };
   const cancelledIds = new Set<string>();
   let shouldFailSchedule = false;
@@ -71,11 +71,13 @@ export function createFakeReminderScheduler(
   }
 
   function displayEvent(event: ReminderEvent): void {
-    const { areNotificationsAllowed, isChannelAllowed } = state.permissionStatus;
+    const { areNotificationsAllowed, isChannelAllowed, isInsistentChannelAllowed } =
+      state.permissionStatus;
+    const isBlocked = (event.isInsistent ? isInsistentChannelAllowed : isChannelAllowed) === false;
     removeDelivered(event.id);
     const isAtLimit =
       state.platform === 'android' && state.deliveredEvents.length >= ANDROID_MAX_DISPLAYED_COUNT;
-    if (areNotificationsAllowed && isChannelAllowed !== false && !isAtLimit) {
+    if (areNotificationsAllowed && !isBlocked && !isAtLimit) {
       state.deliveredEvents.push(event);
     }
   }
@@ -173,7 +175,7 @@ export function createFakeReminderScheduler(
     listDelivered: async () => state.deliveredEvents.map(copyEvent),
     onAction: actionHandlers.add,
     onDelivery: deliveryHandlers.add,
-    onTimeChange: timeChangeHandlers.add,
+    onSystemChange: systemChangeHandlers.add,
 
     calls,
     getLabels: () => state.reminderLabels,
@@ -183,7 +185,7 @@ export function createFakeReminderScheduler(
     },
     async broadcastTimeChange() {
       if (state.platform === 'android') {
-        await Promise.all(timeChangeHandlers.emit());
+        await Promise.all(systemChangeHandlers.emit());
       }
     },
     pressAction,
@@ -197,7 +199,7 @@ export function createFakeReminderScheduler(
     removeHandlers() {
       actionHandlers.clear();
       deliveryHandlers.clear();
-      timeChangeHandlers.clear();
+      systemChangeHandlers.clear();
     },
   };
 }

@@ -142,3 +142,15 @@ describe('an insistent medicine beside a standard one', () => {
     expect(app.services.reminderScheduler.calls.schedule.map(event => event.id)).not.toContain(id);
   });
 });
+
+it('delivers an insistent dose on the standard channel while its own is blocked', async () => {
+  await addMedicine(app, INSULIN);
+  app.services.reminderPermissions.setStatus({ isInsistentChannelAllowed: false });
+  await app.open();
+
+  await app.advanceTo('02-01 08:00');
+
+  expect(await listDelivered(app)).toMatchObject([
+    { title: 'Insulin 6 units', isInsistent: false },
+  ]);
+});

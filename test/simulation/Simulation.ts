@@ -128,6 +128,6 @@ export class Simulation {
     };
     this.scheduler.onDelivery(handleRun);
     this.scheduler.onAction(handleRun);
-    this.scheduler.onTimeChange(handleRun);
+    this.scheduler.onSystemChange(handleRun);
   }
 }

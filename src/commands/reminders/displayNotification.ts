@@ -34,9 +34,7 @@ export async function sendTestReminder(
   style: 'standard' | 'insistent',
 ): Promise<ScheduleResult> {
   const localization = readLocalization(database, services.locale);
-  return displayNotification(
-    services,
-    { kind: 'test', isInsistent: style === 'insistent' },
-    localization,
-  );
+  const { isInsistentChannelAllowed } = await services.reminderPermissions.getStatus();
+  const isInsistent = style === 'insistent' && isInsistentChannelAllowed !== false;
+  return displayNotification(services, { kind: 'test', isInsistent }, localization);
 }

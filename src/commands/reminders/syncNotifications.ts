@@ -95,7 +95,7 @@ async function runSync(
     medicines,
   });
   notificationSync.snapshot = snapshot;
-  const input = readPlanInput(database, snapshot, time);
+  const input = readPlanInput(database, snapshot, permissions, time);
   const labels = getReminderLabels(input.localization);
 
   // Android keeps listing alarms that a force-stop or a permission change has removed, and iOS

@@ -105,7 +105,7 @@ export function createDoseContent(
   triggerAt: number,
   input: PlanInput,
 ): NotificationContent {
-  const { localization, readingOccurrences, settings } = input;
+  const { localization, permissions, readingOccurrences, settings } = input;
   const [firstDose] = doses;
   const readingLines = readingOccurrences
     .filter(occurrence => occurrence.scheduledAt === firstDose.scheduledAt)
@@ -122,6 +122,8 @@ export function createDoseContent(
     ].join('\n'),
     doseEventIds: doses.map(dose => dose.id),
     subjectIds: [],
-    isInsistent: doses.some(dose => isInsistentDose(dose, input)),
+    isInsistent:
+      permissions.isInsistentChannelAllowed !== false &&
+      doses.some(dose => isInsistentDose(dose, input)),
   };
 }

@@ -1,4 +1,5 @@
 import type { Database } from '../../shared/platform/DatabaseDriver';
+import type { ReminderPermissionStatus } from '../../shared/platform/permissions';
 import type { CurrentTime } from '../../shared/time/currentTime';
 import { getLastTakenInstants } from '../doses/doseEventRepository';
 import { findTooCloseGap, findUsualGapMs } from '../doses/doseGap';
@@ -25,6 +26,7 @@ export interface PlanInput extends ScheduleSnapshot {
   /** One for each dose that is too close to the last one taken. */
   shortGaps: Map<UnresolvedDose, ShortGap>;
   supplies: Supply[];
+  permissions: ReminderPermissionStatus;
   time: CurrentTime;
 }
 
@@ -67,6 +69,7 @@ function listShortGaps(
 export function readPlanInput(
   database: Database,
   snapshot: ScheduleSnapshot,
+  permissions: ReminderPermissionStatus,
   time: CurrentTime,
 ): PlanInput {
   const { laterDoseGroups, medicinesById, recentDoses } = snapshot;
@@ -85,6 +88,7 @@ export function readPlanInput(
     dueDoses: recentDoseGroups.flat().filter(dose => dose.scheduledAt <= time.nowMs),
     shortGaps: new Map(shortGaps.map(gap => [gap.dose, gap])),
     supplies: listSupplies(database),
+    permissions,
     time,
   };
 }

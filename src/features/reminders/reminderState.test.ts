@@ -12,6 +12,7 @@ it.each([
   ['on', { isBatteryOptimized: true }],
   ['degraded', { areExactAlarmsAllowed: false }],
   ['off', { isChannelAllowed: false }],
+  ['on', { isInsistentChannelAllowed: false }],
   ['off', { areNotificationsAllowed: false, areExactAlarmsAllowed: false }],
 ])('is %s with the permissions %j', (expectedState, overrides) => {
   const permissions = { ...IOS_PERMISSIONS, ...overrides };

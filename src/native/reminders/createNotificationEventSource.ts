@@ -13,7 +13,10 @@ import {
   readReminderEvent,
 } from './notificationContent';
 
-type NotificationEventSource = Pick<ReminderScheduler, 'onAction' | 'onDelivery' | 'onTimeChange'>;
+type NotificationEventSource = Pick<
+  ReminderScheduler,
+  'onAction' | 'onDelivery' | 'onSystemChange'
+>;
 
 /** TimeChangeReceiver.kt starts this task. */
 const TIME_CHANGE_TASK_NAME = 'TimeChange';
@@ -37,7 +40,7 @@ export function createNotificationEventSource(
 ): NotificationEventSource {
   const actionHandlers = new Set<(action: ReminderAction) => Promise<void>>();
   const deliveryHandlers = new Set<() => Promise<void>>();
-  const timeChangeHandlers = new Set<() => Promise<void>>();
+  const systemChangeHandlers = new Set<() => Promise<void>>();
 
   async function dispatchAction(
     type: ReminderActionType,
@@ -52,6 +55,9 @@ export function createNotificationEventSource(
   }
 
   async function dispatchEvent(event: Event): Promise<void> {
+    if (event.type === EventType.APP_BLOCKED || event.type === EventType.CHANNEL_BLOCKED) {
+      await dispatchSystemChange();
+    }
     const { notification } = event.detail;
     if (!notification?.id) {
       return;
@@ -76,8 +82,8 @@ export function createNotificationEventSource(
     }
   }
 
-  async function dispatchTimeChange(): Promise<void> {
-    await Promise.all([...timeChangeHandlers].map(handler => handler()));
+  async function dispatchSystemChange(): Promise<void> {
+    await Promise.all([...systemChangeHandlers].map(handler => handler()));
   }
 
   function logFailure(error: unknown): void {
@@ -89,7 +95,7 @@ export function createNotificationEventSource(
   notifee.onForegroundEvent(event => void dispatchEvent(event).catch(logFailure));
   AppRegistry.registerHeadlessTask(
     TIME_CHANGE_TASK_NAME,
-    () => () => dispatchTimeChange().catch(logFailure),
+    () => () => dispatchSystemChange().catch(logFailure),
   );
   dispatchInitialPress().catch(logFailure);
 
@@ -104,9 +110,9 @@ export function createNotificationEventSource(
       return () => deliveryHandlers.delete(handler);
     },
 
-    onTimeChange(handler) {
-      timeChangeHandlers.add(handler);
-      return () => timeChangeHandlers.delete(handler);
+    onSystemChange(handler) {
+      systemChangeHandlers.add(handler);
+      return () => systemChangeHandlers.delete(handler);
     },
   };
 }

@@ -30,11 +30,9 @@ interface ActionButton {
   title: string;
 }
 
-const STANDARD_CHANNEL_ID = 'reminders';
+export const STANDARD_CHANNEL_ID = 'reminders';
 /** InsistentChannel.kt creates this channel. */
-const INSISTENT_CHANNEL_ID = 'insistentReminders';
-
-export const CHANNEL_IDS = [STANDARD_CHANNEL_ID, INSISTENT_CHANNEL_ID];
+export const INSISTENT_CHANNEL_ID = 'insistentReminders';
 
 /** The one press action id for which Notifee launches the main activity. */
 export const BODY_PRESS_ACTION_ID = 'default';

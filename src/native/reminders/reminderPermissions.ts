@@ -2,7 +2,7 @@ import notifee, { AndroidNotificationSetting, AuthorizationStatus } from '@notif
 import { Platform } from 'react-native';
 
 import type { ReminderPermissions } from '../../shared/platform/permissions';
-import { CHANNEL_IDS } from './notificationContent';
+import { INSISTENT_CHANNEL_ID, STANDARD_CHANNEL_ID } from './notificationContent';
 
 interface SchedulingPermissions {
   areNotificationsAllowed: boolean;
@@ -18,11 +18,6 @@ export async function getSchedulingPermissions(): Promise<SchedulingPermissions>
   };
 }
 
-export async function findBlockedChannelId(): Promise<string | undefined> {
-  const blockStates = await Promise.all(CHANNEL_IDS.map(id => notifee.isChannelBlocked(id)));
-  return CHANNEL_IDS.find((_, index) => blockStates[index]);
-}
-
 export const reminderPermissions: ReminderPermissions = {
   async getStatus() {
     const { areNotificationsAllowed, areExactAlarmsAllowed } = await getSchedulingPermissions();
@@ -31,13 +26,15 @@ export const reminderPermissions: ReminderPermissions = {
         areNotificationsAllowed,
         areExactAlarmsAllowed: null,
         isChannelAllowed: null,
+        isInsistentChannelAllowed: null,
         isBatteryOptimized: null,
       };
     }
     return {
       areNotificationsAllowed,
       areExactAlarmsAllowed,
-      isChannelAllowed: (await findBlockedChannelId()) === undefined,
+      isChannelAllowed: !(await notifee.isChannelBlocked(STANDARD_CHANNEL_ID)),
+      isInsistentChannelAllowed: !(await notifee.isChannelBlocked(INSISTENT_CHANNEL_ID)),
       isBatteryOptimized: await notifee.isBatteryOptimizationEnabled(),
     };
   },

@@ -2,7 +2,7 @@ import notifee from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 
 import type { SystemSettings, SystemSettingsPage } from '../../shared/platform/permissions';
-import { findBlockedChannelId } from './reminderPermissions';
+import { INSISTENT_CHANNEL_ID, STANDARD_CHANNEL_ID } from './notificationContent';
 
 async function openAndroidPage(page: SystemSettingsPage): Promise<void> {
   switch (page) {
@@ -13,7 +13,9 @@ async function openAndroidPage(page: SystemSettingsPage): Promise<void> {
     case 'notifications':
       return notifee.openNotificationSettings();
     case 'notificationChannel':
-      return notifee.openNotificationSettings(await findBlockedChannelId());
+      return notifee.openNotificationSettings(STANDARD_CHANNEL_ID);
+    case 'insistentChannel':
+      return notifee.openNotificationSettings(INSISTENT_CHANNEL_ID);
     case 'exactAlarms':
       return notifee.openAlarmPermissionSettings();
     case 'batteryOptimization':

@@ -33,6 +33,7 @@ it('omits the Android permissions on iOS', async () => {
 it.each([
   [{ areNotificationsAllowed: false }, 'Open settings, Notifications', 'notifications'],
   [{ isChannelAllowed: false }, 'Open settings, Medicine reminders', 'notificationChannel'],
+  [{ isInsistentChannelAllowed: false }, 'Open settings, Insistent reminders', 'insistentChannel'],
   [{ areExactAlarmsAllowed: false }, 'Open settings, Exact alarms', 'exactAlarms'],
   [{ isBatteryOptimized: true }, 'Open settings, Battery use', 'batteryOptimization'],
 ])('opens the system page that fixes %j', async (permissions, buttonName, expectedPage) => {

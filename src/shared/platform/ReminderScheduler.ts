@@ -72,6 +72,6 @@ export interface ReminderScheduler {
   onAction(handler: (action: ReminderAction) => Promise<void>): Unsubscribe;
   /** Reports a fired trigger: always on Android, and in the foreground only on iOS. */
   onDelivery(handler: () => Promise<void>): Unsubscribe;
-  /** Reports a change of the clock or zone, also to a closed app. Never fires on iOS. */
-  onTimeChange(handler: () => Promise<void>): Unsubscribe;
+  /** Reports a new clock, zone or notification setting, also to a closed app. Android only. */
+  onSystemChange(handler: () => Promise<void>): Unsubscribe;
 }

@@ -3,6 +3,8 @@ export interface ReminderPermissionStatus {
   /** False before the first request, too. */
   areNotificationsAllowed: boolean;
   isChannelAllowed: boolean | null;
+  /** While this is false, insistent notifications use the standard channel. */
+  isInsistentChannelAllowed: boolean | null;
   areExactAlarmsAllowed: boolean | null;
   isBatteryOptimized: boolean | null;
 }
@@ -17,6 +19,7 @@ export type SystemSettingsPage =
   | 'app'
   | 'notifications'
   | 'notificationChannel'
+  | 'insistentChannel'
   | 'exactAlarms'
   | 'batteryOptimization'
   | 'dateAndTime';

@@ -7,7 +7,15 @@ import {
 } from '../mocks/mockNotifee';
 import { type PlatformName, PLATFORMS } from '../mocks/mockPlatform';
 
-const EVENT_TYPE = { dismissed: 0, press: 1, actionPress: 2, delivered: 3, triggerCreated: 7 };
+const EVENT_TYPE = {
+  dismissed: 0,
+  press: 1,
+  actionPress: 2,
+  delivered: 3,
+  appBlocked: 4,
+  channelBlocked: 5,
+  triggerCreated: 7,
+};
 
 async function setUpHandlers(platform: PlatformName) {
   const context = await setUpScheduler(platform);
@@ -129,4 +137,14 @@ it('does not silence the Android notification whose trigger started the process'
   await scheduler.setLabels(LABELS);
 
   expect(nativeModule.displayNotification).not.toHaveBeenCalled();
+});
+
+it.each(['appBlocked', 'channelBlocked'])('reports %s as a system change', async typeName => {
+  const { scheduler, emitBackgroundEvent } = await setUpScheduler('android');
+  const handleSystemChange = jest.fn();
+  scheduler.onSystemChange(handleSystemChange);
+
+  await emitBackgroundEvent({ type: EVENT_TYPE[typeName], detail: { blocked: true } });
+
+  expect(handleSystemChange).toHaveBeenCalledTimes(1);
 });

@@ -17,6 +17,7 @@ describe('reminderPermissions', () => {
     expect(status).toEqual({
       areNotificationsAllowed: true,
       isChannelAllowed: null,
+      isInsistentChannelAllowed: null,
       areExactAlarmsAllowed: null,
       isBatteryOptimized: null,
     });
@@ -33,9 +34,19 @@ describe('reminderPermissions', () => {
     expect(status).toEqual({
       areNotificationsAllowed: true,
       isChannelAllowed: false,
+      isInsistentChannelAllowed: false,
       areExactAlarmsAllowed: false,
       isBatteryOptimized: true,
     });
+  });
+
+  it('reports a blocked insistent channel apart from the standard one', async () => {
+    const { reminderPermissions, nativeModule } = setUpAdapters('android');
+    nativeModule.isChannelBlocked.mockImplementation(async id => id === 'insistentReminders');
+
+    const status = await reminderPermissions.getStatus();
+
+    expect(status).toMatchObject({ isChannelAllowed: true, isInsistentChannelAllowed: false });
   });
 
   it.each(PLATFORMS)('requests the notification permission on %s', async platform => {
@@ -60,17 +71,16 @@ describe('systemSettings', () => {
     expect(nativeModule[nativeMethod].mock.calls).toEqual([expectedArguments]);
   });
 
-  it.each(['reminders', 'insistentReminders'])(
-    'opens the page of the blocked channel %s',
-    async channelId => {
-      const { systemSettings, nativeModule } = setUpAdapters('android');
-      nativeModule.isChannelBlocked.mockImplementation(async id => id === channelId);
+  it.each([
+    ['notificationChannel', 'reminders'],
+    ['insistentChannel', 'insistentReminders'],
+  ] as const)('opens the %s page with the channel id %s', async (page, expectedChannelId) => {
+    const { systemSettings, nativeModule } = setUpAdapters('android');
 
-      await systemSettings.openPage('notificationChannel');
+    await systemSettings.openPage(page);
 
-      expect(nativeModule.openNotificationSettings).toHaveBeenCalledWith(channelId);
-    },
-  );
+    expect(nativeModule.openNotificationSettings).toHaveBeenCalledWith(expectedChannelId);
+  });
 
   it.each([
     ['app', 'android'],

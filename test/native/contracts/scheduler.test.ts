@@ -169,7 +169,7 @@ describe.each(listPhones(ANDROID_VERSIONS))('$name', ({ createPhone }) => {
 
   it('reports a change of the clock or zone', async () => {
     const handleTimeChange = jest.fn();
-    scheduler.onTimeChange(handleTimeChange);
+    scheduler.onSystemChange(handleTimeChange);
 
     await scheduler.broadcastTimeChange();
 

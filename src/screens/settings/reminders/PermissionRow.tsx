@@ -12,7 +12,7 @@ import type { IconComponent } from '../../../shared/ui/icons/Icon';
 import { ListRow } from '../../../shared/ui/rows/ListRow';
 
 interface PermissionRowProps {
-  permission: 'notifications' | 'channel' | 'exactAlarms' | 'battery';
+  permission: 'notifications' | 'channel' | 'insistentChannel' | 'exactAlarms' | 'battery';
   icon: IconComponent;
   isAllowed: boolean;
   /** Shown, with an explanation, while `isAllowed` is false. */

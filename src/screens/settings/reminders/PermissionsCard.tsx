@@ -1,13 +1,18 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import Bell from 'lucide-react-native/icons/bell';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import Pill from 'lucide-react-native/icons/pill';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { openSystemSettings } from '../../../commands/settings/openSystemSettings';
 import { useCommand } from '../../../commands/useCommand';
-import type { ReminderPermissionStatus } from '../../../shared/platform/permissions';
+import type {
+  ReminderPermissionStatus,
+  SystemSettingsPage,
+} from '../../../shared/platform/permissions';
+import type { Action } from '../../../shared/ui/buttons/Touchable';
 import { GroupCard } from '../../../shared/ui/cards/GroupCard';
 import { useEnableNotificationsAction } from '../../../widgets/reminders/useEnableNotificationsAction';
 import { PermissionRow } from './PermissionRow';
@@ -24,6 +29,10 @@ export function PermissionsCard({ permissions }: PermissionsCardProps): ReactNod
   const { areNotificationsAllowed, isChannelAllowed, areExactAlarmsAllowed, isBatteryOptimized } =
     permissions;
 
+  function createSettingsAction(page: SystemSettingsPage): Action {
+    return { label: t('openSystemSettings'), onPress: () => openSettings(page) };
+  }
+
   return (
     <GroupCard title={t('permissions.title')} hasDividers>
       <PermissionRow
@@ -38,10 +47,15 @@ export function PermissionsCard({ permissions }: PermissionsCardProps): ReactNod
           permission="channel"
           icon={Pill}
           isAllowed={isChannelAllowed}
-          fixAction={{
-            label: t('openSystemSettings'),
-            onPress: () => openSettings('notificationChannel'),
-          }}
+          fixAction={createSettingsAction('notificationChannel')}
+        />
+      )}
+      {areNotificationsAllowed && permissions.isInsistentChannelAllowed === false && (
+        <PermissionRow
+          permission="insistentChannel"
+          icon={BellRing}
+          isAllowed={false}
+          fixAction={createSettingsAction('insistentChannel')}
         />
       )}
       {areExactAlarmsAllowed !== null && (
@@ -49,7 +63,7 @@ export function PermissionsCard({ permissions }: PermissionsCardProps): ReactNod
           permission="exactAlarms"
           icon={AlarmClock}
           isAllowed={areExactAlarmsAllowed}
-          fixAction={{ label: t('openSystemSettings'), onPress: () => openSettings('exactAlarms') }}
+          fixAction={createSettingsAction('exactAlarms')}
         />
       )}
       {isBatteryOptimized !== null && (
@@ -57,10 +71,7 @@ export function PermissionsCard({ permissions }: PermissionsCardProps): ReactNod
           permission="battery"
           icon={BatteryMedium}
           isAllowed={!isBatteryOptimized}
-          fixAction={{
-            label: t('openSystemSettings'),
-            onPress: () => openSettings('batteryOptimization'),
-          }}
+          fixAction={createSettingsAction('batteryOptimization')}
         />
       )}
     </GroupCard>
