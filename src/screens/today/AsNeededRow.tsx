@@ -23,10 +23,7 @@ function formatInstant(
   localization: Localization,
 ): string {
   const { day, time } = formatDayAndTime(dateTime, today, localization);
-  const unbrokenTime = preventLineBreaks(time);
-  return dateTime.localDate === today
-    ? unbrokenTime
-    : localization.t('doses:dayAndTime', { day, time: unbrokenTime });
+  return dateTime.localDate === today ? time : localization.t('doses:dayAndTime', { day, time });
 }
 
 function describeDoseCount(

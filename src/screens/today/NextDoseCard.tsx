@@ -55,7 +55,7 @@ function describeDoses(nextDose: NextDose, today: LocalDate, localization: Local
     return localization.t('today:nextDose.dosesOnDay', values);
   }
   return firstDose && doses.length === 1
-    ? `${formatMedicineNames(doses)} · ${preventLineBreaks(formatDose(firstDose, localization))}`
+    ? `${formatMedicineNames(doses)} · ${formatDose(firstDose, localization)}`
     : localization.t('today:nextDose.dosesAtTime', values);
 }
 

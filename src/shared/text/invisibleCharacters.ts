@@ -1,13 +1,16 @@
 const NO_BREAK_SPACE = '\u00A0';
 
-/** For a quantity inside a sentence, where a line that starts with "30 min" or "mg" misleads. */
+/** For a short phrase that must stay on one line, such as "5 h 30 min" or "Jan 8". */
 export function preventLineBreaks(text: string): string {
   return text.replaceAll(' ', NO_BREAK_SPACE);
 }
 
-/** For a long `text`, such as a strength: a line can break anywhere but after a number. */
+// With its number, a word of 12 characters can be wider than a line of large text.
+const NUMBER_BEFORE_UNIT_PATTERN = /[\d¼-¾⅓-⅞] (?!\d|[^\s,.:)]{12})/g;
+
+/** Prevents a line break between a number and the word after it, as in "500 mg" or "8:00 PM". */
 export function joinNumbersToUnits(text: string): string {
-  return text.replace(/\d /g, preventLineBreaks);
+  return text.replace(NUMBER_BEFORE_UNIT_PATTERN, preventLineBreaks);
 }
 
 // The Unicode blocks from Hebrew to Arabic Extended-A, and their presentation forms.

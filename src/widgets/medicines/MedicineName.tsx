@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 
 import type { NameWithStrength } from '../../features/medicines/medicineNames';
-import { isolateDirection, joinNumbersToUnits } from '../../shared/text/invisibleCharacters';
+import { isolateDirection } from '../../shared/text/invisibleCharacters';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { Text } from '../../shared/ui/text/Text';
 
@@ -25,7 +25,7 @@ export function MedicineName({
       {isolateDirection(name)}
       {strength !== '' && (
         <Text variant={variant} color={color ?? 'textSecondary'} style={styles.strength}>
-          {` ${joinNumbersToUnits(strength)}`}
+          {` ${strength}`}
         </Text>
       )}
     </Text>

@@ -11,7 +11,6 @@ import {
 } from '../../../features/medicines/editor/editorChanges';
 import { useFormatter } from '../../../shared/i18n/localization';
 import { useServices } from '../../../shared/platform/PlatformServices';
-import { preventLineBreaks } from '../../../shared/text/invisibleCharacters';
 import { readCurrentTime } from '../../../shared/time/currentTime';
 import { MINUTES_PER_HOUR } from '../../../shared/time/durations';
 import { toLocalDateTime } from '../../../shared/time/timeZone';
@@ -47,9 +46,7 @@ export function HourIntervalSheet({ onClose }: HourIntervalSheetProps): ReactNod
     );
   });
   const [pickedStartDate, setPickedStartDate] = useState(values.startDate);
-  const timeTexts = listIntervalTimes(intervalHours, firstDoseTime).map(time =>
-    preventLineBreaks(formatTime(time)),
-  );
+  const timeTexts = listIntervalTimes(intervalHours, firstDoseTime).map(formatTime);
 
   function applyTimes(): void {
     onClose();

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { joinNumbersToUnits } from '../../text/invisibleCharacters';
+import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
@@ -16,6 +17,20 @@ interface TextProps extends NativeTextProps {
   isCentered?: boolean;
 }
 
+function adjustLineBreaks(children: ReactNode, isTextLarge: boolean): ReactNode {
+  if (typeof children === 'string') {
+    const text = joinNumbersToUnits(children);
+    return isTextLarge ? insertSoftHyphens(text) : text;
+  }
+  if (isValidElement<PropsWithChildren>(children) && children.type === Fragment) {
+    return adjustLineBreaks(children.props.children, isTextLarge);
+  }
+  return Array.isArray(children)
+    ? Children.map<ReactNode, ReactNode>(children, child => adjustLineBreaks(child, isTextLarge))
+    : children;
+}
+
+/** Keeps each number on one line with its unit, and hyphenates long words at large text sizes. */
 export function Text({
   variant = 'body',
   color = 'textPrimary',
@@ -42,7 +57,7 @@ export function Text({
         style,
       ]}
     >
-      {isTextLarge && typeof children === 'string' ? insertSoftHyphens(children) : children}
+      {adjustLineBreaks(children, isTextLarge)}
     </NativeText>
   );
 }
