@@ -1,14 +1,14 @@
 import chunk from 'lodash/chunk';
+import orderBy from 'lodash/orderBy';
 
 import { BATCH_ROW_COUNT } from '../../shared/async/progress';
 import { createPlaceholders, insertRows, updateRow } from '../../shared/database/rows';
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import { addDays, type DateRange, type LocalDate } from '../../shared/time/localDate';
 import { toLocalDateTime } from '../../shared/time/timeZone';
+import { normalizeName } from '../medicines/medicineNames';
 import type { DoseEvent } from './doseEvent';
 import { getFirstChangeableDate, STATUS_SQL } from './doseStatus';
-
-export const CHRONOLOGICAL_ORDER_SQL = 'localDate, localTime, medicineName COLLATE NOCASE, id';
 
 /** How far `localDate` can lie from the UTC date of `actedAt`: a day late, plus the zone's offset. */
 const MAX_ACTED_DAY_OFFSET = 2;
@@ -39,13 +39,22 @@ export function findDoseEvent(database: Database, doseEventId: string): DoseEven
   return database.execute<DoseEvent>(sql, [doseEventId])[0] ?? null;
 }
 
+/** Sorts by date and time in `direction`, and the events of one time by name. */
+export function sortDoseEvents(
+  events: DoseEvent[],
+  direction: 'asc' | 'desc' = 'asc',
+): DoseEvent[] {
+  return orderBy(
+    events,
+    ['localDate', 'localTime', event => normalizeName(event.medicineName), 'id'],
+    [direction, direction],
+  );
+}
+
 /** Returns the events in chronological order. */
 export function listDoseEvents(database: Database, range: DateRange): DoseEvent[] {
-  return database.execute<DoseEvent>(
-    `SELECT * FROM dose_events WHERE localDate BETWEEN ? AND ?
-     ORDER BY ${CHRONOLOGICAL_ORDER_SQL}`,
-    [range.startDate, range.endDate],
-  );
+  const sql = 'SELECT * FROM dose_events WHERE localDate BETWEEN ? AND ?';
+  return sortDoseEvents(database.execute<DoseEvent>(sql, [range.startDate, range.endDate]));
 }
 
 /** The medicine's first unresolved, changeable event with `scheduledAt` after `afterMs`. */

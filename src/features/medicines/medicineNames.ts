@@ -1,12 +1,14 @@
 import deburr from 'lodash/deburr';
+import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 
 import { isolateDirection } from '../../shared/text/invisibleCharacters';
 
-// Decomposing first lets deburr remove the accents of letters outside the Latin script too.
-function normalizeName(name: string): string {
-  return deburr(name.toLowerCase().normalize('NFKD')).replace(/\s+/g, '');
-}
+/** The form in which names are compared. Unlike SQLite's NOCASE, it sorts "É" with "e". */
+export const normalizeName = memoize((name: string): string =>
+  // Decomposing `name` lets deburr remove the accents of letters outside the Latin script too.
+  deburr(name.toLowerCase().normalize('NFKD')).replace(/\s+/g, ''),
+);
 
 /** Ignores case, accents and spaces. */
 export function matchesSearch(name: string, searchText: string): boolean {
@@ -18,7 +20,6 @@ export function isSameName(firstName: string, secondName: string): boolean {
   return normalizeName(firstName) === normalizeName(secondName);
 }
 
-/** Unlike SQLite's NOCASE, which folds only ASCII, it sorts "É" with "e". */
 export function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
   return sortBy(items, item => normalizeName(item.name));
 }

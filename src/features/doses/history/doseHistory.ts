@@ -5,6 +5,7 @@ import type { LocalDate } from '../../../shared/time/localDate';
 import type { Medicine } from '../../medicines/medicine';
 import { listMedicinesWithEvents } from '../../medicines/medicineRepository';
 import type { CountedStatus, DoseEvent } from '../doseEvent';
+import { sortDoseEvents } from '../doseEventRepository';
 import { createDoseListItems, type DoseListItem } from '../doseListItems';
 import {
   getFirstChangeableDate,
@@ -63,7 +64,7 @@ function createConditions(
   return conditions;
 }
 
-function selectEvents(database: Database, conditions: Condition[], orderSql: string): DoseEvent[] {
+function selectEvents(database: Database, conditions: Condition[], orderSql = ''): DoseEvent[] {
   return database.execute<DoseEvent>(
     `SELECT * FROM dose_events WHERE ${conditions.map(([sql]) => sql).join(' AND ')} ${orderSql}`,
     conditions.flatMap(([, ...parameters]) => parameters),
@@ -87,9 +88,9 @@ export function listHistoryPage(
   const events = selectEvents(
     database,
     firstDate === null ? conditions : [...conditions, ['localDate >= ?', firstDate]],
-    'ORDER BY localDate DESC, localTime DESC, medicineName COLLATE NOCASE, id',
   );
-  return { doses: createDoseListItems(database, events, time), nextBeforeDate: firstDate };
+  const doses = createDoseListItems(database, sortDoseEvents(events, 'desc'), time);
+  return { doses, nextBeforeDate: firstDate };
 }
 
 /** The result has every past course, so it is read only while `isEnabled`. */

@@ -4,7 +4,7 @@ import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import type { LocalDateTime } from '../../../shared/time/timeZone';
 import type { DoseEvent } from '../doseEvent';
-import { CHRONOLOGICAL_ORDER_SQL } from '../doseEventRepository';
+import { sortDoseEvents } from '../doseEventRepository';
 import { createDoseListItems, type DoseListItem } from '../doseListItems';
 import { getMissedCutoffMs, STATUS_SQL } from '../doseStatus';
 
@@ -18,14 +18,14 @@ export interface NextDose extends LocalDateTime {
 
 function listFirstEventsAfterToday(database: Database, { nowMs, today }: CurrentTime): DoseEvent[] {
   const missedCutoffMs = getMissedCutoffMs(nowMs);
-  return database.execute<DoseEvent>(
+  const events = database.execute<DoseEvent>(
     `SELECT * FROM dose_events
      WHERE ${STATUS_SQL.pending} AND (localDate, scheduledAt) = (
        SELECT localDate, scheduledAt FROM dose_events WHERE localDate > ? AND ${STATUS_SQL.pending}
-       ORDER BY localDate, scheduledAt LIMIT 1)
-     ORDER BY ${CHRONOLOGICAL_ORDER_SQL}`,
+       ORDER BY localDate, scheduledAt LIMIT 1)`,
     [missedCutoffMs, today, missedCutoffMs],
   );
+  return sortDoseEvents(events);
 }
 
 /** `listedDoses` are the doses that Today shows. */

@@ -7,7 +7,7 @@ import { START_OF_DAY } from '../../../shared/time/localTime';
 import { toInstant } from '../../../shared/time/timeZone';
 import type { Medicine } from '../../medicines/medicine';
 import type { DoseEvent } from '../doseEvent';
-import { CHRONOLOGICAL_ORDER_SQL, listTakenEvents } from '../doseEventRepository';
+import { listTakenEvents, sortDoseEvents } from '../doseEventRepository';
 import { type DoseGap, findTooCloseGap, findUsualGapMs } from '../doseGap';
 import { createDoseListItem, type DoseListItem } from '../doseListItems';
 import { getEarlyCutoffMs, getFirstChangeableDate } from '../doseStatus';
@@ -33,14 +33,13 @@ export function listTodayEvents(
   includedIds: string[] = [],
 ): DoseEvent[] {
   const midnightMs = toInstant({ localDate: today, localTime: START_OF_DAY }, timeZone);
-  return database.execute<DoseEvent>(
+  const events = database.execute<DoseEvent>(
     `SELECT * FROM dose_events
      WHERE localDate BETWEEN ? AND ? AND CASE
        WHEN localDate > ? THEN scheduledAt <= ?
        WHEN localDate < ? THEN
          coalesce(actedAt >= ?, TRUE) OR id IN (${createPlaceholders(includedIds.length)})
-       ELSE TRUE END
-     ORDER BY ${CHRONOLOGICAL_ORDER_SQL}`,
+       ELSE TRUE END`,
     [
       getFirstChangeableDate(today),
       addDays(today, 1),
@@ -51,6 +50,7 @@ export function listTodayEvents(
       ...includedIds,
     ],
   );
+  return sortDoseEvents(events);
 }
 
 /** `events` are those of `medicine`. A gap is measured at the later of now and the due time. */

@@ -1,7 +1,7 @@
-import { joinNumbersToUnits } from '../../text/invisibleCharacters';
 import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { joinNumbersToUnits } from '../../text/invisibleCharacters';
 import type { ColorName } from '../../theme/colors';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/ThemeProvider';
