@@ -49,7 +49,7 @@ test.describe('with the demo data', () => {
 
     await page.getByRole('img', { name: 'line chart' }).tap({ position: { x: 40, y: 80 } });
 
-    await expect(page.getByText(/^Jan\s26, 7:\d\d AM · 129\/84\smmHg$/)).toBeVisible();
+    await expect(page.getByText(/^Jan\s26, 7:\d\d\sAM · 129\/84\smmHg$/)).toBeVisible();
   });
 
   test('hides the reading after a second touch on its point', async ({ page }) => {

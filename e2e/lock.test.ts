@@ -25,7 +25,7 @@ test('blocks the input for 30 s after 5 incorrect passwords', async ({ app, page
 
   await expect(getPasswordField(page)).not.toBeEditable();
   // The preview's clock keeps running.
-  await expect(page.getByRole('timer')).toHaveText(/^Try again in (30|2\d) s$/);
+  await expect(page.getByRole('timer')).toHaveText(/^Try again in (30|2\d)\ss$/);
 });
 
 test('opens the previous screen by biometrics after 61 s in the background', async ({
