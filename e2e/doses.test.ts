@@ -111,6 +111,17 @@ test('loads older days as History is scrolled', async ({ app, page, preview }) =
   }).toPass({ intervals: [0] });
 });
 
+test('scrolls History by a drag on its sticky header', async ({ app, page, preview }) => {
+  await preview.open({ scenario: 'demo', now: '2027-02-01T12:00:00-05:00' });
+  await openHistory(app);
+  await hoverOverRows(page);
+  await page.mouse.wheel(0, 60);
+
+  await swipeElement(page.getByRole('heading', { name: 'Today' }).nth(1), { deltaY: 200 });
+
+  await expect(page.getByRole('heading', { name: 'Today' })).toHaveCount(1);
+});
+
 test('closes a swiped row when History recycles it', async ({ app, page, preview }) => {
   const deleteButtons = page.getByRole('button', { name: /^Delete .*M$/ });
   await preview.open({ scenario: 'demo' });

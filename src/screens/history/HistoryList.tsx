@@ -1,5 +1,5 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 
 import type { HistoryItem } from '../../features/doses/history/historyItems';
@@ -7,6 +7,7 @@ import { useContentPadding } from '../../shared/ui/layout/useContentPadding';
 import type { DoseActions } from '../../widgets/doses/useDoseActions';
 import { HistoryDayHeader } from './HistoryDayHeader';
 import { HistoryDoseRow } from './HistoryDoseRow';
+import { ScrollDragArea } from './ScrollDragArea';
 
 interface HistoryListProps {
   items: HistoryItem[];
@@ -24,10 +25,11 @@ export function HistoryList({
   onEndReached,
 }: HistoryListProps): ReactNode {
   const { paddingHorizontal, paddingBottom } = useContentPadding();
+  const listRef = useRef<FlashListRef<HistoryItem>>(null);
 
-  // Each item has `paddingHorizontal`, since the sticky header is outside the content container.
-  function renderItem({ item }: ListRenderItemInfo<HistoryItem>): ReactElement {
-    return (
+  // Each item has `paddingHorizontal`, since the sticky header is outside the scroll view.
+  function renderItem({ item, target }: ListRenderItemInfo<HistoryItem>): ReactElement {
+    const content = (
       <View style={{ paddingHorizontal }}>
         {item.type === 'day' ? (
           <HistoryDayHeader day={item} isStatusFiltered={isStatusFiltered} onTakeAll={onTakeAll} />
@@ -36,10 +38,16 @@ export function HistoryList({
         )}
       </View>
     );
+    return target === 'StickyHeader' ? (
+      <ScrollDragArea listRef={listRef}>{content}</ScrollDragArea>
+    ) : (
+      content
+    );
   }
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={item => (item.type === 'day' ? item.localDate : item.dose.id)}
