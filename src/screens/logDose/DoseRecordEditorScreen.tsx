@@ -11,7 +11,7 @@ import {
   useDoseDetails,
 } from '../../features/doses/recording/doseDetails';
 import { findAmountEditWarning } from '../../features/doses/recording/loggedDoseWarnings';
-import { formatDoseAmount, formatUnitName } from '../../features/medicines/formatDose';
+import { formatDoseAmount } from '../../features/medicines/formatDose';
 import { parseDoseAmount } from '../../features/medicines/parseAmountText';
 import { useLocalization } from '../../shared/i18n/localization';
 import type { RootScreenProps } from '../../shared/navigation/routes';
@@ -21,6 +21,7 @@ import { TextField } from '../../shared/ui/fields/TextField';
 import { ScreenScrollView } from '../../shared/ui/layout/ScreenScrollView';
 import { StackScreen } from '../../shared/ui/layout/StackScreen';
 import { DiscardChangesGuard } from '../../shared/ui/navigation/DiscardChangesGuard';
+import { DoseAmountField } from '../../widgets/doses/DoseAmountField';
 import { DoseQuestionSheet, useDoseQuestions } from '../../widgets/doses/DoseQuestionSheet';
 import { DoseSummary } from '../../widgets/doses/DoseSummary';
 
@@ -69,10 +70,9 @@ function DoseRecordForm({ dose, focusedField }: DoseRecordFormProps): ReactNode 
       <Card>
         <DoseSummary dose={dose} />
         {dose.resolution === 'taken' && (
-          <TextField
+          <DoseAmountField
             label={t('doses:details.amount')}
-            suffix={formatUnitName(dose.doseUnit, localization)}
-            inputMode="decimal"
+            doseUnit={dose.doseUnit}
             enterKeyHint="done"
             selectTextOnFocus
             autoFocus={focusedField === 'amount'}

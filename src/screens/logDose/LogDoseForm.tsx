@@ -6,7 +6,7 @@ import {
   type LogDoseSource,
   type LogDoseValues,
 } from '../../features/doses/recording/logDoseForm';
-import { formatDoseRange, formatUnitName } from '../../features/medicines/formatDose';
+import { formatDoseRange } from '../../features/medicines/formatDose';
 import { formatMedicineName } from '../../features/medicines/medicineNames';
 import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
 import { getDoseRange } from '../../features/medicines/schedule/doseRange';
@@ -18,11 +18,11 @@ import { RadioList } from '../../shared/ui/choices/RadioList';
 import { Notice } from '../../shared/ui/feedback/Notice';
 import { Field } from '../../shared/ui/fields/Field';
 import { SelectField } from '../../shared/ui/fields/SelectField';
-import { TextField } from '../../shared/ui/fields/TextField';
 import { ScreenScrollView } from '../../shared/ui/layout/ScreenScrollView';
 import { DiscardChangesGuard } from '../../shared/ui/navigation/DiscardChangesGuard';
 import { DateRow } from '../../shared/ui/pickers/DateRow';
 import { TimeRow } from '../../shared/ui/pickers/TimeRow';
+import { DoseAmountField } from '../../widgets/doses/DoseAmountField';
 import { DoseQuestionSheet } from '../../widgets/doses/DoseQuestionSheet';
 import { useLogDoseForm } from './useLogDoseForm';
 
@@ -93,11 +93,10 @@ export function LogDoseForm({ initialSource, initialMedicineId }: LogDoseFormPro
           onChange={changeMedicine}
         />
         {usualDose && (
-          <TextField
+          <DoseAmountField
             label={t('doses:logForm.amount')}
             hint={t('doses:logForm.usualDose', { dose: formatDoseRange(usualDose, localization) })}
-            suffix={formatUnitName(usualDose.doseUnit, localization)}
-            inputMode="decimal"
+            doseUnit={usualDose.doseUnit}
             enterKeyHint="done"
             selectTextOnFocus
             value={entry.amountText}

@@ -2,13 +2,14 @@ import get from 'lodash/get';
 import type { ReactNode } from 'react';
 
 import { isStoredNumber, type NumberInput } from '../../../features/medicines/editor/editorValues';
-import { formatExactAmount, formatUnitName } from '../../../features/medicines/formatDose';
+import { formatExactAmount } from '../../../features/medicines/formatDose';
 import { useLocalization } from '../../../shared/i18n/localization';
 import { TextField, type TextFieldProps } from '../../../shared/ui/fields/TextField';
+import { DoseAmountField, type DoseAmountFieldProps } from '../../../widgets/doses/DoseAmountField';
 import { useEditorForm } from './editorForm';
 import { useFieldFocus } from './EditorPage';
 
-interface NumberFieldProps extends Pick<
+interface AmountFieldProps extends Pick<
   TextFieldProps,
   'label' | 'accessibilityLabel' | 'autoFocus' | 'hint' | 'placeholder' | 'suffix' | 'style'
 > {
@@ -16,38 +17,45 @@ interface NumberFieldProps extends Pick<
   field: string;
   /** The field that the keyboard's Next key moves to. Without it, the key is Done. */
   nextField?: string;
-  isInteger?: boolean;
 }
 
-export function NumberField({
+/** Binds a text field to `field` in the editor's form. */
+function useFieldProps({
   field,
   nextField,
-  isInteger = false,
   ...textFieldProps
-}: NumberFieldProps): ReactNode {
+}: AmountFieldProps): Omit<DoseAmountFieldProps, 'doseUnit'> {
   const { values, errors, changeText } = useEditorForm();
   const { registerInput, focusInput } = useFieldFocus();
   const localization = useLocalization();
   const value = get(values, field) as NumberInput;
 
-  return (
-    <TextField
-      {...textFieldProps}
-      ref={input => registerInput(field, input)}
-      value={isStoredNumber(value) ? formatExactAmount(value, localization) : value}
-      onChangeText={text => changeText(field, text)}
-      error={errors[field]}
-      inputMode={isInteger ? 'numeric' : 'decimal'}
-      enterKeyHint={nextField ? 'next' : 'done'}
-      submitBehavior={nextField ? 'submit' : 'blurAndSubmit'}
-      onSubmitEditing={nextField ? () => focusInput(nextField) : undefined}
-    />
-  );
+  return {
+    ...textFieldProps,
+    ref: input => registerInput(field, input),
+    value: isStoredNumber(value) ? formatExactAmount(value, localization) : value,
+    onChangeText: text => changeText(field, text),
+    error: errors[field],
+    enterKeyHint: nextField ? 'next' : 'done',
+    submitBehavior: nextField ? 'submit' : 'blurAndSubmit',
+    onSubmitEditing: nextField ? () => focusInput(nextField) : undefined,
+  };
 }
 
-/** A `NumberField` that shows the medicine's unit. */
-export function AmountField(props: Omit<NumberFieldProps, 'suffix' | 'isInteger'>): ReactNode {
+interface NumberFieldProps extends AmountFieldProps {
+  isInteger?: boolean;
+}
+
+export function NumberField({ isInteger = false, ...props }: NumberFieldProps): ReactNode {
+  const fieldProps = useFieldProps(props);
+
+  return <TextField {...fieldProps} inputMode={isInteger ? 'numeric' : 'decimal'} />;
+}
+
+/** An amount in the medicine's unit, whose name is the default `suffix`. */
+export function AmountField(props: AmountFieldProps): ReactNode {
   const { values } = useEditorForm();
-  const localization = useLocalization();
-  return <NumberField {...props} suffix={formatUnitName(values.doseUnit, localization)} />;
+  const fieldProps = useFieldProps(props);
+
+  return <DoseAmountField {...fieldProps} doseUnit={values.doseUnit} />;
 }

@@ -13,7 +13,7 @@ import { Icon } from '../../../shared/ui/icons/Icon';
 import { Text } from '../../../shared/ui/text/Text';
 import { useEditorForm } from '../form/editorForm';
 import { useEditorNavigation } from '../form/editorSections';
-import { NumberField } from '../form/NumberField';
+import { AmountField } from '../form/NumberField';
 
 /** With varying amounts there is no single dose to type, so it opens the screen that has them. */
 export function DoseField(): ReactNode {
@@ -26,7 +26,7 @@ export function DoseField(): ReactNode {
   const { amountKind } = values;
 
   if (amountKind === 'fixed') {
-    return <NumberField field="doseAmount" label={t('dose')} />;
+    return <AmountField field="doseAmount" label={t('dose')} suffix="" />;
   }
   const rangeText = draft ? formatDoseRange(getDoseRange(draft), localization) : t('doseVaries');
 

@@ -7,6 +7,7 @@ import {
   pressControl,
   selectOption,
 } from '../../../../test/support/controls';
+import { getDose } from '../../../../test/support/doses';
 import { listPendingTimes } from '../../../../test/support/notifications';
 import { renderTab, startAppWithProfile } from '../../../../test/support/renderApp';
 import { getDrawing } from '../../../features/medicines/medicine';
@@ -24,6 +25,24 @@ beforeEach(async () => {
 function getSavedMedicine() {
   return listMedicines(app.database, app.time.today)[0];
 }
+
+it.each([
+  ['½ tablet', 0.5],
+  ['⅓ tablet', 1 / 3],
+  ['1½ tablets', 1.5],
+])('replaces a typed amount with the picked "%s"', async (optionName, expectedAmount) => {
+  await fillField('Strength', '500 mg');
+  await fillField('Dose', '1');
+
+  await selectOption('Part of a tablet, Dose', optionName);
+  await pressButton('Save medicine');
+
+  expect(getDose(app, '02-01 08:00').doseAmount).toBe(expectedAmount);
+});
+
+it('offers no fractions of a dose in mg', () => {
+  expect(screen.queryByRole('button', { name: /^Part of a tablet/ })).toBeNull();
+});
 
 it('saves "1 1/2 tablets of 500 mg, with food"', async () => {
   await fillField('Strength', '500 mg');

@@ -11,6 +11,7 @@ import { SegmentedControl } from '../../../shared/ui/choices/SegmentedControl';
 import { SwitchRow } from '../../../shared/ui/rows/SwitchRow';
 import { useEditorForm } from '../form/editorForm';
 import { UpcomingDoses } from '../preview/UpcomingDoses';
+import { useUnitDisplay } from './AmountGrid';
 import { FirstDayCard } from './FirstDayCard';
 import { SectionPage } from './SectionPage';
 import { TaperStepRow } from './TaperStepRow';
@@ -21,6 +22,7 @@ const STEP_UNITS = ['days', 'weeks'] as const;
 export function TaperPage(): ReactNode {
   const { t } = useTranslation('medicineEditor');
   const { values, changeValues } = useEditorForm();
+  const { suffix, unitLine } = useUnitDisplay();
 
   return (
     <SectionPage section="steps">
@@ -32,8 +34,9 @@ export function TaperPage(): ReactNode {
           value={values.stepUnit}
           onChange={stepUnit => changeValues(selectStepUnit(values, stepUnit))}
         />
+        {unitLine}
         {values.steps.map((_, index) => (
-          <TaperStepRow key={index} index={index} />
+          <TaperStepRow key={index} index={index} amountSuffix={suffix} />
         ))}
         {values.steps.length < MEDICINE_LIMITS.taperStepCount.max && (
           <Button

@@ -15,9 +15,10 @@ const MIN_ENTERED_STEP_COUNT = 2;
 
 interface TaperStepRowProps {
   index: number;
+  amountSuffix: string;
 }
 
-export function TaperStepRow({ index }: TaperStepRowProps): ReactNode {
+export function TaperStepRow({ index, amountSuffix }: TaperStepRowProps): ReactNode {
   const { t } = useTranslation('medicineEditor');
   const { values, changeValues } = useEditorForm();
   const styles = useStyles();
@@ -37,6 +38,7 @@ export function TaperStepRow({ index }: TaperStepRowProps): ReactNode {
             field={`steps.${index}.doseAmount`}
             nextField={isEndless ? undefined : `steps.${index}.duration`}
             label={t('steps.stepDose', { number })}
+            suffix={amountSuffix}
           />
           {isEndless ? (
             <Field label={t('steps.duration')}>

@@ -104,12 +104,12 @@ export function TextField({
   );
 }
 
-const useStyles = createStyleHook(({ colors, radius, sizes, spacing, typography }) => ({
+const useStyles = createStyleHook(({ colors, radius, spacing, typography }) => ({
   boxOnGradient: { minHeight: 56, borderRadius: radius.card, backgroundColor: colors.surface },
   // The fixed base width keeps typed text from resizing the columns of a WrappingRow.
   input: {
     flexGrow: 1,
-    width: sizes.touchTarget,
+    width: spacing.xxl,
     alignSelf: 'stretch',
     paddingHorizontal: 0,
     paddingVertical: spacing.md,
