@@ -2,13 +2,10 @@ import { type ReactNode, useState } from 'react';
 
 import { type CountedStatus, DOSE_STATUSES } from '../../features/doses/doseEvent';
 import { type HistoryFilter, useHistoryMedicines } from '../../features/doses/history/doseHistory';
-import { formatDoseRange } from '../../features/medicines/formatDose';
-import { formatMedicineName } from '../../features/medicines/medicineNames';
-import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
-import { getDoseRange } from '../../features/medicines/schedule/doseRange';
 import { useLocalization } from '../../shared/i18n/localization';
 import { useToday } from '../../shared/time/useClock';
 import { ChipRow } from '../../shared/ui/choices/ChipRow';
+import { createMedicineOption } from '../../widgets/medicines/createMedicineOption';
 import { FilterChip } from './FilterChip';
 
 interface HistoryFiltersProps {
@@ -22,13 +19,10 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): React
   const today = useToday();
   const [wasMedicineSheetOpened, setWasMedicineSheetOpened] = useState(false);
   const medicineOptions = useHistoryMedicines(today, wasMedicineSheetOpened).map(medicine => {
-    const version = getVersionOnDate(medicine, today);
-    const name = formatMedicineName({ name: medicine.name, strength: version.strength });
-    return {
-      value: medicine.id,
-      label: medicine.deletedAt === null ? name : t('history:filter.deletedMedicine', { name }),
-      description: formatDoseRange(getDoseRange(version), localization),
-    };
+    const option = createMedicineOption(medicine, today, localization);
+    return medicine.deletedAt === null
+      ? option
+      : { ...option, label: t('history:filter.deletedMedicine', { name: option.label }) };
   });
   const statusOptions = DOSE_STATUSES.map(status => ({
     value: status,

@@ -7,16 +7,12 @@ import {
   type LogDoseValues,
 } from '../../features/doses/recording/logDoseForm';
 import { formatDoseRange } from '../../features/medicines/formatDose';
-import { formatMedicineName } from '../../features/medicines/medicineNames';
-import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
-import { getDoseRange } from '../../features/medicines/schedule/doseRange';
 import { useLocalization } from '../../shared/i18n/localization';
 import { useToday } from '../../shared/time/useClock';
 import { Button } from '../../shared/ui/buttons/Button';
 import { Card } from '../../shared/ui/cards/Card';
 import { RadioList } from '../../shared/ui/choices/RadioList';
 import { Notice } from '../../shared/ui/feedback/Notice';
-import { Field } from '../../shared/ui/fields/Field';
 import { SelectField } from '../../shared/ui/fields/SelectField';
 import { ScreenScrollView } from '../../shared/ui/layout/ScreenScrollView';
 import { DiscardChangesGuard } from '../../shared/ui/navigation/DiscardChangesGuard';
@@ -24,6 +20,7 @@ import { DateRow } from '../../shared/ui/pickers/DateRow';
 import { TimeRow } from '../../shared/ui/pickers/TimeRow';
 import { DoseAmountField } from '../../widgets/doses/DoseAmountField';
 import { DoseQuestionSheet } from '../../widgets/doses/DoseQuestionSheet';
+import { createMedicineOption } from '../../widgets/medicines/createMedicineOption';
 import { useLogDoseForm } from './useLogDoseForm';
 
 interface LogDoseFormProps {
@@ -53,14 +50,9 @@ export function LogDoseForm({ initialSource, initialMedicineId }: LogDoseFormPro
     }
   }
 
-  const medicineOptions = source.medicines.map(option => {
-    const version = getVersionOnDate(option, taken.localDate);
-    return {
-      value: option.id,
-      label: formatMedicineName({ name: option.name, strength: version.strength }),
-      description: formatDoseRange(getDoseRange(version), localization),
-    };
-  });
+  const medicineOptions = source.medicines.map(option =>
+    createMedicineOption(option, taken.localDate, localization),
+  );
 
   const doseOptions = [
     ...nearbyEvents.map(option => ({
@@ -87,6 +79,7 @@ export function LogDoseForm({ initialSource, initialMedicineId }: LogDoseFormPro
       <Card>
         <SelectField
           label={t('doses:logForm.medicine')}
+          placeholder={t('doses:logForm.placeholder')}
           options={medicineOptions}
           value={medicine?.id ?? null}
           error={errors.medicineId}
@@ -122,14 +115,13 @@ export function LogDoseForm({ initialSource, initialMedicineId }: LogDoseFormPro
       </Card>
       {nearbyEvents.length > 0 && (
         <Card>
-          <Field label={t('doses:logForm.whichDose')}>
-            <RadioList
-              label={t('doses:logForm.whichDose')}
-              options={doseOptions}
-              value={event?.id ?? EXTRA_DOSE_CHOICE}
-              onChange={doseChoice => changeValues({ doseChoice })}
-            />
-          </Field>
+          <RadioList
+            showsLabel
+            label={t('doses:logForm.whichDose')}
+            options={doseOptions}
+            value={event?.id ?? EXTRA_DOSE_CHOICE}
+            onChange={doseChoice => changeValues({ doseChoice })}
+          />
         </Card>
       )}
       {entry.isExtraDose && saveStatus === 'unsaved' && (

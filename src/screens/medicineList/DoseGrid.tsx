@@ -30,18 +30,21 @@ interface DoseGridCellsProps extends DoseGridHeaderProps {
   cells: GridDose[][];
 }
 
-/** "8 AM" for "8:00 AM". A 24-hour time keeps its minutes. */
+/** "8 AM" for "8:00 AM". "8:30 AM" takes two lines, since it is wider than its column. */
 function shortenTime(time: string): string {
-  return time.replace(/:00(?=\s)/, '');
+  return time.replace(/:00(?=\s)/, '').replace(/(:\d\d)\s/, '$1\n');
+}
+
+/** The width of one column of times, at a `fontScale` of 1. */
+export function getTimeColumnWidth(columns: GridColumn[]): number {
+  return columns.some(column => column.kind === 'dayPart') ? NAMED_COLUMN_WIDTH : TIME_COLUMN_WIDTH;
 }
 
 function useColumnStyle(columns: GridColumn[]): { width: number } | { flex: number } {
   const { fontScale } = useWindowDimensions();
-  if (columns.some(column => column.kind === 'day')) {
-    return { flex: 1 };
-  }
-  const hasNames = columns.some(column => column.kind === 'dayPart');
-  return { width: (hasNames ? NAMED_COLUMN_WIDTH : TIME_COLUMN_WIDTH) * fontScale };
+  return columns.some(column => column.kind === 'day')
+    ? { flex: 1 }
+    : { width: getTimeColumnWidth(columns) * fontScale };
 }
 
 export function DoseGridHeader({ columns }: DoseGridHeaderProps): ReactNode {
@@ -115,7 +118,7 @@ const useStyles = createStyleHook(({ colors, spacing }) => ({
     gap: spacing.xs,
     paddingVertical: 6,
     borderRadius: 12,
-    backgroundColor: colors.background,
+    backgroundColor: colors.tile,
   },
   filledCell: { backgroundColor: colors.accentSubtle },
 }));

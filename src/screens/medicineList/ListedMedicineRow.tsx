@@ -11,16 +11,21 @@ import {
 } from '../../features/medicines/schedule/describeSchedule';
 import { type Localization, useLocalization } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
+import { spacing } from '../../shared/theme/tokens';
 import { getImageAccessibilityProps } from '../../shared/ui/graphics/svgProps';
 import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import { Text } from '../../shared/ui/text/Text';
 import { MedicineName } from '../../widgets/medicines/MedicineName';
 import { MedicineShape } from '../../widgets/medicines/MedicineShape';
-import { DoseGridCells, DoseGridHeader } from './DoseGrid';
+import { DoseGridCells, DoseGridHeader, getTimeColumnWidth } from './DoseGrid';
 
 const SHAPE_SIZE = 36;
-/** With less room for the name than this, the cells move under it. */
+/** The screen's gutters, the row's padding, and the shape with its gap. */
+const FIXED_WIDTH = 4 * spacing.md + SHAPE_SIZE + spacing.sm;
+/** With less room beside the cells, the name and strength take a whole line above them. */
 const MIN_NAME_WIDTH = 150;
+/** With less room for the unit and the purpose, the cells move under them. */
+const MIN_DETAILS_WIDTH = 90;
 
 interface ListedMedicineRowProps {
   row: MedicineListRow;
@@ -47,43 +52,51 @@ function describeDosing(
 
 export function ListedMedicineRow({ row, columns }: ListedMedicineRowProps): ReactNode {
   const localization = useLocalization();
-  const { fontScale } = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const isTextLarge = useIsTextLarge();
   const styles = useStyles();
-  const { medicine, version, sectionKind, cells, notes, remarks } = row;
+  const { medicine, version, sectionKind, cells, remarks } = row;
   const doseLines = columns.flatMap(({ label }, index) =>
     (cells[index] ?? []).map(({ dose, time }) => `${time ?? label}: ${dose}`),
   );
 
+  const hasGrid = !isTextLarge && doseLines.length > 0;
+  const timeGridWidth = sectionKind === 'daily' ? columns.length * getTimeColumnWidth(columns) : 0;
+  const isNameInline = (windowWidth - FIXED_WIDTH) / fontScale >= timeGridWidth + MIN_NAME_WIDTH;
+  const { purpose, notes } = medicine;
+  const details = compact([
+    ...describeDosing(row, localization),
+    purpose && localization.t('medicineOverview:purpose', { purpose }),
+  ]);
+  const name = <MedicineName name={medicine.name} strength={version.strength} />;
+  const gridProps = getImageAccessibilityProps(doseLines.join(', '));
+
   return (
     <View style={styles.row}>
-      <View
-        accessible
-        role="group"
-        style={[styles.medicine, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
-      >
-        {!isTextLarge && <MedicineShape appearance={medicine} size={SHAPE_SIZE} />}
-        <View style={styles.texts}>
-          <MedicineName name={medicine.name} strength={version.strength} />
-          <Text variant="detail" color="textSecondary">
-            {describeDosing(row, localization).join(' · ')}
-          </Text>
+      <View style={styles.medicine}>
+        {!isTextLarge && (
+          <View style={styles.shape}>
+            <MedicineShape appearance={medicine} size={SHAPE_SIZE} />
+          </View>
+        )}
+        <View style={styles.body}>
+          {!isNameInline && name}
+          <View style={styles.line}>
+            <View style={[styles.texts, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
+              {isNameInline && name}
+              <Text variant="detail" color="textSecondary">
+                {details.join(' · ')}
+              </Text>
+            </View>
+            {hasGrid && sectionKind === 'daily' && (
+              <View {...gridProps}>
+                <DoseGridCells columns={columns} cells={cells} />
+              </View>
+            )}
+          </View>
           {isTextLarge && doseLines.length > 0 && (
             <Text variant="label">{doseLines.join('\n')}</Text>
           )}
-        </View>
-      </View>
-      {!isTextLarge && doseLines.length > 0 && (
-        <View
-          {...getImageAccessibilityProps(doseLines.join(', '))}
-          style={sectionKind === 'varying' ? styles.weekGrid : styles.timeGrid}
-        >
-          {sectionKind === 'varying' && <DoseGridHeader columns={columns} />}
-          <DoseGridCells columns={columns} cells={cells} />
-        </View>
-      )}
-      {notes.length + remarks.length > 0 && (
-        <View style={[styles.notes, !isTextLarge && styles.indented]}>
           {notes !== '' && (
             <Text variant="detail" color="textSecondary">
               {notes}
@@ -95,30 +108,28 @@ export function ListedMedicineRow({ row, columns }: ListedMedicineRowProps): Rea
             </Text>
           ))}
         </View>
+      </View>
+      {hasGrid && sectionKind === 'varying' && (
+        <View {...gridProps}>
+          <DoseGridHeader columns={columns} />
+          <DoseGridCells columns={columns} cells={cells} />
+        </View>
       )}
     </View>
   );
 }
 
-const useStyles = createStyleHook(({ spacing }) => ({
-  row: {
+const useStyles = createStyleHook(() => ({
+  row: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: 10 },
+  medicine: { flexDirection: 'row', gap: spacing.sm },
+  shape: { paddingTop: 2 },
+  body: { flex: 1 },
+  // With `flex-end`, cells that are wider than `body` extend under the shape.
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.xs,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    justifyContent: 'flex-end',
   },
-  medicine: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    maxWidth: '100%',
-  },
-  texts: { flex: 1 },
-  timeGrid: { marginStart: 'auto' },
-  weekGrid: { width: '100%', paddingVertical: spacing.xs },
-  notes: { width: '100%' },
-  indented: { paddingStart: SHAPE_SIZE + spacing.sm },
+  texts: { flexGrow: 1 },
 }));

@@ -20,6 +20,7 @@ import { useToday } from '../../shared/time/useClock';
 import { IconButton } from '../../shared/ui/buttons/IconButton';
 import { ShortcutRow } from '../../shared/ui/buttons/ShortcutRow';
 import { EmptyState } from '../../shared/ui/feedback/EmptyState';
+import { NoticeStack } from '../../shared/ui/feedback/NoticeStack';
 import { QueryView } from '../../shared/ui/feedback/QueryView';
 import { SearchField } from '../../shared/ui/fields/SearchField';
 import { ScreenScrollView } from '../../shared/ui/layout/ScreenScrollView';
@@ -124,8 +125,10 @@ export function MedicinesScreen(): ReactNode {
         {!isSearching && (
           <>
             {hasMedicines && <ShortcutRow shortcuts={shortcuts} />}
-            <ReminderBanners />
-            <RefillNotices />
+            <NoticeStack>
+              <ReminderBanners />
+              <RefillNotices />
+            </NoticeStack>
           </>
         )}
         <QueryView query={query}>{renderMedicines}</QueryView>

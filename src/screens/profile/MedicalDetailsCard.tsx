@@ -2,6 +2,7 @@ import Cake from 'lucide-react-native/icons/cake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { useToday } from '../../shared/time/useClock';
 import { Card } from '../../shared/ui/cards/Card';
 import { TextField } from '../../shared/ui/fields/TextField';
@@ -18,9 +19,10 @@ interface MedicalDetailsCardProps {
 export function MedicalDetailsCard({ form }: MedicalDetailsCardProps): ReactNode {
   const { t } = useTranslation('profile');
   const today = useToday();
+  const styles = useStyles();
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <DateRow
         icon={Cake}
         title={t('birthDate.label')}
@@ -44,3 +46,7 @@ export function MedicalDetailsCard({ form }: MedicalDetailsCardProps): ReactNode
     </Card>
   );
 }
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  card: { gap: spacing.xs, paddingTop: spacing.xs },
+}));

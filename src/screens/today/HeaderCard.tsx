@@ -69,7 +69,7 @@ const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
     gap: spacing.sm,
     minHeight: 60,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: 6,
     borderRadius: radius.card,
     backgroundColor: colors.gradientOverlay,
   },
@@ -78,5 +78,5 @@ const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
   content: { flexGrow: 100, flexBasis: 170, flexDirection: 'row', alignItems: 'center', gap: 10 },
   texts: { flex: 1 },
   button: { flexGrow: 1, minWidth: 78 },
-  stackedButton: { width: '100%' },
+  stackedButton: { width: '100%', marginBottom: 6 },
 }));

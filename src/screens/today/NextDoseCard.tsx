@@ -94,7 +94,8 @@ export function NextDoseCard({
     subtitle: describeDoses(nextDose, today, localization),
   };
   if (!nextDose.isListed) {
-    const onPress = (): void => navigation.navigate('Calendar', { date: localDate });
+    const date = outcome?.kind === 'missed' ? today : localDate;
+    const onPress = (): void => navigation.navigate('Calendar', { date });
     return <HeaderCard {...texts} link={{ icon: ChevronRight, onPress }} />;
   }
   if (doses.length > 1) {

@@ -1,6 +1,4 @@
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import { memo, type ReactNode, useLayoutEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
   interpolate,
@@ -13,8 +11,6 @@ import Animated, {
 import type { TodayDose } from '../../features/doses/today/todayDoses';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { motion } from '../../shared/theme/tokens';
-import { Icon } from '../../shared/ui/icons/Icon';
-import { Text } from '../../shared/ui/text/Text';
 import { DoseRow } from '../../widgets/doses/DoseRow';
 import { DoseStatusChip } from '../../widgets/doses/DoseStatusChip';
 import { UnresolvedDoseRow } from './UnresolvedDoseRow';
@@ -23,7 +19,6 @@ import type { TodayActions } from './useTodayActions';
 interface TodayDoseRowProps {
   dose: TodayDose;
   isDueTimeImplied: boolean;
-  isHighlighted: boolean;
   actions: TodayActions;
 }
 
@@ -49,10 +44,8 @@ function useTakenTransition({ id, status }: TodayDose): SharedValue<number> {
 export const TodayDoseRow = memo(function TodayDoseRow({
   dose,
   isDueTimeImplied,
-  isHighlighted,
   actions,
 }: TodayDoseRowProps): ReactNode {
-  const { t } = useTranslation('today');
   const styles = useStyles();
   const progress = useTakenTransition(dose);
   const tintStyle = useAnimatedStyle(() => ({ opacity: 1 - progress.get() }));
@@ -63,17 +56,6 @@ export const TodayDoseRow = memo(function TodayDoseRow({
   return (
     <View>
       <Animated.View style={[styles.takenTint, tintStyle]} />
-      {isHighlighted && (
-        <>
-          <View style={styles.outline} />
-          <View style={styles.highlightLabel}>
-            <Icon icon={BellRing} color="accent" size={16} strokeWidth={2.2} />
-            <Text variant="captionStrong" color="accent">
-              {t('fromReminder')}
-            </Text>
-          </View>
-        </>
-      )}
       {dose.resolution === null ? (
         <UnresolvedDoseRow dose={dose} actions={actions} />
       ) : (
@@ -92,7 +74,7 @@ export const TodayDoseRow = memo(function TodayDoseRow({
   );
 });
 
-const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
+const useStyles = createStyleHook(({ colors, spacing }) => ({
   // Also covers the padding of a group's first and last `GroupRow`, which clips it.
   takenTint: {
     position: 'absolute',
@@ -103,22 +85,4 @@ const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
     backgroundColor: colors.successSubtle,
   },
   chip: { maxWidth: '100%' },
-  outline: {
-    position: 'absolute',
-    top: 1,
-    bottom: 1,
-    start: spacing.xs,
-    end: spacing.xs,
-    borderWidth: 2,
-    borderColor: colors.focusRing,
-    borderRadius: radius.control,
-  },
-  highlightLabel: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginBottom: -spacing.xs,
-    paddingHorizontal: spacing.xl,
-    paddingTop: spacing.md,
-  },
 }));

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { GroupHeader } from '../../shared/ui/cards/GroupHeader';
 import { GroupRow } from '../../shared/ui/cards/GroupRow';
 import { ReadingReminderRow } from '../../widgets/readings/ReadingReminderRow';
 import { AsNeededRow } from './AsNeededRow';
 import { CollapsedGroups } from './CollapsedGroups';
+import { HighlightOutline } from './HighlightOutline';
 import { NotDueRow } from './NotDueRow';
 import { OpenGroupHeader } from './OpenGroupHeader';
 import { TodayDoseRow } from './TodayDoseRow';
@@ -14,29 +16,25 @@ import type { TodayActions } from './useTodayActions';
 
 interface TodayListItemProps {
   item: TodayItem;
-  isHighlighted: boolean;
   actions: TodayActions;
   onToggleGroup: (groupKey: string) => void;
 }
 
-export function TodayListItem({
-  item,
-  isHighlighted,
-  actions,
-  onToggleGroup,
-}: TodayListItemProps): ReactNode {
+export function TodayListItem({ item, actions, onToggleGroup }: TodayListItemProps): ReactNode {
   const { t } = useTranslation('today');
 
   function renderRow(row: TodayRowItem): ReactNode {
     switch (row.type) {
       case 'dose':
         return (
-          <TodayDoseRow
-            dose={row.dose}
-            isDueTimeImplied={row.isDueTimeImplied}
-            isHighlighted={isHighlighted}
-            actions={actions}
-          />
+          <View>
+            {row.highlight && <HighlightOutline {...row.highlight} />}
+            <TodayDoseRow
+              dose={row.dose}
+              isDueTimeImplied={row.isDueTimeImplied}
+              actions={actions}
+            />
+          </View>
         );
       case 'reading':
         return <ReadingReminderRow occurrence={row.occurrence} />;

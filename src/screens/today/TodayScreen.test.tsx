@@ -205,3 +205,24 @@ describe('when a notification is tapped', () => {
     expect(screen.queryByText('From your reminder')).toBeNull();
   });
 });
+
+it('labels adjacent doses of a tapped notification once', async () => {
+  await addMedicine(app, { times: ['20:00'] });
+  await addMedicine(app, { name: 'Lisinopril', times: ['20:00'] });
+  await app.advanceTo('02-01 20:00');
+  await renderApp(app);
+
+  await act(() => pressLastDelivered(app, 'open'));
+
+  expect(screen.getAllByText('From your reminder')).toHaveLength(1);
+});
+
+it('opens the calendar on today from a card about an unrecorded dose', async () => {
+  await addMedicine(app, { times: ['08:00'] });
+  app.setClock('02-01 12:00');
+  await renderApp(app);
+
+  await pressButton(/^1 dose isn’t recorded/);
+
+  expect(await screen.findByRole('heading', { name: 'Mon, Feb 1' })).toBeVisible();
+});

@@ -25,7 +25,7 @@ import { Greeting } from './Greeting';
 import { NextDoseCard } from './NextDoseCard';
 import { Shortcuts } from './Shortcuts';
 import { createTodayGroups } from './todayGroups';
-import { createTodayItems, type TodayItem } from './todayItems';
+import { createTodayItems, highlightDoses, type TodayItem } from './todayItems';
 import { TodayListItem } from './TodayListItem';
 import { TodayWeekStrip } from './TodayWeekStrip';
 import { TravelGapNotice } from './TravelGapNotice';
@@ -48,7 +48,10 @@ export function TodayScreen(): ReactNode {
   const readings = useTodayReadingOccurrences();
   const groups = overview === null ? [] : createTodayGroups(overview.groups, readings);
   const { getGroupState, toggleGroup } = useGroupStates(groups, highlightedIds);
-  const items = overview === null ? [] : createTodayItems(overview, groups, getGroupState);
+  const items =
+    overview === null
+      ? []
+      : highlightDoses(createTodayItems(overview, groups, getGroupState), highlightedIds);
 
   /** Also shows the item above the first of the doses, which is usually their group's header. */
   function scrollToDoses(doseEventIds: string[]): void {
@@ -99,7 +102,7 @@ export function TodayScreen(): ReactNode {
       <View style={styles.gutter}>
         <TodayListItem
           item={item}
-          isHighlighted={highlightedIds.includes(item.key)}
+
           actions={actions}
           onToggleGroup={toggleGroup}
         />

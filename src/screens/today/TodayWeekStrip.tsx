@@ -1,10 +1,12 @@
+import clamp from 'lodash/clamp';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useDailyDoseCounts } from '../../features/insights/dayDoses';
 import { useFormatter } from '../../shared/i18n/localization';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
+import { sizes, spacing } from '../../shared/theme/tokens';
 import { getWeekRange } from '../../shared/time/localDate';
 import { useToday } from '../../shared/time/useClock';
 import { DayButton } from '../../widgets/doses/DayButton';
@@ -15,10 +17,13 @@ export function TodayWeekStrip(): ReactNode {
   const navigation = useRootNavigation();
   const today = useToday();
   const days = useDailyDoseCounts(getWeekRange(today, orderedWeekdays));
+  const windowWidth = useWindowDimensions().width;
   const styles = useStyles();
+  // A small `windowWidth` leaves no side margin, so that the days come closest to `touchTarget`.
+  const width = clamp(days.length * sizes.touchTarget, windowWidth - 2 * spacing.md, windowWidth);
 
   return (
-    <View style={styles.days}>
+    <View style={[styles.days, { width }]}>
       {days.map(day => (
         <DayButton
           key={day.localDate}
@@ -32,6 +37,6 @@ export function TodayWeekStrip(): ReactNode {
   );
 }
 
-const useStyles = createStyleHook(({ spacing }) => ({
-  days: { flexDirection: 'row', marginHorizontal: -spacing.xs },
+const useStyles = createStyleHook(() => ({
+  days: { flexDirection: 'row', alignSelf: 'center' },
 }));

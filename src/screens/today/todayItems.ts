@@ -11,14 +11,20 @@ const MAX_UNPAIRED_GROUP_COUNT = 2;
 
 type SectionName = 'asNeeded' | 'logged' | 'notDue';
 
+/** Where a row is among the adjacent rows that form one card or one highlight. */
+export interface RowPosition {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
 type Row = { key: string } & (
-  | { type: 'dose'; dose: TodayDose; isDueTimeImplied: boolean }
+  | { type: 'dose'; dose: TodayDose; isDueTimeImplied: boolean; highlight?: RowPosition }
   | { type: 'reading'; occurrence: ReadingOccurrence }
   | { type: 'asNeeded'; usage: AsNeededUsage }
   | { type: 'notDue'; notDueMedicine: NotDueMedicine }
 );
 
-export type TodayRowItem = Row & { isFirst: boolean; isLast: boolean };
+export type TodayRowItem = Row & RowPosition;
 
 /** The `key` of a dose is the id of its event. */
 export type TodayItem =
@@ -98,4 +104,12 @@ export function createTodayItems(
       })),
     ),
   ];
+}
+
+export function highlightDoses(items: TodayItem[], doseEventIds: string[]): TodayItem[] {
+  const isHighlighted = items.map(item => doseEventIds.includes(item.key));
+  return items.map((item, index) => {
+    const highlight = { isFirst: !isHighlighted[index - 1], isLast: !isHighlighted[index + 1] };
+    return isHighlighted[index] ? { ...item, highlight } : item;
+  });
 }

@@ -7,6 +7,11 @@ export const lightColors = {
   groupHeader: '#EEEDF6',
   track: '#E8E7F2',
   divider: '#EEEDF6',
+  /** Tiles and grid cells on a `surface`. */
+  tile: '#F7F6FB',
+  segmentThumb: '#FFFFFF',
+  /** The track of a switch that is off. */
+  switchTrack: '#8684A8',
   textPrimary: '#1D1A49',
   textSecondary: '#615F88',
   iconMuted: '#8684A8',
@@ -50,6 +55,9 @@ export const darkColors: Record<ColorName, string> = {
   groupHeader: '#2F2B5B',
   track: '#363263',
   divider: '#2F2B5B',
+  tile: '#2A2753',
+  segmentThumb: '#5A5596',
+  switchTrack: '#5A5596',
   textPrimary: '#F4F3FC',
   textSecondary: '#B3B0D4',
   iconMuted: '#8D8AB3',

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useLocalization } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
-import type { LocalDate } from '../../shared/time/localDate';
+import { type LocalDate, WEEKDAYS } from '../../shared/time/localDate';
 import { Card } from '../../shared/ui/cards/Card';
 import { Text } from '../../shared/ui/text/Text';
 
@@ -28,17 +28,17 @@ export function CalendarCard({ date, buttons, children }: CalendarCardProps): Re
         </Text>
         <View style={styles.buttons}>{buttons}</View>
       </View>
-      <View role="radiogroup" aria-label={t('insights:day.label')}>
+      <View role="radiogroup" aria-label={t('insights:day.label')} style={styles.days}>
         {children}
       </View>
     </Card>
   );
 }
 
-const useStyles = createStyleHook(({ spacing }) => ({
+const useStyles = createStyleHook(({ sizes, spacing }) => ({
   card: {
     gap: 0,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 0,
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
@@ -46,7 +46,15 @@ const useStyles = createStyleHook(({ spacing }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    paddingStart: spacing.md,
+    paddingStart: spacing.xl,
+    paddingEnd: spacing.sm,
+  },
+  // In a narrow card `maxWidth` applies, so that the days come closest to `touchTarget`.
+  days: {
+    alignSelf: 'center',
+    width: WEEKDAYS.length * sizes.touchTarget,
+    minWidth: '96%',
+    maxWidth: '100%',
   },
   heading: { paddingVertical: spacing.sm },
   buttons: { flexDirection: 'row', marginStart: 'auto' },

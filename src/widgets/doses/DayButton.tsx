@@ -81,7 +81,6 @@ export function DayButton(props: DayButtonProps): ReactNode {
         style={[
           styles.content,
           variant === 'month' && styles.monthContent,
-          !hasTrack && styles.ringlessContent,
           background && { backgroundColor: colors[background] },
         ]}
       >
@@ -109,8 +108,7 @@ export function DayButton(props: DayButtonProps): ReactNode {
 const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
   target: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   content: { alignItems: 'center', padding: 3, borderRadius: radius.control },
-  monthContent: { marginVertical: 2 },
-  ringlessContent: { borderRadius: spacing.lg },
+  monthContent: { marginVertical: 3, borderRadius: spacing.lg },
   dot: {
     position: 'absolute',
     bottom: spacing.xs,

@@ -113,6 +113,17 @@ it.each([
   });
 });
 
+it('names the zone of a record that was made in another one', async () => {
+  app.services.clock.setTimeZone('Asia/Tokyo');
+  await takeDoseOnTime(app, '02-01 23:30');
+  app.services.clock.setTimeZone('America/New_York');
+  app.setClock('02-02 12:00');
+
+  await openFromHistory();
+
+  expect(screen.getByText('Yesterday, 11:30 PM Tokyo time')).toBeOnTheScreen();
+});
+
 describe('for a taken dose', () => {
   beforeEach(async () => {
     await takeDoseOnTime(app, '02-01 23:30');

@@ -10,7 +10,7 @@ import {
   type SkipReason,
 } from '../../features/doses/doseEvent';
 import { Chip } from '../../shared/ui/choices/Chip';
-import { ChipRow } from '../../shared/ui/choices/ChipRow';
+import { ChipGrid } from '../../shared/ui/choices/ChipGrid';
 import { SegmentedControl } from '../../shared/ui/choices/SegmentedControl';
 import { Field } from '../../shared/ui/fields/Field';
 import { DoseQuestionSheet } from './DoseQuestionSheet';
@@ -58,17 +58,18 @@ export function DoseStatusControl({ dose }: DoseStatusControlProps): ReactNode {
       />
       {dose.resolution === 'skipped' && (
         <Field label={t('sheet.skipReason')}>
-          <ChipRow>
+          <ChipGrid role="group" label={t('sheet.skipReason')} columnCount={2}>
             {SKIP_REASONS.map(reason => (
               <Chip
                 key={reason}
                 role="checkbox"
+                isInGrid
                 label={t(`skipReason.${reason}`)}
                 isSelected={reason === dose.skipReason}
                 onPress={() => toggleSkipReason(reason)}
               />
             ))}
-          </ChipRow>
+          </ChipGrid>
         </Field>
       )}
       <DoseQuestionSheet {...questionProps} />

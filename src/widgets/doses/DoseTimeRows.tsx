@@ -6,7 +6,7 @@ import { recordDoses, snoozeDoseUntil } from '../../commands/doses/recordDoses';
 import { useCommand } from '../../commands/useCommand';
 import type { DoseListItem } from '../../features/doses/doseListItems';
 import { findTimeEditWarning } from '../../features/doses/recording/loggedDoseWarnings';
-import { findTakenDateTime } from '../../features/doses/recording/takenTime';
+import { findTakenDateTime, formatTakenTime } from '../../features/doses/recording/takenTime';
 import { useLocalization } from '../../shared/i18n/localization';
 import { MINUTE_MS } from '../../shared/time/durations';
 import { toLocalDateTime } from '../../shared/time/timeZone';
@@ -21,14 +21,17 @@ interface DoseTimeRowProps {
 
 /** When a dose was taken. The row edits it for as long as the dose can be changed. */
 export function TakenTimeRow({ dose }: DoseTimeRowProps): ReactNode {
-  const { t, formatter } = useLocalization();
+  const localization = useLocalization();
+  const { t, formatter } = localization;
   const today = useToday();
+  const timeZone = useTimeZone();
   const runRecordDoses = useCommand(recordDoses);
   const { askQuestion, confirmWarning, questionProps } = useDoseQuestions();
-  const { localDate, localTime } = findTakenDateTime(dose) ?? dose;
+  const { localDate } = findTakenDateTime(dose) ?? dose;
+  const actedAt = dose.actedAt ?? dose.scheduledAt;
 
   async function saveTakenAt(takenAt: number): Promise<void> {
-    if (takenAt !== dose.actedAt) {
+    if (takenAt !== actedAt) {
       await confirmWarning(
         context => findTimeEditWarning(context, dose, takenAt),
         () => runRecordDoses([{ doseEventId: dose.id, resolution: 'taken', actedAt: takenAt }]),
@@ -47,7 +50,7 @@ export function TakenTimeRow({ dose }: DoseTimeRowProps): ReactNode {
         title={t('doses:sheet.takenAt')}
         value={t('doses:dayAndTime', {
           day: formatter.formatRelativeDate(localDate, today),
-          time: formatter.formatTime(localTime),
+          time: formatTakenTime({ ...dose, actedAt }, timeZone, localization),
         })}
         onPress={dose.isChangeable ? openPicker : undefined}
       />

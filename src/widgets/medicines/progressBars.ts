@@ -66,7 +66,7 @@ export function getSupplyBar(
     label: t(isRefillDue ? 'medicineList:progress.refillSoon' : 'medicineList:progress.supply'),
     value,
     progress: fullUnits > 0 ? Math.max(remainingUnits, 0) / fullUnits : 0,
-    tone: isRefillDue ? 'warning' : 'success',
+    tone: isRefillDue ? 'warning' : 'info',
   };
 }
 

@@ -10,7 +10,6 @@ import type { EditorChanges } from '../../../features/medicines/editor/editorVal
 import type { ChoiceOption } from '../../../shared/ui/choices/ChoiceProps';
 import { RadioList } from '../../../shared/ui/choices/RadioList';
 import { SegmentedControl } from '../../../shared/ui/choices/SegmentedControl';
-import { Field } from '../../../shared/ui/fields/Field';
 import { BottomSheet } from '../../../shared/ui/sheets/BottomSheet';
 import { useEditorForm } from '../form/editorForm';
 import {
@@ -77,22 +76,20 @@ export function RepeatControl(): ReactNode {
         onClose={() => setIsSheetOpen(false)}
         title={t('repeat.moreTitle')}
       >
-        <Field label={t('repeat.whichDays')}>
-          <RadioList
-            label={t('repeat.whichDays')}
-            options={REPEAT_SECTIONS.map(createOption)}
-            value={REPEAT_SECTIONS.find(section => section === repeatKind) ?? null}
-            onChange={kind => openSection(kind, selectRepeatKind(values, kind))}
-          />
-        </Field>
-        <Field label={t('repeat.whichAmounts')}>
-          <RadioList
-            label={t('repeat.whichAmounts')}
-            options={AMOUNT_SECTIONS.map(createAmountOption)}
-            value={AMOUNT_SECTIONS.find(section => section === amountKind) ?? null}
-            onChange={kind => openSection(kind, selectAmountKind(values, kind))}
-          />
-        </Field>
+        <RadioList
+          showsLabel
+          label={t('repeat.whichDays')}
+          options={REPEAT_SECTIONS.map(createOption)}
+          value={REPEAT_SECTIONS.find(section => section === repeatKind) ?? null}
+          onChange={kind => openSection(kind, selectRepeatKind(values, kind))}
+        />
+        <RadioList
+          showsLabel
+          label={t('repeat.whichAmounts')}
+          options={AMOUNT_SECTIONS.map(createAmountOption)}
+          value={AMOUNT_SECTIONS.find(section => section === amountKind) ?? null}
+          onChange={kind => openSection(kind, selectAmountKind(values, kind))}
+        />
       </BottomSheet>
     </>
   );

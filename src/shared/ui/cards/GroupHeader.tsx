@@ -46,7 +46,7 @@ export function GroupHeader({
   return (
     <View style={styles.header}>
       {onCollapse ? (
-        <Touchable aria-expanded onPress={onCollapse} style={styles.toggle}>
+        <Touchable aria-expanded onPress={onCollapse} style={[styles.target, styles.toggle]}>
           {titles}
           <Icon icon={ChevronUp} color="iconMuted" size={20} />
         </Touchable>
@@ -54,7 +54,11 @@ export function GroupHeader({
         titles
       )}
       {trailing}
-      {action && <TextButton {...action} />}
+      {action && (
+        <View style={styles.target}>
+          <TextButton {...action} />
+        </View>
+      )}
     </View>
   );
 }
@@ -85,6 +89,7 @@ const useStyles = createStyleHook(({ colors, radius, sizes, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: sizes.touchTarget,
-    maxWidth: '100%',
   },
+  // With this margin the header keeps the height of `titles` when `action` appears or disappears.
+  target: { maxWidth: '100%', marginVertical: -3 },
 }));

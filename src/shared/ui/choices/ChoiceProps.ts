@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import type { IconComponent } from '../icons/Icon';
 
 export type ChoiceValue = string | number | null;
@@ -7,7 +9,8 @@ export interface ChoiceOption<Value> {
   label: string;
   /** Not shown by `SegmentedControl`. */
   icon?: IconComponent;
-  /** Shown only by `RadioList` and `ChoiceSheet`. */
+  /** Shown only by `RadioList` and `ChoiceSheet`, like `description`. */
+  image?: ReactNode;
   description?: string;
   /** Honored only by `RadioList` and `ChoiceSheet`, where `description` can give the reason. */
   isDisabled?: boolean;

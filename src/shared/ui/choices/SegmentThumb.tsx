@@ -33,6 +33,6 @@ const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
     borderWidth: spacing.xs,
     borderColor: colors.track,
     borderRadius: radius.control,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.segmentThumb,
   },
 }));

@@ -25,7 +25,7 @@ interface NoticeProps {
   message: string;
   /** Buttons under the message. With a `title`, a single one is a text button beside it. */
   actions?: Action[];
-  /** Adds a button labeled "Dismiss". */
+  /** Adds a button labeled "Dismiss" beside `title`. */
   onDismiss?: PressHandler;
 }
 
@@ -52,10 +52,14 @@ export function Notice({
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
-      <View style={[styles.summary, isTextLarge ? styles.stacked : styles.inline]}>
+      <View style={isTextLarge ? styles.stacked : styles.inline}>
         <Icon icon={icon} color={foreground} />
-        <View style={[styles.texts, inlineAction && styles.wideTexts]}>
-          {title ? <Text variant="bodyStrong">{title}</Text> : null}
+        <View style={[styles.texts, !isTextLarge && styles.inlineTexts]}>
+          {title ? (
+            <Text variant="bodyStrong" style={onDismiss && !isTextLarge && styles.dismissibleTitle}>
+              {title}
+            </Text>
+          ) : null}
           <View style={inlineAction && styles.messageLine}>
             <Text variant={hasButtons && !title ? 'body' : 'detail'}>{message}</Text>
             {inlineAction && (
@@ -71,24 +75,16 @@ export function Notice({
             color={foreground}
             accessibilityLabel={t('dismiss')}
             onPress={onDismiss}
-            style={[styles.dismiss, isTextLarge && styles.cornerDismiss]}
+            style={styles.dismiss}
           />
         )}
       </View>
       {hasButtons && (
-        <View style={styles.actions}>
-          <WrappingRow>
-            {actions.map(action => (
-              <Button
-                key={action.label}
-                {...action}
-                variant="surface"
-                color={foreground}
-                isCompact
-              />
-            ))}
-          </WrappingRow>
-        </View>
+        <WrappingRow>
+          {actions.map(action => (
+            <Button key={action.label} {...action} variant="surface" color={foreground} isCompact />
+          ))}
+        </WrappingRow>
       )}
       {toggleProps && <NoticeStackToggle {...toggleProps} />}
     </View>
@@ -97,25 +93,18 @@ export function Notice({
 
 const useStyles = createStyleHook(({ radius, spacing }) => ({
   notice: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.md,
+    gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.card,
   },
-  // The summary takes almost all free space, so the actions grow only on a line of their own.
-  summary: { flexGrow: 100, flexShrink: 1 },
   inline: { flexDirection: 'row', gap: spacing.md },
-  stacked: { width: '100%', gap: spacing.sm, paddingTop: spacing.xs },
-  actions: { flexGrow: 1, maxWidth: '100%' },
-  texts: { flexShrink: 1, justifyContent: 'center', gap: 2 },
-  wideTexts: { flexGrow: 1 },
+  stacked: { gap: spacing.sm, marginTop: spacing.xs },
+  texts: { justifyContent: 'center', gap: 2 },
+  inlineTexts: { flex: 1 },
+  dismissibleTitle: { marginEnd: spacing.xxxl },
   messageLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   // The negative margin keeps the touch target from adding to the notice's height.
   inlineAction: { maxWidth: '100%', marginStart: 'auto', marginVertical: -spacing.md },
-  dismiss: { margin: -spacing.md, marginStart: 'auto' },
-  cornerDismiss: { position: 'absolute', top: spacing.xs, end: 0 },
+  dismiss: { position: 'absolute', top: -spacing.md, end: -spacing.md },
 }));

@@ -122,7 +122,7 @@ export function NoticeStackToggle({
 }
 
 const useStyles = createStyleHook(({ sizes, spacing }) => ({
-  toggleLine: { alignItems: 'center', width: '100%', marginVertical: -spacing.md },
+  toggleLine: { alignItems: 'center', marginVertical: -spacing.md },
   toggle: {
     flexDirection: 'row',
     alignItems: 'center',

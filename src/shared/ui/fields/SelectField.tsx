@@ -13,11 +13,16 @@ import { Text } from '../text/Text';
 import { Field, type FieldProps } from './Field';
 import { useFieldBoxStyles } from './useFieldBoxStyles';
 
-type SelectFieldProps<Value> = ChoiceProps<Value> & Pick<FieldProps, 'error' | 'style'>;
+type SelectFieldProps<Value> = ChoiceProps<Value> &
+  Pick<FieldProps, 'error' | 'style'> & {
+    /** Shown while no option is chosen. */
+    placeholder?: string;
+  };
 
 /** Shows the chosen option, and opens its own `ChoiceSheet`. */
 export function SelectField<Value extends ChoiceValue>({
   error,
+  placeholder = '',
   style,
   ...choiceProps
 }: SelectFieldProps<Value>): ReactNode {
@@ -33,7 +38,7 @@ export function SelectField<Value extends ChoiceValue>({
       <ChoiceSheetTrigger {...choiceProps}>
         {({ valueLabel, isOpen, openSheet }) => (
           <Touchable
-            aria-label={t('labelWithValue', { label, value: valueLabel })}
+            aria-label={t('labelWithValue', { label, value: valueLabel || placeholder })}
             aria-expanded={isOpen}
             onPress={openSheet}
             style={[
@@ -43,7 +48,9 @@ export function SelectField<Value extends ChoiceValue>({
               Boolean(error) && boxStyles.invalid,
             ]}
           >
-            <Text style={styles.value}>{valueLabel}</Text>
+            <Text color={valueLabel ? 'textPrimary' : 'textSecondary'} style={styles.value}>
+              {valueLabel || placeholder}
+            </Text>
             <Icon icon={ChevronDown} color="iconMuted" size={20} />
           </Touchable>
         )}

@@ -9,7 +9,7 @@ import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
 import { GradientFill } from './GradientFill';
 
-const LARGE_INITIALS_MIN_SIZE = 72;
+const LARGE_INITIALS_MIN_SIZE = 96;
 
 interface AvatarProps {
   /** Its initials are shown while there is no photo. */
@@ -46,7 +46,7 @@ export function Avatar({
     }
     return (
       <Text
-        variant={size >= LARGE_INITIALS_MIN_SIZE ? 'title' : 'heading'}
+        variant={size >= LARGE_INITIALS_MIN_SIZE ? 'display' : 'heading'}
         color="onGradient"
         maxFontSizeMultiplier={1.2}
       >

@@ -10,6 +10,8 @@ import { Text } from '../text/Text';
 export interface RowContentProps {
   title: string;
   icon?: IconComponent;
+  /** A decorative image in place of `icon`. */
+  image?: ReactNode;
   /** Secondary text under the title. */
   description?: string;
   /** Secondary text at the end. It moves under the title when both do not fit. */
@@ -27,6 +29,7 @@ export interface RowContentProps {
 export function RowContent({
   title,
   icon,
+  image,
   description,
   value,
   isDanger = false,
@@ -42,6 +45,7 @@ export function RowContent({
   return (
     <View style={styles.row}>
       {icon && !isTextLarge && <Icon icon={icon} color={isDisabled ? 'iconMuted' : iconColor} />}
+      {!isTextLarge && image}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text color={isDisabled ? 'textSecondary' : titleColor}>{title}</Text>
@@ -71,7 +75,7 @@ const useStyles = createStyleHook(({ sizes, spacing }) => ({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.largeControl,
-    paddingStart: spacing.xs,
+    paddingHorizontal: spacing.xs,
     paddingVertical: 10,
   },
   texts: { flex: 1, gap: 2 },

@@ -24,8 +24,8 @@ export function SwitchRow({ value, onChange, ...contentProps }: SwitchRowProps):
       <Switch
         value={value}
         focusable={false}
-        trackColor={{ false: colors.iconMuted, true: colors.accent }}
-        ios_backgroundColor={colors.iconMuted}
+        trackColor={{ false: colors.switchTrack, true: colors.accent }}
+        ios_backgroundColor={colors.switchTrack}
         thumbColor={colors.onGradient}
       />
     </View>

@@ -7,6 +7,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { Button } from '../buttons/Button';
 import { Icon } from '../icons/Icon';
+import { useIsTextLarge } from '../layout/useIsTextLarge';
 import { Text } from '../text/Text';
 import type { ToastOptions } from './showToast';
 
@@ -18,6 +19,7 @@ interface ToastContentProps {
 }
 
 export function ToastContent({ toast, onHide }: ToastContentProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const styles = useStyles();
   const { message, tone = 'success', action } = toast;
   const isDanger = tone === 'danger';
@@ -33,9 +35,9 @@ export function ToastContent({ toast, onHide }: ToastContentProps): ReactNode {
   }
 
   return (
-    <View style={[styles.toast, isDanger && styles.danger]}>
+    <View style={[styles.toast, isTextLarge && styles.wrapping, isDanger && styles.danger]}>
       <View accessible role={isDanger ? 'alert' : 'status'} style={styles.message}>
-        <Icon icon={TONE_ICONS[tone]} color={textColor} size={20} />
+        {!isTextLarge && <Icon icon={TONE_ICONS[tone]} color={textColor} size={20} />}
         <Text variant="label" color={textColor}>
           {message}
         </Text>
@@ -57,21 +59,24 @@ export function ToastContent({ toast, onHide }: ToastContentProps): ReactNode {
 const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
   toast: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+
     alignItems: 'center',
     maxWidth: '92%',
-    paddingEnd: spacing.xs,
+    paddingEnd: spacing.lg,
     borderRadius: radius.card,
     backgroundColor: colors.inverseSurface,
     boxShadow: `0 6px 16px ${colors.shadow}`,
   },
+  wrapping: { flexWrap: 'wrap' },
   danger: { backgroundColor: colors.danger },
   message: {
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    padding: spacing.lg,
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.xs,
+    paddingVertical: 14,
   },
-  action: { marginStart: 'auto' },
+  action: { marginStart: 'auto', marginEnd: -spacing.md },
 }));

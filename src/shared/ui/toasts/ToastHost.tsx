@@ -1,5 +1,6 @@
+import clamp from 'lodash/clamp';
 import { type ReactNode, useContext, useEffect } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,8 +12,11 @@ import { ContentHiddenContext } from '../layout/ContentHiddenContext';
 import { deferErrorToast, TOAST_TYPE, type ToastOptions } from './showToast';
 import { ToastContent } from './ToastContent';
 
-/** Above the tab bar, and above a form's footer of up to two buttons. */
-const BOTTOM_OFFSET = 2 * sizes.largeControl + 3 * spacing.sm + spacing.md;
+/** Above the tab bar, and above the button in a form's footer. */
+const BOTTOM_OFFSET = sizes.largeControl + 2 * spacing.sm + spacing.xs;
+
+/** That button grows with the text, by up to a second line. */
+const MAX_FOOTER_SCALE = 1.5;
 
 const TOAST_CONFIG: ToastConfig = {
   // The library keeps a hidden toast mounted, where screen readers would still find it.
@@ -26,9 +30,10 @@ export function ToastHost(): ReactNode {
   const isContentHidden = useContext(ContentHiddenContext);
   const isMotionReduced = useReducedMotion();
   const keyboardHeight = useKeyboardState(state => state.height);
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles();
-  // The keyboard covers the home bar and the tab bar, which the offset already allows for.
-  const keyboardOverlap = Math.max(0, keyboardHeight - insets.bottom - sizes.tabBar);
+  // The keyboard covers `insets.bottom`, which `bottomOffset` already includes.
+  const keyboardOverlap = Math.max(0, keyboardHeight - insets.bottom);
 
   // A save can fail under the lock, since time in Android's file dialog counts as background time.
   useEffect(() => (isContentHidden ? deferErrorToast() : undefined), [isContentHidden]);
@@ -42,7 +47,7 @@ export function ToastHost(): ReactNode {
         config={TOAST_CONFIG}
         type={TOAST_TYPE}
         position="bottom"
-        bottomOffset={insets.bottom + BOTTOM_OFFSET}
+        bottomOffset={insets.bottom + BOTTOM_OFFSET * clamp(fontScale, 1, MAX_FOOTER_SCALE)}
         avoidKeyboard={false}
         animationConfig={{
           type: 'timing',

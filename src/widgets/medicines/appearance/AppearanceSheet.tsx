@@ -12,6 +12,7 @@ import { ChoiceTiles } from '../../../shared/ui/choices/ChoiceTiles';
 import { DrawingImage } from '../../../shared/ui/graphics/drawings/DrawingGroup';
 import { ListRow } from '../../../shared/ui/rows/ListRow';
 import { BottomSheet } from '../../../shared/ui/sheets/BottomSheet';
+import { Text } from '../../../shared/ui/text/Text';
 import { MedicineShape } from '../MedicineShape';
 import { type AppearanceSheetProps, BackgroundSheet } from './BackgroundSheet';
 import { ColorSwatches } from './ColorSwatches';
@@ -41,8 +42,12 @@ export function AppearanceSheet({
         isOpen={isOpen}
         onClose={onClose}
         title={t('appearance.title')}
+        isTitleHidden
         footer={<Button label={t('common:done')} onPress={onClose} />}
       >
+        <Text role="heading" variant="heading" isCentered>
+          {t('appearance.title')}
+        </Text>
         <View style={styles.preview}>
           <MedicineShape appearance={value} size={PREVIEW_SIZE} />
         </View>
