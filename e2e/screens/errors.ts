@@ -27,6 +27,8 @@ export const ERROR_FLOWS: ScreenFlow[] = [
       await capture('failed insights');
       await app.openTab('medicines');
       await capture('failed medicines');
+      await app.pressButton(t('medicineList:history'));
+      await capture('failed history');
     },
   },
   {

@@ -82,7 +82,8 @@ export const MEDICINE_EDITOR_FLOWS: ScreenFlow[] = [
     name: 'schedules',
     async run({ app, t, capture }) {
       await openNewMedicine(app);
-      await app.fillField(t('medicineEditor:dose'), '5');
+      await app.fillField(t('medicineEditor:strength'), '5 mg');
+      await app.fillField(t('medicineEditor:dose'), '1½');
       await app.selectOption(t('medicineEditor:repeat.more'));
       await capture('kinds', 'sheet');
       await app.closeSheet();
@@ -100,7 +101,7 @@ export const MEDICINE_EDITOR_FLOWS: ScreenFlow[] = [
       await capture('error in a section');
       await app.pressRow(t('medicineEditor:steps.title'));
       for (const number of [1, 2]) {
-        await app.fillField(t('medicineEditor:steps.stepDose', { number }), String(20 / number));
+        await app.fillField(t('medicineEditor:steps.stepDose', { number }), String(3 / number));
         await app.fillField(t('medicineEditor:steps.stepDuration', { number }), '2');
       }
       await capture('taper');

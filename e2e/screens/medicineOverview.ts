@@ -34,6 +34,9 @@ export const MEDICINE_OVERVIEW_FLOWS: ScreenFlow[] = [
       await capture('planned change');
       await app.pressRow(t('medicineOverview:cancel.version.action'));
       await capture('cancel change', 'sheet');
+      await app.closeSheet();
+      await app.pressRow(t('medicineOverview:actions.edit'));
+      await capture('edit planned change');
     },
   },
   {

@@ -56,6 +56,10 @@ export const TODAY_FLOWS: ScreenFlow[] = [
       await app.closeSheet();
       await app.closeSheet();
       await capture('short gaps', 'list');
+
+      await app.openTab('medicines');
+      await app.pressButton(t('currentMedicines:title'));
+      await capture('medicine list');
     },
   },
   {
@@ -87,6 +91,8 @@ export const TODAY_FLOWS: ScreenFlow[] = [
       await device.setTimeZone('Atlantic/Azores');
       await app.waitForText(t('today:travel.title'));
       await capture('after travel');
+      await app.pressButton(t('common:moreNotices', { count: 1 }));
+      await capture('all notices', 'list');
     },
   },
   {
@@ -96,18 +102,21 @@ export const TODAY_FLOWS: ScreenFlow[] = [
       await app.completeOnboarding();
       await app.pressButton(t('doses:addMedicine'));
       await app.fillField(t('medicineEditor:name'), 'Metformin');
-      await app.fillField(t('medicineEditor:dose'), '500');
+      await app.fillField(t('medicineEditor:strength'), '500 mg');
+      await app.pressRow(t('doses:fraction.title'));
+      await capture('parts of a tablet', 'sheet');
+      await app.page.getByRole('radio', { name: /^1½/ }).click();
       await app.pressButton(t('medicineEditor:save'));
       await capture('medicine saved', 'toast');
 
       await device.setTime('2027-01-08T10:30:00-05:00');
       await app.pressRow('Metformin');
       await app.pressRow(t('doses:sheet.openMedicine'));
-      await app.fillField(t('medicineEditor:dose'), '850');
+      await app.fillField(t('medicineEditor:strength'), '850 mg');
       await app.pressButton(t('medicineEditor:save'));
       await app.pressButton(t('regimenChange:save.change'));
       await app.waitForText(t('settings:followUpOffer.title'));
-      await capture('changed dose, follow-up offer');
+      await capture('changed strength, follow-up offer');
       await app.pressButton(t('settings:followUpOffer.decline'));
       await app.pressRow('Metformin');
       await app.selectOption(t('doses:status.taken'));
@@ -136,6 +145,8 @@ export const TODAY_FLOWS: ScreenFlow[] = [
       await capture('clock question', 'sheet');
       await app.pressButton(t('clock:dismiss'));
       await capture('clock notice');
+      await app.pressButton(t('doses:calendar.title'));
+      await capture('day without doses');
     },
   },
   {
@@ -168,7 +179,12 @@ export const TODAY_FLOWS: ScreenFlow[] = [
       await app.goBack();
       await app.pressButton(t('common:discardChanges.discard'));
 
-      await openFormFor('Paracetamol');
+      await openFormFor('Lisinopril');
+      await app.pressButton(t('doses:logForm.save'));
+      await capture('extra dose question', 'sheet');
+      await app.closeSheet();
+      await app.pressRow(t('doses:logForm.medicine'));
+      await selectMedicine('Paracetamol');
       await app.pressButton(t('doses:logForm.save'));
       await capture('logged', 'toast');
       await openFormFor('Paracetamol');
