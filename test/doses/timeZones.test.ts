@@ -2,11 +2,14 @@ import { dismissTravelNotices } from '../../src/commands/doses/refreshDoseEvents
 import { readTodayOverview } from '../../src/features/doses/today/todayOverview';
 import {
   addMedicine,
+  describePendingDoses,
   describeToday,
   editMedicine,
   getDose,
   listAllDoses,
+  startOn,
   takeDose,
+  takeDoseOnTime,
 } from '../support/doses';
 import { listDelivered, listPending, listPendingTimes } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
@@ -123,6 +126,45 @@ it("applies an edit to yesterday's dose that a clock change has made future agai
   await editMedicine(app, medicineId, { times: ['20:00'], doseAmount: 250 });
 
   expect((await listPending(app, 'dose'))[0].title).toBe('Metformin 250 mg');
+});
+
+describe('after a change in Tokyo on 02-02, in Los Angeles on 02-01', () => {
+  async function changeAndTravel(overrides, changes, choices) {
+    app.services.clock.setTimeZone('Asia/Tokyo');
+    app.setClock('02-01 07:00');
+    const id = await addMedicine(app, overrides);
+    await takeDoseOnTime(app, '02-02 08:00');
+    await editMedicine(app, id, changes, choices);
+    app.services.clock.setTimeZone('America/Los_Angeles');
+    await app.openAt('02-01 18:00');
+  }
+
+  it.each([
+    [{ doseAmount: 250 }, ['02-01 20:00 250']],
+    [{ times: ['08:00', '21:00'] }, ['02-01 21:00 500']],
+    [{ isActive: false }, []],
+  ])('applies the change %j to the dose that is due again', async (changes, expectedDoses) => {
+    await changeAndTravel({}, changes);
+
+    expect(describePendingDoses(app, 1)).toEqual(expectedDoses);
+  });
+
+  it('keeps the old amount until a change that had not started', async () => {
+    await changeAndTravel({}, { doseAmount: 250 }, startOn('02-03'));
+
+    expect(describePendingDoses(app, 1)).toEqual(['02-01 20:00 500']);
+  });
+
+  it('adds no dose to a date that had none', async () => {
+    const buildWeekly = (weekday, localTime) => ({
+      days: { kind: 'weekdays', weekdays: [weekday] },
+      times: [localTime],
+    });
+
+    await changeAndTravel(buildWeekly(2, '08:00'), buildWeekly(1, '20:00'));
+
+    expect(describePendingDoses(app, 1)).toEqual(['02-08 20:00 500']);
+  });
 });
 
 it('uses the offset in the name of a zone that has no IANA data', async () => {

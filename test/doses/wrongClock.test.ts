@@ -2,6 +2,7 @@ import {
   deleteDoseEvent,
   deleteDoseEventsBefore,
 } from '../../src/commands/doses/deleteDoseHistory';
+import { snoozeDoseUntil } from '../../src/commands/doses/recordDoses';
 import { deleteMedicine } from '../../src/commands/medicines/deleteMedicine';
 import { findClockQuestion } from '../../src/features/doses/clock/clockQuestion';
 import {
@@ -12,7 +13,7 @@ import {
   startOn,
   takeDoseOnTime,
 } from '../support/doses';
-import { listPendingTimes } from '../support/notifications';
+import { listPendingTimes, pressLastDelivered } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
 
 let app;
@@ -93,6 +94,40 @@ it.each([[['2027-02-04']], [['2027-02-02', '2027-02-04']], [['2000-01-01']]])(
     expect(await readObservableState()).toEqual(expectedState);
   },
 );
+
+it('extends the notifications of a medicine that was changed in 2099 while there is no answer', async () => {
+  await openOn('2099-06-01');
+  await editMedicine(app, medicineId, { doseAmount: 850 });
+  await app.openAt('02-05 07:00');
+
+  await app.openAt('02-25 07:00');
+
+  expect((await listPendingTimes(app, 'dose'))[0]).toBe('02-25 08:00');
+});
+
+it('adds no dose after opening between the start of a medicine and its creation', async () => {
+  await addMedicine(app, { name: 'Aspirin', startDate: '2020-01-01' });
+  const expectedState = await readObservableState();
+
+  await openOn('2024-01-01');
+  await app.openAt('02-05 07:00');
+
+  expect(await readObservableState()).toEqual(expectedState);
+});
+
+it.each([
+  ['its notification', () => pressLastDelivered(app, 'snooze')],
+  ['its sheet', () => snoozeDoseUntil(app.context, getDose(app, '03-05 08:00').id, '08:10')],
+])('keeps the snooze of a dose from %s after opening a month earlier', async (_, setSnooze) => {
+  await app.openAt('03-05 07:00');
+  await app.advanceTo('03-05 08:00');
+  await setSnooze();
+
+  await openOn('2027-02-05');
+  await app.openAt('03-05 08:05');
+
+  expect(await listPendingTimes(app, 'snooze')).toEqual(['03-05 08:10']);
+});
 
 it('fills in at most 366 closed days', async () => {
   await openOn('2099-06-01');

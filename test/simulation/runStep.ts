@@ -4,6 +4,7 @@ import { assertNoViolations } from './invariants/assertNoViolations';
 import { assertDoseInvariants } from './invariants/doseInvariants';
 import { assertNotificationInvariants } from './invariants/notificationInvariants';
 import { addDays, formatNow } from './model/calendar';
+import { trackTravel } from './model/trackSave';
 import { RECENT_DAY_COUNT, type Simulation } from './Simulation';
 import type { Step } from './steps/step';
 
@@ -32,6 +33,7 @@ export async function runStep(simulation: Simulation, step: Step): Promise<void>
     const fromDate = addDays(today < lastCheck.today ? today : lastCheck.today, -RECENT_DAY_COUNT);
     if (timeZone !== lastCheck.timeZone) {
       simulation.zoneChangeDate = today;
+      trackTravel(simulation);
     }
     simulation.lastCheck = simulation.clock;
     const events = simulation.listEvents(fromDate);

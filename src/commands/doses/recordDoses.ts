@@ -1,6 +1,6 @@
 import pick from 'lodash/pick';
 
-import { findDoseEvent, updateDoseEvent } from '../../features/doses/doseEventRepository';
+import { findDoseEvent } from '../../features/doses/doseEventRepository';
 import { getSnoozeInstant } from '../../features/doses/recording/doseDetails';
 import {
   insertLoggedDose,
@@ -8,6 +8,7 @@ import {
   RECORD_FIELDS,
   type ResolutionChange,
   setDoseResolution,
+  setDoseSnooze,
 } from '../../features/doses/recording/doseResolution';
 import type { LocalTime } from '../../shared/time/localTime';
 import type { CommandContext } from '../CommandContext';
@@ -42,7 +43,7 @@ export function snoozeDoseUntil(
   localTime: LocalTime,
 ): Promise<void> {
   return runScheduleWrite(context, (database, time) =>
-    updateDoseEvent(database, { id: doseEventId, snoozedUntil: getSnoozeInstant(localTime, time) }),
+    setDoseSnooze(database, doseEventId, getSnoozeInstant(localTime, time), time.nowMs),
   );
 }
 

@@ -2,8 +2,8 @@ import { selectRow, updateRow } from '../../shared/database/rows';
 import type { Database } from '../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../shared/time/currentTime';
 import { MINUTE_MS } from '../../shared/time/durations';
-import { updateDoseEvent } from '../doses/doseEventRepository';
 import { getFirstChangeableDate, getMissedCutoffMs, STATUS_SQL } from '../doses/doseStatus';
+import { setDoseSnooze } from '../doses/recording/doseResolution';
 
 export const SNOOZE_MINUTES = 10;
 
@@ -15,7 +15,7 @@ const DUE_DOSES_SQL = `dose_events
 const DOSE_KEY_SQL = "concat_ws(' ', id, scheduledAt, strength, doseAmount, doseUnit)";
 
 export function snoozeDose(database: Database, doseEventId: string, nowMs: number): void {
-  updateDoseEvent(database, { id: doseEventId, snoozedUntil: nowMs + SNOOZE_MS });
+  setDoseSnooze(database, doseEventId, nowMs + SNOOZE_MS, nowMs);
 }
 
 /**

@@ -250,3 +250,14 @@ export function trackSave(simulation: Simulation, medicine: EnteredMedicine, sav
   }
   trackChangeTime(simulation, medicine);
 }
+
+/** After travel onto the date before a save, the user reads what has become of that save. */
+export function trackTravel(simulation: Simulation): void {
+  const { today } = simulation.clock;
+  for (const medicine of simulation.editableMedicines) {
+    if (medicine.savedAt > addDays(today, 1)) {
+      medicine.pauses = getMedicine(simulation.app.database, medicine.id).pauses;
+      rereadVersions(simulation, medicine, today);
+    }
+  }
+}

@@ -104,6 +104,17 @@ export function setDoseResolution(
   }
 }
 
+/** Advances `lastWriteAt`, or a clock that is set back would delete the event as beyond the horizon. */
+export function setDoseSnooze(
+  database: Database,
+  doseEventId: string,
+  snoozedUntil: number,
+  nowMs: number,
+): void {
+  advanceLastWriteAt(database, nowMs);
+  updateDoseEvent(database, { id: doseEventId, snoozedUntil });
+}
+
 export interface LoggedDose {
   medicineId: string;
   doseAmount: number;

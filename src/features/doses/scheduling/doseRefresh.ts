@@ -1,3 +1,5 @@
+import max from 'lodash/max';
+
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import {
@@ -9,10 +11,16 @@ import {
 } from '../../../shared/time/localDate';
 import { getUtcOffsetMinutes } from '../../../shared/time/timeZone';
 import type { Medicine } from '../../medicines/medicine';
-import { listMedicines } from '../../medicines/medicineRepository';
+import {
+  getMedicineForEdit,
+  listMedicineRecords,
+  listMedicines,
+  storeMedicine,
+} from '../../medicines/medicineRepository';
 import { getFirstChangeableDate, getMissedCutoffMs } from '../doseStatus';
 import {
   applyDosePlan,
+  getFillFromDateAfterChange,
   listMedicineIdsWithStoredDoses,
   mergeDosePlans,
   readStoredDoses,
@@ -25,6 +33,7 @@ import {
   updateDoseState,
 } from './doseState';
 import { getHorizonDate, getLastPlannedDate, planDoseEvents } from './planDoseEvents';
+import { keepChangesInForce } from './zoneChange';
 
 const MAX_FILLED_DAY_COUNT = 366;
 
@@ -58,30 +67,61 @@ function hasOffsetChanged(state: DoseState, { nowMs, timeZone }: CurrentTime): b
 }
 
 /**
- * History that was deleted under a clock that was ahead can cover the real `today`. While the clock
- * is behind, the upcoming doses before `deletedBeforeDate` therefore get events, so that their
- * notifications continue. The unresolved ones are deleted again once the clock has moved forward.
+ * A write under a clock that was ahead can leave the real upcoming dates without events: they lie
+ * before `deletedBeforeDate`, or so far before `fillFromDate` that no refresh has filled them.
+ * They get events while the clock is in doubt, so that their notifications continue.
  */
-function refreshDeletedDates(database: Database, state: DoseState, time: CurrentTime): void {
-  const { deletedBeforeDate, localDate } = state;
+function fillUpcomingDates(
+  database: Database,
+  { deletedBeforeDate }: DoseState,
+  time: CurrentTime,
+): void {
   const { nowMs, today } = time;
-  if (deletedBeforeDate === null) {
-    return;
-  }
-
-  if (today < deletedBeforeDate && isClockBehind(state, nowMs)) {
-    const plans = listMedicines(database, today).map(medicine => {
-      const stored = { ...readStoredDoses(database, medicine.id, today), deletedBeforeDate: null };
-      return planDoseEvents(medicine, stored, { startDate: today }, time);
-    });
-    const inserts = mergeDosePlans(plans).inserts.filter(
-      event => event.localDate < deletedBeforeDate,
+  const inserts = listMedicines(database, today).flatMap(medicine => {
+    const stored = readStoredDoses(
+      database,
+      medicine.id,
+      today,
+      getLastPlannedDate(medicine, today),
     );
-    applyDosePlan(database, { inserts, updates: [], deletions: [] });
-  } else if (localDate !== null && localDate < deletedBeforeDate) {
+    const lastStoredDate = max(stored.events.map(event => event.localDate)) ?? '';
+    const hasUnfilledDates =
+      medicine.createdAt <= nowMs &&
+      countDaysBetween(today, medicine.fillFromDate) > MAX_FILLED_DAY_COUNT;
+    const plan = planDoseEvents(
+      medicine,
+      { ...stored, deletedBeforeDate: null },
+      { startDate: today },
+      time,
+    );
+    return plan.inserts.filter(
+      ({ localDate }) =>
+        localDate < (deletedBeforeDate ?? '') || (hasUnfilledDates && localDate > lastStoredDate),
+    );
+  });
+  applyDosePlan(database, { inserts, updates: [], deletions: [] });
+}
+
+/** Deletes what `fillUpcomingDates` added to deleted dates, once the clock has moved forward again. */
+function clearDeletedDates(database: Database, state: DoseState, time: CurrentTime): void {
+  const { deletedBeforeDate, localDate } = state;
+  const wasFilled =
+    deletedBeforeDate !== null && localDate !== null && localDate < deletedBeforeDate;
+  if (wasFilled && (time.today >= deletedBeforeDate || !isClockBehind(state, time.nowMs))) {
     database.execute('DELETE FROM dose_events WHERE resolution IS NULL AND localDate < ?', [
       deletedBeforeDate,
     ]);
+  }
+}
+
+/** Applies `keepChangesInForce` to each medicine whose last save is dated after `time.today`. */
+function redateAfterTravel(database: Database, time: CurrentTime): void {
+  for (const { id, fillFromDate } of listMedicineRecords(database)) {
+    if (fillFromDate > getFillFromDateAfterChange(time.today)) {
+      const medicine = getMedicineForEdit(database, id, time.today);
+      const history = keepChangesInForce(medicine, addDays(fillFromDate, -1), time.today);
+      storeMedicine(database, medicine, { ...medicine, ...history });
+    }
   }
 }
 
@@ -100,6 +140,10 @@ export function advanceDoseEvents(database: Database, time: CurrentTime): Medici
   const isClockTrusted = !isClockBehind(state, nowMs);
   // A clock that is wrongly behind makes past doses from other zones look upcoming.
   const keepsInstants = !isClockTrusted && state.timeZone === timeZone;
+  const hasTraveled = isOffsetNew && isClockTrusted;
+  if (hasTraveled) {
+    redateAfterTravel(database, time);
+  }
   const { deletedBeforeDate } = state;
   // After an ordinary change of date, `firstDate` is new to every daily medicine.
   const storedMedicineIds = listMedicineIdsWithStoredDoses(database, firstDate);
@@ -109,11 +153,10 @@ export function advanceDoseEvents(database: Database, time: CurrentTime): Medici
     getEarlierDate(firstDate, getFirstChangeableDate(today)),
   );
   const plans = medicines.map(medicine => {
-    // With `isOffsetNew`, a dose that was missed at the last change can be pending again.
-    const firstPlannedDate =
-      isOffsetNew && isClockTrusted
-        ? getEarlierDate(medicine.fillFromDate, getFirstChangeableDate(today))
-        : medicine.fillFromDate;
+    // With `hasTraveled`, a dose that was missed at the last change can be pending again.
+    const firstPlannedDate = hasTraveled
+      ? getEarlierDate(medicine.fillFromDate, getFirstChangeableDate(today))
+      : medicine.fillFromDate;
     // Under a clock that is wrongly behind, the events after `endDate` are the user's history.
     const endDate = isClockTrusted ? undefined : getLastPlannedDate(medicine, today);
     const stored = storedMedicineIds.includes(medicine.id)
@@ -123,7 +166,10 @@ export function advanceDoseEvents(database: Database, time: CurrentTime): Medici
     return planDoseEvents(medicine, stored, scope, time);
   });
   applyDosePlan(database, mergeDosePlans(plans));
-  refreshDeletedDates(database, state, time);
+  clearDeletedDates(database, state, time);
+  if (!isClockTrusted) {
+    fillUpcomingDates(database, state, time);
+  }
   const offsetChangedAt = isOffsetNew ? nowMs : state.offsetChangedAt;
   updateDoseState(database, { localDate: today, timeZone, offsetChangedAt });
   return medicines;

@@ -11,7 +11,7 @@ export interface DoseState {
   timeZone: string | null;
   /** When a zone with another UTC offset was detected; `null` once the notice is dismissed. */
   offsetChangedAt: number | null;
-  /** The latest instant at which the user saved a medicine, or recorded or deleted a dose. */
+  /** The latest instant at which the user saved a medicine, or recorded, snoozed or deleted a dose. */
   lastWriteAt: number | null;
   /** The user has deleted all events before this date. */
   deletedBeforeDate: LocalDate | null;

@@ -1,10 +1,19 @@
+import differenceBy from 'lodash/differenceBy';
+
 import { findFirst } from '../../../shared/collections/iterables';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import { DAY_MS, MINUTE_MS } from '../../../shared/time/durations';
-import { getMinuteOfDay } from '../../../shared/time/localTime';
+import type { LocalDate } from '../../../shared/time/localDate';
+import { getMinuteOfDay, START_OF_DAY } from '../../../shared/time/localTime';
 import { isBefore, toInstant } from '../../../shared/time/timeZone';
+import { toRegimenVersions } from '../../medicines/regimen/historyEdits';
 import type { RegimenHistory } from '../../medicines/regimen/regimen';
-import { iterateDoses } from '../../medicines/regimen/regimenHistory';
+import {
+  findPauseOnDate,
+  iterateDoses,
+  listDosesOnDate,
+} from '../../medicines/regimen/regimenHistory';
+import { listScheduledDoses } from '../../medicines/schedule/scheduledDoses';
 import type { DoseSnapshot } from '../doseEvent';
 import { findUsualGapMs, isTooClose } from '../doseGap';
 import { getMissedCutoffMs } from '../doseStatus';
@@ -53,4 +62,39 @@ export function moveToCurrentZone(
   const wasPending = dose.scheduledAt > getMissedCutoffMs(time.nowMs);
   const becomesEarlier = wasPending && isTooCloseToTakeNow(dose, history, lastTakenAt, time);
   return { ...dose, scheduledAt, isEarlier: becomesEarlier ? 1 : dose.isEarlier };
+}
+
+/**
+ * Travel can make `today` precede `savedDate`, that of the medicine's last save. The versions and
+ * pauses that had started by then start today, so that no dose is asked for as it was before them.
+ */
+export function keepChangesInForce(
+  history: RegimenHistory,
+  savedDate: LocalDate,
+  today: LocalDate,
+): RegimenHistory {
+  if (findPauseOnDate(history, today) !== null || history.versions[0].effectiveDate > today) {
+    return history;
+  }
+  const isPostdated = (date: LocalDate): boolean => today < date && date <= savedDate;
+  const versions = history.versions.map(version => {
+    const { effectiveDate, schedule, firstDose } = version;
+    if (!isPostdated(effectiveDate)) {
+      return version;
+    }
+    // A dose that `today` didn't have could directly follow one that was taken on `savedDate`.
+    const addedDoses = differenceBy(
+      listScheduledDoses(schedule, today),
+      listDosesOnDate(history, today),
+      'doseTimeId',
+    );
+    const ownStart =
+      addedDoses.length > 0 ? { localDate: effectiveDate, localTime: START_OF_DAY } : null;
+    return { ...version, effectiveDate: today, firstDose: firstDose ?? ownStart };
+  });
+  const [pause] = history.pauses.filter(({ startDate }) => isPostdated(startDate));
+  return {
+    versions: toRegimenVersions(versions),
+    pauses: history.pauses.map(other => (other === pause ? { ...other, startDate: today } : other)),
+  };
 }
