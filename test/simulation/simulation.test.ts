@@ -13,7 +13,7 @@ const TIMEOUT_MS = YEAR_COUNT * 30_000;
 it.each([
   ['ios', SEED],
   ['android', -SEED],
-])(
+] as const)(
   'keeps every invariant through random years on %s with seed %i',
   async (platform, seed) => {
     await fc.assert(createYearProperty(platform, MAX_STEP_COUNT), {

@@ -7,10 +7,10 @@ import { countRemovedDoses } from '../../../src/features/doses/saving/describeSa
 import { findFirstDoseFrom } from '../../../src/features/doses/saving/saveQuestions';
 import type { RegimenRules } from '../../../src/features/medicines/regimen/regimen';
 import { getVersionOnDate } from '../../../src/features/medicines/regimen/regimenHistory';
-import { formatDateTime } from '../model/calendar';
+import { addDays, formatDateTime } from '../model/calendar';
 import type { EnteredMedicine } from '../model/EnteredMedicine';
 import { changesDoses } from '../model/trackSave';
-import { isPending, type Simulation } from '../Simulation';
+import { HORIZON_DAY_COUNT, isPending, type Simulation } from '../Simulation';
 import type { Save } from '../steps/saveInEditor';
 import { assertNoViolations } from './assertNoViolations';
 
@@ -82,7 +82,7 @@ function assertCombinedChanges(save: Save): void {
   }
 }
 
-/** Checks a new daily course that no end, pause, planned change or early record shortens. */
+/** Checks a new daily course that no end, pause, planned change or record of a later day shortens. */
 function assertCourseTotal({ saved, draft, sheet }: Save, events: DoseEvent[]): void {
   const { days, amounts, doseTimes, courseLength, startDate, endDate } = draft.schedule;
   const { medicine, changeDate, time } = sheet;
@@ -96,7 +96,7 @@ function assertCourseTotal({ saved, draft, sheet }: Save, events: DoseEvent[]): 
       version => version.effectiveDate <= time.today && version.schedule.startDate <= time.today,
     ) &&
     medicine.pauses.every(pause => (pause.endDate ?? time.today) < time.today) &&
-    !events.some(event => event.resolution && event.scheduledAt > time.nowMs);
+    !events.some(event => event.resolution && event.localDate > pendingEvents[0]?.localDate);
   if (!isUninterrupted) {
     return;
   }
@@ -108,6 +108,30 @@ function assertCourseTotal({ saved, draft, sheet }: Save, events: DoseEvent[]): 
     const [{ doseAmount, dayCount }] = amounts.steps;
     const expected = Array(Number(dayCount) * doseTimes.length).fill(doseAmount);
     assertEqual(invariant, map(pendingEvents, 'doseAmount').slice(0, expected.length), expected);
+  }
+}
+
+/** Checks a course whose rest lies within the horizon, with no later change or pause. */
+function assertResumedDoseCount({ sheet, choices }: Save, events: DoseEvent[]): void {
+  const { medicine, resumeOptions, time } = sheet;
+  const option = resumeOptions?.[Number(choices.resumeOptionIndex)];
+  if (
+    option?.kind !== 'count' ||
+    (option.lastDate ?? '') > addDays(time.today, HORIZON_DAY_COUNT)
+  ) {
+    return;
+  }
+  const resumeDate = option.version.effectiveDate;
+  const startDates = [
+    ...map(medicine.versions, 'effectiveDate'),
+    ...map(medicine.pauses, 'startDate'),
+  ];
+  if (startDates.every(date => date <= resumeDate)) {
+    assertEqual(
+      'a course has the doses after a pause that the user chose',
+      events.filter(event => isPending(event, time.nowMs) && event.localDate >= resumeDate).length,
+      option.doseCount,
+    );
   }
 }
 
@@ -157,4 +181,5 @@ export function assertSaveInvariants(
   assertRemovedCount(save, events);
   assertCombinedChanges(save);
   assertCourseTotal(save, events);
+  assertResumedDoseCount(save, events);
 }
