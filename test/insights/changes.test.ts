@@ -1,7 +1,7 @@
 import { deleteMedicine } from '../../src/commands/medicines/deleteMedicine';
 import { findChangeComparison } from '../../src/features/insights/changeComparison';
 import { describeChangeDay, listChangeDays } from '../../src/features/insights/changeDays';
-import { addDays } from '../../src/shared/time/localDate';
+import { addDays, listDates } from '../../src/shared/time/localDate';
 import { buildLocalization } from '../builders/buildLocalization';
 import { buildReadingKind } from '../builders/buildReading';
 import { createSchema1Device } from '../migration/schema1Device';
@@ -174,4 +174,24 @@ describe('the averages around a change', () => {
 
     expect(compareReadings({ type: 'sleep' }).after.average.value1).toBe(480);
   });
+});
+
+it('gives a past range the markers that a longer range has on its dates', async () => {
+  const medicineId = await addMedicine(app, { endDate: '2027-02-03' });
+  await app.openAt('02-04 07:00');
+  await editMedicine(app, medicineId, { doseAmount: 850, endDate: '2027-02-06' });
+  await app.openAt('02-09 07:00');
+  await editMedicine(app, medicineId, { doseAmount: 1000 });
+  await addMedicine(app, { name: 'Aspirin' });
+  const describeUntil = endDate =>
+    listChangeDays(app.database, { startDate: '2027-02-01', endDate }).map(day => [
+      day.localDate,
+      describeChangeDay(day, buildLocalization()),
+    ]);
+  const endDates = listDates({ startDate: '2027-02-01', endDate: '2027-02-09' });
+  const allMarkers = describeUntil('2027-03-01');
+
+  expect(endDates.map(describeUntil)).toEqual(
+    endDates.map(endDate => allMarkers.filter(([localDate]) => localDate <= endDate)),
+  );
 });

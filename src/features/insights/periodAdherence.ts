@@ -59,10 +59,12 @@ export function readPeriodAdherence(
     Object.keys(countsById),
     asNeededTotals.map(total => total.medicineId),
   );
-  const medicines = listMedicinesByIds(database, medicineIds, range.endDate).map(medicine => ({
-    ...medicine,
-    strength: getVersionOnDate(medicine, range.endDate).strength,
-  }));
+  const medicines = listMedicinesByIds(database, medicineIds, range.endDate, range.endDate).map(
+    medicine => ({
+      ...medicine,
+      strength: getVersionOnDate(medicine, range.endDate).strength,
+    }),
+  );
   return {
     range,
     days: countDosesByDay(database, range, nowMs),

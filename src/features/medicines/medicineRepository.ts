@@ -27,12 +27,23 @@ export function listMedicineRecords(database: Database): MedicineRecord[] {
   return selectRecords(database, 'deletedAt IS NULL');
 }
 
+/** The name and look of each medicine that is not deleted, in no order. */
+export function listMedicineLabels(
+  database: Database,
+): Pick<MedicineRecord, 'id' | 'name' | 'shape' | 'color'>[] {
+  return database.execute('SELECT id, name, shape, color FROM medicines WHERE deletedAt IS NULL');
+}
+
 /** The current medicines, and the deleted ones that still have dose events. */
 export function listMedicinesWithEvents(database: Database, fromDate: LocalDate): Medicine[] {
   const condition =
     'deletedAt IS NULL OR EXISTS (SELECT 1 FROM dose_events WHERE medicineId = medicines.id)';
   return attachRegimenHistories(database, selectRecords(database, condition), fromDate);
 }
+
+/** Both parameters are the first date of interest. */
+const NOT_ENDED_SQL = `(historyEndDate IS NULL OR historyEndDate >= ?
+  OR EXISTS (SELECT 1 FROM dose_events WHERE medicineId = medicines.id AND localDate >= ?))`;
 
 /** Omits each medicine whose history and events all precede the day before `fromDate`. */
 function selectMedicinesFromDate(
@@ -41,12 +52,10 @@ function selectMedicinesFromDate(
   fromDate: LocalDate,
 ): Medicine[] {
   const firstDate = addDays(fromDate, -1);
-  const records = selectRecords(
-    database,
-    `${condition} AND (historyEndDate IS NULL OR historyEndDate >= ?
-       OR EXISTS (SELECT 1 FROM dose_events WHERE medicineId = medicines.id AND localDate >= ?))`,
-    [firstDate, firstDate],
-  );
+  const records = selectRecords(database, `${condition} AND ${NOT_ENDED_SQL}`, [
+    firstDate,
+    firstDate,
+  ]);
   return attachRegimenHistories(database, records, fromDate);
 }
 
@@ -62,6 +71,23 @@ export function listMedicinesWithSupply(database: Database, fromDate: LocalDate)
 
 export function listMedicinesIncludingDeleted(database: Database, fromDate: LocalDate): Medicine[] {
   return selectMedicinesFromDate(database, 'TRUE', fromDate);
+}
+
+/** Like `listMedicinesIncludingDeleted`, without whatever starts after `toDate`. */
+export function listMedicinesBetween(
+  database: Database,
+  fromDate: LocalDate,
+  toDate: LocalDate,
+): Medicine[] {
+  const firstDate = addDays(fromDate, -1);
+  const startCondition = 'medicineId = medicines.id AND effectiveDate <= ?';
+  const records = selectRecords(
+    database,
+    `${NOT_ENDED_SQL} AND (EXISTS (SELECT 1 FROM regimen_versions WHERE ${startCondition})
+       OR EXISTS (SELECT 1 FROM amount_only_versions WHERE ${startCondition}))`,
+    [firstDate, firstDate, toDate, toDate],
+  );
+  return attachRegimenHistories(database, records, fromDate, toDate);
 }
 
 /** Its cost grows with every past course, so use it only for a list that displays them. */

@@ -1,3 +1,5 @@
+import map from 'lodash/map';
+
 import { useDatabaseQuery } from '../../../shared/database/useDatabaseQuery';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
@@ -10,7 +12,7 @@ import {
   iterateDoses,
 } from '../../medicines/regimen/regimenHistory';
 import { getLargestDose } from '../../medicines/schedule/doseRange';
-import { listSupplies, type Supply } from '../../medicines/supply/supplyRepository';
+import { listSuppliesByIds, type Supply } from '../../medicines/supply/supplyRepository';
 import { getUnitsForDose } from '../../medicines/supply/supplyUnits';
 import { readStoredDoses } from '../scheduling/dosePlanRepository';
 import { createAvailableDoseTest } from '../scheduling/planDoseEvents';
@@ -81,8 +83,8 @@ function forecastSupply(
 
 /** Returns a forecast for each medicine whose supply is tracked. */
 export function listSupplyForecasts(database: Database, time: CurrentTime): SupplyForecast[] {
-  const supplies = listSupplies(database);
-  const medicines = supplies.length === 0 ? [] : listMedicinesWithSupply(database, time.today);
+  const medicines = listMedicinesWithSupply(database, time.today);
+  const supplies = listSuppliesByIds(database, map(medicines, 'id'));
   return medicines.flatMap(medicine => {
     const supply = supplies.find(({ id }) => id === medicine.id);
     return supply ? [forecastSupply(database, medicine, supply, time)] : [];

@@ -8,7 +8,7 @@ import { SHAPE_NAMES, type ShapeColor } from '../../../shared/theme/shapes';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import type { LocalDate } from '../../../shared/time/localDate';
 import { DETAIL_FIELDS, type Medicine } from '../medicine';
-import { getMedicine, listMedicineRecords } from '../medicineRepository';
+import { getMedicine, listMedicineLabels } from '../medicineRepository';
 import { findPauseOnDate, getVersionOnDate, listPlannedVersions } from '../regimen/regimenHistory';
 import { findSupply } from '../supply/supplyRepository';
 import { hasOwnSupplyUnit, isCountedInPackages } from '../supply/supplyUnits';
@@ -117,9 +117,7 @@ export function readEditorSource(
   { today }: CurrentTime,
   target: EditorTarget | null,
 ): EditorSource {
-  const otherMedicines = listMedicineRecords(database).filter(
-    ({ id }) => id !== target?.medicineId,
-  );
+  const otherMedicines = listMedicineLabels(database).filter(({ id }) => id !== target?.medicineId);
   const otherMedicineNames = otherMedicines.map(medicine => medicine.name);
   if (target !== null) {
     const saved = readSavedMedicine(database, target, today);

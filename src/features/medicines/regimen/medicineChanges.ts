@@ -8,9 +8,10 @@ import {
   getLaterDate,
   isDateInRange,
   type LocalDate,
+  MAX_DATE,
 } from '../../../shared/time/localDate';
 import type { Medicine } from '../medicine';
-import { listMedicinesIncludingDeleted } from '../medicineRepository';
+import { listMedicinesBetween } from '../medicineRepository';
 import { getLastDate } from '../schedule/courseEnd';
 import { listStepChangeDates } from '../schedule/scheduledDoses';
 import { type AmountOnlyVersion, listChangedAspects } from './describeRegimenChange';
@@ -170,7 +171,10 @@ export function listAmountOnlyVersions(
 
 /** The changes of all medicines, deleted ones too, in chronological order. */
 export function listMedicineChanges(database: Database, range: DateRange): MedicineChange[] {
-  const changes = listMedicinesIncludingDeleted(database, range.startDate).flatMap(medicine =>
+  // A version that starts the day after `range` continues a course whose last date is in it.
+  const toDate = range.endDate === MAX_DATE ? MAX_DATE : addDays(range.endDate, 1);
+  const medicines = listMedicinesBetween(database, range.startDate, toDate);
+  const changes = medicines.flatMap(medicine =>
     listChangesOfMedicine(medicine, listAmountOnlyVersions(database, medicine, range.startDate)),
   );
   return sortBy(changes, 'localDate').filter(change => isDateInRange(change.localDate, range));

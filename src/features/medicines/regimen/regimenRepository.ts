@@ -60,6 +60,9 @@ export function attachRegimenHistories<Row extends { id: string }>(
   fromDate: LocalDate,
   toDate = MAX_DATE,
 ): (Row & RegimenHistory)[] {
+  if (medicines.length === 0) {
+    return [];
+  }
   const medicineIds = medicines.map(medicine => medicine.id);
   const idList = createPlaceholders(medicineIds.length);
   // CROSS JOIN fixes the join order, so that each medicine's bounds limit its index scan.

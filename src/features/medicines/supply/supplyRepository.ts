@@ -1,4 +1,4 @@
-import { insertRow, updateRow } from '../../../shared/database/rows';
+import { createPlaceholders, insertRow, updateRow } from '../../../shared/database/rows';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { SupplyDraft } from '../medicine';
 
@@ -30,6 +30,11 @@ export function getSupply(database: Database, medicineId: string): Supply {
 
 export function listSupplies(database: Database): Supply[] {
   return database.execute<Supply>('SELECT * FROM supplies');
+}
+
+export function listSuppliesByIds(database: Database, medicineIds: string[]): Supply[] {
+  const sql = `SELECT * FROM supplies WHERE id IN (${createPlaceholders(medicineIds.length)})`;
+  return medicineIds.length === 0 ? [] : database.execute<Supply>(sql, medicineIds);
 }
 
 export function updateSupply(
