@@ -1,3 +1,5 @@
+import chunk from 'lodash/chunk';
+
 import { type ProgressListener, reportProgress } from '../../shared/async/progress';
 import {
   createSchema,
@@ -13,6 +15,8 @@ import type { Backup, RowBatch } from './parsePayload';
 
 /** The share of the progress that inserting the rows takes when a migration follows it. */
 const INSERT_SHARE_BEFORE_MIGRATION = 0.5;
+/** Half of a file's batch, whose insert would be the longest task of a restore. */
+const INSERT_ROW_COUNT = 500;
 
 function insertBatch(database: Database, { table, rows }: RowBatch): void {
   const columns = Object.keys(table.columns);
@@ -31,13 +35,16 @@ export async function writeBackupRows(
   onProgress: ProgressListener,
 ): Promise<void> {
   const insertShare = formatVersion === SCHEMA_VERSION ? 1 : INSERT_SHARE_BEFORE_MIGRATION;
+  const insertBatches = batches.flatMap(batch =>
+    chunk(batch.rows, INSERT_ROW_COUNT).map(rows => ({ ...batch, rows })),
+  );
   await runInSchemaTransaction(database, async () => {
     createSchema(database, time, formatVersion);
     // Deletes the default rows that the migrations insert, such as that of `settings`.
     getBackupTables(formatVersion).forEach(({ name }) => database.execute(`DELETE FROM ${name}`));
-    for (const [index, batch] of batches.entries()) {
+    for (const [index, batch] of insertBatches.entries()) {
       insertBatch(database, batch);
-      await reportProgress(onProgress, (insertShare * (index + 1)) / batches.length);
+      await reportProgress(onProgress, (insertShare * (index + 1)) / insertBatches.length);
     }
     if (formatVersion < SCHEMA_VERSION) {
       // A migration's joins would drop a row that references nothing, instead of failing on it.

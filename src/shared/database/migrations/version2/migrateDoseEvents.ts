@@ -94,21 +94,17 @@ function removeDuplicates(database: Database, medicineId: string, nowMs: number)
        GROUP BY localDate, doseTimeId HAVING count(*) > 1)`,
     [medicineId, medicineId],
   );
-  for (const events of Object.values(groupBy(duplicates, event => event.doseKey))) {
-    const rankedEvents = sortBy(events, [
-      event => getRank(event, nowMs),
-      event => -event.scheduledAt,
-    ]);
-    for (const { id, resolution } of rankedEvents.slice(1)) {
-      // A second taken event is a real record, so it gets a `doseTimeId` of its own.
-      database.execute(
-        resolution === 'taken'
-          ? 'UPDATE old_dose_events SET doseTimeId = id WHERE id = ?'
-          : 'DELETE FROM old_dose_events WHERE id = ?',
-        [id],
-      );
-    }
-  }
+  const surplusEvents = Object.values(groupBy(duplicates, 'doseKey')).flatMap(events =>
+    sortBy(events, [event => getRank(event, nowMs), event => -event.scheduledAt]).slice(1),
+  );
+  const condition = 'id IN (SELECT value FROM json_each(?))';
+  const parameters = [JSON.stringify(surplusEvents.map(event => event.id))];
+  database.execute(
+    `DELETE FROM old_dose_events WHERE ${condition} AND resolution IS NOT 'taken'`,
+    parameters,
+  );
+  // A second taken event is a real record, so it gets a `doseTimeId` of its own.
+  database.execute(`UPDATE old_dose_events SET doseTimeId = id WHERE ${condition}`, parameters);
 }
 
 /** Deleting each batch keeps the final DROP TABLE, which overwrites every page, from blocking. */
