@@ -1,13 +1,20 @@
 import Joi from 'joi';
 
+import { findTimeZoneName } from '../src/shared/time/timeZone';
 import type { DeviceOptions } from '../test/fakes/DeviceState';
-import { validateTimeZone } from './device/validateTimeZone';
 import { SCENARIO_NAMES, type ScenarioName } from './scenarios/seedScenario';
 
 /** The preview's URL parameters. `scenario` starts a new device; the others also alter a stored one. */
 export interface LaunchOptions extends Omit<DeviceOptions, 'notificationPermission'> {
   scenario?: ScenarioName;
   textScale?: number;
+}
+
+export function validateTimeZone(timeZone: string): string {
+  if (findTimeZoneName(timeZone) === undefined) {
+    throw new RangeError(`timeZone must be an IANA zone name, received ${timeZone}`);
+  }
+  return timeZone;
 }
 
 const launchOptionsSchema = Joi.object<LaunchOptions>({

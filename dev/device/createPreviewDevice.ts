@@ -1,13 +1,12 @@
 import type { ReminderPermissionStatus } from '../../src/shared/platform/permissions';
 import { isTouchGuardActive } from '../../src/shared/ui/buttons/touchGuard';
 import type { FakeServices } from '../../test/fakes/createFakeServices';
-import { restartPreview } from '../launchOptions';
+import { restartPreview, validateTimeZone } from '../launchOptions';
 import { storeDatabaseFile } from '../storage/createPersistentDatabase';
 import { replaceDeviceRecord } from '../storage/deviceRecord';
 import { decodeBase64 } from '../storage/filePatch';
 import type { PreviewDevice } from './PreviewDevice';
 import type { PreviewState } from './PreviewState';
-import { validateTimeZone } from './validateTimeZone';
 
 export function createPreviewDevice(
   state: PreviewState,

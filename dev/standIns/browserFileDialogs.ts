@@ -1,5 +1,16 @@
 import type { FileDialogs } from '../../src/shared/platform/FileDialogs';
-import { chooseFile } from './chooseFile';
+
+/** Opens the browser's file dialog. Resolves `null` if it is cancelled. */
+export function chooseFile(acceptedTypes: string): Promise<File | null> {
+  return new Promise(resolve => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.accept = acceptedTypes;
+    input.addEventListener('change', () => resolve(input.files?.[0] ?? null));
+    input.addEventListener('cancel', () => resolve(null));
+    input.click();
+  });
+}
 
 /** A download stands in for the save dialog. The browser does not report a cancelled one. */
 export const browserFileDialogs: FileDialogs = {

@@ -1,6 +1,6 @@
 import { PHOTO_SIZE_PX, type PhotoPicker } from '../../src/shared/platform/PhotoPicker';
 import type { PreviewState } from '../device/PreviewState';
-import { chooseFile } from './chooseFile';
+import { chooseFile } from './browserFileDialogs';
 
 const JPEG_QUALITY = 0.8;
 const JPEG_DATA_URL_PREFIX = 'data:image/jpeg;base64,';

@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 import { useServices } from '../platform/PlatformServices';
 import { type CurrentTime, readCurrentTime } from './currentTime';
-import { MINUTE_MS } from './durations';
+import { MINUTE_MS, toEpochMinute } from './durations';
 import type { LocalDate } from './localDate';
 
 function useClockValue<Value extends string | number>(
@@ -22,5 +22,5 @@ export function useTimeZone(): string {
 
 /** The start of the current minute in epoch milliseconds. The caller renders once a minute. */
 export function useCurrentMinuteMs(): number {
-  return useClockValue(time => Math.floor(time.nowMs / MINUTE_MS) * MINUTE_MS);
+  return useClockValue(time => toEpochMinute(time.nowMs) * MINUTE_MS);
 }

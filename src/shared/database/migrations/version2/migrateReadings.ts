@@ -1,7 +1,6 @@
+import { BATCH_ROW_COUNT } from '../../../async/progress';
 import type { Database } from '../../../platform/DatabaseDriver';
 import { selectRow } from '../../rows';
-
-const COPY_BATCH_ROW_COUNT = 1000;
 
 const SCHEMA_CHANGES: readonly string[] = [
   'ALTER TABLE settings RENAME COLUMN lastReadingCategory TO lastReadingKindId',
@@ -91,9 +90,9 @@ export function* migrateReadings(database: Database): Generator<number, void> {
     database,
     'SELECT ifnull(max(rowid), 0) AS maxRowId FROM version1_readings',
   );
-  for (let rowId = 0; rowId < maxRowId; rowId += COPY_BATCH_ROW_COUNT) {
+  for (let rowId = 0; rowId < maxRowId; rowId += BATCH_ROW_COUNT) {
     yield rowId / maxRowId;
-    const rowIdBounds = [rowId, rowId + COPY_BATCH_ROW_COUNT];
+    const rowIdBounds = [rowId, rowId + BATCH_ROW_COUNT];
     database.execute(COPY_READINGS_SQL, rowIdBounds);
     // With secure_delete, dropping the full table would overwrite all its pages in one statement.
     database.execute('DELETE FROM version1_readings WHERE rowid > ? AND rowid <= ?', rowIdBounds);
