@@ -1,6 +1,15 @@
 import type { PhotoPickResult, PhotoSource } from '../../shared/platform/PhotoPicker';
 import type { CommandContext } from '../CommandContext';
 
-export function pickPhoto(context: CommandContext, source: PhotoSource): Promise<PhotoPickResult> {
-  return context.services.photoPicker.pickPhoto(source);
+/** Never rejects: an image that cannot be decoded is `unavailable`, since a retry would fail too. */
+export async function pickPhoto(
+  { services }: CommandContext,
+  source: PhotoSource,
+): Promise<PhotoPickResult> {
+  try {
+    return await services.photoPicker.pickPhoto(source);
+  } catch (error) {
+    services.logger.logError('pickPhoto', error);
+    return { status: 'unavailable' };
+  }
 }

@@ -1,6 +1,7 @@
 import { TestApp } from '../../../test/support/TestApp';
 import { createProfileDraft } from '../../features/profile/profileDraft';
 import { findProfile } from '../../features/profile/profileRepository';
+import { pickPhoto } from './pickPhoto';
 import { saveProfile } from './saveProfile';
 
 const OLD_PHOTO = { kind: 'picked', jpegBase64: 'b2xk' };
@@ -30,6 +31,25 @@ it('trims the name', async () => {
   await saveChanges({ name: '  Sam ' });
 
   expect(findProfile(app.database).name).toBe('Sam');
+});
+
+it('collapses repeated spaces in the name', async () => {
+  await saveChanges({ name: 'Sam   O’Neil' });
+
+  expect(findProfile(app.database).name).toBe('Sam O’Neil');
+});
+
+it('stores allergies without a visible character as not given', async () => {
+  await saveChanges({ allergies: '\u200b\n' });
+
+  expect(findProfile(app.database).allergies).toBe('');
+});
+
+it('reports a photo that cannot be decoded as unavailable', async () => {
+  jest.spyOn(app.services.photoPicker, 'pickPhoto').mockRejectedValue(new Error('Unsupported'));
+  jest.spyOn(app.services.logger, 'logError').mockImplementation();
+
+  expect(await pickPhoto(app.context, 'library')).toEqual({ status: 'unavailable' });
 });
 
 it.each([

@@ -9,6 +9,7 @@ import {
 import { findProfile, replaceProfile } from '../../features/profile/profileRepository';
 import { updateSettings } from '../../features/settings/settingsRepository';
 import { getRegionalUnits } from '../../features/settings/units';
+import { hasVisibleText } from '../../shared/text/invisibleCharacters';
 import type { CommandContext } from '../CommandContext';
 import { replacePhoto } from '../files/replacePhoto';
 import { runWrite } from '../runWrite';
@@ -34,10 +35,10 @@ export async function saveProfile(context: CommandContext, draft: ProfileDraft):
       };
       replaceProfile(database, {
         id,
-        name: draft.name.trim(),
+        name: draft.name.trim().replace(/\s+/g, ' '),
         photoFileName,
         birthDate: draft.birthDate,
-        allergies: draft.allergies.trim(),
+        allergies: hasVisibleText(draft.allergies) ? draft.allergies.trim() : '',
         createdAt,
       });
     }),
