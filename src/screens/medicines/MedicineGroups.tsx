@@ -1,3 +1,5 @@
+import difference from 'lodash/difference';
+import sortBy from 'lodash/sortBy';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,22 +11,43 @@ import {
 import type { Medicine } from '../../features/medicines/medicine';
 import { formatMedicineName } from '../../features/medicines/medicineNames';
 import { getVersionOnDate } from '../../features/medicines/regimen/regimenHistory';
+import { getLastDate } from '../../features/medicines/schedule/courseEnd';
 import { useRootNavigation } from '../../shared/navigation/routes';
+import type { LocalDate } from '../../shared/time/localDate';
 import { useToday } from '../../shared/time/useClock';
+import { Button } from '../../shared/ui/buttons/Button';
 import { GroupCard } from '../../shared/ui/cards/GroupCard';
 import { SwipeToDeleteRow } from '../../shared/ui/rows/SwipeToDeleteRow';
 import { DeleteMedicineSheet } from '../../widgets/medicines/DeleteMedicineSheet';
 import { MedicineRow } from '../../widgets/medicines/MedicineRow';
 
+const COLLAPSED_FINISHED_COUNT = 3;
+
 interface MedicineGroupsProps {
   overviews: MedicineOverview[];
+  isSearching: boolean;
 }
 
-export function MedicineGroups({ overviews }: MedicineGroupsProps): ReactNode {
+/** Finished medicines accumulate over the years, so only those that ended last stay visible. */
+function listCollapsibleOverviews(
+  overviews: MedicineOverview[],
+  today: LocalDate,
+): MedicineOverview[] {
+  const olderOverviews = sortBy(
+    overviews.filter(({ status }) => status === 'finished'),
+    ({ medicine }) => getLastDate(getVersionOnDate(medicine, today).schedule),
+  ).slice(0, -COLLAPSED_FINISHED_COUNT);
+  return olderOverviews.length > 1 ? olderOverviews : [];
+}
+
+export function MedicineGroups({ overviews, isSearching }: MedicineGroupsProps): ReactNode {
   const { t } = useTranslation(['medicineList', 'pauses']);
   const navigation = useRootNavigation();
   const today = useToday();
   const [medicineToDelete, setMedicineToDelete] = useState<Medicine | null>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const hiddenOverviews =
+    isExpanded || isSearching ? [] : listCollapsibleOverviews(overviews, today);
   const resumeAction = {
     label: t('pauses:resume.action'),
     accessibilityLabel: t('pauses:resume.title'),
@@ -60,7 +83,7 @@ export function MedicineGroups({ overviews }: MedicineGroupsProps): ReactNode {
         action={status === 'paused' ? resumeAction : undefined}
         hasDividers
       >
-        {members.map(renderRow)}
+        {difference(members, hiddenOverviews).map(renderRow)}
       </GroupCard>
     );
   }
@@ -68,6 +91,15 @@ export function MedicineGroups({ overviews }: MedicineGroupsProps): ReactNode {
   return (
     <>
       {MEDICINE_STATUSES.map(renderGroup)}
+      {hiddenOverviews.length > 0 && (
+        <Button
+          variant="surface"
+          color="accent"
+          isCompact
+          label={t('noMatch.showAll')}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
       {medicineToDelete && (
         <DeleteMedicineSheet
           medicine={medicineToDelete}

@@ -35,6 +35,34 @@ it('groups the medicines by status', () => {
   expect(listHeadings()).toEqual(['Medicines', 'Active', 'Paused', 'Finished']);
 });
 
+describe('with six finished medicines', () => {
+  const listCourses = () => screen.getAllByRole('button', { name: /^Course/ });
+
+  beforeEach(async () => {
+    for (const day of [11, 12, 13, 14, 15]) {
+      const dates = { startDate: '2027-01-01', endDate: `2027-01-${day}` };
+      await act(() => addMedicine(app, { name: `Course ${day}`, ...dates }));
+    }
+  });
+
+  it('shows the three that ended last', () => {
+    expect(listCourses()).toHaveLength(3);
+    expect(listCourses()[0]).toHaveTextContent(/^Course 13/);
+  });
+
+  it('shows the others on request', async () => {
+    await pressButton('Show all medicines');
+
+    expect(listCourses()).toHaveLength(5);
+  });
+
+  it('shows every match of a search', async () => {
+    await searchFor('course');
+
+    expect(listCourses()).toHaveLength(5);
+  });
+});
+
 it('shows when a medicine is next due', () => {
   expect(screen.getByRole('button', { name: /^Metformin/ })).toHaveTextContent(/Today8:00 PM$/);
 });

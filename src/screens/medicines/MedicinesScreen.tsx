@@ -83,7 +83,7 @@ export function MedicinesScreen(): ReactNode {
         />
       );
     }
-    return <MedicineGroups overviews={matches} />;
+    return <MedicineGroups overviews={matches} isSearching={matches.length < overviews.length} />;
   }
 
   return (
