@@ -134,7 +134,7 @@ export default defineConfig(
   },
   {
     name: 'CommonJS configuration',
-    files: ['*.config.js', '.prettierrc.js'],
+    files: ['*.config.js', '.prettierrc.js', 'test/setup/*.js'],
     languageOptions: {
       sourceType: 'commonjs',
       globals: { __dirname: 'readonly', process: 'readonly' },

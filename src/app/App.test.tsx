@@ -2,7 +2,8 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { addMedicine } from '../../test/support/doses';
 import { listPendingTimes, pressLastDelivered } from '../../test/support/notifications';
-import { renderApp, startAppWithProfile } from '../../test/support/renderApp';
+import { renderApp } from '../../test/support/renderApp';
+import { startAppWithProfile } from '../../test/support/TestApp';
 import { createAppRuntime } from './createAppRuntime';
 
 let app;

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { pressButton, pressControl } from '../support/controls';
 import { enterNewMedicine } from '../support/enterNewMedicine';
 import { listPendingTimes } from '../support/notifications';
-import { startAppWithProfile } from '../support/renderApp';
+import { startAppWithProfile } from '../support/TestApp';
 
 describe('after adding Metformin 500 mg, daily at 08:00 and 20:00', () => {
   let app;

@@ -5,7 +5,8 @@ import { findProfile } from '../../src/features/profile/profileRepository';
 import { chooseBackupFile, submitPassphrase, waitForProgressEnd } from '../support/backupScreens';
 import { fillField, pressButton } from '../support/controls';
 import { addMedicine, takeDose } from '../support/doses';
-import { renderTab, startAppWithProfile } from '../support/renderApp';
+import { renderTab } from '../support/renderApp';
+import { startAppWithProfile } from '../support/TestApp';
 
 async function openBackupScreen(app) {
   await renderTab(app, 'Settings');

@@ -4,7 +4,8 @@ import { deleteRow, pressButton } from '../support/controls';
 import { addMedicine } from '../support/doses';
 import { listDoseRowLabels, renderHistory } from '../support/doseScreens';
 import { pressLastDelivered } from '../support/notifications';
-import { renderApp, startAppWithProfile } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
+import { startAppWithProfile } from '../support/TestApp';
 
 let app;
 

@@ -9,7 +9,8 @@ import { addMedicine, editMedicine, takeDose } from '../support/doses';
 import { pressLastDelivered } from '../support/notifications';
 import { getPrintedText } from '../support/printedDocument';
 import { insertReadings } from '../support/readings';
-import { renderTab, startAppWithProfile } from '../support/renderApp';
+import { renderTab } from '../support/renderApp';
+import { startAppWithProfile } from '../support/TestApp';
 
 let app;
 

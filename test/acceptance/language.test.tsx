@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressControl, selectOption } from '../support/controls';
-import { renderApp, renderTab, restartApp, startAppWithProfile } from '../support/renderApp';
+import { renderApp, renderTab, restartApp } from '../support/renderApp';
+import { startAppWithProfile } from '../support/TestApp';
 
 it('translates the open screen without a restart', async () => {
   await renderTab(await startAppWithProfile(), 'Settings');

@@ -1,15 +1,13 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { addMedicine, describeToday } from '../support/doses';
+import { advanceClock, failAttempt, startLockedApp } from '../support/lock';
 import {
-  advanceClock,
-  failAttempt,
   isLockScreenShown,
-  startLockedApp,
   submitPasswordForm,
   submitUnlockForm,
   suspendApp,
-} from '../support/lock';
+} from '../support/lockScreens';
 import { pressLastDelivered } from '../support/notifications';
 import { renderApp } from '../support/renderApp';
 

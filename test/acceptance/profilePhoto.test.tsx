@@ -2,7 +2,8 @@ import { screen, within } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
 import { pressButton, pressControl } from '../support/controls';
-import { renderTab, restartApp, startAppWithProfile } from '../support/renderApp';
+import { renderTab, restartApp } from '../support/renderApp';
+import { startAppWithProfile } from '../support/TestApp';
 
 const PROFILE_BUTTON_NAME = 'Profile, Alex Rivera';
 

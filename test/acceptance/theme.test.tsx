@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { darkColors, lightColors } from '../../src/shared/theme/colors';
 import { pressControl, selectOption } from '../support/controls';
-import { renderTab, restartApp, startAppWithProfile } from '../support/renderApp';
+import { renderTab, restartApp } from '../support/renderApp';
+import { startAppWithProfile } from '../support/TestApp';
 
 function getTitle() {
   return screen.getByRole('heading', { name: 'Settings' });

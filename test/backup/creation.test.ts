@@ -9,7 +9,7 @@ import { findProfile } from '../../src/features/profile/profileRepository';
 import { getSettings, updateSettings } from '../../src/features/settings/settingsRepository';
 import { getLastSavedFile, restoreFile, saveBackupFile } from '../support/backup';
 import { addMedicine, takeDose } from '../support/doses';
-import { startAppWithProfile } from '../support/renderApp';
+import { startAppWithProfile } from '../support/TestApp';
 
 describe('createBackup', () => {
   it('names the file after the local date', async () => {

@@ -15,8 +15,7 @@ import {
   takeDose,
 } from '../support/doses';
 import { listPendingTimes, pressLastDelivered } from '../support/notifications';
-import { startAppWithProfile } from '../support/renderApp';
-import { TestApp } from '../support/TestApp';
+import { startAppWithProfile, TestApp } from '../support/TestApp';
 
 let app;
 let medicineId;

@@ -4,7 +4,7 @@ import { saveMedicineList } from '../../src/commands/export/saveMedicineList';
 import { readMedicineList } from '../../src/features/export/medicineList/currentMedicines';
 import { addMedicine, editMedicine, startOn } from '../support/doses';
 import { getPrintedText, listPrintedPages, listPrintedRows } from '../support/printedDocument';
-import { startAppWithProfile } from '../support/renderApp';
+import { startAppWithProfile } from '../support/TestApp';
 
 let app;
 

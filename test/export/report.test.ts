@@ -12,7 +12,7 @@ import {
   printReport,
 } from '../support/printedDocument';
 import { insertReadings } from '../support/readings';
-import { startAppWithProfile } from '../support/renderApp';
+import { startAppWithProfile } from '../support/TestApp';
 
 const WITH_TABLE = { includesReadingsTable: true };
 

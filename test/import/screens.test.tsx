@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { doubleTapButton, pressButton, pressControl } from '../support/controls';
 import { buildFile, importFile, listStoredSummaries } from '../support/import';
-import { renderTab, startAppWithProfile } from '../support/renderApp';
+import { renderTab } from '../support/renderApp';
+import { startAppWithProfile } from '../support/TestApp';
 
 const PRESSURE_LINES = ['Date,BP', '2027-01-20 07:00,120/80'];
 

@@ -6,8 +6,10 @@ import { verifyPassword } from '../../src/commands/lock/verifyPassword';
 import { getSettings } from '../../src/features/settings/settingsRepository';
 import { createFastCrypto } from '../fakes/CryptoProvider';
 import { pressControl } from '../support/controls';
-import { startLockedApp, submitPasswordForm } from '../support/lock';
-import { renderApp, startAppWithProfile } from '../support/renderApp';
+import { startLockedApp } from '../support/lock';
+import { submitPasswordForm } from '../support/lockScreens';
+import { renderApp } from '../support/renderApp';
+import { startAppWithProfile } from '../support/TestApp';
 
 let app;
 

@@ -7,8 +7,9 @@ import { ItemRow } from '../../src/shared/ui/rows/ItemRow';
 import { pressControl } from '../support/controls';
 import { addMedicine } from '../support/doses';
 import { insertReadings } from '../support/readings';
-import { renderApp, startAppWithProfile } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 import { renderComponent } from '../support/renderComponent';
+import { startAppWithProfile } from '../support/TestApp';
 
 function getStyle(element: ReactTestInstance): ViewStyle {
   return StyleSheet.flatten([element.props.style]);

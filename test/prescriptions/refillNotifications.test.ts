@@ -3,8 +3,7 @@ import { getSupply } from '../../src/features/medicines/supply/supplyRepository'
 import { restoreFile, saveBackupFile } from '../support/backup';
 import { addMedicine, editMedicine, resolveDose, takeDose } from '../support/doses';
 import { listDelivered, listPendingTimes } from '../support/notifications';
-import { startAppWithProfile } from '../support/renderApp';
-import { TestApp } from '../support/TestApp';
+import { startAppWithProfile, TestApp } from '../support/TestApp';
 
 const supply = { remainingUnits: 79, refillLeadDays: 7 };
 

@@ -3,7 +3,8 @@ import { AccessibilityInfo } from 'react-native';
 
 import { fillField, pickValue, pressButton, pressControl } from '../support/controls';
 import { insertReadings, listAllReadings } from '../support/readings';
-import { renderTab, startAppWithProfile } from '../support/renderApp';
+import { renderTab } from '../support/renderApp';
+import { startAppWithProfile } from '../support/TestApp';
 
 const LAST_NIGHT = { kindId: 'sleep', localTime: '06:30', value1: 450 };
 

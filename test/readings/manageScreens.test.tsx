@@ -11,7 +11,8 @@ import {
   pressControl,
 } from '../support/controls';
 import { insertReadings } from '../support/readings';
-import { renderTab, startAppWithProfile } from '../support/renderApp';
+import { renderTab } from '../support/renderApp';
+import { startAppWithProfile } from '../support/TestApp';
 
 let app;
 

@@ -6,7 +6,8 @@ import { buildReadingReminder } from '../builders/buildReading';
 import { fillField, pressButton } from '../support/controls';
 import { addMedicine } from '../support/doses';
 import { listPendingTimes } from '../support/notifications';
-import { renderApp, startAppWithProfile } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
+import { startAppWithProfile } from '../support/TestApp';
 
 let app;
 

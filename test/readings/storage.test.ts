@@ -9,8 +9,7 @@ import { getLastReadingKindId } from '../../src/features/readings/readingReposit
 import { buildLocalization } from '../builders/buildLocalization';
 import { buildReading, buildReadingKind } from '../builders/buildReading';
 import { insertReadings, listAllReadings } from '../support/readings';
-import { startAppWithProfile } from '../support/renderApp';
-import { TestApp } from '../support/TestApp';
+import { startAppWithProfile, TestApp } from '../support/TestApp';
 
 let app;
 

@@ -12,8 +12,7 @@ import { damageDatabase, readDatabaseFile, writeDatabaseFile } from '../support/
 import { addMedicine, describeToday } from '../support/doses';
 import { failAttempt, startLockedApp } from '../support/lock';
 import { getLastDelivered, listPendingTimes, pressLastDelivered } from '../support/notifications';
-import { startAppWithProfile } from '../support/renderApp';
-import { TestApp } from '../support/TestApp';
+import { startAppWithProfile, TestApp } from '../support/TestApp';
 
 const DAMAGED_PARTS = [
   ['the header', undefined],

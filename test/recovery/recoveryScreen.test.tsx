@@ -3,8 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { chooseBackupFile, submitPassphrase, waitForProgressEnd } from '../support/backupScreens';
 import { pressButton, pressControl } from '../support/controls';
 import { damageDatabase } from '../support/databaseFile';
-import { isLockScreenShown, startLockedApp, submitUnlockForm } from '../support/lock';
-import { renderApp, startAppWithProfile } from '../support/renderApp';
+import { startLockedApp } from '../support/lock';
+import { isLockScreenShown, submitUnlockForm } from '../support/lockScreens';
+import { renderApp } from '../support/renderApp';
+import { startAppWithProfile } from '../support/TestApp';
 
 const RECOVERY_HEADING = { name: 'Your data on this phone is damaged' };
 

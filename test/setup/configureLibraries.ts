@@ -15,5 +15,29 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// The library's components take a third of the render time. test/native/drawings.test.tsx uses them.
+jest.mock('react-native-svg', () => {
+  const names = [
+    'Circle',
+    'Defs',
+    'Ellipse',
+    'G',
+    'Line',
+    'LinearGradient',
+    'Path',
+    'Polygon',
+    'Polyline',
+    'Rect',
+    'Stop',
+    'Svg',
+    'Text',
+  ];
+  const hostComponents = Object.fromEntries(names.map(name => [name, `Svg.${name}`]));
+  return { __esModule: true, default: hostComponents.Svg, ...hostComponents };
+});
+
+// The preset's `performance.now` is a `jest.fn`, which would record each call by React's scheduler.
+performance.now = Date.now;
+
 // React's development build captures a stack for each element. Jest's limit is 100, Node's is 10.
 Error.stackTraceLimit = 10;

@@ -1,3 +1,6 @@
+import memoize from 'lodash/memoize';
+
+import { seedDatabase } from '../../dev/scenarios/seedScenario';
 import { type AppRuntime, createAppRuntime } from '../../src/app/createAppRuntime';
 import type { CommandContext } from '../../src/commands/CommandContext';
 import { handleAppOpen } from '../../src/commands/reminders/handleAppOpen';
@@ -6,9 +9,19 @@ import { type CurrentTime, readCurrentTime } from '../../src/shared/time/current
 import { toInstant, toLocalDateTime } from '../../src/shared/time/timeZone';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import type { DeviceOptions } from '../fakes/DeviceState';
+import { readDatabaseFile, writeDatabaseFile } from './databaseFile';
 
 /** `MM-DD HH:mm` in 2027, on the wall clock of the device's current zone. */
 export type ShortDateTime = string;
+
+/** Opening a copy of this file takes a fraction of the time that the migrations take. */
+const getEmptyDatabaseFile = memoize(
+  async (options?: DeviceOptions) => {
+    const { services } = await TestApp.startWithServices(createFakeServices(options));
+    return readDatabaseFile(services);
+  },
+  options => JSON.stringify(options),
+);
 
 /** The app's process without a React tree, on a fake device. */
 export class TestApp {
@@ -18,8 +31,10 @@ export class TestApp {
     public context: CommandContext,
   ) {}
 
-  static start(options?: DeviceOptions): Promise<TestApp> {
-    return TestApp.startWithServices(createFakeServices(options));
+  static async start(options?: DeviceOptions): Promise<TestApp> {
+    const services = createFakeServices(options);
+    await writeDatabaseFile(services, await getEmptyDatabaseFile(options));
+    return TestApp.startWithServices(services);
   }
 
   static async startWithServices(services: FakeServices): Promise<TestApp> {
@@ -76,4 +91,11 @@ export class TestApp {
     this.runtime = createAppRuntime(this.services);
     this.context = await this.runtime.getContext();
   }
+}
+
+/** Starts an app whose first launch is complete, with no medicine or reading. */
+export async function startAppWithProfile(options?: DeviceOptions): Promise<TestApp> {
+  const app = await TestApp.start(options);
+  await seedDatabase(app.context, { medicines: [], historyDayCount: 0 });
+  return app;
 }

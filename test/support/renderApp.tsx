@@ -1,18 +1,9 @@
 import { act, render, screen } from '@testing-library/react-native';
 
-import { seedDatabase } from '../../dev/scenarios/seedScenario';
 import { App } from '../../src/app/App';
 import { FakeDateTimePicker } from '../fakes/DateTimePicker';
-import type { DeviceOptions } from '../fakes/DeviceState';
 import { pressControl } from './controls';
-import { TestApp } from './TestApp';
-
-/** Starts an app whose first launch is complete, with no medicine or reading. */
-export async function startAppWithProfile(options?: DeviceOptions): Promise<TestApp> {
-  const app = await TestApp.start(options);
-  await seedDatabase(app.context, { medicines: [], historyDayCount: 0 });
-  return app;
-}
+import type { TestApp } from './TestApp';
 
 /** Mounts the whole UI in the foreground, and waits for the startup refresh. */
 export async function renderApp(app: TestApp): Promise<void> {

@@ -3,7 +3,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler, Keyboard } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { advanceClock, isLockScreenShown, suspendApp } from '../../../test/support/lock';
+import { advanceClock } from '../../../test/support/lock';
+import { isLockScreenShown, suspendApp } from '../../../test/support/lockScreens';
 import { mockAndroidBackButton } from '../../../test/support/mockAndroidBackButton';
 import { TestApp } from '../../../test/support/TestApp';
 import { saveLockState } from '../../commands/lock/saveLockState';

@@ -2,9 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildReadingReminder } from '../../../test/builders/buildReading';
 import { pressButton } from '../../../test/support/controls';
-import { startLockedApp, submitUnlockForm, suspendApp } from '../../../test/support/lock';
+import { startLockedApp } from '../../../test/support/lock';
+import { submitUnlockForm, suspendApp } from '../../../test/support/lockScreens';
 import { pressLastDelivered } from '../../../test/support/notifications';
-import { renderApp, startAppWithProfile } from '../../../test/support/renderApp';
+import { renderApp } from '../../../test/support/renderApp';
+import { startAppWithProfile } from '../../../test/support/TestApp';
 import { saveReadingReminder } from '../../commands/readings/changeReadingReminders';
 
 let app;

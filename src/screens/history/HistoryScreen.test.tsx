@@ -18,7 +18,7 @@ import {
 } from '../../../test/support/doses';
 import { listDoseRowLabels, renderHistory } from '../../../test/support/doseScreens';
 import { listPendingTimes } from '../../../test/support/notifications';
-import { startAppWithProfile } from '../../../test/support/renderApp';
+import { startAppWithProfile } from '../../../test/support/TestApp';
 import { logDose } from '../../commands/doses/recordDoses';
 import { deleteMedicine } from '../../commands/medicines/deleteMedicine';
 import { findSupply } from '../../features/medicines/supply/supplyRepository';

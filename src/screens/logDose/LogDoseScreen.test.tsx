@@ -9,7 +9,8 @@ import {
   getDose,
   takeDoseOnTime,
 } from '../../../test/support/doses';
-import { renderApp, startAppWithProfile } from '../../../test/support/renderApp';
+import { renderApp } from '../../../test/support/renderApp';
+import { startAppWithProfile } from '../../../test/support/TestApp';
 import { logDose } from '../../commands/doses/recordDoses';
 
 let app;

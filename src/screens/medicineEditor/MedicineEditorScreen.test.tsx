@@ -12,7 +12,8 @@ import {
 import { addMedicine, takeDose } from '../../../test/support/doses';
 import { enterNewMedicine } from '../../../test/support/enterNewMedicine';
 import { listPendingTimes } from '../../../test/support/notifications';
-import { renderTab, startAppWithProfile } from '../../../test/support/renderApp';
+import { renderTab } from '../../../test/support/renderApp';
+import { startAppWithProfile } from '../../../test/support/TestApp';
 import { listMedicineRecords, listMedicines } from '../../features/medicines/medicineRepository';
 
 let app;

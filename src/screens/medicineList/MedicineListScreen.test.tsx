@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../../test/support/controls';
 import { addMedicine } from '../../../test/support/doses';
-import { renderTab, startAppWithProfile } from '../../../test/support/renderApp';
+import { renderTab } from '../../../test/support/renderApp';
+import { startAppWithProfile } from '../../../test/support/TestApp';
 import { saveProfile } from '../../commands/profile/saveProfile';
 
 let app;

@@ -9,7 +9,8 @@ import {
   startOn,
   takeDose,
 } from '../../../test/support/doses';
-import { renderTab, startAppWithProfile } from '../../../test/support/renderApp';
+import { renderTab } from '../../../test/support/renderApp';
+import { startAppWithProfile } from '../../../test/support/TestApp';
 
 let app;
 

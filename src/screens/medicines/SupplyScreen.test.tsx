@@ -3,7 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { restoreFile, saveBackupFile } from '../../../test/support/backup';
 import { fillField, pressButton, pressControl } from '../../../test/support/controls';
 import { addMedicine } from '../../../test/support/doses';
-import { renderTab, startAppWithProfile } from '../../../test/support/renderApp';
+import { renderTab } from '../../../test/support/renderApp';
+import { startAppWithProfile } from '../../../test/support/TestApp';
 import { logDose } from '../../commands/doses/recordDoses';
 
 let app;

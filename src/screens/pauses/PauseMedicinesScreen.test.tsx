@@ -12,7 +12,8 @@ import {
   describeToday,
   editMedicine,
 } from '../../../test/support/doses';
-import { renderApp, renderTab, startAppWithProfile } from '../../../test/support/renderApp';
+import { renderApp, renderTab } from '../../../test/support/renderApp';
+import { startAppWithProfile } from '../../../test/support/TestApp';
 
 const TAPER = {
   name: 'Prednisone',

@@ -1,7 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { fillField, pickValue, pressButton } from '../../../test/support/controls';
-import { renderTab, startAppWithProfile } from '../../../test/support/renderApp';
+import { renderTab } from '../../../test/support/renderApp';
+import { startAppWithProfile } from '../../../test/support/TestApp';
 import { findProfile } from '../../features/profile/profileRepository';
 
 const PICKED_PHOTO = { status: 'picked', jpegBase64: 'cGhvdG8=' };

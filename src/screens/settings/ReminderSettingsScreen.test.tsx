@@ -7,7 +7,8 @@ import {
   listPending,
   listPendingTimes,
 } from '../../../test/support/notifications';
-import { renderTab, startAppWithProfile } from '../../../test/support/renderApp';
+import { renderTab } from '../../../test/support/renderApp';
+import { startAppWithProfile } from '../../../test/support/TestApp';
 
 async function renderReminderSettings({ platform = 'android', permissions = {} } = {}) {
   const app = await startAppWithProfile({ platform });

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { version } from '../../../package.json';
 import { pressButton, selectOption } from '../../../test/support/controls';
-import { renderTab, startAppWithProfile } from '../../../test/support/renderApp';
+import { renderTab } from '../../../test/support/renderApp';
+import { startAppWithProfile } from '../../../test/support/TestApp';
 import { saveSettings } from '../../commands/settings/saveSettings';
 
 let app;

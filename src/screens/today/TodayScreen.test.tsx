@@ -4,7 +4,8 @@ import { pressButton, pressControl } from '../../../test/support/controls';
 import { addMedicine, editMedicine, takeDose, takeDoseOnTime } from '../../../test/support/doses';
 import { listDoseRowLabels } from '../../../test/support/doseScreens';
 import { pressLastDelivered } from '../../../test/support/notifications';
-import { renderApp, startAppWithProfile } from '../../../test/support/renderApp';
+import { renderApp } from '../../../test/support/renderApp';
+import { startAppWithProfile } from '../../../test/support/TestApp';
 import * as todayDosesModule from '../../features/doses/today/todayDoses';
 
 let app;

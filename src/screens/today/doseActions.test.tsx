@@ -3,7 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { pressButton } from '../../../test/support/controls';
 import { addMedicine, describeToday, failDoseWrites } from '../../../test/support/doses';
 import { listDoseRowLabels } from '../../../test/support/doseScreens';
-import { renderApp, startAppWithProfile } from '../../../test/support/renderApp';
+import { renderApp } from '../../../test/support/renderApp';
+import { startAppWithProfile } from '../../../test/support/TestApp';
 import { logDose } from '../../commands/doses/recordDoses';
 
 let app;

@@ -6,7 +6,8 @@ import { pressButton, pressControl } from '../../../test/support/controls';
 import { addMedicine, describeHistory, resolveDose } from '../../../test/support/doses';
 import { listDoseRowLabels } from '../../../test/support/doseScreens';
 import { pressLastDelivered } from '../../../test/support/notifications';
-import { renderApp, startAppWithProfile } from '../../../test/support/renderApp';
+import { renderApp } from '../../../test/support/renderApp';
+import { startAppWithProfile } from '../../../test/support/TestApp';
 import { saveReadingReminder } from '../../commands/readings/changeReadingReminders';
 
 const NAMES = ['Apixaban', 'Carvedilol', 'Levodopa', 'Metformin'];

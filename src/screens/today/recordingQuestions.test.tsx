@@ -3,7 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { confirmPicker, pressButton } from '../../../test/support/controls';
 import { addMedicine, describeToday, getDose, takeDoseOnTime } from '../../../test/support/doses';
 import { listButtons, listDoseRowLabels } from '../../../test/support/doseScreens';
-import { renderApp, startAppWithProfile } from '../../../test/support/renderApp';
+import { renderApp } from '../../../test/support/renderApp';
+import { startAppWithProfile } from '../../../test/support/TestApp';
 
 let app;
 

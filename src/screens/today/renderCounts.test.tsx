@@ -3,7 +3,7 @@ import { Profiler } from 'react';
 
 import { pressButton } from '../../../test/support/controls';
 import { addMedicine } from '../../../test/support/doses';
-import { startAppWithProfile } from '../../../test/support/renderApp';
+import { startAppWithProfile } from '../../../test/support/TestApp';
 import { App } from '../../app/App';
 import * as statusChipModule from '../../widgets/doses/DoseStatusChip';
 

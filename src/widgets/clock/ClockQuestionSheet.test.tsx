@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { pressButton, pressControl } from '../../../test/support/controls';
 import { addMedicine } from '../../../test/support/doses';
 import { listPendingTimes } from '../../../test/support/notifications';
-import { renderApp, startAppWithProfile } from '../../../test/support/renderApp';
+import { renderApp } from '../../../test/support/renderApp';
+import { startAppWithProfile } from '../../../test/support/TestApp';
 
 const QUESTION = 'Are the date and time right?';
 

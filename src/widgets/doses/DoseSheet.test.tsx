@@ -10,7 +10,8 @@ import {
 } from '../../../test/support/doses';
 import { renderHistory } from '../../../test/support/doseScreens';
 import { listPendingTimes } from '../../../test/support/notifications';
-import { renderApp, startAppWithProfile } from '../../../test/support/renderApp';
+import { renderApp } from '../../../test/support/renderApp';
+import { startAppWithProfile } from '../../../test/support/TestApp';
 import { recordDoses } from '../../commands/doses/recordDoses';
 
 let app;

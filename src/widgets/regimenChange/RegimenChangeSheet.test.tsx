@@ -7,7 +7,8 @@ import {
   pressControl,
 } from '../../../test/support/controls';
 import { addMedicine, describePendingDoses, takeDoseOnTime } from '../../../test/support/doses';
-import { renderTab, startAppWithProfile } from '../../../test/support/renderApp';
+import { renderTab } from '../../../test/support/renderApp';
+import { startAppWithProfile } from '../../../test/support/TestApp';
 
 let app;
 

@@ -3,7 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { pressButton } from '../../../test/support/controls';
 import { addMedicine } from '../../../test/support/doses';
 import { listPending } from '../../../test/support/notifications';
-import { renderApp, startAppWithProfile } from '../../../test/support/renderApp';
+import { renderApp } from '../../../test/support/renderApp';
+import { startAppWithProfile } from '../../../test/support/TestApp';
 
 const OFF_MESSAGE = 'Reminders are off – enable in system settings';
 

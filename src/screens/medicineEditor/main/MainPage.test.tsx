@@ -9,7 +9,8 @@ import {
 } from '../../../../test/support/controls';
 import { getDose } from '../../../../test/support/doses';
 import { listPendingTimes } from '../../../../test/support/notifications';
-import { renderTab, startAppWithProfile } from '../../../../test/support/renderApp';
+import { renderTab } from '../../../../test/support/renderApp';
+import { startAppWithProfile } from '../../../../test/support/TestApp';
 import { getDrawing } from '../../../features/medicines/medicine';
 import { listMedicines } from '../../../features/medicines/medicineRepository';
 

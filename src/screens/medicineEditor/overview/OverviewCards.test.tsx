@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { fillField, pickValue, pressButton, pressControl } from '../../../../test/support/controls';
 import { addMedicine, editMedicine, startOn, takeDoseOnTime } from '../../../../test/support/doses';
-import { renderTab, startAppWithProfile } from '../../../../test/support/renderApp';
+import { renderTab } from '../../../../test/support/renderApp';
+import { startAppWithProfile } from '../../../../test/support/TestApp';
 import { getMedicine } from '../../../features/medicines/medicineRepository';
 
 const LISINOPRIL = {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { fillField, pressButton, pressControl } from '../../../../test/support/controls';
 import { enterNewMedicine } from '../../../../test/support/enterNewMedicine';
-import { startAppWithProfile } from '../../../../test/support/renderApp';
+import { startAppWithProfile } from '../../../../test/support/TestApp';
 import { listMedicines } from '../../../features/medicines/medicineRepository';
 import { listSupplies } from '../../../features/medicines/supply/supplyRepository';
 
