@@ -4,7 +4,7 @@ import path from 'node:path';
 import difference from 'lodash/difference';
 import functions from 'lodash/functions';
 
-import { COMMAND_CASES } from './commandCases';
+import { COMMAND_CASES } from './cases';
 
 const COMMANDS_DIRECTORY = path.join(__dirname, '../../src/commands');
 

@@ -1,14 +1,13 @@
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 
-import { COMMAND_CASES } from './commandCases';
-import { PROCESS_CASES } from './processCases';
+import { COMMAND_CASES } from './cases';
 import { readStateWithoutCommand, runCase } from './runCase';
 
 // Each test runs its command once for each of the command's calls.
 jest.setTimeout(180_000);
 
-const TITLED_CASES = [...COMMAND_CASES, ...PROCESS_CASES].map(commandCase => [
+const TITLED_CASES = COMMAND_CASES.map(commandCase => [
   [commandCase.command.name, commandCase.variant].filter(Boolean).join(', '),
   commandCase,
 ]);

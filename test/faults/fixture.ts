@@ -11,7 +11,7 @@ import { createFakeServicesFromState } from '../fakes/createFakeServices';
 import { createFastCrypto } from '../fakes/CryptoProvider';
 import { createFakeDatabaseDriver, type DatabaseFiles } from '../fakes/DatabaseDriver';
 import { createDeviceState, type DeviceState } from '../fakes/DeviceState';
-import { addMedicine } from '../support/doses';
+import { addMedicine, getDose } from '../support/doses';
 import { TestApp } from '../support/TestApp';
 
 export const STORED_READING = buildReading();
@@ -23,6 +23,13 @@ export const SHORT_COURSE = {
   supply: { remainingUnits: 30, refillLeadDays: 7 },
 };
 
+export const NEW_PROFILE = {
+  name: 'Sam',
+  birthDate: null,
+  allergies: '',
+  photo: { kind: 'picked', jpegBase64: '/9j/BBBB' },
+};
+
 function startApp(state: DeviceState, databaseFiles: DatabaseFiles): Promise<TestApp> {
   return TestApp.startWithServices({
     ...createFakeServicesFromState(state),
@@ -31,7 +38,7 @@ function startApp(state: DeviceState, databaseFiles: DatabaseFiles): Promise<Tes
   });
 }
 
-/** Ends on 02-02 at 08:00 with a missed, a due and a coming dose, and data in every other store. */
+/** Ends on 02-02 at 08:00 with a missed, a due and an upcoming dose, and data in every other store. */
 const getDeviceSnapshot = once(async () => {
   // Only Android runs the delivery handler in the background.
   const state = createDeviceState({ platform: 'android' });
@@ -54,6 +61,9 @@ const getDeviceSnapshot = once(async () => {
   await app.advanceTo('02-02 08:00');
   return { state, databaseBytes: connection.export() };
 });
+
+export const getDueDose = app => getDose(app, '02-02 08:00');
+export const getMedicineId = app => getDueDose(app).medicineId;
 
 /** Calls `run` with an app on a new copy of the fixture device. */
 export async function runOnFixtureDevice<Result>(

@@ -2,15 +2,26 @@ import omit from 'lodash/omit';
 import sortBy from 'lodash/sortBy';
 
 import { NEW_TEST_PASSWORD, TEST_PASSWORD } from '../../dev/scenarios/testPassword';
+import type { CommandContext } from '../../src/commands/CommandContext';
 import { getLockState } from '../../src/features/lock/lockState';
 import { isPasswordCorrect } from '../../src/features/lock/passwordRecord';
 import { FLAG_NAMES } from '../../src/shared/platform/stores';
 import { readAllData } from '../support/backup';
 import { listDelivered } from '../support/notifications';
 import type { TestApp } from '../support/TestApp';
-import type { CommandCase } from './commandCases';
 import { runOnFixtureDevice } from './fixture';
 import { type Fault, injectFault } from './injectFault';
+
+export interface CommandCase {
+  command: (context: CommandContext, ...commandArguments: never[]) => Promise<unknown>;
+  variant?: string;
+  /** Prepares the fixture device, and returns the arguments that follow `context`. */
+  arrange?: (app: TestApp) => unknown[] | void | Promise<unknown[] | void>;
+  /** No UI is mounted, so only a notification can tell the user. */
+  isHeadless?: boolean;
+  /** The paths of the state that are bookkeeping, whose failed write is only logged. */
+  optionalPaths?: string[];
+}
 
 /** A UUID, or an import id, which is the last group of one. */
 const UUID_PATTERN = /([\da-f]{8}(-[\da-f]{4}){3}-|(?<="))[\da-f]{12}/g;

@@ -1,10 +1,10 @@
-import { createAppRuntime } from '../../src/app/createAppRuntime';
-import { eraseAllData } from '../../src/commands/erase/eraseAllData';
-import type { FakeServices } from '../fakes/createFakeServices';
-import { createFakeDatabaseDriver } from '../fakes/DatabaseDriver';
-import { getLastDelivered } from '../support/notifications';
-import type { TestApp } from '../support/TestApp';
-import type { CommandCase } from './commandCases';
+import { createAppRuntime } from '../../../src/app/createAppRuntime';
+import { eraseAllData } from '../../../src/commands/erase/eraseAllData';
+import type { FakeServices } from '../../fakes/createFakeServices';
+import { createFakeDatabaseDriver } from '../../fakes/DatabaseDriver';
+import { getLastDelivered } from '../../support/notifications';
+import type { TestApp } from '../../support/TestApp';
+import type { CommandCase } from '../runCase';
 
 async function launchApp(_context, app: TestApp): Promise<void> {
   await app.restartProcess();
