@@ -27,6 +27,7 @@ const HELPER_NAMES = [
   'runDatedWrite',
   'runReadingWrite',
   'runRecordWrite',
+  'runRefresh',
   'runScheduleWrite',
   'runWrite',
   'saveLockState',
