@@ -90,6 +90,7 @@ export async function findTables(rows: Row[], onProgress: ProgressListener): Pro
   let textRows: Row[] = [];
   let profileName: string | undefined;
   let titleName: string | undefined;
+  let inheritedTitleName: string | undefined;
   let personName: string | undefined;
 
   /** Rows of words inside a table stay in it, so that the review lists them as left out. */
@@ -101,7 +102,11 @@ export async function findTables(rows: Row[], onProgress: ProgressListener): Pro
 
   function startSection(headerRow: Row): void {
     const nextSection = createSection(textRows, headerRow);
-    titleName = findTitleName(nextSection.title) ?? titleName;
+    titleName = findTitleName(nextSection.title) ?? inheritedTitleName;
+    // Above unknown headers, `titleName` can be that table's subject, such as "Activities".
+    if (countKnownHeaders(nextSection.headers) > 1) {
+      inheritedTitleName = titleName;
+    }
     // A header that repeats, as on each printed page, continues its table. Under a title that
     // names another subject, a header such as "Date, Value" has another meaning.
     const getSectionKey = ({ title, headers, groupHeaders }: Section): string =>
