@@ -159,7 +159,7 @@ describe('a row', () => {
     ]);
   });
 
-  it('is left out if its number is valid both as a decimal and as thousands', async () => {
+  it('is left out if its decimal is also valid as thousands', async () => {
     const plan = await planFile(app, ['Date;Steps', '2026-12-14;8,112'], {
       roles: { '2:1': 'newKind' },
     });

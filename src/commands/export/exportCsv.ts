@@ -2,9 +2,8 @@ import type { CsvKind } from '../../features/export/csv/csvAvailability';
 import { createDoseCsvSource } from '../../features/export/csv/doseCsv';
 import { createReadingCsvSource } from '../../features/export/csv/readingCsv';
 import { writeCsv } from '../../features/export/csv/writeCsv';
-import { getSettings } from '../../features/settings/settingsRepository';
+import { readLocalization } from '../../features/settings/settingsRepository';
 import type { ProgressListener } from '../../shared/async/progress';
-import { getLocalization } from '../../shared/i18n/localization';
 import type { SaveResult } from '../../shared/platform/FileDialogs';
 import { readCurrentTime } from '../../shared/time/currentTime';
 import type { CommandContext } from '../CommandContext';
@@ -15,8 +14,7 @@ export async function exportCsv(
   onProgress: ProgressListener,
 ): Promise<SaveResult> {
   const time = readCurrentTime(services.clock);
-  const settings = getSettings(database);
-  const localization = getLocalization(services.locale, settings.language);
+  const localization = readLocalization(database, services.locale);
   const source =
     kind === 'doses'
       ? createDoseCsvSource(database, time, localization)

@@ -1,8 +1,7 @@
 import { createPageContext } from '../../features/export/document/pages';
 import { renderReport } from '../../features/export/report/renderReport';
 import { readReportData, type ReportOptions } from '../../features/export/report/reportData';
-import { getSettings } from '../../features/settings/settingsRepository';
-import { getLocalization } from '../../shared/i18n/localization';
+import { readLocalization } from '../../features/settings/settingsRepository';
 import type { SaveResult } from '../../shared/platform/FileDialogs';
 import type { PaperSize } from '../../shared/platform/PdfExporter';
 import { readCurrentTime } from '../../shared/time/currentTime';
@@ -13,8 +12,7 @@ export async function saveReport(
   options: ReportOptions,
   paperSize: PaperSize,
 ): Promise<SaveResult> {
-  const settings = getSettings(database);
-  const localization = getLocalization(services.locale, settings.language);
+  const localization = readLocalization(database, services.locale);
   const data = readReportData(database, readCurrentTime(services.clock), options);
   return services.pdfExporter.savePdf({
     fileName: `doselight-report-${data.today}.pdf`,

@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk';
 
-import { type ProgressListener, reportProgress } from '../../shared/async/progress';
+import { type ProgressListener, reportProgress, scaleProgress } from '../../shared/async/progress';
 import {
   createSchema,
   SCHEMA_VERSION,
@@ -50,9 +50,7 @@ export async function writeBackupRows(
       // A migration's joins would drop a row that references nothing, instead of failing on it.
       assertForeignKeys(database);
     }
-    await upgradeSchema(database, time, formatVersion, progress =>
-      onProgress(insertShare + (1 - insertShare) * progress),
-    );
+    await upgradeSchema(database, time, formatVersion, scaleProgress(onProgress, insertShare, 1));
   });
   await reportProgress(onProgress, 1);
 }

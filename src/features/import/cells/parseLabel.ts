@@ -158,7 +158,7 @@ function findContext(markers: Term['marker'][]): ReadingContext | null {
 }
 
 /** Returns `null` for a header that offers a choice, such as "AM/PM". */
-function findDayPart(terms: Term[]): DayPart | null {
+function findSingleDayPart(terms: Term[]): DayPart | null {
   const dayParts = new Set(terms.flatMap(term => term.dayPart ?? []));
   // "am" is also a preposition, as in the German "am Abend".
   if (dayParts.size > 1 && !dayParts.has('pm')) {
@@ -183,7 +183,7 @@ export function parseLabel(text: string): LabelMeaning {
     // The hour of "1 hour after lunch" is neither a time nor the unit of its values.
     subjects: subjects.filter(subject => !hasDelay || subject !== 'dateOrTime'),
     unit: context && (unit === 'hours' || unit === 'minutes') ? null : unit,
-    dayPart: isBedtime ? 'night' : findDayPart(terms),
+    dayPart: isBedtime ? 'night' : findSingleDayPart(terms),
     context,
     isBedtime,
     isUtc: markers.includes('utc'),

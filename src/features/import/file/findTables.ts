@@ -3,11 +3,10 @@ import findLast from 'lodash/findLast';
 import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
 
-import type { ProgressListener } from '../../../shared/async/progress';
+import { forEachInBatches, type ProgressListener } from '../../../shared/async/progress';
 import { findProfileName, findTitleName } from '../cells/findPersonName';
 import { parseLabel } from '../cells/parseLabel';
 import { hasDate, parseTimestamp } from '../cells/parseTimestamp';
-import { forEachInBatches } from '../forEachInBatches';
 import { createColumn, getCell, type Row, type Table } from './table';
 
 /** The rows under one header. `headers` is empty for rows that have none. */

@@ -1,6 +1,5 @@
-import type { ProgressListener } from '../../../shared/async/progress';
+import { type ProgressListener, scaleProgress } from '../../../shared/async/progress';
 import type { FileContents } from '../../../shared/platform/FileDialogs';
-import { scaleProgress } from '../forEachInBatches';
 import { type CodePage, decodeText } from './decodeText';
 import { findTables } from './findTables';
 import { parseRows } from './parseRows';

@@ -1,6 +1,10 @@
 import memoize from 'lodash/memoize';
 
-import type { ProgressListener } from '../../../shared/async/progress';
+import {
+  forEachInBatches,
+  type ProgressListener,
+  scaleProgress,
+} from '../../../shared/async/progress';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import { MINUTE_MS, MINUTES_PER_HOUR } from '../../../shared/time/durations';
 import { addDays, type LocalDate } from '../../../shared/time/localDate';
@@ -13,7 +17,6 @@ import {
 } from '../../readings/kinds/readingUnits';
 import { type Reading, type ReadingValues, VALUE_COLUMNS } from '../../readings/reading';
 import { hasSleepOverlap, type SleepPeriod } from '../../readings/sleep';
-import { forEachInBatches, scaleProgress } from '../forEachInBatches';
 import type { FileReading } from './importPlan';
 
 type Conflict = 'duplicate' | 'deleted' | 'sleepOverlap';

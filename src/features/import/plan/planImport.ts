@@ -3,7 +3,11 @@ import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 import { v4 as createUuid } from 'uuid';
 
-import type { ProgressListener } from '../../../shared/async/progress';
+import {
+  forEachInBatches,
+  type ProgressListener,
+  scaleProgress,
+} from '../../../shared/async/progress';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import { getKind, type ReadingKind } from '../../readings/kinds/readingKind';
@@ -12,7 +16,6 @@ import { parseTimeCell, parseTimestamp } from '../cells/parseTimestamp';
 import { assignColumns, type AssignedTable } from '../columns/assignColumns';
 import type { ValueSource } from '../columns/groupColumns';
 import type { ImportFile } from '../file/readImportFile';
-import { forEachInBatches, scaleProgress } from '../forEachInBatches';
 import { readRow } from '../rows/readRow';
 import type { RowContext } from '../rows/RowContext';
 import { findConflicts } from './findConflicts';
@@ -103,6 +106,7 @@ async function readTables(
   const readings: FileReading[] = [];
   const skippedEntries: SkippedEntry[] = [];
   const importedTables = tables.filter(({ groups }) => groups.length > 0);
+  const tableCount = importedTables.length;
   for (const [index, { rows, groups, isOwnExport }] of importedTables.entries()) {
     const context: RowContext = {
       ...fileContext,
@@ -112,8 +116,7 @@ async function readTables(
       parseDateCell: memoizeRecent(parseTimestamp),
       parseTimeCell: memoizeRecent(parseTimeCell),
     };
-    const onTableProgress: ProgressListener = progress =>
-      onProgress((index + progress) / importedTables.length);
+    const onTableProgress = scaleProgress(onProgress, index / tableCount, (index + 1) / tableCount);
     await forEachInBatches(rows, onTableProgress, row => {
       const result = readRow(row, groups, context);
       readings.push(...result.readings);

@@ -1,14 +1,13 @@
 import max from 'lodash/max';
 import min from 'lodash/min';
 
-import type { ProgressListener } from '../../../shared/async/progress';
+import { forEachInBatches, type ProgressListener } from '../../../shared/async/progress';
 import { countDaysBetween } from '../../../shared/time/localDate';
 import { DATE_ORDERS, type DateOrder, type DatesByOrder } from '../cells/parseDate';
 import { normalizeText } from '../cells/parseLabel';
 import { parseTimestamp } from '../cells/parseTimestamp';
 import type { AssignedColumn } from '../columns/groupColumns';
 import { getCell, type Row } from '../file/table';
-import { forEachInBatches } from '../forEachInBatches';
 import type { DateOrderQuestion } from './importPlan';
 
 interface DatedTable {

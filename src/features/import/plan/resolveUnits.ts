@@ -1,13 +1,12 @@
 import uniq from 'lodash/uniq';
 
-import type { ProgressListener } from '../../../shared/async/progress';
+import { forEachInBatches, type ProgressListener } from '../../../shared/async/progress';
 import type { ReadingKind } from '../../readings/kinds/readingKind';
 import { isBlankCell, parseQuantity } from '../cells/parseQuantity';
 import { listPlausibleUnits, listSourceUnits, type SourceUnit } from '../cells/sourceUnits';
 import type { ColumnGroup, ValueSource } from '../columns/groupColumns';
 import { findStatedUnit } from '../columns/matchValueColumn';
 import { getCell } from '../file/table';
-import { forEachInBatches } from '../forEachInBatches';
 import type { ImportChoices, ImportPlan, UnitQuestion } from './importPlan';
 
 function hasQuantities({ main }: ColumnGroup): boolean {

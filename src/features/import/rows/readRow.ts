@@ -118,7 +118,7 @@ function readMeasurements(row: Row, group: ColumnGroup, context: RowContext): Me
   return [typeof value === 'number' ? { kind, values: [value] } : value];
 }
 
-function readContext(row: Row, group: ColumnGroup, context: RowContext): ReadingContext {
+function readSugarContext(row: Row, group: ColumnGroup, context: RowContext): ReadingContext {
   const { meaning, groupMeaning } = group.main;
   const labels = [...readContextLabels(row, group, context), meaning, groupMeaning];
   return labels.find(label => label.context !== null)?.context ?? 'random';
@@ -165,7 +165,7 @@ function createReading(
     value1: values[0] ?? null,
     value2: values[1] ?? null,
     value3: values[2] ?? null,
-    context: kind.contexts.length > 0 ? readContext(row, group, context) : null,
+    context: kind.contexts.length > 0 ? readSugarContext(row, group, context) : null,
     note: readNote(row, group, context),
   };
 }
