@@ -93,14 +93,20 @@ export function hasDates(column: Column): boolean {
   return matchesMostSamples(column, cell => hasDate(parseTimestamp(cell)));
 }
 
+/** The distinct `cells` that are not blank, whatever their case. */
+function listLabels(cells: string[]): string[] {
+  return uniqBy([...new Set(cells)], toLower).filter(cell => !isBlankCell(cell));
+}
+
 /** True if `column` has an unknown header, and gives most of `rows` one of a few possible names. */
 export function hasUnlabeledNames(column: Column, rows: Row[]): boolean {
-  if (!isUnknownHeader(column.header)) {
+  if (!isUnknownHeader(column.header) || listLabels(column.samples).length > MAX_HOUSEHOLD_SIZE) {
     return false;
   }
   // Where two people take turns, `column.samples` can all be one's.
-  const cells = rows.map(row => getCell(row, column)).filter(cell => !isBlankCell(cell));
-  const labels = uniqBy(cells, toLower);
+  const cells = rows.map(row => getCell(row, column));
+  const labels = listLabels(cells);
   const hasFewLabels = labels.length > 1 && labels.length <= MAX_HOUSEHOLD_SIZE;
-  return hasFewLabels && cells.length * 2 > rows.length && canBeNames(labels);
+  const countFilledCells = (): number => cells.filter(cell => !isBlankCell(cell)).length;
+  return hasFewLabels && canBeNames(labels) && countFilledCells() * 2 > rows.length;
 }
