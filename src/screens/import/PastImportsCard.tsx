@@ -52,6 +52,7 @@ export function PastImportsCard({ pastImports }: PastImportsCardProps): ReactNod
             count: selectedImport.readingCount,
             fileName: selectedImport.fileName,
           })}
+          cancelLabel={t('import:undo.cancel')}
           actions={[
             {
               label: t(hasReadings ? 'import:undo.confirm' : 'import:undo.emptyConfirm'),

@@ -67,6 +67,6 @@ const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
   duration: {
     padding: spacing.lg,
     borderRadius: radius.control,
-    backgroundColor: colors.background,
+    backgroundColor: colors.tile,
   },
 }));

@@ -63,6 +63,6 @@ const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: 10,
     borderRadius: radius.control,
-    backgroundColor: colors.background,
+    backgroundColor: colors.tile,
   },
 }));

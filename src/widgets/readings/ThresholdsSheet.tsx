@@ -63,6 +63,6 @@ const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
     gap: spacing.sm,
     padding: spacing.lg,
     borderRadius: radius.control,
-    backgroundColor: colors.background,
+    backgroundColor: colors.tile,
   },
 }));
