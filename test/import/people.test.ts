@@ -19,10 +19,10 @@ describe.each([
     'Ana Ruiz',
     [`Vorname,Name,${HEADER}`, `Luis,Ruiz,${LUIS_ROW}`, `Ana,Ruiz,${ANA_ROW}`],
   ],
-  ['a column of numbers', '2', [`${HEADER},User No.`, `${LUIS_ROW},1`, `${ANA_ROW},2`]],
+  ['a column of numbers', 'User No. 2', [`${HEADER},User No.`, `${LUIS_ROW},1`, `${ANA_ROW},2`]],
   ['a column with blanks', '', [`${HEADER},Quem`, `${LUIS_ROW},Luis`, `${ANA_ROW},`]],
-  ['a column of memories', '2', [`${HEADER},Memory`, `${LUIS_ROW},1`, `${ANA_ROW},2`]],
-  ['a column of letters', 'B', [`${HEADER},Speicher`, `${LUIS_ROW},A`, `${ANA_ROW},B`]],
+  ['a column of memories', 'Memory 2', [`${HEADER},Memory`, `${LUIS_ROW},1`, `${ANA_ROW},2`]],
+  ['a column of letters', 'Speicher B', [`${HEADER},Speicher`, `${LUIS_ROW},A`, `${ANA_ROW},B`]],
   ['a column without a header', 'Mum', [`${HEADER},`, `${LUIS_ROW},Dad`, `${ANA_ROW},Mum`]],
   ['headers of different kinds', 'Ana', ['Date,Luis SpO2,Ana BP', '2026-12-14,97,118/76/70']],
   ['possessive headers', 'Ana', ["Date,Luis's SpO2,Ana’s BP", '2026-12-14,97,118/76/70']],
@@ -99,7 +99,7 @@ it('finds two people who take turns in a long file', async () => {
 
   const plan = await planFile(app, [`${HEADER},Memory`, ...rows]);
 
-  expect(plan.personNames).toEqual(['A', 'B']);
+  expect(plan.personNames).toEqual(['Memory A', 'Memory B']);
 });
 
 it("does not add one person's pulse to another's pressure", async () => {
@@ -113,7 +113,9 @@ it.each(['User', 'Memory'])(
   async header => {
     const rows = ['A,Sys,142', 'B,Sys,118', 'A,Dia,88', 'B,Dia,76'].map(row => `2026-12-14,${row}`);
 
-    const plan = await planFile(app, [`Date,${header},Type,Value`, ...rows], { person: 'name:B' });
+    const plan = await planFile(app, [`Date,${header},Type,Value`, ...rows], {
+      person: `name:${header} B`,
+    });
 
     expect(plan.readings.map(summarizeReading)).toEqual(['2026-12-14 12:00 bp 118/76']);
   },

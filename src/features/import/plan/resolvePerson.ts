@@ -16,8 +16,12 @@ export interface PersonFilter {
 /** Returns `undefined` where the file has no such name, as opposed to a blank one. */
 type NameFinder = (row: Row, group: ColumnGroup) => string | undefined;
 
+/** A single digit or letter follows its header, as in "Memory 2". */
 function findCellName(row: Row, { nameParts }: ColumnGroup): string | undefined {
-  const cells = nameParts.map(column => getCell(row, column));
+  const cells = nameParts.map(column => {
+    const cell = getCell(row, column);
+    return cell.length === 1 ? `${column.header} ${cell}` : cell;
+  });
   return cells.length === 0 ? undefined : cells.join(' ').trim();
 }
 
