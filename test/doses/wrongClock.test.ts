@@ -105,7 +105,7 @@ it('extends the notifications of a medicine that was changed in 2099 while there
   expect((await listPendingTimes(app, 'dose'))[0]).toBe('02-25 08:00');
 });
 
-it('adds no dose after opening between the start of a medicine and its creation', async () => {
+it('adds no dose to a backdated medicine after opening before its creation', async () => {
   await addMedicine(app, { name: 'Aspirin', startDate: '2020-01-01' });
   const expectedState = await readObservableState();
 

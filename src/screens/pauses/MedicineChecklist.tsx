@@ -59,7 +59,7 @@ export function MedicineChecklist({
           <MedicineName name={medicine.name} strength={version.strength} />
           <Text variant="detail" color="textSecondary">
             {pause
-              ? describePause(medicine, pause, today, localization)
+              ? describePause(medicine, pause, today, localization).join('\n')
               : describeFormAndDose(medicine.form, version, localization)}
           </Text>
         </View>

@@ -64,10 +64,16 @@ function hasDependentFields({ schedule }: RegimenRules): boolean {
 function assertCombinedChanges(save: Save): void {
   const { saved, draft, sheet } = save;
   const plannedVersions = saved?.versions.slice(saved.versions.indexOf(saved.version) + 1) ?? [];
-  if (!saved || plannedVersions.length !== 1 || sheet.kind !== 'change') {
+  const [planned] = plannedVersions;
+  // A version with a `pauseId` is the answer to a question that the change asks again.
+  if (
+    !saved ||
+    plannedVersions.length !== 1 ||
+    planned.pauseId !== null ||
+    sheet.kind !== 'change'
+  ) {
     return;
   }
-  const [planned] = plannedVersions;
   const changes = planned.effectiveDate > sheet.changeDate ? [draft, planned] : [planned, draft];
   const regimens = [saved.version, ...changes];
   // Day 1 of an interval or a cycle is part of its days.

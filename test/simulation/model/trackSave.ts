@@ -173,7 +173,12 @@ function trackPrescription(simulation: Simulation, medicine: EnteredMedicine, sa
   );
   const previousFirstDoseAt = medicine.findPrescription(fromDate)?.firstDoseAt;
 
+  const laterVersions = stored.versions.slice(stored.versions.indexOf(storedVersion) + 1);
   allowEditedRemovals(simulation, medicine, save, fromDate);
+  // Days or times that are carried into a counted course move its end.
+  laterVersions
+    .filter(({ schedule }) => isCounted(schedule))
+    .forEach(({ effectiveDate }) => allowRemovalFrom(simulation, medicine, effectiveDate));
   medicine.addPrescription(
     {
       ...pick(draft, 'strength', 'doseUnit', 'amountPerSupplyUnit'),
@@ -182,7 +187,7 @@ function trackPrescription(simulation: Simulation, medicine: EnteredMedicine, sa
       startsNow: fromDate === today && draft.schedule.startDate !== today,
       firstDoseAt: getLatest(getFirstDoseAt(save, fromDate), previousFirstDoseAt),
     },
-    stored.versions.slice(stored.versions.indexOf(storedVersion) + 1),
+    laterVersions,
   );
 }
 

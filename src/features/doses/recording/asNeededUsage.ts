@@ -4,19 +4,17 @@ import sumBy from 'lodash/sumBy';
 import { selectRow } from '../../../shared/database/rows';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
-import { DAY_MS, MINUTE_MS, toEpochMinute } from '../../../shared/time/durations';
+import { DAY_MS, MINUTE_MS, MINUTES_PER_DAY, toEpochMinute } from '../../../shared/time/durations';
 import { getRangeEndingOn, type LocalDate } from '../../../shared/time/localDate';
 import { type LocalDateTime, toLocalDateTime } from '../../../shared/time/timeZone';
 import type { Dose } from '../../medicines/dose';
 import type { Medicine } from '../../medicines/medicine';
 import type { RegimenVersion } from '../../medicines/regimen/regimen';
 import { getVersionOnDate, isInUseOnDate } from '../../medicines/regimen/regimenHistory';
-import { getDoseRange } from '../../medicines/schedule/doseRange';
+import { getLargestDose } from '../../medicines/schedule/doseRange';
 import type { AsNeededRule } from '../../medicines/schedule/schedule';
 import { getTakenDose } from '../doseEvent';
 import { findLastTakenEvent, listTakenEvents, type TakenDoseEvent } from '../doseEventRepository';
-
-const WINDOW_MINUTES = DAY_MS / MINUTE_MS;
 
 /** The period of `usedDayCount`, which ends today. */
 export const USAGE_DAY_COUNT = 30;
@@ -46,16 +44,12 @@ interface CountedDose {
   doseCount: number;
 }
 
-function getUsualDose(version: RegimenVersion): Dose {
-  return { doseAmount: getDoseRange(version).maxDoseAmount, doseUnit: version.doseUnit };
-}
-
 /** An amount in another unit or strength than that of `version` counts as one dose. */
 function countDose(intake: LimitedIntake, version: RegimenVersion): CountedDose {
   const isComparable = intake.doseUnit === version.doseUnit && intake.strength === version.strength;
   return {
     epochMinute: toEpochMinute(intake.takenAt),
-    doseCount: isComparable ? intake.doseAmount / getUsualDose(version).doseAmount : 1,
+    doseCount: isComparable ? intake.doseAmount / getLargestDose(version).doseAmount : 1,
   };
 }
 
@@ -65,7 +59,7 @@ function countEvent(event: TakenDoseEvent, version: RegimenVersion): CountedDose
 
 /** The window of 24 hours includes `endMinute` and excludes its start. */
 function isInWindow({ epochMinute }: CountedDose, endMinute: number): boolean {
-  return epochMinute > endMinute - WINDOW_MINUTES && epochMinute <= endMinute;
+  return epochMinute > endMinute - MINUTES_PER_DAY && epochMinute <= endMinute;
 }
 
 function countInWindow(doses: CountedDose[], endMinute: number): number {
@@ -106,7 +100,7 @@ export function findAsNeededUsage(
   return {
     medicine,
     strength: version.strength,
-    usualDose: getUsualDose(version),
+    usualDose: getLargestDose(version),
     limits,
     doseCount: countInWindow(recentDoses, toEpochMinute(nowMs)),
     lastTaken: lastEvent && toLocalDateTime(lastEvent.actedAt, timeZone),
@@ -136,7 +130,7 @@ export function listLimitViolations(
 
   const { maxDosesPer24Hours: maxDoseCount, minGapMinutes } = limits;
   const { takenAt } = intake;
-  const rangeMs = Math.max(WINDOW_MINUTES, minGapMinutes ?? 0) * MINUTE_MS;
+  const rangeMs = Math.max(MINUTES_PER_DAY, minGapMinutes ?? 0) * MINUTE_MS;
   const otherDoses = listTakenEvents(database, medicineId, takenAt - rangeMs, takenAt + rangeMs)
     .filter(event => event.id !== intake.id)
     .map(event => countEvent(event, version));

@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy';
 
 import { addDays, clampDate, type LocalDate } from '../../../shared/time/localDate';
 import type { Medicine, MedicineDraft } from '../../medicines/medicine';
-import type { RegimenRules, RegimenVersion } from '../../medicines/regimen/regimen';
+import type { Pause, RegimenRules, RegimenVersion } from '../../medicines/regimen/regimen';
 import {
   findPauseOnDate,
   getVersionOnDate,
@@ -27,16 +27,22 @@ export interface DateBounds {
   maximumDate?: LocalDate;
 }
 
-export interface SaveIntent {
-  kind: SaveKind;
+/** How a draft differs from the version on which it is based. */
+interface DraftEdits {
   baseVersion: RegimenVersion;
   replacesBaseVersion: boolean;
   /** False if the draft changes at most the end and the supply unit, which need no version. */
   changesRegimen: boolean;
+  /** Whether the strength, unit, amounts, days or times differ. */
+  hasDoseEdit: boolean;
   hasEndEdit: boolean;
   pickedStartDate: LocalDate | null;
   /** If true, `pickedStartDate` only gives an interval another day, and its course continues. */
   movesDoseDay: boolean;
+}
+
+export interface SaveIntent extends DraftEdits {
+  kind: SaveKind;
   /** When the save applies unless the user chooses otherwise. Today stands for now. */
   defaultDate: LocalDate;
   /** The dates that the user can choose instead, or `null` if there is no choice. */
@@ -96,6 +102,45 @@ function getChangeDateBounds(
   return maximumDate && maximumDate < minimumDate ? null : { minimumDate, maximumDate };
 }
 
+function compareDraft(
+  medicine: Medicine,
+  draft: MedicineDraft,
+  hasTakenDose: boolean,
+  today: LocalDate,
+): DraftEdits {
+  const baseVersion =
+    medicine.versions.find(({ id }) => id === draft.baseVersionId) ??
+    getVersionOnDate(medicine, today);
+  const isBasePlanned = listPlannedVersions(medicine, today).includes(baseVersion);
+  const replacesBaseVersion = isBasePlanned && draft.replacesBaseVersion;
+  const { startDate, endDate } = draft.schedule;
+  const hasDoseEdit = !isEqual(listDoseValues(draft), listDoseValues(baseVersion));
+  const hasEndEdit = !isEqual(listEndValues(draft), listEndValues(baseVersion));
+  const hasStartEdit =
+    startDate !== null && (hasDoseEdit || startDate !== getCourseStartDate(baseVersion.schedule));
+  const restartsCourse =
+    hasEndEdit && hasCourseEnded(baseVersion.schedule, today) && (endDate ?? today) >= today;
+  const isUnderWay = hasTakenDose && !isBasePlanned && isInUseOnDate(medicine, today);
+  return {
+    baseVersion,
+    replacesBaseVersion,
+    changesRegimen: hasDoseEdit || hasStartEdit || restartsCourse || replacesBaseVersion,
+    hasDoseEdit,
+    hasEndEdit,
+    pickedStartDate: hasStartEdit ? startDate : null,
+    movesDoseDay:
+      isUnderWay && hasStartEdit && !hasEndEdit && isDoseDayMove(baseVersion, draft, today),
+  };
+}
+
+/** Whether the count of `version` began during `pause`, which is still running `today`. */
+function beginsDuringPause({ schedule }: RegimenVersion, pause: Pause, today: LocalDate): boolean {
+  return (
+    (schedule.countStart?.localDate ?? '') >= pause.startDate &&
+    getCourseStartDate(schedule) <= today
+  );
+}
+
 /** Classifies the edit in `draft`. `hasTakenDose` covers the whole history of `medicine`. */
 export function getSaveIntent(
   medicine: Medicine,
@@ -103,71 +148,44 @@ export function getSaveIntent(
   hasTakenDose: boolean,
   today: LocalDate,
 ): SaveIntent {
-  const baseVersion =
-    medicine.versions.find(({ id }) => id === draft.baseVersionId) ??
-    getVersionOnDate(medicine, today);
-  const plannedVersions = listPlannedVersions(medicine, today);
-  const isBasePlanned = plannedVersions.includes(baseVersion);
-  const replacesBaseVersion = isBasePlanned && draft.replacesBaseVersion;
-
-  const hasDoseEdit = !isEqual(listDoseValues(draft), listDoseValues(baseVersion));
-  const hasEndEdit = !isEqual(listEndValues(draft), listEndValues(baseVersion));
-  const { startDate, endDate } = draft.schedule;
-  const hasStartEdit = hasDoseEdit || startDate !== getCourseStartDate(baseVersion.schedule);
-  const pickedStartDate = hasStartEdit ? startDate : null;
+  const edits = compareDraft(medicine, draft, hasTakenDose, today);
+  const { baseVersion, hasDoseEdit, pickedStartDate } = edits;
+  const intent: SaveIntent = { ...edits, kind: 'immediate', defaultDate: today, dateBounds: null };
   const futureStartDate = pickedStartDate && pickedStartDate > today ? pickedStartDate : null;
-  const restartsCourse =
-    hasEndEdit && hasCourseEnded(baseVersion.schedule, today) && (endDate ?? today) >= today;
-  const changesRegimen =
-    hasDoseEdit || pickedStartDate !== null || restartsCourse || replacesBaseVersion;
 
-  const isUnderWay = hasTakenDose && !isBasePlanned && isInUseOnDate(medicine, today);
-  const movesDoseDay =
-    isUnderWay && hasStartEdit && !hasEndEdit && isDoseDayMove(baseVersion, draft, today);
-  const intent: SaveIntent = {
-    kind: 'immediate',
-    baseVersion,
-    replacesBaseVersion,
-    changesRegimen,
-    hasEndEdit,
-    pickedStartDate,
-    movesDoseDay,
-    defaultDate: today,
-    dateBounds: null,
-  };
   const pause = findPauseOnDate(medicine, today);
   if ((pause === null || draft.extendsPause) && !draft.isActive) {
     return { ...intent, kind: 'pause', dateBounds: {} };
   }
   if (pause !== null && draft.isActive) {
-    const defaultDate = futureStartDate ?? today;
-    // A course whose `countStart` lies within `pause` starts when it is resumed.
-    const beginsCourse =
-      !hasTakenDose &&
-      (baseVersion.schedule.countStart?.localDate ?? '') >= pause.startDate &&
-      getCourseStartDate(baseVersion.schedule) <= today;
+    const beginsCourse = !hasTakenDose && beginsDuringPause(baseVersion, pause, today);
     return {
       ...intent,
       ...(beginsCourse && { changesRegimen: true, pickedStartDate: pickedStartDate ?? today }),
       kind: 'resume',
-      defaultDate,
+      defaultDate: futureStartDate ?? today,
       dateBounds: { minimumDate: today },
     };
   }
+
+  const plannedVersions = listPlannedVersions(medicine, today);
+  const isBasePlanned = plannedVersions.includes(baseVersion);
   if (medicine.versions[0].effectiveDate > today && !isBasePlanned) {
     return intent;
   }
-  if (futureStartDate !== null && !isBasePlanned && !hasTakenDose) {
-    return { ...intent, kind: 'postpone' };
-  }
-  if (movesDoseDay && !hasDoseEdit) {
+  if (edits.movesDoseDay && !hasDoseEdit) {
     return { ...intent, kind: 'change' };
   }
-  if (futureStartDate !== null && isUnderWay && !hasDoseEdit) {
-    return { ...intent, kind: 'postpone', changesRegimen: countsFromStart(baseVersion) };
+  if (futureStartDate !== null && !isBasePlanned) {
+    if (!hasTakenDose) {
+      return { ...intent, kind: 'postpone' };
+    }
+    if (!hasDoseEdit && isInUseOnDate(medicine, today)) {
+      return { ...intent, kind: 'postpone', changesRegimen: countsFromStart(baseVersion) };
+    }
   }
-  if (!changesRegimen) {
-    return hasEndEdit ? { ...intent, kind: 'end' } : intent;
+  if (!edits.changesRegimen) {
+    return edits.hasEndEdit ? { ...intent, kind: 'end' } : intent;
   }
   const dateBounds = getChangeDateBounds(plannedVersions, baseVersion, draft, today);
   const preferredDate = futureStartDate ?? (isBasePlanned ? baseVersion.effectiveDate : today);

@@ -153,7 +153,7 @@ describe('shortGap of the 20:00 dose, after the 08:00 dose was taken at 15:00', 
     ['02-01 16:00', { gapMinutes: 300, usualGapMinutes: 720, isDue: false }],
     ['02-01 21:00', { gapMinutes: 360, usualGapMinutes: 720, isDue: true }],
     ['02-01 21:01', null],
-  ])('is measured at the later of %s and the due time', async (now, expectedGap) => {
+  ])('at %s is measured no earlier than the due time', async (now, expectedGap) => {
     await addMedicine(app);
     app.setClock('02-01 15:00');
     await takeDose(app, '02-01 08:00');

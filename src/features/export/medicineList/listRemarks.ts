@@ -41,7 +41,7 @@ export function listRemarks(
       }),
     ...medicine.pauses
       .filter(pause => (pause.endDate ?? today) >= today)
-      .map(pause => describePause(medicine, pause, today, localization)),
+      .map(pause => describePause(medicine, pause, today, localization).join(' · ')),
     ...laterVersions.map(laterVersion =>
       t('currentMedicines:changeFrom', {
         date: formatDate(laterVersion.effectiveDate),

@@ -3,7 +3,7 @@ import isEqual from 'lodash/isEqual';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 
-import { MINUTES_PER_HOUR } from '../../../shared/time/durations';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../shared/time/durations';
 import { WEEKDAYS } from '../../../shared/time/localDate';
 import { fromMinuteOfDay, getMinuteOfDay, type LocalTime } from '../../../shared/time/localTime';
 import {
@@ -31,7 +31,6 @@ export type TimePreset = keyof typeof TIME_PRESETS;
 /** Each divides 24, so that every day has the same times. */
 export const HOUR_INTERVALS = [3, 4, 6, 8, 12];
 
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const FIRST_DOSE_STEP_MINUTES = 5;
 const NOTE_SEPARATOR = '. ';
 

@@ -77,20 +77,20 @@ export function describeFormAndDose(
   return formName === null ? dose : t('medicineList:formWithDose', { form: formName, dose });
 }
 
-/** "Paused since Feb 1 · Resumes on Feb 8", for a pause that is not over. */
+/** "Paused since Feb 1", then "Resumes on Feb 8" if it does, for a pause that is not over. */
 export function describePause(
   history: RegimenHistory,
   pause: Pause,
   today: LocalDate,
   { t, formatter }: Localization,
-): string {
+): string[] {
   const resumeDate = findActualResumeDate(history, pause);
   return compact([
     t(pause.startDate > today ? 'pauses:startsOn' : 'pauses:since', {
       date: formatter.formatShortDate(pause.startDate, today),
     }),
     resumeDate && t('pauses:resumesOn', { date: formatter.formatShortDate(resumeDate, today) }),
-  ]).join(' · ');
+  ]);
 }
 
 /** When the current pause ends, the next one starts and the regimen next changes, nearest first. */

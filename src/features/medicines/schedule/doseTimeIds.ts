@@ -4,11 +4,10 @@ import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 import { v4 as createUuid } from 'uuid';
 
-import { MINUTES_PER_HOUR } from '../../../shared/time/durations';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../shared/time/durations';
 import { getMinuteOfDay, type LocalTime } from '../../../shared/time/localTime';
 import type { DoseTime, DoseTimeDraft } from './schedule';
 
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const MAX_MIDNIGHT_MOVE_MINUTES = 4 * MINUTES_PER_HOUR;
 
 export type PreviousTime = Pick<DoseTime, 'id' | 'localTime'>;
