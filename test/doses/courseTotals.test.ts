@@ -76,6 +76,20 @@ describe.each(COURSES)('the course %j', course => {
     expect(listAllDoses(app)).toHaveLength(8);
   });
 
+  it('keeps its total when a moved time starts with the following dose', async () => {
+    const id = await addMedicine(app, course);
+    const doseTimes = moveDoseTimes(app, id, { '08:00': '00:00', '20:00': '09:00' });
+
+    await editMedicine(
+      app,
+      id,
+      { ...course, doseTimes },
+      { ...startOn('02-03'), firstDose: 'following' },
+    );
+
+    expect(listAllDoses(app)).toHaveLength(8);
+  });
+
   describe('planned from 02-04, after the medicine is postponed to 02-06', () => {
     let id;
 

@@ -3,6 +3,7 @@ import { listMedicineOverviews } from '../../src/features/doses/medicineOverview
 import { describeSavePlan } from '../../src/features/doses/saving/describeSavePlan';
 import { readTodayOverview } from '../../src/features/doses/today/todayOverview';
 import { describePlannedDates } from '../../src/features/medicines/regimen/describeRegimen';
+import { readTimeline } from '../../src/features/medicines/regimen/timeline';
 import { buildLocalization } from '../builders/buildLocalization';
 import {
   addMedicine,
@@ -118,6 +119,17 @@ describe.each([
       },
     );
 
+    it('keeps its total through two changes of frequency during the pause', async () => {
+      await app.openAt('02-04 18:00');
+      await editMedicine(app, id, { ...pausedCourse, times: ['06:00', '22:00'] });
+      await app.openAt('02-06 12:00');
+      await editMedicine(app, id, pausedCourse);
+
+      await editMedicine(app, id, course, EXTEND_COURSE);
+
+      expect(listPendingAmounts(app)).toHaveLength(11);
+    });
+
     it('keeps its total through a second pause', async () => {
       await app.openAt('02-06 12:00');
       await editMedicine(app, id, course, EXTEND_COURSE);
@@ -190,6 +202,21 @@ it('has all doses of a course that is entered during a pause with an end', async
   expect(listPendingAmounts(app)).toHaveLength(4);
 });
 
+it('keeps the total of an extended course through a change of frequency after its pause', async () => {
+  const course = { courseLength: { unit: 'doses', count: 8 } };
+  id = await addMedicine(app, course);
+  await editMedicine(
+    app,
+    id,
+    { ...course, isActive: false },
+    { resumeDate: '2027-02-04', ...EXTEND_COURSE },
+  );
+
+  await editMedicine(app, id, { ...course, times: ['20:00'] }, startOn('02-05'));
+
+  expect(listPendingAmounts(app)).toHaveLength(8);
+});
+
 it('counts the doses on both sides of a planned pause as remaining', async () => {
   const course = { courseLength: { unit: 'doses', count: 8 } };
   id = await addMedicine(app, course);
@@ -239,6 +266,14 @@ describe('a medicine that ends on 02-05', () => {
     expect(describeSheet({ ...paused, isActive: true }, startOn('02-08'))).toEqual([
       END_IN_PAUSE_TEXT,
     ]);
+  });
+
+  it('has no resumption after that date in its timeline', async () => {
+    await editMedicine(app, id, paused, { resumeDate: '2027-02-08' });
+
+    const { entries } = readTimeline(app.database, app.time, id, 5);
+
+    expect(entries.find(entry => entry.kind === 'pause').resumeDate).toBeNull();
   });
 
   it('announces no resumption after that date', async () => {

@@ -1,8 +1,9 @@
-import differenceBy from 'lodash/differenceBy';
+import findLast from 'lodash/findLast';
 import { v4 as createUuid } from 'uuid';
 
 import { findFirst } from '../../../shared/collections/iterables';
 import { addDays, type LocalDate } from '../../../shared/time/localDate';
+import { isBefore, type LocalDateTime } from '../../../shared/time/timeZone';
 import type { Medicine } from '../../medicines/medicine';
 import { getResumeDate, replaceVersion } from '../../medicines/regimen/historyEdits';
 import type { Pause, RegimenVersion } from '../../medicines/regimen/regimen';
@@ -65,30 +66,45 @@ function* iteratePausedDoses(endedPause: EndedPause): Generator<RegimenDose, voi
   }
 }
 
-/** The doses that the counted course of `schedule` had left when the pause interrupted it, or 0. */
-function countInterruptedDoses(
-  endedPause: EndedPause,
-  { startDate, courseLength }: Schedule,
-): number {
-  const { events, stored, time } = endedPause;
-  const isInCourse = (dose: RegimenDose): boolean => {
-    const { schedule } = dose.version;
-    return (
-      schedule.startDate === startDate &&
-      schedule.countStart !== null &&
-      !isBeforeCourse(dose, schedule.countStart)
-    );
+/**
+ * The version from which `version` continues its count, as of the day before the pause. A later one
+ * can have counted paused doses as elapsed.
+ */
+function getInterruptedVersion(
+  { medicine, pause }: EndedPause,
+  version: RegimenVersion,
+): RegimenVersion {
+  const { versions } = medicine;
+  const beginsCount = (
+    { effectiveDate, pauseId, schedule }: RegimenVersion,
+    index: number,
+  ): boolean => {
+    const previous = versions[index - 1]?.schedule;
+    const continuesPrevious =
+      pauseId === null && previous?.countStart && previous.startDate === schedule.startDate;
+    return effectiveDate < pause.startDate || !continuesPrevious;
   };
-  const pausedDose = courseLength && findFirst(iteratePausedDoses(endedPause), isInCourse);
-  if (pausedDose === null) {
+  return findLast(versions, beginsCount, versions.indexOf(version)) ?? version;
+}
+
+/** The doses that the counted course of `version` has left if none of the paused ones counts. */
+function countRemainingDoses(endedPause: EndedPause, version: RegimenVersion): number {
+  const { events, stored, pause, time } = endedPause;
+  const { schedule: oldSchedule, firstDose } = getInterruptedVersion(endedPause, version);
+  const schedule = { ...oldSchedule, courseLength: version.schedule.courseLength };
+  const { countStart } = schedule;
+  const courseEnd = findEndOfCount(schedule);
+  if (countStart === null || courseEnd === null) {
     return 0;
   }
-  const schedule = { ...pausedDose.version.schedule, courseLength };
-  const courseEnd = findEndOfCount(schedule) ?? pausedDose;
-  const remainingDoses = listDoseKeysBetween(schedule, pausedDose, courseEnd);
+  const isCounted = (dose: LocalDateTime): boolean =>
+    dose.localDate >= pause.startDate &&
+    !isBeforeCourse(dose, countStart) &&
+    !isBefore(dose, firstDose ?? dose);
+  const courseDoses = listDoseKeysBetween(schedule, getFirstCourseDose(countStart), courseEnd);
   const elapsedEvents = events.filter(event => getDoseStatus(event, time.nowMs) !== 'pending');
-  return differenceBy(remainingDoses, [...elapsedEvents, ...stored.deletedKeys], getDoseIdentity)
-    .length;
+  const elapsedDoses = [...elapsedEvents, ...stored.deletedKeys];
+  return courseDoses.filter(isCounted).length - elapsedDoses.filter(isCounted).length;
 }
 
 /** The `countStart` with which `schedule` has `doseCount` doses left from `start` on. */
@@ -97,9 +113,9 @@ function getResumedCountStart(
   start: CourseStart,
   doseCount: number,
 ): CountStart | null {
-  const { courseLength, countStart } = schedule;
-  if (courseLength === null || doseCount === 0) {
-    return countStart;
+  const { courseLength } = schedule;
+  if (courseLength === null) {
+    return null;
   }
   if (courseLength.unit === 'doses') {
     return { ...start, elapsedDoseCount: Math.max(courseLength.count - doseCount, 0) };
@@ -159,8 +175,12 @@ function findResumeOptions(endedPause: EndedPause): ResumeOption[] | null {
     firstDose,
     canBeTaken,
   });
-  const doseCount = countInterruptedDoses(endedPause, schedule);
-  const countStart = getResumedCountStart(schedule, start, doseCount);
+  const doseCount = countRemainingDoses(endedPause, baseVersion);
+  const losesDoses =
+    doseCount > listDoseKeysBetween(schedule, start, findEndOfCount(schedule) ?? start).length;
+  const countStart = losesDoses
+    ? getResumedCountStart(schedule, start, doseCount)
+    : schedule.countStart;
   // `firstDose` keeps a second pause on the same date from counting its paused doses again.
   const startsAfterPausedDose = findFirst(
     iteratePausedDoses(endedPause),
@@ -180,12 +200,13 @@ function findResumeOptions(endedPause: EndedPause): ResumeOption[] | null {
     const version = createVersion({ stepsStart: start, countStart });
     return listStepOptions(version, amounts.steps, findStepPosition(schedule, pausedDose));
   }
-  return doseCount === 0
-    ? null
-    : [
-        createCountOption(createVersion({ countStart }), start, true),
-        createCountOption({ ...createVersion({}), firstDose }, start, false),
-      ];
+  if (!losesDoses) {
+    return null;
+  }
+  return [
+    createCountOption(createVersion({ countStart }), start, true),
+    createCountOption({ ...createVersion({}), firstDose }, start, false),
+  ];
 }
 
 interface Resumption extends Pick<SavePlan, 'resumeOptions' | 'isComplete'> {

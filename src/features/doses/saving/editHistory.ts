@@ -84,18 +84,32 @@ function findLastDoseDate(context: EditContext, changeDate: LocalDate): LocalDat
   return doses.filter(canBeTaken).at(-1)?.localDate ?? lastTakenDate;
 }
 
+/** Besides its events, a pending dose of yesterday or a paused count can depend on the version in force. */
+function canCorrectVersion(context: EditContext): boolean {
+  const { medicine, intent, isVersionUsed, time } = context;
+  const yesterday = addDays(time.today, -1);
+  const { effectiveDate, schedule } = getVersionOnDate(medicine, time.today);
+  const hasPausedCount =
+    intent.pickedStartDate === null &&
+    schedule.countStart !== null &&
+    effectiveDate < time.today &&
+    findPauseOnDate(medicine, time.today) !== null;
+  return !isVersionUsed && !hasPausedCount && !losesDoseAtMidnight(context, yesterday);
+}
+
 function findReplacedVersion(
   history: RegimenHistory,
   context: EditContext,
   changeDate: LocalDate,
 ): RegimenVersion | null {
-  const { intent, isVersionUsed, time } = context;
+  const { intent, time } = context;
   if (intent.replacesBaseVersion) {
     return history.versions.find(({ id }) => id === intent.baseVersion.id) ?? null;
   }
   const version = getVersionOnDate(history, changeDate);
-  const isNeeded = isVersionUsed || losesDoseAtMidnight(context, addDays(time.today, -1));
-  const isCorrection = changeDate <= time.today ? !isNeeded : version.effectiveDate >= changeDate;
+
+  const isCorrection =
+    changeDate <= time.today ? canCorrectVersion(context) : version.effectiveDate >= changeDate;
   return isCorrection || version.effectiveDate > changeDate ? version : null;
 }
 

@@ -3,6 +3,7 @@ import pick from 'lodash/pick';
 
 import { START_OF_DAY } from '../../../shared/time/localTime';
 import { isBefore, type LocalDateTime } from '../../../shared/time/timeZone';
+import { hasSameFrequency } from '../schedule/courseStart';
 import { resolveSchedule } from '../schedule/resolveSchedule';
 import {
   type CourseStart,
@@ -171,7 +172,9 @@ export function carryIntoLaterVersion(
     return { ...version, schedule: resolveAfter(version, changed.schedule) };
   }
   const [baseStart, changedStart] = [base.schedule.countStart, changed.schedule.countStart];
-  if (baseStart && changedStart && !isEqual(baseStart, changedStart)) {
+  const keepsCount =
+    isEqual(baseStart, changedStart) && hasSameFrequency(base.schedule, changed.schedule);
+  if (baseStart && changedStart && !keepsCount) {
     const { countStart } = resolveAfter(version, changed.schedule);
     return { ...version, schedule: { ...schedule, countStart } };
   }

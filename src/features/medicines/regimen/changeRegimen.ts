@@ -51,6 +51,22 @@ function getEffectiveDate(
   return isCorrection ? replacedVersion.effectiveDate : changeDate;
 }
 
+/** Counts on from `previous`, a planned version that lies between the change and its `baseVersion`. */
+function continueCount(
+  version: RegimenVersion,
+  previous: RegimenVersion,
+  change: RegimenChange,
+): RegimenVersion {
+  const { schedule, firstDose } = version;
+  const { countStart } = resolveSchedule(schedule, {
+    ...change,
+    previous: previous.schedule,
+    pickedAnchorDate: schedule.anchorDate,
+    firstDose,
+  });
+  return { ...version, schedule: { ...schedule, countStart } };
+}
+
 /** Applies a change from its `changeDate` on, and carries it into the versions after that date. */
 export function changeRegimen(
   history: RegimenHistory,
@@ -69,7 +85,11 @@ export function changeRegimen(
     firstDose,
     pauseId,
   };
-  const version = carryChange(editedVersion, baseVersion, versionInForce);
+  const mergedVersion = carryChange(editedVersion, baseVersion, versionInForce);
+  const version =
+    versionInForce.id === baseVersion.id
+      ? mergedVersion
+      : continueCount(mergedVersion, versionInForce, change);
   const replacements = replacedVersion ? [version] : [versionInForce, version];
   return replaceVersion(history, versionInForce, replacements);
 }

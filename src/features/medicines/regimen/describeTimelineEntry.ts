@@ -3,8 +3,6 @@ import compact from 'lodash/compact';
 import type { Localization } from '../../../shared/i18n/localization';
 import type { LocalDate } from '../../../shared/time/localDate';
 import { describeRegimenDose, describeTiming } from './describeRegimen';
-import { getResumeDate } from './historyEdits';
-import type { Pause } from './regimen';
 import type { TimelineEntry } from './timeline';
 
 interface EntryTexts {
@@ -13,11 +11,11 @@ interface EntryTexts {
   details: string[];
 }
 
-function describePauseEnd(pause: Pause, today: LocalDate, { t, formatter }: Localization): string {
-  const resumeDate = getResumeDate(pause);
-  if (resumeDate === null) {
-    return t('pauses:noEnd');
-  }
+function describeResumeDate(
+  resumeDate: LocalDate,
+  today: LocalDate,
+  { t, formatter }: Localization,
+): string {
   const date = formatter.formatShortDate(resumeDate, today);
   return t(resumeDate > today ? 'pauses:resumesOn' : 'pauses:resumedOn', { date });
 }
@@ -57,7 +55,10 @@ export function describeTimelineEntry(
           isPlanned ? 'medicineOverview:timeline.plannedPause' : 'medicineOverview:status.paused',
         ),
         date,
-        details: [describePauseEnd(entry.pause, today, localization)],
+        details: compact([
+          entry.pause.endDate === null && t('pauses:noEnd'),
+          entry.resumeDate && describeResumeDate(entry.resumeDate, today, localization),
+        ]),
       };
     case 'end':
       return { title: t('medicineOverview:timeline.lastDay'), date: plainDate, details: [] };

@@ -14,6 +14,7 @@ import type { AmountOnlyVersion } from './describeRegimenChange';
 import { type AnyVersion, listAmountOnlyVersions } from './medicineChanges';
 import type { Pause } from './regimen';
 import {
+  findActualResumeDate,
   findPauseOnDate,
   getLastDateWithPauses,
   getVersionOnDate,
@@ -40,6 +41,8 @@ interface VersionEntry extends BaseEntry {
 interface PauseEntry extends BaseEntry {
   kind: 'pause';
   pause: Pause;
+  /** `null` if `pause` has no end, or the medicine ends during it. */
+  resumeDate: LocalDate | null;
 }
 
 /** The `localDate` of an `end` is the last date of the course. */
@@ -116,6 +119,7 @@ function listPauseEntries(medicine: Medicine, today: LocalDate): PauseEntry[] {
     localDate: pause.startDate,
     phase: getPhase(pause.startDate, pause === findPauseOnDate(medicine, today), today),
     pause,
+    resumeDate: findActualResumeDate(medicine, pause),
   }));
 }
 

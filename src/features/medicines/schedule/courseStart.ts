@@ -1,5 +1,6 @@
 import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
+import map from 'lodash/map';
 import min from 'lodash/min';
 import reject from 'lodash/reject';
 import sumBy from 'lodash/sumBy';
@@ -49,10 +50,6 @@ export function isBeforeCourse(dose: LocalDateTime, start: CourseStart): boolean
   return isBefore(dose, getFirstCourseDose(start));
 }
 
-function isAvailable(dose: DoseKey, { firstDose, canBeTaken }: AvailabilityContext): boolean {
-  return canBeTaken(dose) && !(firstDose && isBefore(dose, firstDose));
-}
-
 /** The start in front of a dose of `date`. `doseIndex` can reach into the dose day before or after. */
 function getStartAtIndex(pattern: DosePattern, date: LocalDate, doseIndex: number): CourseStart {
   const { doseTimes } = pattern;
@@ -75,7 +72,8 @@ export function getNewCourseStart(
   context: AvailabilityContext,
 ): CourseStart {
   const isInCourse = (dose: DoseKey): boolean =>
-    dose.localDate < context.changeDate || isAvailable(dose, context);
+    dose.localDate < context.changeDate ||
+    (context.canBeTaken(dose) && !isBefore(dose, context.firstDose ?? dose));
   const firstDose = findFirst(iterateDoseKeys(pattern, fromDate), isInCourse);
   if (firstDose === null) {
     return { localDate: fromDate, localTime: START_OF_DAY };
@@ -107,14 +105,17 @@ function keepCourseTotal(
   start: CourseStart,
   previous: Schedule,
   pattern: DosePattern,
-  context: AvailabilityContext,
+  { changeDate, firstDose, canBeTaken }: AvailabilityContext,
 ): CourseStart {
-  const lostDoseCount = sumBy([context.changeDate, addDays(context.changeDate, 1)], date => {
+  if (isEqual(map(pattern.doseTimes, 'localTime'), map(previous.doseTimes, 'localTime'))) {
+    return start;
+  }
+  const lostDoseCount = sumBy([changeDate, addDays(changeDate, 1)], date => {
     const oldDoses = listDoseKeys(previous, date).filter(dose => !isBeforeCourse(dose, start));
-    const newDoses = listDoseKeys(pattern, date);
-    const removedDoses = differenceBy(oldDoses, newDoses, 'doseTimeId').filter(context.canBeTaken);
-    const addedDoses = differenceBy(newDoses, oldDoses, 'doseTimeId');
-    return removedDoses.length - addedDoses.filter(dose => isAvailable(dose, context)).length;
+    const newDoses = listDoseKeys(pattern, date).filter(dose => !isBefore(dose, firstDose ?? dose));
+    const removedDoses = differenceBy(oldDoses, newDoses, 'doseTimeId').filter(canBeTaken);
+    const addedDoses = differenceBy(newDoses, oldDoses, 'doseTimeId').filter(canBeTaken);
+    return removedDoses.length - addedDoses.length;
   });
   const doseIndex = previous.doseTimes.filter(time => time.localTime < start.localTime).length;
   return { ...start, ...getStartAtIndex(pattern, start.localDate, doseIndex + lostDoseCount) };
