@@ -1,6 +1,5 @@
 import chunk from 'lodash/chunk';
 
-import { getCodePage } from '../../features/import/file/decodeText';
 import {
   type FileProblem,
   type ImportFile,
@@ -17,7 +16,6 @@ import {
 import type { FileReading, ImportPlan } from '../../features/import/plan/importPlan';
 import { enableKind, upsertUserKind } from '../../features/readings/kinds/kindRepository';
 import type { Reading } from '../../features/readings/reading';
-import { getSettings } from '../../features/settings/settingsRepository';
 import {
   BATCH_ROW_COUNT,
   type ProgressListener,
@@ -33,13 +31,12 @@ const INDEX_DIGIT_COUNT = 7;
 
 /** Shows the open dialog. Returns `null` if it is cancelled. */
 export async function pickImportFile(
-  { database, services }: CommandContext,
+  { services }: CommandContext,
   onProgress: ProgressListener,
 ): Promise<ImportFile | FileProblem | null> {
   const result = await services.fileDialogs.openFile(MAX_IMPORT_BYTE_COUNT);
   if (result.status === 'opened') {
-    const codePage = getCodePage(services.locale, getSettings(database).language);
-    return readImportFile(result.file, codePage, onProgress);
+    return readImportFile(result.file, onProgress);
   }
   return result.status === 'tooLarge' ? { reason: 'tooLarge' } : null;
 }

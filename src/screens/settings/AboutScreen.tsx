@@ -46,6 +46,7 @@ export function AboutScreen(): ReactNode {
         <GroupCard title={t('about.licenses.title')} hasDividers>
           <LicenseRow asset="font" />
           <LicenseRow asset="icons" />
+          <LicenseRow asset="encodingDetector" />
         </GroupCard>
       </ScreenScrollView>
     </StackScreen>

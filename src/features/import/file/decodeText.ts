@@ -1,24 +1,17 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import isUtf8 from 'isutf8';
+import { isomorphicDecode, legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { detect } from 'jschardet';
 
-import { type Language, LANGUAGES } from '../../../shared/i18n/languages';
-import type { DeviceLocale } from '../../../shared/platform/deviceSources';
+/** The encodings in which spreadsheets save the app's languages. */
+const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1252', 'windows-1251'];
+const ASCII_LINE_PATTERN = /^[\t -~]*[\r\n]+/gm;
+const SAMPLE_BYTE_COUNT = 16 * 1024;
 
-export type CodePage = 'windows-1251' | 'windows-1252';
-
-/**
- * The encoding of Excel's plain CSV, which follows its user's language. Many users choose English
- * over their own language, so for a `chosenLanguage` of `en` the phone's other languages decide.
- */
-export function getCodePage(deviceLocale: DeviceLocale, chosenLanguage: Language | null): CodePage {
-  const candidates = LANGUAGES.filter(language => language !== 'en');
-  const language =
-    candidates.find(candidate => candidate === chosenLanguage) ??
-    deviceLocale.findBestLanguage(candidates);
-  return language === 'ru' ? 'windows-1251' : 'windows-1252';
-}
-
-/** A byte order mark, which every UTF-16 export has, takes precedence over `codePage`. */
-export function decodeText(bytes: Uint8Array, codePage: CodePage): string {
-  return legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : codePage);
+export function decodeText(bytes: Uint8Array): string {
+  // `detect` takes seconds for each megabyte, so its sample skips the lines of plain ASCII.
+  const sample = isomorphicDecode(bytes)
+    .replace(ASCII_LINE_PATTERN, '')
+    .slice(0, SAMPLE_BYTE_COUNT);
+  const { encoding } = detect(sample, { detectEncodings: ENCODINGS });
+  // `encoding` is `null` for a file of plain ASCII.
+  return legacyHookDecode(bytes, encoding || undefined);
 }

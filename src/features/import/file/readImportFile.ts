@@ -1,6 +1,6 @@
 import { type ProgressListener, scaleProgress } from '../../../shared/async/progress';
 import type { FileContents } from '../../../shared/platform/FileDialogs';
-import { type CodePage, decodeText } from './decodeText';
+import { decodeText } from './decodeText';
 import { findTables } from './findTables';
 import { parseRows } from './parseRows';
 import { pivotTable } from './pivotTable';
@@ -58,14 +58,13 @@ function canHoldReadings({ columns }: Table): boolean {
 
 export async function readImportFile(
   file: FileContents,
-  codePage: CodePage,
   onProgress: ProgressListener,
 ): Promise<ImportFile | FileProblem> {
   const binaryFormat = findBinaryFormat(file);
   if (binaryFormat) {
     return { reason: binaryFormat };
   }
-  const text = decodeText(file.bytes, codePage);
+  const text = decodeText(file.bytes);
   if (!/\S/.test(text)) {
     return { reason: 'empty' };
   }
