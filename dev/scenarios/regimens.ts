@@ -133,6 +133,12 @@ export const POLYPHARMACY_MEDICINES: SampleMedicine[] = COMMON_MEDICINES.map(med
   times: ['08:00', '12:00', '16:00', '20:00'],
 }));
 
+export const FINISHED_MEDICINES: SampleMedicine[] = COMMON_MEDICINES.map((medicine, index) => ({
+  ...medicine,
+  courseLength: { unit: 'days', count: 7 },
+  startDayOffset: -10 * (index + 1),
+}));
+
 /** Ten years with two changes of dose and a week's pause every 180 days, up to `lastDayOffset`. */
 function listRecurringEdits(
   { doseAmount = 500 }: SampleMedicine,

@@ -9,6 +9,7 @@ import { updateSettings } from '../../src/features/settings/settingsRepository';
 import { EVERY_STATUS_MEDICINES, LONG_NAME_MEDICINES, LONG_PROFILE_NAME } from './everyStatus';
 import {
   DEMO_MEDICINES,
+  FINISHED_MEDICINES,
   POLYPHARMACY_MEDICINES,
   type SampleMedicine,
   TWELVE_DOSE_MEDICINES,
@@ -25,6 +26,7 @@ export const SCENARIO_NAMES = [
   'everyStatus',
   'longNames',
   'polypharmacy',
+  'pastCourses',
   'ninetyDayHistory',
   'tenYearHistory',
 ] as const;
@@ -58,6 +60,7 @@ export const SCENARIOS = {
     historyDayCount: 90,
   },
   polypharmacy: { medicines: POLYPHARMACY_MEDICINES, readings: DEMO_READINGS, historyDayCount: 30 },
+  pastCourses: { medicines: FINISHED_MEDICINES, historyDayCount: 90 },
   ninetyDayHistory: {
     medicines: TWELVE_DOSE_MEDICINES,
     readings: FIVE_DAILY_READINGS,

@@ -30,6 +30,15 @@ export const MEDICINE_FLOWS: ScreenFlow[] = [
     },
   },
   {
+    name: 'past courses',
+    launchOptions: { scenario: 'pastCourses' },
+    async run({ app, t, capture }) {
+      await app.openTab('medicines');
+      await app.waitForText(t('medicineList:noMatch.showAll'));
+      await capture('collapsed');
+    },
+  },
+  {
     name: 'history',
     async run({ app, t, capture, device }) {
       await app.openTab('medicines');
