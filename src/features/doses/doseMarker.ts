@@ -79,10 +79,14 @@ export function listMedicinesForMarkers(
 ): Medicine[] {
   const fromDate = addDays(date, -WEEKDAYS.length);
   return listMedicinesByIds(database, medicineIds, fromDate, date).map(medicine => {
+    const { schedule } = getVersionOnDate(medicine, date);
+    if (schedule.days.kind === 'asNeeded') {
+      return medicine;
+    }
     const hasRecentDose = listPreviousDoses(medicine, date).some(
       dose => dose.localDate >= fromDate,
     );
-    const hasEnd = findCourseEnd(getVersionOnDate(medicine, date).schedule) !== null;
+    const hasEnd = findCourseEnd(schedule) !== null;
     return hasRecentDose && !hasEnd
       ? medicine
       : getMedicine(database, medicine.id, getFirstSearchDate(date));

@@ -80,7 +80,9 @@ export function readDayDoses(database: Database, time: CurrentTime, date: LocalD
   const events = listDoseEvents(database, range);
   const isBeyondHorizon = date > getHorizonDate(time.today);
   const medicineIds = isBeyondHorizon
-    ? map(listMedicines(database, date), 'id')
+    ? listMedicines(database, date)
+        .filter(medicine => listDosesOnDate(medicine, date).length > 0)
+        .map(medicine => medicine.id)
     : uniq(map(events, 'medicineId'));
   const medicines = listMedicinesForMarkers(database, medicineIds, date);
   const medicinesById = keyBy(medicines, 'id');

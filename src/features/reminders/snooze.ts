@@ -11,7 +11,7 @@ const SNOOZE_MS = SNOOZE_MINUTES * MINUTE_MS;
 
 const DUE_DOSES_SQL = `dose_events
   WHERE localDate BETWEEN ? AND ? AND ${STATUS_SQL.pending} AND scheduledAt <= ?
-    AND medicineId IN (SELECT id FROM medicines WHERE reminderStyle <> 'none')`;
+    AND (SELECT reminderStyle FROM medicines WHERE medicines.id = medicineId) <> 'none'`;
 const DOSE_KEY_SQL = "concat_ws(' ', id, scheduledAt, strength, doseAmount, doseUnit)";
 
 export function snoozeDose(database: Database, doseEventId: string, nowMs: number): void {
@@ -29,10 +29,10 @@ export function runWithCatchUps<Result>(
 ): Result {
   const { nowMs, today } = time;
   const parameters = [getFirstChangeableDate(today), today, getMissedCutoffMs(nowMs), nowMs];
-  const previous = selectRow<{ doseKeysJson: string; medicineIdsJson: string }>(
+  const previous = selectRow<{ doseKeysJson: string; maxMedicineRowId: number | null }>(
     database,
     `SELECT (SELECT json_group_array(${DOSE_KEY_SQL}) FROM ${DUE_DOSES_SQL}) AS doseKeysJson,
-       (SELECT json_group_array(id) FROM medicines) AS medicineIdsJson`,
+       (SELECT max(rowid) FROM medicines) AS maxMedicineRowId`,
     parameters,
   );
 
@@ -41,8 +41,8 @@ export function runWithCatchUps<Result>(
   const changedDoses = database.execute<{ id: string }>(
     `SELECT id FROM ${DUE_DOSES_SQL}
        AND ${DOSE_KEY_SQL} NOT IN (SELECT value FROM json_each(?))
-       AND medicineId IN (SELECT value FROM json_each(?))`,
-    [...parameters, previous.doseKeysJson, previous.medicineIdsJson],
+       AND (SELECT rowid FROM medicines WHERE medicines.id = medicineId) <= ?`,
+    [...parameters, previous.doseKeysJson, previous.maxMedicineRowId],
   );
   for (const { id } of changedDoses) {
     updateRow(database, 'dose_events', { id, catchUpAt: nowMs + SNOOZE_MS });
