@@ -8,10 +8,12 @@ import { SCHEMA_VERSION } from '../../src/shared/database/migrations/migrateData
 import {
   addMedicine,
   describeHistory,
+  describePendingDoses,
   describeToday,
   editMedicine,
   getDose,
   listAllDoses,
+  resolveDose,
   takeDose,
 } from '../support/doses';
 import { listPendingTimes, pressLastDelivered } from '../support/notifications';
@@ -33,6 +35,16 @@ beforeEach(async () => {
   medicineId = await addMedicine(app);
   await app.openAt('02-01 12:00');
   backup = await createPlainBackup();
+});
+
+it('keeps the first dose of a taper that began before a skipped dose', async () => {
+  await app.openAt('02-02 07:00');
+  await resolveDose(app, '02-02 20:00', 'skipped');
+  await editMedicine(app, medicineId, { steps: [{ doseAmount: 40, dayCount: 1 }] });
+
+  await restoreBackup(app.context, await createPlainBackup(), noop);
+
+  expect(describePendingDoses(app, 3)).toEqual(['02-02 08:00 40', '02-03 08:00 40']);
 });
 
 it('keeps the total of a counted course whose frequency changed', async () => {

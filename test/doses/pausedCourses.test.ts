@@ -202,33 +202,24 @@ it('has all doses of a course that is entered during a pause with an end', async
   expect(listPendingAmounts(app)).toHaveLength(4);
 });
 
-it('keeps the total of an extended course through a change of frequency after its pause', async () => {
+describe('a course of 8 doses that is extended over a planned pause', () => {
   const course = { courseLength: { unit: 'doses', count: 8 } };
-  id = await addMedicine(app, course);
-  await editMedicine(
-    app,
-    id,
-    { ...course, isActive: false },
-    { resumeDate: '2027-02-04', ...EXTEND_COURSE },
-  );
 
-  await editMedicine(app, id, { ...course, times: ['20:00'] }, startOn('02-05'));
+  beforeEach(async () => {
+    const choices = { ...startOn('02-02'), resumeDate: '2027-02-04', ...EXTEND_COURSE };
+    id = await addMedicine(app, course);
+    await editMedicine(app, id, { ...course, isActive: false }, choices);
+  });
 
-  expect(listPendingAmounts(app)).toHaveLength(8);
-});
+  it('counts the doses on both sides of the pause as remaining', () => {
+    expect(getOverview().remainingDoseCount).toBe(8);
+  });
 
-it('counts the doses on both sides of a planned pause as remaining', async () => {
-  const course = { courseLength: { unit: 'doses', count: 8 } };
-  id = await addMedicine(app, course);
+  it('keeps its total through a change of frequency after the pause', async () => {
+    await editMedicine(app, id, { ...course, times: ['20:00'] }, startOn('02-05'));
 
-  await editMedicine(
-    app,
-    id,
-    { ...course, isActive: false },
-    { ...startOn('02-02'), resumeDate: '2027-02-08', ...EXTEND_COURSE },
-  );
-
-  expect(getOverview().remainingDoseCount).toBe(8);
+    expect(listPendingAmounts(app)).toHaveLength(8);
+  });
 });
 
 it('continues a paused taper with the steps that were edited during its pause', async () => {

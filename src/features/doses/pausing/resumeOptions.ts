@@ -36,25 +36,25 @@ import {
 } from '../scheduling/planDoseEvents';
 
 /** A medicine as it would be after a save, with a pause of it that has an end. */
-interface EndedPause extends SaveResult {
+interface BoundedPause extends SaveResult {
   stored: StoredDoses;
   pause: Pause;
   resumeDate: LocalDate;
 }
 
 /** Returns `null` unless there is a `pause` with an end. */
-function findEndedPause(
+function findBoundedPause(
   result: SaveResult,
   stored: StoredDoses,
   pause: Pause | null,
-): EndedPause | null {
+): BoundedPause | null {
   const resumeDate = pause && getResumeDate(pause);
   return pause && resumeDate ? { ...result, stored, pause, resumeDate } : null;
 }
 
 /** Yields the doses that the pause leaves out, also those whose time was past at the resumption. */
-function* iteratePausedDoses(endedPause: EndedPause): Generator<RegimenDose, void> {
-  const { medicine, events, stored, pause, resumeDate, time } = endedPause;
+function* iteratePausedDoses(boundedPause: BoundedPause): Generator<RegimenDose, void> {
+  const { medicine, events, stored, pause, resumeDate, time } = boundedPause;
   const keptIdentities = new Set([...events, ...stored.deletedKeys].map(getDoseIdentity));
   for (const dose of iterateDoses({ versions: medicine.versions, pauses: [] }, pause.startDate)) {
     if (dose.localDate >= resumeDate && dose.localDate > time.today) {
@@ -71,7 +71,7 @@ function* iteratePausedDoses(endedPause: EndedPause): Generator<RegimenDose, voi
  * can have counted paused doses as elapsed.
  */
 function getInterruptedVersion(
-  { medicine, pause }: EndedPause,
+  { medicine, pause }: BoundedPause,
   version: RegimenVersion,
 ): RegimenVersion {
   const { versions } = medicine;
@@ -88,9 +88,9 @@ function getInterruptedVersion(
 }
 
 /** The doses that the counted course of `version` has left if none of the paused ones counts. */
-function countRemainingDoses(endedPause: EndedPause, version: RegimenVersion): number {
-  const { events, stored, pause, time } = endedPause;
-  const { schedule: oldSchedule, firstDose } = getInterruptedVersion(endedPause, version);
+function countRemainingDoses(boundedPause: BoundedPause, version: RegimenVersion): number {
+  const { events, stored, pause, time } = boundedPause;
+  const { schedule: oldSchedule, firstDose } = getInterruptedVersion(boundedPause, version);
   const schedule = { ...oldSchedule, courseLength: version.schedule.courseLength };
   const { countStart } = schedule;
   const courseEnd = findEndOfCount(schedule);
@@ -158,14 +158,14 @@ function createCountOption(
 }
 
 /** Returns `null` unless the pause has interrupted the steps or the count that apply at its end. */
-function findResumeOptions(endedPause: EndedPause): ResumeOption[] | null {
-  const { medicine, stored, pause, resumeDate, time } = endedPause;
+function findResumeOptions(boundedPause: BoundedPause): ResumeOption[] | null {
+  const { medicine, stored, pause, resumeDate, time } = boundedPause;
   const baseVersion = getVersionOnDate(medicine, resumeDate);
   const { schedule, firstDose } = baseVersion;
   const { amounts, stepsStart, endDate } = schedule;
   const canContinue =
     (stepsStart ?? schedule.countStart) !== null && (endDate ?? resumeDate) >= resumeDate;
-  const pausedDose = canContinue ? findFirst(iteratePausedDoses(endedPause)) : null;
+  const pausedDose = canContinue ? findFirst(iteratePausedDoses(boundedPause)) : null;
   if (pausedDose === null) {
     return null;
   }
@@ -175,7 +175,7 @@ function findResumeOptions(endedPause: EndedPause): ResumeOption[] | null {
     firstDose,
     canBeTaken,
   });
-  const doseCount = countRemainingDoses(endedPause, baseVersion);
+  const doseCount = countRemainingDoses(boundedPause, baseVersion);
   const losesDoses =
     doseCount > listDoseKeysBetween(schedule, start, findEndOfCount(schedule) ?? start).length;
   const countStart = losesDoses
@@ -183,7 +183,7 @@ function findResumeOptions(endedPause: EndedPause): ResumeOption[] | null {
     : schedule.countStart;
   // `firstDose` keeps a second pause on the same date from counting its paused doses again.
   const startsAfterPausedDose = findFirst(
-    iteratePausedDoses(endedPause),
+    iteratePausedDoses(boundedPause),
     dose => dose.localDate === start.localDate,
   );
   const createVersion = (changes: Partial<Schedule>): RegimenVersion => ({
@@ -222,8 +222,8 @@ export function planResumption(
   optionIndex: number | null,
 ): Resumption {
   const { medicine } = result;
-  const endedPause = findEndedPause(result, stored, pause);
-  const resumeOptions = endedPause && findResumeOptions(endedPause);
+  const boundedPause = findBoundedPause(result, stored, pause);
+  const resumeOptions = boundedPause && findResumeOptions(boundedPause);
   const chosenOption = resumeOptions?.find((_, index) => index === optionIndex);
   const option = chosenOption ?? resumeOptions?.find(other => other.isInterruptionPoint);
   const isComplete = resumeOptions === null || chosenOption !== undefined;
@@ -237,7 +237,7 @@ export function planResumption(
 
 /** Whether `pause` has an end, and a dose that it leaves out on one of its dates. */
 export function hasPausedDose(result: SaveResult, stored: StoredDoses, pause: Pause): boolean {
-  const endedPause = findEndedPause(result, stored, pause);
-  const dose = endedPause && findFirst(iteratePausedDoses(endedPause));
+  const boundedPause = findBoundedPause(result, stored, pause);
+  const dose = boundedPause && findFirst(iteratePausedDoses(boundedPause));
   return dose !== null && dose.localDate <= (pause.endDate ?? '');
 }
