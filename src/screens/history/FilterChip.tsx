@@ -9,7 +9,7 @@ interface FilterChipProps<Value> extends ChoiceProps<Value> {
   onOpen?: () => void;
 }
 
-/** The option whose value is `null` turns the filter off. */
+/** The option whose value is `null` turns the filter off, and the chip then shows `label`. */
 export function FilterChip<Value extends string | null>({
   onOpen,
   ...props
@@ -21,7 +21,7 @@ export function FilterChip<Value extends string | null>({
     <ChoiceSheetTrigger {...props}>
       {({ valueLabel, openSheet }) => (
         <Chip
-          label={valueLabel || label}
+          label={value === null ? label : valueLabel || label}
           accessibilityLabel={t('labelWithValue', { label, value: valueLabel })}
           isDropdown
           isSelected={value !== null}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { HistoryItem } from '../../features/doses/history/historyItems';
 import { useContentPadding } from '../../shared/ui/layout/useContentPadding';
+import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import type { DoseActions } from '../../widgets/doses/useDoseActions';
 import { HistoryDayHeader } from './HistoryDayHeader';
 import { HistoryDoseRow } from './HistoryDoseRow';
@@ -25,6 +26,8 @@ export function HistoryList({
   onEndReached,
 }: HistoryListProps): ReactNode {
   const { paddingHorizontal, paddingBottom } = useContentPadding();
+  const isTextLarge = useIsTextLarge();
+  const headerIndices = items.flatMap((item, index) => (item.type === 'day' ? index : []));
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
 
   // Each item has `paddingHorizontal`, since the sticky header is outside the scroll view.
@@ -52,7 +55,8 @@ export function HistoryList({
       renderItem={renderItem}
       keyExtractor={item => (item.type === 'day' ? item.localDate : item.dose.id)}
       getItemType={item => item.type}
-      stickyHeaderIndices={items.flatMap((item, index) => (item.type === 'day' ? index : []))}
+      // With `isTextLarge`, a sticky header would cover a third of the list.
+      stickyHeaderIndices={isTextLarge ? undefined : headerIndices}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
       // A list whose filter has changed must start at its top, not at the day it showed before.

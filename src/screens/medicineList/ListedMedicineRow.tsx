@@ -24,30 +24,31 @@ const SHAPE_SIZE = 36;
 const FIXED_WIDTH = 4 * spacing.md + SHAPE_SIZE + spacing.sm;
 /** With less room beside the cells, the name and strength take a whole line above them. */
 const MIN_NAME_WIDTH = 150;
-/** With less room for the unit and the purpose, the cells move under them. */
-const MIN_DETAILS_WIDTH = 90;
+/** With less room for the unit, the cells move under it. */
+const MIN_UNIT_WIDTH = 90;
+/** Longer notes take a whole line under the cells. */
+const MAX_INLINE_NOTES_LENGTH = 15;
 
 interface ListedMedicineRowProps {
   row: MedicineListRow;
   columns: GridColumn[];
 }
 
-/** Gives the bare amounts in the cells their meaning. */
+/** With `hasGrid` it starts with the unit, which the amounts in the cells lack. */
 function describeDosing(
   { medicine, version, sectionKind }: MedicineListRow,
+  hasGrid: boolean,
   localization: Localization,
 ): string[] {
   const { doseUnit, schedule } = version;
-  const formName = findFormName(medicine.form, doseUnit, localization);
-  const unitName = formatUnitName(doseUnit, localization);
-  switch (sectionKind) {
-    case 'daily':
-      return [unitName];
-    case 'varying':
-      return [unitName, describeDaysAndTimes(schedule, localization)];
-    default:
-      return compact([formName, describeSchedule(version, localization)]);
+  if (sectionKind !== 'daily' && sectionKind !== 'varying') {
+    const formName = findFormName(medicine.form, doseUnit, localization);
+    return compact([formName, describeSchedule(version, localization)]);
   }
+  return compact([
+    hasGrid && formatUnitName(doseUnit, localization),
+    sectionKind === 'varying' && describeDaysAndTimes(schedule, localization),
+  ]);
 }
 
 export function ListedMedicineRow({ row, columns }: ListedMedicineRowProps): ReactNode {
@@ -55,7 +56,7 @@ export function ListedMedicineRow({ row, columns }: ListedMedicineRowProps): Rea
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const isTextLarge = useIsTextLarge();
   const styles = useStyles();
-  const { medicine, version, sectionKind, cells, remarks } = row;
+  const { medicine, version, sectionKind, cells, notes, remarks } = row;
   const doseLines = columns.flatMap(({ label }, index) =>
     (cells[index] ?? []).map(({ dose, time }) => `${time ?? label}: ${dose}`),
   );
@@ -63,11 +64,12 @@ export function ListedMedicineRow({ row, columns }: ListedMedicineRowProps): Rea
   const hasGrid = !isTextLarge && doseLines.length > 0;
   const timeGridWidth = sectionKind === 'daily' ? columns.length * getTimeColumnWidth(columns) : 0;
   const isNameInline = (windowWidth - FIXED_WIDTH) / fontScale >= timeGridWidth + MIN_NAME_WIDTH;
-  const { purpose, notes } = medicine;
+  const areNotesInline =
+    isNameInline && sectionKind === 'daily' && notes.length <= MAX_INLINE_NOTES_LENGTH;
   const details = compact([
-    ...describeDosing(row, localization),
-    purpose && localization.t('medicineOverview:purpose', { purpose }),
-  ]);
+    ...describeDosing(row, hasGrid, localization),
+    areNotesInline && notes,
+  ]).join(' · ');
   const name = <MedicineName name={medicine.name} strength={version.strength} />;
   const gridProps = getImageAccessibilityProps(doseLines.join(', '));
 
@@ -82,11 +84,13 @@ export function ListedMedicineRow({ row, columns }: ListedMedicineRowProps): Rea
         <View style={styles.body}>
           {!isNameInline && name}
           <View style={styles.line}>
-            <View style={[styles.texts, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
+            <View style={[styles.texts, { flexBasis: MIN_UNIT_WIDTH * fontScale }]}>
               {isNameInline && name}
-              <Text variant="detail" color="textSecondary">
-                {details.join(' · ')}
-              </Text>
+              {details !== '' && (
+                <Text variant="detail" color="textSecondary">
+                  {details}
+                </Text>
+              )}
             </View>
             {hasGrid && sectionKind === 'daily' && (
               <View {...gridProps}>
@@ -97,7 +101,7 @@ export function ListedMedicineRow({ row, columns }: ListedMedicineRowProps): Rea
           {isTextLarge && doseLines.length > 0 && (
             <Text variant="label">{doseLines.join('\n')}</Text>
           )}
-          {notes !== '' && (
+          {notes !== '' && !areNotesInline && (
             <Text variant="detail" color="textSecondary">
               {notes}
             </Text>

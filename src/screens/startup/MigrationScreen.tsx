@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
 import { LogoMark } from '../../shared/ui/icons/LogoMark';
 import { GradientScreen } from '../../shared/ui/layout/GradientScreen';
+import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
 import { Text } from '../../shared/ui/text/Text';
 import { ProgressCard } from '../../widgets/export/ProgressCard';
 
@@ -15,13 +16,14 @@ interface MigrationScreenProps {
 
 export function MigrationScreen({ progress }: MigrationScreenProps): ReactNode {
   const { t } = useTranslation('backup');
+  const isTextLarge = useIsTextLarge();
   const styles = useStyles();
 
   return (
     <GradientScreen>
       <View style={styles.content}>
         <View style={styles.header}>
-          <LogoMark />
+          {!isTextLarge && <LogoMark />}
           <Text role="heading" variant="title" color="onGradient" isCentered>
             {t('migration.title')}
           </Text>

@@ -25,7 +25,7 @@ export function HeaderCard({ leading, title, subtitle, link, action }: HeaderCar
   const styles = useStyles();
 
   const content = (
-    <View style={styles.content}>
+    <View style={[styles.content, isTextLarge && styles.paddedContent]}>
       {!isTextLarge && leading}
       <View style={styles.texts}>
         <Text variant="bodyStrong" color="onGradient">
@@ -76,6 +76,7 @@ const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
   linkCard: { paddingEnd: spacing.lg },
   // With this `flexGrow`, `button` grows only on a line of its own.
   content: { flexGrow: 100, flexBasis: 170, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  paddedContent: { paddingVertical: spacing.xs },
   texts: { flex: 1 },
   button: { flexGrow: 1, minWidth: 78 },
   stackedButton: { width: '100%', marginBottom: 6 },

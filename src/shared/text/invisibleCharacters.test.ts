@@ -1,4 +1,4 @@
-import { hasVisibleText } from './invisibleCharacters';
+import { hasVisibleText, joinNumberRanges } from './invisibleCharacters';
 
 it.each([
   ['an empty string', ''],
@@ -17,4 +17,8 @@ it.each([
 
 it.each(['A', '5', 'Ёж', '李', '💊', '\u200BZoë'])('is true for "%s"', text => {
   expect(hasVisibleText(text)).toBe(true);
+});
+
+it('joins the two ends of a range', () => {
+  expect(joinNumberRanges('10–40 mg – daily')).toBe('10–\u206040 mg – daily');
 });

@@ -1,4 +1,5 @@
 const NO_BREAK_SPACE = '\u00A0';
+const WORD_JOINER = '\u2060';
 
 /** For a short phrase that must stay on one line, such as "5 h 30 min" or "Jan 8". */
 export function preventLineBreaks(text: string): string {
@@ -11,6 +12,11 @@ const NUMBER_BEFORE_UNIT_PATTERN = /[\d¼-¾⅓-⅞] (?!\d|[^\s,.:)]{12})/g;
 /** Prevents a line break between a number and the word after it, as in "500 mg" or "8:00 PM". */
 export function joinNumbersToUnits(text: string): string {
   return text.replace(NUMBER_BEFORE_UNIT_PATTERN, preventLineBreaks);
+}
+
+/** Prevents a line break after the dash of a range, as in "10–40 mg". */
+export function joinNumberRanges(text: string): string {
+  return text.replace(/–(?=\d)/g, `–${WORD_JOINER}`);
 }
 
 // The Unicode blocks from Hebrew to Arabic Extended-A, and their presentation forms.

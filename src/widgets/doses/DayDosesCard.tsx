@@ -27,6 +27,7 @@ function PlannedDoseRow({ dose }: { dose: PlannedDose }): ReactNode {
       leading={<MedicineShape appearance={medicine} />}
       title={<MedicineName name={medicine.name} strength={dose.strength} />}
       subtitle={<DoseSubtitle details={details} marker={marker} />}
+      wrapsTexts
       trailing={
         <Text variant="labelStrong">{localization.formatter.formatTime(dose.localTime)}</Text>
       }

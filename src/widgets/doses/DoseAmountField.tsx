@@ -1,5 +1,4 @@
 import range from 'lodash/range';
-import Contrast from 'lucide-react-native/icons/contrast';
 import { type ReactNode, useState } from 'react';
 import Svg, { Circle, G } from 'react-native-svg';
 
@@ -12,31 +11,40 @@ import { IconButton } from '../../shared/ui/buttons/IconButton';
 import { ChoiceTiles } from '../../shared/ui/choices/ChoiceTiles';
 import { TextField, type TextFieldProps } from '../../shared/ui/fields/TextField';
 import { BottomSheet } from '../../shared/ui/sheets/BottomSheet';
+import { Text } from '../../shared/ui/text/Text';
 
-const AMOUNTS = [1 / 4, 1 / 3, 1 / 2, 3 / 4, 1.5, 2.5];
+const AMOUNTS = [1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4, 1.5];
+/** The side of one tablet's square in the SVG's `viewBox`. */
 const CELL_SIZE = 30;
 const TABLET_RADIUS = 12;
-const IMAGE_HEIGHT = 40;
+const TILE_IMAGE_SIZE = 36;
+const ICON_SIZE = 22;
 
 export function isTabletUnit(doseUnit: DoseUnit): boolean {
   return doseUnit === 'tablet' || doseUnit === 'pill';
 }
 
 /** One circle for each tablet, filled as far as `amount` uses it. */
-function TabletsImage({ amount }: { amount: number }): ReactNode {
+function TabletsImage({ amount, size }: { amount: number; size: number }): ReactNode {
   const { colors } = useTheme();
   const tabletCount = Math.ceil(amount);
   // A stroke as wide as `TABLET_RADIUS`, on a circle of half that radius, draws a sector.
   const strokeLength = Math.PI * TABLET_RADIUS;
 
   return (
-    <Svg width={tabletCount * CELL_SIZE} height={IMAGE_HEIGHT} fill="none" stroke={colors.accent}>
+    <Svg
+      width={tabletCount * size}
+      height={size}
+      viewBox={`0 0 ${tabletCount * CELL_SIZE} ${CELL_SIZE}`}
+      fill="none"
+      stroke={colors.accent}
+    >
       {range(tabletCount).map(index => (
         <G
           key={index}
-          transform={`translate(${(index + 0.5) * CELL_SIZE} ${IMAGE_HEIGHT / 2}) rotate(90)`}
+          transform={`translate(${(index + 0.5) * CELL_SIZE} ${CELL_SIZE / 2}) rotate(90)`}
         >
-          <Circle r={TABLET_RADIUS} strokeWidth={1.5} />
+          <Circle r={TABLET_RADIUS} strokeWidth={2} />
           <Circle
             r={TABLET_RADIUS / 2}
             strokeWidth={TABLET_RADIUS}
@@ -46,6 +54,10 @@ function TabletsImage({ amount }: { amount: number }): ReactNode {
       ))}
     </Svg>
   );
+}
+
+function HalfTabletIcon(): ReactNode {
+  return <TabletsImage amount={1 / 2} size={ICON_SIZE} />;
 }
 
 export interface DoseAmountFieldProps extends TextFieldProps {
@@ -69,8 +81,7 @@ export function DoseAmountField({ doseUnit, ...fieldProps }: DoseAmountFieldProp
 
   const fractionButton = isTabletUnit(doseUnit) && (
     <IconButton
-      icon={Contrast}
-      iconSize={20}
+      icon={HalfTabletIcon}
       accessibilityLabel={t('common:labelWithValue', { label: title, value: label })}
       onPress={() => setIsSheetOpen(true)}
     />
@@ -84,12 +95,7 @@ export function DoseAmountField({ doseUnit, ...fieldProps }: DoseAmountFieldProp
         control={fractionButton}
         {...fieldProps}
       />
-      <BottomSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        title={title}
-        message={t('doses:fraction.message', { example: formatter.formatNumber(1.25) })}
-      >
+      <BottomSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={title}>
         <ChoiceTiles
           label={title}
           maxColumnCount={3}
@@ -97,10 +103,13 @@ export function DoseAmountField({ doseUnit, ...fieldProps }: DoseAmountFieldProp
             value: doseAmount,
             label: formatDose({ doseAmount, doseUnit }, localization),
           }))}
-          renderImage={amount => <TabletsImage amount={amount} />}
+          renderImage={amount => <TabletsImage amount={amount} size={TILE_IMAGE_SIZE} />}
           value={parseDoseAmount(value, doseUnit, localization).value}
           onChange={selectAmount}
         />
+        <Text variant="detail" color="textSecondary" isCentered>
+          {t('doses:fraction.message', { example: formatter.formatNumber(1.25) })}
+        </Text>
       </BottomSheet>
     </>
   );

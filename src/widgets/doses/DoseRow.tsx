@@ -84,6 +84,7 @@ export function DoseRow({
       }
       note={recordLines.join('\n')}
       trailing={chip}
+      wrapsTexts
       accessibilityLabel={compact([
         formatMedicineNames([dose]),
         doseText,

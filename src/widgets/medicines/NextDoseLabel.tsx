@@ -43,7 +43,7 @@ export function NextDoseLabel({
   }
   const { caption, value } = getLines();
   return (
-    <View style={!isTextLarge && styles.endAligned}>
+    <View style={isTextLarge ? styles.inline : styles.endAligned}>
       <Text variant="detail" color="textSecondary">
         {caption}
       </Text>
@@ -52,6 +52,7 @@ export function NextDoseLabel({
   );
 }
 
-const useStyles = createStyleHook(() => ({
+const useStyles = createStyleHook(({ spacing }) => ({
+  inline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, maxWidth: '100%' },
   endAligned: { alignItems: 'flex-end', marginStart: 'auto' },
 }));

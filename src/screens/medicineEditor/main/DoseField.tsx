@@ -1,8 +1,9 @@
+import uniq from 'lodash/uniq';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDoseRange } from '../../../features/medicines/formatDose';
+import { formatDoseAmount, formatDoseRange } from '../../../features/medicines/formatDose';
 import { getDoseRange } from '../../../features/medicines/schedule/doseRange';
 import { useLocalization } from '../../../shared/i18n/localization';
 import { createStyleHook } from '../../../shared/theme/createStyleHook';
@@ -28,16 +29,23 @@ export function DoseField(): ReactNode {
   if (amountKind === 'fixed') {
     return <AmountField field="doseAmount" label={t('dose')} suffix="" />;
   }
-  const rangeText = draft ? formatDoseRange(getDoseRange(draft), localization) : t('doseVaries');
+  const range = draft && getDoseRange(draft);
+  // The field beside this one names the unit, so only `spokenText` has it.
+  const amountsText =
+    range &&
+    uniq([range.minDoseAmount, range.maxDoseAmount])
+      .map(doseAmount => formatDoseAmount({ ...range, doseAmount }, localization))
+      .join('–');
+  const spokenText = range ? formatDoseRange(range, localization) : t('doseVaries');
 
   return (
     <Field label={t('dose')}>
       <Touchable
-        aria-label={t('common:labelWithValue', { label: t('dose'), value: rangeText })}
+        aria-label={t('common:labelWithValue', { label: t('dose'), value: spokenText })}
         onPress={() => navigation.navigate(amountKind)}
         style={[boxStyles.box, boxStyles.onSurface, styles.box]}
       >
-        <Text>{rangeText}</Text>
+        <Text>{amountsText ?? t('doseVaries')}</Text>
         <Icon icon={ChevronRight} color="iconMuted" size={20} />
       </Touchable>
     </Field>

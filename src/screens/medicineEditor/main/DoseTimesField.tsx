@@ -13,7 +13,7 @@ import { MEDICINE_LIMITS } from '../../../features/medicines/medicineSchema';
 import { useFormatter } from '../../../shared/i18n/localization';
 import { createStyleHook } from '../../../shared/theme/createStyleHook';
 import { IconButton } from '../../../shared/ui/buttons/IconButton';
-import { Touchable } from '../../../shared/ui/buttons/Touchable';
+import { TextButton } from '../../../shared/ui/buttons/TextButton';
 import { ChipRow } from '../../../shared/ui/choices/ChipRow';
 import { ChoiceChips } from '../../../shared/ui/choices/ChoiceChips';
 import { RemovableChip } from '../../../shared/ui/choices/RemovableChip';
@@ -46,11 +46,12 @@ export function DoseTimesField(): ReactNode {
         <Text variant="detail" color="textSecondary">
           {t('times.label')}
         </Text>
-        <Touchable onPress={() => setIsIntervalSheetOpen(true)} style={styles.link}>
-          <Text variant="labelStrong" color="accent">
-            {t('hourInterval.title')}
-          </Text>
-        </Touchable>
+        <View style={styles.link}>
+          <TextButton
+            label={t('hourInterval.title')}
+            onPress={() => setIsIntervalSheetOpen(true)}
+          />
+        </View>
       </View>
       <Field label={t('times.label')} isLabelHidden error={errors.doseTimes}>
         <ChoiceChips
@@ -95,7 +96,7 @@ export function DoseTimesField(): ReactNode {
   );
 }
 
-const useStyles = createStyleHook(({ sizes, spacing }) => ({
+const useStyles = createStyleHook(({ spacing }) => ({
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -104,11 +105,5 @@ const useStyles = createStyleHook(({ sizes, spacing }) => ({
     columnGap: spacing.md,
     paddingHorizontal: spacing.md,
   },
-  link: {
-    minHeight: sizes.touchTarget,
-    maxWidth: '100%',
-    justifyContent: 'center',
-    marginVertical: -spacing.sm,
-    paddingVertical: spacing.sm,
-  },
+  link: { maxWidth: '100%', marginVertical: -spacing.sm },
 }));

@@ -12,9 +12,10 @@ import { AppearanceButton } from './AppearanceButton';
 
 const INLINE_STRENGTH_WIDTH = 114;
 
-// Up to these sizes, the name and the strength are fully visible on one line.
-const MIN_INLINE_WINDOW_WIDTH = 360;
-const MAX_INLINE_NAME_LENGTH = 16;
+/** The gutters, the card's and the name field's padding, the badge and two gaps. */
+const FIXED_WIDTH = 152;
+const AVERAGE_LETTER_WIDTH = 8.2;
+const MIN_VISIBLE_NAME_LENGTH = 11;
 const MAX_INLINE_STRENGTH_LENGTH = 8;
 
 export function NameRow(): ReactNode {
@@ -24,10 +25,10 @@ export function NameRow(): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const isTextLarge = useIsTextLarge();
   const styles = useStyles();
+  const visibleNameLength =
+    ((width - FIXED_WIDTH) / fontScale - INLINE_STRENGTH_WIDTH) / AVERAGE_LETTER_WIDTH;
   const isStrengthInline =
-    !isTextLarge &&
-    width / fontScale >= MIN_INLINE_WINDOW_WIDTH &&
-    values.name.length <= MAX_INLINE_NAME_LENGTH &&
+    visibleNameLength >= Math.max(values.name.length, MIN_VISIBLE_NAME_LENGTH) &&
     values.strength.length <= MAX_INLINE_STRENGTH_LENGTH;
 
   // `strength` is optional, so Next moves from both fields to the dose.

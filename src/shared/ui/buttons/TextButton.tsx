@@ -39,12 +39,13 @@ export function TextButton({
   );
 }
 
-const useStyles = createStyleHook(({ sizes }) => ({
+const useStyles = createStyleHook(({ sizes, spacing }) => ({
   target: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
+    paddingVertical: spacing.md,
   },
 }));

@@ -37,7 +37,7 @@ export function EmptyState({
 
   return (
     <View style={[styles.container, isTextLarge && styles.narrowPadding]}>
-      <ShapeIllustration icon={icon} color={color} />
+      {!isTextLarge && <ShapeIllustration icon={icon} color={color} />}
       <View style={styles.texts}>
         <Text role="heading" variant="heading" isCentered>
           {title}

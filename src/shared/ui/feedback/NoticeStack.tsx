@@ -129,5 +129,6 @@ const useStyles = createStyleHook(({ sizes, spacing }) => ({
     justifyContent: 'center',
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.md,
   },
 }));

@@ -20,7 +20,7 @@ export interface TextFieldProps
   /** Marks the field without a message, when one `FieldError` serves several fields. */
   isInvalid?: boolean;
   icon?: IconComponent;
-  /** A unit at the end, such as "bpm". */
+  /** A unit at the end, such as "bpm". At large text it follows the label instead. */
   suffix?: string;
   /** An `IconButton` at the end. */
   control?: ReactNode;
@@ -54,7 +54,7 @@ export function TextField({
 
   return (
     <Field
-      label={label}
+      label={suffix && isTextLarge ? `${label} (${suffix})` : label}
       isLabelHidden={isLabelHidden}
       hint={hint}
       error={error}
@@ -93,7 +93,7 @@ export function TextField({
           }}
           style={[styles.input, styles[variant], inputProps.multiline && styles.multiline]}
         />
-        {suffix ? (
+        {suffix && !isTextLarge ? (
           <Text variant="detail" color="textSecondary">
             {suffix}
           </Text>

@@ -5,6 +5,7 @@ import type { DimensionValue, LayoutChangeEvent } from 'react-native';
 import { sizes } from '../../theme/tokens';
 
 interface ColumnLayout {
+  fitsEqualColumns: boolean;
   minWidth: DimensionValue;
   /** The labels together are wider than the row. */
   isOverflowing: boolean;
@@ -24,6 +25,7 @@ export function useColumnLayout(columnCount: number, columnPadding: number): Col
   const fitsEqualColumns = widestColumn * columnCount < rowWidth;
 
   return {
+    fitsEqualColumns,
     minWidth: fitsEqualColumns ? `${Math.floor(100 / columnCount)}%` : sizes.touchTarget,
     isOverflowing: totalWidth > rowWidth,
     measureRow: event => setRowWidth(event.nativeEvent.layout.width),

@@ -127,7 +127,7 @@ const useStyles = createStyleHook(({ sizes, spacing }) => ({
   // In a column, Yoga would grow it to the height of both lines and push the control out of the row.
   bodyInline: { flexGrow: 1, flexShrink: 1 },
   texts: { flexGrow: 1, maxWidth: '100%' },
-  wrappingTexts: { flexBasis: '60%' },
+  wrappingTexts: { flexBasis: '55%' },
   control: { marginStart: 'auto', maxWidth: '100%' },
   stackedControl: { alignItems: 'flex-start', marginTop: -spacing.md, marginBottom: spacing.xs },
   note: { marginTop: -spacing.sm },

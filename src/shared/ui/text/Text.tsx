@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { joinNumbersToUnits } from '../../text/invisibleCharacters';
+import { joinNumberRanges, joinNumbersToUnits } from '../../text/invisibleCharacters';
 import type { ColorName } from '../../theme/colors';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -20,7 +20,7 @@ interface TextProps extends NativeTextProps {
 function adjustLineBreaks(children: ReactNode, isTextLarge: boolean): ReactNode {
   if (typeof children === 'string') {
     const text = joinNumbersToUnits(children);
-    return isTextLarge ? insertSoftHyphens(text) : text;
+    return isTextLarge ? insertSoftHyphens(joinNumberRanges(text)) : text;
   }
   if (isValidElement<PropsWithChildren>(children) && children.type === Fragment) {
     return adjustLineBreaks(children.props.children, isTextLarge);
