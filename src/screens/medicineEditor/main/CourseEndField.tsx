@@ -12,8 +12,7 @@ import { createStyleHook } from '../../../shared/theme/createStyleHook';
 import { getLaterDate } from '../../../shared/time/localDate';
 import { useToday } from '../../../shared/time/useClock';
 import { DateTimePickerModal } from '../../../shared/ui/pickers/DateTimePickerModal';
-import { RowError } from '../../../shared/ui/pickers/RowError';
-import { ListRow } from '../../../shared/ui/rows/ListRow';
+import { FormRow } from '../../../shared/ui/rows/FormRow';
 import { ChoiceSheet } from '../../../shared/ui/sheets/ChoiceSheet';
 import { useEditorForm } from '../form/editorForm';
 import { NumberField } from '../form/NumberField';
@@ -55,7 +54,7 @@ export function CourseEndField(): ReactNode {
 
   return (
     <View>
-      <ListRow
+      <FormRow
         icon={CalendarX}
         title={t('ends')}
         value={
@@ -63,9 +62,9 @@ export function CourseEndField(): ReactNode {
             ? getKindLabel(endKind)
             : localization.formatter.formatRelativeDate(endDate, today)
         }
+        error={errors.endDate}
         onPress={() => setModal('kindSheet')}
       />
-      <RowError message={errors.endDate} />
       {courseUnit !== null && (
         <NumberField
           key={courseUnit}

@@ -1,12 +1,7 @@
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { createStyleHook } from '../../../shared/theme/createStyleHook';
-import { IconButton } from '../../../shared/ui/buttons/IconButton';
-import { RowError } from '../../../shared/ui/pickers/RowError';
-import { ListRow } from '../../../shared/ui/rows/ListRow';
+import { FormRow } from '../../../shared/ui/rows/FormRow';
 import { useEditorForm } from '../form/editorForm';
 import { type EditorSection, SECTION_ICONS, useEditorNavigation } from '../form/editorSections';
 
@@ -23,40 +18,18 @@ export function SectionRow({ section, value, description, onRemove }: SectionRow
   const { t } = useTranslation(['medicineEditor', 'common']);
   const { findSectionError } = useEditorForm();
   const navigation = useEditorNavigation();
-  const styles = useStyles();
   const message = findSectionError(section);
   const title = t(`${section}.title`);
 
   return (
-    <View>
-      <View style={styles.line}>
-        <View style={styles.row}>
-          <ListRow
-            icon={SECTION_ICONS[section]}
-            title={title}
-            value={value}
-            description={description}
-            hasChevron={!onRemove}
-            onPress={() => navigation.navigate(section)}
-          />
-        </View>
-        {onRemove && (
-          <IconButton
-            icon={X}
-            color="textSecondary"
-            accessibilityLabel={t('common:remove', { label: title })}
-            onPress={onRemove}
-            style={styles.removeButton}
-          />
-        )}
-      </View>
-      <RowError message={message && t('error.inSection', { message })} />
-    </View>
+    <FormRow
+      icon={SECTION_ICONS[section]}
+      title={title}
+      value={value}
+      description={description}
+      error={message && t('error.inSection', { message })}
+      removeAction={onRemove && { label: t('common:remove', { label: title }), onPress: onRemove }}
+      onPress={() => navigation.navigate(section)}
+    />
   );
 }
-
-const useStyles = createStyleHook(({ spacing }) => ({
-  line: { flexDirection: 'row', alignItems: 'center' },
-  row: { flex: 1 },
-  removeButton: { marginEnd: -spacing.md },
-}));

@@ -1,19 +1,15 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatter } from '../../i18n/localization';
 import type { DateTimePickerProps } from '../../platform/DateTimePickerProps';
-import { createStyleHook } from '../../theme/createStyleHook';
 import { clampDate, type LocalDate } from '../../time/localDate';
 import { useToday } from '../../time/useClock';
-import { IconButton } from '../buttons/IconButton';
 import type { IconComponent } from '../icons/Icon';
-import { ListRow } from '../rows/ListRow';
+import { FormRow } from '../rows/FormRow';
 import { DateTimePickerModal } from './DateTimePickerModal';
-import { RowError } from './RowError';
 
 interface DateRowProps extends Pick<DateTimePickerProps, 'title' | 'minimumDate' | 'maximumDate'> {
   value: LocalDate | null;
@@ -45,33 +41,19 @@ export function DateRow({
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatter();
   const today = useToday();
-  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
-  const isClearable = onClear !== undefined && value !== null;
+  const clearAction = onClear && { label: t('clearDate', { label: title }), onPress: onClear };
 
   return (
     <View>
-      <View style={styles.line}>
-        <View style={styles.row}>
-          <ListRow
-            icon={icon}
-            title={title}
-            value={value === null ? placeholder : formatRelativeDate(value, today)}
-            hasChevron={!isClearable}
-            onPress={() => setIsOpen(true)}
-          />
-        </View>
-        {isClearable && (
-          <IconButton
-            icon={X}
-            color="textSecondary"
-            accessibilityLabel={t('clearDate', { label: title })}
-            onPress={onClear}
-            style={styles.clearButton}
-          />
-        )}
-      </View>
-      <RowError message={error} />
+      <FormRow
+        icon={icon}
+        title={title}
+        value={value === null ? placeholder : formatRelativeDate(value, today)}
+        error={error}
+        removeAction={value === null ? undefined : clearAction}
+        onPress={() => setIsOpen(true)}
+      />
       <DateTimePickerModal
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
@@ -85,9 +67,3 @@ export function DateRow({
     </View>
   );
 }
-
-const useStyles = createStyleHook(({ spacing }) => ({
-  line: { flexDirection: 'row', alignItems: 'center' },
-  row: { flex: 1 },
-  clearButton: { marginEnd: -spacing.md },
-}));

@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import { useFormatter } from '../../i18n/localization';
 import type { LocalTime } from '../../time/localTime';
 import type { IconComponent } from '../icons/Icon';
-import { ListRow } from '../rows/ListRow';
+import { FormRow } from '../rows/FormRow';
 import { DateTimePickerModal } from './DateTimePickerModal';
-import { RowError } from './RowError';
 
 interface TimeRowProps {
   title: string;
@@ -25,13 +24,13 @@ export function TimeRow({ title, value, onChange, icon = Clock, error }: TimeRow
 
   return (
     <View>
-      <ListRow
+      <FormRow
         icon={icon}
         title={title}
         value={formatTime(value)}
+        error={error}
         onPress={() => setIsOpen(true)}
       />
-      <RowError message={error} />
       <DateTimePickerModal
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
