@@ -30,9 +30,12 @@ interface DoseGridCellsProps extends DoseGridHeaderProps {
   cells: GridDose[][];
 }
 
-/** "8 AM" for "8:00 AM". "8:30 AM" takes two lines, since it is wider than its column. */
+/** Unlike a space, it is not made unbreakable by `Text`, so "10:30 AM" can wrap in its column. */
+const THIN_SPACE = '\u2009';
+
+/** "8 AM" for "8:00 AM". A 24-hour time keeps its minutes. */
 function shortenTime(time: string): string {
-  return time.replace(/:00(?=\s)/, '').replace(/(:\d\d)\s/, '$1\n');
+  return time.replace(/:00(?=\s)/, '').replace(' ', THIN_SPACE);
 }
 
 /** The width of one column of times, at a `fontScale` of 1. */

@@ -46,7 +46,9 @@ export function PatientCard({ patient }: PatientCardProps): ReactNode {
           </View>
         )}
         {!isComplete && (
-          <TextButton label={t('currentMedicines:addDetails')} onPress={openProfile} />
+          <View style={styles.addButton}>
+            <TextButton label={t('currentMedicines:addDetails')} onPress={openProfile} />
+          </View>
         )}
       </View>
       {isComplete && (
@@ -65,6 +67,7 @@ export function PatientCard({ patient }: PatientCardProps): ReactNode {
 const useStyles = createStyleHook(({ spacing }) => ({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, paddingHorizontal: spacing.xl },
   texts: { flex: 1, gap: 2 },
+  addButton: { marginVertical: -spacing.md },
   editButton: { marginEnd: -spacing.md },
   identity: {
     flexDirection: 'row',

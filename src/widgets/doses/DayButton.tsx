@@ -64,7 +64,7 @@ export function DayButton(props: DayButtonProps): ReactNode {
   const { text, ring, track, background } = getDayColors(props, today);
   const scheduledCount = getScheduledCount(day);
   const isFuture = day.localDate > today;
-  const hasTrack = variant !== 'month' || (!isFuture && scheduledCount > 0);
+  const hasTrack = variant !== 'month' || (isFuture ? day.taken > 0 : scheduledCount > 0);
 
   return (
     <Touchable

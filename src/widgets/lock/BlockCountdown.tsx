@@ -27,7 +27,12 @@ export function BlockCountdown({ remainingSeconds, isOnGradient }: BlockCountdow
   return (
     <View accessible role="timer" style={[styles.countdown, isOnGradient && styles.onGradient]}>
       {!isTextLarge && <Icon icon={Timer} color={color} size={20} strokeWidth={2} />}
-      <Text variant={isTextLarge ? 'labelStrong' : 'bodyStrong'} color={color} style={styles.text}>
+      <Text
+        variant={isTextLarge ? 'labelStrong' : 'bodyStrong'}
+        color={color}
+        isCentered
+        style={styles.text}
+      >
         {t(minutes > 0 ? 'countdown.minutes' : 'countdown.seconds', { minutes, seconds })}
       </Text>
     </View>

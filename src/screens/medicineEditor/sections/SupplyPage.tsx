@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isCountedUnit } from '../../../features/medicines/dose';
 import { hasDoseTimes, needsSupplyCount } from '../../../features/medicines/editor/editorValues';
+import { formatUnitName } from '../../../features/medicines/formatDose';
 import {
   describeSupplyUsage,
   formatSupplyUnitName,
@@ -18,7 +19,7 @@ import { Notice } from '../../../shared/ui/feedback/Notice';
 import { SwitchRow } from '../../../shared/ui/rows/SwitchRow';
 import { useEditorForm } from '../form/editorForm';
 import { SECTION_ICONS } from '../form/editorSections';
-import { AmountField, NumberField } from '../form/NumberField';
+import { NumberField } from '../form/NumberField';
 import { SectionPage } from './SectionPage';
 import { SupplyCountRow } from './SupplyCountRow';
 
@@ -66,11 +67,12 @@ export function SupplyPage(): ReactNode {
             />
           )}
           {hasOwnUnit && (
-            <AmountField
+            <NumberField
               field="amountPerSupplyUnit"
               nextField={leadDaysField}
               label={t(`supply.amountPerItem.${getOwnSupplyUnit(values)}`)}
               hint={(draft && describeSupplyUsage(draft, localization)) ?? undefined}
+              suffix={formatUnitName(doseUnit, localization)}
             />
           )}
           {leadDaysField && (

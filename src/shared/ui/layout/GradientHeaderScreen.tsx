@@ -10,10 +10,7 @@ import { GradientHeader } from './GradientHeader';
 import { ScreenScrollView, type ScreenScrollViewProps } from './ScreenScrollView';
 import { ScreenStatusBar } from './ScreenStatusBar';
 
-type GradientHeaderScreenProps = Pick<
-  ScreenScrollViewProps,
-  'header' | 'footer' | 'scrollRef' | 'children'
->;
+type GradientHeaderScreenProps = Pick<ScreenScrollViewProps, 'header' | 'footer' | 'children'>;
 
 /** A scrolling screen that shows `header` inside a `GradientHeader`. */
 export function GradientHeaderScreen({
