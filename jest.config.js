@@ -29,6 +29,7 @@ module.exports = {
   },
   testMatch: ['**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/e2e/'],
+  maxWorkers: '100%',
   testSequencer: '<rootDir>/test/setup/ColdCacheSequencer.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: [
