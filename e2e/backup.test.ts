@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { TEST_PASSPHRASE } from '../dev/scenarios/testPassword';
+import { BACKUP_PATH } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 
 async function openBackupScreen(app) {
@@ -38,9 +39,7 @@ async function eraseAllData(app) {
 }
 
 async function restoreBackup(app, backupPath) {
-  await app.chooseFile('Choose file', backupPath);
-  await app.fillField('Passphrase', TEST_PASSPHRASE);
-  await app.pressButton('Open backup');
+  await app.openBackup(backupPath);
   await app.pressButton('Restore this backup');
 }
 
@@ -64,7 +63,7 @@ test('a backup brings the dose history back after an erase', async ({ app }) => 
 
 test('data restored from Settings survives a restart', async ({ app, page, preview }) => {
   await app.pressButton('Restore a backup');
-  await restoreBackup(app, 'test/backup/fixtures/format-1.doselight');
+  await restoreBackup(app, BACKUP_PATH);
   await app.pressButton('Replace my data');
   await page.getByRole('tab', { name: 'Today', selected: true }).waitFor();
 

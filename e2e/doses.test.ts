@@ -21,6 +21,13 @@ async function tapNotificationAt(device, isoInstant) {
   await device.pressNotificationAction(id, 'open');
 }
 
+/** A notification's banner covers the app's header for its first 10 s. */
+async function dismissNotifications(device) {
+  for (const { id } of await device.listDeliveredNotifications()) {
+    await device.dismissNotification(id);
+  }
+}
+
 test.describe('for a new user who has added Metformin', () => {
   test.beforeEach(async ({ app, page, preview }) => {
     await preview.open({ scenario: 'empty' });
@@ -63,6 +70,7 @@ test.describe('for a new user who has added Metformin', () => {
   }) => {
     const rows = page.getByRole('button', { name: /^Metformin, 500 mg, .*Missed$/ });
     await preview.device.setTime('2027-02-02T12:00:00-05:00');
+    await dismissNotifications(preview.device);
     await openHistory(app);
     await expect(rows).toHaveCount(3);
 

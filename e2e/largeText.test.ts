@@ -1,4 +1,3 @@
-import { TEST_PASSPHRASE } from '../dev/scenarios/testPassword';
 import { AppDriver } from './support/AppDriver';
 import { expect, test as baseTest } from './support/fixtures';
 
@@ -39,20 +38,18 @@ test.describe('in Settings', () => {
   test('the Replace sheet opens with its buttons in view', async ({ app }) => {
     await app.pressRow(app.t('settings:backup.title'));
     await app.pressButton(app.t('backup:restore.title'));
-    await app.chooseFile(app.t('backup:restore.choose'), 'test/backup/fixtures/format-1.doselight');
-    await app.fillField(app.t('backup:passphrase'), TEST_PASSPHRASE);
-    await app.pressButton(app.t('backup:restore.open'));
+    await app.openBackup();
 
     await app.pressButton(app.t('backup:restore.confirm'));
 
     await expect(app.getButton(app.t('common:cancel'))).toBeInViewport(FULLY_VISIBLE);
   });
+});
 
-  test('the tab labels grow as far as they fit', async ({ page, preview }) => {
-    await preview.open({ scenario: 'demo', textScale: 2 });
+test('the tab labels grow as far as they fit', async ({ page, preview }) => {
+  await preview.open({ scenario: 'demo', textScale: 2 });
 
-    await expect(page.getByRole('tab').getByText('Today')).toHaveCSS('font-size', /^1[34]/);
-  });
+  await expect(page.getByRole('tab').getByText('Today')).toHaveCSS('font-size', /^1[34]/);
 });
 
 test.describe('on the lock screen', () => {

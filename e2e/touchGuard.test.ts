@@ -1,14 +1,13 @@
-import { TEST_PASSPHRASE } from '../dev/scenarios/testPassword';
 import { expect, test } from './support/fixtures';
 import { tapInSequence } from './support/tapInSequence';
 
 // Animations stay on, since a sheet slides under the finger between these intervals.
 for (const intervalMs of [170, 290]) {
-  test.describe(`two taps ${intervalMs} ms apart`, () => {
-    function doubleTap(locator) {
-      return tapInSequence(locator, locator, intervalMs);
-    }
+  function doubleTap(locator) {
+    return tapInSequence(locator, locator, intervalMs);
+  }
 
+  test.describe(`two taps ${intervalMs} ms apart`, () => {
     test.beforeEach(({ preview }) =>
       preview.open({ scenario: 'demo', now: '2027-02-01T18:55:00-05:00' }),
     );
@@ -17,9 +16,7 @@ for (const intervalMs of [170, 290]) {
       await app.openTab('settings');
       await app.pressRow('Backup and export');
       await app.pressButton('Restore a backup');
-      await app.chooseFile('Choose file', 'test/backup/fixtures/format-1.doselight');
-      await app.fillField('Passphrase', TEST_PASSPHRASE);
-      await app.pressButton('Open backup');
+      await app.openBackup();
 
       await doubleTap(app.getButton('Restore this backup'));
 
@@ -60,15 +57,6 @@ for (const intervalMs of [170, 290]) {
       ).toBeVisible();
     });
 
-    test('on Undo take no other dose', async ({ app, page, preview }) => {
-      await preview.open({ scenario: 'polypharmacy', now: '2027-02-01T07:55:00-05:00' });
-      await app.pressRow('Taken: ');
-
-      await doubleTap(app.getButton('Undo'));
-
-      await expect(page.getByText('0 of 36 taken')).toBeVisible();
-    });
-
     test('on Save store one reading', async ({ app, page }) => {
       await app.openTab('health');
       await app.pressButton('Log reading');
@@ -79,21 +67,34 @@ for (const intervalMs of [170, 290]) {
       await expect(page.getByRole('button', { name: /118\/76 mmHg.*Pulse 52/ })).toHaveCount(1);
     });
 
-    test('on two rows take both doses', async ({ page, preview }) => {
-      await preview.open({ scenario: 'polypharmacy', now: '2027-02-01T07:55:00-05:00' });
-      const takenButtons = page.getByRole('button', { name: /^Taken: / });
-
-      await tapInSequence(takenButtons.nth(1), takenButtons.nth(0), intervalMs);
-
-      await expect(page.getByText('2 of 36 taken')).toBeVisible();
-    });
-
     test('on an arrow step back two weeks', async ({ app, page }) => {
       await app.openTab('insights');
 
       await doubleTap(app.getButton('Previous week'));
 
       await expect(page.getByLabel(/January 18/)).toBeVisible();
+    });
+  });
+
+  test.describe(`with nine due doses, two taps ${intervalMs} ms apart`, () => {
+    test.beforeEach(({ preview }) =>
+      preview.open({ scenario: 'polypharmacy', now: '2027-02-01T07:55:00-05:00' }),
+    );
+
+    test('on Undo take no other dose', async ({ app, page }) => {
+      await app.pressRow('Taken: ');
+
+      await doubleTap(app.getButton('Undo'));
+
+      await expect(page.getByText('0 of 36 taken')).toBeVisible();
+    });
+
+    test('on two rows take both doses', async ({ page }) => {
+      const takenButtons = page.getByRole('button', { name: /^Taken: / });
+
+      await tapInSequence(takenButtons.nth(1), takenButtons.nth(0), intervalMs);
+
+      await expect(page.getByText('2 of 36 taken')).toBeVisible();
     });
   });
 }

@@ -1,7 +1,6 @@
 import { TEST_PASSPHRASE } from '../../dev/scenarios/testPassword';
+import { BACKUP_PATH } from '../support/AppDriver';
 import type { ScreenFlow } from './ScreenFlow';
-
-export const BACKUP_PATH = 'test/backup/fixtures/format-1.doselight';
 
 export const BACKUP_FLOWS: ScreenFlow[] = [
   {

@@ -1,5 +1,3 @@
-import { TEST_PASSPHRASE } from '../../dev/scenarios/testPassword';
-import { BACKUP_PATH } from './backup';
 import type { ScreenFlow } from './ScreenFlow';
 
 export const SUPPLY_FLOWS: ScreenFlow[] = [
@@ -42,9 +40,7 @@ export const SUPPLY_FLOWS: ScreenFlow[] = [
       await app.openTab('settings');
       await app.pressRow(t('settings:backup.title'));
       await app.pressButton(t('backup:restore.title'));
-      await app.chooseFile(t('backup:restore.choose'), BACKUP_PATH);
-      await app.fillField(t('backup:passphrase'), TEST_PASSPHRASE);
-      await app.pressButton(t('backup:restore.open'));
+      await app.openBackup();
       await app.pressButton(t('backup:restore.confirm'));
       await app.pressButton(t('backup:replace.confirm'));
       // The backup brings its own language, so `t` no longer applies.

@@ -1,10 +1,13 @@
 import type { Locator, Page } from '@playwright/test';
 import escapeRegExp from 'lodash/escapeRegExp';
 
+import { TEST_PASSPHRASE } from '../../dev/scenarios/testPassword';
 import { createI18n } from '../../src/shared/i18n/createI18n';
 import type { Language } from '../../src/shared/i18n/languages';
 import type { Localization } from '../../src/shared/i18n/localization';
 import { swipeElement } from './swipeElement';
+
+export const BACKUP_PATH = 'test/backup/fixtures/format-1.doselight';
 
 export const TAB_NAMES = ['today', 'medicines', 'health', 'insights', 'settings'] as const;
 
@@ -88,6 +91,13 @@ export class AppDriver {
     const chooserPromise = this.page.waitForEvent('filechooser');
     await this.pressButton(buttonName);
     await (await chooserPromise).setFiles(filePath);
+  }
+
+  /** Chooses a backup file on the restore screen, and decrypts it with `TEST_PASSPHRASE`. */
+  async openBackup(filePath = BACKUP_PATH): Promise<void> {
+    await this.chooseFile(this.t('backup:restore.choose'), filePath);
+    await this.fillField(this.t('backup:passphrase'), TEST_PASSPHRASE);
+    await this.pressButton(this.t('backup:restore.open'));
   }
 
   async waitForText(text: string): Promise<void> {

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Circle } from 'react-native-svg';
 
 import { logDose } from '../../src/commands/doses/recordDoses';
 import { saveReading } from '../../src/commands/readings/saveReading';
@@ -39,6 +40,13 @@ describe('after a dose is taken from its notification', () => {
 
   it('leaves the pending dose out of the adherence', () => {
     expect(screen.getByText('Adherence 100% so far')).toBeOnTheScreen();
+  });
+
+  it('fills half of the ring', () => {
+    const arc = screen.getByLabelText('Adherence 100% so far').findAllByType(Circle).at(-1);
+
+    const [length, circumference] = arc.props.strokeDasharray;
+    expect(length / circumference).toBeCloseTo(1 / 2);
   });
 });
 
