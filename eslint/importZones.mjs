@@ -19,7 +19,7 @@ const FEATURE_DEPENDENCIES = {
   ...CORE_FEATURE_DEPENDENCIES,
   backup: [...Object.keys(CORE_FEATURE_DEPENDENCIES), 'export'],
   export: Object.keys(CORE_FEATURE_DEPENDENCIES),
-  import: ['readings', 'settings'],
+  import: ['profile', 'readings', 'settings'],
 };
 
 const layerZones = LAYERS.map((layer, index) => ({

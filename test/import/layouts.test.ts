@@ -37,6 +37,13 @@ describe('headers', () => {
     ).toEqual(['2026-12-14 12:00 weight 80']);
   });
 
+  it.each(['BP (upper arm)', 'Repeat BP'])('give a second pressure under "%s"', async header => {
+    expect(await readFileSummaries([`Date,BP,${header}`, '2026-12-14,142/88,138/86'])).toEqual([
+      '2026-12-14 12:00 bp 142/88',
+      '2026-12-14 12:00 bp 138/86',
+    ]);
+  });
+
   it("take the kind of a plain value from the file's name", async () => {
     const file = buildFile(['Date,Value', '2026-12-14,97'], 'spo2.csv');
 

@@ -1,5 +1,5 @@
 import { describeSkippedEntries, planFile, summarizeReading } from '../support/import';
-import { TestApp } from '../support/TestApp';
+import { startAppWithProfile, TestApp } from '../support/TestApp';
 
 const ANA_ROW = '2026-12-14,118/76,70';
 const LUIS_ROW = '2026-12-14,142/88,61';
@@ -22,6 +22,19 @@ describe.each([
   ['a column of numbers', 'User No. 2', [`${HEADER},User No.`, `${LUIS_ROW},1`, `${ANA_ROW},2`]],
   ['a column with blanks', '', [`${HEADER},Quem`, `${LUIS_ROW},Luis`, `${ANA_ROW},`]],
   ['a column of memories', 'Memory 2', [`${HEADER},Memory`, `${LUIS_ROW},1`, `${ANA_ROW},2`]],
+  [
+    'a column of three memories',
+    'Speicher Nr. 3',
+    [`${HEADER},Speicher Nr.`, `${LUIS_ROW},1`, `${LUIS_ROW},2`, `${ANA_ROW},3`],
+  ],
+  ['a column of owners', 'Aino', [`${HEADER},Owner`, `${LUIS_ROW},Eino`, `${ANA_ROW},Aino`]],
+  [
+    'a column with one common name',
+    'Aino',
+    [`${HEADER},Kuka`, `${LUIS_ROW},Luis`, `${ANA_ROW},Aino`],
+  ],
+  ['the header of one kind', 'Ana', ['Date,SpO2,Ana BP', '2026-12-14,97,118/76/70']],
+  ['a column named "WHO"', 'ANA', [`${HEADER},WHO`, `${LUIS_ROW},LUIS`, `${ANA_ROW},ANA`]],
   ['a column of letters', 'Speicher B', [`${HEADER},Speicher`, `${LUIS_ROW},A`, `${ANA_ROW},B`]],
   ['a column without a header', 'Mum', [`${HEADER},`, `${LUIS_ROW},Dad`, `${ANA_ROW},Mum`]],
   ['headers of different kinds', 'Ana', ['Date,Luis SpO2,Ana BP', '2026-12-14,97,118/76/70']],
@@ -92,6 +105,18 @@ it('ignores the letter case of a name', async () => {
   expect((await planFile(app, lines, { person: 'name:Ana' })).readings).toHaveLength(2);
 });
 
+it.each([
+  ['surname', ['Rivera', 'Virtanen']],
+  ['initials', ['AR', 'EV']],
+])("finds two people by the profile's %s", async (_, names) => {
+  const appWithProfile = await startAppWithProfile();
+  const lines = [`${HEADER},Kuka`, ...names.map(name => `${ANA_ROW},${name}`)];
+
+  const plan = await planFile(appWithProfile, lines);
+
+  expect(plan.personNames).toEqual(names);
+});
+
 it('finds two people who take turns in a long file', async () => {
   const rows = Array(40)
     .fill([`${LUIS_ROW},A`, `${ANA_ROW},B`])
@@ -152,11 +177,28 @@ it.each([
       '2026-12-14,97',
     ],
   ],
+  ['a brand for each kind', ['Date,BP (Omron Evolv),Weight (Salter)', '2026-12-14,118/76,71 kg']],
+  ['a site for each kind', ['Fecha,Glucemia capilar,Temperatura axilar', '2026-12-14,104,36.6']],
+  ['two locations', ['Date,Home BP,Clinic BP', '2026-12-14,118/76,138/86']],
   ['two arms', ['Date,Left arm,Right arm', '2026-12-14,142/88,138/86']],
   ['repeated measurements', ['Date,First reading,2nd reading', '2026-12-14,142/88,138/86']],
   ['a title for each month', ['November', HEADER, ANA_ROW, '', 'December', HEADER, ANA_ROW]],
   ['names of kinds', ['Date,Name,Value', '2026-12-14,SpO2,97', '2026-12-14,Pulse,66']],
 ])('asks nothing about %s', async (_, lines) => {
+  expect((await planFile(app, lines)).blocker).toBeNull();
+});
+
+it.each([
+  ['IHB', ['Detected', 'Not detected']],
+  ['WHO', ['Optimal', 'High normal', 'Grade 1']],
+  ['Specimen', ['Capillary', 'Venous']],
+  ['Machine', ['Omron', 'Boots']],
+  ['Dizziness', ['1', '2', '3']],
+  ['Ruheindikator', ['Grün', 'Rot']],
+  ['', ['good', 'tired', 'woozy']],
+])('asks nothing about a column "%s" of %j', async (header, labels) => {
+  const lines = [`${HEADER},${header}`, ...labels.map(label => `${ANA_ROW},${label}`)];
+
   expect((await planFile(app, lines)).blocker).toBeNull();
 });
 

@@ -141,29 +141,8 @@ export const MARKER_WORDS = {
     frequência, tempo, duração, da, do, em, e, o, крови, тела, артериальное, измерения, уровень,
     частота, длительность, через, в, и`,
   /** Columns that differ in these alone belong to one person. */
-  circumstance: `left, right, arm, sitting, standing, lying, first, second, third, 1st, 2nd, 3rd,
-    brazo, izquierdo, derecho, sentado, de pie, toma, links, rechts, linker, rechter, sitzend,
-    stehend, bras, gauche, droit, assis, debout, braço, esquerdo, direito, em pé, левая, правая,
-    рука, сидя, стоя`,
+  circumstance: `left, right, arm, upper arm, sitting, standing, lying, first, second, third, 1st,
+    2nd, 3rd, repeat, brazo, izquierdo, derecho, sentado, de pie, toma, links, rechts, linker,
+    rechter, sitzend, stehend, bras, gauche, droit, assis, debout, braço, esquerdo, direito, em pé,
+    левая, правая, рука, сидя, стоя`,
 };
-
-/** Single words that mean nothing to `parseLabel`, but are common in a log and name no person. */
-export const NON_NAME_WORDS = `yes, no, n, true, false, ok, r, id, row, week, weekday, month, log, diary,
-  journal, record, records, history, chart, tracker, export, home, source, model, monitor, meter,
-  scale, cuff, serial, mode, method, position, positioning, posture, seated, side, site, wrist, finger,
-  oral, location, place, movement, status, range, stage, classification, flag, marker, tag, tags, event,
-  mood, feeling, pain, stress, symptom, symptoms, activity, exercise, medication, medications,
-  medicine, meds, drug, dose, pills, tablets, insulin, random, snack, other, extra, mid,
-  sí, semana, mes, diario, registro, origen, fuente, dispositivo, modelo, modo, posición, postura, lugar,
-  estado, rango, clasificación, etiquetas, ánimo, dolor, síntomas, actividad, medicación, medicamento,
-  dosis, pastillas, insulina, casual, aleatoria, merienda, madrugada,
-  ja, nein, nr, woche, wochentag, monat, tagebuch, protokoll, quelle, gerät, modell, seriennummer,
-  modus, haltung, seite, ort, messort, bereich, bewertung, stimmung, befinden, schmerzen, symptome,
-  aktivität, medikament, medikamente, tabletten, spät,
-  oui, non, semaine, mois, carnet, suivi, relevé, appareil, modèle, côté, lieu, état, plage, humeur,
-  douleur, activité, médicament, médicaments, traitement, comprimés, insuline, goûter,
-  sim, não, origem, fonte, aparelho, posição, faixa, classificação, humor, dor, atividade, medicação,
-  remédio, comprimidos, café, lanche,
-  да, нет, неделя, недели, месяц, дневник, журнал, источник, устройство, прибор, модель, режим,
-  положение, место, статус, диапазон, оценка, самочувствие, настроение, боль, симптомы, активность,
-  лекарство, лекарства, препарат, препараты, доза, таблетки, инсулин`;

@@ -32,6 +32,7 @@ export function assignColumns(
   database: Database,
   file: ImportFile,
   choices: ImportChoices,
+  profileName: string,
 ): Assignment {
   const storedKinds = listReadingKinds(database);
   const kinds = [...storedKinds];
@@ -48,7 +49,7 @@ export function assignColumns(
   const tables = file.tables.map(table => {
     const hasChosenDate = table.columns.some(({ id }) => choices.roles[id] === 'date');
     const detectedRoles = omitBy(
-      detectRoles(table, file.fileName, storedKinds),
+      detectRoles(table, file.fileName, storedKinds, profileName),
       role => hasChosenDate && role === 'date',
     );
     const roles = { ...detectedRoles, ...choices.roles };

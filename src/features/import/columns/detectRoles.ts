@@ -1,6 +1,7 @@
 import maxBy from 'lodash/maxBy';
 
 import type { ReadingKind } from '../../readings/kinds/readingKind';
+import { areLikelyNames } from '../cells/findPersonName';
 import { isPersonLabel, type LabelMeaning, parseLabel } from '../cells/parseLabel';
 import { isCheckMark } from '../cells/parseQuantity';
 import { hasDate, parseTimeCell, parseTimestamp } from '../cells/parseTimestamp';
@@ -8,7 +9,7 @@ import type { Subject } from '../cells/vocabulary';
 import {
   type Column,
   hasDates,
-  hasUnlabeledNames,
+  listPossibleNames,
   matchesMostSamples,
   type Table,
 } from '../file/table';
@@ -82,6 +83,11 @@ function isContextChecklist({ meaning, samples }: Column): boolean {
   );
 }
 
+/** True for the World Health Organization's grades of a pressure, whose `header` reads as "who". */
+function hasWhoGrades({ header, samples }: Column): boolean {
+  return /^who$/i.test(header) && samples.some(cell => /normal|optimal|hyper/i.test(cell));
+}
+
 function matchTextColumn(column: Column): RoleMatch | undefined {
   const { subjects, isFullyKnown } = column.meaning;
   const namedRole = (['note', 'timeZone', 'unit'] as const).find(role => subjects.includes(role));
@@ -89,7 +95,7 @@ function matchTextColumn(column: Column): RoleMatch | undefined {
     return { role: namedRole, isWeak: !isFullyKnown };
   }
   // "User 1" is a name, so its column holds that person's values.
-  if (isPersonLabel(column.meaning) && !/\d/.test(column.header)) {
+  if (isPersonLabel(column.meaning) && !/\d/.test(column.header) && !hasWhoGrades(column)) {
     return { role: 'person' };
   }
   const labels = column.samples.filter(cell => !/^[\d.,]+$/.test(cell)).map(parseLabel);
@@ -100,8 +106,9 @@ function matchTextColumn(column: Column): RoleMatch | undefined {
   return matchesMostSamples(column, isDayPart) ? { role: 'dayPart' } : undefined;
 }
 
-function matchNameColumn(column: Column, { rows, isOwnExport }: Table): RoleMatch | undefined {
-  return !isOwnExport && hasUnlabeledNames(column, rows)
+function matchNameColumn(column: Column, table: Table, profileName: string): RoleMatch | undefined {
+  const labels = table.isOwnExport ? [] : listPossibleNames(column, table.rows);
+  return labels.length > 0 && areLikelyNames(labels, column.header, profileName)
     ? { role: 'person', isWeak: true }
     : undefined;
 }
@@ -193,6 +200,7 @@ export function detectRoles(
   table: Table,
   fileName: string,
   kinds: ReadingKind[],
+  profileName: string,
 ): Record<string, ColumnRole> {
   const meanings = table.columns.map(column => column.meaning);
   const titles: LabelMeaning[] = [table.title, fileName.replace(/\.\w+$/, '')].map(parseLabel);
@@ -216,7 +224,7 @@ export function detectRoles(
       matchDateOrTime(column) ??
       matchTextColumn(column) ??
       matchValueColumn(column, titles, kinds) ??
-      matchNameColumn(column, table)
+      matchNameColumn(column, table, profileName)
     );
   }
 

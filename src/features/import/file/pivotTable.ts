@@ -9,7 +9,7 @@ import {
   type Column,
   createColumn,
   getCell,
-  hasUnlabeledNames,
+  listPossibleNames,
   matchesMostSamples,
   removeFormulaEscape,
   type Row,
@@ -79,7 +79,7 @@ export function pivotTable(table: Table): Table {
   const keyColumns = keptColumns.filter(
     column =>
       column.meaning.isPerson ||
-      hasUnlabeledNames(column, table.rows) ||
+      listPossibleNames(column, table.rows).length > 0 ||
       matchesMostSamples(column, cell => parseTimestamp(cell) !== null),
   );
   const pivotColumns = new Map<string, PivotColumn>();

@@ -2,7 +2,7 @@ import toLower from 'lodash/toLower';
 import uniqBy from 'lodash/uniqBy';
 
 import type { UserKind } from '../../readings/kinds/kindRepository';
-import { canBeNames, findHeaderName, isUnknownHeader } from '../cells/findPersonName';
+import { canBeNameHeader, canBeNames, findHeaderName } from '../cells/findPersonName';
 import { type LabelMeaning, parseLabel } from '../cells/parseLabel';
 import { isBlankCell } from '../cells/parseQuantity';
 import { hasDate, parseTimestamp } from '../cells/parseTimestamp';
@@ -98,15 +98,15 @@ function listLabels(cells: string[]): string[] {
   return uniqBy([...new Set(cells)], toLower).filter(cell => !isBlankCell(cell));
 }
 
-/** True if `column` has an unknown header, and gives most of `rows` one of a few possible names. */
-export function hasUnlabeledNames(column: Column, rows: Row[]): boolean {
-  if (!isUnknownHeader(column.header) || listLabels(column.samples).length > MAX_HOUSEHOLD_SIZE) {
-    return false;
+/** Empty unless `column` has an unknown header, and gives most of `rows` one of a few labels. */
+export function listPossibleNames(column: Column, rows: Row[]): string[] {
+  if (!canBeNameHeader(column.header) || listLabels(column.samples).length > MAX_HOUSEHOLD_SIZE) {
+    return [];
   }
   // Where two people take turns, `column.samples` can all be one's.
   const cells = rows.map(row => getCell(row, column));
   const labels = listLabels(cells);
   const hasFewLabels = labels.length > 1 && labels.length <= MAX_HOUSEHOLD_SIZE;
   const countFilledCells = (): number => cells.filter(cell => !isBlankCell(cell)).length;
-  return hasFewLabels && canBeNames(labels) && countFilledCells() * 2 > rows.length;
+  return hasFewLabels && canBeNames(labels) && countFilledCells() * 2 > rows.length ? labels : [];
 }

@@ -10,6 +10,7 @@ import {
 } from '../../../shared/async/progress';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
+import { findProfile } from '../../profile/profileRepository';
 import { getKind, type ReadingKind } from '../../readings/kinds/readingKind';
 import { parseLabel } from '../cells/parseLabel';
 import { parseTimeCell, parseTimestamp } from '../cells/parseTimestamp';
@@ -148,9 +149,14 @@ export async function planImport(
   choices: ImportChoices,
   onProgress: ProgressListener,
 ): Promise<ImportPlan> {
-  const { tables, kinds, newKinds } = assignColumns(database, file, choices);
+  const profileName = findProfile(database)?.name ?? '';
+  const { tables, kinds, newKinds } = assignColumns(database, file, choices, profileName);
   const questions = await resolveQuestions(tables, choices, scaleProgress(onProgress, 0, 0.2));
-  const { personNames, isOtherPerson } = resolvePerson(listValueSources(tables), choices.person);
+  const { personNames, isOtherPerson } = resolvePerson(
+    listValueSources(tables),
+    profileName,
+    choices.person,
+  );
   const blocker = findBlocker(tables, questions, personNames, choices);
 
   const assumptions = new Set<Assumption>();

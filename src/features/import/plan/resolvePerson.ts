@@ -1,8 +1,8 @@
-import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
 import toLower from 'lodash/toLower';
 import uniqBy from 'lodash/uniqBy';
 
+import { hasDifferentPeople } from '../cells/findPersonName';
 import { type ColumnGroup, hasKnownKind, type ValueSource } from '../columns/groupColumns';
 import { getCell, type Row } from '../file/table';
 import type { PersonChoice } from './importPlan';
@@ -54,21 +54,30 @@ function mergeNames(nameLists: { names: string[] }[]): string[] {
   );
 }
 
-/** Within one kind, any two names tell people apart. Between kinds, a blank one does not. */
-function listCompetingNames(sources: ValueSource[], findName: NameFinder): string[] {
+/** Within one kind, any two names tell people apart. Between kinds, one must be a known person. */
+function listCompetingNames(
+  sources: ValueSource[],
+  findName: NameFinder,
+  profileName: string,
+): string[] {
   const groups = sources.map(source => ({ ...source.group, names: listNames(source, findName) }));
+  const allNames = mergeNames(groups.filter(({ main }) => hasKnownKind(main)));
   const nameLists = [
     ...Object.values(groupBy(groups, ({ kind }) => kind.id)).map(mergeNames),
-    compact(mergeNames(groups.filter(({ main }) => hasKnownKind(main)))),
+    hasDifferentPeople(allNames, profileName) ? allNames : [],
   ];
   return uniqBy(nameLists.filter(names => names.length > 1).flat(), toLower);
 }
 
 /** Finds the people of a file by the names in its cells, above its tables and in its headers. */
-export function resolvePerson(sources: ValueSource[], choice?: PersonChoice): PersonFilter {
+export function resolvePerson(
+  sources: ValueSource[],
+  profileName: string,
+  choice?: PersonChoice,
+): PersonFilter {
   const results = [findCellName, findSectionName, findColumnName].map((findName: NameFinder) => ({
     findName,
-    names: listCompetingNames(sources, findName),
+    names: listCompetingNames(sources, findName, profileName),
   }));
   const isChosen = (name: string): boolean => toLower(choice) === toLower(`name:${name}`);
   const chosenResult = results.find(({ names }) => names.some(isChosen));
