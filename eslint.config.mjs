@@ -42,7 +42,6 @@ export default defineConfig(
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       curly: 'error',
       eqeqeq: 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-duplicates': 'error',
       'no-nested-ternary': 'error',
       'no-restricted-imports': ['error', { paths: BARREL_IMPORTS }],
@@ -55,6 +54,7 @@ export default defineConfig(
     name: 'import directions',
     ignores: [TEST_FILES],
     rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
         { basePath: import.meta.dirname, zones: IMPORT_ZONES },
