@@ -1,10 +1,13 @@
-import { execFileSync } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 import { assertBytecodeSize, assertNoDevelopmentSources } from './bundleChecks';
 
-type Platform = 'ios' | 'android';
+const PLATFORMS = ['ios', 'android'] as const;
+
+type Platform = (typeof PLATFORMS)[number];
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 const BYTES_PER_MB = 1_000_000;
@@ -15,16 +18,18 @@ const HERMESC_EXECUTABLES: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-function runCommand(executablePath: string, commandArguments: string[]): void {
-  execFileSync(executablePath, commandArguments, {
-    cwd: PROJECT_DIRECTORY,
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+function getOutputPath(platform: Platform, fileName: string): string {
+  return path.join(PROJECT_DIRECTORY, 'dist', platform, fileName);
 }
 
-/** Also writes the source map, to `${bundlePath}.map`. */
-function writeBundle(platform: Platform, bundlePath: string): void {
-  runCommand(process.execPath, [
+function writeBundle(platform: Platform): void {
+  const bundlePath = getOutputPath(platform, 'index.bundle');
+  const sourceMapPath = `${bundlePath}.map`;
+  const outputDirectory = path.dirname(bundlePath);
+  rmSync(outputDirectory, { recursive: true, force: true });
+  mkdirSync(outputDirectory, { recursive: true });
+
+  const commandArguments = [
     'node_modules/react-native/cli.js',
     'bundle',
     `--platform=${platform}`,
@@ -34,42 +39,38 @@ function writeBundle(platform: Platform, bundlePath: string): void {
     // Metro's cache survives a change of babel.config.js.
     '--reset-cache',
     `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${bundlePath}.map`,
-    `--assets-dest=${path.dirname(bundlePath)}`,
-  ]);
+    `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${outputDirectory}`,
+  ];
+  execFileSync(process.execPath, commandArguments, {
+    cwd: PROJECT_DIRECTORY,
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+
+  const sourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
+  assertNoDevelopmentSources(sourceMap.sources, PROJECT_DIRECTORY);
 }
 
-function compileBytecode(bundlePath: string, bytecodePath: string): void {
+function getHermescPath(): string {
   const executable = HERMESC_EXECUTABLES[process.platform];
   if (!executable) {
     throw new Error(`hermesc has no build for the platform ${process.platform}`);
   }
-  const hermescPath = path.join(
-    PROJECT_DIRECTORY,
-    'node_modules/hermes-compiler/hermesc',
-    executable,
-  );
-  // The flags of a Gradle release build. -output-source-map moves debug data out of the bytecode.
-  const flags = ['-emit-binary', '-O', '-output-source-map', '-w'];
-  runCommand(hermescPath, [...flags, '-out', bytecodePath, bundlePath]);
+  return path.join(PROJECT_DIRECTORY, 'node_modules/hermes-compiler/hermesc', executable);
 }
 
-function buildRelease(platform: Platform): void {
-  const outputDirectory = path.join(PROJECT_DIRECTORY, 'dist', platform);
-  const bundlePath = path.join(outputDirectory, 'index.bundle');
-  const bytecodePath = path.join(outputDirectory, 'index.hbc');
-  rmSync(outputDirectory, { recursive: true, force: true });
-  mkdirSync(outputDirectory, { recursive: true });
+async function compileBytecode(platform: Platform): Promise<void> {
+  const bundlePath = getOutputPath(platform, 'index.bundle');
+  const bytecodePath = getOutputPath(platform, 'index.hbc');
+  // The flags of a Gradle release build. -output-source-map moves debug data out of the bytecode.
+  const flags = ['-emit-binary', '-O', '-output-source-map', '-w'];
+  await promisify(execFile)(getHermescPath(), [...flags, '-out', bytecodePath, bundlePath]);
 
-  writeBundle(platform, bundlePath);
-  const sourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as { sources: string[] };
-  assertNoDevelopmentSources(sourceMap.sources, PROJECT_DIRECTORY);
-
-  compileBytecode(bundlePath, bytecodePath);
   const byteCount = statSync(bytecodePath).size;
   console.log(`${platform}: ${(byteCount / BYTES_PER_MB).toFixed(2)} MB of Hermes bytecode`);
   assertBytecodeSize(byteCount);
 }
 
-buildRelease('ios');
-buildRelease('android');
+// Metro uses every core, and hermesc one. A rejection ends the process with exit code 1.
+PLATFORMS.forEach(writeBundle);
+void Promise.all(PLATFORMS.map(compileBytecode));
