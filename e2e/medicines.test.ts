@@ -44,7 +44,7 @@ test('schedules both of today’s doses of a first medicine', async ({ app, page
   ]);
 });
 
-test('adds a twice-daily medicine within five taps of a full Today', async ({ page, preview }) => {
+test('adds a twice-daily medicine in five taps from a full Today', async ({ page, preview }) => {
   await preview.open({ scenario: 'demo' });
   const getTapCount = await startCountingTaps(page);
 
@@ -54,7 +54,7 @@ test('adds a twice-daily medicine within five taps of a full Today', async ({ pa
   expect(getTapCount()).toBe(5);
 });
 
-test('adds 21 doses every 8 hours from now within nine taps', async ({ page, preview }) => {
+test('adds 21 doses every 8 hours from now in eight taps', async ({ page, preview }) => {
   await preview.open({ scenario: 'demo', now: '2027-02-01T13:58:00-05:00' });
   const getTapCount = await startCountingTaps(page);
 

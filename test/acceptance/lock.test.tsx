@@ -1,5 +1,6 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { fillField, pressButton, pressControl } from '../support/controls';
 import { addMedicine, describeToday } from '../support/doses';
 import { advanceClock, failAttempt, startLockedApp } from '../support/lock';
 import {
@@ -70,9 +71,9 @@ describe('with the password lock', () => {
   it('keeps an unsaved form through a lock', async () => {
     await renderApp(app);
     await submitUnlockForm();
-    await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
-    await userEvent.press(screen.getByRole('button', { name: /Alex Rivera/ }));
-    await userEvent.paste(screen.getByLabelText('Your name'), 'Sam');
+    await pressControl('tab', 'Settings');
+    await pressButton(/Alex Rivera/);
+    await fillField('Your name', 'Sam');
 
     await suspendApp(app, 61);
     await submitUnlockForm();
@@ -123,7 +124,7 @@ describe('with the password lock', () => {
 
     it('leaves another tab for the tapped dose after unlocking', async () => {
       await submitUnlockForm();
-      await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+      await pressControl('tab', 'Settings');
       await suspendApp(app, 61);
       await act(() => pressLastDelivered(app, 'open'));
 
@@ -141,7 +142,7 @@ describe('with the biometric lock', () => {
 
   it('opens the previous screen through a prompt after 61 s in the background', async () => {
     await renderApp(app);
-    await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+    await pressControl('tab', 'Settings');
 
     await suspendApp(app, 61);
 
@@ -186,7 +187,7 @@ describe('with the biometric lock', () => {
     it('unlocks through the biometric button', async () => {
       app.services.biometrics.setOutcome('success');
 
-      await userEvent.press(screen.getByRole('button', { name: 'Use Face ID' }));
+      await pressButton('Use Face ID');
 
       expect(isLockScreenShown()).toBe(false);
     });

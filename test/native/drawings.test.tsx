@@ -10,7 +10,7 @@ import { renderTab } from '../support/renderApp';
 import { renderComponent } from '../support/renderComponent';
 import { TestApp } from '../support/TestApp';
 
-// The library throws or warns, and so fails a test, for a color, transform or path that it rejects.
+// The library throws or warns, and so fails a test, for a color or transform that it rejects.
 jest.unmock('react-native-svg');
 
 function listNativeSvgViews() {

@@ -69,8 +69,10 @@ export function listSchemaColumns(app: TestApp): SchemaColumn[] {
 /** The schema and every row, with the photo's contents in place of its random file name. */
 export async function readAllData(app: TestApp): Promise<StoredData> {
   const { fileStore } = app.services;
-  const tables = new Set(listSchemaColumns(app).map(({ table }) => table));
-  const rowEntries = [...tables].map(table => {
+  const tables = app.database.execute<{ table: string }>(
+    `SELECT name AS "table" FROM sqlite_schema WHERE type = 'table'`,
+  );
+  const rowEntries = tables.map(({ table }) => {
     const rows = app.database.execute(`SELECT * FROM ${table} ORDER BY rowid`);
     // A restore sets these columns itself.
     return [

@@ -105,11 +105,11 @@ export function takeDose(
 export function describeToday(app: TestApp): string[] {
   const { database, time } = app;
   const doses = createDoseListItems(database, listTodayEvents(database, time), time);
-  const isYesterdayOpen = doses.some(
+  const hasPendingDoseFromYesterday = doses.some(
     dose => dose.localDate < time.today && dose.status === 'pending',
   );
   return doses
-    .filter(dose => isYesterdayOpen || dose.localDate >= time.today)
+    .filter(dose => hasPendingDoseFromYesterday || dose.localDate >= time.today)
     .map(dose => `${dose.localTime} ${dose.status}`);
 }
 
