@@ -72,6 +72,9 @@ async function addReminderState(app: TestApp): Promise<void> {
     await app.open();
   }
   app.database.execute('UPDATE dose_events SET catchUpAt = snoozedUntil');
+  app.database.execute(
+    "INSERT INTO provisional_dose_events SELECT id FROM dose_events WHERE resolution = 'taken'",
+  );
 }
 
 function addReadings({ database }: TestApp): void {

@@ -79,6 +79,16 @@ describe('after a write under a clock that was a month ahead', () => {
     expect(describePendingDoses(app, 1)).toEqual(['02-05 20:00 500']);
   });
 
+  it('keeps a dose that was missed on a deleted date before Yes', async () => {
+    await writeAndCorrectClock(deleteHistory);
+    await app.openAt('02-05 12:00');
+    await confirmClock(app.context);
+
+    await app.openAt('02-06 07:00');
+
+    expect(describeHistory(app)).toEqual(['02-05 20:00 missed', '02-05 08:00 missed']);
+  });
+
   it('stops asking after Yes', async () => {
     await writeAndConfirmClock(takeWrongDose);
 
@@ -108,6 +118,16 @@ describe('after a write under a clock that was a month ahead', () => {
     await writeAndConfirmClock(() => editMedicine(app, medicineId));
 
     expect((await listPendingTimes(app, 'dose'))[0]).toBe('02-05 08:00');
+  });
+
+  it('keeps the edit of a medicine that has not started after Yes', async () => {
+    const aspirin = { name: 'Aspirin', times: ['09:00'] };
+    const id = await addMedicine(app, { ...aspirin, startDate: '2027-02-08' });
+    await writeAndConfirmClock(() => editMedicine(app, id, { ...aspirin, doseAmount: 100 }));
+
+    await app.openAt('02-20 07:00');
+
+    expect(getDose(app, '02-25 09:00').doseAmount).toBe(100);
   });
 
   it('starts a taper with its first step after Yes', async () => {

@@ -5,6 +5,7 @@ import {
 import { snoozeDoseUntil } from '../../src/commands/doses/recordDoses';
 import { deleteMedicine } from '../../src/commands/medicines/deleteMedicine';
 import { findClockQuestion } from '../../src/features/doses/clock/clockQuestion';
+import { restoreFile, saveBackupFile } from '../support/backup';
 import {
   addMedicine,
   editMedicine,
@@ -14,13 +15,13 @@ import {
   takeDoseOnTime,
 } from '../support/doses';
 import { listPendingTimes, pressLastDelivered } from '../support/notifications';
-import { TestApp } from '../support/TestApp';
+import { startAppWithProfile } from '../support/TestApp';
 
 let app;
 let medicineId;
 
 beforeEach(async () => {
-  app = await TestApp.start();
+  app = await startAppWithProfile();
   medicineId = await addMedicine(app);
   await takeDoseOnTime(app, '02-03 08:00');
   await app.openAt('02-05 07:00');
@@ -103,6 +104,30 @@ it('extends the notifications of a medicine that was changed in 2099 while there
   await app.openAt('02-25 07:00');
 
   expect((await listPendingTimes(app, 'dose'))[0]).toBe('02-25 08:00');
+});
+
+it('adds no dose to the days between a backup and its restore after opening among them', async () => {
+  const file = await saveBackupFile(app);
+  await openOn('2029-06-01');
+  await restoreFile(app, file);
+  const expectedState = await readObservableState();
+
+  await openOn('2027-09-01');
+  await openOn('2029-06-01');
+
+  expect(await readObservableState()).toEqual(expectedState);
+});
+
+it('restores a backup that was saved on a deleted date', async () => {
+  await deleteDoseEventsBefore(app.context, '2027-02-05');
+  const expectedState = await readObservableState();
+  await openOn('2027-02-02');
+  const file = await saveBackupFile(app);
+  await app.openAt('02-05 07:00');
+
+  await restoreFile(app, file);
+
+  expect(await readObservableState()).toEqual(expectedState);
 });
 
 it('adds no dose to a backdated medicine after opening before its creation', async () => {

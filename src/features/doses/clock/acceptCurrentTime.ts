@@ -17,6 +17,7 @@ import { getFirstChangeableDate, getMissedCutoffMs } from '../doseStatus';
 import { applyMedicineChange, readStoredDoses } from '../scheduling/dosePlanRepository';
 import { getDoseState, isClockBehind, updateDoseState } from '../scheduling/doseState';
 import { createAvailableDoseTest } from '../scheduling/planDoseEvents';
+import { acceptProvisionalEvents } from '../scheduling/provisionalEvents';
 import { POSTDATED_RECORD_SQL } from './clockQuestion';
 import { redateHistory } from './redateHistory';
 
@@ -123,6 +124,7 @@ export function acceptCurrentTime(database: Database, time: CurrentTime): void {
   );
   deleteDoseEventRows(database, postdatedEvents);
   clampStoredInstants(database, time);
+  acceptProvisionalEvents(database);
   updateDoseState(database, {
     lastWriteAt: nowMs,
     deletedBeforeDate: state.deletedBeforeDate && getEarlierDate(state.deletedBeforeDate, today),

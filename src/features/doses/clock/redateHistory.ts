@@ -67,10 +67,13 @@ function replayVersion(
     !hasOwnStartDate &&
     isEqual(days, baseVersion.schedule.days) &&
     anchorDate !== baseVersion.schedule.anchorDate;
+  // No version may precede `history.versions[0]`, so one that has not started is corrected.
+  const [firstVersion] = history.versions;
+  const unstartedVersion = firstVersion.effectiveDate > time.today ? firstVersion : null;
   const change = {
     rules: version,
     baseVersion,
-    replacedVersion: history.versions.find(({ id }) => id === version.id) ?? null,
+    replacedVersion: history.versions.find(({ id }) => id === version.id) ?? unstartedVersion,
     pauseId: null,
     // A version with a `pauseId` holds the rest of a course, which has not begun yet.
     previous: (version.pauseId === null ? baseVersion : version).schedule,

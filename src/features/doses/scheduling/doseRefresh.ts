@@ -1,5 +1,3 @@
-import max from 'lodash/max';
-
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import {
@@ -32,10 +30,14 @@ import {
   isClockBehind,
   updateDoseState,
 } from './doseState';
-import { getHorizonDate, getLastPlannedDate, planDoseEvents } from './planDoseEvents';
+import {
+  getHorizonDate,
+  getLastPlannedDate,
+  MAX_FILLED_DAY_COUNT,
+  planDoseEvents,
+} from './planDoseEvents';
+import { deleteProvisionalEvents, insertProvisionalEvents } from './provisionalEvents';
 import { keepChangesInForce } from './zoneChange';
-
-const MAX_FILLED_DAY_COUNT = 366;
 
 /** The date in one zone is at most this far from the date in any other. */
 const MAX_ZONE_SHIFT_DAY_COUNT = 2;
@@ -64,54 +66,6 @@ function getFirstOutdatedDate(state: DoseState, { today, timeZone }: CurrentTime
 function hasOffsetChanged(state: DoseState, { nowMs, timeZone }: CurrentTime): boolean {
   const previousOffset = getUtcOffsetMinutes(nowMs, state.timeZone ?? timeZone);
   return previousOffset !== getUtcOffsetMinutes(nowMs, timeZone);
-}
-
-/**
- * A write under a clock that was ahead can leave the real upcoming dates without events: they lie
- * before `deletedBeforeDate`, or so far before `fillFromDate` that no refresh has filled them.
- * They get events while the clock is in doubt, so that their notifications continue.
- */
-function fillUpcomingDates(
-  database: Database,
-  { deletedBeforeDate }: DoseState,
-  time: CurrentTime,
-): void {
-  const { nowMs, today } = time;
-  const inserts = listMedicines(database, today).flatMap(medicine => {
-    const stored = readStoredDoses(
-      database,
-      medicine.id,
-      today,
-      getLastPlannedDate(medicine, today),
-    );
-    const lastStoredDate = max(stored.events.map(event => event.localDate)) ?? '';
-    const hasUnfilledDates =
-      medicine.createdAt <= nowMs &&
-      countDaysBetween(today, medicine.fillFromDate) > MAX_FILLED_DAY_COUNT;
-    const plan = planDoseEvents(
-      medicine,
-      { ...stored, deletedBeforeDate: null },
-      { startDate: today },
-      time,
-    );
-    return plan.inserts.filter(
-      ({ localDate }) =>
-        localDate < (deletedBeforeDate ?? '') || (hasUnfilledDates && localDate > lastStoredDate),
-    );
-  });
-  applyDosePlan(database, { inserts, updates: [], deletions: [] });
-}
-
-/** Deletes what `fillUpcomingDates` added to deleted dates, once the clock has moved forward again. */
-function clearDeletedDates(database: Database, state: DoseState, time: CurrentTime): void {
-  const { deletedBeforeDate, localDate } = state;
-  const wasFilled =
-    deletedBeforeDate !== null && localDate !== null && localDate < deletedBeforeDate;
-  if (wasFilled && (time.today >= deletedBeforeDate || !isClockBehind(state, time.nowMs))) {
-    database.execute('DELETE FROM dose_events WHERE resolution IS NULL AND localDate < ?', [
-      deletedBeforeDate,
-    ]);
-  }
 }
 
 /** Applies `keepChangesInForce` to each medicine whose last save is dated after `time.today`. */
@@ -166,9 +120,9 @@ export function advanceDoseEvents(database: Database, time: CurrentTime): Medici
     return planDoseEvents(medicine, stored, scope, time);
   });
   applyDosePlan(database, mergeDosePlans(plans));
-  clearDeletedDates(database, state, time);
+  deleteProvisionalEvents(database, state, time);
   if (!isClockTrusted) {
-    fillUpcomingDates(database, state, time);
+    insertProvisionalEvents(database, time);
   }
   const offsetChangedAt = isOffsetNew ? nowMs : state.offsetChangedAt;
   updateDoseState(database, { localDate: today, timeZone, offsetChangedAt });

@@ -26,6 +26,9 @@ import { moveToCurrentZone } from './zoneChange';
 
 const HORIZON_DAY_COUNT = 14;
 
+/** A refresh adds no event more than this many days before today. */
+export const MAX_FILLED_DAY_COUNT = 366;
+
 /** What the database holds about one medicine's doses, from some date on. */
 export interface StoredDoses {
   events: ScheduledEvent[];

@@ -172,6 +172,7 @@ export const DOSE_TABLES: readonly BackupTable[] = [
       catchUpAt: allowNull(isInstant),
     },
   },
+  { name: 'provisional_dose_events', columns: { id: isNonEmptyText } },
   {
     name: 'deleted_dose_keys',
     columns: {

@@ -11,7 +11,7 @@ const MISSED_THRESHOLD_MS = 2 * 60 * 60 * 1000;
 /** Schema 1 kept every event that a clock set years ahead had generated. */
 const MAX_FUTURE_DAY_COUNT = 400;
 
-const CREATE_TABLE = [
+const CREATE_TABLES = [
   'ALTER TABLE dose_events RENAME TO old_dose_events',
   'DROP INDEX dose_events_identity',
   'DROP INDEX dose_events_by_date',
@@ -49,6 +49,9 @@ const CREATE_TABLE = [
   'CREATE INDEX dose_events_by_resolution ON dose_events (resolution, localDate)',
   `CREATE INDEX dose_events_by_medicine_and_resolution
     ON dose_events (medicineId, resolution, localDate)`,
+  `CREATE TABLE provisional_dose_events (
+    id TEXT PRIMARY KEY REFERENCES dose_events (id) ON DELETE CASCADE
+  ) STRICT`,
 ];
 
 const COPIED_COLUMNS = `id, medicineId, kind, doseTimeId, localDate, localTime, scheduledAt,
@@ -126,7 +129,7 @@ function moveBatch(database: Database): void {
 
 /** Gives each dose one event, identified by its `doseTimeId`. Runs after `migrateRegimens`. */
 export function* migrateDoseEvents(database: Database, time: CurrentTime): Generator<number, void> {
-  for (const statement of CREATE_TABLE) {
+  for (const statement of CREATE_TABLES) {
     database.execute(statement);
     yield 0;
   }
