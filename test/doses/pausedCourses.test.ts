@@ -2,6 +2,7 @@ import { cancelPlannedChange } from '../../src/commands/medicines/saveMedicine';
 import { listMedicineOverviews } from '../../src/features/doses/medicineOverviews';
 import { describeSavePlan } from '../../src/features/doses/saving/describeSavePlan';
 import { readTodayOverview } from '../../src/features/doses/today/todayOverview';
+import { getMedicine } from '../../src/features/medicines/medicineRepository';
 import { describePlannedDates } from '../../src/features/medicines/regimen/describeRegimen';
 import { readTimeline } from '../../src/features/medicines/regimen/timeline';
 import { buildLocalization } from '../builders/buildLocalization';
@@ -200,6 +201,16 @@ it('has all doses of a course that is entered during a pause with an end', async
   );
 
   expect(listPendingAmounts(app)).toHaveLength(4);
+});
+
+it('corrects the amount of a paused course that has no record', async () => {
+  const pausedCourse = { courseLength: { unit: 'doses', count: 8 }, isActive: false };
+  id = await addMedicine(app, pausedCourse);
+  await app.openAt('02-02 07:00');
+
+  await editMedicine(app, id, { ...pausedCourse, doseAmount: 50 });
+
+  expect(getMedicine(app.database, id).versions).toHaveLength(1);
 });
 
 describe('a course of 8 doses that is extended over a planned pause', () => {

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import { v4 as createUuid } from 'uuid';
 
@@ -84,17 +85,28 @@ function findLastDoseDate(context: EditContext, changeDate: LocalDate): LocalDat
   return doses.filter(canBeTaken).at(-1)?.localDate ?? lastTakenDate;
 }
 
-/** Besides its events, a pending dose of yesterday or a paused count can depend on the version in force. */
-function canCorrectVersion(context: EditContext): boolean {
-  const { medicine, intent, isVersionUsed, time } = context;
-  const yesterday = addDays(time.today, -1);
-  const { effectiveDate, schedule } = getVersionOnDate(medicine, time.today);
-  const hasPausedCount =
-    intent.pickedStartDate === null &&
+/** `planResumption` counts the paused doses at the frequency of `version`, so it needs `version`. */
+function changesPausedCount(
+  { medicine, draft, intent, time }: EditContext,
+  { effectiveDate, schedule }: RegimenVersion,
+): boolean {
+  const isPausedCount =
     schedule.countStart !== null &&
     effectiveDate < time.today &&
     findPauseOnDate(medicine, time.today) !== null;
-  return !isVersionUsed && !hasPausedCount && !losesDoseAtMidnight(context, yesterday);
+  const keepsFrequency =
+    isEqual(draft.schedule.days, schedule.days) &&
+    draft.schedule.doseTimes.length === schedule.doseTimes.length;
+  return isPausedCount && intent.pickedStartDate === null && !keepsFrequency;
+}
+
+function canCorrectVersion(context: EditContext): boolean {
+  const { medicine, isVersionUsed, time } = context;
+  return (
+    !isVersionUsed &&
+    !changesPausedCount(context, getVersionOnDate(medicine, time.today)) &&
+    !losesDoseAtMidnight(context, addDays(time.today, -1))
+  );
 }
 
 function findReplacedVersion(
