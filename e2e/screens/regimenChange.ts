@@ -75,6 +75,17 @@ export const REGIMEN_CHANGE_FLOWS: ScreenFlow[] = [
       await capture('question', 'sheet');
       await app.selectOption(t('regimenChange:keepCourseEnd'));
       await capture('ends in the pause', 'sheet');
+      await app.pressButton(t('regimenChange:save.pause'));
+      await app.pressRow('Lisinopril');
+      await app.selectOption(t('medicineOverview:segment.overview'));
+      await app.pressRow(t('medicineOverview:actions.changeEnd'));
+      await app.selectOption(t('regimenChange:keepCourseEnd'));
+      await capture('new end of the pause', 'sheet');
+      await app.closeSheet();
+      await app.selectOption(t('medicineOverview:segment.details'));
+      await app.fillField(t('medicineEditor:strength'), '20 mg');
+      await saveDraft();
+      await capture('change during the pause', 'sheet');
     },
   },
   {

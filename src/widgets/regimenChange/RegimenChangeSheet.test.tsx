@@ -6,7 +6,13 @@ import {
   pressButton,
   pressControl,
 } from '../../../test/support/controls';
-import { addMedicine, describePendingDoses, takeDoseOnTime } from '../../../test/support/doses';
+import {
+  addMedicine,
+  describePendingDoses,
+  editMedicine,
+  startOn,
+  takeDoseOnTime,
+} from '../../../test/support/doses';
 import { renderTab } from '../../../test/support/renderApp';
 import { startAppWithProfile } from '../../../test/support/TestApp';
 
@@ -80,4 +86,17 @@ describe('moving a weekly dose, taken on Monday, to Tuesday', () => {
 
     expect(describePendingDoses(app, 1)).toEqual(['02-09 08:00 500']);
   });
+});
+
+it('names the end of the planned pause that its question is about', async () => {
+  const course = { courseLength: { unit: 'doses', count: 8 } };
+  const choices = { ...startOn('02-03'), resumeDate: '2027-02-08', resumeOptionIndex: 0 };
+  const id = await addMedicine(app, course);
+  await editMedicine(app, id, { ...course, isActive: false }, choices);
+  await openEditor();
+
+  await fillField('Dose', '850');
+  await pressButton('Save medicine');
+
+  expect(await screen.findByText('First day after the pause: Mon, Feb 8')).toBeOnTheScreen();
 });

@@ -14,6 +14,8 @@ import { Text } from '../../shared/ui/text/Text';
 interface ResumeQuestionProps {
   /** Names the medicine in the title, where the question is one of several. */
   medicineName?: string;
+  /** Names the first date after the pause, where nothing else on the screen does. */
+  showsResumeDate?: boolean;
   options: ResumeOption[];
   /** An index into `options`, or `null` until the user answers. */
   value: number | null;
@@ -46,6 +48,7 @@ function describeOption(
 /** Asks how a taper or a counted course continues after a pause. */
 export function ResumeQuestion({
   medicineName,
+  showsResumeDate = false,
   options,
   value,
   onChange,
@@ -53,6 +56,7 @@ export function ResumeQuestion({
   const localization = useLocalization();
   const today = useToday();
   const styles = useStyles();
+  const resumeDate = options[0]?.version.effectiveDate;
   const titleKey = options[0]?.kind === 'step' ? 'stepQuestion' : 'countQuestion';
   const title =
     medicineName === undefined
@@ -61,9 +65,16 @@ export function ResumeQuestion({
 
   return (
     <View>
-      <Text variant="bodyStrong" style={styles.title}>
+      <Text variant="bodyStrong" style={styles.inset}>
         {title}
       </Text>
+      {showsResumeDate && resumeDate !== undefined && (
+        <Text variant="detail" color="textSecondary" style={styles.inset}>
+          {localization.t('regimenChange:firstDayAfterPause', {
+            date: formatPlanDate(resumeDate, today, localization),
+          })}
+        </Text>
+      )}
       <RadioList
         label={title}
         options={options.map((option, index) => ({
@@ -78,5 +89,5 @@ export function ResumeQuestion({
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  title: { paddingHorizontal: spacing.xs },
+  inset: { paddingHorizontal: spacing.xs },
 }));

@@ -31,6 +31,7 @@ export function SaveQuestions({ plan, choices, onChange }: SaveQuestionsProps): 
     <>
       {resumeOptions && (
         <ResumeQuestion
+          showsResumeDate={plan.kind === 'change' || plan.kind === 'end'}
           options={resumeOptions}
 
           value={choices.resumeOptionIndex}

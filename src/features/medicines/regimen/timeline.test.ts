@@ -99,3 +99,30 @@ describe('before the upgrade', () => {
     expect(lines.filter(line => line.includes('Schedule not stored'))).toHaveLength(1);
   });
 });
+
+it('lists a counted course once across its pause', async () => {
+  const app = await TestApp.start();
+  const course = { times: ['08:00'], courseLength: { unit: 'doses', count: 3 } };
+  const choices = { ...startOn('02-02'), resumeDate: '2027-02-05', resumeOptionIndex: 0 };
+  const id = await addMedicine(app, course);
+  await editMedicine(app, id, { ...course, isActive: false }, choices);
+
+  await app.openAt('02-05 07:00');
+
+  expect(describeTimeline(app, id)).toEqual([
+    'Last day | Feb 6',
+    'Paused | Feb 2 | Resumed on Feb 5',
+    '500 mg | since Feb 1 | Every day at 8:00 AM | Added to Doselight',
+  ]);
+});
+
+it('names the weekday of a weekly medicine', async () => {
+  const app = await TestApp.start();
+  const days = { kind: 'weekly', intervalWeeks: 2 };
+
+  const id = await addMedicine(app, { times: ['08:00'], days, startDate: '2027-02-04' });
+
+  expect(describeTimeline(app, id)).toEqual([
+    'Planned: 500 mg | from Feb 4 | Every 2 weeks (Thu) at 8:00 AM',
+  ]);
+});

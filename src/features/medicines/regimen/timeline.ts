@@ -11,8 +11,9 @@ import { toLocalDateTime } from '../../../shared/time/timeZone';
 import type { Medicine } from '../medicine';
 import { getMedicine } from '../medicineRepository';
 import type { AmountOnlyVersion } from './describeRegimenChange';
+import { toRegimenVersions } from './historyEdits';
 import { type AnyVersion, listAmountOnlyVersions } from './medicineChanges';
-import type { Pause } from './regimen';
+import type { Pause, RegimenVersion, RegimenVersions } from './regimen';
 import {
   findActualResumeDate,
   findPauseOnDate,
@@ -79,6 +80,18 @@ function omitRepeatedAmounts(versions: AmountOnlyVersion[]): AmountOnlyVersion[]
   );
 }
 
+/** A counted course continues after a pause in a version that differs only in its `countStart`. */
+function omitResumedCounts(versions: RegimenVersions): RegimenVersions {
+  const getValues = (version?: RegimenVersion): unknown =>
+    version && [version.strength, version.doseUnit, omit(version.schedule, 'countStart')];
+  return toRegimenVersions(
+    versions.filter(
+      (version, index) =>
+        version.pauseId === null || !isEqual(getValues(version), getValues(versions[index - 1])),
+    ),
+  );
+}
+
 function getPhase(localDate: LocalDate, isCurrent: boolean, today: LocalDate): BaseEntry['phase'] {
   if (localDate > today) {
     return 'planned';
@@ -88,16 +101,19 @@ function getPhase(localDate: LocalDate, isCurrent: boolean, today: LocalDate): B
 
 function listVersionEntries(
   medicine: Medicine,
-  versions: AnyVersion[],
+  amountOnlyVersions: AmountOnlyVersion[],
   { today, timeZone }: CurrentTime,
 ): VersionEntry[] {
-  const currentVersion = isInUseOnDate(medicine, today) ? getVersionOnDate(medicine, today) : null;
+  const versions = omitResumedCounts(medicine.versions);
+  const currentVersion = isInUseOnDate(medicine, today)
+    ? getVersionOnDate({ ...medicine, versions }, today)
+    : null;
   const editableVersions = listPlannedVersions(medicine, today).filter(
     ({ pauseId }) => pauseId === null,
   );
   const creationDate = toLocalDateTime(medicine.createdAt, timeZone).localDate;
 
-  return versions.map((version, index) => {
+  return [...amountOnlyVersions, ...versions].map((version, index) => {
     const { id, effectiveDate, schedule } = version;
     const localDate = getLaterDate(effectiveDate, schedule?.startDate ?? effectiveDate);
     return {
@@ -158,12 +174,13 @@ export function readTimeline(
   const omittedDate = dates[dateCount];
   const fromDate = omittedDate === undefined ? WHOLE_HISTORY : addDays(omittedDate, 1);
   const medicine = getMedicine(database, medicineId, fromDate);
-  const amountOnlyVersions = listAmountOnlyVersions(database, medicine, fromDate);
-  const versions = [...omitRepeatedAmounts(amountOnlyVersions), ...medicine.versions];
+  const amountOnlyVersions = omitRepeatedAmounts(
+    listAmountOnlyVersions(database, medicine, fromDate),
+  );
   const entries = [
-    ...listVersionEntries(medicine, versions, time),
+    ...listVersionEntries(medicine, amountOnlyVersions, time),
     ...listPauseEntries(medicine, time.today),
-    ...listEndEntries(medicine, versions, time.today),
+    ...listEndEntries(medicine, [...amountOnlyVersions, ...medicine.versions], time.today),
   ].filter(entry => entry.localDate >= fromDate || entry.phase === 'current');
 
   return {

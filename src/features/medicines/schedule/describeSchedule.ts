@@ -2,7 +2,7 @@ import lowerFirst from 'lodash/lowerFirst';
 import uniq from 'lodash/uniq';
 
 import type { Localization } from '../../../shared/i18n/localization';
-import { WEEKDAYS } from '../../../shared/time/localDate';
+import { getWeekday, WEEKDAYS } from '../../../shared/time/localDate';
 import type { DoseUnit } from '../dose';
 import { formatDose, formatDoseRange } from '../formatDose';
 import type { RegimenRules } from '../regimen/regimen';
@@ -34,8 +34,11 @@ export function formatTimes(doseTimes: DoseTimeDraft[], localization: Localizati
   return formatList(times, localization);
 }
 
-/** "Every day", "Mon, Thu", "Every 14 days". */
-export function describeDays({ days, amounts }: ScheduleRules, localization: Localization): string {
+/** "Every day", "Mon, Thu", "Every 14 days" or, with an `anchorDate`, "Every week (Mon)". */
+export function describeDays(
+  { days, amounts, anchorDate }: ScheduleRules & Partial<Pick<Schedule, 'anchorDate'>>,
+  localization: Localization,
+): string {
   const { t } = localization;
   switch (days.kind) {
     case 'daily':
@@ -46,10 +49,15 @@ export function describeDays({ days, amounts }: ScheduleRules, localization: Loc
       return localization.formatter.formatWeekdays(days.weekdays);
     case 'interval':
       return t('medicines:schedule.interval', { count: days.intervalDays });
-    case 'weekly':
-      return days.intervalWeeks === 1
-        ? t('medicines:schedule.weekly')
-        : t('medicines:schedule.weekInterval', { count: days.intervalWeeks });
+    case 'weekly': {
+      const intervalText =
+        days.intervalWeeks === 1
+          ? t('medicines:schedule.weekly')
+          : t('medicines:schedule.weekInterval', { count: days.intervalWeeks });
+      return anchorDate
+        ? `${intervalText} (${localization.formatter.formatWeekdays([getWeekday(anchorDate)])})`
+        : intervalText;
+    }
     case 'monthly':
       return days.intervalMonths === 1
         ? t('medicines:schedule.monthly', { day: days.dayOfMonth })
