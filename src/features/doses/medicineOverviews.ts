@@ -1,5 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import findLast from 'lodash/findLast';
 import sortBy from 'lodash/sortBy';
 
 import { listWhile } from '../../shared/collections/iterables';
@@ -11,11 +10,11 @@ import type { LocalDateTime } from '../../shared/time/timeZone';
 import type { Medicine } from '../medicines/medicine';
 import { listMedicinesIncludingEnded } from '../medicines/medicineRepository';
 import {
+  findLastCountedDate,
   findPauseOnDate,
   getVersionOnDate,
   isFinishedOnDate,
 } from '../medicines/regimen/regimenHistory';
-import { getLastDate } from '../medicines/schedule/courseEnd';
 import { listSupplies, type Supply } from '../medicines/supply/supplyRepository';
 import { findNextDoseEvent } from './doseEventRepository';
 import { getFirstChangeableDate, getMissedCutoffMs } from './doseStatus';
@@ -62,13 +61,7 @@ function countRemainingDoses(
   if (schedule.courseLength?.unit !== 'doses') {
     return null;
   }
-  // A later version with the same `startDate` continues the course, until another last date.
-  const lastVersion = findLast(
-    medicine.versions,
-    ({ schedule: { startDate, courseLength } }) =>
-      startDate === schedule.startDate && courseLength !== null,
-  );
-  const lastDate = getLastDate(lastVersion?.schedule ?? schedule) ?? time.today;
+  const lastDate = findLastCountedDate(medicine, schedule) ?? time.today;
   const firstDate = getFirstChangeableDate(time.today);
   if (lastDate < firstDate) {
     return 0;

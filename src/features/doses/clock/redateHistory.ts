@@ -15,8 +15,8 @@ interface RedateContext extends Pick<RegimenChange, 'lastDoseDate' | 'canBeTaken
 }
 
 /**
- * The dates after today and up to the result were reached only by the clock that showed `savedAt`.
- * If that clock was at most slightly ahead, `wrongDate` is from another, later error.
+ * The last date that the clock which showed `savedAt` can have reached. If `savedAt` is today or
+ * within `CLOCK_TOLERANCE_MS`, then `wrongDate` is from another, later error.
  */
 function getLastWrongDate(savedAt: number, { wrongDate, time }: RedateContext): LocalDate {
   if (savedAt <= time.nowMs) {

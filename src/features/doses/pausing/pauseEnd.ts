@@ -18,7 +18,7 @@ import { findPauseOnDate } from '../../medicines/regimen/regimenHistory';
 import { getFirstChangeableDate } from '../doseStatus';
 import { createSaveResult, type SavePlan } from '../saving/savePlan';
 import { applyMedicineChange, readStoredDoses } from '../scheduling/dosePlanRepository';
-import { planResumption } from './resumeOptions';
+import { planResumption } from './planResumption';
 
 /** Gives a pause that is not over another end. */
 export interface PauseEndRequest {
@@ -64,7 +64,10 @@ function planPauseEnd(
   const startDate = getFirstChangeableDate(today);
   const stored = readStoredDoses(database, medicineId, getEarlierDate(startDate, pause.startDate));
   const result = createSaveResult({ ...previous, ...history }, stored, { startDate }, time);
-  return { previous, ...planResumption(result, stored, pause, resumeOptionIndex) };
+  return {
+    previous,
+    ...planResumption(result, pause, resumeOptionIndex, { previous, stored, time }),
+  };
 }
 
 export function usePauseEndPlan(request: PauseEndRequest): UseQueryResult<PauseEndPlan> {

@@ -1,18 +1,18 @@
 import findLast from 'lodash/findLast';
 import { v4 as createUuid } from 'uuid';
 
-import { findFirst } from '../../../shared/collections/iterables';
+import { findFirst, listWhile } from '../../../shared/collections/iterables';
 import { addDays, type LocalDate } from '../../../shared/time/localDate';
 import { isBefore, type LocalDateTime } from '../../../shared/time/timeZone';
-import type { Medicine } from '../../medicines/medicine';
-import { getResumeDate, replaceVersion } from '../../medicines/regimen/historyEdits';
-import type { Pause, RegimenVersion } from '../../medicines/regimen/regimen';
+import { getResumeDate } from '../../medicines/regimen/historyEdits';
+import type { Pause, RegimenHistory, RegimenVersion } from '../../medicines/regimen/regimen';
 import {
+  findLastCountedDate,
   getVersionOnDate,
   iterateDoses,
   type RegimenDose,
 } from '../../medicines/regimen/regimenHistory';
-import { findCourseEnd, findEndOfCount } from '../../medicines/schedule/courseEnd';
+import { findEndOfCount } from '../../medicines/schedule/courseEnd';
 import {
   getFirstCourseDose,
   getNewCourseStart,
@@ -28,7 +28,7 @@ import type {
 } from '../../medicines/schedule/schedule';
 import { findStepPosition, type StepPosition } from '../../medicines/schedule/scheduledDoses';
 import { getDoseStatus } from '../doseStatus';
-import type { ResumeOption, SavePlan, SaveResult } from '../saving/savePlan';
+import type { ResumeOption, SaveResult } from '../saving/savePlan';
 import {
   createAvailableDoseTest,
   getDoseIdentity,
@@ -42,14 +42,14 @@ interface BoundedPause extends SaveResult {
   resumeDate: LocalDate;
 }
 
-/** Returns `null` unless there is a `pause` with an end. */
+/** Returns `null` unless `pause` has an end. */
 function findBoundedPause(
   result: SaveResult,
   stored: StoredDoses,
-  pause: Pause | null,
+  pause: Pause,
 ): BoundedPause | null {
-  const resumeDate = pause && getResumeDate(pause);
-  return pause && resumeDate ? { ...result, stored, pause, resumeDate } : null;
+  const resumeDate = getResumeDate(pause);
+  return resumeDate === null ? null : { ...result, stored, pause, resumeDate };
 }
 
 /** Yields the doses that the pause leaves out, also those whose time was past at the resumption. */
@@ -67,8 +67,8 @@ function* iteratePausedDoses(boundedPause: BoundedPause): Generator<RegimenDose,
 }
 
 /**
- * The version from which `version` continues its count, as of the day before the pause. A later one
- * can have counted paused doses as elapsed.
+ * The last version up to `version` whose `countStart` counts no dose of `pause`. One that starts
+ * during `pause` can have added paused doses to its `elapsedDoseCount`.
  */
 function getInterruptedVersion(
   { medicine, pause }: BoundedPause,
@@ -146,20 +146,39 @@ function listStepOptions(
   });
 }
 
+/** `history` is the result of choosing `version`. */
 function createCountOption(
+  history: RegimenHistory,
   version: RegimenVersion,
   start: CourseStart,
   isInterruptionPoint: boolean,
 ): ResumeOption {
-  const { schedule } = version;
-  const doses = listDoseKeysBetween(schedule, start, findCourseEnd(schedule) ?? start);
+  const endDate = findLastCountedDate(history, version.schedule) ?? start.localDate;
+  // `iterateDoses` would stop at a pause without an `endDate`.
+  const pauses = history.pauses.filter(pause => pause.endDate !== null);
+  const doses = listWhile(
+    iterateDoses({ ...history, pauses }, start.localDate),
+    dose => dose.localDate <= endDate,
+  ).filter(dose => !isBefore(dose, start));
   const lastDate = doses.at(-1)?.localDate ?? null;
   return { kind: 'count', doseCount: doses.length, lastDate, version, isInterruptionPoint };
 }
 
-/** Returns `null` unless the pause has interrupted the steps or the count that apply at its end. */
-function findResumeOptions(boundedPause: BoundedPause): ResumeOption[] | null {
-  const { medicine, stored, pause, resumeDate, time } = boundedPause;
+/**
+ * Returns `null` unless `pause` has interrupted the steps or the count that apply at its end.
+ * `applyVersion` returns the history that results from an option's version.
+ */
+export function findResumeOptions(
+  result: SaveResult,
+  stored: StoredDoses,
+  pause: Pause,
+  applyVersion: (version: RegimenVersion) => RegimenHistory,
+): ResumeOption[] | null {
+  const boundedPause = findBoundedPause(result, stored, pause);
+  if (boundedPause === null) {
+    return null;
+  }
+  const { medicine, resumeDate, time } = boundedPause;
   const baseVersion = getVersionOnDate(medicine, resumeDate);
   const { schedule, firstDose } = baseVersion;
   const { amounts, stepsStart, endDate } = schedule;
@@ -181,10 +200,10 @@ function findResumeOptions(boundedPause: BoundedPause): ResumeOption[] | null {
   const countStart = losesDoses
     ? getResumedCountStart(schedule, start, doseCount)
     : schedule.countStart;
-  // `firstDose` keeps a second pause on the same date from counting its paused doses again.
+  // `firstDose` keeps a second pause from `resumeDate` on from counting a paused dose again.
   const startsAfterPausedDose = findFirst(
     iteratePausedDoses(boundedPause),
-    dose => dose.localDate === start.localDate,
+    dose => dose.localDate >= resumeDate,
   );
   const createVersion = (changes: Partial<Schedule>): RegimenVersion => ({
     ...baseVersion,
@@ -203,36 +222,12 @@ function findResumeOptions(boundedPause: BoundedPause): ResumeOption[] | null {
   if (!losesDoses) {
     return null;
   }
+  const extendedVersion = createVersion({ countStart });
+  const unchangedVersion = { ...createVersion({}), firstDose };
   return [
-    createCountOption(createVersion({ countStart }), start, true),
-    createCountOption({ ...createVersion({}), firstDose }, start, false),
+    createCountOption(applyVersion(extendedVersion), extendedVersion, start, true),
+    createCountOption(applyVersion(unchangedVersion), unchangedVersion, start, false),
   ];
-}
-
-interface Resumption extends Pick<SavePlan, 'resumeOptions' | 'isComplete'> {
-  /** Until the user has chosen, the course continues where `pause` interrupted it. */
-  medicine: Medicine;
-}
-
-/** Continues a taper or a counted course after `pause` with the option at `optionIndex`. */
-export function planResumption(
-  result: SaveResult,
-  stored: StoredDoses,
-  pause: Pause | null,
-  optionIndex: number | null,
-): Resumption {
-  const { medicine } = result;
-  const boundedPause = findBoundedPause(result, stored, pause);
-  const resumeOptions = boundedPause && findResumeOptions(boundedPause);
-  const chosenOption = resumeOptions?.find((_, index) => index === optionIndex);
-  const option = chosenOption ?? resumeOptions?.find(other => other.isInterruptionPoint);
-  const isComplete = resumeOptions === null || chosenOption !== undefined;
-  if (option === undefined) {
-    return { medicine, resumeOptions, isComplete };
-  }
-  const baseVersion = getVersionOnDate(medicine, option.version.effectiveDate);
-  const history = replaceVersion(medicine, baseVersion, [baseVersion, option.version]);
-  return { medicine: { ...medicine, ...history }, resumeOptions, isComplete };
 }
 
 /** Whether `pause` has an end, and a dose that it leaves out on one of its dates. */

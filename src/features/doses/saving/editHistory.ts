@@ -62,7 +62,7 @@ function createPause(context: EditContext, edit: HistoryEdit): Pause | null {
   return intent.kind === 'pause' ? createNewPause(edit.resumeDate) : null;
 }
 
-/** The next pause with an end whose resumption the change precedes, unless a new course follows it. */
+/** The first pause that ends after `edit` starts, unless a later `schedule.startDate` follows it. */
 function findInterruptingPause(
   { medicine, intent, time }: EditContext,
   edit: HistoryEdit,

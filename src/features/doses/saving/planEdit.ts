@@ -7,7 +7,8 @@ import { DETAIL_FIELDS, type Medicine, type MedicineDraft } from '../../medicine
 import { removePause } from '../../medicines/regimen/historyEdits';
 import { findPauseOnDate } from '../../medicines/regimen/regimenHistory';
 import { getFirstChangeableDate } from '../doseStatus';
-import { hasPausedDose, planResumption } from '../pausing/resumeOptions';
+import { planResumption } from '../pausing/planResumption';
+import { hasPausedDose } from '../pausing/resumeOptions';
 import { getFillFromDateAfterChange, readStoredDoses } from '../scheduling/dosePlanRepository';
 import type { StoredDoses } from '../scheduling/planDoseEvents';
 import {
@@ -68,12 +69,11 @@ export function planEdit(
     const medicine = { ...previous, ...pick(draft, DETAIL_FIELDS), ...history, fillFromDate };
     const scope = { startDate: yesterday, clearedRanges };
     const editedResult = createSaveResult(medicine, stored, scope, time);
-    const resumption = planResumption(
-      editedResult,
+    const resumption = planResumption(editedResult, details.pause, choices.resumeOptionIndex, {
+      previous,
       stored,
-      details.pause,
-      choices.resumeOptionIndex,
-    );
+      time,
+    });
     const result =
       resumption.medicine === medicine
         ? editedResult

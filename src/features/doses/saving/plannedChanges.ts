@@ -1,10 +1,26 @@
 import { RefusalError } from '../../../shared/errors/RefusalError';
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
+import type { LocalDate } from '../../../shared/time/localDate';
 import { getMedicineForEdit } from '../../medicines/medicineRepository';
 import { removePause, replaceVersion } from '../../medicines/regimen/historyEdits';
+import type { RegimenHistory } from '../../medicines/regimen/regimen';
 import { listPlannedVersions } from '../../medicines/regimen/regimenHistory';
-import { applyMedicineChange } from '../scheduling/dosePlanRepository';
+import { getFirstChangeableDate } from '../doseStatus';
+import { replanLaterResumptions } from '../pausing/planResumption';
+import { applyMedicineChange, readStoredDoses } from '../scheduling/dosePlanRepository';
+
+function omitChange(history: RegimenHistory, changeId: string, today: LocalDate): RegimenHistory {
+  const version = listPlannedVersions(history, today).find(({ id }) => id === changeId);
+  if (version) {
+    return replaceVersion(history, version, []);
+  }
+  const pause = history.pauses.find(({ id, startDate }) => id === changeId && startDate > today);
+  if (pause) {
+    return removePause(history, pause, today);
+  }
+  throw new RefusalError('changeNoLongerPlanned');
+}
 
 /** `changeId` is the id of a version or of a pause. It must not have started. */
 export function removePlannedChange(
@@ -14,14 +30,9 @@ export function removePlannedChange(
   time: CurrentTime,
 ): void {
   const { today } = time;
-  const medicine = getMedicineForEdit(database, medicineId, today);
-  const version = listPlannedVersions(medicine, today).find(({ id }) => id === changeId);
-  const pause = medicine.pauses.find(({ id, startDate }) => id === changeId && startDate > today);
-  if (version) {
-    applyMedicineChange(database, medicine, replaceVersion(medicine, version, []), time);
-  } else if (pause) {
-    applyMedicineChange(database, medicine, removePause(medicine, pause, today), time);
-  } else {
-    throw new RefusalError('changeNoLongerPlanned');
-  }
+  const previous = getMedicineForEdit(database, medicineId, today);
+  const stored = readStoredDoses(database, medicineId, getFirstChangeableDate(today));
+  const editedMedicine = { ...previous, ...omitChange(previous, changeId, today) };
+  const medicine = replanLaterResumptions(editedMedicine, today, { previous, stored, time });
+  applyMedicineChange(database, previous, medicine, time);
 }

@@ -38,17 +38,27 @@ function findInheritedFirstDose(
   return keepsTiming && firstDose && firstDose.localDate >= changeDate ? firstDose : null;
 }
 
+/** The `replacedVersion`, unless it is still planned. */
+function findCorrectedVersion(
+  { replacedVersion }: RegimenChange,
+  today: LocalDate,
+): RegimenVersion | null {
+  return replacedVersion !== null && replacedVersion.effectiveDate <= today
+    ? replacedVersion
+    : null;
+}
+
 function getEffectiveDate(
   { versions }: RegimenHistory,
-  { replacedVersion, pickedStartDate, changeDate }: RegimenChange,
+  change: RegimenChange,
   today: LocalDate,
 ): LocalDate {
+  const { replacedVersion, pickedStartDate, changeDate } = change;
   if (replacedVersion === versions[0]) {
     const startDate = pickedStartDate ?? replacedVersion.effectiveDate;
     return getEarlierDate(startDate, versions[1]?.effectiveDate ?? startDate);
   }
-  const isCorrection = replacedVersion !== null && replacedVersion.effectiveDate <= today;
-  return isCorrection ? replacedVersion.effectiveDate : changeDate;
+  return findCorrectedVersion(change, today)?.effectiveDate ?? changeDate;
 }
 
 /** Counts on from `previous`, a planned version that lies between the change and its `baseVersion`. */
@@ -83,7 +93,7 @@ export function changeRegimen(
     effectiveDate: getEffectiveDate(history, change, time.today),
     savedAt: time.nowMs,
     firstDose,
-    pauseId,
+    pauseId: pauseId ?? findCorrectedVersion(change, time.today)?.pauseId ?? null,
   };
   const mergedVersion = carryChange(editedVersion, baseVersion, versionInForce);
   const version =

@@ -10,6 +10,7 @@ import {
 import { isBefore } from '../../../shared/time/timeZone';
 import { getLastDate, hasCourseEnded, isWithinCourse } from '../schedule/courseEnd';
 import { findDoseDay } from '../schedule/doseDays';
+import type { Schedule } from '../schedule/schedule';
 import { listScheduledDoses, type ScheduledDose } from '../schedule/scheduledDoses';
 import type { Pause, RegimenHistory, RegimenVersion } from './regimen';
 
@@ -91,6 +92,16 @@ export function getLastDateWithPauses(
     pause !== null &&
     (pause.endDate === null || history.versions.some(({ pauseId }) => pauseId === pause.id));
   return canContinue ? schedule.endDate : lastDate;
+}
+
+/** The last date of the counted course of `schedule`, which versions with its `startDate` continue. */
+export function findLastCountedDate(history: RegimenHistory, schedule: Schedule): LocalDate | null {
+  const lastVersion = findLast(
+    history.versions,
+    ({ schedule: { startDate, courseLength } }) =>
+      startDate === schedule.startDate && courseLength !== null,
+  );
+  return getLastDate(lastVersion?.schedule ?? schedule);
 }
 
 /** The pause in which the medicine ends, so that no dose follows it. */
