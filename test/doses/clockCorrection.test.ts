@@ -79,7 +79,7 @@ describe('after a write under a clock that was a month ahead', () => {
     expect(describePendingDoses(app, 1)).toEqual(['02-05 20:00 500']);
   });
 
-  it('keeps a dose that was missed on a deleted date before Yes', async () => {
+  it("keeps today's dose that was missed before Yes", async () => {
     await writeAndCorrectClock(deleteHistory);
     await app.openAt('02-05 12:00');
     await confirmClock(app.context);
@@ -87,6 +87,15 @@ describe('after a write under a clock that was a month ahead', () => {
     await app.openAt('02-06 07:00');
 
     expect(describeHistory(app)).toEqual(['02-05 20:00 missed', '02-05 08:00 missed']);
+  });
+
+  it('keeps the dates before today deleted after Yes', async () => {
+    await writeAndCorrectClock(deleteHistory);
+    await app.openAt('02-07 07:00');
+
+    await confirmClock(app.context);
+
+    expect(describeHistory(app)).toEqual([]);
   });
 
   it('stops asking after Yes', async () => {

@@ -49,10 +49,10 @@ function assertDoseCounts({ medicine, doses }: MedicineDoses): void {
   dosesByDate.forEach(([date]) => medicine.raiseMaxDoseCount(date));
   assertNoViolations(
     'no day asks for more doses than the larger of its regimens',
-    dosesByDate.filter(([date, dayDoses]) => {
-      const movedCount = medicine.midnightMoveDates.filter(moveDate => moveDate === date).length;
-      return dayDoses.length > medicine.maxDoseCounts[date] + movedCount;
-    }),
+    dosesByDate.filter(
+      ([date, dayDoses]) =>
+        dayDoses.length > medicine.maxDoseCounts[date] + medicine.countMidnightMoves(date),
+    ),
   );
 }
 

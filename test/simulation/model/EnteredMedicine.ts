@@ -39,7 +39,7 @@ export class EnteredMedicine {
   previewedDose: DoseSnapshot | null = null;
   /** By date, the most doses that any of its prescriptions had. */
   maxDoseCounts: Record<string, number> = {};
-  /** One entry for each time that moved across midnight onto or off that date. */
+  /** The date of the save, for each time that moved across midnight. */
   midnightMoveDates: string[] = [];
 
   constructor(
@@ -87,6 +87,17 @@ export class EnteredMedicine {
       startDate: pauses[0].startDate,
       endDate: endDates.includes(null) ? null : getLatest(...endDates),
     });
+  }
+
+  /** A time that moves across midnight can add a dose to the date of its save, or to one beside it. */
+  countMidnightMoves(date: string): number {
+    const dates = [addDays(date, -1), date, addDays(date, 1)];
+    return this.midnightMoveDates.filter(moveDate => dates.includes(moveDate)).length;
+  }
+
+  /** After "Yes", the moves that were saved under a later clock apply `today`. */
+  clampMidnightMoves(today: string): void {
+    this.midnightMoveDates = this.midnightMoveDates.map(date => (date > today ? today : date));
   }
 
   raiseMaxDoseCount(date: string, prescription = this.findPrescription(date)): void {

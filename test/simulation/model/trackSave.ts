@@ -155,7 +155,7 @@ function trackMidnightMoves(medicine: EnteredMedicine, save: Save, today: string
   const oldTimes = save.saved?.version.schedule.doseTimes ?? [];
   for (const { localTime } of difference(save.draft.schedule.doseTimes, keptTimes)) {
     if (oldTimes.some(oldTime => crossesMidnight(oldTime.localTime, localTime))) {
-      medicine.midnightMoveDates.push(addDays(today, -1), today, addDays(today, 1));
+      medicine.midnightMoveDates.push(today);
     }
   }
 }

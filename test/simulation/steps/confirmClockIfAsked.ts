@@ -61,6 +61,7 @@ function rereadPostdatedMedicines(simulation: Simulation): void {
           : [],
       );
       medicine.pauses = stored.pauses;
+      medicine.clampMidnightMoves(clock.today);
       rereadVersions(simulation, medicine, clock.today);
       trackChangeTime(simulation, medicine);
     }

@@ -124,11 +124,11 @@ export function acceptCurrentTime(database: Database, time: CurrentTime): void {
   );
   deleteDoseEventRows(database, postdatedEvents);
   clampStoredInstants(database, time);
-  acceptProvisionalEvents(database);
   updateDoseState(database, {
     lastWriteAt: nowMs,
     deletedBeforeDate: state.deletedBeforeDate && getEarlierDate(state.deletedBeforeDate, today),
   });
+  acceptProvisionalEvents(database);
 
   const wrongDate = toLocalDateTime(state.lastWriteAt, timeZone).localDate;
   for (const { id } of listMedicinesIncludingDeleted(database, today)) {

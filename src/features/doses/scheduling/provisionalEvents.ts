@@ -5,12 +5,16 @@ import { countDaysBetween } from '../../../shared/time/localDate';
 import { toLocalDateTime } from '../../../shared/time/timeZone';
 import { listMedicines } from '../../medicines/medicineRepository';
 import { applyDosePlan, readStoredDoses } from './dosePlanRepository';
-import { CLOCK_TOLERANCE_MS, type DoseState } from './doseState';
+import { CLOCK_TOLERANCE_MS, type DoseState, getDoseState } from './doseState';
 import { getLastPlannedDate, MAX_FILLED_DAY_COUNT, planDoseEvents } from './planDoseEvents';
 
 // A write under a clock that was ahead can leave the real upcoming dates without events: they lie
 // before `deletedBeforeDate`, or so far before `fillFromDate` that no refresh has filled them.
 // While `isClockBehind`, they get provisional events, so that their notifications continue.
+
+// With `+resolution`, SQLite searches by `id` instead of scanning every unresolved event.
+const DELETE_UNRESOLVED_SQL = `DELETE FROM dose_events
+  WHERE id IN (SELECT id FROM provisional_dose_events) AND +resolution IS NULL`;
 
 export function insertProvisionalEvents(database: Database, time: CurrentTime): void {
   const { today } = time;
@@ -27,8 +31,10 @@ export function insertProvisionalEvents(database: Database, time: CurrentTime): 
   insertRows(database, 'provisional_dose_events', rows);
 }
 
-/** Makes the provisional events ordinary ones, once the user has said that the clock is right. */
+/** Makes the provisional events ordinary ones, except the unresolved ones on deleted dates. */
 export function acceptProvisionalEvents(database: Database): void {
+  const { deletedBeforeDate } = getDoseState(database);
+  database.execute(`${DELETE_UNRESOLVED_SQL} AND localDate < ?`, [deletedBeforeDate]);
   database.execute('DELETE FROM provisional_dose_events');
 }
 
@@ -42,10 +48,6 @@ export function deleteProvisionalEvents(
     lastWriteAt !== null &&
     today >= toLocalDateTime(lastWriteAt - CLOCK_TOLERANCE_MS, timeZone).localDate
   ) {
-    // With `+resolution`, SQLite searches by `id` instead of scanning every unresolved event.
-    database.execute(
-      `DELETE FROM dose_events
-       WHERE id IN (SELECT id FROM provisional_dose_events) AND +resolution IS NULL`,
-    );
+    database.execute(DELETE_UNRESOLVED_SQL);
   }
 }
