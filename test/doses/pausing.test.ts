@@ -179,3 +179,14 @@ it('begins a counted course that was added as inactive when it is resumed', asyn
 
   expect(describePendingDoses(app, 3)).toEqual(['02-10 20:00 500', '02-11 08:00 500']);
 });
+
+it("removes yesterday's pending dose in a pause that is saved with a new cycle", async () => {
+  const regimen = { name: 'Aspirin', times: ['23:30'] };
+  const days = { kind: 'cycle', onDayCount: 21, offDayCount: 7 };
+  const aspirinId = await addMedicine(app, regimen);
+  await app.openAt('02-03 00:10');
+
+  await editMedicine(app, aspirinId, { ...regimen, days, isActive: false });
+
+  expect(describePendingDoses(app, 9)).not.toContain('02-02 23:30 500');
+});

@@ -13,6 +13,7 @@ import { getVersionOnDate, listDosesOnDate } from '../../medicines/regimen/regim
 import { type DoseKey, isDoseDay } from '../../medicines/schedule/doseDays';
 import { movesPastMidnight } from '../../medicines/schedule/doseTimeIds';
 import { getFirstChangeableDate, getMissedCutoffMs } from '../doseStatus';
+import type { HistoryEdit } from './editHistory';
 import type { EditContext } from './readEditContext';
 import type { SaveChoices } from './savePlan';
 
@@ -72,8 +73,13 @@ export function listClearedRanges(
   return ranges;
 }
 
-/** Shortly after midnight, a change that starts now can also concern a dose of yesterday. */
-export function canIncludeYesterday(context: EditContext): boolean {
+/**
+ * Shortly after midnight, an edit that starts now can also concern a dose of yesterday. Returns the
+ * dates of that edit, or `null` if it concerns only today.
+ */
+export function findDatesFromYesterday(
+  context: EditContext,
+): Pick<HistoryEdit, 'nowDate' | 'startDate'> | null {
   const { medicine, draft, intent, time } = context;
   const { localDate } = toLocalDateTime(getMissedCutoffMs(time.nowMs), time.timeZone);
   const { effectiveDate, schedule } = getVersionOnDate(medicine, time.today);
@@ -81,5 +87,9 @@ export function canIncludeYesterday(context: EditContext): boolean {
   const regimenStartsToday =
     intent.changesRegimen &&
     (isNewCycle || intent.pickedStartDate === time.today || effectiveDate >= time.today);
-  return localDate < time.today && !regimenStartsToday && !losesDoseAtMidnight(context, localDate);
+  const appliesYesterday = !regimenStartsToday && !losesDoseAtMidnight(context, localDate);
+  if (localDate === time.today || !(appliesYesterday || intent.kind === 'pause')) {
+    return null;
+  }
+  return { nowDate: appliesYesterday ? localDate : time.today, startDate: localDate };
 }

@@ -2,7 +2,6 @@ import pick from 'lodash/pick';
 
 import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
-import type { LocalDate } from '../../../shared/time/localDate';
 import { DETAIL_FIELDS, type Medicine, type MedicineDraft } from '../../medicines/medicine';
 import { removePause } from '../../medicines/regimen/historyEdits';
 import { findPauseOnDate } from '../../medicines/regimen/regimenHistory';
@@ -12,7 +11,7 @@ import { hasPausedDose } from '../pausing/resumeOptions';
 import { getFillFromDateAfterChange, readStoredDoses } from '../scheduling/dosePlanRepository';
 import type { StoredDoses } from '../scheduling/planDoseEvents';
 import {
-  canIncludeYesterday,
+  findDatesFromYesterday,
   getFirstEditedDate,
   getStartDate,
   listClearedRanges,
@@ -81,15 +80,16 @@ export function planEdit(
     return { ...result, ...resumption, ...details, edit };
   }
 
-  function evaluateFrom(nowDate: LocalDate): EditResult {
-    const dates = { nowDate, startDate: startDate ?? nowDate, resumeDate };
-    return evaluateEdit({ ...dates, firstDose: null });
-  }
-
-  const fromYesterday =
-    startDate === null && canIncludeYesterday(context) && evaluateFrom(yesterday);
+  const todayEdit = {
+    nowDate: time.today,
+    startDate: startDate ?? time.today,
+    resumeDate,
+    firstDose: null,
+  };
+  const yesterdayDates = startDate === null ? findDatesFromYesterday(context) : null;
+  const fromYesterday = yesterdayDates && evaluateEdit({ ...todayEdit, ...yesterdayDates });
   let result =
-    fromYesterday && changesYesterday(fromYesterday) ? fromYesterday : evaluateFrom(time.today);
+    fromYesterday && changesYesterday(fromYesterday) ? fromYesterday : evaluateEdit(todayEdit);
 
   let firstDoseQuestion =
     intent.changesRegimen && intent.kind !== 'immediate'
