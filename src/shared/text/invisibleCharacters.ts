@@ -6,12 +6,17 @@ export function preventLineBreaks(text: string): string {
   return text.replaceAll(' ', NO_BREAK_SPACE);
 }
 
-// With its number, a word of 12 characters can be wider than a line of large text.
-const NUMBER_BEFORE_UNIT_PATTERN = /[\d¼-¾⅓-⅞] (?!\d|[^\s,.:)]{12})/g;
+/** Words that end in a number, and the word after them: "500 mg", "250 mg/5 ml" or "4. Feb". */
+const QUANTITY_PATTERN = /(?<!\S)(?:\S*[\d¼-¾⅓-⅞]\.? (?!\d))+[^\s,.:)]+/g;
+
+/** A longer quantity can be wider than a line of large text, which would cut a word or number. */
+const MAX_UNBREAKABLE_LENGTH = 14;
 
 /** Prevents a line break between a number and the word after it, as in "500 mg" or "8:00 PM". */
 export function joinNumbersToUnits(text: string): string {
-  return text.replace(NUMBER_BEFORE_UNIT_PATTERN, preventLineBreaks);
+  return text.replace(QUANTITY_PATTERN, quantity =>
+    quantity.length > MAX_UNBREAKABLE_LENGTH ? quantity : preventLineBreaks(quantity),
+  );
 }
 
 /** Prevents a line break after the dash of a range, as in "10–40 mg". */
