@@ -52,6 +52,22 @@ test('the tab labels grow as far as they fit', async ({ page, preview }) => {
   await expect(page.getByRole('tab').getByText('Today')).toHaveCSS('font-size', /^1[34]/);
 });
 
+test("a touched point's value is in view together with its chart", async ({
+  app,
+  page,
+  preview,
+}) => {
+  await preview.open({ ...LAUNCH_OPTIONS, scenario: 'demo' });
+  await app.openTab('insights');
+  await app.selectOption(app.t('insights:view.category'));
+  const chart = page.getByRole('img', { name: app.t('readings:kind.bp') });
+  await chart.evaluate(element => element.scrollIntoView());
+
+  await chart.tap();
+
+  await expect(page.getByText(/\d:\d\d\s·\s\d+\/\d+\smmHg$/)).toBeInViewport(FULLY_VISIBLE);
+});
+
 test.describe('on the lock screen', () => {
   test.beforeEach(({ preview }) => preview.open({ ...LAUNCH_OPTIONS, scenario: 'locked' }));
 

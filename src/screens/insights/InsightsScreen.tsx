@@ -28,6 +28,7 @@ export function InsightsScreen({
 }: BottomTabScreenProps<TabParamList, 'Insights'>): ReactNode {
   const { t } = useTranslation(['insights', 'navigation']);
   const today = useToday();
+  const isTextLarge = useIsTextLarge();
   const [view, setView] = useState<(typeof VIEWS)[number]>('day');
   // `null` follows today across midnight.
   const [pastDate, setPastDate] = useState<LocalDate | null>(null);
@@ -45,20 +46,24 @@ export function InsightsScreen({
     }
   }, [requestedKindId, navigation]);
 
+  const viewControl = (
+    <SegmentedControl
+      label={t('view.label')}
+      options={VIEWS.map(value => ({ value, label: t(`view.${value}`) }))}
+      value={view}
+      onChange={setView}
+    />
+  );
+
   return (
     <TabScreen
       title={t('navigation:insights')}
       actions={<ReportButton />}
-      toolbar={
-        <SegmentedControl
-          label={t('view.label')}
-          options={VIEWS.map(value => ({ value, label: t(`view.${value}`) }))}
-          value={view}
-          onChange={setView}
-        />
-      }
+      // With `isTextLarge`, a pinned `viewControl` would leave too little room for a chart.
+      toolbar={!isTextLarge && viewControl}
     >
       <ScreenScrollView key={view} scrollRef={scrollRef}>
+        {isTextLarge && viewControl}
         {view === 'day' ? (
           <DayInsights
             date={pastDate ?? today}

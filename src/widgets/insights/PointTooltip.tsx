@@ -32,14 +32,8 @@ export function PointTooltip({ text, position }: PointTooltipProps): ReactNode {
 
 const useStyles = createStyleHook(({ colors, spacing }) => ({
   row: { flexDirection: 'row' },
-  overlay: {
-    position: 'absolute',
-    bottom: '100%',
-    marginBottom: -spacing.xxl,
-    start: 0,
-    end: 0,
-    pointerEvents: 'none',
-  },
+  // `top` stays within the card's gap, so a second line grows into the chart, not the headline.
+  overlay: { position: 'absolute', top: -spacing.sm, start: 0, end: 0, pointerEvents: 'none' },
   tooltip: {
     flexShrink: 1,
     paddingHorizontal: spacing.md,
