@@ -9,7 +9,7 @@ export const MEDICINE_FLOWS: ScreenFlow[] = [
       await app.pressButton(t('medicineList:search'));
       await app.page.getByRole('searchbox').fill('Ibuprofen');
       await capture('no match');
-      await app.pressButton(t('medicineList:noMatch.showAll'));
+      await app.pressButton(t('medicineList:showAll'));
 
       await app.pressRow(t('medicines:refill.addFor', { name: '' }));
       await app.fillField(t('medicineList:supply.refill.field'), '60');
@@ -34,8 +34,22 @@ export const MEDICINE_FLOWS: ScreenFlow[] = [
     launchOptions: { scenario: 'pastCourses' },
     async run({ app, t, capture }) {
       await app.openTab('medicines');
-      await app.waitForText(t('medicineList:noMatch.showAll'));
+      await app.waitForText(t('medicineList:showAll'));
       await capture('collapsed');
+      await app.pressButton(t('currentMedicines:title'));
+      await capture('empty medicine list');
+      await app.pressButton(t('medicineList:add'));
+      await app.fillField(t('medicineEditor:name'), 'Metformin');
+      await app.fillField(t('medicineEditor:dose'), '1');
+      await app.pressButton(t('medicineEditor:save'));
+      await app.waitForText(t('currentMedicines:section.daily'));
+      await app.goBack();
+      await app.openTab('today');
+      await app.waitForText(t('doses:status.earlier'));
+      await capture('earlier dose');
+      await app.pressButton(t('today:logDose'));
+      await app.pressRow(t('doses:logForm.medicine'));
+      await capture('medicine choice', 'sheet');
     },
   },
   {

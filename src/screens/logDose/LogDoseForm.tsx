@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 
@@ -7,6 +8,7 @@ import {
   type LogDoseValues,
 } from '../../features/doses/recording/logDoseForm';
 import { formatDoseRange } from '../../features/medicines/formatDose';
+import { isFinishedOnDate } from '../../features/medicines/regimen/regimenHistory';
 import { useLocalization } from '../../shared/i18n/localization';
 import { useToday } from '../../shared/time/useClock';
 import { Button } from '../../shared/ui/buttons/Button';
@@ -50,7 +52,10 @@ export function LogDoseForm({ initialSource, initialMedicineId }: LogDoseFormPro
     }
   }
 
-  const medicineOptions = source.medicines.map(option =>
+  const sortedMedicines = sortBy(source.medicines, option =>
+    isFinishedOnDate(option, taken.localDate),
+  );
+  const medicineOptions = sortedMedicines.map(option =>
     createMedicineOption(option, taken.localDate, localization),
   );
 

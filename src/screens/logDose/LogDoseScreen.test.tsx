@@ -24,6 +24,23 @@ beforeEach(async () => {
   app = await startAppWithProfile();
 });
 
+describe('the medicine choice, with a finished course', () => {
+  beforeEach(async () => {
+    await addMedicine(app, { name: 'Amoxicillin', startDate: '2027-01-01', endDate: '2027-01-08' });
+    await addMedicine(app);
+    await openForm();
+    await pressButton(/^Medicine,/);
+  });
+
+  it('starts with the current medicine', () => {
+    expect(screen.getAllByRole('radio')[0]).toHaveTextContent(/^Metformin/);
+  });
+
+  it('states when that course ended', () => {
+    expect(screen.getByRole('radio', { name: /^Amoxicillin/ })).toHaveTextContent(/Ended Jan 8$/);
+  });
+});
+
 describe('on the Thursday after a missed Monday dose', () => {
   beforeEach(async () => {
     await addMedicine(app, { times: ['08:00'], days: { kind: 'weekdays', weekdays: [1] } });

@@ -1,5 +1,5 @@
 import difference from 'lodash/difference';
-import sortBy from 'lodash/sortBy';
+import orderBy from 'lodash/orderBy';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +21,7 @@ import { SwipeToDeleteRow } from '../../shared/ui/rows/SwipeToDeleteRow';
 import { DeleteMedicineSheet } from '../../widgets/medicines/DeleteMedicineSheet';
 import { MedicineRow } from '../../widgets/medicines/MedicineRow';
 
+/** Finished medicines accumulate over the years, so only this many stay visible. */
 const COLLAPSED_FINISHED_COUNT = 3;
 
 interface MedicineGroupsProps {
@@ -28,16 +29,20 @@ interface MedicineGroupsProps {
   isSearching: boolean;
 }
 
-/** Finished medicines accumulate over the years, so only those that ended last stay visible. */
-function listCollapsibleOverviews(
+/** Keeps the order of `overviews`, except that finished medicines start with the latest. */
+function listGroupMembers(
   overviews: MedicineOverview[],
+  status: MedicineStatus,
   today: LocalDate,
 ): MedicineOverview[] {
-  const olderOverviews = sortBy(
-    overviews.filter(({ status }) => status === 'finished'),
-    ({ medicine }) => getLastDate(getVersionOnDate(medicine, today).schedule),
-  ).slice(0, -COLLAPSED_FINISHED_COUNT);
-  return olderOverviews.length > 1 ? olderOverviews : [];
+  const members = overviews.filter(overview => overview.status === status);
+  return status === 'finished'
+    ? orderBy(
+        members,
+        ({ medicine }) => getLastDate(getVersionOnDate(medicine, today).schedule),
+        'desc',
+      )
+    : members;
 }
 
 export function MedicineGroups({ overviews, isSearching }: MedicineGroupsProps): ReactNode {
@@ -46,8 +51,11 @@ export function MedicineGroups({ overviews, isSearching }: MedicineGroupsProps):
   const today = useToday();
   const [medicineToDelete, setMedicineToDelete] = useState<Medicine | null>(null);
   const [isExpanded, setIsExpanded] = useState(false);
-  const hiddenOverviews =
-    isExpanded || isSearching ? [] : listCollapsibleOverviews(overviews, today);
+  const olderOverviews = listGroupMembers(overviews, 'finished', today).slice(
+    COLLAPSED_FINISHED_COUNT,
+  );
+  // The button takes the room of one row, so it never replaces a single one.
+  const isCollapsed = !isExpanded && !isSearching && olderOverviews.length > 1;
   const resumeAction = {
     label: t('pauses:resume.action'),
     accessibilityLabel: t('pauses:resume.title'),
@@ -71,7 +79,7 @@ export function MedicineGroups({ overviews, isSearching }: MedicineGroupsProps):
   }
 
   function renderGroup(status: MedicineStatus): ReactNode {
-    const members = overviews.filter(overview => overview.status === status);
+    const members = listGroupMembers(overviews, status, today);
     if (members.length === 0) {
       return null;
     }
@@ -83,7 +91,7 @@ export function MedicineGroups({ overviews, isSearching }: MedicineGroupsProps):
         action={status === 'paused' ? resumeAction : undefined}
         hasDividers
       >
-        {difference(members, hiddenOverviews).map(renderRow)}
+        {(isCollapsed ? difference(members, olderOverviews) : members).map(renderRow)}
       </GroupCard>
     );
   }
@@ -91,12 +99,12 @@ export function MedicineGroups({ overviews, isSearching }: MedicineGroupsProps):
   return (
     <>
       {MEDICINE_STATUSES.map(renderGroup)}
-      {hiddenOverviews.length > 0 && (
+      {isCollapsed && (
         <Button
           variant="surface"
           color="accent"
           isCompact
-          label={t('noMatch.showAll')}
+          label={t('showAll')}
           onPress={() => setIsExpanded(true)}
         />
       )}

@@ -37,7 +37,10 @@ it('groups the medicines by status', () => {
 });
 
 describe('with six finished medicines', () => {
-  const listCourses = () => screen.getAllByRole('button', { name: /^Course/ });
+  const listCourseDays = () =>
+    screen
+      .getAllByText(/^Course \d/)
+      .map(element => Number(String(element.props.children).match(/\d+/)));
 
   beforeEach(async () => {
     for (const day of [11, 12, 13, 14, 15]) {
@@ -47,20 +50,19 @@ describe('with six finished medicines', () => {
   });
 
   it('shows the three that ended last', () => {
-    expect(listCourses()).toHaveLength(3);
-    expect(listCourses()[0]).toHaveTextContent(/^Course 13/);
+    expect(listCourseDays()).toEqual([15, 14, 13]);
   });
 
-  it('shows the others on request', async () => {
+  it('appends the others on request', async () => {
     await pressButton('Show all medicines');
 
-    expect(listCourses()).toHaveLength(5);
+    expect(listCourseDays()).toEqual([15, 14, 13, 12, 11]);
   });
 
   it('shows every match of a search', async () => {
     await searchFor('course');
 
-    expect(listCourses()).toHaveLength(5);
+    expect(listCourseDays()).toEqual([15, 14, 13, 12, 11]);
   });
 });
 

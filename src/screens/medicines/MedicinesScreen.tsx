@@ -78,12 +78,12 @@ export function MedicinesScreen(): ReactNode {
       return (
         <EmptyState
           icon={Search}
-          title={t('noMatch.title', { searchText: searchText.trim() })}
-          action={{ label: t('noMatch.showAll'), onPress: closeSearch }}
+          title={t('noMatch', { searchText: searchText.trim() })}
+          action={{ label: t('showAll'), onPress: closeSearch }}
         />
       );
     }
-    return <MedicineGroups overviews={matches} isSearching={matches.length < overviews.length} />;
+    return <MedicineGroups overviews={matches} isSearching={searchText !== ''} />;
   }
 
   return (
