@@ -29,6 +29,16 @@ export const ERROR_FLOWS: ScreenFlow[] = [
       await capture('failed medicines');
       await app.pressButton(t('medicineList:history'));
       await capture('failed history');
+      await app.goBack();
+      await app.openTab('today');
+      // An action on one of yesterday's doses makes Today read its list again.
+      await app.pressRow(t('today:fromYesterday'));
+      await app.page
+        .getByRole('button', { name: 'Lisinopril' })
+        .filter({ hasText: t('today:skip') })
+        .click();
+      await app.waitForText(t('common:loadError.title'));
+      await capture('failed today');
     },
   },
   {

@@ -127,7 +127,7 @@ const useStyles = createStyleHook(() => ({
   row: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: 10 },
   medicine: { flexDirection: 'row', gap: spacing.sm },
   shape: { paddingTop: 2 },
-  body: { flex: 1 },
+  body: { flex: 1, gap: 2 },
   // With `flex-end`, cells that are wider than `body` extend under the shape.
   line: {
     flexDirection: 'row',

@@ -100,12 +100,7 @@ export function TodayScreen(): ReactNode {
   function renderItem({ item }: ListRenderItemInfo<TodayItem>): ReactElement {
     return (
       <View style={styles.gutter}>
-        <TodayListItem
-          item={item}
-
-          actions={actions}
-          onToggleGroup={toggleGroup}
-        />
+        <TodayListItem item={item} actions={actions} onToggleGroup={toggleGroup} />
       </View>
     );
   }

@@ -62,7 +62,7 @@ function listColumns(
   const gridColumns = columns.map(column =>
     column.kind === 'day'
       ? {
-          header: `${column.label} ${formatter.formatDate(column.localDate, 'shortMonthDay')}`,
+          header: `${column.label}\n${formatter.formatDate(column.localDate, 'shortMonthDay')}`,
           widthPercent: DAY_WIDTH_PERCENT,
         }
       : { header: column.label, widthPercent: TIME_WIDTH_PERCENT },

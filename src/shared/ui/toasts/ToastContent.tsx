@@ -59,7 +59,6 @@ export function ToastContent({ toast, onHide }: ToastContentProps): ReactNode {
 const useStyles = createStyleHook(({ colors, radius, spacing }) => ({
   toast: {
     flexDirection: 'row',
-
     alignItems: 'center',
     maxWidth: '92%',
     paddingEnd: spacing.lg,
