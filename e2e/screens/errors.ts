@@ -34,7 +34,7 @@ export const ERROR_FLOWS: ScreenFlow[] = [
       // An action on one of yesterday's doses makes Today read its list again.
       await app.pressRow(t('today:fromYesterday'));
       await app.page
-        .getByRole('button', { name: 'Lisinopril' })
+        .getByRole('button', { name: t('units:inlineDay.yesterday') })
         .filter({ hasText: t('today:skip') })
         .click();
       await app.waitForText(t('common:loadError.title'));

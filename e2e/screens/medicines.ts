@@ -40,7 +40,7 @@ export const MEDICINE_FLOWS: ScreenFlow[] = [
       await capture('empty medicine list');
       await app.pressButton(t('medicineList:add'));
       await app.fillField(t('medicineEditor:name'), 'Metformin');
-      await app.fillField(t('medicineEditor:dose'), '1');
+      await app.fillField(t('medicineEditor:dose'), '500');
       await app.pressButton(t('medicineEditor:save'));
       await app.waitForText(t('currentMedicines:section.daily'));
       await app.goBack();

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import {
   describeChangedDose,
   describeSnooze,
+  formatDayAndTime,
   formatDoseGap,
   formatMedicineNames,
 } from '../../features/doses/describeDose';
@@ -13,6 +14,7 @@ import type { ShortGap, TodayDose } from '../../features/doses/today/todayDoses'
 import { formatDose } from '../../features/medicines/formatDose';
 import { type Localization, useLocalization } from '../../shared/i18n/localization';
 import { createStyleHook } from '../../shared/theme/createStyleHook';
+import { useToday } from '../../shared/time/useClock';
 import { Touchable } from '../../shared/ui/buttons/Touchable';
 import { Icon } from '../../shared/ui/icons/Icon';
 import { useIsTextLarge } from '../../shared/ui/layout/useIsTextLarge';
@@ -42,6 +44,7 @@ interface UnresolvedDoseRowProps {
 export function UnresolvedDoseRow({ dose, actions }: UnresolvedDoseRowProps): ReactNode {
   const localization = useLocalization();
   const { t, formatter } = localization;
+  const today = useToday();
   const isTextLarge = useIsTextLarge();
   const styles = useStyles();
 
@@ -49,6 +52,11 @@ export function UnresolvedDoseRow({ dose, actions }: UnresolvedDoseRowProps): Re
   const name = formatMedicineNames([dose]);
   const doseText = formatDose(dose, localization);
   const time = formatter.formatTime(dose.localTime);
+  // Yesterday's dose and today's can have the same `name` and `time`.
+  const spokenTime =
+    dose.localDate === today
+      ? time
+      : t('doses:dayAndTime', formatDayAndTime(dose, today, localization));
   const instructions = compact([
     cyclePosition?.phase === 'on' && t('doses:cycleDay', { ...cyclePosition }),
     dose.notes,
@@ -87,7 +95,7 @@ export function UnresolvedDoseRow({ dose, actions }: UnresolvedDoseRowProps): Re
           </View>
         </Touchable>
         <DoseButtons
-          labelValues={{ name, time }}
+          labelValues={{ name, time: spokenTime }}
           onSkip={() => actions.skipDose(dose)}
           onTake={() => actions.takeDoses([dose])}
         />

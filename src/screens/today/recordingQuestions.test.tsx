@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { confirmPicker, pressButton } from '../../../test/support/controls';
 import { addMedicine, describeToday, getDose, takeDoseOnTime } from '../../../test/support/doses';
-import { listButtons, listDoseRowLabels } from '../../../test/support/doseScreens';
+import { listDoseRowLabels } from '../../../test/support/doseScreens';
 import { renderApp } from '../../../test/support/renderApp';
 import { startAppWithProfile } from '../../../test/support/TestApp';
 
@@ -108,8 +108,7 @@ describe('at 07:10, after the 20:00 dose was left unanswered', () => {
   });
 
   it('keeps it listed once it is recorded as taken on time', async () => {
-    const [takenButton] = listButtons('Taken: Metformin, 8:00 PM');
-    await act(async () => void fireEvent.press(takenButton));
+    await pressButton('Taken: Metformin, yesterday, 8:00 PM');
 
     await pressButton('On time');
 
