@@ -31,13 +31,14 @@ export const ERROR_FLOWS: ScreenFlow[] = [
       await capture('failed history');
       await app.goBack();
       await app.openTab('today');
-      // An action on one of yesterday's doses makes Today read its list again.
+      // Taken on one of yesterday's doses makes Today read its list again.
       await app.pressRow(t('today:fromYesterday'));
       await app.page
         .getByRole('button', { name: t('units:inlineDay.yesterday') })
-        .filter({ hasText: t('today:skip') })
+        .filter({ hasText: t('today:take') })
         .click();
-      await app.waitForText(t('common:loadError.title'));
+      await app.page.getByText(t('today:fromYesterday')).waitFor({ state: 'hidden' });
+      await app.closeSheet();
       await capture('failed today');
     },
   },
