@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import map from 'lodash/map';
 import sortBy from 'lodash/sortBy';
 
 import { listWhile } from '../../shared/collections/iterables';
@@ -8,19 +9,19 @@ import type { CurrentTime } from '../../shared/time/currentTime';
 import type { LocalDate } from '../../shared/time/localDate';
 import type { LocalDateTime } from '../../shared/time/timeZone';
 import type { Medicine } from '../medicines/medicine';
-import { listMedicinesIncludingEnded } from '../medicines/medicineRepository';
+import { listMedicinesByIds, listMedicinesIncludingEnded } from '../medicines/medicineRepository';
 import {
   findLastCountedDate,
   findPauseOnDate,
   getVersionOnDate,
   isFinishedOnDate,
 } from '../medicines/regimen/regimenHistory';
-import { listSupplies, type Supply } from '../medicines/supply/supplyRepository';
+import { listSuppliesByIds, type Supply } from '../medicines/supply/supplyRepository';
 import { findNextDoseEvent } from './doseEventRepository';
 import { getFirstChangeableDate, getMissedCutoffMs } from './doseStatus';
 import { iteratePendingDoses } from './saving/savePlan';
 import { readStoredDoses } from './scheduling/dosePlanRepository';
-import { listSupplyForecasts, needsRefill } from './supply/supplyForecast';
+import { forecastSupply, needsRefill, type SupplyForecast } from './supply/supplyForecast';
 
 export const MEDICINE_STATUSES = ['active', 'paused', 'finished'] as const;
 
@@ -71,23 +72,21 @@ function countRemainingDoses(
   return listWhile(doses, dose => dose.localDate <= lastDate).length;
 }
 
-function listSupplyOverviews(database: Database, time: CurrentTime): SupplyOverview[] {
-  const forecasts = listSupplyForecasts(database, time);
-  return listSupplies(database).map(supply => {
-    const forecast = forecasts.find(({ medicine }) => medicine.id === supply.id);
-    return {
-      ...supply,
-      runOutDate: forecast?.runOutDate ?? null,
-      isRefillDue: forecast !== undefined && needsRefill(forecast, time.today),
-    };
-  });
+function createSupplyOverview(forecast: SupplyForecast, today: LocalDate): SupplyOverview {
+  const { supply, runOutDate } = forecast;
+  return { ...supply, runOutDate, isRefillDue: needsRefill(forecast, today) };
 }
 
-/** Returns the medicines in order of name. */
-export function listMedicineOverviews(database: Database, time: CurrentTime): MedicineOverview[] {
-  const supplies = listSupplyOverviews(database, time);
+function readOverviews(
+  database: Database,
+  medicines: Medicine[],
+  time: CurrentTime,
+): MedicineOverview[] {
+  const supplies = listSuppliesByIds(database, map(medicines, 'id'));
   const missedCutoffMs = getMissedCutoffMs(time.nowMs);
-  return listMedicinesIncludingEnded(database, time.today).map(medicine => {
+  return medicines.map(medicine => {
+    const supply = supplies.find(({ id }) => id === medicine.id);
+    const forecast = supply && forecastSupply(database, medicine, supply, time);
     const nextDose = isFinishedOnDate(medicine, getFirstChangeableDate(time.today))
       ? null
       : findNextDoseEvent(database, medicine.id, missedCutoffMs, time.today);
@@ -96,9 +95,32 @@ export function listMedicineOverviews(database: Database, time: CurrentTime): Me
       status: getMedicineStatus(medicine, nextDose !== null, time.today),
       nextDose,
       remainingDoseCount: countRemainingDoses(database, medicine, time),
-      supply: supplies.find(({ id }) => id === medicine.id) ?? null,
+      supply: forecast ? createSupplyOverview(forecast, time.today) : null,
     };
   });
+}
+
+/** Returns the medicines in order of name. */
+export function listMedicineOverviews(database: Database, time: CurrentTime): MedicineOverview[] {
+  return readOverviews(database, listMedicinesIncludingEnded(database, time.today), time);
+}
+
+/** Returns `null` if the medicine is deleted. */
+export function findMedicineOverview(
+  database: Database,
+  time: CurrentTime,
+  medicineId: string,
+): MedicineOverview | null {
+  const medicines = listMedicinesByIds(database, [medicineId], time.today).filter(
+    ({ deletedAt }) => deletedAt === null,
+  );
+  return readOverviews(database, medicines, time)[0] ?? null;
+}
+
+export function useMedicineOverview(medicineId: string): UseQueryResult<MedicineOverview | null> {
+  return useDatabaseQuery(['doses', 'medicineOverview', medicineId], (database, time) =>
+    findMedicineOverview(database, time, medicineId),
+  );
 }
 
 export function useMedicineOverviews(): UseQueryResult<MedicineOverview[]> {

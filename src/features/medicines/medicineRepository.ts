@@ -1,4 +1,4 @@
-import { createPlaceholders, insertRow, updateRow } from '../../shared/database/rows';
+import { createPlaceholders, insertRow, selectRow, updateRow } from '../../shared/database/rows';
 import type { Database, SqlValue } from '../../shared/platform/DatabaseDriver';
 import { addDays, getLaterDate, type LocalDate } from '../../shared/time/localDate';
 import type { Medicine, MedicineRecord } from './medicine';
@@ -93,6 +93,11 @@ export function listMedicinesBetween(
 /** Its cost grows with every past course, so use it only for a list that displays them. */
 export function listMedicinesIncludingEnded(database: Database, fromDate: LocalDate): Medicine[] {
   return attachRegimenHistories(database, listMedicineRecords(database), fromDate);
+}
+
+export function countMedicines(database: Database): number {
+  const sql = 'SELECT count(*) AS medicineCount FROM medicines WHERE deletedAt IS NULL';
+  return selectRow<{ medicineCount: number }>(database, sql).medicineCount;
 }
 
 export function hasAnyMedicine(database: Database): boolean {

@@ -34,7 +34,7 @@ export function LogDoseForm({ initialSource, initialMedicineId }: LogDoseFormPro
   const localization = useLocalization();
   const { t, formatter } = localization;
   const today = useToday();
-  const { form, source, entry, saveStatus, questionProps } = useLogDoseForm(
+  const { form, source, entry, saveStatus, questionProps, showAllMedicines } = useLogDoseForm(
     initialSource,
     initialMedicineId,
   );
@@ -70,6 +70,10 @@ export function LogDoseForm({ initialSource, initialMedicineId }: LogDoseFormPro
     { value: EXTRA_DOSE_CHOICE, label: t('doses:logForm.extraDose') },
   ];
 
+  const showAllButton = (
+    <Button variant="tinted" label={t('medicineList:showAll')} onPress={showAllMedicines} />
+  );
+
   // The button stays busy while the screen closes, since every press would log another dose.
   const footer = (
     <Button
@@ -88,6 +92,7 @@ export function LogDoseForm({ initialSource, initialMedicineId }: LogDoseFormPro
           options={medicineOptions}
           value={medicine?.id ?? null}
           error={errors.medicineId}
+          sheetFooter={source.hasUnlistedMedicines && showAllButton}
           onChange={changeMedicine}
         />
         {usualDose && (

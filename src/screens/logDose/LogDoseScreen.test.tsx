@@ -126,6 +126,40 @@ it('logs a past dose under the regimen of its date', async () => {
   expect(getDose(app, '02-03 12:00')).toMatchObject({ strength: '5 mg', doseAmount: 2 });
 });
 
+describe('with a course that ended two months ago', () => {
+  beforeEach(async () => {
+    await addMedicine(app);
+    await addMedicine(app, { name: 'Amoxicillin', endDate: '2027-02-07' });
+    await app.openAt('04-10 12:00');
+    await openForm();
+  });
+
+  it('leaves it out of the choices', async () => {
+    await pressButton(/^Medicine, /);
+
+    expect(await screen.findByRole('radio', { name: /Metformin/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: /Amoxicillin/ })).toBeNull();
+  });
+
+  it('offers it for a date of that course', async () => {
+    await pickValue('Date', '2027-02-05');
+
+    await pressButton(/^Medicine, /);
+
+    expect(await screen.findByRole('radio', { name: /Amoxicillin/ })).toBeOnTheScreen();
+  });
+
+  it('logs it for today after "Show all medicines"', async () => {
+    await pressButton(/^Medicine, /);
+    await pressButton('Show all medicines');
+    await pressControl('radio', /Amoxicillin/);
+
+    await pressButton('Log dose');
+
+    expect(getDose(app, '04-10 12:00').medicineName).toBe('Amoxicillin');
+  });
+});
+
 describe('at 07:10, after the 20:00 dose was left unanswered', () => {
   beforeEach(async () => {
     await addMedicine(app);

@@ -11,7 +11,8 @@ import { LogDoseForm } from './LogDoseForm';
 
 export function LogDoseScreen({ route }: RootScreenProps<'LogDose'>): ReactNode {
   const { t } = useTranslation('doses');
-  const query = useLogDoseSource(null);
+  const medicineId = route.params?.medicineId ?? null;
+  const query = useLogDoseSource({ medicineId, localDate: null, listsAllMedicines: false });
 
   const source = query.data;
   const onlyMedicine = source?.medicines.length === 1 ? source.medicines[0] : undefined;
@@ -21,7 +22,7 @@ export function LogDoseScreen({ route }: RootScreenProps<'LogDose'>): ReactNode 
       {source && source.medicines.length > 0 ? (
         <LogDoseForm
           initialSource={source}
-          initialMedicineId={route.params?.medicineId ?? onlyMedicine?.id ?? null}
+          initialMedicineId={medicineId ?? onlyMedicine?.id ?? null}
         />
       ) : (
         <ScreenScrollView>

@@ -39,6 +39,7 @@ interface LogDoseFormState {
   entry: LogDoseEntry;
   saveStatus: SaveStatus;
   questionProps: DoseQuestionSheetProps;
+  showAllMedicines: () => void;
 }
 
 export function useLogDoseForm(
@@ -53,6 +54,7 @@ export function useLogDoseForm(
   const { confirmWarning, questionProps } = useDoseQuestions();
   const time = { nowMs: useCurrentMinuteMs(), timeZone: useTimeZone(), today: useToday() };
   const [saveStatus, setSaveStatus] = useState<SaveStatus>('unsaved');
+  const [listsAllMedicines, setListsAllMedicines] = useState(false);
 
   function parseValues(values: LogDoseValues): ParsedLogDose {
     const currentTime = readCurrentTime(clock);
@@ -112,7 +114,16 @@ export function useLogDoseForm(
     onSubmit: submitValues,
   });
 
-  const source = useLogDoseSource(form.values.localDate).data ?? initialSource;
+  const { medicineId, localDate } = form.values;
+  const source =
+    useLogDoseSource({ medicineId, localDate, listsAllMedicines }).data ?? initialSource;
   const entry = resolveLogDoseEntry(source, form.values, time, localization);
-  return { form, source, entry, saveStatus, questionProps };
+  return {
+    form,
+    source,
+    entry,
+    saveStatus,
+    questionProps,
+    showAllMedicines: () => setListsAllMedicines(true),
+  };
 }

@@ -2,7 +2,7 @@ import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMedicineOverviews } from '../../features/doses/medicineOverviews';
+import { useMedicineOverview } from '../../features/doses/medicineOverviews';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { EmptyState } from '../../shared/ui/feedback/EmptyState';
 import { QueryView } from '../../shared/ui/feedback/QueryView';
@@ -11,8 +11,8 @@ import { SupplyForm } from './SupplyForm';
 
 export function SupplyScreen({ route, navigation }: RootScreenProps<'Supply'>): ReactNode {
   const { t } = useTranslation(['medicineList', 'common']);
-  const query = useMedicineOverviews();
-  const overview = query.data?.find(({ medicine }) => medicine.id === route.params.medicineId);
+  const query = useMedicineOverview(route.params.medicineId);
+  const overview = query.data;
 
   if (overview?.supply) {
     return <SupplyForm medicine={overview.medicine} supply={overview.supply} />;

@@ -3,6 +3,7 @@ import compact from 'lodash/compact';
 import findLast from 'lodash/findLast';
 import isEmpty from 'lodash/isEmpty';
 import sortBy from 'lodash/sortBy';
+import unionBy from 'lodash/unionBy';
 
 import { useDatabaseQuery } from '../../../shared/database/useDatabaseQuery';
 import type { Localization } from '../../../shared/i18n/localization';
@@ -15,7 +16,13 @@ import { type LocalDateTime, toInstant, toLocalDateTime } from '../../../shared/
 import type { Dose } from '../../medicines/dose';
 import { formatDoseAmount } from '../../medicines/formatDose';
 import type { Medicine } from '../../medicines/medicine';
-import { listMedicinesIncludingEnded } from '../../medicines/medicineRepository';
+import { sortByName } from '../../medicines/medicineNames';
+import {
+  countMedicines,
+  listMedicines,
+  listMedicinesByIds,
+  listMedicinesIncludingEnded,
+} from '../../medicines/medicineRepository';
 import { parseDoseAmount } from '../../medicines/parseAmountText';
 import { getVersionOnDate } from '../../medicines/regimen/regimenHistory';
 import { type DoseRange, getDoseRange } from '../../medicines/schedule/doseRange';
@@ -29,31 +36,53 @@ const MAX_UPCOMING_DISTANCE_MS = 6 * HOUR_MS;
 /** A dose that is overdue by more than this is offered last. */
 const MAX_LIKELY_DELAY_MS = 12 * HOUR_MS;
 
+/** A medicine that ended more days than this before the logged date is listed only on request. */
+const RECENT_DAY_COUNT = 30;
+
 export const EXTRA_DOSE_CHOICE = 'extra';
 
 export interface LogDoseSource {
-  /** Includes paused and finished medicines, since a dose can be logged for any past day. */
+  /** Includes paused and recently finished medicines, and the chosen one. In order of name. */
   medicines: Medicine[];
+  hasUnlistedMedicines: boolean;
   /** The scheduled events from yesterday through tomorrow, in chronological order. */
   events: DoseEvent[];
 }
 
-/** `pickedDate` is `null` while the form's date follows the clock. */
+interface LogDoseScope extends Partial<Pick<LogDoseValues, 'medicineId' | 'localDate'>> {
+  listsAllMedicines?: boolean;
+}
+
+function listOfferedMedicines(
+  database: Database,
+  date: LocalDate,
+  { medicineId, listsAllMedicines }: LogDoseScope,
+): Medicine[] {
+  const recentMedicines = listMedicines(database, addDays(date, -RECENT_DAY_COUNT));
+  if (listsAllMedicines || recentMedicines.length === 0) {
+    return listMedicinesIncludingEnded(database, date);
+  }
+  const chosenMedicines = listMedicinesByIds(database, compact([medicineId]), date);
+  return sortByName(unionBy(recentMedicines, chosenMedicines, 'id'));
+}
+
 export function readLogDoseSource(
   database: Database,
   { today }: CurrentTime,
-  pickedDate: LocalDate | null = null,
+  scope: LogDoseScope = {},
 ): LogDoseSource {
   const range = { startDate: getFirstChangeableDate(today), endDate: addDays(today, 1) };
+  const medicines = listOfferedMedicines(database, scope.localDate ?? today, scope);
   return {
-    medicines: listMedicinesIncludingEnded(database, pickedDate ?? today),
+    medicines,
+    hasUnlistedMedicines: medicines.length < countMedicines(database),
     events: listDoseEvents(database, range).filter(event => event.kind === 'scheduled'),
   };
 }
 
-export function useLogDoseSource(pickedDate: LocalDate | null): UseQueryResult<LogDoseSource> {
-  return useDatabaseQuery(['doses', 'logDoseSource', pickedDate], (database, time) =>
-    readLogDoseSource(database, time, pickedDate),
+export function useLogDoseSource(scope: LogDoseScope): UseQueryResult<LogDoseSource> {
+  return useDatabaseQuery(['doses', 'logDoseSource', scope], (database, time) =>
+    readLogDoseSource(database, time, scope),
   );
 }
 

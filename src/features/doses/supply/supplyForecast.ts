@@ -63,7 +63,7 @@ function findRunOutDate(
   return null;
 }
 
-function forecastSupply(
+export function forecastSupply(
   database: Database,
   medicine: Medicine,
   supply: Supply,

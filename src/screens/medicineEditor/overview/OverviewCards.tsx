@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useMedicineOverviews } from '../../../features/doses/medicineOverviews';
+import { useMedicineOverview } from '../../../features/doses/medicineOverviews';
 import { QueryView } from '../../../shared/ui/feedback/QueryView';
 import { RecentWeeksCard } from './RecentWeeksCard';
 import { SummaryCard } from './SummaryCard';
@@ -14,12 +14,11 @@ interface OverviewCardsProps {
 
 /** Shows the stored medicine, without the editor's unsaved edits. */
 export function OverviewCards({ medicineId, showsName }: OverviewCardsProps): ReactNode {
-  const query = useMedicineOverviews();
-  const overview = query.data?.find(({ medicine }) => medicine.id === medicineId);
+  const query = useMedicineOverview(medicineId);
 
   return (
     <QueryView query={query}>
-      {() =>
+      {overview =>
         overview && (
           <>
             <SummaryCard overview={overview} showsName={showsName} />

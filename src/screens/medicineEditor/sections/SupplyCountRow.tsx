@@ -2,7 +2,7 @@ import PackagePlus from 'lucide-react-native/icons/package-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMedicineOverviews } from '../../../features/doses/medicineOverviews';
+import { useMedicineOverview } from '../../../features/doses/medicineOverviews';
 import { formatSupplyCount } from '../../../features/medicines/supply/supplyUnits';
 import { useFormatter } from '../../../shared/i18n/localization';
 import { useRootNavigation } from '../../../shared/navigation/routes';
@@ -17,8 +17,7 @@ export function SupplyCountRow({ medicineId }: SupplyCountRowProps): ReactNode {
   const { t } = useTranslation(['medicineEditor', 'medicineList']);
   const formatter = useFormatter();
   const navigation = useRootNavigation();
-  const { data: overviews } = useMedicineOverviews();
-  const supply = overviews?.find(({ medicine }) => medicine.id === medicineId)?.supply;
+  const supply = useMedicineOverview(medicineId).data?.supply;
 
   return (
     <ListRow

@@ -17,6 +17,7 @@ type SelectFieldProps<Value> = ChoiceProps<Value> &
   Pick<FieldProps, 'error' | 'style'> & {
     /** Shown while no option is chosen. */
     placeholder?: string;
+    sheetFooter?: ReactNode;
   };
 
 /** Shows the chosen option, and opens its own `ChoiceSheet`. */

@@ -11,12 +11,14 @@ interface TriggerState {
 }
 
 interface ChoiceSheetTriggerProps<Value> extends ChoiceProps<Value> {
+  sheetFooter?: ReactNode;
   /** Renders the control that shows the choice and opens the sheet. */
   children: (state: TriggerState) => ReactNode;
 }
 
 export function ChoiceSheetTrigger<Value extends ChoiceValue>({
   label,
+  sheetFooter,
   children,
   ...choiceProps
 }: ChoiceSheetTriggerProps<Value>): ReactNode {
@@ -30,6 +32,7 @@ export function ChoiceSheetTrigger<Value extends ChoiceValue>({
       <ChoiceSheet
         {...choiceProps}
         title={label}
+        footer={sheetFooter}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
       />
