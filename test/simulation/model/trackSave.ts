@@ -114,12 +114,13 @@ function trackPause(simulation: Simulation, medicine: EnteredMedicine, pause: Pa
 
 function trackPauses(simulation: Simulation, medicine: EnteredMedicine, save: Save): void {
   const { today } = simulation.clock;
-  const { kind, startDate, resumeDate, lastTakenEvent } = save.sheet;
+  const { kind, startDate, changeDate, resumeDate, lastTakenEvent } = save.sheet;
   if (kind === 'pause') {
     const endDate = resumeDate && addDays(resumeDate, -1);
     trackPause(simulation, medicine, { startDate: startDate ?? today, endDate });
   } else if (kind === 'resume') {
-    const endDate = addDays(startDate ?? today, -1);
+    // Shortly after midnight, a resumption that starts now can have yesterday as its `changeDate`.
+    const endDate = addDays(startDate ?? changeDate, -1);
     const [pause] = remove(medicine.pauses, other => coversDate(other, today));
     if (pause.startDate <= endDate) {
       trackPause(simulation, medicine, { startDate: pause.startDate, endDate });
@@ -260,8 +261,10 @@ export function trackSave(simulation: Simulation, medicine: EnteredMedicine, sav
 export function trackTravel(simulation: Simulation): void {
   const { today } = simulation.clock;
   for (const medicine of simulation.editableMedicines) {
-    if (medicine.savedAt > addDays(today, 1)) {
-      medicine.pauses = getMedicine(simulation.app.database, medicine.id).pauses;
+    // Unlike `medicine.savedAt`, `fillFromDate` also follows the answer to the clock question.
+    const { fillFromDate, pauses } = getMedicine(simulation.app.database, medicine.id);
+    if (fillFromDate > addDays(today, 1)) {
+      medicine.pauses = pauses;
       rereadVersions(simulation, medicine, today);
     }
   }
