@@ -12,7 +12,7 @@ import {
   startOn,
   takeDoseOnTime,
 } from '../support/doses';
-import { listPendingTimes } from '../support/notifications';
+import { listPendingTimes, pressLastDelivered } from '../support/notifications';
 import { TestApp } from '../support/TestApp';
 
 let app;
@@ -189,4 +189,21 @@ it("removes yesterday's pending dose in a pause that is saved with a new cycle",
   await editMedicine(app, aspirinId, { ...regimen, days, isActive: false });
 
   expect(describePendingDoses(app, 9)).not.toContain('02-02 23:30 500');
+});
+
+describe('a pause after a missed dose was snoozed', () => {
+  beforeEach(async () => {
+    const id = await addMedicine(app);
+    await app.advanceTo('02-01 11:00');
+    await pressLastDelivered(app, 'snooze');
+    await editMedicine(app, id, { isActive: false });
+  });
+
+  it('keeps that dose in History', () => {
+    expect(describeHistory(app)).toEqual(['02-01 08:00 missed']);
+  });
+
+  it('cancels the snooze', async () => {
+    expect(await listPendingTimes(app, 'snooze')).toEqual([]);
+  });
 });

@@ -109,13 +109,18 @@ function assertDoseAlarms(simulation: Simulation, alarms: ReminderEvent[], doses
 }
 
 function assertSnoozeAlarms(
-  { clock, snoozes }: Simulation,
+  simulation: Simulation,
   alarms: ReminderEvent[],
   doses: DoseEvent[],
 ): void {
+  const { clock, snoozes } = simulation;
+  // A change that removes a missed dose keeps its event, and clears its `snoozedUntil`.
+  const askedDoses = doses.filter(
+    dose => dose.snoozedUntil !== null || !simulation.wasMissedAtChange(dose),
+  );
   // A snooze ends once its dose is resolved, is moved, or is upcoming again under an earlier clock.
   for (const [id, { scheduledAt }] of snoozes) {
-    if (scheduledAt > clock.nowMs || !some(doses, { id, scheduledAt })) {
+    if (scheduledAt > clock.nowMs || !some(askedDoses, { id, scheduledAt })) {
       snoozes.delete(id);
     }
   }

@@ -155,7 +155,8 @@ function followRegimen(
     return expected && expected.scheduledAt > nowMs ? expected : dose;
   }
   if (expected === null) {
-    return null;
+    // History lists a snoozed `dose` as missed once it `isPast`, so only its snooze is removed.
+    return isPast(dose) && !dose.isEarlier ? { ...dose, snoozedUntil: null } : null;
   }
   const { localTime, scheduledAt, isEarlier, snoozedUntil } = dose;
   return expected.localTime === localTime
