@@ -1,6 +1,6 @@
 import { addMedicine, takeDose } from '../../../test/support/doses';
 import { TestApp } from '../../../test/support/TestApp';
-import { listMedicineOverviews } from './medicineOverviews';
+import { listMedicineOverviews, readOverviewList } from './medicineOverviews';
 
 let app;
 
@@ -43,4 +43,15 @@ it('gives a next dose that is 30 days away', async () => {
   await takeDose(app, '02-01 08:00');
 
   expect(getOverview().nextDose.localDate).toBe('2027-03-03');
+});
+
+it('reads only the four latest finished medicines for a collapsed list', async () => {
+  for (const day of [11, 12, 13, 14, 15, 16]) {
+    await addMedicine(app, { name: `${day}`, endDate: `2027-02-${day}` });
+  }
+  await app.openAt('03-01 07:00');
+
+  const { overviews } = readOverviewList(app.database, app.time, false);
+
+  expect(overviews.map(({ medicine }) => medicine.name)).toEqual(['13', '14', '15', '16']);
 });

@@ -9,7 +9,12 @@ import type { CurrentTime } from '../../shared/time/currentTime';
 import type { LocalDate } from '../../shared/time/localDate';
 import type { LocalDateTime } from '../../shared/time/timeZone';
 import type { Medicine } from '../medicines/medicine';
-import { listMedicinesByIds, listMedicinesIncludingEnded } from '../medicines/medicineRepository';
+import {
+  countMedicines,
+  listMedicinesByIds,
+  listMedicinesIncludingEnded,
+  listRecentMedicines,
+} from '../medicines/medicineRepository';
 import {
   findLastCountedDate,
   findPauseOnDate,
@@ -22,6 +27,9 @@ import { getFirstChangeableDate, getMissedCutoffMs } from './doseStatus';
 import { iteratePendingDoses } from './saving/savePlan';
 import { readStoredDoses } from './scheduling/dosePlanRepository';
 import { forecastSupply, needsRefill, type SupplyForecast } from './supply/supplyForecast';
+
+/** Finished medicines accumulate over the years, so a collapsed list shows only this many. */
+export const COLLAPSED_FINISHED_COUNT = 3;
 
 export const MEDICINE_STATUSES = ['active', 'paused', 'finished'] as const;
 
@@ -40,6 +48,13 @@ export interface MedicineOverview {
   /** The pending doses of a course that is counted in doses; `null` for any other medicine. */
   remainingDoseCount: number | null;
   supply: SupplyOverview | null;
+}
+
+export interface OverviewList {
+  /** In order of name. */
+  overviews: MedicineOverview[];
+  /** The older finished medicines, which were not read. */
+  omittedCount: number;
 }
 
 function getMedicineStatus(
@@ -105,6 +120,22 @@ export function listMedicineOverviews(database: Database, time: CurrentTime): Me
   return readOverviews(database, listMedicinesIncludingEnded(database, time.today), time);
 }
 
+export function readOverviewList(
+  database: Database,
+  time: CurrentTime,
+  includesAll: boolean,
+): OverviewList {
+  // One more than a collapsed list shows, since a single further medicine is never collapsed.
+  const overviews = includesAll
+    ? listMedicineOverviews(database, time)
+    : readOverviews(
+        database,
+        listRecentMedicines(database, time.today, COLLAPSED_FINISHED_COUNT + 1),
+        time,
+      );
+  return { overviews, omittedCount: countMedicines(database) - overviews.length };
+}
+
 /** Returns `null` if the medicine is deleted. */
 export function findMedicineOverview(
   database: Database,
@@ -123,6 +154,8 @@ export function useMedicineOverview(medicineId: string): UseQueryResult<Medicine
   );
 }
 
-export function useMedicineOverviews(): UseQueryResult<MedicineOverview[]> {
-  return useDatabaseQuery(['doses', 'medicineOverviews'], listMedicineOverviews);
+export function useOverviewList({ includesAll = false } = {}): UseQueryResult<OverviewList> {
+  return useDatabaseQuery(['doses', 'overviewList', includesAll], (database, time) =>
+    readOverviewList(database, time, includesAll),
+  );
 }

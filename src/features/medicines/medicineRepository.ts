@@ -41,7 +41,7 @@ export function listMedicinesWithEvents(database: Database, fromDate: LocalDate)
   return attachRegimenHistories(database, selectRecords(database, condition), fromDate);
 }
 
-/** Both parameters are the first date of interest. */
+/** The parameters are the first `historyEndDate` and the first event date of interest. */
 const NOT_ENDED_SQL = `(historyEndDate IS NULL OR historyEndDate >= ?
   OR EXISTS (SELECT 1 FROM dose_events WHERE medicineId = medicines.id AND localDate >= ?))`;
 
@@ -88,6 +88,25 @@ export function listMedicinesBetween(
     [firstDate, firstDate, toDate, toDate],
   );
   return attachRegimenHistories(database, records, fromDate, toDate);
+}
+
+/** Those of `listMedicines`, and the `endedCount` that ended or were saved last before them. */
+export function listRecentMedicines(
+  database: Database,
+  fromDate: LocalDate,
+  endedCount: number,
+): Medicine[] {
+  const firstDate = addDays(fromDate, -1);
+  const [oldestRow] = database.execute<{ historyEndDate: LocalDate }>(
+    `SELECT historyEndDate FROM medicines WHERE deletedAt IS NULL AND historyEndDate < ?
+     ORDER BY historyEndDate DESC LIMIT 1 OFFSET ?`,
+    [firstDate, endedCount - 1],
+  );
+  const records = selectRecords(database, `deletedAt IS NULL AND ${NOT_ENDED_SQL}`, [
+    oldestRow?.historyEndDate ?? WHOLE_HISTORY,
+    firstDate,
+  ]);
+  return attachRegimenHistories(database, records, fromDate);
 }
 
 /** Its cost grows with every past course, so use it only for a list that displays them. */

@@ -30,6 +30,7 @@ describe('the medicine choice, with a finished course', () => {
     await addMedicine(app);
     await openForm();
     await pressButton(/^Medicine,/);
+    await screen.findAllByRole('radio');
   });
 
   it('starts with the current medicine', () => {

@@ -4,9 +4,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  COLLAPSED_FINISHED_COUNT,
   MEDICINE_STATUSES,
   type MedicineOverview,
   type MedicineStatus,
+  type OverviewList,
 } from '../../features/doses/medicineOverviews';
 import type { Medicine } from '../../features/medicines/medicine';
 import { formatMedicineName } from '../../features/medicines/medicineNames';
@@ -21,12 +23,9 @@ import { SwipeToDeleteRow } from '../../shared/ui/rows/SwipeToDeleteRow';
 import { DeleteMedicineSheet } from '../../widgets/medicines/DeleteMedicineSheet';
 import { MedicineRow } from '../../widgets/medicines/MedicineRow';
 
-/** Finished medicines accumulate over the years, so only this many stay visible. */
-const COLLAPSED_FINISHED_COUNT = 3;
-
-interface MedicineGroupsProps {
-  overviews: MedicineOverview[];
-  isSearching: boolean;
+interface MedicineGroupsProps extends OverviewList {
+  isExpanded: boolean;
+  onExpand: () => void;
 }
 
 /** Keeps the order of `overviews`, except that finished medicines start with the latest. */
@@ -45,17 +44,21 @@ function listGroupMembers(
     : members;
 }
 
-export function MedicineGroups({ overviews, isSearching }: MedicineGroupsProps): ReactNode {
+export function MedicineGroups({
+  overviews,
+  omittedCount,
+  isExpanded,
+  onExpand,
+}: MedicineGroupsProps): ReactNode {
   const { t } = useTranslation(['medicineList', 'pauses']);
   const navigation = useRootNavigation();
   const today = useToday();
   const [medicineToDelete, setMedicineToDelete] = useState<Medicine | null>(null);
-  const [isExpanded, setIsExpanded] = useState(false);
   const olderOverviews = listGroupMembers(overviews, 'finished', today).slice(
     COLLAPSED_FINISHED_COUNT,
   );
   // The button takes the room of one row, so it never replaces a single one.
-  const isCollapsed = !isExpanded && !isSearching && olderOverviews.length > 1;
+  const isCollapsed = !isExpanded && olderOverviews.length + omittedCount > 1;
   const resumeAction = {
     label: t('pauses:resume.action'),
     accessibilityLabel: t('pauses:resume.title'),
@@ -87,7 +90,9 @@ export function MedicineGroups({ overviews, isSearching }: MedicineGroupsProps):
       <GroupCard
         key={status}
         title={t(`status.${status}`)}
-        subtitle={t('medicineCount', { count: members.length })}
+        subtitle={t('medicineCount', {
+          count: members.length + (status === 'finished' ? omittedCount : 0),
+        })}
         action={status === 'paused' ? resumeAction : undefined}
         hasDividers
       >
@@ -105,7 +110,7 @@ export function MedicineGroups({ overviews, isSearching }: MedicineGroupsProps):
           color="accent"
           isCompact
           label={t('showAll')}
-          onPress={() => setIsExpanded(true)}
+          onPress={onExpand}
         />
       )}
       {medicineToDelete && (

@@ -44,9 +44,13 @@ describe('with six finished medicines', () => {
 
   beforeEach(async () => {
     for (const day of [11, 12, 13, 14, 15]) {
-      const dates = { startDate: '2027-01-01', endDate: `2027-01-${day}` };
-      await act(() => addMedicine(app, { name: `Course ${day}`, ...dates }));
+      await act(() => addMedicine(app, { name: `Course ${day}`, endDate: `2027-02-${day}` }));
     }
+    await act(() => app.openAt('03-01 07:00'));
+  });
+
+  it('counts all of them', () => {
+    expect(screen.getByText('6 medicines')).toBeOnTheScreen();
   });
 
   it('shows the three that ended last', () => {

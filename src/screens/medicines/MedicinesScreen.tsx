@@ -9,10 +9,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  type MedicineOverview,
-  useMedicineOverviews,
-} from '../../features/doses/medicineOverviews';
+import { type OverviewList, useOverviewList } from '../../features/doses/medicineOverviews';
 import { allowsPauseMode } from '../../features/doses/pausing/pauseRequest';
 import { matchesSearch } from '../../features/medicines/medicineNames';
 import { useRootNavigation } from '../../shared/navigation/routes';
@@ -33,10 +30,11 @@ export function MedicinesScreen(): ReactNode {
   const { t } = useTranslation(['medicineList', 'currentMedicines', 'pauses']);
   const navigation = useRootNavigation();
   const today = useToday();
-  const query = useMedicineOverviews();
   const [searchText, setSearchText] = useState('');
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const hasMedicines = Boolean(query.data?.length);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const query = useOverviewList({ includesAll: isExpanded || isSearchOpen });
+  const hasMedicines = Boolean(query.data?.overviews.length);
   const isSearching = hasMedicines && isSearchOpen;
   const shortcuts = compact([
     {
@@ -44,7 +42,7 @@ export function MedicinesScreen(): ReactNode {
       label: t('currentMedicines:title'),
       onPress: () => navigation.navigate('MedicineList'),
     },
-    query.data?.some(overview => allowsPauseMode(overview, 'pause', today)) && {
+    query.data?.overviews.some(overview => allowsPauseMode(overview, 'pause', today)) && {
       icon: CirclePause,
       label: t('pauses:pause.title'),
       onPress: () => navigation.navigate('PauseMedicines', { mode: 'pause' }),
@@ -62,7 +60,7 @@ export function MedicinesScreen(): ReactNode {
     navigation.navigate('MedicineEditor');
   }
 
-  function renderMedicines(overviews: MedicineOverview[]): ReactNode {
+  function renderMedicines({ overviews, omittedCount }: OverviewList): ReactNode {
     const matches = overviews.filter(({ medicine }) => matchesSearch(medicine.name, searchText));
     if (overviews.length === 0) {
       return (
@@ -83,7 +81,14 @@ export function MedicinesScreen(): ReactNode {
         />
       );
     }
-    return <MedicineGroups overviews={matches} isSearching={searchText !== ''} />;
+    return (
+      <MedicineGroups
+        overviews={matches}
+        omittedCount={omittedCount}
+        isExpanded={isExpanded || searchText !== ''}
+        onExpand={() => setIsExpanded(true)}
+      />
+    );
   }
 
   return (

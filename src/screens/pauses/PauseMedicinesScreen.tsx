@@ -2,7 +2,7 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMedicineOverviews } from '../../features/doses/medicineOverviews';
+import { useOverviewList } from '../../features/doses/medicineOverviews';
 import { allowsPauseMode } from '../../features/doses/pausing/pauseRequest';
 import type { Medicine } from '../../features/medicines/medicine';
 import type { RootScreenProps } from '../../shared/navigation/routes';
@@ -18,13 +18,13 @@ export function PauseMedicinesScreen({
 }: RootScreenProps<'PauseMedicines'>): ReactNode {
   const { t } = useTranslation(['pauses', 'common']);
   const { mode, medicineId } = route.params;
-  const query = useMedicineOverviews();
+  const query = useOverviewList();
   const today = useToday();
   // Keeps the first `query.data`, since a save changes each status before the screen has closed.
   const [medicines, setMedicines] = useState<Medicine[] | null>(null);
   if (medicines === null && query.data) {
     setMedicines(
-      query.data
+      query.data.overviews
         .filter(overview => allowsPauseMode(overview, mode, today))
         .map(overview => overview.medicine),
     );

@@ -8,6 +8,7 @@ import type { Medicine } from '../../medicines/medicine';
 import { listMedicinesWithSupply } from '../../medicines/medicineRepository';
 import {
   getVersionOnDate,
+  isFinishedOnDate,
   isInUseOnDate,
   iterateDoses,
 } from '../../medicines/regimen/regimenHistory';
@@ -76,7 +77,9 @@ export function forecastSupply(
     const refillDate = isLow && isInUseOnDate(medicine, time.today) ? time.today : null;
     return { medicine, supply, runOutDate: null, refillDate };
   }
-  const runOutDate = findRunOutDate(database, medicine, supply, time);
+  const runOutDate = isFinishedOnDate(medicine, time.today)
+    ? null
+    : findRunOutDate(database, medicine, supply, time);
   const refillDate = runOutDate === null ? null : addDays(runOutDate, -supply.refillLeadDays);
   return { medicine, supply, runOutDate, refillDate };
 }
