@@ -24,7 +24,7 @@ import { runBestEffort } from '../runBestEffort';
 interface SyncOptions {
   /** The write before this sync changed no medicine, setting or reading. */
   isAfterRecord?: boolean;
-  /** The result of `advanceDoseEvents`. No write may lie between that call and this one. */
+  /** From `advanceDoseEvents`, in the same task: a later write must queue its sync after this one. */
   medicines?: Medicine[] | null;
 }
 
