@@ -44,6 +44,17 @@ describe('two saves on one day', () => {
   });
 });
 
+it('does not ask again for a taken dose whose time is replaced on the day of a planned change', async () => {
+  const id = await addMedicine(app);
+  await takeDoseOnTime(app, '02-01 08:00');
+  await editMedicine(app, id, { times: ['08:00'] }, { ...startOn('02-02'), firstDose: 'first' });
+  await takeDoseOnTime(app, '02-02 08:00');
+
+  await editMedicine(app, id, { times: ['21:00'] });
+
+  expect(describePendingDoses(app, 1)).toEqual(['02-03 21:00 500']);
+});
+
 describe('the choice of the following dose', () => {
   const MONDAYS = { times: ['08:00'], days: { kind: 'weekdays', weekdays: [1] } };
   const WEDNESDAYS = { times: ['08:00'], days: { kind: 'weekdays', weekdays: [3] } };

@@ -65,11 +65,18 @@ function listPreviousTimes(
   medicine: Medicine,
   baseVersion: RegimenVersion,
   { events, deletedKeys }: StoredDoses,
-  today: LocalDate,
+  { timeZone, today }: CurrentTime,
 ): PreviousTime[] {
   const todayKeys = [...events, ...deletedKeys].filter(key => key.localDate === today);
   const todayVersions = medicine.versions.filter(version => version.effectiveDate === today);
-  const versions = [...todayVersions.reverse(), getVersionOnDate(medicine, addDays(today, -1))];
+  // With `wasPlannedForToday`, the times of yesterday's version never applied today.
+  const wasPlannedForToday = todayVersions.some(
+    ({ savedAt }) => toLocalDateTime(savedAt, timeZone).localDate < today,
+  );
+  const versions = [
+    ...todayVersions.reverse(),
+    ...(wasPlannedForToday ? [] : [getVersionOnDate(medicine, addDays(today, -1))]),
+  ];
   return [
     ...baseVersion.schedule.doseTimes,
     ...todayKeys.map(({ doseTimeId, localTime }) => ({ id: doseTimeId, localTime })),
@@ -88,7 +95,7 @@ export function readEditContext(
   const { today } = time;
   const hasTakenDose = stored.lastTakenEvent !== null;
   const intent = getSaveIntent(medicine, draft, hasTakenDose, today);
-  const previousTimes = listPreviousTimes(medicine, intent.baseVersion, stored, today);
+  const previousTimes = listPreviousTimes(medicine, intent.baseVersion, stored, time);
   return {
     medicine,
     draft,
