@@ -137,10 +137,15 @@ function assertSnoozeAlarms(
 }
 
 function assertFollowUpAlarms(
-  { clock, followUps }: Simulation,
+  simulation: Simulation,
   alarms: ReminderEvent[],
-  doses: DoseEvent[],
+  unresolvedDoses: DoseEvent[],
 ): void {
+  const { clock, followUps } = simulation;
+  // A missed dose loses its notifications if a change has replaced its amount.
+  const doses = unresolvedDoses.filter(
+    dose => !simulation.wasMissedAtChange(dose) || listTriggers(alarms, dose).length > 0,
+  );
   const listFollowUps = (scheduledAt: number, afterMs: number) =>
     range(1, followUps.followUpCount + 1)
       .map(count => scheduledAt + count * followUps.followUpIntervalMinutes * MINUTE_MS)
