@@ -35,7 +35,8 @@ function writeBundle(platform: Platform): void {
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
-    '--minify=true',
+    // As in Gradle's and Xcode's builds for Hermes.
+    '--minify=false',
     // Metro's cache survives a change of babel.config.js.
     '--reset-cache',
     `--bundle-output=${bundlePath}`,
