@@ -7,7 +7,7 @@ import { findChangedDose } from '../doses/doseListItems';
 import { getMissedCutoffMs } from '../doses/doseStatus';
 import type { Medicine } from '../medicines/medicine';
 import { findPauseOnDate } from '../medicines/regimen/regimenHistory';
-import { listSuppliesByIds, type Supply } from '../medicines/supply/supplyRepository';
+import { listSuppliesWithNotification, type Supply } from '../medicines/supply/supplyRepository';
 import type { ScheduleSnapshot } from './scheduleSnapshot';
 import { type DoseGroup, groupByInstant, type UnresolvedDose } from './unresolvedDoses';
 
@@ -77,8 +77,7 @@ export function readPlanInput(
     recentDoses.filter(dose => !isSuperseded(dose, medicinesById[dose.medicineId], time.nowMs)),
   );
   const doseGroups = [...recentDoseGroups, ...laterDoseGroups];
-  const medicineIds = Object.keys(medicinesById);
-  const lastTakenInstants = getLastTakenInstants(database, medicineIds);
+  const lastTakenInstants = getLastTakenInstants(database, Object.keys(medicinesById));
   const shortGaps = Object.values(medicinesById).flatMap(medicine => {
     const lastTakenAt = lastTakenInstants.get(medicine.id) ?? null;
     return lastTakenAt === null ? [] : listShortGaps(medicine, lastTakenAt, doseGroups, time);
@@ -89,7 +88,7 @@ export function readPlanInput(
     dueDoses: recentDoseGroups.flat().filter(dose => dose.scheduledAt <= time.nowMs),
     shortGaps: new Map(shortGaps.map(gap => [gap.dose, gap])),
     permissions,
-    supplies: listSuppliesByIds(database, medicineIds),
+    supplies: listSuppliesWithNotification(database),
     time,
   };
 }

@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy';
 import { v4 as createUuid } from 'uuid';
 
 import type { ReminderEvent } from '../../shared/platform/ReminderScheduler';
@@ -40,5 +39,5 @@ export function createReminderEvent(
 }
 
 export function sortByTrigger<Item extends { triggerAt: number }>(items: Item[]): Item[] {
-  return sortBy(items, item => item.triggerAt);
+  return [...items].sort((first, second) => first.triggerAt - second.triggerAt);
 }

@@ -2,7 +2,11 @@ import type { Database } from '../../../shared/platform/DatabaseDriver';
 import type { CurrentTime } from '../../../shared/time/currentTime';
 import { addDays, getLaterDate, type LocalDate } from '../../../shared/time/localDate';
 import { toInstant } from '../../../shared/time/timeZone';
-import { listSupplies, type Supply, updateSupply } from '../../medicines/supply/supplyRepository';
+import {
+  listSuppliesWithNotification,
+  type Supply,
+  updateSupply,
+} from '../../medicines/supply/supplyRepository';
 import { getDoseState, isClockBehind } from '../scheduling/doseState';
 import { listSupplyForecasts, type SupplyForecast } from './supplyForecast';
 
@@ -47,7 +51,7 @@ export function updateRefillNotifications(database: Database, time: CurrentTime)
 
 /** Plans each overdue notification again, for a phone that cannot deliver notifications now. */
 export function postponeOverdueRefills(database: Database, time: CurrentTime): void {
-  const overdueSupplies = listSupplies(database).filter(supply =>
+  const overdueSupplies = listSuppliesWithNotification(database).filter(supply =>
     isNotificationOverdue(supply, time),
   );
   if (overdueSupplies.length > 0) {

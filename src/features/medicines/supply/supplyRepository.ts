@@ -32,6 +32,10 @@ export function listSupplies(database: Database): Supply[] {
   return database.execute<Supply>('SELECT * FROM supplies');
 }
 
+export function listSuppliesWithNotification(database: Database): Supply[] {
+  return database.execute('SELECT * FROM supplies WHERE refillNotificationAt IS NOT NULL');
+}
+
 export function listSuppliesByIds(database: Database, medicineIds: string[]): Supply[] {
   const sql = `SELECT * FROM supplies WHERE id IN (${createPlaceholders(medicineIds.length)})`;
   return medicineIds.length === 0 ? [] : database.execute<Supply>(sql, medicineIds);
