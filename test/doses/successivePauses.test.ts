@@ -7,6 +7,7 @@ import {
   listPendingAmounts,
   previewEdit,
   startOn,
+  takeDoseOnTime,
 } from '../support/doses';
 import { TestApp } from '../support/TestApp';
 
@@ -115,4 +116,18 @@ describe('a counted course with a planned pause', () => {
 
     expect(listPendingAmounts(app)).toHaveLength(8);
   });
+});
+
+it('keeps the total of a course in days through a second pause on the afternoon of its resumption', async () => {
+  const course = { times: ['08:00'], courseLength: { unit: 'days', count: 7 } };
+  id = await addMedicine(app, course);
+  await takeDoseOnTime(app, '02-01 08:00');
+  await editMedicine(app, id, { ...course, isActive: false });
+  await app.openAt('02-02 16:00');
+  await editMedicine(app, id, course, { resumeOptionIndex: 0 });
+  const choices = { resumeOptionIndex: 0, resumeDate: '2027-02-05' };
+
+  await editMedicine(app, id, { ...course, isActive: false }, choices);
+
+  expect(listPendingAmounts(app)).toHaveLength(6);
 });

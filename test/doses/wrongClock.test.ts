@@ -106,7 +106,7 @@ it('extends the notifications of a medicine that was changed in 2099 while there
   expect((await listPendingTimes(app, 'dose'))[0]).toBe('02-25 08:00');
 });
 
-it('adds no dose to the days between a backup and its restore after opening among them', async () => {
+it('adds no dose to the days that a restore left out after opening on one of them', async () => {
   const file = await saveBackupFile(app);
   await openOn('2029-06-01');
   await restoreFile(app, file);
