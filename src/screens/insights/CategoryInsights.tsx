@@ -41,16 +41,16 @@ export function CategoryInsights({ selection, onChange }: CategoryInsightsProps)
   const readingsQuery = usePeriodReadings(selection);
   return (
     <QueryView query={readingsQuery}>
-      {readings => <PeriodSections readings={readings} onChange={onChange} />}
+      {readings => <PeriodSections readings={readings} selection={selection} onChange={onChange} />}
     </QueryView>
   );
 }
 
-interface PeriodSectionsProps extends Pick<CategoryInsightsProps, 'onChange'> {
+interface PeriodSectionsProps extends CategoryInsightsProps {
   readings: PeriodReadings;
 }
 
-function PeriodSections({ readings, onChange }: PeriodSectionsProps): ReactNode {
+function PeriodSections({ readings, selection, onChange }: PeriodSectionsProps): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
   const kindOptions = useKindOptions();
@@ -67,7 +67,8 @@ function PeriodSections({ readings, onChange }: PeriodSectionsProps): ReactNode 
   );
   const isCharted = trend !== null && hasChart(trend);
   const navigation: PeriodNavigation = {
-    period,
+    // `readings.period` lags until the query resolves, which would drop a quick second tap.
+    period: selection.period ?? period,
     latestDate,
     hasEarlierData: readings.hasEarlierReading || adherenceQuery.data?.hasEarlierDose === true,
     onChange: nextPeriod => onChange({ period: nextPeriod }),

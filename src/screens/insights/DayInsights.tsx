@@ -24,7 +24,7 @@ export function DayInsights({ date, onDateChange }: DayInsightsProps): ReactNode
     <QueryView query={dosesQuery}>
       {day => (
         <>
-          <WeekStrip date={day.date} onChange={onDateChange} />
+          <WeekStrip date={date} onChange={onDateChange} />
           <DaySummaryCard date={day.date} counts={day.counts} />
           <QueryView query={readingsQuery}>
             {readings => <DayReadingsCard readings={readings} />}
