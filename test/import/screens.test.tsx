@@ -88,3 +88,24 @@ it('undoes a past import after a confirmation', async () => {
   await screen.findByText('Import undone');
   expect(listStoredSummaries(app)).toEqual([]);
 });
+
+describe('after six imports', () => {
+  beforeEach(async () => {
+    for (const day of [11, 12, 13, 14, 15, 16]) {
+      await importFile(app, buildFile(['Date,BP', `2027-01-${day},120/80`], `${day}.csv`));
+    }
+    await openImport();
+  });
+
+  it('lists the five newest files', () => {
+    const fileNames = screen.getAllByText(/\.csv$/).map(element => element.props.children);
+
+    expect(fileNames).toEqual(['16.csv', '15.csv', '14.csv', '13.csv', '12.csv']);
+  });
+
+  it('lists the oldest file on request', async () => {
+    await pressButton('Show more');
+
+    expect(await screen.findByText('11.csv')).toBeOnTheScreen();
+  });
+});

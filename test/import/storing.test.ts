@@ -5,7 +5,7 @@ import { saveProfile } from '../../src/commands/profile/saveProfile';
 import { deleteUserKind } from '../../src/commands/readings/changeReadingKinds';
 import { deleteReading, undoDeleteReading } from '../../src/commands/readings/deleteReading';
 import { saveReading } from '../../src/commands/readings/saveReading';
-import { listPastImports } from '../../src/features/import/importRepository';
+import { readPastImports } from '../../src/features/import/importRepository';
 import { listReadingKinds } from '../../src/features/readings/kinds/kindRepository';
 import { getKind } from '../../src/features/readings/kinds/readingKind';
 import { createReadingTime } from '../../src/features/readings/reading';
@@ -168,7 +168,7 @@ describe('a deleted reading', () => {
 
   it('is new again after its import is undone', async () => {
     await importThenDelete([HEADER, ROW]);
-    const [{ id }] = listPastImports(app.database, app.time);
+    const [{ id }] = readPastImports(app.database, app.time).pastImports;
 
     await undoImport(app.context, id);
 
@@ -252,7 +252,7 @@ describe('undoImport', () => {
 
     await app.restartProcess();
 
-    expect(listPastImports(app.database, app.time)).toMatchObject([
+    expect(readPastImports(app.database, app.time).pastImports).toMatchObject([
       { fileName: 'export.csv', localDate: '2027-02-01', readingCount: 1 },
     ]);
   });

@@ -18,6 +18,13 @@ export interface PastImport extends ImportRow, LocalDateTime {
   readingCount: number;
 }
 
+interface PastImportList {
+  pastImports: PastImport[];
+  hasMore: boolean;
+}
+
+export const INITIAL_IMPORT_COUNT = 5;
+
 /** Readings wait in a temporary table, so that one statement can add them all. */
 export function createStagingTable(database: Database): void {
   dropStagingTable(database);
@@ -59,16 +66,29 @@ export function deleteImport(database: Database, importId: string): void {
   database.execute('DELETE FROM reading_imports WHERE id = ?', [importId]);
 }
 
-/** Newest first. */
-export function listPastImports(database: Database, { timeZone }: CurrentTime): PastImport[] {
-  return database
-    .execute<ImportRow & Pick<PastImport, 'readingCount'>>(
-      `SELECT *, (SELECT count(*) FROM readings WHERE importId = reading_imports.id) AS readingCount
-       FROM reading_imports ORDER BY importedAt DESC, rowid DESC`,
-    )
-    .map(row => ({ ...row, ...toLocalDateTime(row.importedAt, timeZone) }));
+/** The newest `maxCount` imports, newest first. */
+export function readPastImports(
+  database: Database,
+  { timeZone }: CurrentTime,
+  maxCount = INITIAL_IMPORT_COUNT,
+): PastImportList {
+  const rows = database.execute<ImportRow & Pick<PastImport, 'readingCount'>>(
+    `SELECT *, (SELECT count(*) FROM readings WHERE importId = reading_imports.id) AS readingCount
+     FROM reading_imports
+     WHERE id IN (SELECT id FROM reading_imports ORDER BY importedAt DESC, rowid DESC LIMIT ?)
+     ORDER BY importedAt DESC, rowid DESC`,
+    [maxCount + 1],
+  );
+  return {
+    pastImports: rows
+      .slice(0, maxCount)
+      .map(row => ({ ...row, ...toLocalDateTime(row.importedAt, timeZone) })),
+    hasMore: rows.length > maxCount,
+  };
 }
 
-export function usePastImports(): UseQueryResult<PastImport[]> {
-  return useDatabaseQuery(['readings', 'pastImports'], listPastImports);
+export function usePastImports(maxCount: number): UseQueryResult<PastImportList> {
+  return useDatabaseQuery(['readings', 'pastImports', maxCount], (database, time) =>
+    readPastImports(database, time, maxCount),
+  );
 }

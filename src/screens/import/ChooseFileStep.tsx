@@ -1,17 +1,19 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileX from 'lucide-react-native/icons/file-x';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import type { FileProblem } from '../../features/import/file/readImportFile';
-import { usePastImports } from '../../features/import/importRepository';
+import { INITIAL_IMPORT_COUNT, usePastImports } from '../../features/import/importRepository';
 import { Button } from '../../shared/ui/buttons/Button';
 import { EmptyState } from '../../shared/ui/feedback/EmptyState';
 import { QueryView } from '../../shared/ui/feedback/QueryView';
 import { FormScreen } from '../../shared/ui/layout/FormScreen';
 import { ProgressCard } from '../../widgets/export/ProgressCard';
 import { PastImportsCard } from './PastImportsCard';
+
+const PAGE_LENGTH = 20;
 
 interface ChooseFileStepProps {
   /** Why the previous file was refused. */
@@ -26,7 +28,8 @@ export function ChooseFileStep({
   onChooseFile,
 }: ChooseFileStepProps): ReactNode {
   const { t } = useTranslation('import');
-  const pastImportsQuery = usePastImports();
+  const [maxImportCount, setMaxImportCount] = useState(INITIAL_IMPORT_COUNT);
+  const pastImportsQuery = usePastImports(maxImportCount);
 
   useEffect(() => {
     if (problem) {
@@ -63,7 +66,20 @@ export function ChooseFileStep({
         />
       )}
       <QueryView query={pastImportsQuery}>
-        {pastImports => pastImports.length > 0 && <PastImportsCard pastImports={pastImports} />}
+        {({ pastImports, hasMore }) => (
+          <>
+            {pastImports.length > 0 && <PastImportsCard pastImports={pastImports} />}
+            {hasMore && (
+              <Button
+                variant="surface"
+                color="accent"
+                isCompact
+                label={t('showMore')}
+                onPress={() => setMaxImportCount(maxImportCount + PAGE_LENGTH)}
+              />
+            )}
+          </>
+        )}
       </QueryView>
     </FormScreen>
   );

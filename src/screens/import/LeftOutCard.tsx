@@ -89,7 +89,7 @@ export function LeftOutCard({ entries }: LeftOutCardProps): ReactNode {
           {sheet.group.ranges.length > sheet.visibleCount && (
             <Button
               variant="text"
-              label={t('import:leftOut.showMore')}
+              label={t('import:showMore')}
               onPress={() => setSheet({ ...sheet, visibleCount: sheet.visibleCount + PAGE_LENGTH })}
             />
           )}
