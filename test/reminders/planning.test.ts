@@ -251,3 +251,17 @@ describe('nine medicines four times a day', () => {
     });
   });
 });
+
+it('fills every dose slot when the clock is set back after a flight west', async () => {
+  const times = ['04:00', '08:00', '12:00', '16:00', '20:00'];
+  app.services.clock.setTimeZone('Pacific/Kiritimati');
+  const medicineId = await addMedicine(app, { times });
+  await app.openAt('02-10 07:00');
+  app.services.clock.setTimeZone('Pacific/Pago_Pago');
+  await editMedicine(app, medicineId, { times, doseAmount: 750 });
+
+  app.setClock('02-04 21:00');
+  await app.open();
+
+  expect(await listPending(app, 'dose')).toHaveLength(60);
+});

@@ -82,7 +82,7 @@ export function readScheduleSnapshot(
   }
   const settings = getSettings(database);
   const medicines = known.medicines ?? listMedicines(database, getFirstChangeableDate(today));
-  const doses = listUnresolvedDoses(database, today);
+  const doses = listUnresolvedDoses(database, time);
   const refreshDate = state.localDate ?? today;
   // Reading reminders repeat weekly, so `endDate` includes the first occurrence after the horizon.
   const endDate = addDays(getHorizonDate(today), WEEKDAYS.length);

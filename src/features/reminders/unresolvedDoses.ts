@@ -2,6 +2,7 @@ import flatten from 'lodash/flatten';
 import zipObject from 'lodash/zipObject';
 
 import type { Database, SqlValue } from '../../shared/platform/DatabaseDriver';
+import type { CurrentTime } from '../../shared/time/currentTime';
 import type { LocalDate } from '../../shared/time/localDate';
 import type { ScheduledEvent } from '../doses/doseEvent';
 import { getFirstChangeableDate } from '../doses/doseStatus';
@@ -91,14 +92,18 @@ export function listRecentDoses(database: Database, today: LocalDate): Unresolve
 }
 
 /** The doses from yesterday through the first instant after `today` that cannot have a slot. */
-export function listUnresolvedDoses(database: Database, today: LocalDate): UnresolvedDose[] {
+export function listUnresolvedDoses(
+  database: Database,
+  { nowMs, today }: CurrentTime,
+): UnresolvedDose[] {
+  // A dose after `today` can precede `nowMs` if its `scheduledAt` is from another zone.
   return selectDoses(
     database,
     `localDate >= ? AND scheduledAt <= coalesce(
-       (SELECT DISTINCT scheduledAt FROM ${SOURCE_SQL} AND localDate > ?
+       (SELECT DISTINCT scheduledAt FROM ${SOURCE_SQL} AND localDate > ? AND scheduledAt > ?
         ORDER BY scheduledAt LIMIT 1 OFFSET ${MAX_DOSE_NOTIFICATION_COUNT}),
        scheduledAt)`,
-    [getFirstChangeableDate(today), today],
+    [getFirstChangeableDate(today), today, nowMs],
   );
 }
 
